@@ -1,0 +1,100 @@
+// Counts the work that a page has begun and that may still add content.
+
+/** A later timer would fire after the app has stopped waiting. */
+const LONGEST_AWAITED_TIMER_MS = 3000;
+/** Timers that keep setting timers are a poll or an animation, and never finish. */
+const LONGEST_AWAITED_CHAIN = 4;
+
+export interface WorkCount {
+  pending: number;
+  finished: number;
+}
+
+export interface WorkWatch extends WorkCount {
+  /** Counts one piece of work as pending until the returned function is called. */
+  begin(): () => void;
+}
+
+type Callback = (...parameters: unknown[]) => unknown;
+
+/** Replaces a method by a proxy, which keeps its name and its native look. */
+function intercept<Holder extends object>(
+  holder: Holder,
+  name: keyof Holder,
+  apply: (original: Callback, self: unknown, parameters: unknown[]) => unknown,
+): void {
+  if (typeof holder[name] === 'function') Reflect.set(holder, name, new Proxy(holder[name] as Callback, { apply }));
+}
+
+export function watchWork(): WorkWatch {
+  const timers: Record<number, (() => void) | undefined> = {};
+  let chain = 0;
+
+  const work: WorkWatch = {
+    pending: 0,
+    finished: 0,
+    begin() {
+      let open = chain < LONGEST_AWAITED_CHAIN;
+      if (open) work.pending++;
+      return () => {
+        if (!open) return;
+        open = false;
+        work.pending--;
+        work.finished++;
+      };
+    },
+  };
+
+  function watchTimer(start: Callback, _self: unknown, parameters: unknown[]): unknown {
+    const [handler, delay] = parameters;
+    const finish = Number(delay) > LONGEST_AWAITED_TIMER_MS ? undefined : work.begin();
+    let depth = chain;
+    const tick = (...values: unknown[]): void => {
+      finish?.();
+      delete timers[id];
+      const outer = chain;
+      chain = ++depth;
+      try {
+        if (typeof handler === 'function') handler.apply(window, values);
+      } finally {
+        chain = outer;
+      }
+    };
+    // Code given as text is left to the engine, with a timer of ours beside it.
+    const isCode = typeof handler !== 'function';
+    const id = start.apply(window, isCode ? parameters : [tick, ...parameters.slice(1)]) as number;
+    if (isCode) nativeTimeout(tick, Number(delay));
+    timers[id] = finish;
+    return id;
+  }
+
+  function watchClearing(clear: Callback, _self: unknown, parameters: unknown[]): unknown {
+    const id = Number(parameters[0]);
+    timers[id]?.();
+    delete timers[id];
+    return clear.apply(window, parameters);
+  }
+
+  function watchPromise(start: Callback, self: unknown, parameters: unknown[]): unknown {
+    const promise = start.apply(self, parameters) as Promise<unknown>;
+    const finish = work.begin();
+    promise.then(finish, finish);
+    return promise;
+  }
+
+  const nativeTimeout = window.setTimeout.bind(window);
+  intercept(window, 'setTimeout', watchTimer);
+  intercept(window, 'setInterval', watchTimer);
+  intercept(window, 'clearTimeout', watchClearing);
+  intercept(window, 'clearInterval', watchClearing);
+  intercept(window, 'fetch', watchPromise);
+  for (const reader of ['json', 'text', 'blob', 'arrayBuffer'] as const)
+    intercept(Response.prototype, reader, watchPromise);
+  intercept(ReadableStreamDefaultReader.prototype, 'read', watchPromise);
+  intercept(XMLHttpRequest.prototype, 'send', (send, request, parameters) => {
+    const finish = work.begin();
+    (request as XMLHttpRequest).addEventListener('loadend', finish);
+    return send.apply(request, parameters);
+  });
+  return work;
+}

@@ -1,0 +1,49 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { PlainError } from '~/lib/errors';
+import { TIMEOUT_SECONDS } from '~/types/settings';
+
+const FORMATS = ['json', 'markdown', 'text'] as const;
+const MAX_TIMEOUT_SECONDS = 3600;
+
+export const USAGE = `Usage: extract [--timeout SECONDS] [--download DIR] [--format json|markdown|text] ADDRESS...
+
+  --timeout SECONDS  how long each page may take to load (default ${TIMEOUT_SECONDS.default})
+  --download DIR     download every listed image into DIR
+  --format FORMAT    json (one line per address, the default), or the article as markdown or text`;
+
+export interface CommandLine {
+  addresses: string[];
+  timeoutSec: number;
+  format: (typeof FORMATS)[number];
+  downloadFolder: string | null;
+}
+
+/** Null when help was asked for. */
+export function readCommandLine(args: string[]): CommandLine | null {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      timeout: { type: 'string', default: String(TIMEOUT_SECONDS.default) },
+      download: { type: 'string' },
+      format: { type: 'string', default: 'json' },
+      help: { type: 'boolean', short: 'h' },
+    },
+  });
+  if (values.help) return null;
+
+  const timeoutSec = Number(values.timeout);
+  if (!(timeoutSec >= 1 && timeoutSec <= MAX_TIMEOUT_SECONDS)) {
+    throw new PlainError(
+      `--timeout takes a number of seconds from 1 to ${MAX_TIMEOUT_SECONDS}, not "${values.timeout}".`,
+    );
+  }
+  const format = FORMATS.find((name) => name === values.format);
+  if (!format) throw new PlainError(`--format takes ${FORMATS.join(', ')}, not "${values.format}".`);
+  if (values.download === '') throw new PlainError('--download takes a folder.');
+  if (!positionals.length) throw new PlainError('Give at least one address.');
+  // `npm run` moves to the project's root, and names the user's own folder in INIT_CWD.
+  const downloadFolder = values.download ? resolve(process.env.INIT_CWD ?? '.', values.download) : null;
+  return { addresses: positionals, timeoutSec, format, downloadFolder };
+}

@@ -1,0 +1,66 @@
+#!/usr/bin/env node
+// The `extract` command: the app's own pipeline, with one result per address on standard output.
+import pLimit from 'p-limit';
+import { validateAddress } from '~/lib/address/validate';
+import { messageOf } from '~/lib/errors';
+import { applyEdit } from '~/lib/extraction/edit';
+import { extractPage } from '~/lib/extraction/extract-page';
+import { fillDetails } from '~/lib/extraction/fill-details';
+import type { Extraction, ExtractionEdit } from '~/types/extraction';
+import { readCommandLine, USAGE, type CommandLine } from './command-line';
+import { createDesktopBrowser } from './services/browser';
+
+const CONCURRENT_PAGES = 2;
+
+type Outcome = Extraction | { requestedUrl: string; error: string };
+
+const browser = createDesktopBrowser();
+const pageSlots = pLimit(CONCURRENT_PAGES);
+
+async function extractOne(address: string, { timeoutSec, format }: CommandLine): Promise<Outcome> {
+  try {
+    const result = await extractPage(browser, address, { timeoutSec });
+    let { extraction } = result;
+    const onEdit = (edit: ExtractionEdit): void => void (extraction = applyEdit(extraction, edit));
+    if (format === 'json') await fillDetails(browser.fetch, result, { onEdit });
+    return extraction;
+  } catch (error) {
+    return { requestedUrl: validateAddress(address).url ?? address, error: messageOf(error) };
+  }
+}
+
+function print(outcome: Outcome, { format }: CommandLine): void {
+  if (format === 'json') process.stdout.write(`${JSON.stringify(outcome)}\n`);
+  else if (!('error' in outcome)) {
+    process.stdout.write(`${format === 'markdown' ? outcome.articleMarkdown : outcome.articleText}\n\n`);
+  }
+}
+
+async function run(commandLine: CommandLine): Promise<void> {
+  const total = commandLine.addresses.length;
+  const outcomes = commandLine.addresses.map((address) => pageSlots(extractOne, address, commandLine));
+  // Each is dropped once printed, so that a long list doesn't hold every page in memory.
+  for (let next = outcomes.shift(); next; next = outcomes.shift()) {
+    const outcome = await next;
+    print(outcome, commandLine);
+    const failed = 'error' in outcome;
+    if (failed) process.exitCode = 1;
+    console.error(`[${total - outcomes.length}/${total}] ${outcome.requestedUrl}: ${failed ? outcome.error : 'done'}`);
+  }
+}
+
+function main(): Promise<void> | undefined {
+  try {
+    const commandLine = readCommandLine(process.argv.slice(2));
+    if (commandLine) return run(commandLine).finally(browser.close);
+    console.log(USAGE);
+  } catch (error) {
+    console.error(`${messageOf(error)}\n\n${USAGE}`);
+    process.exitCode = 2;
+  }
+  return undefined;
+}
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => process.exit());
+void main();

@@ -1,0 +1,49 @@
+import { headerValue } from '~/lib/http/headers';
+import { referrerPolicyOf } from '~/lib/http/referrer';
+import { fontsOfPage } from '~/lib/sources/font-faces';
+import { articleSchema } from '~/types/article';
+import type { CollectedMeta } from '~/types/details';
+import type { Extraction, Part } from '~/types/extraction';
+import type { PageHead } from './direct-request';
+import { itemKeysFor } from './item-ids';
+import type { RenderedPage } from './render';
+
+export interface ExtractionOrigin {
+  id: string;
+  requestedUrl: string;
+  fetchedAt: string;
+}
+
+const NOT_DOWNLOADED = { localPath: null, downloadError: null };
+
+/** Joins what the view and the direct request found into one extraction. */
+export function assemble(origin: ExtractionOrigin, { page, partial }: RenderedPage, head: PageHead): Extraction {
+  function rows<Item, Extra>(part: Part, items: Item[], extra: Extra) {
+    return items.map((item, position) => ({ ...itemKeysFor(origin.id, part, position), ...item, ...extra }));
+  }
+  const status: CollectedMeta = { group: 'property', key: 'status', value: String(head.status) };
+
+  return {
+    ...origin,
+    finalUrl: page.url,
+    statusCode: head.status,
+    ...articleSchema.parse(page),
+    faviconUrl: page.faviconUrl,
+    faviconPath: null,
+    partial,
+    html: page.html,
+    headers: head.headers,
+    userAgent: page.userAgent,
+    referrerPolicy: referrerPolicyOf(headerValue(head.headers, 'referrer-policy'), page.referrerPolicy),
+    unreadFrames: page.unreadFrames,
+    images: rows('images', page.images, { ...NOT_DOWNLOADED, format: null, bytes: null }),
+    links: rows('links', page.links, { checkResult: null }),
+    fonts: rows('fonts', fontsOfPage(page), {}),
+    sources: rows('sources', page.sources, NOT_DOWNLOADED),
+    meta: rows('meta', [...page.meta, status], {}),
+    saved: false,
+    tags: [],
+    updatedAt: origin.fetchedAt,
+    deleted: false,
+  };
+}

@@ -1,0 +1,81 @@
+import { withoutFragment } from '~/lib/address/parse-url';
+import { validateAddress } from '~/lib/address/validate';
+import { TimedOut } from '~/lib/async/scope';
+import { PlainError } from '~/lib/errors';
+import { pageCookies, type Cookie } from '~/lib/http/cookies';
+import type { PageAccess } from '~/lib/http/request';
+import { fontsAwaitingStylesheets } from '~/lib/sources/font-faces';
+import type { FontFace } from '~/types/details';
+import type { Extraction } from '~/types/extraction';
+import type { Browser } from '~/types/platform';
+import { assemble } from './assemble';
+import { requestHead, requirePage } from './direct-request';
+import { renderPage } from './render';
+
+export const STAGES = ['fetching', 'rendering', 'parsing'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export interface ExtractOptions {
+  timeoutSec: number;
+  signal?: AbortSignal;
+  onStage?(stage: Stage): void;
+  /** Gets an early result, under the final one's id, if the page has its article well before it settles. */
+  onProvisional?(extraction: Extraction): void;
+}
+
+export interface PageResult {
+  /** Its headers still hold cookie values. */
+  extraction: Extraction;
+  access: PageAccess;
+  /** What `fillDetails` needs to complete the fonts. */
+  unreadFonts: { stylesheets: string[]; faces: FontFace[] };
+}
+
+export function accessOf(extraction: Extraction, cookies: Cookie[]): PageAccess {
+  const { finalUrl, userAgent, referrerPolicy } = extraction;
+  return { pageUrl: finalUrl, userAgent, referrerPolicy, cookies };
+}
+
+/** Takes an address as typed to one extraction. Rejects with a message for the user. */
+export async function extractPage(browser: Browser, address: string, options: ExtractOptions): Promise<PageResult> {
+  const { signal, onStage, onProvisional } = options;
+  const { url, error } = validateAddress(address);
+  if (error !== undefined) throw new PlainError(error);
+  const origin = { id: browser.randomId(), requestedUrl: url, fetchedAt: new Date().toISOString() };
+  const timeoutMs = options.timeoutSec * 1000;
+  const deadline = Date.now() + timeoutMs;
+
+  onStage?.('fetching');
+  const userAgent = await browser.userAgent();
+  const visitor: PageAccess = { pageUrl: url, userAgent, referrerPolicy: 'no-referrer', cookies: [] };
+  const first = await requestHead(browser.fetch, url, visitor, { timeoutMs, signal });
+  requirePage(first);
+
+  onStage?.('rendering');
+  const rendered = await renderPage(browser, url, {
+    head: first,
+    timeoutMs: deadline - Date.now(),
+    signal,
+    onParsing: () => onStage?.('parsing'),
+    onPreview: onProvisional && ((page) => onProvisional(assemble(origin, { page, partial: false }, first))),
+  }).catch((failure: unknown) => Promise.reject(failure instanceof TimedOut ? new TimedOut(timeoutMs) : failure));
+
+  const { page } = rendered;
+  const cookiesAfter = (jar: Cookie[]): Cookie[] => pageCookies(jar, new URL(page.url), page.documentCookie);
+  const head =
+    withoutFragment(page.url) === withoutFragment(first.url)
+      ? first
+      : await requestHead(
+          browser.fetch,
+          page.url,
+          { ...visitor, cookies: cookiesAfter(first.cookies) },
+          { timeoutMs, signal },
+        );
+
+  const extraction = assemble(origin, rendered, head);
+  return {
+    extraction,
+    access: accessOf(extraction, cookiesAfter(head.cookies)),
+    unreadFonts: { stylesheets: page.unreadStylesheets, faces: fontsAwaitingStylesheets(page) },
+  };
+}

@@ -1,0 +1,154 @@
+import type { ZodType } from 'zod';
+import { parseWebUrl, withoutFragment } from '~/lib/address/parse-url';
+import { PlainError } from '~/lib/errors';
+import { networkError } from '~/lib/http/failure';
+import { STATUS_CALL } from '~/lib/text/frames';
+import { pageStatusSchema, replySchema, type PageStatus } from '~/types/messages';
+import type { Browser, WebViewEvent } from '~/types/platform';
+import { createInbox } from './inbox';
+import { overLimit } from './refusals';
+
+/** The app does the timing, since a hidden page's own timers may stall. */
+const PROBE_INTERVAL_MS = 25;
+/** A probe is lost when it arrives between two documents, so an unanswered one is sent again. */
+const PROBE_RETRY_MS = 200;
+
+/** The document was replaced before it answered. */
+export class Navigated extends Error {}
+
+/** One hidden web view, and the talk with the scripts in it. */
+export interface ViewSession {
+  /** The page's next report on itself. Rejects once the view has failed. */
+  nextStatus(): Promise<PageStatus>;
+  /** Whether the view has begun to load another address than that of the last report. */
+  isLeaving(): boolean;
+  /** Whether the view itself, and not only the page's word, has been at this address's origin. */
+  hasVisited(url: string): boolean;
+  /** Calls a function of `pageCollector` in the current document and checks what it returns. */
+  call<T>(method: string, schema: ZodType<T>, ...parameters: unknown[]): Promise<T>;
+  close(): void;
+}
+
+interface Waiter<T> {
+  resolve(value: T): void;
+  reject(reason: unknown): void;
+}
+
+function unwrap<T>(body: unknown, schema: ZodType<T>): T {
+  const reply = replySchema.safeParse(body).data;
+  if (reply && 'overLimit' in reply) throw overLimit(reply.overLimit);
+  if (reply && 'error' in reply) throw new PlainError(`This page could not be read (${reply.error.slice(0, 200)}).`);
+  const checked = schema.safeParse(reply?.value);
+  if (!checked.success) throw new PlainError('This page could not be read: its scripts interfered with the result.');
+  return checked.data;
+}
+
+/** Opens `url`, which is expected to redirect to `expectedUrl`. */
+export function openViewSession(browser: Browser, url: string, expectedUrl: string): ViewSession {
+  const { watcher, collector } = browser.scripts;
+  const token = browser.randomId();
+  const receive = createInbox(token);
+  // The early script can be late or missing on Android, so each probe carries the watcher too.
+  const probeScript = `${watcher};__pageWatcher.report(${JSON.stringify(token)});true;`;
+  const origins = new Set([new URL(url).origin, new URL(expectedUrl).origin]);
+  const calls = new Map<number, Waiter<unknown>>();
+  let statusWaiters: Waiter<PageStatus>[] = [];
+  let latest: PageStatus | null = null;
+  let destination: URL | null = null;
+  let collectorIsIn: string | undefined;
+  let lastCallId = STATUS_CALL;
+  let failure: unknown = null;
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleProbe(delay: number): void {
+    clearTimeout(probeTimer);
+    probeTimer = setTimeout(() => {
+      scheduleProbe(PROBE_RETRY_MS);
+      view.inject(probeScript);
+    }, delay);
+  }
+
+  function rejectCalls(reason: unknown): void {
+    calls.forEach((waiter) => waiter.reject(reason));
+    calls.clear();
+  }
+
+  function fail(reason: unknown): void {
+    failure ??= reason;
+    clearTimeout(probeTimer);
+    rejectCalls(failure);
+    statusWaiters.forEach((waiter) => waiter.reject(failure));
+  }
+
+  function onStatus(body: unknown): void {
+    scheduleProbe(PROBE_INTERVAL_MS);
+    const status = pageStatusSchema.safeParse(body).data;
+    // The blank first document and the engine's own error pages answer too.
+    if (!status || !parseWebUrl(status.url)) return;
+    if (status.overLimit) throw overLimit(status.overLimit);
+    if (latest?.documentId !== status.documentId) {
+      rejectCalls(new Navigated());
+      destination = null;
+    }
+    latest = status;
+    const waiters = statusWaiters;
+    statusWaiters = [];
+    waiters.forEach((waiter) => waiter.resolve(status));
+  }
+
+  function handle(event: WebViewEvent): void {
+    switch (event.type) {
+      case 'message': {
+        const delivery = receive(event.data);
+        if (!delivery) return;
+        if (delivery.callId === STATUS_CALL) return onStatus(delivery.body);
+        calls.get(delivery.callId)?.resolve(delivery.body);
+        calls.delete(delivery.callId);
+        return;
+      }
+      case 'navigation':
+        destination = parseWebUrl(event.url);
+        if (destination) origins.add(destination.origin);
+        return scheduleProbe(PROBE_INTERVAL_MS);
+      case 'download':
+        destination = null;
+        if (!latest) throw new PlainError('This address is not a web page (type: a download).');
+        return;
+      case 'error':
+        throw networkError(event.description, destination ?? new URL(url));
+      case 'crash':
+        throw new PlainError('The web engine stopped while loading this page. The page may need too much memory.');
+    }
+  }
+
+  const view = browser.openWebView({ url, earlyScript: `${watcher};true;` }, (event) => {
+    try {
+      if (!failure) handle(event);
+    } catch (error) {
+      fail(error);
+    }
+  });
+  scheduleProbe(PROBE_INTERVAL_MS);
+
+  return {
+    nextStatus: () =>
+      new Promise((resolve, reject) => (failure ? reject(failure) : statusWaiters.push({ resolve, reject }))),
+    isLeaving: () => destination !== null && withoutFragment(destination.href) !== withoutFragment(latest?.url ?? ''),
+    hasVisited: (address) => origins.has(parseWebUrl(address)?.origin ?? ''),
+    async call(method, schema, ...parameters) {
+      if (failure) throw failure;
+      const callId = ++lastCallId;
+      const reply = new Promise((resolve, reject) => calls.set(callId, { resolve, reject }));
+      const load = collectorIsIn === latest?.documentId ? '' : collector;
+      collectorIsIn = latest?.documentId;
+      const invocation = `pageCollector.${method}.apply(null,${JSON.stringify(parameters)})`;
+      const answer = `__pageWatcher.answer(${JSON.stringify(token)},${callId},function(){${load};return ${invocation}})`;
+      view.inject(`${watcher};${answer};true;`);
+      return unwrap(await reply, schema);
+    },
+    close() {
+      fail(new PlainError('The page was closed.'));
+      view.close();
+    },
+  };
+}

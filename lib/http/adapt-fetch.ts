@@ -1,0 +1,35 @@
+import type { Header } from '~/types/details';
+import type { Fetch } from '~/types/platform';
+
+/** Node puts the reason in `cause`, under a message that only says "fetch failed". */
+function withCause(error: unknown): never {
+  const cause = (error as { cause?: { code?: string; message?: string } }).cause;
+  throw cause?.code || cause?.message ? new Error(`${cause.code ?? ''} ${cause.message ?? ''}`.trim()) : error;
+}
+
+/** The Platform's `fetch` over a standard one, which phones and Node both have. */
+export function adaptFetch(standardFetch: (url: string, init: RequestInit) => Promise<Response>): Fetch {
+  return async ({ url, ...init }, signal) => {
+    const response = await standardFetch(url, { ...init, signal, redirect: 'manual', credentials: 'omit' }).catch(
+      withCause,
+    );
+    const headers: Header[] = [];
+    response.headers.forEach((value, name) => headers.push({ name, value }));
+
+    // Android reports a cut connection only once reading has begun, so the first read starts at once.
+    const reader = response.body?.getReader();
+    const readPiece = async (): Promise<Uint8Array | null> => (await reader?.read().catch(withCause))?.value ?? null;
+    let first: Promise<Uint8Array | null> | null = readPiece();
+    first.catch(() => undefined);
+
+    return {
+      status: response.status,
+      headers,
+      read() {
+        const piece = first ?? readPiece();
+        first = null;
+        return piece;
+      },
+    };
+  };
+}

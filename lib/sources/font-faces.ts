@@ -1,0 +1,96 @@
+import type { CssNode } from 'css-tree';
+import parse from 'css-tree/parser';
+import { parseWebUrl } from '~/lib/address/parse-url';
+import type { FontFace } from '~/types/details';
+import type { CollectedPage, StyleText } from '~/types/messages';
+
+const WEIGHT_NUMBERS: Record<string, string> = { normal: '400', bold: '700' };
+
+export interface StylesheetFonts {
+  faces: FontFace[];
+  imports: string[];
+}
+
+function childrenOf(node: CssNode | null | undefined): CssNode[] {
+  return node && 'children' in node && node.children ? node.children.toArray() : [];
+}
+
+function wordOf(node: CssNode): string {
+  if (node.type === 'Dimension') return node.value + node.unit;
+  if (node.type === 'Identifier') return node.name;
+  return node.type === 'String' || node.type === 'Number' || node.type === 'Url' ? node.value : '';
+}
+
+function tidy(face: FontFace): FontFace {
+  const weight = face.weight.toLowerCase() || 'normal';
+  return { ...face, weight: WEIGHT_NUMBERS[weight] ?? weight, style: face.style.toLowerCase() || 'normal' };
+}
+
+/** The first file that a current browser would take: old sheets list Internet Explorer's EOT first. */
+function fileOf(src: CssNode[], baseUrl: string): Pick<FontFace, 'sourceUrl' | 'format'> {
+  const files = src.flatMap((node, index) => {
+    if (node.type !== 'Url') return [];
+    const next = src[index + 1];
+    const declared = next?.type === 'Function' && next.name === 'format' ? childrenOf(next).map(wordOf)[0] : undefined;
+    const format = declared ?? /\.(woff2?|[ot]tf|eot|svg)(?:[?#]|$)/i.exec(node.value)?.[1]?.toLowerCase() ?? null;
+    return { sourceUrl: parseWebUrl(node.value, baseUrl)?.href ?? node.value, format };
+  });
+  const usable = files.find(({ format }) => format !== 'eot' && format !== 'embedded-opentype');
+  return usable ?? files[0] ?? { sourceUrl: null, format: null };
+}
+
+function faceOf(declarations: CssNode[], baseUrl: string): FontFace {
+  const values = new Map<string, CssNode[]>();
+  for (const node of declarations) {
+    if (node.type === 'Declaration') values.set(node.property.toLowerCase(), childrenOf(node.value));
+  }
+  const words = (property: string): string => (values.get(property) ?? []).map(wordOf).join(' ');
+  const file = fileOf(values.get('src') ?? [], baseUrl);
+  return tidy({ family: words('font-family'), weight: words('font-weight'), style: words('font-style'), ...file });
+}
+
+/** The faces that a stylesheet declares and the stylesheets that it imports. */
+export function readStylesheet({ css, baseUrl }: StyleText): StylesheetFonts {
+  const found: StylesheetFonts = { faces: [], imports: [] };
+
+  function visit(rule: CssNode): void {
+    if (rule.type !== 'Atrule') return;
+    const name = rule.name.toLowerCase();
+    if (name === 'font-face') {
+      found.faces.push(faceOf(childrenOf(rule.block), baseUrl));
+    } else if (name === 'import') {
+      const url = parseWebUrl(childrenOf(rule.prelude).map(wordOf)[0] ?? '', baseUrl);
+      if (url) found.imports.push(url.href);
+    } else {
+      childrenOf(rule.block).forEach(visit);
+    }
+  }
+
+  // Most sheets have neither, and parsing a large one is slow on a phone.
+  if (/@(font-face|import)/i.test(css)) childrenOf(parse(css, { parseRulePrelude: false })).forEach(visit);
+  return found;
+}
+
+/** The candidates that `known` lacks. One without a file adds nothing to a face of the same name, weight and style. */
+export function newFaces(known: FontFace[], candidates: FontFace[]): FontFace[] {
+  const seen = new Set<string>();
+  function isNew({ family, weight, style, sourceUrl }: FontFace): boolean {
+    const name = `${family.toLowerCase()}\n${weight}\n${style}\n`;
+    const fresh = !seen.has(name + (sourceUrl ?? ''));
+    seen.add(name).add(name + (sourceUrl ?? ''));
+    return fresh && family !== '';
+  }
+  known.forEach(isNew);
+  return candidates.filter(isNew);
+}
+
+/** The faces known from the page alone. */
+export function fontsOfPage(page: CollectedPage): FontFace[] {
+  const declared = page.fontRules.flatMap((rules) => readStylesheet(rules).faces);
+  return newFaces([], page.unreadStylesheets.length ? declared : [...declared, ...page.documentFonts.map(tidy)]);
+}
+
+/** The document's faces whose files may yet turn up in its cross-origin stylesheets. */
+export function fontsAwaitingStylesheets(page: CollectedPage): FontFace[] {
+  return page.unreadStylesheets.length ? page.documentFonts.map(tidy) : [];
+}

@@ -1,0 +1,33 @@
+// Messages from a page cross the native bridge as short strings: `token callId index count payload`.
+
+/** The call id under which a page reports its status. */
+export const STATUS_CALL = 0;
+const FRAME_LENGTH = 512 * 1024;
+
+export interface Frame {
+  token: string;
+  callId: number;
+  index: number;
+  count: number;
+  payload: string;
+}
+
+export function encodeFrames(token: string, callId: number, json: string): string[] {
+  const payloads: string[] = [];
+  for (let start = 0; start < json.length;) {
+    let end = start + FRAME_LENGTH;
+    // Native strings can't hold half of a surrogate pair.
+    if ((json.charCodeAt(end) & 0xfc00) === 0xdc00) end++;
+    payloads.push(json.slice(start, end));
+    start = end;
+  }
+  return payloads.map((payload, index) => `${token} ${callId} ${index} ${payloads.length} ${payload}`);
+}
+
+export function decodeFrame(message: string): Frame | null {
+  const head = /^(\S{1,64}) (\d{1,9}) (\d{1,9}) (\d{1,9}) /.exec(message);
+  if (!head) return null;
+  const [whole, token = '', callId, index, count] = head;
+  const payload = message.slice(whole.length);
+  return { token, callId: Number(callId), index: Number(index), count: Number(count), payload };
+}

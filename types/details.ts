@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { downloadFields, itemKeys } from './item';
+
+export const fontFaceSchema = z.object({
+  family: z.string(),
+  weight: z.string(),
+  style: z.string(),
+  sourceUrl: z.string().nullable(),
+  format: z.string().nullable(),
+});
+export type FontFace = z.infer<typeof fontFaceSchema>;
+
+export const fontItemSchema = fontFaceSchema.extend(itemKeys);
+export type FontItem = z.infer<typeof fontItemSchema>;
+
+export const collectedSourceSchema = z.object({
+  kind: z.enum(['css', 'js']),
+  url: z.string().nullable(),
+  sizeBytes: z.number().nullable(),
+  /** The text of an inline block. */
+  content: z.string().nullable(),
+});
+export type CollectedSource = z.infer<typeof collectedSourceSchema>;
+
+export const sourceFileSchema = collectedSourceSchema.extend({ ...itemKeys, ...downloadFields });
+export type SourceFile = z.infer<typeof sourceFileSchema>;
+
+export const collectedMetaSchema = z.object({
+  group: z.enum(['meta', 'openGraph', 'property']),
+  key: z.string(),
+  value: z.string(),
+});
+export type CollectedMeta = z.infer<typeof collectedMetaSchema>;
+
+export const metaItemSchema = collectedMetaSchema.extend(itemKeys);
+export type MetaItem = z.infer<typeof metaItemSchema>;
+
+export const headerSchema = z.object({ name: z.string(), value: z.string() });
+export type Header = z.infer<typeof headerSchema>;

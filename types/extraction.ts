@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { articleSchema } from './article';
+import { fontItemSchema, headerSchema, metaItemSchema, sourceFileSchema } from './details';
+import { imageItemSchema } from './image';
+import { linkItemSchema } from './link';
+
+/** The child rows of an extraction, by the field that lists them. */
+export const partSchemas = {
+  images: imageItemSchema,
+  links: linkItemSchema,
+  fonts: fontItemSchema,
+  sources: sourceFileSchema,
+  meta: metaItemSchema,
+};
+export type Part = keyof typeof partSchemas;
+export type PartItem<P extends Part> = z.infer<(typeof partSchemas)[P]>;
+export const PARTS = Object.keys(partSchemas) as Part[];
+
+export const extractionFieldsSchema = articleSchema.extend({
+  id: z.string(),
+  requestedUrl: z.string(),
+  finalUrl: z.string(),
+  statusCode: z.number(),
+  faviconUrl: z.string().nullable(),
+  /** The downloaded favicon, relative to the files folder. */
+  faviconPath: z.string().nullable(),
+  fetchedAt: z.string(),
+  partial: z.boolean(),
+  html: z.string(),
+  headers: z.array(headerSchema),
+  /** With `referrerPolicy`, lets later downloads ask as the page would have. */
+  userAgent: z.string(),
+  referrerPolicy: z.string(),
+  /** Cross-origin frames, whose pictures and links are not listed. */
+  unreadFrames: z.number(),
+  saved: z.boolean(),
+  tags: z.array(z.string()),
+  updatedAt: z.string(),
+  deleted: z.boolean(),
+});
+export type ExtractionFields = z.infer<typeof extractionFieldsSchema>;
+
+export const extractionSchema = extractionFieldsSchema.extend({
+  images: z.array(imageItemSchema),
+  links: z.array(linkItemSchema),
+  fonts: z.array(fontItemSchema),
+  sources: z.array(sourceFileSchema),
+  meta: z.array(metaItemSchema),
+});
+export type Extraction = z.infer<typeof extractionSchema>;
+
+/** New values for some fields of the child row with this id. */
+export type ItemPatch<P extends Part> = { id: string } & Partial<PartItem<P>>;
+
+/** An edit to one extraction, applied alike to a copy in memory and to the stored one. */
+export interface ExtractionEdit {
+  fields?: Partial<Omit<ExtractionFields, 'id'>>;
+  patch?: { [P in Part]?: ItemPatch<P>[] };
+  append?: { [P in Part]?: PartItem<P>[] };
+}

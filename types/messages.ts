@@ -1,0 +1,63 @@
+// What the scripts in a page tell the app. A page can forge any of it, so the app checks it all.
+import { z } from 'zod';
+import { articleSchema } from './article';
+import { collectedMetaSchema, collectedSourceSchema, fontFaceSchema } from './details';
+import { collectedImageSchema } from './image';
+import { PAGE_LIMITS } from './limits';
+import { collectedLinkSchema } from './link';
+
+export const pageStatusSchema = z.object({
+  /** Differs for each document that a view loads. */
+  documentId: z.string(),
+  url: z.string(),
+  phase: z.enum(['loading', 'interactive', 'complete']),
+  /** Whether the body has more text than an app shell or a notice does. */
+  hasContent: z.boolean(),
+  isBlank: z.boolean(),
+  hasScripts: z.boolean(),
+  /** The page's scripts ran before the watcher did, so work that they began is unknown. */
+  watchedLate: z.boolean(),
+  /** Requests, timers and scripts that may still add content. */
+  pendingWork: z.number(),
+  /** Rises whenever work ends or the content grows. */
+  activity: z.number(),
+  /** Whether scripts have added content since the document was parsed. */
+  grewByScript: z.boolean(),
+  /** The delay of a refresh tag that leads to another address. */
+  refreshSeconds: z.number().nullable(),
+  overLimit: z.enum(PAGE_LIMITS).nullable(),
+});
+export type PageStatus = z.infer<typeof pageStatusSchema>;
+
+/** CSS text with the address that its relative addresses resolve against. */
+const styleTextSchema = z.object({ css: z.string(), baseUrl: z.string() });
+export type StyleText = z.infer<typeof styleTextSchema>;
+
+export const collectedPageSchema = articleSchema.extend({
+  url: z.string(),
+  contentType: z.string(),
+  html: z.string(),
+  faviconUrl: z.string().nullable(),
+  userAgent: z.string(),
+  referrerPolicy: z.string().nullable(),
+  documentCookie: z.string(),
+  unreadFrames: z.number(),
+  images: z.array(collectedImageSchema),
+  links: z.array(collectedLinkSchema),
+  sources: z.array(collectedSourceSchema),
+  meta: z.array(collectedMetaSchema),
+  /** The `@font-face` rules of the stylesheets that the page may read. */
+  fontRules: z.array(styleTextSchema),
+  /** The cross-origin stylesheets that it may not. */
+  unreadStylesheets: z.array(z.string()),
+  /** Every face that the document knows, also those that scripts added. They have no address. */
+  documentFonts: z.array(fontFaceSchema),
+});
+export type CollectedPage = z.infer<typeof collectedPageSchema>;
+
+export const replySchema = z.union([
+  z.object({ overLimit: z.enum(PAGE_LIMITS) }),
+  z.object({ error: z.string() }),
+  z.object({ value: z.unknown() }),
+]);
+export type Reply = z.infer<typeof replySchema>;

@@ -1,0 +1,96 @@
+// The device's services. Adapters only translate: every decision is made in lib/.
+import type { Header } from './details';
+
+export type WebViewEvent =
+  | { type: 'message'; data: string }
+  /** The main frame began to load this address, or changed its history to it. */
+  | { type: 'navigation'; url: string }
+  /** A navigation turned out to be a download, which was refused. */
+  | { type: 'download' }
+  | { type: 'error'; description: string }
+  | { type: 'crash' };
+
+export interface WebViewOptions {
+  url: string;
+  /** Runs before the page's own scripts where the engine can, otherwise later. */
+  earlyScript: string;
+}
+
+export interface WebViewHandle {
+  /** Runs a script in the main frame's own world. It may be lost while a document is being replaced. */
+  inject(script: string): void;
+  close(): void;
+}
+
+export interface HttpRequest {
+  url: string;
+  method: 'GET' | 'HEAD' | 'POST' | 'DELETE';
+  headers: Record<string, string>;
+  body?: string;
+}
+
+export interface HttpResponse {
+  status: number;
+  /** Names are lower-case. Repeats may be joined by commas. */
+  headers: Header[];
+  /** The next piece of the decoded body, or null at its end. Rejects if the connection is cut. */
+  read(): Promise<Uint8Array | null>;
+}
+
+/** One request, with no redirects followed and no cookies added. Aborting the signal ends the transfer. */
+export type Fetch = (request: HttpRequest, signal: AbortSignal) => Promise<HttpResponse>;
+
+export type SqlValue = string | number | null;
+
+/** One connection to the app's SQLite file. */
+export interface Sql {
+  /** Runs statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  /** Runs one statement and returns its rows, if it has any. */
+  query<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface FileEntry {
+  name: string;
+  isFolder: boolean;
+  bytes: number;
+}
+
+/** The app's files folder. Paths are relative to it, with `/` between their parts. */
+export interface Files {
+  /** Adds bytes to the end of a file, creating it and its folders if need be. */
+  append(path: string, bytes: Uint8Array): Promise<void>;
+  /** Reads up to `length` bytes, or the rest of the file. */
+  read(path: string, offset?: number, length?: number): Promise<Uint8Array>;
+  /** Replaces whatever is at `to`, creating its folders if need be. */
+  move(from: string, to: string): Promise<void>;
+  /** Removes a file, or a folder with all in it. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  /** What a folder holds, or nothing if it is missing. */
+  list(folder: string): Promise<FileEntry[]>;
+  /** An address from which the app's own views can show the file. */
+  uri(path: string): string;
+}
+
+/** The built scripts that run inside a page. */
+export interface PageScripts {
+  watcher: string;
+  collector: string;
+}
+
+/** What extracting a page needs. */
+export interface Browser {
+  scripts: PageScripts;
+  openWebView(options: WebViewOptions, onEvent: (event: WebViewEvent) => void): WebViewHandle;
+  /** The User-Agent that web views send. */
+  userAgent(): Promise<string>;
+  fetch: Fetch;
+  randomId(): string;
+}
+
+export interface Platform extends Browser {
+  sql: Sql;
+  files: Files;
+  /** Prints a document that needs no network to a PDF in the files folder. */
+  printToPdf(html: string, path: string): Promise<void>;
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const TIMEOUT_SECONDS = { min: 10, max: 60, default: 30 };
+
+/** Each field falls back on its own, so one unreadable value never resets the others. */
+export const settingsSchema = z.object({
+  appearance: z.enum(['light', 'dark', 'system']).catch('system'),
+  accent: z
+    .string()
+    .regex(/^#[0-9a-f]{6}$/)
+    .catch('#18181b'),
+  iconName: z.string().catch('Default'),
+  lockEnabled: z.boolean().catch(false),
+  syncEnabled: z.boolean().catch(false),
+  lastSyncAt: z.string().nullable().catch(null),
+  defaultFormat: z.enum(['plain', 'markdown']).catch('plain'),
+  autoDownloadImages: z.boolean().catch(true),
+  timeoutSec: z.int().min(TIMEOUT_SECONDS.min).max(TIMEOUT_SECONDS.max).catch(TIMEOUT_SECONDS.default),
+  batchAutoSave: z.boolean().catch(false),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
