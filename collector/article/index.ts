@@ -1,4 +1,5 @@
 import type { Article } from '~/types/article';
+import { forgetVisibility } from '../dom/visibility';
 import { writeArticle } from '../writing';
 import { selectArticle } from './select';
 
@@ -9,6 +10,7 @@ export interface ReadArticle {
 }
 
 export function readArticle(): ReadArticle {
+  forgetVisibility();
   const selection = selectArticle();
   const { includes, ...written } = writeArticle(selection);
   const author = document.querySelector<HTMLMetaElement>('meta[name="author"]')?.content || null;

@@ -1,8 +1,61 @@
-const NEVER_READ = new Set(['script', 'style', 'noscript', 'template', 'head', 'meta', 'link']);
+import { flatParent } from './flat-tree';
+import { isFolded } from './folded';
 
-/** Whether a reader sees nothing of this element, given that its parent is seen. */
+const NEVER_READ = new Set(['script', 'style', 'noscript', 'template', 'head', 'title', 'meta', 'link', 'datalist']);
+/** Known by name too, for when the stylesheet that hides them did not load. */
+const SCREEN_READER_CLASS =
+  /(^|\s)(sr-only|(u-)?visually-?hidden|screen-reader-text|show-for-sr|element-invisible)(\s|$)/i;
+/** Animation libraries hide content until it is scrolled to. */
+const AWAITS_SCROLL_CLASS = /(^|\s)(wow|elementor-invisible)(\s|$)|animat|reveal|fade-?(in|up)/i;
+const FAR_OFF_SCREEN_PX = -900;
+
+/** The computed display of each element asked about, or `none` for one that is hidden in any way. */
+let displays = new WeakMap<Element, string>();
+
+/** Call it before each reading of a page, which may have changed since the last. */
+export function forgetVisibility(): void {
+  displays = new WeakMap();
+}
+
+function isClippedAway(style: CSSStyleDeclaration): boolean {
+  if (/^rect\(([01]px,? ?){4}\)$/.test(style.clip) || /^inset\((50|100)%\)$/.test(style.clipPath)) return true;
+  if (parseFloat(style.left) < FAR_OFF_SCREEN_PX && parseFloat(style.left) + parseFloat(style.width) < 0) return true;
+  return style.overflow === 'hidden' && parseFloat(style.width) <= 1 && parseFloat(style.height) <= 1;
+}
+
+/** Visibility is inherited, so only the element that turns it off counts. */
+function turnsInvisible(element: Element, className: string): boolean {
+  const parent = flatParent(element);
+  return !!parent && getComputedStyle(parent).visibility === 'visible' && !AWAITS_SCROLL_CLASS.test(className);
+}
+
+function readDisplay(element: Element): string {
+  const tag = element.localName;
+  if (NEVER_READ.has(tag)) return 'none';
+  // Pages hide their whole body until a script is ready, and that script may never come.
+  if (tag === 'body' || tag === 'html') return 'block';
+  const style = getComputedStyle(element);
+  const { display } = style;
+  if (display === 'none') return isFolded(element) ? 'block' : 'none';
+  const className = element.getAttribute('class') ?? '';
+  if (className && SCREEN_READER_CLASS.test(className)) return 'none';
+  if (style.visibility !== 'visible' && turnsInvisible(element, className) && !isFolded(element)) return 'none';
+  // A positioned element is never inline, which saves a question to the browser.
+  if (display !== 'inline' && style.position === 'absolute' && isClippedAway(style)) return 'none';
+  return display;
+}
+
+/** The element's computed `display`, remembered: `none` if it is hidden, and `block` for a folded section. */
+export function displayOf(element: Element): string {
+  let display = displays.get(element);
+  if (display === undefined) displays.set(element, (display = readDisplay(element)));
+  return display;
+}
+
+/**
+ * Whether a reader sees nothing of this element, given that its parent is seen. Text for screen readers alone is
+ * hidden. Sections that the reader can open are not, and `aria-hidden` hides nothing from the eye.
+ */
 export function isHidden(element: Element): boolean {
-  if (NEVER_READ.has(element.localName)) return true;
-  const { display, visibility } = getComputedStyle(element);
-  return display === 'none' || visibility === 'hidden';
+  return displayOf(element) === 'none';
 }

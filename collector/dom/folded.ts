@@ -1,0 +1,26 @@
+// Accordions and tabs hide text that belongs to the page as much as a closed <details> does.
+
+const PANEL_NAME = /accordion|collaps|tab-?(pane|content)|tabs?[-_]+panel|faq|toggle-content|spoiler/i;
+const NOT_A_PANEL_NAME = /menu|nav|modal|dialog|drop-?down|search|pop-?(up|over)|tooltip|drawer|cart|filter|share/i;
+const FURNITURE = 'nav, header, footer, dialog, [role="navigation"], [role="banner"], [role="dialog"], [role="menu"]';
+const OPENER = '[aria-expanded="false"]';
+
+function hasOpener(element: Element): boolean {
+  const before = element.previousElementSibling;
+  const opener = before?.matches(OPENER) ? before : before?.querySelector(`:scope > ${OPENER}`);
+  if (!opener || opener.matches('[aria-haspopup]:not([aria-haspopup="false"])')) return false;
+  return (opener.getAttribute('aria-controls') ?? element.id) === element.id;
+}
+
+/** Whether an element that isn't drawn is a section that the reader can open in place. */
+export function isFolded(element: Element): boolean {
+  if (element.getAttribute('hidden')?.toLowerCase() === 'until-found') return true;
+  const name = `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`;
+  if (NOT_A_PANEL_NAME.test(name)) return false;
+  const isPanel = element.getAttribute('role') === 'tabpanel' || PANEL_NAME.test(name) || hasOpener(element);
+  return isPanel && !element.closest(FURNITURE) && !isNarrowOrWideCopy(name);
+}
+
+function isNarrowOrWideCopy(name: string): boolean {
+  return /mobile|desktop|tablet|(^|\s)((sm|md|lg|xl):|d-(none|sm|md|lg)|hidden-|visible-)/i.test(name);
+}
