@@ -3,10 +3,10 @@
 import pLimit from 'p-limit';
 import { validateAddress } from '~/lib/address/validate';
 import { messageOf } from '~/lib/errors';
-import { applyEdit } from '~/lib/extraction/edit';
+import { applyEdit, bufferEdits } from '~/lib/extraction/edit';
 import { extractPage } from '~/lib/extraction/extract-page';
 import { fillDetails } from '~/lib/extraction/fill-details';
-import type { Extraction, ExtractionEdit } from '~/types/extraction';
+import type { Extraction } from '~/types/extraction';
 import { readCommandLine, USAGE, type CommandLine } from './command-line';
 import { createDesktopBrowser } from './services/browser';
 
@@ -21,8 +21,9 @@ async function extractOne(address: string, { timeoutSec, format }: CommandLine):
   try {
     const result = await extractPage(browser, address, { timeoutSec });
     let { extraction } = result;
-    const onEdit = (edit: ExtractionEdit): void => void (extraction = applyEdit(extraction, edit));
-    if (format === 'json') await fillDetails(browser.fetch, result, { onEdit });
+    const edits = bufferEdits((edit) => void (extraction = applyEdit(extraction, edit)));
+    if (format === 'json') await fillDetails(browser.fetch, result, { onEdit: edits.add });
+    await edits.flush();
     return extraction;
   } catch (error) {
     return { requestedUrl: validateAddress(address).url ?? address, error: messageOf(error) };

@@ -16,7 +16,7 @@ export type FontItem = z.infer<typeof fontItemSchema>;
 export const collectedSourceSchema = z.object({
   kind: z.enum(['css', 'js']),
   url: z.string().nullable(),
-  sizeBytes: z.number().nullable(),
+  sizeBytes: z.int().nullable(),
   /** The text of an inline block. */
   content: z.string().nullable(),
 });
@@ -37,3 +37,10 @@ export type MetaItem = z.infer<typeof metaItemSchema>;
 
 export const headerSchema = z.object({ name: z.string(), value: z.string() });
 export type Header = z.infer<typeof headerSchema>;
+
+/** In the order in which they are shown. */
+export const META_GROUP_NAMES: Record<CollectedMeta['group'], string> = {
+  property: 'Page',
+  openGraph: 'Open Graph',
+  meta: 'Meta tags',
+};

@@ -20,7 +20,7 @@ export const extractionFieldsSchema = articleSchema.extend({
   id: z.string(),
   requestedUrl: z.string(),
   finalUrl: z.string(),
-  statusCode: z.number(),
+  statusCode: z.int(),
   faviconUrl: z.string().nullable(),
   /** The downloaded favicon, relative to the files folder. */
   faviconPath: z.string().nullable(),
@@ -32,13 +32,25 @@ export const extractionFieldsSchema = articleSchema.extend({
   userAgent: z.string(),
   referrerPolicy: z.string(),
   /** Cross-origin frames, whose pictures and links are not listed. */
-  unreadFrames: z.number(),
+  unreadFrames: z.int(),
   saved: z.boolean(),
   tags: z.array(z.string()),
   updatedAt: z.string(),
   deleted: z.boolean(),
 });
 export type ExtractionFields = z.infer<typeof extractionFieldsSchema>;
+
+/** The large fields, which are stored apart and stay out of lists. */
+export const BODY_FIELDS = {
+  headers: true,
+  articleText: true,
+  articleMarkdown: true,
+  pageText: true,
+  html: true,
+} as const;
+
+export const summarySchema = extractionFieldsSchema.omit(BODY_FIELDS);
+export type ExtractionSummary = z.infer<typeof summarySchema>;
 
 export const extractionSchema = extractionFieldsSchema.extend({
   images: z.array(imageItemSchema),
@@ -48,6 +60,9 @@ export const extractionSchema = extractionFieldsSchema.extend({
   meta: z.array(metaItemSchema),
 });
 export type Extraction = z.infer<typeof extractionSchema>;
+
+/** Fields, of an extraction or its rows, that describe this device's downloads. They don't sync or count as a change. */
+export const LOCAL_FIELDS = ['faviconPath', 'localPath', 'downloadError', 'bytes'] as const;
 
 /** New values for some fields of the child row with this id. */
 export type ItemPatch<P extends Part> = { id: string } & Partial<PartItem<P>>;

@@ -8,8 +8,8 @@ const imageVariantSchema = z.object({ src: z.string(), width: z.number().nullabl
 
 export const collectedImageSchema = z.object({
   src: z.string(),
-  width: z.number().nullable(),
-  height: z.number().nullable(),
+  width: z.int().nullable(),
+  height: z.int().nullable(),
   alt: z.string().nullable(),
   kind: z.enum(IMAGE_KINDS),
   inArticle: z.boolean(),
@@ -24,6 +24,6 @@ export const imageItemSchema = collectedImageSchema.extend({
   ...itemKeys,
   ...downloadFields,
   format: z.string().nullable(),
-  bytes: z.number().nullable(),
+  bytes: z.int().nullable(),
 });
 export type ImageItem = z.infer<typeof imageItemSchema>;

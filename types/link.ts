@@ -7,7 +7,7 @@ export const collectedLinkSchema = z.object({
   internal: z.boolean(),
   type: z.enum(['web', 'fragment', 'mailto', 'tel', 'javascript', 'other']),
   rel: z.string().nullable(),
-  count: z.number(),
+  count: z.int(),
   inArticle: z.boolean(),
 });
 export type CollectedLink = z.infer<typeof collectedLinkSchema>;

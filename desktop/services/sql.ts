@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import type { Sql, SqlValue } from '~/types/platform';
 
 export function openSqlite(path: string): Sql & { close(): void } {
-  mkdirSync(dirname(path), { recursive: true });
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
   const connection = new Sqlite(path);
   return {
     exec: async (script) => void connection.exec(script),

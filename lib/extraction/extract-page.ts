@@ -6,7 +6,7 @@ import { pageCookies, type Cookie } from '~/lib/http/cookies';
 import type { PageAccess } from '~/lib/http/request';
 import { fontsAwaitingStylesheets } from '~/lib/sources/font-faces';
 import type { FontFace } from '~/types/details';
-import type { Extraction } from '~/types/extraction';
+import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Browser } from '~/types/platform';
 import { assemble } from './assemble';
 import { requestHead, requirePage } from './direct-request';
@@ -17,6 +17,8 @@ export type Stage = (typeof STAGES)[number];
 
 export interface ExtractOptions {
   timeoutSec: number;
+  /** The extraction's id, for a caller that needs it beforehand. */
+  id?: string;
   signal?: AbortSignal;
   onStage?(stage: Stage): void;
   /** Gets an early result, under the final one's id, if the page has its article well before it settles. */
@@ -31,7 +33,7 @@ export interface PageResult {
   unreadFonts: { stylesheets: string[]; faces: FontFace[] };
 }
 
-export function accessOf(extraction: Extraction, cookies: Cookie[]): PageAccess {
+export function accessOf(extraction: ExtractionSummary, cookies: Cookie[]): PageAccess {
   const { finalUrl, userAgent, referrerPolicy } = extraction;
   return { pageUrl: finalUrl, userAgent, referrerPolicy, cookies };
 }
@@ -41,7 +43,7 @@ export async function extractPage(browser: Browser, address: string, options: Ex
   const { signal, onStage, onProvisional } = options;
   const { url, error } = validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
-  const origin = { id: browser.randomId(), requestedUrl: url, fetchedAt: new Date().toISOString() };
+  const origin = { id: options.id ?? browser.randomId(), requestedUrl: url, fetchedAt: new Date().toISOString() };
   const timeoutMs = options.timeoutSec * 1000;
   const deadline = Date.now() + timeoutMs;
 

@@ -1,0 +1,8 @@
+import { parseWebUrl } from '~/lib/address/parse-url';
+import type { SourceFile } from '~/types/details';
+
+export function sourceName({ kind, url }: Pick<SourceFile, 'kind' | 'url'>): string {
+  const address = url === null ? null : parseWebUrl(url);
+  if (!address) return kind === 'css' ? 'Inline style' : 'Inline script';
+  return address.pathname.split('/').filter(Boolean).pop() ?? address.hostname;
+}

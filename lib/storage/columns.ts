@@ -1,0 +1,46 @@
+// Maps the fields of a zod schema to columns: `inArticle` is `in_article`, booleans are 0 or 1, lists and objects JSON.
+import { z } from 'zod';
+import type { SqlValue } from '~/types/platform';
+
+type Values = Record<string, unknown>;
+
+export interface Columns<Row> {
+  fields: string[];
+  /** For SELECT, with each column named as its field. */
+  selection: string;
+  /** Turns a row as `selection` gives it into the schema's type, in place. */
+  decode(row: Values): Row;
+}
+
+export function columnOf(field: string): string {
+  return `"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
+}
+
+export function toSqlValue(value: unknown): SqlValue {
+  // iOS cuts text at a NUL.
+  if (typeof value === 'string') return value.includes('\0') ? value.replaceAll('\0', '') : value;
+  if (typeof value === 'boolean') return Number(value);
+  if (typeof value === 'number') return value;
+  return value === null || value === undefined ? null : JSON.stringify(value);
+}
+
+export function columnsOf<Schema extends z.ZodObject>(schema: Schema): Columns<z.infer<Schema>> {
+  const fields = Object.keys(schema.shape);
+  const fieldsOfType = (...types: string[]): string[] =>
+    fields.filter((field) => {
+      const declared: z.ZodType = schema.shape[field];
+      return types.includes((declared instanceof z.ZodNullable ? (declared.unwrap() as z.ZodType) : declared).type);
+    });
+  const booleans = fieldsOfType('boolean');
+  const documents = fieldsOfType('array', 'object');
+
+  return {
+    fields,
+    selection: fields.map((field) => `${columnOf(field)} AS "${field}"`).join(', '),
+    decode(row) {
+      for (const field of booleans) row[field] = row[field] === 1;
+      for (const field of documents) row[field] = JSON.parse((row[field] as string | null) ?? 'null');
+      return row as z.infer<Schema>;
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import pLimit from 'p-limit';
+import { messageOf, PlainError } from '~/lib/errors';
+import type { Sql } from '~/types/platform';
+import { MIGRATIONS } from './migrations';
+
+/** The one connection, behind one queue: phones' SQLite lets overlapping transactions roll each other back. */
+export interface Database {
+  /** Rejects if the database can't be opened, as does every other call then. */
+  ready: Promise<void>;
+  /** Runs `work` with no other query in between. It must use the `sql` that it is given. */
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Like `read`, and all of its changes land or none do. */
+  transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+}
+
+export function explainFullDisk(error: unknown): unknown {
+  const isFull = /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space/i.test(messageOf(error));
+  return isFull ? new PlainError('This device is out of storage. Free some space and try again.') : error;
+}
+
+async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promise<T> {
+  try {
+    await sql.exec('BEGIN IMMEDIATE');
+    const result = await work(sql);
+    await sql.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After some failures SQLite has already rolled back.
+    await sql.exec('ROLLBACK').catch(() => undefined);
+    throw explainFullDisk(error);
+  }
+}
+
+async function migrate(sql: Sql): Promise<void> {
+  const [stored] = await sql.query<{ user_version: number }>('PRAGMA user_version');
+  const version = stored?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new PlainError('Your library was saved by a newer version of Page Extractor. Update the app to open it.');
+  }
+  await sql.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  for (const [index, script] of MIGRATIONS.entries()) {
+    if (index >= version) await inTransaction(sql, () => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+  }
+}
+
+export function openDatabase(sql: Sql): Database {
+  const queue = pLimit(1);
+  const ready = migrate(sql);
+  ready.catch(() => undefined);
+  const read = <T>(work: (sql: Sql) => Promise<T>): Promise<T> => queue(() => ready.then(() => work(sql)));
+  return { ready, read, transaction: (work) => read(() => inTransaction(sql, work)) };
+}

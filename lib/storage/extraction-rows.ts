@@ -1,0 +1,82 @@
+// An extraction as rows. Each function takes the `sql` of a transaction or read that the caller holds.
+import { domainOf } from '~/lib/address/parse-url';
+import { maskCookies } from '~/lib/http/cookies';
+import {
+  BODY_FIELDS,
+  extractionFieldsSchema,
+  PARTS,
+  partSchemas,
+  summarySchema,
+  type Extraction,
+  type ExtractionEdit,
+  type Part,
+  type PartItem,
+} from '~/types/extraction';
+import type { Sql } from '~/types/platform';
+import { columnsOf, type Columns } from './columns';
+import { insertRow, insertRows, updateRow } from './rows';
+
+type Values = Record<string, unknown>;
+
+export const summaryColumns = columnsOf(summarySchema);
+const bodyColumns = columnsOf(extractionFieldsSchema.pick(BODY_FIELDS));
+const partColumns = Object.fromEntries(PARTS.map((part) => [part, columnsOf(partSchemas[part])])) as {
+  [P in Part]: Columns<PartItem<P>>;
+};
+
+function pick(values: Values, { fields }: { fields: string[] }): Values {
+  return Object.fromEntries(fields.flatMap((field) => (values[field] === undefined ? [] : [[field, values[field]]])));
+}
+
+async function insertItems(sql: Sql, part: Part, items: Values[], firstPosition: number): Promise<void> {
+  const { fields } = partColumns[part];
+  const rows = items.map((item, index) => [firstPosition + index, ...fields.map((field) => item[field])]);
+  await insertRows(sql, part, ['position', ...fields], rows);
+}
+
+/** Cookie values are masked here, so that nothing read back from storage can hold one. */
+export async function insertExtraction(sql: Sql, extraction: Extraction): Promise<void> {
+  const { id, finalUrl, headers } = extraction;
+  await insertRow(sql, 'extractions', { ...pick(extraction, summaryColumns), domain: domainOf(finalUrl) });
+  await insertRow(sql, 'bodies', { ...pick(extraction, bodyColumns), extractionId: id, headers: maskCookies(headers) });
+  for (const part of PARTS) await insertItems(sql, part, extraction[part], 0);
+}
+
+export async function selectItems<P extends Part>(sql: Sql, id: string, part: P): Promise<PartItem<P>[]> {
+  const { selection, decode } = partColumns[part];
+  const rows = await sql.query<Values>(`SELECT ${selection} FROM ${part} WHERE extraction_id = ? ORDER BY position`, [
+    id,
+  ]);
+  return rows.map(decode);
+}
+
+export async function selectExtraction(sql: Sql, id: string): Promise<Extraction | null> {
+  const [row] = await sql.query<Values>(
+    `SELECT ${summaryColumns.selection}, ${bodyColumns.selection}
+     FROM extractions JOIN bodies ON extraction_id = id WHERE id = ?`,
+    [id],
+  );
+  if (!row) return null;
+  for (const part of PARTS) row[part] = await selectItems(sql, id, part);
+  return bodyColumns.decode(summaryColumns.decode(row)) as Extraction;
+}
+
+export async function updateExtraction(
+  sql: Sql,
+  id: string,
+  { fields = {}, patch, append }: ExtractionEdit,
+): Promise<void> {
+  await updateRow(sql, 'extractions', { id }, pick(fields, summaryColumns));
+  await updateRow(sql, 'bodies', { extractionId: id }, pick(fields, bodyColumns));
+  for (const part of PARTS) {
+    for (const { id: itemId, ...values } of patch?.[part] ?? []) {
+      await updateRow(sql, part, { extractionId: id, id: itemId }, pick(values, partColumns[part]));
+    }
+    if (!append?.[part]) continue;
+    const [stored] = await sql.query<{ count: number }>(
+      `SELECT count(*) AS count FROM ${part} WHERE extraction_id = ?`,
+      [id],
+    );
+    await insertItems(sql, part, append[part], stored?.count ?? 0);
+  }
+}

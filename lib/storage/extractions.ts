@@ -1,0 +1,43 @@
+// Stored extractions. Each function here is one transaction, and announces its change once that has landed.
+import type { Device } from '~/lib/device';
+import { LOCAL_FIELDS, type Extraction, type ExtractionEdit } from '~/types/extraction';
+import { selectExtraction, updateExtraction } from './extraction-rows';
+import { itemFolder } from './paths';
+
+const NOT_A_CHANGE: readonly string[] = ['id', ...LOCAL_FIELDS];
+
+export async function readExtraction({ db }: Device, id: string): Promise<Extraction | null> {
+  return db.read((sql) => selectExtraction(sql, id));
+}
+
+function changesRecord({ fields = {}, patch = {}, append = {} }: ExtractionEdit): boolean {
+  const edited = [fields, ...Object.values<object[]>(patch).flat()].flatMap(Object.keys);
+  return Object.keys(append).length > 0 || edited.some((field) => !NOT_A_CHANGE.includes(field));
+}
+
+/** Now, or just after `previous` if the clock is behind it, so that a change always wins over what it changed. */
+export function timeAfter(previous: string): string {
+  return new Date(Math.max(Date.now(), Date.parse(previous) + 1)).toISOString();
+}
+
+/** Stores an edit, moving `updatedAt` on unless it only concerns downloads. False if the extraction is gone. */
+export async function editExtraction(device: Device, id: string, edit: ExtractionEdit): Promise<boolean> {
+  const stamped = await device.db.transaction(async (sql) => {
+    const [row] = await sql.query<{ updated_at: string }>('SELECT updated_at FROM extractions WHERE id = ?', [id]);
+    if (!row) return null;
+    const updatedAt = changesRecord(edit) ? timeAfter(row.updated_at) : row.updated_at;
+    const full = { ...edit, fields: { ...edit.fields, updatedAt } };
+    await updateExtraction(sql, id, full);
+    return full;
+  });
+  if (stamped) device.announce({ type: 'edited', id, edit: stamped });
+  return stamped !== null;
+}
+
+/** Drops what is left of an extraction whose rows have been deleted: its work in progress, its cookies and its files. */
+export async function forgetExtraction(device: Device, id: string): Promise<void> {
+  device.live.get(id)?.stopDetails();
+  device.live.delete(id);
+  device.announce({ type: 'removed', id });
+  await device.platform.files.remove(itemFolder(id));
+}
