@@ -1,0 +1,45 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Library from 'lucide-react-native/icons/library';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '~/components/theme/use-theme';
+import { Icon } from '~/components/ui/icon';
+
+const TABS = [
+  { name: 'index', title: 'Extract', icon: ScanText },
+  { name: 'batch', title: 'Batch', icon: ListChecks },
+  { name: 'library', title: 'Library', icon: Library },
+  { name: 'settings', title: 'Settings', icon: Settings },
+];
+
+export default function TabsLayout(): ReactElement {
+  const { color } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: color('muted-foreground'),
+        tabBarLabelStyle: { fontFamily: 'Inter', fontSize: 12, lineHeight: 16, fontWeight: '500' },
+        tabBarStyle: { height: 42 + 16 * fontScale + bottom },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => <Icon as={icon} size={22} tone={focused ? 'primary' : 'muted-foreground'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

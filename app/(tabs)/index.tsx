@@ -1,0 +1,1 @@
+export { ExtractScreen as default } from '~/components/extract/extract-screen';

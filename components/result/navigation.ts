@@ -1,0 +1,18 @@
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { startRun } from '~/stores/runs';
+import { showFailure } from '../ui/toasts';
+
+export function showResult(id: string): void {
+  router.push({ pathname: '/result/[id]', params: { id } });
+}
+
+/** Starts extracting a validated address. The route holds only an id, so no link from outside can start a request. */
+export function extractAndShow(url: string): void {
+  showResult(startRun(url));
+}
+
+/** Hands an address to the device's browser, or to the app for its scheme. The caller vouches for the scheme. */
+export function openOutside(url: string): void {
+  openURL(url).catch(showFailure);
+}

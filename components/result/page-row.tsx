@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type PressableProps } from 'react-native';
+import { domainOf } from '~/lib/address/parse-url';
+import { formatDate } from '~/lib/text/format';
+import type { ExtractionSummary } from '~/types/extraction';
+import { Favicon } from '../images/favicon';
+import { CardButton } from '../ui/card';
+import { classes } from '../ui/classes';
+import { Text } from '../ui/text';
+import { showResult } from './navigation';
+
+export interface PageRowProps extends Omit<PressableProps, 'children'> {
+  page: ExtractionSummary;
+  trailing?: ReactNode;
+  /** Further lines, under the domain and date. */
+  children?: ReactNode;
+}
+
+/** A stored extraction in a list. Pressing it opens its Result. */
+export function PageRow({ page, trailing, children, className, ...props }: PageRowProps): ReactElement {
+  return (
+    <CardButton
+      accessibilityHint="Opens the result"
+      className={classes('flex-row items-center gap-3', className)}
+      onPress={() => showResult(page.id)}
+      {...props}
+    >
+      <Favicon page={page} />
+      <View className="flex-1 gap-0.5">
+        <Text className="font-medium" numberOfLines={1}>
+          {page.title}
+        </Text>
+        <Text variant="detail" numberOfLines={1}>
+          {domainOf(page.finalUrl)} · {formatDate(page.fetchedAt)}
+        </Text>
+        {children}
+      </View>
+      {trailing}
+    </CardButton>
+  );
+}

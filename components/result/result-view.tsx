@@ -1,0 +1,92 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Stage } from '~/lib/extraction/extract-page';
+import type { Extraction, Part } from '~/types/extraction';
+import { ArticleSection } from '../article/article-section';
+import { ImagesSection } from '../images/images-section';
+import { SaveButton } from '../library/save-button';
+import { LinksSection } from '../links/links-section';
+import { ShareDialog } from '../share/share-dialog';
+import { Button } from '../ui/button';
+import { ScreenScroll, StackScreen } from '../ui/screen';
+import { Skeleton } from '../ui/skeleton';
+import { Tabs } from '../ui/tabs';
+import { FontsSection } from './fonts-section';
+import { HeadersSection } from './headers-section';
+import { HtmlSection } from './html-section';
+import { MetadataSection } from './metadata-section';
+import { openOutside } from './navigation';
+import { ResultHeader } from './result-header';
+import type { SectionProps } from './section';
+import { SourcesSection } from './sources-section';
+import { StageLine } from './stage-line';
+
+const SECTIONS = {
+  Article: { Body: ArticleSection, counts: null },
+  Images: { Body: ImagesSection, counts: 'images' },
+  Links: { Body: LinksSection, counts: 'links' },
+  Fonts: { Body: FontsSection, counts: 'fonts' },
+  Sources: { Body: SourcesSection, counts: 'sources' },
+  Metadata: { Body: MetadataSection, counts: null },
+  Headers: { Body: HeadersSection, counts: null },
+  HTML: { Body: HtmlSection, counts: null },
+} satisfies Record<string, { Body: ComponentType<SectionProps>; counts: Part | null }>;
+
+type SectionName = keyof typeof SECTIONS;
+
+/** On a lower screen, such as a phone on its side, the header would leave no room to read. */
+const LEAST_HEIGHT_FOR_HEADER = 440;
+
+export interface ResultViewProps {
+  extraction: Extraction;
+  /** Set while the result is provisional. */
+  stage: Stage | null;
+}
+
+export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
+  const [section, setSection] = useState<SectionName>('Article');
+  const [sharing, setSharing] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const hasHeader = height / fontScale >= LEAST_HEIGHT_FOR_HEADER;
+  const provisional = stage !== null;
+  const { Body } = SECTIONS[section];
+  const choices = Object.entries(SECTIONS).map(([name, { counts }]) => ({
+    value: name as SectionName,
+    label: name,
+    count: counts && !provisional ? extraction[counts].length : undefined,
+  }));
+
+  const actions = (
+    <>
+      <SaveButton extraction={extraction} />
+      <Button
+        label="Open in Browser"
+        icon={ExternalLink}
+        variant="ghost"
+        size="icon"
+        onPress={() => openOutside(extraction.finalUrl)}
+      />
+      <Button label="Share" icon={Share} variant="ghost" size="icon" onPress={() => setSharing(true)} />
+    </>
+  );
+
+  return (
+    <StackScreen title={hasHeader ? undefined : extraction.title} actions={actions}>
+      {hasHeader ? <ResultHeader extraction={extraction} provisional={provisional} /> : null}
+      <Tabs<SectionName> label="Parts of the page" choices={choices} value={section} onChange={setSection} />
+      <View role="tabpanel" aria-label={section} className="flex-1 border-t border-border">
+        {stage && section !== 'Article' ? (
+          <ScreenScroll>
+            <StageLine stage={stage} />
+            <Skeleton />
+          </ScreenScroll>
+        ) : (
+          <Body extraction={extraction} provisional={provisional} />
+        )}
+      </View>
+      {sharing ? <ShareDialog extractionId={extraction.id} onClose={() => setSharing(false)} /> : null}
+    </StackScreen>
+  );
+}

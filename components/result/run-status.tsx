@@ -1,0 +1,35 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { startRun, type Run } from '~/stores/runs';
+import { Alert } from '../ui/alert';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { ScreenScroll, StackScreen } from '../ui/screen';
+import { Skeleton } from '../ui/skeleton';
+import { Text } from '../ui/text';
+import { StageLine } from './stage-line';
+
+/** The Result screen before there is a result: its progress, or why it failed. */
+export function RunStatus({ id, run: { url, stage, error } }: { id: string; run: Run }): ReactElement {
+  return (
+    <StackScreen title={error ? 'Could not extract' : 'Extracting'}>
+      <ScreenScroll>
+        <Card className="gap-4">
+          <Text className="font-medium" numberOfLines={3} selectable>
+            {url}
+          </Text>
+          {error ? (
+            <>
+              <Alert icon={TriangleAlert} tone="destructive" title={error} />
+              <Button label="Retry" icon={RotateCw} onPress={() => startRun(url, id)} />
+            </>
+          ) : (
+            <StageLine stage={stage === 'done' ? 'parsing' : stage} />
+          )}
+        </Card>
+        {error ? null : <Skeleton />}
+      </ScreenScroll>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Braces from 'lucide-react-native/icons/braces';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { sourceName } from '~/lib/sources/source-name';
+import { formatKilobytes } from '~/lib/text/format';
+import type { SourceFile } from '~/types/details';
+import { Badge } from '../ui/badge';
+import { CardButton } from '../ui/card';
+import { EmptyState } from '../ui/empty-state';
+import { CardList } from '../ui/list';
+import { Text } from '../ui/text';
+import type { SectionProps } from './section';
+
+const PREVIEW_LETTERS = 200;
+
+function renderSource({ item: source }: { item: SourceFile }): ReactElement {
+  const { id, extractionId, kind, url, content, sizeBytes, localPath, downloadError } = source;
+  return (
+    <CardButton
+      accessibilityHint="Opens the file"
+      className="gap-1"
+      onPress={() => router.push({ pathname: '/source', params: { id: extractionId, source: id } })}
+    >
+      <View className="flex-row items-center gap-2">
+        <Badge label={kind.toUpperCase()} tone={kind === 'css' ? 'primary' : 'neutral'} />
+        <Text className="flex-1 font-medium" numberOfLines={1}>
+          {sourceName(source)}
+        </Text>
+        <Text variant="detail">{sizeBytes === null ? 'Size unknown' : formatKilobytes(sizeBytes)}</Text>
+      </View>
+      <Text variant="caption" numberOfLines={2}>
+        {(url ?? content ?? '').slice(0, PREVIEW_LETTERS).replace(/\s+/g, ' ').trim()}
+      </Text>
+      {localPath ? <Badge label="Downloaded" tone="success" className="self-start" /> : null}
+      {downloadError ? <Badge label="not downloaded" tone="warning" className="self-start" /> : null}
+    </CardButton>
+  );
+}
+
+export function SourcesSection({ extraction }: SectionProps): ReactElement {
+  return (
+    <CardList
+      data={extraction.sources}
+      renderItem={renderSource}
+      ListEmptyComponent={
+        <EmptyState icon={Braces} title="No stylesheets or scripts" description="This page is plain HTML." />
+      }
+    />
+  );
+}

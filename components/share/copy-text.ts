@@ -1,0 +1,19 @@
+import { setStringAsync } from 'expo-clipboard';
+import { toast } from 'sonner-native';
+import { confirmByTouch } from '~/platform/haptics';
+import { showFailure } from '../ui/toasts';
+import { shareText, type TextExtension } from './share-text';
+
+/** Copies text and confirms it as "`what` copied". Text that the clipboard refuses is offered as a file. */
+export async function copyText(what: string, text: string, extension: TextExtension = 'txt'): Promise<void> {
+  // Android throws on very large text.
+  if (await setStringAsync(text).catch(() => false)) {
+    confirmByTouch();
+    toast.success(`${what} copied`);
+    return;
+  }
+  toast.warning('The clipboard could not take this much text.', {
+    duration: 10_000,
+    action: { label: 'Share as a file', onClick: () => void shareText(what, extension, text).catch(showFailure) },
+  });
+}

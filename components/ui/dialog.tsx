@@ -1,0 +1,66 @@
+import { Content, Description, Overlay, Portal, Root, Title } from '@rn-primitives/dialog';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
+import { Text } from './text';
+
+const MARGIN = 12;
+const MAX_WIDTH = 480;
+
+export interface DialogProps {
+  title: string;
+  description?: string;
+  onClose(): void;
+  /** It is drawn at the app's root, so it sees only the contexts provided there. */
+  children?: ReactNode;
+  /** False for content that scrolls by itself, such as a `List` with a height. */
+  scrolls?: boolean;
+}
+
+/** Open for as long as it is mounted. It sits at the bottom of a phone, within a thumb's reach. */
+export function Dialog({ title, description, onClose, children, scrolls = true }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const width = Math.min(MAX_WIDTH, window.width - 2 * MARGIN);
+  const maxHeight = window.height - insets.top - insets.bottom - 2 * MARGIN;
+  const body = <View className="gap-3 px-4 pb-4">{children}</View>;
+
+  return (
+    <Root open onOpenChange={onClose} className="absolute">
+      <Portal>
+        <Overlay
+          accessible={false}
+          tabIndex={-1}
+          className="absolute inset-0 items-center justify-end bg-black/70 web:fixed web:cursor-default sm:justify-center"
+          style={{ paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }}
+        >
+          <KeyboardAvoidingView behavior="padding" style={{ flexShrink: 1 }}>
+            <Animated.View entering={FadeIn.duration(150)} style={{ flexShrink: 1 }}>
+              <Content className="shrink rounded-2xl border border-border bg-card" style={{ width, maxHeight }}>
+                <View className="flex-row items-start gap-2 pb-2 pl-4 pr-1.5 pt-1.5">
+                  <View className="flex-1 gap-1 pt-2">
+                    <Title asChild>
+                      <Text variant="heading" numberOfLines={3}>
+                        {title}
+                      </Text>
+                    </Title>
+                    {description ? (
+                      <Description asChild>
+                        <Text variant="detail">{description}</Text>
+                      </Description>
+                    ) : null}
+                  </View>
+                  <Button label="Close" icon={X} variant="ghost" size="icon" onPress={onClose} />
+                </View>
+                {scrolls ? <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView> : body}
+              </Content>
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </Overlay>
+      </Portal>
+    </Root>
+  );
+}

@@ -1,0 +1,44 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+const EDGE = 16;
+
+export interface ListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** Every long list is one of these, so that its rows are recycled. */
+export function List<Item>({ contentContainerStyle, ...props }: ListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // It is meant for chats, and would hold the old first row in place after a sort or a filter.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[{ padding: EDGE }, contentContainerStyle]}
+      tabIndex={0}
+      {...props}
+    />
+  );
+}
+
+/** Lists of cards have two columns in landscape. */
+export function useCardColumns(): number {
+  const { width, height } = useWindowDimensions();
+  return width > height && width >= 700 ? 2 : 1;
+}
+
+/** A `List` whose rows are cards, evenly spaced in `numColumns` or else in `useCardColumns` columns. */
+export function CardList<Item>({ renderItem, numColumns, ...props }: ListProps<Item>): ReactElement {
+  const usualColumns = useCardColumns();
+  return (
+    <List
+      numColumns={numColumns ?? usualColumns}
+      contentContainerStyle={{ padding: EDGE - 4 }}
+      ListHeaderComponentStyle={{ padding: 4 }}
+      renderItem={(info) => <View className="grow p-1">{renderItem?.(info)}</View>}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
+import { Text } from './text';
+
+export interface ScreenProps {
+  title?: string;
+  /** Buttons at the end of the top bar. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+function Frame({ children, clearsHomeBar }: { children: ReactNode; clearsHomeBar: boolean }): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingRight: right, paddingLeft: left, paddingBottom: clearsHomeBar ? bottom : 0 };
+  return (
+    <View role="main" className="flex-1 items-center bg-background" style={insets}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, width: '100%', maxWidth: 1024 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** One of the four tabs. The tab bar keeps it clear of the home bar. */
+export function TabScreen({ title, actions, children }: ScreenProps): ReactElement {
+  return (
+    <Frame clearsHomeBar={false}>
+      <View className="min-h-14 flex-row items-center gap-2 px-4 pt-2">
+        <Text variant="title" className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </Frame>
+  );
+}
+
+function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A screen that slides in over the tabs. */
+export function StackScreen({ title, actions, children }: ScreenProps): ReactElement {
+  return (
+    <Frame clearsHomeBar>
+      <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
+        <Button label="Back" icon={ArrowLeft} variant="ghost" size="icon" onPress={goBack} />
+        <View className="flex-1">
+          {title ? (
+            <Text variant="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </Frame>
+  );
+}
+
+/** The body of a screen that is a form or a few cards. */
+export function ScreenScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-4 p-4">{children}</View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatNumber } from '~/lib/text/format';
+import type { ChoiceProps } from './choice';
+import { classes } from './classes';
+import { Text } from './text';
+
+/** A few choices side by side. */
+export function Segmented<Value extends string>(props: ChoiceProps<Value> & { className?: string }): ReactElement {
+  const { label, choices, value, onChange, className } = props;
+  return (
+    <View role="radiogroup" aria-label={label} className={classes('flex-row rounded-lg bg-muted', className)}>
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        return (
+          <Pressable
+            key={choice.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(choice.value)}
+            className="min-h-11 shrink grow p-1 active:opacity-70"
+          >
+            <View
+              className={classes(
+                'grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-md border px-3',
+                chosen ? 'border-border bg-background' : 'border-transparent',
+              )}
+            >
+              <Text variant="label" className={chosen ? 'text-primary' : 'text-muted-foreground'}>
+                {choice.label}
+              </Text>
+              {choice.count === undefined ? null : <Text variant="caption">{formatNumber(choice.count)}</Text>}
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

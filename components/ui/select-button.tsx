@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { formatNumber } from '~/lib/text/format';
+import { Button } from './button';
+import type { Choice, ChoiceProps } from './choice';
+import { Dialog } from './dialog';
+import { Icon } from './icon';
+import { List } from './list';
+import { MenuItem } from './menu-item';
+import { Text } from './text';
+
+const ROW_HEIGHT = 48;
+
+/** The small outline button above a list that shows its sort or filter, and opens the others in a dialog. */
+export function SelectButton<Value extends string>(props: ChoiceProps<Value> & { icon: LucideIcon }): ReactElement {
+  const { label, choices, value, onChange, icon } = props;
+  const [open, setOpen] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const current = choices.find((choice) => choice.value === value)?.label ?? label;
+
+  const renderChoice = ({ item }: { item: Choice<Value> }): ReactElement => (
+    <MenuItem
+      role="radio"
+      aria-checked={item.value === value}
+      label={item.label}
+      onPress={() => {
+        setOpen(false);
+        onChange(item.value);
+      }}
+      trailing={
+        <>
+          {item.count === undefined ? null : <Text variant="detail">{formatNumber(item.count)}</Text>}
+          <View className="w-5">{item.value === value ? <Icon as={Check} tone="primary" /> : null}</View>
+        </>
+      }
+    />
+  );
+
+  return (
+    <>
+      <Button
+        label={current}
+        aria-label={`${label}: ${current}`}
+        icon={icon}
+        variant="outline"
+        size="small"
+        className="shrink"
+        onPress={() => setOpen(true)}
+      />
+      {open ? (
+        <Dialog title={label} scrolls={false} onClose={() => setOpen(false)}>
+          <View
+            role="radiogroup"
+            aria-label={label}
+            style={{ height: Math.min(choices.length * ROW_HEIGHT * Math.max(1, fontScale), height * 0.6) }}
+          >
+            <List data={choices} renderItem={renderChoice} contentContainerStyle={{ padding: 0 }} />
+          </View>
+        </Dialog>
+      ) : null}
+    </>
+  );
+}

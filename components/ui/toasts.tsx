@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { toast, Toaster } from 'sonner-native';
+import { Cancelled } from '~/lib/async/scope';
+import { messageOf } from '~/lib/errors';
+import { useTheme } from '../theme/use-theme';
+
+/** Clear of the tab bar. */
+const BOTTOM_OFFSET = 76;
+
+export function Toasts(): ReactElement {
+  const { scheme, color } = useTheme();
+  const text = { fontFamily: 'Inter', color: color('foreground') };
+  return (
+    <Toaster
+      theme={scheme}
+      position="bottom-center"
+      offset={BOTTOM_OFFSET}
+      visibleToasts={2}
+      toastOptions={{
+        style: { backgroundColor: color('card'), borderColor: color('border'), borderWidth: 1 },
+        titleStyle: text,
+        descriptionStyle: { ...text, color: color('muted-foreground') },
+        actionButtonStyle: { minHeight: 44, justifyContent: 'center' },
+        actionButtonTextStyle: text,
+      }}
+    />
+  );
+}
+
+/** Tells the user why something that they asked for failed, unless they cancelled it themselves. */
+export function showFailure(error: unknown): void {
+  if (!(error instanceof Cancelled)) toast.error(messageOf(error));
+}

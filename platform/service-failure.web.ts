@@ -1,0 +1,1 @@
+export { useHostFailure as useServiceFailure } from './host/connection';

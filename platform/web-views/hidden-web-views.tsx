@@ -1,0 +1,73 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { WebViewErrorEvent } from 'react-native-webview/lib/WebViewTypes';
+import { withoutFragment } from '~/lib/address/parse-url';
+import { mayNavigate } from '~/lib/address/reach';
+import { useOpenViews, type OpenView } from './open-views';
+import { PRIVACY_PROPS } from './privacy';
+
+/** Pages lay themselves out for a phone, on a tablet too. */
+const PAGE_FRAME = { position: 'absolute', flex: 0, width: 390, height: 844 } as const;
+/** Addresses outside this list would open in other apps, without our being asked. */
+const EVERY_ORIGIN = ['*'];
+
+const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }): ReactElement {
+  const { url, earlyScript, onEvent, attach } = view;
+  const mainUrl = useRef(url);
+
+  function onNavigation(target: string): void {
+    mainUrl.current = target;
+    onEvent({ type: 'navigation', url: target });
+  }
+
+  function onError({ nativeEvent: { description, code } }: WebViewErrorEvent): void {
+    onEvent({ type: 'error', description: `${description} (${code})` });
+  }
+
+  return (
+    <WebView
+      {...PRIVACY_PROPS}
+      ref={attach}
+      source={{ uri: url }}
+      containerStyle={PAGE_FRAME}
+      originWhitelist={EVERY_ORIGIN}
+      injectedJavaScriptBeforeContentLoaded={earlyScript}
+      injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
+      onShouldStartLoadWithRequest={(request) => {
+        const allowed = mayNavigate(url, request.url);
+        // Android doesn't say which frame asks, and asks for http(s) only in the main one.
+        if (allowed && request.isTopFrame !== false && /^https?:/i.test(request.url)) onNavigation(request.url);
+        return allowed;
+      }}
+      onNavigationStateChange={(state) => onNavigation(state.url)}
+      onMessage={({ nativeEvent }) => onEvent({ type: 'message', data: nativeEvent.data })}
+      onError={onError}
+      // Android reports the page's own TLS failure here when the view has not yet taken its address.
+      onLoadSubResourceError={(event: WebViewErrorEvent) => {
+        if (withoutFragment(event.nativeEvent.url) === withoutFragment(mainUrl.current)) onError(event);
+      }}
+      onContentProcessDidTerminate={() => onEvent({ type: 'crash' })}
+      onRenderProcessGone={() => onEvent({ type: 'crash' })}
+      // Without these two handlers, iOS starts the download and lets a popup replace the page.
+      onFileDownload={() => onEvent({ type: 'download' })}
+      onOpenWindow={() => undefined}
+      geolocationEnabled={false}
+      mediaCapturePermissionGrantType="deny"
+      mediaPlaybackRequiresUserAction
+      allowsInlineMediaPlayback
+    />
+  );
+});
+
+/** Mounts the open views. It goes behind the app's opaque screens, since a view that isn't laid out doesn't load. */
+export function HiddenWebViews(): ReactElement {
+  const views = useOpenViews();
+  return (
+    <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none' }}>
+      {views.map((view) => (
+        <HiddenWebView key={view.key} view={view} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+import type { WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
+import { forgetBrowsing } from './privacy';
+
+export interface OpenView extends WebViewOptions {
+  /** New for each attempt, since a mounted view ignores being given the same address again. */
+  key: number;
+  onEvent(event: WebViewEvent): void;
+  /** Receives the native view when it mounts, and null when it goes. */
+  attach(view: { injectJavaScript(script: string): void } | null): void;
+}
+
+/** The views that the pipeline has asked for, which `HiddenWebViews` mounts. */
+export const useOpenViews = create<OpenView[]>(() => []);
+
+let lastKey = 0;
+
+export function openWebView(options: WebViewOptions, onEvent: OpenView['onEvent']): WebViewHandle {
+  let native: Parameters<OpenView['attach']>[0] = null;
+  const view: OpenView = { ...options, key: ++lastKey, onEvent, attach: (mounted) => void (native = mounted) };
+  // Also clears what an earlier run left, if the app was killed during a job.
+  if (!useOpenViews.getState().length) forgetBrowsing();
+  useOpenViews.setState((views) => [...views, view], true);
+
+  return {
+    inject: (script) => native?.injectJavaScript(script),
+    close() {
+      useOpenViews.setState((views) => views.filter((other) => other !== view), true);
+      if (!useOpenViews.getState().length) forgetBrowsing();
+    },
+  };
+}

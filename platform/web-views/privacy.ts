@@ -1,0 +1,13 @@
+// Android: all views share one store, and `incognito` would wipe it under the other running job.
+import type { WebViewProps } from 'react-native-webview';
+
+// React Native exports this without types, and `import *` would load all of its modules.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const { Networking } = require('react-native') as { Networking: { clearCookies(done: () => void): void } };
+
+export const PRIVACY_PROPS: WebViewProps = { cacheEnabled: false, thirdPartyCookiesEnabled: false };
+
+/** Called whenever no view is open. */
+export function forgetBrowsing(): void {
+  Networking.clearCookies(() => undefined);
+}

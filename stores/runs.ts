@@ -1,0 +1,62 @@
+// The extractions that the user is watching. A run has the id that its result will be stored under.
+import { create } from 'zustand';
+import { messageOf } from '~/lib/errors';
+import { extractAndStore } from '~/lib/extraction/extract-and-store';
+import type { Stage } from '~/lib/extraction/extract-page';
+import { device } from '~/platform/device';
+import type { Extraction } from '~/types/extraction';
+import { useSettings } from './settings';
+
+export interface Run {
+  url: string;
+  stage: Stage | 'done';
+  /** The provisional result, and then the final one as it was when stored. */
+  extraction: Extraction | null;
+  error: string | null;
+}
+
+interface RunControl {
+  controller: AbortController;
+  finished: Promise<unknown>;
+  /** The user has asked to save or share the result, so leaving no longer cancels. */
+  wanted: boolean;
+}
+
+export const useRuns = create<Record<string, Run | undefined>>(() => ({}));
+const controls = new Map<string, RunControl>();
+
+/** Starts extracting a validated address and returns the run's id. Giving an id starts that run again. */
+export function startRun(url: string, id: string = device.platform.randomId()): string {
+  const update = (change: Partial<Run>): void =>
+    useRuns.setState((runs) => (runs[id] ? { [id]: { ...runs[id], ...change } } : runs));
+  const controller = new AbortController();
+  useRuns.setState({ [id]: { url, stage: 'fetching', extraction: null, error: null } });
+
+  const finished = extractAndStore(device, url, {
+    id,
+    timeoutSec: useSettings.getState().timeoutSec,
+    signal: controller.signal,
+    onStage: (stage) => update({ stage }),
+    onProvisional: (extraction) => update({ extraction }),
+  });
+  controls.set(id, { controller, finished, wanted: false });
+  finished.then(
+    (extraction) => update({ stage: 'done', extraction }),
+    (error: unknown) => update({ error: messageOf(error), extraction: null }),
+  );
+  return id;
+}
+
+/** Resolves once the final result is stored, at once if it already is. Rejects if the run fails. */
+export async function whenStored(id: string): Promise<void> {
+  const control = controls.get(id);
+  if (control) control.wanted = true;
+  await control?.finished;
+}
+
+export function leaveRun(id: string): void {
+  const control = controls.get(id);
+  if (!control?.wanted) control?.controller.abort();
+  controls.delete(id);
+  useRuns.setState(({ [id]: _left, ...others }) => others, true);
+}
