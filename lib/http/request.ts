@@ -4,6 +4,7 @@ import type { Scope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import type { Fetch, HttpResponse } from '~/types/platform';
 import { cookieHeader, receiveCookies, splitCookieHeaders, type Cookie } from './cookies';
+import { dataUrlResponse, isDataUrl } from './data-url';
 import { networkError } from './failure';
 import { headerValue } from './headers';
 import { referrerFor } from './referrer';
@@ -58,6 +59,7 @@ function permitted(pageUrl: string, address: string, base?: string): URL {
 export async function request(fetch: Fetch, address: string, options: RequestOptions): Promise<PageResponse> {
   const { access, scope, method = 'GET' } = options;
   let { cookies } = access;
+  if (isDataUrl(address)) return { ...dataUrlResponse(address), url: address, cookies };
   let url = permitted(access.pageUrl, address);
 
   for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
