@@ -60,7 +60,7 @@ test.each([
   'C:\\Users, C# and -4 degrees',
   'Costs $5 at https://example.org/a_b',
 ])('leaves harmless text alone: %s', (text) => {
-  expect(escapeInline(text, { endsLine: true, loneDollar: true })).toBe(text);
+  expect(escapeInline(text, { isLast: true, loneDollar: true })).toBe(text);
 });
 
 test('escapes dollar signs that could hold a formula', () => {

@@ -3,8 +3,8 @@ import { collapseSpaces } from './spaces';
 
 /** What the writer knows of the line that a piece of text stands in. With nothing known, more is escaped. */
 export interface Surroundings {
-  /** Nothing follows the text on its line. */
-  endsLine?: boolean;
+  /** Nothing follows the text on its line, or only the signs that close a link or an emphasis. */
+  isLast?: boolean;
   /** The paragraph has no second `$` to close a formula. */
   loneDollar?: boolean;
 }
@@ -18,7 +18,7 @@ const BARE_ADDRESS = /(?:https?|ftp):\/\/\S*|www\.\S*/gi;
 /** A heading, quotation, bullet, rule, underline or the line under a table's header. */
 const BLOCK_START = /^(?:#{1,6}(?: |$)|>|[-+](?: |$)|=+ *$|[|:-][|: -]*$)/;
 
-function isMarkup(sign: string, before: string, after: string, { endsLine, loneDollar }: Surroundings): boolean {
+function isMarkup(sign: string, before: string, after: string, { isLast, loneDollar }: Surroundings): boolean {
   const standsApart = before === ' ' && after === ' ';
   switch (sign[0]) {
     case '\\':
@@ -29,17 +29,17 @@ function isMarkup(sign: string, before: string, after: string, { endsLine, loneD
     case '_':
       return !standsApart && !(LETTER_OR_DIGIT.test(before) && LETTER_OR_DIGIT.test(after));
     case '[':
-      return /^\[([ xX]?\])?$/.test(sign) || /[[\]^]/.test(before) || (after ? /[([:]/.test(after) : !endsLine);
+      return /^\[([ xX]?\])?$/.test(sign) || /[[\]^]/.test(before) || (after ? /[([:]/.test(after) : !isLast);
     case '<':
       return after !== ' ';
     case '$':
       return !loneDollar;
     case '&':
-      return sign.endsWith(';') || !endsLine;
+      return sign.endsWith(';') || !isLast;
     case '!':
     case '^':
       // Before a link, these would make a picture or a footnote of it.
-      return !endsLine;
+      return !isLast;
     default:
       return true;
   }
@@ -56,7 +56,7 @@ export function escapeInline(text: string, surroundings: Surroundings = {}): str
       );
   // GFM links a bare address up to the next space, and would take backslashes and adjoining markup into it.
   return escaped.replace(BARE_ADDRESS, (address: string, at: number) =>
-    /[\\[\]|]/.test(address) || (at + address.length === escaped.length && !surroundings.endsLine)
+    /[\\[\]|]/.test(address) || (at + address.length === escaped.length && !surroundings.isLast)
       ? address.replace(/:(?=\/\/)|(www)\./gi, (sign, www = '') => `${www}\\${sign.slice(-1)}`)
       : address,
   );

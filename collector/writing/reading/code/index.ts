@@ -1,0 +1,73 @@
+// Code blocks, however a highlighter drew them.
+import { isInline, isMonospaced, keepsLineBreaks } from '../layout';
+import { classOf, type Kind } from '../kind';
+import type { Reader } from '../reader';
+import { GUTTER_CLASS, holdsOnlyNumbers, isGutter } from './gutters';
+import { languageOf } from './language';
+import { sourceIn } from './source';
+
+/** A `<pre>` with these in it only keeps the spacing of prose. */
+const PROSE_PARTS = 'img, h1, h2, h3, h4, h5, h6, blockquote';
+
+function addCode(element: Element, reader: Reader, parts: Element[] = [element]): true {
+  reader.includeWhole(element);
+  const code = sourceIn(parts);
+  if (code) reader.flow.addBlock({ kind: 'code', code, language: languageOf(parts[0] ?? element, element) });
+  else reader.flow.finish();
+  return true;
+}
+
+/** A table of line numbers beside code, in one row or in a row for each line. */
+function readNumberedTable(table: Element, reader: Reader): boolean {
+  const parts: Element[] = [];
+  for (const { cells } of (table as HTMLTableElement).rows ?? []) {
+    const [numbers, code] = [cells[0], cells[cells.length - 1]];
+    if (!numbers || !code || cells.length !== 2 || !holdsOnlyNumbers(numbers)) return false;
+    if (!isGutter(numbers) && !(numbers.querySelector('pre') && code.querySelector('pre'))) return false;
+    parts.push(code);
+  }
+  const [first] = parts;
+  const isCode =
+    first && (first.querySelector('pre, code') || /code|line/i.test(first.className) || isMonospaced(first));
+  return !!isCode && addCode(table, reader, parts);
+}
+
+function isGutterBesideCode(element: Element): boolean {
+  return (
+    !/^(pre|code|td|th)$/.test(element.localName) && isGutter(element) && !!element.parentElement?.querySelector('pre')
+  );
+}
+
+function readPreformatted(element: Element, reader: Reader): boolean {
+  return !/verse|poem/.test(classOf(element)) && !element.querySelector(PROSE_PARTS) && addCode(element, reader);
+}
+
+/** A `<code>` outside a `<pre>` is a block if it has lines, or is styled as one. */
+function readLoneCode(element: Element, reader: Reader): boolean {
+  const hasLines = /\S\s*\n\s*\S/.test(element.textContent ?? '');
+  const standsAlone = !isInline(element) && !element.previousSibling?.nodeValue?.trim();
+  const isBlock = !!element.querySelector('br, div') || ((hasLines || standsAlone) && keepsLineBreaks(element));
+  return isBlock && addCode(element, reader);
+}
+
+export const CODE_KINDS: Kind[] = [
+  { classes: GUTTER_CLASS, read: isGutterBesideCode },
+  { tags: ['pre', 'xmp', 'listing'], read: readPreformatted },
+  { tags: ['table'], read: readNumberedTable },
+  // Editors draw each line as a block of its own.
+  { classes: /CodeMirror-code|cm-content|ace_text-layer/, read: (element, reader) => addCode(element, reader) },
+  { tags: ['code'], read: readLoneCode },
+];
+
+/** A block that only its style marks as code. A page set wholly in such type is not code. */
+export const STYLED_CODE: Kind = {
+  tags: ['div', 'p'],
+  read: (element, reader) =>
+    (element.hasAttribute('class') || element.hasAttribute('style')) &&
+    keepsLineBreaks(element) &&
+    isMonospaced(element) &&
+    !isInline(element) &&
+    !isMonospaced(document.body ?? element) &&
+    !element.querySelector(`pre, p, ${PROSE_PARTS}`) &&
+    addCode(element, reader),
+};

@@ -1,0 +1,53 @@
+// What the page's CSS, rather than its tags, says about blocks, spaces and lines.
+import { flatParent, isElement } from '../../dom/flat-tree';
+import { displayOf } from '../../dom/visibility';
+import type { Gap } from './flow';
+
+const PHRASE_TAG = /^(span|a|b|strong|i|em|u|s|del|ins|code|kbd|small|font|time|label|abbr|mark|img|svg|button)$/;
+const BOX_TAG = /^(span|a|time|label)$/;
+const NARROWEST_SPACE_PX = 3;
+const LONGEST_DROP_CAP = 3;
+
+export function isInline(element: Element): boolean {
+  return /^(inline|contents|ruby|math)/.test(displayOf(element));
+}
+
+/** Flex items and floats count as blocks in CSS, though they share a line. */
+function gapAroundPhraseBlock(element: Element): Gap {
+  const parent = flatParent(element);
+  if (parent && displayOf(parent).endsWith('flex')) {
+    return getComputedStyle(parent).flexDirection.startsWith('row') ? 'word' : 'block';
+  }
+  const length = element.firstElementChild?.firstElementChild ? Infinity : (element.textContent ?? '').trim().length;
+  const isDropCap = length > 0 && length <= LONGEST_DROP_CAP && getComputedStyle(element).cssFloat !== 'none';
+  return isDropCap ? 'none' : 'block';
+}
+
+export function gapAround(element: Element): Gap {
+  const display = displayOf(element);
+  if (display === 'inline') return /^(li|p|dt|dd)$/.test(element.localName) ? 'word' : 'none';
+  const isPhrase = PHRASE_TAG.test(element.localName);
+  if (!isInline(element)) return isPhrase ? gapAroundPhraseBlock(element) : 'block';
+  return display.startsWith('inline-') && (!isPhrase || element.localName === 'button') ? 'word' : 'none';
+}
+
+/** Whether an element stands apart from the one that it touches in the source, as the tags in a row of tags do. */
+export function standsApart(element: Element): boolean {
+  const previous = element.previousSibling;
+  if (!previous || !isElement(previous) || !BOX_TAG.test(element.localName) || !BOX_TAG.test(previous.localName)) {
+    return false;
+  }
+  const [first, second] = [previous.getAttribute('href'), element.getAttribute('href')];
+  if (first && second && first !== second) return true;
+  const [before, after] = [getComputedStyle(previous), getComputedStyle(element)];
+  const sides = [before.marginRight, before.paddingRight, after.marginLeft, after.paddingLeft];
+  return sides.some((side) => parseFloat(side) >= NARROWEST_SPACE_PX);
+}
+
+export function keepsLineBreaks(element: Element): boolean {
+  return /^(pre|break-spaces)/.test(getComputedStyle(element).whiteSpace);
+}
+
+export function isMonospaced(element: Element): boolean {
+  return /mono|courier|consolas|menlo/i.test(getComputedStyle(element).fontFamily);
+}

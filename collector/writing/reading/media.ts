@@ -1,0 +1,80 @@
+// Pictures, players and drawings.
+import { collapseSpaces } from '~/lib/text/spaces';
+import { pictureAddress } from '../../images/picture-address';
+import type { Inline } from '../tree';
+import type { Kind } from './kind';
+import { gapAround } from './layout';
+import type { Reader } from './reader';
+
+/** Markdown parsers refuse other `data:` pictures, and would print the whole address as text. */
+const SHOWABLE_PICTURE = /^(https?:|blob:|data:image\/(png|gif|jpeg|webp);)/i;
+const EMOJI = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|[\u200d\ufe0f])+$/u;
+const PLAYER_ADDRESSES = ['data-src', 'data-lazy-src', 'src', 'data'];
+const PLAYER_NAMES: Record<string, string> = { video: 'Video', audio: 'Audio' };
+
+function place(element: Element, inline: Inline, { flow, style }: Reader): void {
+  const gap = gapAround(element);
+  flow.separate(gap, style);
+  flow.add(inline);
+  flow.separate(gap === 'block' ? gap : 'word', style);
+}
+
+/** Trackers and spacers say that they are a pixel or two across. */
+function isSpeck(element: Element): boolean {
+  return ['width', 'height'].every((side) => /^[012](px)?$/.test(element.getAttribute(side) ?? ''));
+}
+
+function readPicture(element: Element, reader: Reader): boolean {
+  const alt = collapseSpaces(element.getAttribute('alt') ?? '');
+  if (EMOJI.test(alt)) {
+    reader.flow.addText(alt, reader.style);
+    return true;
+  }
+  const src = pictureAddress(element as HTMLImageElement);
+  if (!src || !SHOWABLE_PICTURE.test(src)) return true;
+  if (isSpeck(element) && src === (element as HTMLImageElement).src) return true;
+  // A preview and the picture that fades in over it stand for one file.
+  const previous = reader.flow.lastInline;
+  if (previous?.kind === 'picture' && previous.src === src) previous.alt ||= alt;
+  else place(element, { kind: 'picture', src, alt, style: reader.style }, reader);
+  return true;
+}
+
+function playerAddress(player: Element): URL | null {
+  for (const source of [player, ...player.querySelectorAll('source, embed')]) {
+    for (const name of PLAYER_ADDRESSES) {
+      const written = source.getAttribute(name)?.trim();
+      try {
+        const address = written ? new URL(written, source.baseURI) : null;
+        if (address?.protocol.startsWith('http')) return address;
+      } catch {
+        // Another attribute may hold an address.
+      }
+    }
+  }
+  return null;
+}
+
+function readPlayer(player: Element, reader: Reader): boolean {
+  reader.includeWhole(player);
+  const address = playerAddress(player);
+  if (!address || isSpeck(player)) return true;
+  const title = collapseSpaces(player.getAttribute('title') || player.getAttribute('aria-label') || '');
+  const name = title || PLAYER_NAMES[player.localName] || address.hostname;
+  place(player, { kind: 'player', href: address.href, name, style: { ...reader.style, href: null } }, reader);
+  return true;
+}
+
+export const MEDIA_KINDS: Kind[] = [
+  { tags: ['img'], read: readPicture },
+  { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
+];
+
+/** Text within these is a drawing's labels, or a message for browsers that can't show them. */
+export const UNREAD_CONTENT: Kind = {
+  tags: ['svg', 'canvas', 'map', 'iframe', 'video', 'audio', 'object', 'noembed', 'noframes'],
+  read(element, reader) {
+    reader.includeWhole(element);
+    return true;
+  },
+};

@@ -1,0 +1,26 @@
+// A note's number and brackets belong to the Markdown, so the page's own are taken out.
+import { inlineText } from '../../text/plain-text';
+import type { Block } from '../../tree';
+import { labelIn } from './marks';
+
+/** What is left when a link back is taken from the start of a note. */
+const REMAINS = /^(?:\^|[[(] ?[\])]|[\])]|[.:](?= |$))[.:]?\s*/;
+
+/** Takes the label, if the note still has it, and its punctuation from the start of a note. */
+export function removeLabel(blocks: Block[], label: string | null): void {
+  const [first] = blocks;
+  if (first?.kind !== 'paragraph') return;
+  const { content } = first;
+  if (label && content[0] && content[0].kind !== 'mark') {
+    const word = inlineText(content[0].kind === 'script' ? content[0].content : [content[0]]).split(' ', 1)[0] ?? '';
+    if (labelIn(word.replace(/:$/, '')) === label) {
+      if (content[0].kind === 'text') content[0].text = content[0].text.slice(word.length);
+      else content.shift();
+    }
+  }
+  for (let lead = content[0]; lead?.kind === 'text' || lead?.kind === 'break'; lead = content[0]) {
+    if (lead.kind === 'text' && (lead.text = lead.text.trimStart().replace(REMAINS, ''))) break;
+    content.shift();
+  }
+  if (!content.length) blocks.shift();
+}

@@ -1,0 +1,70 @@
+// Which links are footnote marks, and what they point at.
+import { collapseSpaces } from '~/lib/text/spaces';
+import { classOf } from '../kind';
+
+export interface Mark {
+  label: string;
+  target: Element;
+}
+
+const LABEL = /^[[(（【]?\s*((?:\p{L}{1,10}\.? ?)?\d{1,4}[a-z]?|\p{L}{1,2}|[ivx]{3,5}|[*†‡§¶‖]{1,3})\s*[\])）】]?\.?$/u;
+const NOTE_NAME = /foot|note|(^|[^a-z])_?(fn|ftn|edn)/i;
+const NEVER_A_NOTE = 'h1, h2, h3, h4, h5, h6, figure, figcaption, img, pre, main, article, body';
+
+export function labelIn(text: string): string | undefined {
+  return LABEL.exec(collapseSpaces(text))?.[1];
+}
+
+export function fragmentOf(link: Element): string {
+  const href = link.getAttribute('href') ?? '';
+  return href.includes('#') ? href.slice(href.indexOf('#') + 1) : '';
+}
+
+function decoded(fragment: string): string {
+  try {
+    return decodeURIComponent(fragment);
+  } catch {
+    return fragment;
+  }
+}
+
+function isRaised(link: Element): boolean {
+  const boxes = [link, link.parentElement, link.firstElementChild];
+  return (
+    !!(link.closest('sup') ?? link.querySelector('sup')) ||
+    boxes.some((box) => box && getComputedStyle(box).verticalAlign === 'super')
+  );
+}
+
+function isBracketed(link: Element, text: string): boolean {
+  const { previousSibling, nextSibling } = link;
+  return (
+    /^\s*\[/.test(text) || !!(previousSibling?.nodeValue?.endsWith('[') && nextSibling?.nodeValue?.startsWith(']'))
+  );
+}
+
+/** Every mark in a document or shadow root. A mark comes before its note; the link back comes after its mark. */
+export function findMarks(root: Document | ShadowRoot): Map<Element, Mark> {
+  const marks = new Map<Element, Mark>();
+  const named = new Map(
+    Array.from(root.querySelectorAll('a[name]'), (anchor) => [anchor.getAttribute('name'), anchor]),
+  );
+  for (const link of root.querySelectorAll<HTMLAnchorElement>('a[href*="#"]')) {
+    const text = link.textContent ?? '';
+    const label = labelIn(text);
+    const fragment = label && fragmentOf(link);
+    if (!label || !fragment) continue;
+    const target =
+      root.getElementById(fragment) ?? root.getElementById(decoded(fragment)) ?? named.get(decoded(fragment));
+    if (!target || target.matches(NEVER_A_NOTE) || target.parentElement?.matches('h1, h2, h3, h4, h5, h6')) continue;
+    const isNamed = NOTE_NAME.test([fragment, classOf(link), link.rel, link.getAttribute('role')].join(' '));
+    // Notes pasted from a word processor often keep the address of the file that they came from.
+    const isHere = isNamed || link.getAttribute('href')?.[0] === '#' || link.pathname === location.pathname;
+    // A word such as "Note 3" in running text mentions a note without being its mark.
+    const isSetOff = isBracketed(link, text) || isRaised(link) || (isNamed && !/^\p{L}{2}/u.test(label));
+    if (isHere && isSetOff && link.compareDocumentPosition(target) === Node.DOCUMENT_POSITION_FOLLOWING) {
+      marks.set(link, { label, target });
+    }
+  }
+  return marks;
+}

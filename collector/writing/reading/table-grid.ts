@@ -1,0 +1,95 @@
+// Markdown has no merged cells, so each value is put under the column where it begins.
+import type { Block, Inline, Table } from '../tree';
+import { asLines, withoutBold } from './flatten';
+
+export interface Cell {
+  blocks: Block[];
+  isHeader: boolean;
+  columns: number;
+  rows: number;
+}
+
+interface Placed {
+  column: number;
+  content: Inline[];
+}
+
+/** HTML's own limit. */
+const WIDEST_SPAN = 1000;
+const LONGEST_REPEAT = 100;
+/** Spans can make a few cells ask for millions of empty ones. */
+const MOST_SLOTS_PER_CELL = 50;
+
+/** A short label that spans rows is repeated in each, where an empty cell would look like a missing value. */
+function isRepeatable(content: Inline[]): boolean {
+  const length = content.reduce((sum, inline) => sum + (inline.kind === 'text' ? inline.text.length : 0), 0);
+  return length <= LONGEST_REPEAT && content.every(({ kind }) => kind !== 'picture' && kind !== 'player');
+}
+
+const isBold = ({ blocks }: Cell): boolean =>
+  asLines(blocks).every((inline) => inline.style.strong || inline.kind === 'break' || inline.kind === 'mark');
+
+/** Word processors have no header cells, only a first row in bold. */
+function isHeaderRow(cells: Cell[], next: Cell[] | undefined): boolean {
+  const filled = cells.filter(({ blocks }) => blocks.length);
+  if (!next || !filled.length) return false;
+  return filled.every(({ isHeader }) => isHeader) || (filled.every(isBold) && !next.every(isBold));
+}
+
+function placeCells(rows: Cell[][], mostSlots: number): Placed[][] | null {
+  let spanning: (Placed & { width: number; lastRow: number })[] = [];
+  let slots = 0;
+  const grid: Placed[][] = [];
+  for (const [index, cells] of rows.entries()) {
+    const above = spanning.filter(({ lastRow }) => lastRow >= index).sort((a, b) => a.column - b.column);
+    if ((slots += above.length) > mostSlots) return null;
+    spanning = [...above];
+    const isHeader = cells.every((cell) => cell.isHeader);
+    const placed: Placed[] = [];
+    let column = 0;
+    let passed = 0;
+    for (const { blocks, columns, rows: height } of cells) {
+      for (let span = above[passed]; span && span.column <= column; span = above[++passed]) {
+        column = Math.max(column, span.column + span.width);
+      }
+      const content = asLines(blocks);
+      const width = Math.min(Math.max(columns, 1), WIDEST_SPAN);
+      if (content.length) placed.push({ column, content });
+      if (height > 1) {
+        spanning.push({
+          column,
+          width,
+          lastRow: index + height - 1,
+          content: !isHeader && isRepeatable(content) ? content : [],
+        });
+      }
+      column += width;
+    }
+    if (placed.length) grid.push([...above.filter(({ content }) => content.length), ...placed]);
+  }
+  return grid;
+}
+
+/** The table without its empty rows and columns, or null if nearly all of it would be empty. */
+export function gridOf(rows: Cell[][]): Table | null {
+  const mostSlots = rows.reduce((sum, cells) => sum + cells.length, 0) * MOST_SLOTS_PER_CELL;
+  const grid = placeCells(rows, mostSlots);
+  const used = new Set<number>();
+  for (const cells of grid ?? []) for (const { column } of cells) used.add(column);
+  if (!grid || used.size * grid.length > mostSlots) return null;
+
+  const positions = new Map([...used].sort((a, b) => a - b).map((column, position) => [column, position]));
+  const [first = [], second] = rows.filter((cells) => cells.some(({ blocks }) => blocks.length));
+  const hasHeader = isHeaderRow(first, second);
+  return {
+    kind: 'table',
+    hasHeader,
+    rows: grid.map((cells, index) => {
+      const row = new Array<Inline[]>(positions.size).fill([]);
+      for (const { column, content } of cells) {
+        row[positions.get(column) ?? 0] = hasHeader && !index ? withoutBold(content) : content;
+      }
+      return row;
+    }),
+  };
+}
