@@ -13,6 +13,8 @@ export interface Database {
   transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
 }
 
+const SAFEGUARDS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON';
+
 export function explainFullDisk(error: unknown): unknown {
   const isFull = /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space/i.test(messageOf(error));
   return isFull ? new PlainError('This device is out of storage. Free some space and try again.') : error;
@@ -37,9 +39,36 @@ async function migrate(sql: Sql): Promise<void> {
   if (version > MIGRATIONS.length) {
     throw new PlainError('Your library was saved by a newer version of Page Extractor. Update the app to open it.');
   }
-  await sql.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  await sql.exec(`PRAGMA journal_mode = WAL; ${SAFEGUARDS}`);
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index >= version) await inTransaction(sql, () => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+  }
+}
+
+/** Deleted rows are overwritten in the database file, but the write-ahead log keeps copies until it is emptied. */
+export async function emptyLog(sql: Sql): Promise<void> {
+  await sql.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Gives the space of dropped tables back to the device. */
+export async function shrinkDatabase(sql: Sql): Promise<void> {
+  await sql.exec('VACUUM');
+  await emptyLog(sql);
+}
+
+/** Makes the tables anew, as on a fresh install. Their old text stays in the file until `shrinkDatabase`. */
+export async function resetDatabase(sql: Sql): Promise<void> {
+  const tables = await sql.query<{ name: string }>(
+    `SELECT name FROM pragma_table_list
+     WHERE schema = 'main' AND type IN ('table', 'virtual') AND name NOT LIKE 'sqlite%'`,
+  );
+  const script = [...tables.map(({ name }) => `DROP TABLE "${name}"`), ...MIGRATIONS].join(';');
+  // Overwriting the old rows would take as much free space again as they fill.
+  await sql.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
+  try {
+    await inTransaction(sql, () => sql.exec(script));
+  } finally {
+    await sql.exec(SAFEGUARDS);
   }
 }
 

@@ -1,6 +1,7 @@
 // Stored extractions. Each function here is one transaction, and announces its change once that has landed.
 import type { Device } from '~/lib/device';
 import { LOCAL_FIELDS, type Extraction, type ExtractionEdit } from '~/types/extraction';
+import type { Sql } from '~/types/platform';
 import { selectExtraction, updateExtraction } from './extraction-rows';
 import { itemFolder } from './paths';
 
@@ -20,16 +21,19 @@ export function timeAfter(previous: string): string {
   return new Date(Math.max(Date.now(), Date.parse(previous) + 1)).toISOString();
 }
 
+/** `editExtraction` within the caller's transaction. Returns the edit to announce, or null if the extraction is gone. */
+export async function writeEdit(sql: Sql, id: string, edit: ExtractionEdit): Promise<ExtractionEdit | null> {
+  const [row] = await sql.query<{ updated_at: string }>('SELECT updated_at FROM extractions WHERE id = ?', [id]);
+  if (!row) return null;
+  const updatedAt = changesRecord(edit) ? timeAfter(row.updated_at) : row.updated_at;
+  const stamped = { ...edit, fields: { ...edit.fields, updatedAt } };
+  await updateExtraction(sql, id, stamped);
+  return stamped;
+}
+
 /** Stores an edit, moving `updatedAt` on unless it only concerns downloads. False if the extraction is gone. */
 export async function editExtraction(device: Device, id: string, edit: ExtractionEdit): Promise<boolean> {
-  const stamped = await device.db.transaction(async (sql) => {
-    const [row] = await sql.query<{ updated_at: string }>('SELECT updated_at FROM extractions WHERE id = ?', [id]);
-    if (!row) return null;
-    const updatedAt = changesRecord(edit) ? timeAfter(row.updated_at) : row.updated_at;
-    const full = { ...edit, fields: { ...edit.fields, updatedAt } };
-    await updateExtraction(sql, id, full);
-    return full;
-  });
+  const stamped = await device.db.transaction((sql) => writeEdit(sql, id, edit));
   if (stamped) device.announce({ type: 'edited', id, edit: stamped });
   return stamped !== null;
 }

@@ -34,7 +34,9 @@ export default `
     updated_at TEXT NOT NULL,
     deleted INTEGER NOT NULL,
     -- Counts up with each extraction made on this device. Null for those that came by sync.
-    local_order INTEGER
+    local_order INTEGER,
+    -- Whether a saved item's files are still to be fetched, as they are for one that came by sync.
+    files_due INTEGER NOT NULL DEFAULT 1
   ) STRICT;
   CREATE INDEX extractions_by_local_order ON extractions (local_order);
   CREATE INDEX unsaved_extractions ON extractions (local_order) WHERE saved = 0;

@@ -1,0 +1,46 @@
+// What the library takes up on the device, and the two ways to free it.
+import type { Device } from '~/lib/device';
+import { resetDatabase, shrinkDatabase } from '~/lib/storage/database';
+import { ITEMS_FOLDER, TEMP_FOLDER } from '~/lib/storage/paths';
+import type { Files } from '~/types/platform';
+
+async function folderBytes(files: Files, folder: string): Promise<number> {
+  let total = 0;
+  for (const { name, isFolder, bytes } of await files.list(folder)) {
+    total += isFolder ? await folderBytes(files, `${folder}/${name}`) : bytes;
+  }
+  return total;
+}
+
+/** The bytes of all downloaded files. */
+export function storageUsed(device: Device): Promise<number> {
+  return folderBytes(device.platform.files, ITEMS_FOLDER);
+}
+
+/** Removes every downloaded file. The items stay, and fetch nothing until the user asks. */
+export async function clearDownloadedFiles(device: Device): Promise<void> {
+  await device.db.transaction((sql) =>
+    sql.exec(`
+      UPDATE images SET local_path = NULL WHERE local_path IS NOT NULL;
+      UPDATE sources SET local_path = NULL WHERE local_path IS NOT NULL;
+      UPDATE extractions SET favicon_path = NULL, files_due = 0 WHERE favicon_path IS NOT NULL OR files_due = 1`),
+  );
+  try {
+    await device.platform.files.remove(ITEMS_FOLDER);
+  } finally {
+    device.announce({ type: 'all' });
+  }
+}
+
+/** Empties every table and removes every file. It leaves no tombstones, so other devices keep their libraries. */
+export async function deleteAllData(device: Device): Promise<void> {
+  await device.db.read(resetDatabase);
+  device.live.forEach((result) => result.stopDetails());
+  device.live.clear();
+  try {
+    for (const folder of [ITEMS_FOLDER, TEMP_FOLDER]) await device.platform.files.remove(folder);
+    await device.db.read(shrinkDatabase);
+  } finally {
+    device.announce({ type: 'all' });
+  }
+}
