@@ -1,0 +1,3 @@
+export function SyncLoop(): null {
+  return null;
+}
