@@ -1,13 +1,17 @@
 #!/usr/bin/env node
 // The `extract` command: the app's own pipeline, with one result per address on standard output.
+import { constants } from 'node:os';
 import pLimit from 'p-limit';
 import { validateAddress } from '~/lib/address/validate';
+import { STALL_MS } from '~/lib/downloads/transfer';
 import { messageOf } from '~/lib/errors';
 import { applyEdit, bufferEdits } from '~/lib/extraction/edit';
 import { extractPage } from '~/lib/extraction/extract-page';
 import { fillDetails } from '~/lib/extraction/fill-details';
+import { formatCount } from '~/lib/text/format';
 import type { Extraction } from '~/types/extraction';
 import { readCommandLine, USAGE, type CommandLine } from './command-line';
+import { imageDownloader, type ImageDownloader } from './download-images';
 import { createDesktopBrowser } from './services/browser';
 
 const CONCURRENT_PAGES = 2;
@@ -17,12 +21,17 @@ type Outcome = Extraction | { requestedUrl: string; error: string };
 const browser = createDesktopBrowser();
 const pageSlots = pLimit(CONCURRENT_PAGES);
 
-async function extractOne(address: string, { timeoutSec, format }: CommandLine): Promise<Outcome> {
+async function extractOne(
+  address: string,
+  { timeoutSec, format }: CommandLine,
+  download?: ImageDownloader,
+): Promise<Outcome> {
   try {
     const result = await extractPage(browser, address, { timeoutSec });
     let { extraction } = result;
     const edits = bufferEdits((edit) => void (extraction = applyEdit(extraction, edit)));
     if (format === 'json') await fillDetails(browser.fetch, result, { onEdit: edits.add });
+    await download?.(result, edits.add);
     await edits.flush();
     return extraction;
   } catch (error) {
@@ -37,24 +46,33 @@ function print(outcome: Outcome, { format }: CommandLine): void {
   }
 }
 
-async function run(commandLine: CommandLine): Promise<void> {
+function report(outcome: Outcome, { downloadFolder }: CommandLine): string {
+  if ('error' in outcome) return outcome.error;
+  if (!downloadFolder) return 'done';
+  const saved = outcome.images.filter((image) => image.localPath).length;
+  return `done, ${saved} of ${formatCount(outcome.images.length, 'image')} downloaded`;
+}
+
+async function run(commandLine: CommandLine, download?: ImageDownloader): Promise<void> {
   const total = commandLine.addresses.length;
-  const outcomes = commandLine.addresses.map((address) => pageSlots(extractOne, address, commandLine));
+  const outcomes = commandLine.addresses.map((address) => pageSlots(extractOne, address, commandLine, download));
   // Each is dropped once printed, so that a long list doesn't hold every page in memory.
   for (let next = outcomes.shift(); next; next = outcomes.shift()) {
     const outcome = await next;
     print(outcome, commandLine);
-    const failed = 'error' in outcome;
-    if (failed) process.exitCode = 1;
-    console.error(`[${total - outcomes.length}/${total}] ${outcome.requestedUrl}: ${failed ? outcome.error : 'done'}`);
+    if ('error' in outcome) process.exitCode = 1;
+    console.error(`[${total - outcomes.length}/${total}] ${outcome.requestedUrl}: ${report(outcome, commandLine)}`);
   }
 }
 
 function main(): Promise<void> | undefined {
   try {
     const commandLine = readCommandLine(process.argv.slice(2));
-    if (commandLine) return run(commandLine).finally(browser.close);
-    console.log(USAGE);
+    if (!commandLine) return void console.log(USAGE);
+    const { downloadFolder, timeoutSec } = commandLine;
+    const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
+    const download = downloadFolder ? imageDownloader(browser, downloadFolder, stallMs) : undefined;
+    return run(commandLine, download).finally(browser.close);
   } catch (error) {
     console.error(`${messageOf(error)}\n\n${USAGE}`);
     process.exitCode = 2;
@@ -64,4 +82,8 @@ function main(): Promise<void> | undefined {
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit());
+// Dying of a signal would skip the tidying that is done at exit.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+  process.on(signal, () => process.exit(128 + constants.signals[signal]));
+}
 void main();

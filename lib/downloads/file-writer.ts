@@ -1,0 +1,31 @@
+import { joinBytes } from '~/lib/http/body';
+import type { Files } from '~/types/platform';
+
+/** Each write is a native call that blocks a phone's JavaScript, so they should be neither many nor large. */
+const WRITE_BYTES = 256 * 1024;
+
+export interface FileWriter {
+  write(piece: Uint8Array): Promise<void>;
+  /** Writes what is left. The file exists afterwards, even if it is empty. */
+  finish(): Promise<void>;
+}
+
+/** Writes a new file from pieces of any size. */
+export function fileWriter(files: Files, path: string): FileWriter {
+  const waiting: Uint8Array[] = [];
+  let waitingBytes = 0;
+
+  async function finish(): Promise<void> {
+    waitingBytes = 0;
+    await files.append(path, joinBytes(waiting.splice(0)));
+  }
+
+  return {
+    async write(piece) {
+      waiting.push(piece);
+      waitingBytes += piece.length;
+      if (waitingBytes >= WRITE_BYTES) await finish();
+    },
+    finish,
+  };
+}

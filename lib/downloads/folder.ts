@@ -1,0 +1,23 @@
+import { TEMP_FOLDER } from '~/lib/storage/paths';
+import type { Files } from '~/types/platform';
+import { uniqueNames, type NameGiver } from './names';
+
+/** Where downloads go. Share one among all the downloads into a folder, so that they don't choose the same name. */
+export interface DownloadFolder {
+  /** Holds files until they are whole. */
+  tempPath: string;
+  /** A path that no other file has, or will be given. */
+  claim(stem: string, extension: string): Promise<string>;
+}
+
+/** A folder in the app's files folder, to which nothing else writes meanwhile. */
+export function downloadFolder(files: Files, path: string): DownloadFolder {
+  let names: Promise<NameGiver> | undefined;
+  return {
+    tempPath: TEMP_FOLDER,
+    async claim(stem, extension) {
+      names ??= files.list(path).then((entries) => uniqueNames(entries.map(({ name }) => name)));
+      return `${path}/${(await names)(stem, extension)}`;
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { withScope } from '~/lib/async/scope';
+import { PlainError } from '~/lib/errors';
+import { streamBody } from '~/lib/http/body';
+import { isSuccess, request, type PageAccess } from '~/lib/http/request';
+import type { Header } from '~/types/details';
+import type { Fetch } from '~/types/platform';
+
+export const STALL_MS = 15_000;
+/** Ends a trickle that never quite stalls. */
+const LONGEST_TRANSFER_MS = 10 * 60_000;
+
+export interface TransferOptions {
+  access: PageAccess;
+  signal?: AbortSignal;
+  /** How long the server may send nothing. */
+  stallMs?: number;
+}
+
+/** Asks for a file as its page would, and hands each piece of it to `take`. Rejects unless all of it came. */
+export function transfer(
+  fetch: Fetch,
+  address: string,
+  { access, signal, stallMs = STALL_MS }: TransferOptions,
+  take: (piece: Uint8Array) => void | Promise<void>,
+): Promise<{ bytes: number; headers: Header[] }> {
+  return withScope(stallMs, signal, async (scope) => {
+    const deadline = Date.now() + LONGEST_TRANSFER_MS;
+    const response = await request(fetch, address, { access, scope });
+    // 206 is a part of the file, which nobody asked for.
+    if (!isSuccess(response.status) || response.status === 206) {
+      throw new PlainError(`The server answered with status ${response.status}.`);
+    }
+    scope.restart();
+    const bytes = await streamBody(response, async (piece) => {
+      if (Date.now() > deadline) throw new PlainError('The server sent the file too slowly.');
+      await take(piece);
+      scope.restart();
+    });
+    return { bytes, headers: response.headers };
+  });
+}

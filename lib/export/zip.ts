@@ -1,0 +1,76 @@
+import { Zip, ZipDeflate } from 'fflate';
+import { Cancelled } from '~/lib/async/scope';
+import { fileWriter } from '~/lib/downloads/file-writer';
+import { explainFullDisk } from '~/lib/storage/database';
+import type { Files } from '~/types/platform';
+
+const PIECE_BYTES = 256 * 1024;
+/** Short enough that a phone's screen keeps moving. */
+const LONGEST_BUSY_MS = 30;
+
+/** `name` is the path inside the archive, and `path` that of a file in the files folder. */
+export type ZipEntry = { name: string; text: string } | { name: string; path: string };
+
+export interface ZipOptions {
+  signal?: AbortSignal;
+  /** Gets the number of entries written so far. */
+  onProgress?(written: number): void;
+}
+
+/** Writes a ZIP file piece by piece, so memory stays flat. If it fails or is cancelled, no file is left. */
+export async function writeZip(
+  files: Files,
+  path: string,
+  entries: Iterable<ZipEntry>,
+  { signal, onProgress }: ZipOptions = {},
+): Promise<void> {
+  const writer = fileWriter(files, path);
+  const output: Uint8Array[] = [];
+  const zip = new Zip((error, piece) => {
+    if (error) throw error;
+    output.push(piece);
+  });
+  let lastPause = Date.now();
+
+  async function drain(): Promise<void> {
+    for (const piece of output.splice(0)) await writer.write(piece);
+    // A phone's file calls are synchronous, so nothing else would run until the end, not even Cancel.
+    if (Date.now() - lastPause > LONGEST_BUSY_MS) {
+      await new Promise((resolve) => setTimeout(resolve));
+      lastPause = Date.now();
+    }
+    if (signal?.aborted) throw new Cancelled();
+  }
+
+  async function add(entry: ZipEntry): Promise<void> {
+    const text = 'text' in entry ? new TextEncoder().encode(entry.text) : new Uint8Array();
+    // Pictures don't shrink. Level 0 still frames them as Deflate, without which Java can't read a streamed archive.
+    const member = new ZipDeflate(entry.name, { level: 'text' in entry ? 6 : 0 });
+    zip.add(member);
+    for (let offset = 0, isLast = false; !isLast; offset += PIECE_BYTES) {
+      const piece =
+        'text' in entry
+          ? text.subarray(offset, offset + PIECE_BYTES)
+          : await files.read(entry.path, offset, PIECE_BYTES);
+      isLast = piece.length < PIECE_BYTES;
+      member.push(piece, isLast);
+      await drain();
+    }
+  }
+
+  try {
+    await files.remove(path);
+    let written = 0;
+    for (const entry of entries) {
+      await add(entry);
+      written++;
+      onProgress?.(written);
+    }
+    zip.end();
+    await drain();
+    await writer.finish();
+  } catch (error) {
+    await files.remove(path).catch(() => undefined);
+    throw explainFullDisk(error);
+  }
+}
