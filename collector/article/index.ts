@@ -1,7 +1,13 @@
 import type { Article } from '~/types/article';
 import { forgetVisibility } from '../dom/visibility';
 import { writeArticle } from '../writing';
+import { readFacts } from './facts';
+import { unpackModel } from './model';
+import packedModel from './trained-model.json';
+import { readHead, readMetaTags } from './outline/head';
+import { readPage } from './reading';
 import { selectArticle } from './select';
+import { titleWithoutSite } from './survey/headline';
 
 export interface ReadArticle {
   article: Article;
@@ -11,13 +17,14 @@ export interface ReadArticle {
 
 export function readArticle(): ReadArticle {
   forgetVisibility();
-  const selection = selectArticle();
+  const tags = readMetaTags();
+  const head = readHead(tags);
+  const reading = readPage(document.body ?? document.documentElement, head, unpackModel(packedModel));
+  const title = reading?.headline?.block.text ?? (titleWithoutSite(head) || location.hostname);
+  const selection = selectArticle(reading, title);
   const { includes, ...written } = writeArticle(selection);
-  const author = document.querySelector<HTMLMetaElement>('meta[name="author"]')?.content || null;
-  const direction = getComputedStyle(selection.root).direction === 'rtl' ? 'rtl' : 'ltr';
-  const { title, found: articleFound } = selection;
   return {
-    article: { title, articleFound, ...written, author, publishedAt: null, direction, nextPageUrl: null },
-    includes: (element) => articleFound && includes(element),
+    article: { title, articleFound: selection.found, ...written, ...readFacts(reading, selection, tags) },
+    includes: (element) => selection.found && includes(element),
   };
 }

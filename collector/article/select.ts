@@ -1,25 +1,43 @@
-import { Readability } from '@mozilla/readability';
-import { collapseSpaces } from '~/lib/text/spaces';
 import { flatParent } from '../dom/flat-tree';
+import type { Choice } from './choice';
+import type { Reading } from './reading';
 import { wholePage, type Selection } from './selection';
+import { commonRegion } from './survey';
 
-function textNodes(root: Node): Text[] {
-  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
-  const nodes: Text[] = [];
-  while (walker.nextNode()) nodes.push(walker.currentNode as Text);
-  return nodes;
+/** The element that shows the headline and nothing else that has text. */
+function headlineElement({ headline, live }: Reading): Element | null {
+  if (!headline || headline.region.blocks > 1) return null;
+  let { region } = headline;
+  while (headline.block.level && !/^h\d$/.test(region.tag) && region.parent?.blocks === 1) region = region.parent;
+  return region.parent ? (live.boxes[region.index] ?? null) : null;
 }
 
-/** Keeps the smallest element that holds what Readability takes for the article. */
-export function selectArticle(): Selection {
-  const headline = document.querySelector('h1');
-  const title = collapseSpaces(headline?.textContent ?? '') || collapseSpaces(document.title) || location.hostname;
-  const copy = document.cloneNode(true) as Document;
-  const originals = textNodes(document);
-  const liveNodes = new Map(textNodes(copy).map((node, index) => [node, originals[index]]));
-  const content = new Readability<Node>(copy, { serializer: (node) => node, charThreshold: 0 }).parse()?.content;
-  const kept = content ? textNodes(content).flatMap((node) => (node.data.trim() && liveNodes.get(node)) || []) : [];
-  let root = kept[0] ? flatParent(kept[0]) : null;
-  while (root && !root.contains(kept.at(-1) ?? null)) root = flatParent(root);
-  return root ? { found: true, title, headline, root, keeps: () => true } : wholePage({ title, headline });
+function keptNodes({ survey, live }: Reading, choice: Choice): Pick<Selection, 'root' | 'keeps'> {
+  const [kept, dropped] = [new Set<Node>(), new Set<Node>(live.boxes)];
+  let holder = choice.body;
+  function mark(nodes: Node[] | undefined, isKept: boolean): void {
+    for (const node of nodes ?? []) {
+      if (!isKept) dropped.add(node);
+      else for (let at: Node | null = node; at && !kept.has(at); at = flatParent(at)) kept.add(at);
+    }
+  }
+  const passages = new Set(choice.passages);
+  for (const passage of survey.passages) mark(live.blocks[passage.index], passages.has(passage));
+  survey.media.forEach((medium, index) => mark(live.media[index], choice.media.has(medium)));
+  for (const { region } of [...choice.passages, ...choice.media]) {
+    if (region.depth <= holder.depth || region.first < holder.first || region.end > holder.end || !region.blocks) {
+      holder = commonRegion(holder, region);
+    }
+  }
+  // The root itself is not written, so it must lie outside any list, table or quotation.
+  while (holder.parent && !/^(div|main|article|section)$/.test(holder.tag)) holder = holder.parent;
+  // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
+  return { root: live.boxes[holder.index] as Element, keeps: (node) => kept.has(node) || !dropped.has(node) };
+}
+
+/** Turns a reading of the page into the live nodes to write out. */
+export function selectArticle(reading: Reading | null, title: string): Selection {
+  const headline = reading && headlineElement(reading);
+  if (!reading?.choice) return wholePage({ title, headline });
+  return { found: true, title, headline, ...keptNodes(reading, reading.choice) };
 }

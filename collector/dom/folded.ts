@@ -3,6 +3,8 @@
 const PANEL_NAME = /accordion|collaps|tab-?(pane|content)|tabs?[-_]+panel|faq|toggle-content|spoiler/i;
 const NOT_A_PANEL_NAME = /menu|nav|modal|dialog|drop-?down|search|pop-?(up|over)|tooltip|drawer|cart|filter|share/i;
 const FURNITURE = 'nav, header, footer, dialog, [role="navigation"], [role="banner"], [role="dialog"], [role="menu"]';
+/** React streams late parts of a page in hidden, and they stay so if its script doesn't get to place them. */
+const STREAMED_PART_ID = /^S:[\da-f]+$/;
 const OPENER = '[aria-expanded="false"]';
 
 function hasOpener(element: Element): boolean {
@@ -15,6 +17,7 @@ function hasOpener(element: Element): boolean {
 /** Whether an element that isn't drawn is a section that the reader can open in place. */
 export function isFolded(element: Element): boolean {
   if (element.getAttribute('hidden')?.toLowerCase() === 'until-found') return true;
+  if (STREAMED_PART_ID.test(element.getAttribute('id') ?? '')) return true;
   const name = `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`;
   if (NOT_A_PANEL_NAME.test(name)) return false;
   const isPanel = element.getAttribute('role') === 'tabpanel' || PANEL_NAME.test(name) || hasOpener(element);

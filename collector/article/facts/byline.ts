@@ -1,0 +1,61 @@
+import { isElement } from '../../dom/flat-tree';
+import type { Reading } from '../reading';
+import { commonRegion, holds } from '../survey';
+import { hintSet } from '../survey/hints';
+import type { Passage } from '../survey/types';
+
+/** A short line by the headline or at the end of the article, where its author and date are given. */
+export interface BylineLine {
+  passage: Passage;
+  /** Whether it stands by the headline. */
+  leads: boolean;
+  /** The elements in or around the line that match. */
+  find(selector: string): Element[];
+}
+
+const OF_OTHERS = hintSet('comment', 'related', 'navigation', 'sidebar', 'review', 'consent', 'overlay', 'caption');
+const LONGEST_LINE = 200;
+const [LINES_BEFORE, LINES_AFTER, LINES_AT_END] = [4, 14, 6];
+
+function findAround({ live }: Reading, passage: Passage, selector: string): Element[] {
+  const elements = (live.blocks[passage.index] ?? []).filter(isElement);
+  const found = elements.flatMap((one) => [...(one.matches(selector) ? [one] : []), ...one.querySelectorAll(selector)]);
+  for (let around = passage.region; !found.length && around.blocks === 1 && around.parent; around = around.parent) {
+    const element = live.boxes[around.index];
+    if (element?.matches(selector)) found.push(element);
+  }
+  return found;
+}
+
+/** The lines that may speak of the article itself, the likeliest first. */
+export function bylineLines(reading: Reading): BylineLine[] {
+  const { survey, headline, choice } = reading;
+  const { passages } = survey;
+  const [first, last] = [choice?.passages[0], choice?.passages[choice.passages.length - 1]];
+  if (!choice || !first || !last) return [];
+  const top = headline ?? first;
+  const story = commonRegion(top.region, choice.body);
+  const inherited = top.hints | story.hints;
+
+  const ofThisStory = ({ region, size, block }: Passage): boolean => {
+    if (size > LONGEST_LINE || block.kind === 'table' || region.hints & ~inherited & OF_OTHERS) return false;
+    // The card of another story has a linked heading or an `article` of its own.
+    for (let around = region; around.parent && !holds(around, top) && !holds(around, first); around = around.parent) {
+      const opening = passages[around.first];
+      const isCard = around.alike.members > 1 && around.blocks > 1 && opening?.headings && opening.linkShare > 0.9;
+      if (isCard || around.tag === 'article') return false;
+    }
+    return true;
+  };
+
+  const before = passages.slice(Math.max(0, top.index - LINES_BEFORE), top.index).reverse();
+  const leading = [
+    ...passages.slice(top.index + (headline ? 1 : 0), Math.min(top.index + LINES_AFTER, last.index + 1)),
+    ...before.filter((passage) => holds(story.depth > 1 ? (story.parent ?? story) : story, passage)),
+  ];
+  const closing = passages.slice(last.index, last.index + LINES_AT_END).filter((passage) => holds(story, passage));
+  return [...leading, ...closing].flatMap((passage, index) => {
+    const find = (selector: string): Element[] => findAround(reading, passage, selector);
+    return ofThisStory(passage) ? { passage, leads: index < leading.length, find } : [];
+  });
+}

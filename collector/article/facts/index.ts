@@ -1,0 +1,24 @@
+import type { Article } from '~/types/article';
+import type { MetaTags } from '../outline/head';
+import type { Reading } from '../reading';
+import type { Selection } from '../selection';
+import { findAuthor } from './author';
+import { bylineLines, type BylineLine } from './byline';
+import { findDirection } from './direction';
+import { findNextPage } from './next-page';
+import { findPublished } from './published';
+import { readStructuredData } from './structured-data';
+
+export type Facts = Pick<Article, 'author' | 'publishedAt' | 'direction' | 'nextPageUrl'>;
+
+export function readFacts(reading: Reading | null, { title, root, found }: Selection, tags: MetaTags): Facts {
+  const stated = readStructuredData(title);
+  let byline: BylineLine[] | undefined;
+  const lines = (): BylineLine[] => (byline ??= reading ? bylineLines(reading) : []);
+  return {
+    author: findAuthor(stated.authors, tags, lines),
+    publishedAt: findPublished(stated.published, tags, lines),
+    direction: findDirection(reading?.choice?.passages ?? reading?.survey.passages ?? [], root),
+    nextPageUrl: found ? findNextPage() : null,
+  };
+}

@@ -1,0 +1,48 @@
+// A next page has this page's address with a higher page number. A next post has another address, or another id.
+import { collapseSpaces } from '~/lib/text/spaces';
+import { stepBetween } from './page-numbers';
+
+const NEXT =
+  /next|continue|weiter|nächste|suivant|siguiente|próxim|successiv|volgende|następn|далее|следующ|次|下一|다음|التالي|^[›»>→]+$/i;
+const PAGE = /\bpage\b|seite|página|pagina|страниц|ページ|页|頁|페이지/i;
+const OTHER_WORK = /post|article|story|chapter|episode|lesson|beitrag|artikel|記事/i;
+const COMMENT_PAGER =
+  '#comments, .comments, .comments-area, [class*="comment" i][class*="nav" i], [class*="comment" i][class*="pag" i]';
+const LONGEST_LABEL = 300;
+const LARGEST_PAGER = 40;
+
+/** Whether the link's pager shows `number` as the page that is open: marked so, or as no link. */
+function isOpenInPager(link: Element, number: number): boolean {
+  let pager = link.parentElement;
+  for (let level = 0; pager && level < 3 && pager.childElementCount < LARGEST_PAGER; level++) {
+    const shows = (selector: string): boolean =>
+      Array.from(pager?.querySelectorAll(selector) ?? []).some((one) => one.textContent?.trim() === String(number));
+    if (shows('[aria-current], .current, .active, .selected') || (shows('span, li, b, strong') && !shows('a[href]')))
+      return true;
+    pager = pager.parentElement;
+  }
+  return false;
+}
+
+function leadsToNextPage(link: HTMLAnchorElement): boolean {
+  const written = link.getAttribute('href') ?? '';
+  if (!/\d/.test(written) || written.startsWith('#')) return false;
+  const text = link.textContent ?? '';
+  if (text.length > LONGEST_LABEL) return false;
+  const label = collapseSpaces(text);
+  const number = Number(/^(?:\D{1,7} )?(\d{1,3})\b/.exec(label)?.[1]);
+  const names = `${link.getAttribute('rel')} ${link.getAttribute('class')} ${link.getAttribute('aria-label')}`;
+  const saysNext = NEXT.test(label) || NEXT.test(names);
+  if (!number && !saysNext) return false;
+  const step = /^https?:/.test(link.href) && stepBetween(new URL(location.href), new URL(link.href));
+  if (!step || /comment/i.test(written.replace(location.pathname, '')) || link.closest(COMMENT_PAGER)) return false;
+  if (step === 'page' || (saysNext && PAGE.test(label))) return true;
+  if (step === 'added') return number === 2 || (saysNext && !OTHER_WORK.test(label));
+  return number ? isOpenInPager(link, number - 1) : step === 'offset';
+}
+
+/** The next page of an article that is split over pages. */
+export function findNextPage(): string | null {
+  const links = document.querySelectorAll<HTMLAnchorElement>('a[href], link[rel~="next" i][href]');
+  return Array.from(links).find(leadsToNextPage)?.href ?? null;
+}

@@ -1,0 +1,37 @@
+import { ROW_WIDTH, type Rows } from './rows';
+
+/**
+ * Boosted trees, all complete and of one depth. A tree is a feature and a threshold for each fork, level by level,
+ * and then its leaves, one byte each.
+ */
+export interface PackedForest {
+  depth: number;
+  /** What one step of a leaf adds to the log-odds. A leaf of `LEAF_ZERO` adds nothing. */
+  leafStep: number;
+  /** In Base64. */
+  trees: string;
+}
+
+export const LEAF_ZERO = 128;
+
+/** Gives the chance that a row is main content. */
+export type Forest = (rows: Rows, row: number) => number;
+
+export function unpackForest({ depth, leafStep, trees }: PackedForest): Forest {
+  const bytes = atob(trees);
+  const forks = 2 ** depth - 1;
+  const treeLength = 3 * forks + 1;
+  return ({ values }, row) => {
+    const start = row * ROW_WIDTH;
+    let sum = 0;
+    for (let tree = 0; tree < bytes.length; tree += treeLength) {
+      let node = 0;
+      while (node < forks) {
+        const fork = tree + 2 * node;
+        node = 2 * node + ((values[start + bytes.charCodeAt(fork)] as number) > bytes.charCodeAt(fork + 1) ? 2 : 1);
+      }
+      sum += bytes.charCodeAt(tree + forks + node) - LEAF_ZERO;
+    }
+    return 1 / (1 + Math.exp(-sum * leafStep));
+  };
+}

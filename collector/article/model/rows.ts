@@ -1,0 +1,14 @@
+/** One row of features per passage, each a byte. Shares and counts are scaled to fit, so trees compare whole numbers. */
+export interface Rows {
+  width: number;
+  values: Uint8ClampedArray;
+}
+
+/** A tree names a feature in one byte. */
+export const ROW_WIDTH = 256;
+
+export const share = (part: number, whole = 1): number => (whole > 0 ? (100 * part) / whole : 0);
+export const amount = (count: number): number => 12 * Math.log1p(count);
+/** For a count that may be negative. */
+export const offset = (count: number): number => 128 + Math.sign(count) * amount(Math.abs(count));
+export const flag = (value: unknown): number => (value ? 1 : 0);

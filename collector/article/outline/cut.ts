@@ -1,0 +1,144 @@
+import { forEachFlatChild, isElement, isText } from '../../dom/flat-tree';
+import { displayOf } from '../../dom/visibility';
+import { addMedium, commonPlace, joinRuns, startRun, type Place, type Run } from './runs';
+import { BLOCK_TAGS, mediumKind } from './tags';
+import { emptyCensus, UNIT_TAGS, unitKind } from './units';
+
+const [LINKED, BOLD, ITALIC, CONTROL] = [1, 2, 4, 8];
+const STYLES = new Map([
+  ['b', BOLD],
+  ['strong', BOLD],
+  ['i', ITALIC],
+  ['em', ITALIC],
+  ['small', ITALIC],
+  ['button', CONTROL],
+  ['label', CONTROL],
+]);
+const HEADING_LEVELS = new Map([1, 2, 3, 4, 5, 6].map((level) => [`h${level}`, level]));
+const HOME_ADDRESS = /^((https?:)?\/\/[^/]+\/?|\/)(index\.\w+)?$/;
+const INNER_ELEMENTS = 3;
+
+/** Cuts what is visible under `root` into runs, in one walk. */
+export function cutIntoRuns(root: Element): Run[] {
+  const runs: Run[] = [];
+  const census = emptyCensus();
+  let open: Run | null = null;
+  let place: Place = { element: root, tag: root.localName, parent: null, depth: 0, box: -1 };
+  let [style, level, lineBreaks] = [0, 0, 0];
+
+  function close(blockTag: string): void {
+    if (open?.tally.characters && blockTag === 'div') census.looseBlocks++;
+    open = null;
+  }
+
+  function extend(node: Node): Run {
+    if (!open) runs.push((open = startRun(place, level)));
+    // A picture beside the text says nothing of where the text belongs.
+    if (isText(node) && !open.tally.characters) open.place = place;
+    else if (isText(node) || !open.tally.characters) open.place = commonPlace(open.place, place);
+    open.nodes.push(node);
+    return open;
+  }
+
+  function addText(node: Text): void {
+    const { data } = node;
+    const { length } = data.trim();
+    if (!length) {
+      if (open) open.text += ' ';
+      return;
+    }
+    const run = extend(node);
+    const { tally } = run;
+    if (lineBreaks || !tally.characters) tally.lines++;
+    lineBreaks = 0;
+    run.text += data;
+    tally.characters += length;
+    if (style & LINKED) tally.linked += length;
+    if (style & BOLD) tally.bold += length;
+    if (style & ITALIC) tally.italic += length;
+    if (style & CONTROL) tally.control += length;
+  }
+
+  function addLineBreak(): void {
+    if (open) open.text += ' ';
+    // A blank line is how old pages and forums end a paragraph.
+    if (++lineBreaks > 1 && !level) close('br');
+  }
+
+  function countLink(href: string): void {
+    const run = open ?? runs[runs.length - 1];
+    if (!run) return;
+    run.tally.links++;
+    if (href.startsWith('#')) run.tally.jumps++;
+    else if (HOME_ADDRESS.test(href)) run.tally.homeLinks++;
+  }
+
+  function countTag(tag: string): void {
+    if (tag === 'li' || tag === 'dt' || tag === 'dd') census.items++;
+    else if (tag === 'td') census.cells++;
+    else if (tag === 'th') census.headerCells++;
+    else if (tag === 'table') census.tables++;
+    else if (HEADING_LEVELS.has(tag)) census.headings++;
+  }
+
+  function visitInline(element: Element, tag: string): void {
+    const [outerStyle, outerRun, runCount] = [style, open, runs.length];
+    const nodeCount = open?.nodes.length ?? 0;
+    const href = tag === 'a' ? element.getAttribute('href') : null;
+    style |= href === null ? (STYLES.get(tag) ?? 0) : LINKED;
+    forEachFlatChild(element, visit);
+    style = outerStyle;
+    const isEmpty = runs.length === runCount && (outerRun?.nodes.length ?? 0) === nodeCount;
+    if (href !== null && isEmpty) addMedium(extend(element), 'icon');
+    if (href !== null) countLink(href);
+    if (!open || isEmpty || runs.length > runCount + (outerRun ? 0 : 1)) return;
+    // The element lies within one run, so it stands for the nodes inside it.
+    open.nodes.length = nodeCount;
+    open.nodes.push(element);
+    if (open.inner.length < INNER_ELEMENTS) open.inner.push(element);
+  }
+
+  function visitBlock(element: Element, tag: string): void {
+    close(place.parent?.tag ?? '');
+    const [outerLevel, first] = [level, runs.length];
+    const before = UNIT_TAGS.has(tag) ? { ...census } : null;
+    countTag(tag);
+    level = HEADING_LEVELS.get(tag) ?? level;
+    forEachFlatChild(element, visit);
+    close(tag);
+    level = outerLevel;
+    if (!before || runs.length === first) return;
+    const parts = runs.slice(first);
+    const kind = unitKind(tag, parts, before, census);
+    if (!kind) return;
+    runs.splice(first, parts.length, joinRuns(parts, place, kind));
+    census.looseBlocks = before.looseBlocks;
+  }
+
+  function visit(node: Node): void {
+    if (isText(node)) return addText(node);
+    if (!isElement(node)) return;
+    const display = displayOf(node);
+    if (display === 'none') return;
+    const tag = node.localName;
+    if (tag === 'br') return addLineBreak();
+    const parent = place;
+    place = { element: node, tag, parent, depth: parent.depth + 1, box: -1 };
+    const medium = mediumKind(node, tag);
+    if (medium) {
+      if (medium === 'rule') close(parent.tag);
+      const run = extend(node);
+      addMedium(run, medium);
+      if (medium === 'picture') run.tally.pictures++;
+      if (medium === 'rule') close(tag);
+    } else if (BLOCK_TAGS.has(tag) || (tag.includes('-') && !display.startsWith('inline'))) {
+      visitBlock(node, tag);
+    } else {
+      visitInline(node, tag);
+    }
+    place = parent;
+  }
+
+  forEachFlatChild(root, visit);
+  return runs;
+}

@@ -1,0 +1,34 @@
+import { collapseSpaces } from '~/lib/text/spaces';
+import { cutIntoRuns } from './cut';
+import type { Place } from './runs';
+import { nameOf } from './tags';
+import type { Head, LiveNodes, Outline } from './types';
+
+/** Reads what is visible under `root` as an outline, and tells which live nodes stand behind it. */
+export function readOutline(root: Element, head: Head): { outline: Outline; live: LiveNodes } {
+  const outline: Outline = { head, boxes: [], blocks: [], media: [] };
+  const live: LiveNodes = { boxes: [], blocks: [], media: [] };
+
+  function boxOf(place: Place): number {
+    if (place.box < 0) {
+      const parent = place.parent ? boxOf(place.parent) : -1;
+      place.box = outline.boxes.push({ parent, tag: place.tag, name: nameOf(place.element) }) - 1;
+      live.boxes.push(place.element);
+    }
+    return place.box;
+  }
+
+  for (const { place, kind, level, medium, text, nodes, inner, tally } of cutIntoRuns(root)) {
+    const box = boxOf(place);
+    if (tally.characters) {
+      let innerName = '';
+      for (const element of inner) innerName += ` ${element.localName} ${element.getAttribute('class') ?? ''}`;
+      outline.blocks.push(Object.assign(tally, { box, kind, level, text: collapseSpaces(text), innerName }));
+      live.blocks.push(nodes);
+    } else {
+      outline.media.push({ box, kind: medium, next: outline.blocks.length });
+      live.media.push(nodes);
+    }
+  }
+  return { outline, live };
+}

@@ -1,0 +1,148 @@
+import type { Block, Outline } from '../outline/types';
+import { nameReader, scoreWords, type Lexicon, type NameReading } from './lexicon';
+import { ENDINGS, openingWords, shapeOf } from './text';
+import type { Passage, Peers, Region, Survey, Totals } from './types';
+
+/** Lines of this size and over count wholly as prose. */
+const FULL_LINE = 100;
+/** A region with more of the page's text than this is a wrapper, whatever it is called. */
+const WRAPPER_SHARE = 0.85;
+
+function addTo(sum: Totals, part: Totals): void {
+  sum.blocks += part.blocks;
+  sum.size += part.size;
+  sum.linked += part.linked;
+  sum.prose += part.prose;
+  sum.headings += part.headings;
+  sum.pictures += part.pictures;
+  sum.fields += part.fields;
+}
+
+function measure(block: Block, index: number, region: Region, inner: NameReading, lexicon: Lexicon): Passage {
+  const shape = shapeOf(block.text);
+  const { size } = shape;
+  const words = openingWords(block.text);
+  const linkShare = block.linked / block.characters;
+  const fullness = Math.min(1, size / block.lines / FULL_LINE + (shape.ending >= ENDINGS.question ? 0.3 : 0));
+  return {
+    index,
+    block,
+    region,
+    shape,
+    words,
+    wording: scoreWords(words, lexicon.words),
+    inner,
+    linkShare,
+    hints: 0,
+    blocks: 1,
+    size,
+    linked: size * linkShare,
+    prose: size * (1 - linkShare) * fullness * fullness,
+    headings: block.level && 1,
+    pictures: block.pictures,
+    fields: 0,
+  };
+}
+
+function newPeers(id: number): Peers {
+  return { id, members: 0, blocks: 0, size: 0, linked: 0, prose: 0, headings: 0, pictures: 0, fields: 0 };
+}
+
+/** Links each region to its look-alikes, among its siblings and across the page. Returns how many groups there are. */
+function findPeers(regions: Region[], passages: Passage[]): number {
+  const groups = new Map<string, Peers>();
+  function group(key: string): Peers {
+    let peers = groups.get(key);
+    if (!peers) groups.set(key, (peers = newPeers(groups.size)));
+    return peers;
+  }
+  for (const region of regions) {
+    const { parent, tag, name } = region;
+    const look = `${tag} ${/^[^\s\d]*/.exec(name)?.[0]}`;
+    region.path = group(`${parent?.path.id}/${look}`);
+    region.alike = group(`${parent?.index} ${look}`);
+    region.rank = region.alike.members++;
+    addTo(region.alike, region);
+  }
+  for (const passage of passages) addTo(passage.region.path, passage);
+  return groups.size;
+}
+
+/** Measures every block of an outline, and every box by what it holds. The outline must have a block. */
+export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: Lexicon): Survey {
+  const readName = nameReader(lexicon);
+  const unknown = newPeers(0);
+  const regions: Region[] = [];
+  for (const { parent: parentIndex, tag, name } of boxes) {
+    const parent = regions[parentIndex] ?? null;
+    regions.push({
+      index: regions.length,
+      tag,
+      name,
+      // The body's classes describe the whole page.
+      reading: readName(parent ? `${tag} ${name}` : ''),
+      hints: 0,
+      parent,
+      depth: parent ? parent.depth + 1 : 0,
+      first: blocks.length,
+      end: 0,
+      wider: null,
+      alike: unknown,
+      rank: 0,
+      path: unknown,
+      blocks: 0,
+      size: 0,
+      linked: 0,
+      prose: 0,
+      headings: 0,
+      pictures: 0,
+      fields: 0,
+    });
+  }
+  const regionAt = (index: number): Region => regions[index] as Region;
+  const page = regionAt(0);
+
+  const passages = blocks.map((block, index) => {
+    const region = regionAt(block.box);
+    const passage = measure(block, index, region, readName(block.innerName), lexicon);
+    addTo(region, passage);
+    region.first = Math.min(region.first, index);
+    region.end = index + 1;
+    return passage;
+  });
+  for (const { box, kind } of media) {
+    if (kind === 'picture') regionAt(box).pictures++;
+    if (kind === 'field') regionAt(box).fields++;
+  }
+  for (let index = regions.length - 1; index > 0; index--) {
+    const region = regionAt(index);
+    const parent = region.parent as Region;
+    addTo(parent, region);
+    parent.first = Math.min(parent.first, region.first);
+    parent.end = Math.max(parent.end, region.end);
+  }
+  for (const region of regions) {
+    const { parent, reading, prose } = region;
+    if (!parent) continue;
+    region.wider = parent.blocks > region.blocks ? parent : parent.wider;
+    region.hints = parent.hints | (prose > WRAPPER_SHARE * page.prose ? 0 : reading.hints);
+  }
+  for (const passage of passages) {
+    passage.hints = passage.region.hints | (passage.size < FULL_LINE ? passage.inner.hints : 0);
+  }
+  const placed = media.map(({ box, kind, next }) => ({ region: regionAt(box), kind, next }));
+  return { head, page, regions, passages, media: placed, peerCount: findPeers(regions, passages) };
+}
+
+export function holds(region: Region, { index }: Passage): boolean {
+  return region.first <= index && index < region.end;
+}
+
+/** The innermost region that holds both. */
+export function commonRegion(one: Region, other: Region): Region {
+  while (one !== other) {
+    if (one.depth > other.depth) one = one.parent as Region;
+    else other = other.parent as Region;
+  }
+  return one;
+}
