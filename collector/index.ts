@@ -5,6 +5,7 @@ import { pageElements } from './dom/elements';
 import { readFonts } from './fonts';
 import { readHtml } from './html';
 import { imageCalls, listImages } from './images';
+import { forgetPictures } from './images/picture-address';
 import { requireHtmlWithinLimit, requireTreeWithinLimits } from './limits';
 import { listLinks } from './links';
 import { faviconUrl, listMeta, referrerPolicy } from './meta';
@@ -23,6 +24,7 @@ function collect(): CollectedPage {
   requireTreeWithinLimits();
   const html = readHtml();
   requireHtmlWithinLimit(html);
+  forgetPictures();
   const { article, includes } = readArticle();
   const { elements, unreadFrames } = pageElements();
   return {

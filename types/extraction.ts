@@ -62,7 +62,7 @@ export const extractionSchema = extractionFieldsSchema.extend({
 export type Extraction = z.infer<typeof extractionSchema>;
 
 /** Fields, of an extraction or its rows, that describe this device's downloads. They don't sync or count as a change. */
-export const LOCAL_FIELDS = ['faviconPath', 'localPath', 'downloadError', 'bytes'] as const;
+export const LOCAL_FIELDS = ['faviconPath', 'localPath', 'downloadError', 'bytes', 'format'] as const;
 
 /** New values for some fields of the child row with this id. */
 export type ItemPatch<P extends Part> = { id: string } & Partial<PartItem<P>>;

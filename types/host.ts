@@ -1,4 +1,5 @@
 // The calls between the app's web build and the desktop host, which stands in for a phone's services.
+import type { Biometrics } from './biometrics';
 import type { Files, HttpRequest, HttpResponse, Platform, Sql, WebViewEvent, WebViewOptions } from './platform';
 
 export const HOST_SOCKET_PATH = '/host';
@@ -13,7 +14,8 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
-export interface HostCalls extends Sql, Omit<Files, 'uri'>, KeyValueStore, Pick<Platform, 'userAgent' | 'printToPdf'> {
+export interface HostCalls
+  extends Sql, Biometrics, Omit<Files, 'uri'>, KeyValueStore, Pick<Platform, 'userAgent' | 'printToPdf'> {
   openView(id: number, options: WebViewOptions): void;
   injectIntoView(id: number, script: string): void;
   closeView(id: number): void;

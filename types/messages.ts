@@ -17,6 +17,9 @@ export const pageStatusSchema = z.object({
   hasScripts: z.boolean(),
   /** The page's scripts ran before the watcher did, so work that they began is unknown. */
   watchedLate: z.boolean(),
+  watchesScroll: z.boolean(),
+  /** Inline SVG takes symbols from other files. */
+  usesSpriteFiles: z.boolean(),
   /** Requests, timers and scripts that may still add content. */
   pendingWork: z.number(),
   /** Rises whenever work ends or the content grows. */

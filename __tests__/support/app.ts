@@ -12,10 +12,16 @@ export const TABLET = { width: 1024, height: 768 };
  * A fresh install of the app: the desktop host with an empty data folder, and its web build open in a browser.
  * `hosts` is for `loopbackOnly`. `beforeLoad` gets the page before the app starts in it.
  */
-export async function openApp({ viewport = PHONE, colorScheme = 'light', hosts = {}, beforeLoad = undefined } = {}) {
+export async function openApp({
+  viewport = PHONE,
+  colorScheme = 'light',
+  hosts = {},
+  beforeLoad = undefined,
+  biometrics = undefined,
+} = {}) {
   const dataFolder = mkdtempSync(join(tmpdir(), 'page-extractor-'));
   const network = loopbackOnly(hosts);
-  const host = await startHost({ projectFolder: process.cwd(), dataFolder, network });
+  const host = await startHost({ projectFolder: process.cwd(), dataFolder, network, biometrics });
   const browser = await launchChromium(network.chromiumFlags);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await browser.newPage({ viewport, colorScheme, permissions, deviceScaleFactor: 2 });

@@ -1,28 +1,82 @@
+import { collapseSpaces } from '~/lib/text/spaces';
 import type { CollectedImage } from '~/types/image';
-import { pictureAddress } from './picture-address';
+import { backgroundFinder } from './backgrounds';
+import { readBlob } from './blobs';
+import type { Sighting } from './candidates';
+import { inlineSvgFinder } from './inline-svg';
+import { headPictures, namedPicture } from './named-pictures';
+import { noscriptImages } from './noscript';
+import { resolvePicture } from './picture-address';
+import { planScroll, scrollBack, scrollOn } from './reveal';
+import { loadSpriteFiles } from './sprites';
 
-/** Further functions of `pageCollector`, which the app calls for a page's pictures. */
-export const imageCalls = {};
+/** Further functions of `pageCollector`, with which the app gets pictures ready. */
+export const imageCalls = { planScroll, scrollOn, scrollBack, loadSpriteFiles, readBlob };
+
+const NEVER_DRAWN = new Set(['head', 'meta', 'link', 'script', 'style', 'title', 'br', 'source', 'option']);
+const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
+const UNKNOWN = {
+  width: null,
+  height: null,
+  alt: null,
+  inArticle: false,
+  caption: null,
+  variants: [],
+  inlineData: null,
+};
+
+function captionOf(element: Element): string | null {
+  const caption = element.closest('figure, .wp-caption')?.querySelector(':scope > figcaption, .wp-caption-text');
+  return caption?.contains(element) ? null : collapseSpaces(caption?.textContent ?? '') || null;
+}
+
+/** A picture keeps the place where it was first seen, and gains what later sightings know of it. */
+function merge(first: CollectedImage, later: CollectedImage): void {
+  if (later.kind === 'img') first.kind = 'img';
+  if (!first.alt) first.alt = later.alt ?? first.alt;
+  if (!first.variants.length) first.variants = later.variants;
+  first.width ??= later.width;
+  first.height ??= later.height;
+  first.caption ??= later.caption;
+  first.inArticle ||= later.inArticle;
+}
 
 export function listImages(elements: Element[], inArticle: (element: Element) => boolean): CollectedImage[] {
   const images = new Map<string, CollectedImage>();
-  for (const element of elements) {
-    if (element.localName !== 'img') continue;
-    const image = element as HTMLImageElement;
-    const src = pictureAddress(image);
-    if (!src || images.has(src)) continue;
-    const loaded = src === image.currentSrc && image.naturalWidth > 0;
-    images.set(src, {
-      src,
-      width: loaded ? image.naturalWidth : null,
-      height: loaded ? image.naturalHeight : null,
-      alt: image.getAttribute('alt'),
-      kind: 'img',
-      inArticle: inArticle(image),
-      caption: null,
-      variants: [],
-      inlineData: null,
-    });
+  const backgroundsOf = backgroundFinder();
+  const svgOf = inlineSvgFinder();
+  const fallbacks = new Set(
+    elements.flatMap(
+      (element) => (element.localName === 'img' && resolvePicture(element as HTMLImageElement).fallback) || [],
+    ),
+  );
+
+  function ownPictures(element: Element, name: string): Sighting[] {
+    if (name === 'svg') return svgOf(element);
+    if (name === 'img') return [resolvePicture(element as HTMLImageElement).sighting ?? []].flat();
+    if (name !== 'noscript') return namedPicture(element, name);
+    const spares = fallbacks.has(element) ? [] : noscriptImages(element);
+    return spares.flatMap((image) => resolvePicture(image, element.baseURI).sighting ?? []);
   }
+
+  function add(sighting: Sighting): void {
+    const image = { ...UNKNOWN, ...sighting };
+    const first = images.get(image.src);
+    if (first) merge(first, image);
+    else images.set(image.src, image);
+  }
+
+  for (const element of elements) {
+    const name = element.localName;
+    if (NEVER_DRAWN.has(name)) continue;
+    const own = ownPictures(element, name);
+    const backgrounds = element.namespaceURI === SVG_NAMESPACE ? [] : backgroundsOf(element);
+    if (!own.length && !backgrounds.length) continue;
+    // The article holds neither a `<noscript>` nor the inside of a drawing, only what is around them.
+    const holder = name === 'noscript' ? element.parentElement : ((element as SVGElement).ownerSVGElement ?? element);
+    const place = { inArticle: holder !== null && inArticle(holder), caption: captionOf(element) };
+    for (const sighting of [...own, ...backgrounds]) add({ ...sighting, ...place });
+  }
+  headPictures().forEach(add);
   return [...images.values()];
 }

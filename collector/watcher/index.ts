@@ -3,9 +3,11 @@ import { encodeFrames, STATUS_CALL } from '~/lib/text/frames';
 import type { Reply } from '~/types/messages';
 import type { OverLimit } from '../limits';
 import { guardBuiltins } from './builtins';
+import { keepBlobs } from './pictures';
 import { watchStatus } from './status';
 
 interface PageWatcher {
+  blobs: Record<string, Blob | undefined>;
   /** Posts the page's status now, and again whenever its loading moves on. */
   report(token: string): void;
   /** Posts what `produce` returns, resolves to, or throws. */
@@ -55,6 +57,7 @@ function createWatcher(): PageWatcher {
   document.addEventListener('readystatechange', () => later(() => listener && report(listener)));
 
   return {
+    blobs: keepBlobs(),
     report,
     async answer(token, callId, produce) {
       let reply: Reply;

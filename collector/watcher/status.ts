@@ -1,5 +1,6 @@
 import { MAX_HTML_BYTES, MAX_NODES } from '~/types/limits';
 import type { PageStatus } from '~/types/messages';
+import { watchScrollInterest } from './pictures';
 import { watchWork, type WorkWatch } from './work';
 
 /** Less text than this is a spinner, a notice or a menu. */
@@ -46,6 +47,7 @@ function watchAddedScripts(records: MutationRecord[], work: WorkWatch): void {
 export function watchStatus(watchedLate: boolean): () => PageStatus {
   const documentId = String(Math.random());
   const work = watchWork();
+  const watchesScroll = watchScrollInterest();
   let changed = true;
   let hasScripts = watchedLate;
   let textLength = 0;
@@ -94,6 +96,8 @@ export function watchStatus(watchedLate: boolean): () => PageStatus {
       isBlank: images.length === 0 && !hasLetters(body, 1, NEVER_SHOWN),
       hasScripts: hasScripts || work.pending > 0,
       watchedLate,
+      watchesScroll: watchedLate || watchesScroll(),
+      usesSpriteFiles: document.querySelector('use[*|href]:not([*|href^="#"])') !== null,
       pendingWork: work.pending,
       activity: work.finished + growths,
       grewByScript: growths > growthsWhenParsed,

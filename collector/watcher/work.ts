@@ -1,29 +1,16 @@
 // Counts the work that a page has begun and that may still add content.
+import { intercept, type Callback } from './intercept';
 
 /** A later timer would fire after the app has stopped waiting. */
 const LONGEST_AWAITED_TIMER_MS = 3000;
 /** Timers that keep setting timers are a poll or an animation, and never finish. */
 const LONGEST_AWAITED_CHAIN = 4;
 
-export interface WorkCount {
+export interface WorkWatch {
   pending: number;
   finished: number;
-}
-
-export interface WorkWatch extends WorkCount {
   /** Counts one piece of work as pending until the returned function is called. */
   begin(): () => void;
-}
-
-type Callback = (...parameters: unknown[]) => unknown;
-
-/** Replaces a method by a proxy, which keeps its name and its native look. */
-function intercept<Holder extends object>(
-  holder: Holder,
-  name: keyof Holder,
-  apply: (original: Callback, self: unknown, parameters: unknown[]) => unknown,
-): void {
-  if (typeof holder[name] === 'function') Reflect.set(holder, name, new Proxy(holder[name] as Callback, { apply }));
 }
 
 export function watchWork(): WorkWatch {

@@ -1,13 +1,20 @@
 import type { WebSocket } from 'ws';
 import { openChannel } from '~/lib/host-channel';
+import type { Biometrics } from '~/types/biometrics';
 import type { AppCalls, HostCalls } from '~/types/host';
 import type { HttpResponse, WebViewHandle } from '~/types/platform';
 import type { DesktopBrowser } from '../services/browser';
 import { openKeyValues } from '../services/key-values';
 import { createDesktopPlatform } from '../services/platform';
 
+interface Equipment {
+  browser: DesktopBrowser;
+  dataFolder: string;
+  biometrics: Biometrics;
+}
+
 /** Lends the platform to one page. Returns the function that takes it back, with all that the page left open. */
-export function serveConnection(socket: WebSocket, browser: DesktopBrowser, dataFolder: string): () => void {
+export function serveConnection(socket: WebSocket, { browser, dataFolder, biometrics }: Equipment): () => void {
   const platform = createDesktopPlatform(browser, dataFolder);
   const { close: closeKeyValues, ...keyValues } = openKeyValues(dataFolder);
   const { append, read, move, remove, list } = platform.files;
@@ -21,6 +28,8 @@ export function serveConnection(socket: WebSocket, browser: DesktopBrowser, data
     query: platform.sql.query,
     userAgent: platform.userAgent,
     printToPdf: platform.printToPdf,
+    enrolment: () => biometrics.enrolment(),
+    checkOwner: (reason) => biometrics.checkOwner(reason),
     openView(id, options) {
       views.set(
         id,

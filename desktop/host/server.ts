@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import sirv from 'sirv';
 import { WebSocketServer, type WebSocket } from 'ws';
+import type { Biometrics } from '~/types/biometrics';
 import { HOST_FILES_PATH, HOST_SOCKET_PATH, HOST_TAKEN_OVER } from '~/types/host';
 import { MEGABYTE } from '~/types/limits';
 import { createDesktopBrowser, type NetworkOptions } from '../services/browser';
@@ -14,12 +15,15 @@ import { serveConnection } from './connection';
 
 const MAX_MESSAGE_BYTES = 512 * MEGABYTE;
 const SAMPLE_PATH = '/sample/';
+const NO_BIOMETRICS: Biometrics = { enrolment: async () => 'none', checkOwner: async () => 'failed' };
 
 export interface HostOptions {
   projectFolder: string;
   dataFolder: string;
   port?: number;
   network?: NetworkOptions;
+  /** Only tests have any. */
+  biometrics?: Biometrics;
 }
 
 export interface Host {
@@ -30,7 +34,8 @@ export interface Host {
 }
 
 /** Serves the app's web build on loopback, and a phone's services to the one page that holds the secret. */
-export async function startHost({ projectFolder, dataFolder, port = 0, network }: HostOptions): Promise<Host> {
+export async function startHost(options: HostOptions): Promise<Host> {
+  const { projectFolder, dataFolder, port = 0, network, biometrics = NO_BIOMETRICS } = options;
   const secret = randomBytes(24).toString('hex');
   const browser = createDesktopBrowser(network);
   const files = folderFiles(filesFolderOf(dataFolder));
@@ -81,7 +86,7 @@ export async function startHost({ projectFolder, dataFolder, port = 0, network }
   sockets.on('connection', (socket) => {
     // A device runs one copy of the app, so the newest tab takes over.
     release();
-    current = { socket, release: serveConnection(socket, browser, dataFolder) };
+    current = { socket, release: serveConnection(socket, { browser, dataFolder, biometrics }) };
     socket.on('close', () => current?.socket === socket && release());
     socket.on('error', () => socket.terminate());
   });

@@ -43,27 +43,37 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
   const loading = openScope(options.timeoutMs, signal);
   const view = openViewSession(browser, url, head.url);
   const judge = createSettling();
-  let latest: PageStatus | undefined;
   let preview: CollectedPage | undefined;
 
-  async function waitUntilSettled(): Promise<void> {
-    for (;;) {
-      latest = withRefreshHeader(await loading.race(view.nextStatus()), head);
-      const verdict = judge({ status: latest, now: Date.now(), isLeaving: view.isLeaving() });
-      if (verdict === 'settled') return;
-      if (verdict === 'preview' && onPreview) {
-        preview = checked(view, await loading.race(view.call('collect', collectedPageSchema)));
-        if (preview.articleFound) onPreview(preview);
+  function showEarly(page: CollectedPage): void {
+    preview = checked(view, page);
+    if (preview.articleFound) onPreview?.(preview);
+  }
+
+  /** The status with which the page settled, or its last one if time ran out after it had something to show. */
+  async function settle(): Promise<PageStatus> {
+    let status: PageStatus | undefined;
+    try {
+      for (;;) {
+        status = withRefreshHeader(await loading.race(view.nextStatus()), head);
+        const verdict = judge({ status, now: Date.now(), isLeaving: view.isLeaving() });
+        if (verdict === 'settled') return status;
+        if (verdict === 'preview' && onPreview)
+          showEarly(await loading.race(view.call('collect', collectedPageSchema)));
       }
+    } catch (error) {
+      if (error instanceof TimedOut && status && !status.isBlank) return status;
+      throw error;
     }
   }
 
-  async function collect(): Promise<RenderedPage> {
+  async function collect(status: PageStatus): Promise<RenderedPage> {
     options.onParsing();
-    const partial = latest?.phase !== 'complete';
     try {
-      const page = await withScope(PARSE_ALLOWANCE_MS, signal, (scope) => scope.race(collectWithPictures(view)));
-      return { page: checked(view, page), partial };
+      const page = await withScope(PARSE_ALLOWANCE_MS, signal, (scope) =>
+        scope.race(collectWithPictures(view, status, showEarly)),
+      );
+      return { page: checked(view, page), partial: status.phase !== 'complete' };
     } catch (error) {
       if (!(error instanceof TimedOut)) throw error;
       if (preview) return { page: preview, partial: true };
@@ -74,14 +84,10 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
   try {
     for (;;) {
       try {
-        await waitUntilSettled().catch((error: unknown) => {
-          if (!(error instanceof TimedOut) || !latest || latest.isBlank) throw error;
-        });
-        return await collect();
+        return await collect(await settle());
       } catch (error) {
         if (!(error instanceof Navigated)) throw error;
-        // After the deadline nothing is known of the new document, so the next round ends in the timeout.
-        latest = preview = undefined;
+        preview = undefined;
       }
     }
   } finally {

@@ -18,8 +18,8 @@ export class Navigated extends Error {}
 
 /** One hidden web view, and the talk with the scripts in it. */
 export interface ViewSession {
-  /** The page's next report on itself. Rejects once the view has failed. */
-  nextStatus(): Promise<PageStatus>;
+  /** The page's next report on itself, asked for `now` or in its turn. Rejects once the view has failed. */
+  nextStatus(options?: { now: boolean }): Promise<PageStatus>;
   /** Whether the view has begun to load another address than that of the last report. */
   isLeaving(): boolean;
   /** Whether the view itself, and not only the page's word, has been at this address's origin. */
@@ -131,8 +131,11 @@ export function openViewSession(browser: Browser, url: string, expectedUrl: stri
   scheduleProbe(PROBE_INTERVAL_MS);
 
   return {
-    nextStatus: () =>
-      new Promise((resolve, reject) => (failure ? reject(failure) : statusWaiters.push({ resolve, reject }))),
+    async nextStatus(options) {
+      if (failure) throw failure;
+      if (options?.now) scheduleProbe(0);
+      return new Promise((resolve, reject) => statusWaiters.push({ resolve, reject }));
+    },
     isLeaving: () => destination !== null && withoutFragment(destination.href) !== withoutFragment(latest?.url ?? ''),
     hasVisited: (address) => origins.has(parseWebUrl(address)?.origin ?? ''),
     async call(method, schema, ...parameters) {

@@ -1,16 +1,22 @@
 import { PlainError } from '~/lib/errors';
 import { MAX_FILE_BYTES, MEGABYTE } from '~/types/limits';
 import type { HttpResponse } from '~/types/platform';
+import { declaredSize } from './headers';
+
+function requireWithinLimit(size: number): void {
+  if (size > MAX_FILE_BYTES) throw new PlainError(`The file is over ${MAX_FILE_BYTES / MEGABYTE} MB.`);
+}
 
 /** Hands each piece of a body to `take` and returns the total size. Stops at the size limit for files. */
 export async function streamBody(
   response: HttpResponse,
   take: (piece: Uint8Array) => void | Promise<void>,
 ): Promise<number> {
+  requireWithinLimit(declaredSize(response.headers) ?? 0);
   let size = 0;
   for (let piece = await response.read(); piece; piece = await response.read()) {
     size += piece.length;
-    if (size > MAX_FILE_BYTES) throw new PlainError(`The file is over ${MAX_FILE_BYTES / MEGABYTE} MB.`);
+    requireWithinLimit(size);
     await take(piece);
   }
   return size;

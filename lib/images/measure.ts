@@ -1,24 +1,63 @@
-import { imageMeta } from 'image-meta';
 import pLimit from 'p-limit';
 import { withScope } from '~/lib/async/scope';
 import type { DetailOptions } from '~/lib/extraction/fill-details';
-import { readBody } from '~/lib/http/body';
-import { request, type PageAccess } from '~/lib/http/request';
+import type { PageAccess } from '~/lib/http/request';
+import type { ItemPatch } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import type { Fetch } from '~/types/platform';
+import { measureFile } from './measure-file';
 
-/** Finds the true size of each picture that the view had not loaded. */
+const CONCURRENT_REQUESTS = 6;
+const FILE_TIMEOUT_MS = 10_000;
+
+type Measured = Pick<ImageItem, 'src' | 'width' | 'height' | 'format'>;
+
+const area = ({ width, height }: Measured): number => (width ?? 0) * (height ?? 0);
+
+/** The other sizes on offer that may be larger than `src` has turned out to be. */
+function rivalsOf({ variants }: ImageItem, chosen: Measured): string[] {
+  const density = variants.find(({ src }) => src === chosen.src)?.density ?? 0;
+  return variants
+    .filter(({ src }) => src !== chosen.src)
+    .filter((rival) =>
+      rival.width === null ? (rival.density ?? 1) >= density : rival.width > (chosen.width ?? Infinity),
+    )
+    .map(({ src }) => src);
+}
+
+/** Finds the true size of each picture that the view had not loaded, and which of its files is the largest. */
 export async function measureImages(
   fetch: Fetch,
   images: ImageItem[],
   access: PageAccess,
   { signal, onEdit }: DetailOptions,
 ): Promise<void> {
-  const unmeasured = images.filter((image) => image.width === null);
-  await pLimit(4).map(unmeasured, ({ id, src }) =>
-    withScope(10_000, signal, async (scope) => {
-      const { width = null, height = null } = imageMeta(await readBody(await request(fetch, src, { access, scope })));
-      onEdit({ patch: { images: [{ id, width, height }] } });
-    }).catch(() => undefined),
-  );
+  const listed = new Set(images.map(({ src }) => src));
+
+  async function measure(src: string, data: string | null = null): Promise<Measured> {
+    const identity = await withScope(FILE_TIMEOUT_MS, signal, (scope) =>
+      measureFile(fetch, data ?? src, access, scope),
+    ).catch(() => null);
+    return { src, width: identity?.width ?? null, height: identity?.height ?? null, format: identity?.format ?? null };
+  }
+
+  async function complete(image: ImageItem): Promise<void> {
+    if (signal?.aborted) return;
+    const files: Measured[] = [image.width === null ? await measure(image.src, image.inlineData) : image];
+    for (const rival of rivalsOf(image, files[0] as Measured)) files.push(await measure(rival));
+    // An address is listed once, so a rival that is an item of its own stays that.
+    const best = files.reduce((leader, file) => (area(file) > area(leader) && !listed.has(file.src) ? file : leader));
+    if (best === image || (best.width === null && best.format === null)) return;
+    listed.add(best.src);
+
+    const { src, width, height, format } = best;
+    const patch: ItemPatch<'images'> = { id: image.id, width, height, format, ...(src !== image.src && { src }) };
+    if (files.length > 1) {
+      const widthOf = (address: string): number | null | undefined => files.find((file) => file.src === address)?.width;
+      patch.variants = image.variants.map((variant) => ({ ...variant, width: widthOf(variant.src) ?? variant.width }));
+    }
+    onEdit({ patch: { images: [patch] } });
+  }
+
+  await pLimit(CONCURRENT_REQUESTS).map(images, complete);
 }

@@ -1,0 +1,64 @@
+import type { CollectedImage } from '~/types/image';
+
+export type Candidate = CollectedImage['variants'][number];
+
+/** A picture as one element shows it. */
+export type Sighting = Pick<CollectedImage, 'src' | 'kind'> & Partial<CollectedImage>;
+
+/** An address runs to the next space, so commas inside it don't split it. */
+const SRCSET_CANDIDATE = /[\s,]*(\S*[^\s,])(?:,+(?=\s|$)|\s+([^,]*))?/g;
+/** Sizes as servers put them in addresses: `-800x600.jpg`, `?width=800`, `/w_800,`. */
+const WIDTH_IN_ADDRESS = /\b(?:w|width)[=_](\d{2,5})\b|(?:\b|_)(\d{2,5})x\d{2,5}(?:\b|_)/i;
+
+export const PICTURE_EXTENSION = /\.(a?png|jpe?g|jfif|gif|webp|avif|svg|bmp|ico|tiff?|heic|jxl)(?:[?#&/]|$)/i;
+
+/** The absolute form of an address that could name a picture, else null. */
+export function absolute(address: string | null | undefined, base: string): string | null {
+  const written = address?.trim();
+  if (!written || /^(#|about:|javascript:)/i.test(written)) return null;
+  try {
+    return new URL(written, base).href;
+  } catch {
+    return null;
+  }
+}
+
+export function unsized(src: string): Candidate {
+  return { src, width: null, density: null };
+}
+
+export function parseSrcset(srcset: string | null, base: string): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const [, address, descriptors = ''] of srcset?.matchAll(SRCSET_CANDIDATE) ?? []) {
+    const src = absolute(address, base);
+    const width = Number(/(\d{1,6})w\b/.exec(descriptors)?.[1]) || null;
+    const density = Number(/([\d.]{1,6})x\b/.exec(descriptors)?.[1]) || null;
+    if (src) candidates.push({ src, width, density });
+  }
+  return candidates;
+}
+
+function likelyWidth({ src, width }: Candidate): number {
+  const [, named, beforeHeight] = (width === null && !src.startsWith('data:') && WIDTH_IN_ADDRESS.exec(src)) || [];
+  return width ?? Number(named ?? beforeHeight ?? 0);
+}
+
+/**
+ * The largest by what the page says of them, the first among equals. Where it says too little this is a guess,
+ * which the app corrects when it measures the files.
+ */
+export function largest(candidates: Candidate[]): Candidate | undefined {
+  const lead = (a: Candidate, b: Candidate): number =>
+    (a.width && b.width ? a.width - b.width : (a.density ?? 1) - (b.density ?? 1)) || likelyWidth(a) - likelyWidth(b);
+  return candidates.reduce((best, next) => (best && lead(next, best) <= 0 ? best : next), candidates[0]);
+}
+
+/** Each address once, with all that is known of it. */
+export function distinct(candidates: Candidate[]): Candidate[] {
+  const bySrc = new Map<string, Candidate>();
+  for (const { src, width, density } of candidates) {
+    const known = bySrc.get(src);
+    bySrc.set(src, { src, width: known?.width ?? width, density: known?.density ?? density });
+  }
+  return [...bySrc.values()];
+}

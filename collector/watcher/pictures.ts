@@ -1,0 +1,27 @@
+// What only a script that runs first can learn about a page's pictures.
+import { intercept } from './intercept';
+
+/** Makes a function that says whether any script reacts to scrolling. Other pages need not be scrolled. */
+export function watchScrollInterest(): () => boolean {
+  let interested = false;
+  intercept(IntersectionObserver.prototype, 'observe', (observe, observer, parameters) => {
+    interested = true;
+    return observe.apply(observer, parameters);
+  });
+  intercept(EventTarget.prototype, 'addEventListener', (add, target, parameters) => {
+    interested ||= parameters[0] === 'scroll' || parameters[0] === 'scrollend';
+    return add.apply(target, parameters);
+  });
+  return () => interested || Boolean(window.onscroll ?? document.onscroll);
+}
+
+/** The blobs that the page gives addresses to, by address. */
+export function keepBlobs(): Record<string, Blob | undefined> {
+  const blobs: Record<string, Blob | undefined> = {};
+  intercept(URL, 'createObjectURL', (create, self, [source]) => {
+    const address = create.call(self, source) as string;
+    if (source instanceof Blob && !/^(video|audio)\//.test(source.type)) blobs[address] = source;
+    return address;
+  });
+  return blobs;
+}
