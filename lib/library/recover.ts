@@ -1,7 +1,64 @@
 import type { Device } from '~/lib/device';
-import { TEMP_FOLDER } from '~/lib/storage/paths';
+import { emptyLog, shrinkDatabase } from '~/lib/storage/database';
+import { itemFolder, ITEMS_FOLDER, TEMP_FOLDER, tempFolderFor } from '~/lib/storage/paths';
+import type { Sql } from '~/types/platform';
+import { finishDelete } from './delete';
 
-/** Finishes or clears whatever the last run of the app left half done. It runs once at each start. */
+/** The paths that the rows of the extraction with this id point to. */
+const recordedPaths = (id: string): string => `
+  SELECT local_path AS path FROM images WHERE extraction_id = ${id} AND local_path IS NOT NULL
+  UNION ALL SELECT local_path FROM sources WHERE extraction_id = ${id} AND local_path IS NOT NULL
+  UNION ALL SELECT favicon_path FROM extractions WHERE id = ${id} AND favicon_path IS NOT NULL`;
+
+async function namesIn({ platform }: Device, folder: string): Promise<string[]> {
+  return (await platform.files.list(folder)).map(({ name }) => name);
+}
+
+/** The folders of items that were deleted, or whose files were cleared. */
+async function removeStrayFolders(device: Device): Promise<void> {
+  const names = JSON.stringify(await namesIn(device, ITEMS_FOLDER));
+  const strays = await device.db.read((sql) =>
+    sql.query<{ value: string }>(`SELECT value FROM json_each(?) WHERE NOT EXISTS (${recordedPaths('value')})`, [
+      names,
+    ]),
+  );
+  for (const { value } of strays) await device.platform.files.remove(itemFolder(value));
+}
+
+/** Files that arrived but were never recorded. Only the items that downloaded in the last run can have any. */
+async function removeStrayFiles(device: Device): Promise<void> {
+  for (const id of await namesIn(device, tempFolderFor(ITEMS_FOLDER))) {
+    const rows = await device.db.read((sql) => sql.query<{ path: string }>(recordedPaths('?'), [id, id, id]));
+    // iOS lists a name with its accents taken apart.
+    const recorded = new Set(rows.map(({ path }) => path.normalize()));
+    for (const name of await namesIn(device, itemFolder(id))) {
+      const path = `${itemFolder(id)}/${name}`;
+      if (!recorded.has(path.normalize())) await device.platform.files.remove(path);
+    }
+  }
+}
+
+async function finishDeletes(device: Device): Promise<void> {
+  const hidden = await device.db.read((sql) =>
+    sql.query<{ id: string }>('SELECT id FROM extractions WHERE deleted = 1'),
+  );
+  for (const { id } of hidden) await finishDelete(device, id);
+}
+
+/** Drops the copies of deleted text that a kill can leave in the log or, after "Delete all data", in free pages. */
+async function dropDeletedText(sql: Sql): Promise<void> {
+  const emptied = await sql.query(
+    'SELECT 1 FROM pragma_freelist_count WHERE freelist_count > 0 AND NOT EXISTS (SELECT 1 FROM extractions)',
+  );
+  await (emptied.length ? shrinkDatabase(sql) : emptyLog(sql));
+}
+
+/** Finishes or clears whatever the last run of the app left half done. It runs once at each start, before all else. */
 export async function recoverStorage(device: Device): Promise<void> {
+  // Files first: on a full disk, that makes the room which changing the database needs.
+  await removeStrayFolders(device);
+  await removeStrayFiles(device);
   await device.platform.files.remove(TEMP_FOLDER);
+  await finishDeletes(device);
+  await device.db.read(dropDeletedText);
 }

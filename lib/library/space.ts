@@ -1,5 +1,6 @@
 // What the library takes up on the device, and the two ways to free it.
 import type { Device } from '~/lib/device';
+import { cancelDownloads } from '~/lib/downloads/jobs';
 import { resetDatabase, shrinkDatabase } from '~/lib/storage/database';
 import { ITEMS_FOLDER, TEMP_FOLDER } from '~/lib/storage/paths';
 import type { Files } from '~/types/platform';
@@ -19,6 +20,7 @@ export function storageUsed(device: Device): Promise<number> {
 
 /** Removes every downloaded file. The items stay, and fetch nothing until the user asks. */
 export async function clearDownloadedFiles(device: Device): Promise<void> {
+  await cancelDownloads(device);
   await device.db.transaction((sql) =>
     sql.exec(`
       UPDATE images SET local_path = NULL WHERE local_path IS NOT NULL;
@@ -34,6 +36,7 @@ export async function clearDownloadedFiles(device: Device): Promise<void> {
 
 /** Empties every table and removes every file. It leaves no tombstones, so other devices keep their libraries. */
 export async function deleteAllData(device: Device): Promise<void> {
+  await cancelDownloads(device);
   await device.db.read(resetDatabase);
   device.live.forEach((result) => result.stopDetails());
   device.live.clear();

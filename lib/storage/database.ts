@@ -16,7 +16,7 @@ export interface Database {
 const SAFEGUARDS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON';
 
 export function explainFullDisk(error: unknown): unknown {
-  const isFull = /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space/i.test(messageOf(error));
+  const isFull = /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space|out of space/i.test(messageOf(error));
   return isFull ? new PlainError('This device is out of storage. Free some space and try again.') : error;
 }
 

@@ -1,5 +1,4 @@
 // An extraction as rows. Each function takes the `sql` of a transaction or read that the caller holds.
-import { domainOf } from '~/lib/address/parse-url';
 import { maskCookies } from '~/lib/http/cookies';
 import {
   BODY_FIELDS,
@@ -14,12 +13,16 @@ import {
 } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { columnsOf, type Columns } from './columns';
+import { addToIndex, INDEXED_FIELDS, removeFromIndex } from './library-index';
 import { insertRow, insertRows, updateRow } from './rows';
 
 type Values = Record<string, unknown>;
 
+const WITH_BODY = 'FROM extractions JOIN bodies ON extraction_id = id WHERE id = ?';
+
 export const summaryColumns = columnsOf(summarySchema);
 const bodyColumns = columnsOf(extractionFieldsSchema.pick(BODY_FIELDS));
+const indexedColumns = columnsOf(extractionFieldsSchema.pick(INDEXED_FIELDS));
 const partColumns = Object.fromEntries(PARTS.map((part) => [part, columnsOf(partSchemas[part])])) as {
   [P in Part]: Columns<PartItem<P>>;
 };
@@ -36,10 +39,11 @@ async function insertItems(sql: Sql, part: Part, items: Values[], firstPosition:
 
 /** Cookie values are masked here, so that nothing read back from storage can hold one. */
 export async function insertExtraction(sql: Sql, extraction: Extraction): Promise<void> {
-  const { id, finalUrl, headers } = extraction;
-  await insertRow(sql, 'extractions', { ...pick(extraction, summaryColumns), domain: domainOf(finalUrl) });
+  const { id, headers } = extraction;
+  await insertRow(sql, 'extractions', pick(extraction, summaryColumns));
   await insertRow(sql, 'bodies', { ...pick(extraction, bodyColumns), extractionId: id, headers: maskCookies(headers) });
   for (const part of PARTS) await insertItems(sql, part, extraction[part], 0);
+  await addToIndex(sql, extraction);
 }
 
 export async function selectItems<P extends Part>(sql: Sql, id: string, part: P): Promise<PartItem<P>[]> {
@@ -51,14 +55,18 @@ export async function selectItems<P extends Part>(sql: Sql, id: string, part: P)
 }
 
 export async function selectExtraction(sql: Sql, id: string): Promise<Extraction | null> {
-  const [row] = await sql.query<Values>(
-    `SELECT ${summaryColumns.selection}, ${bodyColumns.selection}
-     FROM extractions JOIN bodies ON extraction_id = id WHERE id = ?`,
-    [id],
-  );
+  const [row] = await sql.query<Values>(`SELECT ${summaryColumns.selection}, ${bodyColumns.selection} ${WITH_BODY}`, [
+    id,
+  ]);
   if (!row) return null;
   for (const part of PARTS) row[part] = await selectItems(sql, id, part);
   return bodyColumns.decode(summaryColumns.decode(row)) as Extraction;
+}
+
+async function reindex(sql: Sql, id: string): Promise<void> {
+  await removeFromIndex(sql, id);
+  const [row] = await sql.query<Values>(`SELECT ${indexedColumns.selection} ${WITH_BODY}`, [id]);
+  if (row) await addToIndex(sql, indexedColumns.decode(row));
 }
 
 export async function updateExtraction(
@@ -67,7 +75,9 @@ export async function updateExtraction(
   { fields = {}, patch, append }: ExtractionEdit,
 ): Promise<void> {
   await updateRow(sql, 'extractions', { id }, pick(fields, summaryColumns));
-  await updateRow(sql, 'bodies', { extractionId: id }, pick(fields, bodyColumns));
+  const headers = fields.headers && maskCookies(fields.headers);
+  await updateRow(sql, 'bodies', { extractionId: id }, pick({ ...fields, headers }, bodyColumns));
+  if (Object.keys(pick(fields, indexedColumns)).length) await reindex(sql, id);
   for (const part of PARTS) {
     for (const { id: itemId, ...values } of patch?.[part] ?? []) {
       await updateRow(sql, part, { extractionId: id, id: itemId }, pick(values, partColumns[part]));

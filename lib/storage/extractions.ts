@@ -2,6 +2,7 @@
 import type { Device } from '~/lib/device';
 import { LOCAL_FIELDS, type Extraction, type ExtractionEdit } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
+import { emptyLog } from './database';
 import { selectExtraction, updateExtraction } from './extraction-rows';
 import { itemFolder } from './paths';
 
@@ -17,8 +18,8 @@ function changesRecord({ fields = {}, patch = {}, append = {} }: ExtractionEdit)
 }
 
 /** Now, or just after `previous` if the clock is behind it, so that a change always wins over what it changed. */
-export function timeAfter(previous: string): string {
-  return new Date(Math.max(Date.now(), Date.parse(previous) + 1)).toISOString();
+export function timeAfter(previous: string, now: number = Date.now()): string {
+  return new Date(Math.max(now, Date.parse(previous) + 1)).toISOString();
 }
 
 /** `editExtraction` within the caller's transaction. Returns the edit to announce, or null if the extraction is gone. */
@@ -38,10 +39,11 @@ export async function editExtraction(device: Device, id: string, edit: Extractio
   return stamped !== null;
 }
 
-/** Drops what is left of an extraction whose rows have been deleted: its work in progress, its cookies and its files. */
+/** Drops what is left of an extraction whose rows have been deleted: its work in progress, its cookies, its files and the log's copy of it. */
 export async function forgetExtraction(device: Device, id: string): Promise<void> {
   device.live.get(id)?.stopDetails();
   device.live.delete(id);
   device.announce({ type: 'removed', id });
   await device.platform.files.remove(itemFolder(id));
+  await device.db.read(emptyLog);
 }

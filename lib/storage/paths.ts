@@ -8,3 +8,8 @@ export const TEMP_FOLDER = 'temp';
 export function itemFolder(extractionId: string): string {
   return `${ITEMS_FOLDER}/${extractionId}`;
 }
+
+/** Where the downloads for a folder are until they are whole. It stays, so the next start knows where to look for strays. */
+export function tempFolderFor(folder: string): string {
+  return `${TEMP_FOLDER}/${folder}`;
+}

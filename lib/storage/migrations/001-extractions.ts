@@ -13,7 +13,6 @@ export default `
     id TEXT PRIMARY KEY,
     requested_url TEXT NOT NULL,
     final_url TEXT NOT NULL,
-    domain TEXT NOT NULL,
     status_code INTEGER NOT NULL,
     title TEXT NOT NULL,
     favicon_url TEXT,

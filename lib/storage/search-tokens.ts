@@ -1,0 +1,40 @@
+// Stored text and typed searches are cut into tokens by the one rule here, so that they always meet.
+import { foldText } from '~/lib/text/fold';
+
+/** Thai, Lao, Tibetan, Myanmar, Khmer, kana and Han, which put no spaces between words. */
+const UNSPACED = '\\u0e00-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{3ffff}';
+/** Hebrew, Arabic and Hangul, which join articles and particles to their words. */
+const JOINING = '\\u05d0-\\u05f2\\u0620-\\u064a\\u066e-\\u06d3\\uac00-\\ud7a3';
+
+/** A letter of those scripts is a token by itself, and so is each sign: `C++` is three. */
+const LONE_TOKEN = new RegExp(`[${UNSPACED}${JOINING}]|[^\\p{L}\\p{N}\\p{M}\\s]`, 'gu');
+const JOINING_WORD_END = new RegExp(`([${JOINING}])\\s`, 'gu');
+const WORD_AT_END = /[\p{L}\p{N}\p{M}]$/u;
+/** The quotes, brackets and stops that come along when a word is copied out of a sentence. */
+const WRAPPED_WORD = /^["'([{<«‹「『【¿¡]*(.*?)["')\]}>»›」』】.,;:!?。、]*$/u;
+
+const MAX_SEARCH_LENGTH = 500;
+
+function spaceTokens(folded: string): string {
+  // Without a token for the gap, a run of single letters could match across two words.
+  return folded.replace(JOINING_WORD_END, '$1_').replace(LONE_TOKEN, ' $& ').replace(/\s+/g, ' ').trim();
+}
+
+/** The text as the index holds it. */
+export function tokensOf(text: string): string {
+  return spaceTokens(foldText(text.replaceAll('\0', '')));
+}
+
+function phraseOf(term: string): string {
+  const word = WRAPPED_WORD.exec(term)?.[1] || term;
+  const tokens = spaceTokens(word);
+  return `"${tokens.replaceAll('"', '""')}"${WORD_AT_END.test(tokens) ? '*' : ''}`;
+}
+
+/** The FTS5 query for items that hold every typed term, whole or as the start of a word. Null if nothing is typed. */
+export function matchQueryOf(typed: string): string | null {
+  const terms = foldText(typed.slice(0, MAX_SEARCH_LENGTH))
+    .split(/[\s\p{Cc}]+/u)
+    .filter(Boolean);
+  return terms.length ? [...new Set(terms.map(phraseOf))].join(' ') : null;
+}
