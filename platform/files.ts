@@ -1,48 +1,55 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { Files } from '~/types/platform';
 
-/** Built on each use, since iOS moves the app's container at an update. */
-function partsOf(path: string): [Directory, ...string[]] {
-  return [Paths.document, 'files', ...path.split('/').filter(Boolean)];
+/**
+ * Built on each use, since iOS moves the app's container at an update. The library's own joining leaves `[`, `{` and
+ * `^` unescaped, and Android refuses an address that has them.
+ */
+function uri(path: string): string {
+  const names = path.split('/').filter(Boolean);
+  if (names.includes('..')) throw new Error(`${path} is outside the files folder.`);
+  return [new Directory(Paths.document, 'files').uri.replace(/\/$/, ''), ...names.map(encodeURIComponent)].join('/');
 }
 
-function fileAt(path: string): File {
-  return new File(...partsOf(path));
+function withFolder(path: string): File {
+  new Directory(uri(path.replace(/[^/]*$/, ''))).create({ intermediates: true, idempotent: true });
+  return new File(uri(path));
 }
 
-function withFolder(file: File): File {
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+function withHandle<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 export const files: Files = {
   async append(path, bytes) {
-    const file = fileAt(path);
-    if (!file.exists) withFolder(file).create();
-    file.write(bytes, { append: true });
+    const file = new File(uri(path));
+    if (!file.exists) withFolder(path).create();
+    // On a full disk, `File.write` raises an Objective-C exception on iOS and can stop short on Android. A handle throws.
+    withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
   },
-  async read(path, offset = 0, length = Infinity) {
-    const handle = fileAt(path).open(FileMode.ReadOnly);
-    try {
+  read: async (path, offset = 0, length = Infinity) =>
+    withHandle(new File(uri(path)), FileMode.ReadOnly, (handle) => {
       const count = Math.min(length, (handle.size ?? 0) - offset);
       if (count <= 0) return new Uint8Array();
       handle.offset = offset;
       return handle.readBytes(count);
-    } finally {
-      handle.close();
-    }
-  },
-  move: async (from, to) => fileAt(from).move(withFolder(fileAt(to)), { overwrite: true }),
+    }),
+  move: async (from, to) => new File(uri(from)).move(withFolder(to), { overwrite: true }),
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(...partsOf(path)));
-    if (exists) (isDirectory ? new Directory(...partsOf(path)) : fileAt(path)).delete();
+    const { exists, isDirectory } = Paths.info(uri(path));
+    if (exists) (isDirectory ? new Directory(uri(path)) : new File(uri(path))).delete();
   },
   async list(path) {
-    const folder = new Directory(...partsOf(path));
+    const folder = new Directory(uri(path));
     return (folder.exists ? folder.list() : []).map((entry) => {
       const isFolder = entry instanceof Directory;
       return { name: entry.name, isFolder, bytes: isFolder ? 0 : entry.size };
     });
   },
-  uri: (path) => fileAt(path).uri,
+  uri,
 };
