@@ -1,6 +1,85 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '../ui/screen';
+import { router } from 'expo-router';
+import Library from 'lucide-react-native/icons/library';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+import type { LibraryView } from '~/lib/library/list';
+import { useLibrary } from '~/stores/use-library';
+import { useLibraryDomains } from '~/stores/use-library-domains';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { ScreenScroll, TabScreen } from '../ui/screen';
+import { Skeleton } from '../ui/skeleton';
+import { LibraryControls } from './library-controls';
+import { LibraryList } from './library-list';
+
+const SEARCH_DELAY_MS = 200;
+
+function LibraryBody(): ReactElement {
+  const [typed, setTyped] = useState<LibraryView>({ search: '', sort: 'newest', domain: null });
+  const change = (values: Partial<LibraryView>): void => setTyped({ ...typed, ...values });
+  const [search] = useDebounce(typed.search, SEARCH_DELAY_MS);
+  const view = { ...typed, search };
+  const list = useLibrary(view);
+  const domains = useLibraryDomains();
+
+  // A filter ends with the last item of its domain, and a search with the last item of all.
+  if (typed.domain && domains.data?.every(({ domain }) => domain !== typed.domain)) change({ domain: null });
+  else if (typed.search && domains.data?.length === 0) change({ search: '' });
+
+  const failed = [list, domains].find(({ error }) => error);
+  if (failed) {
+    return (
+      <ScreenScroll>
+        <EmptyState icon={TriangleAlert} title="The library could not be read" description={failed.error?.message}>
+          <Button label="Retry" icon={RotateCw} onPress={() => failed.refetch()} />
+        </EmptyState>
+      </ScreenScroll>
+    );
+  }
+  if (!list.data || !domains.data?.length) {
+    return (
+      <ScreenScroll>
+        {domains.data?.length === 0 ? (
+          <EmptyState icon={Library} title="No saved pages yet. Extract a page and tap Save.">
+            <Button label="Go to Extract" variant="outline" onPress={() => router.navigate('/')} />
+          </EmptyState>
+        ) : (
+          <Skeleton />
+        )}
+      </ScreenScroll>
+    );
+  }
+
+  return (
+    <>
+      <LibraryControls view={typed} onChange={change} domains={domains.data} total={list.data.total} />
+      {list.data.total ? (
+        // A new search, sort or filter starts at the top.
+        <LibraryList
+          key={JSON.stringify(view)}
+          items={list.data.items}
+          onEndReached={() => list.fetchNextPage({ cancelRefetch: false })}
+        />
+      ) : search ? (
+        <ScreenScroll>
+          <EmptyState icon={SearchX} title="No pages match" description="Try fewer words, or the start of a word.">
+            {view.domain ? (
+              <Button label="Search all domains" variant="outline" onPress={() => change({ domain: null })} />
+            ) : null}
+          </EmptyState>
+        </ScreenScroll>
+      ) : null}
+    </>
+  );
+}
 
 export function LibraryScreen(): ReactElement {
-  return <TabScreen title="Library">{null}</TabScreen>;
+  return (
+    <TabScreen title="Library">
+      <LibraryBody />
+    </TabScreen>
+  );
 }

@@ -1,10 +1,43 @@
-import type { ReactElement } from 'react';
-import { formatCount } from '~/lib/text/format';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { countFiles } from '~/lib/library/offline-files';
+import { formatCount, formatNumber } from '~/lib/text/format';
+import { useDownloads } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
 import { Badge } from '../ui/badge';
+import { Icon } from '../ui/icon';
+import { describeProgress, OfflineFilesDialog } from './offline-files-dialog';
 
 /** How many of a saved item's files are on the device, among the badges of the Result's header. */
 export function OfflineFiles({ extraction }: { extraction: Extraction }): ReactElement | null {
-  const count = [...extraction.images, ...extraction.sources].filter((item) => item.localPath).length;
-  return extraction.saved ? <Badge label={formatCount(count, 'asset')} /> : null;
+  const [open, setOpen] = useState(false);
+  const progress = useDownloads((downloads) => downloads[extraction.id]);
+  const counts = useMemo(() => countFiles(extraction), [extraction]);
+  if (!extraction.saved) return null;
+
+  return (
+    <>
+      {/* The margins give back what the thumb's target adds to the height of a badge. */}
+      <Pressable
+        role="button"
+        accessibilityHint="Shows the offline files"
+        className="-my-2.5 min-h-11 shrink flex-row flex-wrap items-center gap-1 py-2.5 active:opacity-60"
+        onPress={() => setOpen(true)}
+      >
+        <Badge label={formatCount(counts.downloaded, 'asset')} />
+        {progress ? <Badge label={describeProgress(progress)} tone="primary" /> : null}
+        {counts.missing && !progress ? (
+          <Badge
+            label={`${formatNumber(counts.missing)} not downloaded`}
+            tone={counts.failures.size ? 'warning' : 'neutral'}
+          />
+        ) : null}
+        <Icon as={ChevronRight} size={16} tone="muted-foreground" />
+      </Pressable>
+      {open ? (
+        <OfflineFilesDialog page={extraction} counts={counts} progress={progress} onClose={() => setOpen(false)} />
+      ) : null}
+    </>
+  );
 }

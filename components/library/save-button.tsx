@@ -1,24 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
-import { saveToLibrary } from '~/lib/library/save';
-import { device } from '~/platform/device';
 import { confirmByTouch } from '~/platform/haptics';
-import { whenStored } from '~/stores/runs';
-import { useSettings } from '~/stores/settings';
+import { saveResult } from '~/stores/library-actions';
 import type { Extraction } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { showFailure } from '../ui/toasts';
 
 export function SaveButton({ extraction: { id, saved } }: { extraction: Extraction }): ReactElement {
-  const saving = useMutation({
-    async mutationFn() {
-      await whenStored(id);
-      await saveToLibrary(device, id, { downloadFiles: useSettings.getState().autoDownloadImages });
-    },
-    onSuccess: confirmByTouch,
-    onError: showFailure,
-  });
+  const saving = useMutation({ mutationFn: saveResult, onSuccess: confirmByTouch, onError: showFailure });
   if (saved) return <Button label="Saved ✓" variant="secondary" size="small" disabled className="opacity-100" />;
   return (
     <Button
@@ -26,7 +16,7 @@ export function SaveButton({ extraction: { id, saved } }: { extraction: Extracti
       icon={Bookmark}
       size="small"
       busy={saving.isPending}
-      onPress={() => saving.mutate()}
+      onPress={() => saving.mutate(id)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { useExtraction } from '~/stores/use-extraction';
 import { useSourceText } from '~/stores/use-source-text';
 import type { SourceFile } from '~/types/details';
 import type { Extraction } from '~/types/extraction';
+import { SourceDownload } from '../library/source-download';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { ScreenScroll, StackScreen } from '../ui/screen';
@@ -26,7 +27,12 @@ function SourceView({ extraction, source }: { extraction: Extraction; source: So
         </Text>
       ) : null}
       {data ? (
-        <SourcePanel name={source.kind.toUpperCase()} code={data.text} detail={formatKilobytes(data.sizeBytes)} />
+        <SourcePanel
+          name={source.kind.toUpperCase()}
+          code={data.text}
+          detail={`${formatKilobytes(data.sizeBytes)}${source.localPath ? ' · Downloaded' : ''}`}
+          actions={<SourceDownload page={extraction} source={source} />}
+        />
       ) : (
         <ScreenScroll>
           {error ? (

@@ -1,0 +1,78 @@
+import Download from 'lucide-react-native/icons/download';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import type { DownloadProgress } from '~/lib/downloads/jobs';
+import { settleFiles, type FileCounts } from '~/lib/library/offline-files';
+import { formatCount, formatNumber } from '~/lib/text/format';
+import { device } from '~/platform/device';
+import { useIsOffline } from '~/platform/network';
+import { startDownloads, stopDownloads } from '~/stores/downloads';
+import type { ExtractionSummary } from '~/types/extraction';
+import { Alert } from '../ui/alert';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Progress } from '../ui/progress';
+import { Text } from '../ui/text';
+import { showFailure } from '../ui/toasts';
+
+export interface OfflineFilesDialogProps {
+  page: ExtractionSummary;
+  counts: FileCounts;
+  progress: DownloadProgress | undefined;
+  onClose(): void;
+}
+
+export function describeProgress({ done, total }: DownloadProgress): string {
+  return total ? `Downloading ${formatNumber(done)} of ${formatNumber(total)}` : 'Downloading';
+}
+
+function describeCounts({ downloaded, missing }: FileCounts): string {
+  if (!downloaded && !missing) return 'This page has no images or linked sources to download.';
+  if (!missing) return 'All its images and sources are on this device.';
+  return `On this device: ${formatNumber(downloaded)} of ${formatCount(downloaded + missing, 'file')}.`;
+}
+
+async function stopForGood(id: string): Promise<void> {
+  await stopDownloads(id);
+  await settleFiles(device, id);
+}
+
+export function OfflineFilesDialog({ page, counts, progress, onClose }: OfflineFilesDialogProps): ReactElement {
+  const offline = useIsOffline();
+  const failed = counts.failures.size > 0;
+  return (
+    <Dialog title="Offline files" description={describeCounts(counts)} onClose={onClose}>
+      {progress ? (
+        <>
+          <Text variant="label">{describeProgress(progress)}</Text>
+          <Progress label="Downloads" fraction={progress.done / progress.total} />
+          <Button label="Stop" variant="outline" onPress={() => stopForGood(page.id).catch(showFailure)} />
+        </>
+      ) : counts.missing ? (
+        <>
+          {[...counts.failures].map(([reason, count]) => (
+            <Alert
+              key={reason}
+              icon={TriangleAlert}
+              tone="warning"
+              title={formatCount(count, 'file')}
+              description={reason}
+            />
+          ))}
+          <Button
+            label={failed ? 'Retry' : `Download ${formatCount(counts.missing, 'file')}`}
+            icon={failed ? RotateCw : Download}
+            disabled={offline}
+            onPress={() => startDownloads(page, 'offline').catch(showFailure)}
+          />
+          {offline ? (
+            <Text variant="detail" className="text-center">
+              Downloading needs a network.
+            </Text>
+          ) : null}
+        </>
+      ) : null}
+    </Dialog>
+  );
+}

@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { PlainError } from '~/lib/errors';
+import { exportText } from '~/lib/export/export-file';
+import { sourceName } from '~/lib/sources/source-name';
+import { device } from '~/platform/device';
+import { confirmByTouch } from '~/platform/haptics';
+import { shareFile } from '~/platform/share-file';
+import { startDownloads } from '~/stores/downloads';
+import type { SourceFile } from '~/types/details';
+import type { ExtractionSummary } from '~/types/extraction';
+import { Button } from '../ui/button';
+import { showFailure } from '../ui/toasts';
+
+const MIME_TYPES = { css: 'text/css', js: 'text/javascript' };
+
+/** A linked source is downloaded into its item. One that is on the device already leaves it by the share sheet. */
+async function takeSource(page: ExtractionSummary, source: SourceFile): Promise<void> {
+  const { id, kind, url, content, localPath } = source;
+  if (localPath || url === null) {
+    const path = localPath ?? (await exportText(device.platform, sourceName(source), kind, content ?? ''));
+    return shareFile(path, MIME_TYPES[kind]);
+  }
+  const [failure] = (await startDownloads(page, { sources: [id] })).failures;
+  if (failure) throw new PlainError(failure);
+  confirmByTouch();
+  toast.success('Downloaded to the library');
+}
+
+export function SourceDownload({ page, source }: { page: ExtractionSummary; source: SourceFile }): ReactElement {
+  const taking = useMutation({ mutationFn: () => takeSource(page, source), onError: showFailure });
+  return (
+    <Button
+      label={source.localPath ? 'Share' : 'Download'}
+      icon={source.localPath ? Share : Download}
+      variant="outline"
+      size="small"
+      busy={taking.isPending}
+      onPress={() => taking.mutate()}
+    />
+  );
+}
