@@ -1,4 +1,5 @@
 import { toASCII } from 'tr46';
+import { siteOf } from '~/lib/text/site';
 
 const NON_ASCII = /[^\x20-\x7e]/;
 
@@ -25,5 +26,5 @@ export function withoutFragment(address: string): string {
 
 /** The host that people know a site by, without `www.`. */
 export function domainOf(address: string): string {
-  return parseWebUrl(address)?.hostname.replace(/^www\.|\.$/g, '') ?? '';
+  return siteOf(parseWebUrl(address)?.hostname ?? '');
 }
