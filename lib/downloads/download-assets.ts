@@ -2,12 +2,12 @@ import pLimit from 'p-limit';
 import { Cancelled, withScope } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { messageOf, PlainError } from '~/lib/errors';
-import { accessFor } from '~/lib/extraction/extract-and-store';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
 import { FAVICON_ID, localBytes, missingAssets, offlineChoice, type Asset, type AssetChoice } from './assets';
 import type { DownloadOptions } from './download-file';
 import { CONCURRENT_DOWNLOADS, downloadsOn, inJob, publishProgress, type Job } from './jobs';
+import { optionsFor } from './previews';
 
 /** How much saving downloads for one item. */
 export const SAVE_BUDGET_BYTES = 200 * MEGABYTE;
@@ -120,7 +120,7 @@ export function downloadAssets(
     for (const { id } of assets) if (id !== FAVICON_ID) job.states.set(id, 'pending');
     publishProgress(device, extractionId);
 
-    const asPage = { access: accessFor(device, extraction), folder: job.folder, signal };
+    const asPage = { ...optionsFor(device, extraction), folder: job.folder, signal };
     const run = { device, job, options: asPage, budgetBytes, usedBytes: localBytes(extraction) };
     const summary = await obtainAll(run, assets, options);
     if (signal.aborted) throw new Cancelled();

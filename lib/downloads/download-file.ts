@@ -6,8 +6,8 @@ import { sourceExtension } from '~/lib/sources/stored-charset';
 import { explainFullDisk } from '~/lib/storage/database';
 import type { Header, SourceFile } from '~/types/details';
 import type { ImageItem } from '~/types/image';
-import type { Platform } from '~/types/platform';
-import { fileWriter } from './file-writer';
+import type { Files, Platform } from '~/types/platform';
+import { fileWriter, readInPieces } from './file-pieces';
 import type { DownloadFolder } from './folder';
 import { addressStem, imageStem } from './names';
 import { transfer, type TransferOptions } from './transfer';
@@ -20,12 +20,16 @@ export type DownloadServices = Pick<Platform, 'fetch' | 'files' | 'randomId'>;
 
 export interface DownloadOptions extends TransferOptions {
   folder: DownloadFolder;
+  /** The path of a file that already holds what is at an address, to be copied in place of a request. */
+  findCopy?(address: string): string | undefined;
 }
 
 export interface DownloadedFile {
   localPath: string;
   bytes: number;
 }
+
+export type DownloadedImage = DownloadedFile & ImageIdentity;
 
 /** A whole file, still under its temporary name. */
 interface Arrival {
@@ -34,26 +38,59 @@ interface Arrival {
   headers: Header[];
 }
 
+async function copyFile(files: Files, from: string, path: string): Promise<Arrival> {
+  let bytes = 0;
+  await readInPieces(files, from, (piece) => {
+    bytes += piece.length;
+    return files.append(path, piece);
+  });
+  return { path, bytes, headers: [] };
+}
+
+async function receive(
+  { fetch, files }: DownloadServices,
+  address: string,
+  path: string,
+  options: DownloadOptions,
+): Promise<Arrival> {
+  const copy = options.findCopy?.(address);
+  // A copy is temporary, and may be gone by now.
+  const copied = copy && (await copyFile(files, copy, path).catch(() => files.remove(path)));
+  if (copied) return copied;
+  const writer = fileWriter(files, path);
+  const received = await transfer(fetch, address, options, writer.write);
+  await writer.finish();
+  return { path, ...received };
+}
+
 /** `inspect` says what the file is, or throws if it is not what was asked for. */
 async function download<Type extends { extension: string }>(
-  { fetch, files, randomId }: DownloadServices,
+  services: DownloadServices,
   { address, stem }: { address: string; stem: string },
   options: DownloadOptions,
   inspect: (arrival: Arrival) => Promise<Type>,
 ): Promise<DownloadedFile & Type> {
+  const { files, randomId } = services;
   const path = `${options.folder.tempPath}/${randomId()}.part`;
   try {
-    const writer = fileWriter(files, path);
-    const { bytes, headers } = await transfer(fetch, address, options, writer.write);
-    await writer.finish();
-    const type = await inspect({ path, bytes, headers });
+    const arrival = await receive(services, address, path, options);
+    const type = await inspect(arrival);
     const localPath = await options.folder.claim(stem, type.extension);
     await files.move(path, localPath);
-    return { ...type, localPath, bytes };
+    return { ...type, localPath, bytes: arrival.bytes };
   } catch (error) {
     await files.remove(path).catch(() => undefined);
     throw explainFullDisk(error);
   }
+}
+
+/** Rejects if the file is no picture. */
+export async function identifyFile(files: Files, path: string): Promise<ImageIdentity> {
+  const head = await files.read(path, 0, HEAD_BYTES);
+  // Some cameras and editors put much else before the picture's own header.
+  const identity = identifyImage(head) ?? (head.length === HEAD_BYTES ? identifyImage(await files.read(path)) : null);
+  if (!identity) throw new PlainError('The file is not an image.');
+  return identity;
 }
 
 /** The original bytes of a picture, under the extension that they call for. */
@@ -61,16 +98,9 @@ export function downloadImage(
   services: DownloadServices,
   image: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt' | 'inlineData'>>,
   options: DownloadOptions,
-): Promise<DownloadedFile & ImageIdentity> {
+): Promise<DownloadedImage> {
   const wanted = { address: image.inlineData ?? image.src, stem: imageStem(image) };
-  return download(services, wanted, options, async ({ path, bytes }) => {
-    const identity =
-      identifyImage(await services.files.read(path, 0, HEAD_BYTES)) ??
-      // Some cameras and editors put much else before the picture's own header.
-      (bytes > HEAD_BYTES ? identifyImage(await services.files.read(path)) : null);
-    if (!identity) throw new PlainError('The file is not an image.');
-    return identity;
-  });
+  return download(services, wanted, options, ({ path }) => identifyFile(services.files, path));
 }
 
 /** The original bytes of a linked stylesheet or script. */

@@ -45,7 +45,3 @@ export function addressStem(address: string, fallback: string): string {
 export function imageStem({ src, alt }: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt'>>): string {
   return addressStem(src, '') || fileStem(alt ?? '', 'image');
 }
-
-export function baseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}

@@ -1,4 +1,4 @@
-import { withScope } from '~/lib/async/scope';
+import { Cancelled, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { streamBody } from '~/lib/http/body';
 import { isSuccess, request, type PageAccess } from '~/lib/http/request';
@@ -24,6 +24,7 @@ export function transfer(
   take: (piece: Uint8Array) => void | Promise<void>,
 ): Promise<{ bytes: number; headers: Header[] }> {
   return withScope(stallMs, signal, async (scope) => {
+    if (signal?.aborted) throw new Cancelled();
     const deadline = Date.now() + LONGEST_TRANSFER_MS;
     const response = await request(fetch, address, { access, scope });
     // 206 is a part of the file, which nobody asked for.

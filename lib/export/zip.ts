@@ -1,10 +1,9 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { Cancelled } from '~/lib/async/scope';
-import { fileWriter } from '~/lib/downloads/file-writer';
+import { fileWriter, readInPieces } from '~/lib/downloads/file-pieces';
 import { explainFullDisk } from '~/lib/storage/database';
 import type { Files } from '~/types/platform';
 
-const PIECE_BYTES = 256 * 1024;
 /** Short enough that a phone's screen keeps moving. */
 const LONGEST_BUSY_MS = 30;
 
@@ -43,19 +42,14 @@ export async function writeZip(
   }
 
   async function add(entry: ZipEntry): Promise<void> {
-    const text = 'text' in entry ? new TextEncoder().encode(entry.text) : new Uint8Array();
     // Pictures don't shrink. Level 0 still frames them as Deflate, without which Java can't read a streamed archive.
     const member = new ZipDeflate(entry.name, { level: 'text' in entry ? 6 : 0 });
     zip.add(member);
-    for (let offset = 0, isLast = false; !isLast; offset += PIECE_BYTES) {
-      const piece =
-        'text' in entry
-          ? text.subarray(offset, offset + PIECE_BYTES)
-          : await files.read(entry.path, offset, PIECE_BYTES);
-      isLast = piece.length < PIECE_BYTES;
+    const push = (piece: Uint8Array, isLast: boolean): Promise<void> => {
       member.push(piece, isLast);
-      await drain();
-    }
+      return drain();
+    };
+    await ('text' in entry ? push(new TextEncoder().encode(entry.text), true) : readInPieces(files, entry.path, push));
   }
 
   try {

@@ -2,7 +2,49 @@ import type { ImageItem } from '~/types/image';
 
 type Sized = Partial<Pick<ImageItem, 'width' | 'height'>>;
 
+/** Icons, bullets and avatars are at most this many pixels both ways. */
+const TINY_SIDE = 64;
+/** Spacers and rules are at most this many pixels one way. */
+const SLIVER_SIDE = 4;
+
+export const KIND_NAMES: Record<ImageItem['kind'], string> = {
+  img: 'Image',
+  background: 'Background',
+  svg: 'Inline SVG',
+  poster: 'Video poster',
+  icon: 'Site icon',
+  social: 'Social preview',
+};
+
+/** A picture of unknown size counts as large. */
+function sidesOf({ width, height }: Sized): [number, number] {
+  return [width ?? Infinity, height ?? Infinity];
+}
+
 /** Asking for one would tell its owner that the page was opened, and there is nothing in it to see. */
-export function isTrackingPixel({ width, height }: Sized): boolean {
-  return (width ?? Infinity) <= 1 && (height ?? Infinity) <= 1;
+export function isTrackingPixel(image: Sized): boolean {
+  return Math.max(...sidesOf(image)) <= 1;
+}
+
+export function isTiny(image: Sized): boolean {
+  return Math.max(...sidesOf(image)) <= TINY_SIDE || Math.min(...sidesOf(image)) <= SLIVER_SIDE;
+}
+
+export function altState({ alt }: Pick<ImageItem, 'alt'>): 'written' | 'decorative' | 'missing' {
+  if (alt === null) return 'missing';
+  return alt.trim() ? 'written' : 'decorative';
+}
+
+/** The alt text, "decorative" or "no alt". */
+export function altLabel(image: Pick<ImageItem, 'alt'>): string {
+  return { written: image.alt ?? '', decorative: 'decorative', missing: 'no alt' }[altState(image)];
+}
+
+export function sizeLabel({ width, height }: Sized): string {
+  return width && height ? `${width}×${height}` : 'Size unknown';
+}
+
+/** An address to show or list. A `data:` one, which is the whole file, is cut short after its type. */
+export function shortAddress(src: string): string {
+  return src.replace(/^(data:[^,]{0,100}),?[^]*/i, '$1,…');
 }

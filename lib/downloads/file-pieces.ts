@@ -1,13 +1,26 @@
 import { joinBytes } from '~/lib/http/body';
 import type { Files } from '~/types/platform';
 
-/** Each write is a native call that blocks a phone's JavaScript, so they should be neither many nor large. */
-const WRITE_BYTES = 256 * 1024;
+/** Each read or write is a native call that blocks a phone's JavaScript, so they should be neither many nor large. */
+const PIECE_BYTES = 256 * 1024;
 
 export interface FileWriter {
   write(piece: Uint8Array): Promise<void>;
   /** Writes what is left. The file exists afterwards, even if it is empty. */
   finish(): Promise<void>;
+}
+
+/** Hands a file to `take` piece by piece. The last piece may be empty. */
+export async function readInPieces(
+  files: Pick<Files, 'read'>,
+  path: string,
+  take: (piece: Uint8Array, isLast: boolean) => Promise<void>,
+): Promise<void> {
+  for (let offset = 0, isLast = false; !isLast; offset += PIECE_BYTES) {
+    const piece = await files.read(path, offset, PIECE_BYTES);
+    isLast = piece.length < PIECE_BYTES;
+    await take(piece, isLast);
+  }
 }
 
 /** Writes a new file from pieces of any size. */
@@ -24,7 +37,7 @@ export function fileWriter(files: Files, path: string): FileWriter {
     async write(piece) {
       waiting.push(piece);
       waitingBytes += piece.length;
-      if (waitingBytes >= WRITE_BYTES) await finish();
+      if (waitingBytes >= PIECE_BYTES) await finish();
     },
     finish,
   };

@@ -1,0 +1,65 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { fitInside, shownSize, type Size } from '~/lib/images/fit';
+import { usePictureFile } from '~/stores/use-picture-file';
+import type { ExtractionSummary } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Backdrop } from './backdrop';
+import { FileImage, pixelsAcross } from './picture';
+
+export interface FramedPictureProps {
+  page: ExtractionSummary;
+  image: ImageItem;
+  frame: Size;
+  /** The width, in points, that the file must suit. Without it, the picture's own file is shown. */
+  shownWidth?: number;
+  /** Whether it says why, when there is nothing to show. */
+  explains?: boolean;
+}
+
+/** A whole picture in the middle of a frame, over a backdrop of its own size. */
+export function FramedPicture({ page, image, frame, shownWidth, explains }: FramedPictureProps): ReactElement {
+  const { path, failure } = usePictureFile(page, image, pixelsAcross(shownWidth));
+  // With its path, since the grid hands this component one picture after another. No size means that it failed.
+  const [drawn, setDrawn] = useState<{ path: string; size: Size | null } | null>(null);
+  const outcome = drawn?.path === path ? drawn : null;
+  const problem = failure ?? (outcome && !outcome.size ? 'This device can’t show this file.' : null);
+
+  if (!path || problem) {
+    return (
+      <View className="items-center justify-center gap-2 px-6" style={frame}>
+        <View className={problem ? undefined : 'opacity-30'}>
+          <Icon as={problem ? ImageOff : ImageIcon} size={24} tone="muted-foreground" />
+        </View>
+        {problem && explains ? (
+          <Text variant="detail" className="text-center">
+            {problem}
+          </Text>
+        ) : null}
+      </View>
+    );
+  }
+
+  const size = shownSize(image, frame);
+  const covered = outcome?.size && !path.endsWith('.jpg') ? fitInside(outcome.size, size) : null;
+  return (
+    <View className="items-center justify-center" style={frame}>
+      {covered ? (
+        <View className="absolute">
+          <Backdrop {...covered} />
+        </View>
+      ) : null}
+      <FileImage
+        path={path}
+        recyclingKey={image.id}
+        style={size}
+        onLoad={({ source }) => setDrawn({ path, size: source.width && source.height ? source : size })}
+        onError={() => setDrawn({ path, size: null })}
+      />
+    </View>
+  );
+}

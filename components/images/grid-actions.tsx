@@ -1,0 +1,126 @@
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Sheet from 'lucide-react-native/icons/sheet';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCount, formatNumber } from '~/lib/text/format';
+import { stopDownloads, useDownloads } from '~/stores/downloads';
+import { useImageArchives } from '~/stores/image-archives';
+import type { ExtractionSummary } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { MenuItem } from '../ui/menu-item';
+import { Progress } from '../ui/progress';
+import { Text } from '../ui/text';
+import { ActionBar } from './action-bar';
+import { downloadImages, shareCsv, shareZip } from './image-actions';
+import type { Selection } from './use-selection';
+
+function ProgressRow(props: { label: string; done: number; total: number; onCancel(): void }): ReactElement {
+  const { label, done, total, onCancel } = props;
+  return (
+    <ActionBar>
+      <View className="flex-1 gap-1.5 pr-2">
+        <View className="flex-row justify-between gap-2">
+          <Text variant="label">{label}</Text>
+          <Text variant="detail">{`${formatNumber(done)} of ${formatNumber(total)}`}</Text>
+        </View>
+        <Progress label={label} fraction={done / total} />
+      </View>
+      <Button label="Cancel" variant="outline" size="small" onPress={onCancel} />
+    </ActionBar>
+  );
+}
+
+function SelectionRow({ selection, shown }: { selection: Selection; shown: ImageItem[] }): ReactElement {
+  const count = selection.images.length;
+  const hasAll = count === shown.length;
+  return (
+    <View className="flex-row items-center gap-2 border-t border-border bg-background pl-4 pr-1.5">
+      <Text variant="label" aria-live="polite" className="flex-1">{`${formatNumber(count)} selected`}</Text>
+      <Button
+        label={hasAll ? 'Select none' : 'Select all'}
+        variant="ghost"
+        size="small"
+        onPress={() => selection.set(hasAll ? [] : shown)}
+      />
+      <Button label="Stop selecting" icon={X} variant="ghost" size="icon" onPress={selection.stop} />
+    </View>
+  );
+}
+
+export interface GridActionsProps {
+  page: ExtractionSummary;
+  shown: ImageItem[];
+  isFiltered: boolean;
+  selection: Selection;
+}
+
+/** Download and Export, for the selection or else for all that is shown. Progress takes their place while they run. */
+export function GridActions({ page, shown, isFiltered, selection }: GridActionsProps): ReactElement {
+  const [exporting, setExporting] = useState(false);
+  const downloads = useDownloads((all) => all[page.id]);
+  const archive = useImageArchives((all) => all[page.id]);
+  const targets = selection.isActive ? selection.images : shown;
+  const missing = targets.filter((image) => !image.localPath);
+  const isComplete = targets.length > 0 && !missing.length;
+  const isPart = selection.isActive || isFiltered;
+  const downloadLabel = isPart
+    ? `Download ${missing.length ? formatNumber(missing.length) : ''}`.trim()
+    : 'Download all';
+
+  function run(action: typeof downloadImages): void {
+    setExporting(false);
+    selection.stop();
+    void action(page, targets);
+  }
+
+  if (archive) {
+    const label = archive.stage === 'collecting' ? 'Collecting images' : 'Making the ZIP file';
+    return <ProgressRow label={label} done={archive.done} total={archive.total} onCancel={archive.cancel} />;
+  }
+  if (downloads?.total && !selection.isActive) {
+    const { done, total } = downloads;
+    return <ProgressRow label="Downloading" done={done} total={total} onCancel={() => void stopDownloads(page.id)} />;
+  }
+  return (
+    <>
+      {selection.isActive ? <SelectionRow selection={selection} shown={shown} /> : null}
+      <ActionBar>
+        {selection.isActive ? null : (
+          <Button label="Select" icon={ListChecks} variant="outline" size="icon" onPress={() => selection.set([])} />
+        )}
+        <Button
+          label="Export"
+          icon={FileOutput}
+          variant="outline"
+          size="small"
+          disabled={!targets.length}
+          onPress={() => setExporting(true)}
+        />
+        <Button
+          label={isComplete ? 'Downloaded' : downloadLabel}
+          icon={isComplete ? Check : Download}
+          variant={isComplete ? 'secondary' : 'primary'}
+          size="small"
+          disabled={!missing.length}
+          className={isComplete ? 'ml-auto max-w-xs flex-1 opacity-100' : 'ml-auto max-w-xs flex-1'}
+          onPress={() => run(downloadImages)}
+        />
+      </ActionBar>
+      {exporting ? (
+        <Dialog title={`Export ${formatCount(targets.length, 'image')}`} onClose={() => setExporting(false)}>
+          <View>
+            <MenuItem label="The files, as ZIP" icon={FileArchive} onPress={() => run(shareZip)} />
+            <MenuItem label="The list with alt text, as CSV" icon={Sheet} onPress={() => run(shareCsv)} />
+          </View>
+        </Dialog>
+      ) : null}
+    </>
+  );
+}

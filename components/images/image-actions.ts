@@ -1,0 +1,60 @@
+// What the grid and the detail do with pictures. Each tells the user how it went, and none rejects.
+import { toast } from 'sonner-native';
+import { identifyFile } from '~/lib/downloads/download-file';
+import { imagesCsv } from '~/lib/images/csv';
+import { formatCount, formatNumber } from '~/lib/text/format';
+import { device } from '~/platform/device';
+import { confirmByTouch } from '~/platform/haptics';
+import { addToPhotos } from '~/platform/photos';
+import { shareFile } from '~/platform/share-file';
+import { startDownloads } from '~/stores/downloads';
+import { startArchive } from '~/stores/image-archives';
+import { pictureFile } from '~/stores/use-picture-file';
+import type { ExtractionSummary } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
+import { shareText } from '../share/share-text';
+import { showFailure } from '../ui/toasts';
+
+function reporting<Subject>(
+  action: (page: ExtractionSummary, subject: Subject) => Promise<void>,
+): (page: ExtractionSummary, subject: Subject) => Promise<void> {
+  return (page, subject) => action(page, subject).catch(showFailure);
+}
+
+export const downloadImages = reporting(async (page, images: ImageItem[]) => {
+  const { total, downloaded, failures } = await startDownloads(page, { images: images.map(({ id }) => id) });
+  if (failures.length) {
+    const count = total === 1 ? 'Image' : `${formatNumber(failures.length)} of ${formatCount(total, 'image')}`;
+    toast.error(`${count} not downloaded`, { description: new Set(failures).size === 1 ? failures[0] : undefined });
+  } else if (downloaded) {
+    confirmByTouch();
+    toast.success(`${total === 1 ? 'Image' : formatCount(total, 'image')} downloaded`, {
+      description: page.saved ? undefined : 'The page is now in your library.',
+    });
+  }
+});
+
+export const shareZip = reporting(async (page, images: ImageItem[]) => {
+  const { path, leftOut } = await startArchive(page, images);
+  if (leftOut) toast.warning(`${formatCount(leftOut, 'image')} left out`, { description: 'The ZIP file says why.' });
+  await shareFile(path, 'application/zip');
+});
+
+export const shareCsv = reporting((page, images: ImageItem[]) =>
+  shareText(`${page.title} images`, 'csv', imagesCsv(images)),
+);
+
+export const shareImage = reporting(async (page, image: ImageItem) => {
+  const path = await pictureFile(page, image);
+  await shareFile(path, (await identifyFile(device.platform.files, path)).mimeType);
+});
+
+export const saveToPhotos = reporting(async (page, image: ImageItem) => {
+  if (await addToPhotos(await pictureFile(page, image))) {
+    confirmByTouch();
+    toast.success('Saved to Photos');
+  } else {
+    toast.info('Photos can’t take this file, so it is shared instead.');
+    await shareImage(page, image);
+  }
+});

@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Size } from '~/lib/images/fit';
+import { altLabel, altState, KIND_NAMES, sizeLabel } from '~/lib/images/traits';
+import { useDownloads } from '~/stores/downloads';
+import type { ExtractionSummary } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
+import { Badge } from '../ui/badge';
+import { CardButton } from '../ui/card';
+import { classes } from '../ui/classes';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { FramedPicture } from './framed-picture';
+
+/** More than two lines hold. Alt text can be pages long. */
+const ALT_LETTERS = 200;
+
+export interface ImageTileProps {
+  page: ExtractionSummary;
+  image: ImageItem;
+  frame: Size;
+  /** Undefined unless pictures are being selected. */
+  selected: boolean | undefined;
+  onOpen(id: string): void;
+  onToggle(id: string): void;
+}
+
+function SelectionMark({ selected }: { selected: boolean }): ReactElement {
+  return (
+    <View
+      className={classes(
+        'absolute right-2 top-2 h-6 w-6 items-center justify-center rounded-full border-2',
+        selected ? 'border-card bg-primary' : 'border-input bg-card',
+      )}
+    >
+      {selected ? <Icon as={Check} size={14} tone="primary-foreground" /> : null}
+    </View>
+  );
+}
+
+export const ImageTile = memo(function ImageTile(props: ImageTileProps): ReactElement {
+  const { page, image, frame, selected, onOpen, onToggle } = props;
+  const isPending = useDownloads((all) => all[page.id]?.pending.has(image.id) ?? false);
+  const isSelecting = selected !== undefined;
+  const alt = altLabel(image).slice(0, ALT_LETTERS);
+  const unfinished = image.localPath ? null : isPending ? 'Downloading' : image.downloadError && 'not downloaded';
+  const state = image.localPath ? 'Downloaded' : unfinished;
+  const kind = image.kind === 'img' ? null : KIND_NAMES[image.kind];
+
+  return (
+    <CardButton
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      aria-label={[sizeLabel(image), alt, kind, state].filter(Boolean).join(', ')}
+      accessibilityHint={isSelecting ? undefined : 'Opens the image'}
+      className={classes('grow p-0', selected && 'border-primary')}
+      onPress={() => (isSelecting ? onToggle : onOpen)(image.id)}
+      onLongPress={() => onToggle(image.id)}
+    >
+      <View className="items-center overflow-hidden rounded-t-[11px] bg-muted">
+        <FramedPicture page={page} image={image} frame={frame} shownWidth={frame.width} />
+        {unfinished ? (
+          <View className="absolute bottom-2 left-2 rounded-full bg-card">
+            <Badge label={unfinished} tone={isPending ? 'primary' : 'warning'} />
+          </View>
+        ) : null}
+        {isSelecting ? <SelectionMark selected={selected} /> : null}
+      </View>
+      <View className="gap-0.5 px-2.5 pb-2.5 pt-2">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="label" className="flex-1" numberOfLines={1}>
+            {sizeLabel(image)}
+          </Text>
+          {image.localPath ? <Icon as={CircleCheck} size={16} tone="success" /> : null}
+        </View>
+        <Text variant="caption" numberOfLines={2}>
+          <Text
+            variant="caption"
+            className={{ written: '', decorative: 'italic', missing: 'font-medium text-warning' }[altState(image)]}
+          >
+            {alt}
+          </Text>
+          {kind ? ` · ${kind}` : null}
+        </Text>
+      </View>
+    </CardButton>
+  );
+});

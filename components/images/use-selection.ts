@@ -1,0 +1,32 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { ImageItem } from '~/types/image';
+
+export interface Selection {
+  isActive: boolean;
+  /** Null unless pictures are being selected. */
+  ids: ReadonlySet<string> | null;
+  /** The selected among those shown, so that no action reaches a picture that a filter hides. */
+  images: ImageItem[];
+  toggle(id: string): void;
+  set(images: ImageItem[]): void;
+  stop(): void;
+}
+
+export function useSelection(shown: ImageItem[]): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const toggle = useCallback((id: string) => {
+    setIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }, []);
+  return {
+    isActive: ids !== null,
+    ids,
+    images: useMemo(() => (ids ? shown.filter(({ id }) => ids.has(id)) : []), [ids, shown]),
+    toggle,
+    set: (images) => setIds(new Set(images.map(({ id }) => id))),
+    stop: () => setIds(null),
+  };
+}
