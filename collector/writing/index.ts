@@ -2,8 +2,8 @@ import type { Article } from '~/types/article';
 import { wholePage, type Selection } from '../article/selection';
 import { markdownOf } from './markdown';
 import { readArticleTree, readPageTree } from './reading';
-import { plainTextOf } from './text/plain-text';
-import { countWords } from './text/word-count';
+import { plainTextOf } from './plain-text';
+import { countWords } from './word-count';
 
 export interface WrittenArticle extends Pick<Article, 'articleText' | 'articleMarkdown' | 'pageText' | 'wordCount'> {
   /** Whether a live element is part of the article. */
@@ -12,12 +12,12 @@ export interface WrittenArticle extends Pick<Article, 'articleText' | 'articleMa
 
 /** Writes the selected parts of the page as plain text and Markdown, both from one cleaned tree. */
 export function writeArticle(selection: Selection): WrittenArticle {
-  const { tree, included } = readArticleTree(selection);
+  const { tree, included, readWhole } = readArticleTree(selection);
   const articleText = plainTextOf(tree);
   return {
     articleText,
     articleMarkdown: markdownOf(tree),
-    pageText: selection.found ? plainTextOf(readPageTree(wholePage(selection))) : '',
+    pageText: selection.found ? plainTextOf(readPageTree(wholePage(selection), readWhole)) : '',
     wordCount: countWords(articleText),
     includes: (element) => included.has(element),
   };

@@ -1,4 +1,5 @@
 // The cleaned tree: what a page says, without how it said it. Plain text and Markdown are both written from it.
+import type { ScriptTag } from '~/lib/text/scripts';
 
 export interface Style {
   strong: boolean;
@@ -20,8 +21,6 @@ export type Inline = { style: Style } & (
   | { kind: 'player'; href: string; name: string }
   | { kind: 'mark'; note: Note }
 );
-
-export type ScriptTag = 'sup' | 'sub';
 
 export type Block =
   | { kind: 'paragraph'; content: Inline[] }

@@ -1,9 +1,9 @@
 import { escapeHeadingEnd, escapeLineStart, fencedCode } from '~/lib/text/markdown-escape';
 import type { Block, Note } from '../tree';
 import { displayedFormula } from './formulas';
-import { inlineNodes } from './inlines';
+import { inlineMarkdown } from './inlines';
 import { listElements, spacingIn } from './lists';
-import { asBlock, dataOf, element, indented, type Rules } from './nodes';
+import { asBlock, dataOf, element, indented, written, type Rules } from './nodes';
 import { tableElement } from './tables';
 
 const NOTE_INDENT = 4;
@@ -11,9 +11,9 @@ const NOTE_INDENT = 4;
 function blockElement(block: Exclude<Block, { kind: 'list' }>): HTMLElement {
   switch (block.kind) {
     case 'paragraph':
-      return element('p', inlineNodes(block.content));
+      return element('p', [written(inlineMarkdown(block.content))]);
     case 'heading':
-      return element(`h${Math.max(block.level, 2)}`, inlineNodes(block.content));
+      return element(`h${Math.max(block.level, 2)}`, [written(inlineMarkdown(block.content))]);
     case 'code':
       return element('pre', [block.code], { language: block.language });
     case 'formula':
@@ -69,6 +69,7 @@ export const BLOCK_RULES: Rules = {
           .join('\n'),
       ),
   },
+  written: { filter: 'code', replacement: (markdown) => markdown },
   rule: { filter: 'hr', replacement: () => asBlock('---') },
   note: {
     filter: 'aside',

@@ -1,63 +1,68 @@
 // Markdown's signs work only where they hug a word or stand clear of one. Elsewhere, as beside CJK punctuation, tags do.
-import { isText } from '../../dom/flat-tree';
-import type { Rules } from './nodes';
 
-type Side = 'space' | 'punctuation' | 'letter';
+/** Emphasis whose signs are not chosen yet, since they depend on what stands on either side. */
+export interface Emphasis {
+  style: 'strong' | 'em' | 'strike';
+  markdown: string;
+}
 
-/** Parsers differ over symbols such as £, so those count as whichever is worse. */
-const MAY_BE_PUNCTUATION = /[\p{P}\p{S}]/u;
-const PUNCTUATION = /[\p{P}!-/:-@[-`{-~]/u;
-const EMPHASIS = 'strong, em';
+const SIGNS = { strong: '**', em: '*', strike: '~~' };
+const ASCII_PUNCTUATION = '!"#$%&\'()*+,-./:;<=>?@[\\]^_`{|}~';
 
 const firstOf = (text: string): string => [...text.slice(0, 2)][0] ?? '';
 const lastOf = (text: string): string => [...text.slice(-2)].pop() ?? '';
 
-function sideOf(neighbour: Node | null, edgeOf: (text: string) => string): Side {
-  if (!neighbour || neighbour.nodeName === 'BR') return 'space';
-  if (!isText(neighbour)) return 'punctuation';
-  const character = edgeOf(neighbour.data);
-  return /\s/.test(character) ? 'space' : PUNCTUATION.test(character) ? 'punctuation' : 'letter';
-}
+// Parsers differ over symbols such as £, so those count as whichever is worse.
+const isPunctuation = (sign: string): boolean =>
+  sign < '\x80' ? ASCII_PUNCTUATION.includes(sign) : /\p{P}/u.test(sign);
+const mayBePunctuation = (sign: string): boolean => isPunctuation(sign) || (sign >= '\x80' && /\p{S}/u.test(sign));
 
-function signWorks(outside: Side, inside: string, isNested: boolean): boolean {
-  if (outside === 'space') return true;
-  const hugsLetter = !MAY_BE_PUNCTUATION.test(inside);
+function signWorks(outside: string, inside: string, isNested = false): boolean {
+  if (!outside.trim()) return true;
   // Within other emphasis, a sign that could both open and close might pair with the wrong one.
-  return isNested ? hugsLetter && outside === 'punctuation' : hugsLetter || outside === 'punctuation';
-}
-
-function emphasis(content: string, node: HTMLElement): string {
-  const { previousSibling, nextSibling, localName } = node;
-  const isNested = !!node.parentElement?.closest(EMPHASIS);
-  const followsSigns = !!previousSibling && !isText(previousSibling) && (previousSibling as Element).matches(EMPHASIS);
-  const signsWork =
-    !followsSigns &&
-    signWorks(sideOf(previousSibling, lastOf), firstOf(content), isNested) &&
-    signWorks(sideOf(nextSibling, firstOf), lastOf(content), isNested);
-  const sign = localName === 'em' ? '*' : '**';
-  return signsWork ? sign + content + sign : `<${localName}>${content}</${localName}>`;
+  if (isNested) return !mayBePunctuation(inside) && isPunctuation(outside);
+  return !mayBePunctuation(inside) || isPunctuation(outside);
 }
 
 const asEntity = (character: string): string => `&#${character.codePointAt(0)};`;
 
 /** Struck text has no tag to fall back on, so a letter that would stop its signs is written as an entity. */
-export function clearStrikeSigns(nodes: (Node | string)[]): void {
-  nodes.forEach((node, index) => {
-    if (typeof node === 'string' || node.nodeName !== 'S') return;
-    const [before, after] = [nodes[index - 1], nodes[index + 1]];
-    const isLetter = (character: string): boolean => /\S/.test(character) && !PUNCTUATION.test(character);
-    const needsRoom = (edge: Node | null, edgeOf: (text: string) => string): boolean =>
-      !edge || !isText(edge) || MAY_BE_PUNCTUATION.test(edgeOf(edge.data));
-    if (typeof before === 'string' && isLetter(lastOf(before)) && needsRoom(node.firstChild, firstOf)) {
-      nodes[index - 1] = before.slice(0, -lastOf(before).length) + asEntity(lastOf(before));
+function withStrikeSigns(pieces: (string | Emphasis)[]): void {
+  pieces.forEach((piece, index) => {
+    if (typeof piece === 'string' || piece.style !== 'strike') return;
+    const [before, after] = [pieces[index - 1], pieces[index + 1]];
+    if (typeof before === 'string' && !signWorks(lastOf(before), firstOf(piece.markdown))) {
+      // A backslash would escape the entity.
+      const rest = before
+        .slice(0, -lastOf(before).length)
+        .replace(/\\+$/, (run) => (run.length % 2 ? `${run}\\` : run));
+      pieces[index - 1] = rest + asEntity(lastOf(before));
     }
-    if (typeof after === 'string' && isLetter(firstOf(after)) && needsRoom(node.lastChild, lastOf)) {
-      nodes[index + 1] = asEntity(firstOf(after)) + after.slice(firstOf(after).length);
+    if (typeof after === 'string' && !signWorks(firstOf(after), lastOf(piece.markdown))) {
+      pieces[index + 1] =
+        asEntity(firstOf(after)) + after.slice(firstOf(after).length).replace(/^_+/, (run) => '\\_'.repeat(run.length));
     }
+    pieces[index] = SIGNS.strike + piece.markdown + SIGNS.strike;
   });
 }
 
-export const EMPHASIS_RULES: Rules = {
-  emphasis: { filter: ['strong', 'em'], replacement: emphasis },
-  strike: { filter: 's', replacement: (content) => `~~${content}~~` },
-};
+/** Joins the pieces of a line. `isNested` says that they stand within bold or italic text. */
+export function joinWithEmphasis(pieces: (string | Emphasis)[], isNested: boolean): string {
+  withStrikeSigns(pieces);
+  let joined = '';
+  for (let index = 0; index < pieces.length; index++) {
+    const piece = pieces[index] as string | Emphasis;
+    if (typeof piece === 'string') {
+      joined += piece;
+      continue;
+    }
+    const { style, markdown } = piece;
+    const [before = '', after = ''] = [pieces[index - 1], pieces[index + 1]];
+    const signsWork =
+      typeof before === 'string' &&
+      signWorks(lastOf(before), firstOf(markdown), isNested) &&
+      signWorks(typeof after === 'string' ? firstOf(after) : '<', lastOf(markdown), isNested);
+    joined += signsWork ? SIGNS[style] + markdown + SIGNS[style] : `<${style}>${markdown}</${style}>`;
+  }
+  return joined;
+}

@@ -1,21 +1,16 @@
-// A paragraph's flat row of styled pieces as nested elements, with its text escaped.
+// One paragraph's Markdown. It is written whole, because its escapes and signs depend on their neighbours, which a
+// turndown rule can't see.
 import { escapeInline, inlineCode, linkDestination } from '~/lib/text/markdown-escape';
 import { PLAIN, type Inline, type Style } from '../tree';
-import { clearStrikeSigns } from './emphasis';
+import { joinWithEmphasis, type Emphasis } from './emphasis';
 import { inlineFormula } from './formulas';
-import { dataOf, element, type Rules } from './nodes';
 
 /** Of styles that cover the same text, the earlier goes outside. */
-const WRAPPERS = [
-  ['strong', 'strong'],
-  ['em', 'em'],
-  ['strike', 's'],
-  ['href', 'a'],
-] as const;
+const WRAPPERS = ['strong', 'em', 'strike', 'href'] as const;
 type Wrapper = (typeof WRAPPERS)[number];
 
 /** An address that reads the same between angle brackets, where parsers decode some others. */
-const PLAIN_ADDRESS = /^https?:\/\/(?!.*(xn--|&\w+;))[\w./:?=&#~+,-]+$/;
+const PLAIN_ADDRESS = /^https?:\/\/(?!.*xn--)[\w./:?=&#~+,-]+$/;
 
 interface Paragraph {
   isInCell: boolean;
@@ -25,118 +20,107 @@ interface Paragraph {
 function countDollars(content: Inline[]): number {
   let count = 0;
   for (const inline of content) {
-    if (inline.kind === 'text') count += inline.text.split('$', 3).length - 1;
+    if (inline.kind === 'text' && inline.text.includes('$')) count += inline.text.split('$', 3).length - 1;
     else if (inline.kind === 'script') count += countDollars(inline.content);
-    else if (inline.kind === 'formula') count += 2;
+    else if (inline.kind === 'picture' && (inline.alt + inline.src).includes('$')) count += 2;
+    else if (inline.kind === 'formula' || inline.kind === 'player') count += 2;
     if (inline.style.href?.includes('$')) count++;
   }
   return count;
 }
 
+const isBlank = (inline: Inline): boolean => inline.kind === 'break' || (inline.kind === 'text' && inline.text === ' ');
+
+const opensNothing = (style: Style, open: Style): boolean =>
+  style === PLAIN || WRAPPERS.every((name) => !style[name] || open[name]);
+
 /** The style, not yet open, that reaches furthest from `from`. It never ends inside a link. */
-function widestWrapper(content: Inline[], from: number, open: Style): { wrapper: Wrapper; to: number } | null {
+function widestWrapper(content: Inline[], from: number, open: Style): { name: Wrapper; to: number } | null {
   const { style } = content[from] as Inline;
-  let widest: { wrapper: Wrapper; to: number } | null = null;
-  for (const wrapper of WRAPPERS) {
-    const [name] = wrapper;
+  let widest: { name: Wrapper; to: number } | null = null;
+  for (const name of WRAPPERS) {
     if (!style[name] || open[name]) continue;
     let to = from + 1;
     while (content[to]?.style[name] === style[name]) to++;
     const link = !open.href && name !== 'href' && content[to]?.style.href;
     while (link && to > from && content[to - 1]?.style.href === link) to--;
-    while (to > from && isBlank(content[to - 1] as Inline)) to--;
-    if (to > (widest?.to ?? from)) widest = { wrapper, to };
+    if (to > (widest?.to ?? from)) widest = { name, to };
   }
   return widest;
 }
 
-const isBlank = (inline: Inline): boolean => inline.kind === 'break' || (inline.kind === 'text' && !inline.text.trim());
-
-/** In a cell, parsers disagree about a pipe after a backslash in code, so there the pipe stands between two spans. */
-function codeNodes(code: string, { isInCell }: Paragraph): (Node | string)[] {
-  const pieces = isInCell ? code.replaceAll('\\|', '\\\n').split('\n') : [code];
-  return pieces.flatMap((piece, index) => [...(index ? ['|'] : []), ...(piece ? [element('code', [piece])] : [])]);
+/** Notes apps take doubled brackets for a link of their own. */
+function link(name: string, href: string): string {
+  const safe = name[0] === '[' ? name.replace(/^\[([^[\]]*)\]$/, '\\[$1\\]') : name;
+  return `[${safe}](${linkDestination(href)})`;
 }
 
-function leafNode(inline: Exclude<Inline, { kind: 'text' }>, open: Style, paragraph: Paragraph): Node | string {
-  const name = (text: string): string => escapeInline(text, { isLast: true });
+/** In a cell, parsers disagree about a pipe after a backslash in code, so there the pipe stands between two spans. */
+function codeMarkdown(code: string, { isInCell }: Paragraph): string {
+  if (!isInCell) return inlineCode(code);
+  const pieces = code.replaceAll('\\|', '\\\n').split('\n');
+  return pieces.map((piece) => piece && inlineCode(piece)).join('|');
+}
+
+function leafMarkdown(inline: Exclude<Inline, { kind: 'text' }>, open: Style, paragraph: Paragraph): string {
   switch (inline.kind) {
     case 'break':
-      return element('br', []);
+      return paragraph.isInCell ? '<br>' : '  \n';
     case 'script':
-      return element(inline.tag, nest(inline.content, open, paragraph));
+      return `<${inline.tag}>${nest(inline.content, open, paragraph)}</${inline.tag}>`;
     case 'formula':
       return inlineFormula(inline.tex, paragraph.isInCell);
     case 'picture':
-      return `![${name(inline.alt)}](${linkDestination(inline.src)})`;
+      return `!${link(escapeInline(inline.alt, { isLast: true }), inline.src)}`;
     case 'player':
-      return element('a', [name(inline.name)], { href: inline.href });
+      return link(escapeInline(inline.name, { isLast: true }), inline.href);
     case 'mark':
       return `[^${inline.note.key}]`;
   }
 }
 
-function wrapped([name, tag]: Wrapper, content: Inline[], open: Style, paragraph: Paragraph): Node | string {
-  const [first] = content as [Inline];
-  const { href } = first.style;
-  const isBare = content.length === 1 && first.kind === 'text' && first.text === href && !first.style.code;
-  if (name === 'href' && isBare && PLAIN_ADDRESS.test(first.text)) return `<${href}>`;
-  const children = nest(content, { ...open, [name]: first.style[name] }, paragraph);
-  return element(tag, children, name === 'href' ? { href: href ?? '' } : {});
+function wrapped(name: Wrapper, content: Inline[], open: Style, paragraph: Paragraph): string | Emphasis {
+  const first = content[0] as Inline;
+  const { href, code } = first.style;
+  const showsAddress = content.length === 1 && first.kind === 'text' && first.text === href && !code;
+  if (name === 'href' && showsAddress && PLAIN_ADDRESS.test(first.text)) return `<${href}>`;
+  const markdown = nest(content, { ...open, [name]: first.style[name] }, paragraph);
+  return name === 'href' ? link(markdown, href ?? '') : { style: name, markdown };
 }
 
-function nest(content: Inline[], open: Style, paragraph: Paragraph): (Node | string)[] {
-  const nodes: (Node | string)[] = [];
-  for (let index = 0; index < content.length;) {
-    const inline = content[index] as Inline;
-    const isBare = (piece: Inline | undefined): piece is Inline & { kind: 'text' } =>
-      piece?.kind === 'text' &&
-      piece.style.code === inline.style.code &&
-      WRAPPERS.every(([name]) => !piece.style[name] || open[name]);
-    const widest = inline.style === PLAIN || isBlank(inline) ? null : widestWrapper(content, index, open);
+function textMarkdown(text: string, content: Inline[], from: number, to: number, { loneDollar }: Paragraph): string {
+  const escaped = escapeInline(text, { isLast: (content[to]?.kind ?? 'break') === 'break', loneDollar });
+  if (content[from - 1]?.kind !== 'mark') return escaped;
+  // After a mark, these would make a link or a definition of it.
+  const opensLine = (content[from - 2]?.kind ?? 'break') === 'break';
+  return text[0] === '(' || (text[0] === ':' && opensLine) ? `\\${escaped}` : escaped;
+}
+
+function nest(content: Inline[], open: Style, paragraph: Paragraph): string {
+  const pieces: (string | Emphasis)[] = [];
+  for (let from = 0, to = 1; from < content.length; from = to++) {
+    const inline = content[from] as Inline;
+    const widest = opensNothing(inline.style, open) || isBlank(inline) ? null : widestWrapper(content, from, open);
     if (widest) {
-      nodes.push(wrapped(widest.wrapper, content.slice(index, widest.to), open, paragraph));
-      index = widest.to;
-    } else if (inline.kind !== 'text') {
-      nodes.push(leafNode(inline, open, paragraph));
-      index++;
-    } else {
-      const followsMark = content[index - 1]?.kind === 'mark';
+      for (to = widest.to; isBlank(content[to - 1] as Inline);) to--;
+      pieces.push(wrapped(widest.name, content.slice(from, to), open, paragraph));
+    } else if (inline.kind === 'text') {
       let { text } = inline;
-      for (let next = content[++index]; isBare(next); next = content[++index]) text += next.text;
-      if (inline.style.code && text.trim()) {
-        nodes.push(...codeNodes(text, paragraph));
-        continue;
+      const { code } = inline.style;
+      for (let next = content[to]; next?.kind === 'text'; next = content[++to]) {
+        if (next.style.code !== code || !opensNothing(next.style, open)) break;
+        text += next.text;
       }
-      const isLast = (content[index]?.kind ?? 'break') === 'break';
-      const escaped = escapeInline(text, { isLast, loneDollar: paragraph.loneDollar });
-      // After a mark, these would make a link or a definition of it.
-      nodes.push(
-        followsMark && (text[0] === '(' || (text[0] === ':' && nodes.length === 1)) ? `\\${escaped}` : escaped,
+      pieces.push(
+        code && text !== ' ' ? codeMarkdown(text, paragraph) : textMarkdown(text, content, from, to, paragraph),
       );
+    } else {
+      pieces.push(leafMarkdown(inline, open, paragraph));
     }
   }
-  clearStrikeSigns(nodes);
-  return nodes;
+  return joinWithEmphasis(pieces, open.strong || open.em);
 }
 
-export function inlineNodes(content: Inline[], isInCell = false): (Node | string)[] {
+export function inlineMarkdown(content: Inline[], isInCell = false): string {
   return nest(content, PLAIN, { isInCell, loneDollar: countDollars(content) < 2 });
 }
-
-export const INLINE_RULES: Rules = {
-  link: {
-    filter: 'a',
-    replacement(content, node) {
-      // Notes apps take doubled brackets for a link of their own.
-      const name = content.replace(/^\[([^[\]]*)\]$/, '\\[$1\\]');
-      return `[${name}](${linkDestination(dataOf(node, 'href'))})`;
-    },
-  },
-  code: { filter: 'code', replacement: (content) => inlineCode(content) },
-  script: {
-    filter: ['sup', 'sub'],
-    replacement: (content, { localName }) => `<${localName}>${content}</${localName}>`,
-  },
-  lineBreak: { filter: 'br', replacement: () => '  \n' },
-};

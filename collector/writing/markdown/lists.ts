@@ -36,7 +36,8 @@ export function listElements(
     const spacing = items.every(isCompact) ? '\n' : '\n\n';
     const children = items.map(({ number, checked, blocks }) => {
       const box = checked === undefined ? '' : checked ? '[x] ' : '[ ] ';
-      return element('li', blockElements(blocks), { marker: `${number ?? ''}${sign} `, box, spacing });
+      const data = { marker: `${number ?? ''}${sign} `, box, spacing };
+      return element('li', blockElements(blocks), data);
     });
     return element('ul', children, { sign });
   });

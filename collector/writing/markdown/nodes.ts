@@ -9,9 +9,14 @@ let inert: Document | undefined;
 export function element(tag: string, children: (Node | string)[], data: Record<string, string> = {}): HTMLElement {
   inert ??= document.implementation.createHTMLDocument('');
   const made = inert.createElement(tag);
-  for (const name in data) made.setAttribute(`data-${name}`, data[name] ?? '');
+  for (const name in data) if (data[name]) made.setAttribute(`data-${name}`, data[name]);
   for (const child of children) made.append(child);
   return made;
+}
+
+/** Markdown that is already written. Turndown collapses spaces and line breaks everywhere but in `<code>`. */
+export function written(markdown: string): Node | string {
+  return markdown.includes('  ') ? element('code', [markdown]) : markdown;
 }
 
 export function dataOf(node: Node, name: string): string {

@@ -1,23 +1,23 @@
-import type { Table } from '../tree';
-import { inlineNodes } from './inlines';
-import { asBlock, element, type Rules } from './nodes';
+import type { Inline, Table } from '../tree';
+import { inlineMarkdown } from './inlines';
+import { asBlock, dataOf, element, written, type Rules } from './nodes';
+
+function rowElement(cells: Inline[][]): HTMLElement {
+  const markdown = cells.map((content) => inlineMarkdown(content, true).replaceAll('|', '\\|'));
+  return element('tr', [written(`| ${markdown.join(' | ')} |`)]);
+}
 
 /** A pipe table must have a header, so one without gets an empty row, and its first row stays data. */
 export function tableElement({ rows, hasHeader }: Table): HTMLElement {
-  const cells = rows.map((row) => row.map((content) => element('td', inlineNodes(content, true))));
-  const header = hasHeader ? [] : [(rows[0] ?? []).map(() => element('td', []))];
-  return element(
-    'table',
-    [...header, ...cells].map((row) => element('tr', row)),
-  );
+  const columns = rows[0] ?? [];
+  const all = hasHeader ? rows : [columns.map(() => []), ...rows];
+  return element('table', all.map(rowElement), { divider: `|${' --- |'.repeat(columns.length)}` });
 }
 
 export const TABLE_RULES: Rules = {
-  table: { filter: 'table', replacement: (content) => asBlock(content.trimEnd()) },
-  row: {
-    filter: 'tr',
-    replacement: (content, node) =>
-      `|${content}\n${node.previousSibling ? '' : `|${' --- |'.repeat(node.childNodes.length)}\n`}`,
+  table: {
+    filter: 'table',
+    replacement: (rows, node) => asBlock(rows.replace('\n', `\n${dataOf(node, 'divider')}\n`).trimEnd()),
   },
-  cell: { filter: 'td', replacement: (content) => ` ${content.replace(/ *\n/g, '<br>').replace(/\|/g, '\\|')} |` },
+  row: { filter: 'tr', replacement: (cells) => `${cells}\n` },
 };

@@ -1,58 +1,56 @@
 // Parts of kept content that are there to be pressed, not read.
 import { collapseSpaces } from '~/lib/text/spaces';
-import { classOf, type Kind } from './kind';
+import { classOf, names, type Kind } from './kind';
 
 const COPY_NAME = /(^|[^a-z])copy(?![a-z])|copy-?(btn|button|code)|clipboard/i;
 const PERMALINK_SIGN = /^[¶§#🔗⚓∞\u200b\ufe0f]*$/u;
 const PERMALINK_NAME = /anchor|permalink|head(er|ing)-?link|hash-?link/i;
 const LONGEST_LABEL = 30;
 
-const shortText = (element: Element): string | null => {
-  const text = collapseSpaces(element.textContent ?? '');
-  return text.length <= LONGEST_LABEL ? text : null;
-};
+const labelOf = (element: Element): string => collapseSpaces(element.textContent ?? '');
+
+/** The first test spares reading the text of a large element. */
+const isBrief = (element: Element): boolean =>
+  element.childElementCount < 6 && labelOf(element).length <= LONGEST_LABEL;
+
+const holdsCode = (box: Element | null): boolean =>
+  box?.localName === 'pre' || box?.firstElementChild?.localName === 'pre';
 
 /** Code blocks keep their buttons and labels in a wrapper, or in a bar within one. */
 function isBesideCode(element: Element): boolean {
   const bar = element.parentElement;
-  const neighbours = [element, bar, bar?.parentElement].flatMap((box) =>
-    box && shortText(box) !== null ? [box.previousElementSibling, box.nextElementSibling] : [],
+  return [element, bar, bar?.parentElement].some(
+    (box) => box && (holdsCode(box.previousElementSibling) || holdsCode(box.nextElementSibling)) && isBrief(box),
   );
-  return neighbours.some((box) => box?.localName === 'pre' || box?.firstElementChild?.localName === 'pre');
 }
 
-function isCodeButton(element: Element): boolean {
-  if (shortText(element) === null || element.querySelector('img') || element.closest('h1, h2, h3, h4, h5, h6'))
-    return false;
-  const names = [classOf(element), element.getAttribute('aria-label'), element.getAttribute('title')].join(' ');
-  return COPY_NAME.test(names) || isBesideCode(element);
+/** Other buttons may hold a picture to enlarge, or the question of an accordion. */
+function isCodeButton(button: Element): boolean {
+  const hints = [classOf(button), button.getAttribute('aria-label'), button.getAttribute('title')].join(' ');
+  const isForCode = COPY_NAME.test(hints) ? isBrief(button) : isBesideCode(button);
+  return isForCode && !button.querySelector('img') && !button.closest('h1, h2, h3, h4, h5, h6');
 }
-
-export const CONTROLS: Kind[] = [
-  { tags: ['select', 'textarea', 'input', 'progress', 'meter', 'clipboard-copy'], read: () => true },
-  { classes: /mw-editsection|material-(?:icons|symbols)[\w-]*/, read: (element) => shortText(element) !== null },
-  {
-    tags: ['button'],
-    roles: ['button'],
-    classes: /copy-?(?:btn|button|code|to-clipboard)[\w-]*|code-copy[\w-]*/,
-    read: isCodeButton,
-  },
-  {
-    classes: /lang|language-(?:name|label)|code-lang(?:uage)?|toolbar/,
-    read: (element) => shortText(element) !== null && isBesideCode(element),
-  },
-];
 
 /** The sign beside a heading or a definition that links to it. */
-export const PERMALINKS: Kind = {
-  tags: ['a'],
-  read(link) {
-    if (!link.getAttribute('href')?.includes('#') || link.querySelector('img')) return false;
-    const text = shortText(link) ?? 'long';
-    return PERMALINK_SIGN.test(text) || (/^(perma)?link\b/i.test(text) && isExtraInHeading(link, text));
-  },
-};
-
-function isExtraInHeading(link: Element, text: string): boolean {
-  return PERMALINK_NAME.test(classOf(link)) && collapseSpaces(link.parentElement?.textContent ?? '') !== text;
+function isPermalink(link: Element): boolean {
+  if (!link.getAttribute('href')?.includes('#')) return false;
+  const label = labelOf(link);
+  if (PERMALINK_SIGN.test(label)) return !link.querySelector('img');
+  const isNamedSo = /^(perma)?link\b/i.test(label) && PERMALINK_NAME.test(classOf(link));
+  return isNamedSo && labelOf(link.parentElement ?? link) !== label;
 }
+
+export const FORM_FIELDS: Kind = { tags: ['select', 'textarea', 'input', 'progress', 'meter'], read: () => true };
+
+export const CONTROLS: Kind[] = [
+  { tags: ['a'], read: isPermalink },
+  // An icon font draws a word such as "info" as a picture.
+  { classes: names('mw-editsection material-icons material-icons-outlined material-symbols-outlined'), read: isBrief },
+  {
+    tags: ['button', 'clipboard-copy'],
+    roles: ['button'],
+    classes: names('copy copybtn copy-btn copy-button copy-code copy-code-button copy-to-clipboard code-copy'),
+    read: isCodeButton,
+  },
+  { classes: names('lang language-name language-label code-lang code-language toolbar'), read: isBesideCode },
+];

@@ -1,5 +1,6 @@
+import type { ScriptTag } from '~/lib/text/scripts';
 import { flatParent, isText } from '../../dom/flat-tree';
-import type { ScriptTag, Style } from '../tree';
+import type { Style } from '../tree';
 import { readAs, type Kind } from './kind';
 import { readScript } from './phrases';
 import type { Reader } from './reader';

@@ -1,5 +1,5 @@
 // Blocks as one row of inlines, for places where Markdown has no blocks: cells, headings and scripts.
-import { itemMarker } from '../text/plain-text';
+import { itemMarker } from '../plain-text';
 import { PLAIN, plainRun, type Block, type Inline } from '../tree';
 
 const CODE = { ...PLAIN, code: true };

@@ -9,8 +9,10 @@ const UNSEEN = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u2060\ufeff]/g;
 const SPACES_TO_COLLAPSE = /[^\S\u3000]{2,}|[^\S \u3000]/g;
 /** Zero-width spaces hold empty paragraphs open, and private characters are the glyphs of icon fonts. */
 const SAYS_NOTHING = /^[\s\u200b\u200e\u200f\ue000-\uf8ff]*$/;
-const CLINGS_TO_PREVIOUS = /^[.,:;!?%)\]]/;
-const CLINGS_TO_NEXT = /[([\p{Sc}]/u;
+/** Anything that one of the three above may act on. */
+const UNUSUAL = /  |[\0-\x1f\x7f-\xa0\xad\u1680\u2000-\u200f\u2028-\u202f\u205f\u2060\ue000-\uf8ff\ufeff]/;
+const CLINGS_TO_PREVIOUS = '.,:;!?%)]';
+const CLINGS_TO_NEXT = '([$£€¥₹';
 
 function sharedStyle(a: Style, b: Style): Style {
   if (a === b) return a;
@@ -49,19 +51,20 @@ export class Flow {
   }
 
   addText(raw: string, style: Style): void {
-    const text = raw.replace(UNSEEN, '');
-    if (SAYS_NOTHING.test(text)) {
-      if (/\s/.test(text)) this.addSpace(style);
-      return;
-    }
+    const isOrdinary = !UNUSUAL.test(raw);
+    const text = isOrdinary ? raw : raw.replace(UNSEEN, '');
     const words = text.trim();
+    if (!words || (!isOrdinary && SAYS_NOTHING.test(words))) return words === text ? undefined : this.addSpace(style);
     if (text[0] !== words[0]) this.addSpace(style);
-    if (this.waiting === 'word' && (CLINGS_TO_PREVIOUS.test(words) || CLINGS_TO_NEXT.test(this.lastCharacter))) {
+    if (
+      this.waiting === 'word' &&
+      (CLINGS_TO_PREVIOUS.includes(words.charAt(0)) || CLINGS_TO_NEXT.includes(this.lastCharacter || ' '))
+    ) {
       this.waiting = 'none';
     }
-    this.add({ kind: 'text', text: words.replace(SPACES_TO_COLLAPSE, ' '), style });
-    this.lastCharacter = words.slice(-1);
-    if (!text.endsWith(this.lastCharacter)) this.addSpace(style);
+    this.add({ kind: 'text', text: isOrdinary ? words : words.replace(SPACES_TO_COLLAPSE, ' '), style });
+    this.lastCharacter = words.charAt(words.length - 1);
+    if (text[text.length - 1] !== this.lastCharacter) this.addSpace(style);
   }
 
   addSpace(style: Style): void {

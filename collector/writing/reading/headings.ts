@@ -1,5 +1,5 @@
 import { collapseSpaces } from '~/lib/text/spaces';
-import { inlineText } from '../text/plain-text';
+import { inlineText } from '../plain-text';
 import type { Block, Heading, Inline } from '../tree';
 import { asOneLine, withoutBold } from './flatten';
 import type { Kind } from './kind';
@@ -14,6 +14,7 @@ function levelOf(element: Element): number {
 }
 
 function withoutSelfLinks(content: Inline[]): Inline[] {
+  if (!content.some(({ style }) => style.href)) return content;
   const here = `${location.href.replace(/#.*/, '')}#`;
   return content.map((inline) =>
     inline.style.href?.startsWith(here) ? { ...inline, style: { ...inline.style, href: null } } : inline,

@@ -4,8 +4,7 @@ import type { Reader } from './reader';
 /** One kind of content. An element may be of this kind if it has any of the tags, classes or roles. */
 export interface Kind {
   tags?: readonly string[];
-  /** Matches one whole class name. */
-  classes?: RegExp;
+  classes?: readonly string[];
   roles?: readonly string[];
   /** The kind holds a source that the page keeps out of sight. */
   evenIfHidden?: boolean;
@@ -24,34 +23,48 @@ export function readAs(changes?: Partial<Style>): Kind['read'] {
   };
 }
 
-export function wholeClass(name: RegExp): RegExp {
-  return new RegExp(`(?:^|\\s)(?:${name.source})(?:\\s|$)`);
+/** A list of tags, classes or roles, written with spaces between them. */
+export function names(list: string): string[] {
+  return list.trim().split(/\s+/);
 }
 
 export function classOf(element: Element): string {
   return element.getAttribute('class') ?? '';
 }
 
-export function indexKinds(kinds: Kind[]): KindsOf {
-  const anyClass = wholeClass(new RegExp(kinds.flatMap(({ classes }) => classes?.source ?? []).join('|')));
-  const patterns = kinds.map(({ classes }) => classes && wholeClass(classes));
-  const known = new Map<string, Kind[]>();
+const NO_KINDS: Kind[] = [];
 
-  // Few elements have a role or a class of interest, so most are looked up by their tag alone.
+function groupBy(kinds: Kind[], trait: 'tags' | 'classes' | 'roles'): Map<string, Kind[]> {
+  const groups = new Map<string, Kind[]>();
+  for (const kind of kinds)
+    for (const name of kind[trait] ?? []) groups.set(name, (groups.get(name) ?? NO_KINDS).concat(kind));
+  return groups;
+}
+
+/** Looks kinds up by tag alone, which spares two questions to the browser for each element. */
+export function indexByTag(kinds: Kind[]): KindsOf {
+  const byTag = groupBy(kinds, 'tags');
+  return (element) => byTag.get(element.localName) ?? NO_KINDS;
+}
+
+export function indexKinds(kinds: Kind[]): KindsOf {
+  const ofTag = indexByTag(kinds);
+  const byRole = groupBy(kinds, 'roles');
+  const byClass = groupBy(kinds, 'classes');
+  const byClassList = new Map<string | null, Kind[]>([[null, NO_KINDS]]);
+
   return (element) => {
-    const tag = element.localName;
-    const role = element.getAttribute('role');
-    const className = element.getAttribute('class');
-    const names = className && anyClass.test(className) ? className : '';
-    const key = role || names ? `${tag}/${role}/${names}` : tag;
-    let found = known.get(key);
-    if (!found) {
-      found = kinds.filter(
-        ({ tags, roles }, index) =>
-          tags?.includes(tag) || (role && roles?.includes(role)) || (names && patterns[index]?.test(names)),
-      );
-      known.set(key, found);
+    const classList = element.getAttribute('class');
+    let ofClass = byClassList.get(classList);
+    if (!ofClass) {
+      ofClass = NO_KINDS;
+      for (const name of classList?.split(/\s/) ?? [])
+        if (byClass.has(name)) ofClass = ofClass.concat(byClass.get(name) ?? []);
+      byClassList.set(classList, ofClass);
     }
-    return found;
+    const ofRole = byRole.get(element.getAttribute('role') ?? '');
+    if (!ofRole && !ofClass.length) return ofTag(element);
+    const found = [...ofTag(element), ...ofClass, ...(ofRole ?? [])];
+    return kinds.filter((kind) => found.includes(kind));
   };
 }

@@ -2,9 +2,14 @@
 import { flatParent, isElement } from '../../dom/flat-tree';
 import { displayOf } from '../../dom/visibility';
 import type { Gap } from './flow';
+import { names } from './kind';
 
-const PHRASE_TAG = /^(span|a|b|strong|i|em|u|s|del|ins|code|kbd|small|font|time|label|abbr|mark|img|svg|button)$/;
-const BOX_TAG = /^(span|a|time|label)$/;
+const PHRASE_TAGS = new Set(
+  names('span a b strong i em u s del ins code kbd small font time label abbr mark img svg button'),
+);
+const BOX_TAGS = new Set(['span', 'a', 'time', 'label']);
+/** Blocks that a page may set in a row, and that still hold separate words. */
+const ITEM_TAGS = new Set(['li', 'p', 'dt', 'dd']);
 const NARROWEST_SPACE_PX = 3;
 const LONGEST_DROP_CAP = 3;
 
@@ -25,16 +30,17 @@ function gapAroundPhraseBlock(element: Element): Gap {
 
 export function gapAround(element: Element): Gap {
   const display = displayOf(element);
-  if (display === 'inline') return /^(li|p|dt|dd)$/.test(element.localName) ? 'word' : 'none';
-  const isPhrase = PHRASE_TAG.test(element.localName);
-  if (!isInline(element)) return isPhrase ? gapAroundPhraseBlock(element) : 'block';
-  return display.startsWith('inline-') && (!isPhrase || element.localName === 'button') ? 'word' : 'none';
+  const tag = element.localName;
+  if (display === 'inline') return ITEM_TAGS.has(tag) ? 'word' : 'none';
+  const isPhrase = PHRASE_TAGS.has(tag);
+  if (display === 'block' || !isInline(element)) return isPhrase ? gapAroundPhraseBlock(element) : 'block';
+  return display.startsWith('inline-') && (!isPhrase || tag === 'button') ? 'word' : 'none';
 }
 
 /** Whether an element stands apart from the one that it touches in the source, as the tags in a row of tags do. */
 export function standsApart(element: Element): boolean {
   const previous = element.previousSibling;
-  if (!previous || !isElement(previous) || !BOX_TAG.test(element.localName) || !BOX_TAG.test(previous.localName)) {
+  if (!previous || !isElement(previous) || !BOX_TAGS.has(element.localName) || !BOX_TAGS.has(previous.localName)) {
     return false;
   }
   const [first, second] = [previous.getAttribute('href'), element.getAttribute('href')];

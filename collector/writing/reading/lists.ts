@@ -1,4 +1,5 @@
 import { forEachFlatChild, isElement } from '../../dom/flat-tree';
+import { isHidden } from '../../dom/visibility';
 import type { Block, List, ListItem } from '../tree';
 import { classOf, type Kind } from './kind';
 import { inLetters } from './list-letters';
@@ -7,9 +8,13 @@ import type { Reader } from './reader';
 /** Markdown's list numbers have at most nine digits and no sign. */
 const LARGEST_NUMBER = 999_999_999;
 const DEEPEST_FLAT_LEVEL = 8;
+const TASK_WRAPPERS = new Set(['input', 'label', 'p', 'span', 'div']);
 const TYPED_MARKER = '[style*="mso-list" i][style*="ignore" i]';
 
 const isItem = (element: Element): boolean => element.localName === 'li' || element.getAttribute('role') === 'listitem';
+
+const wrapsItems = (element: Element): boolean =>
+  element.localName === 'slot' || (!element.matches('ul, ol') && !!element.querySelector(':scope > li'));
 
 function numberIn(element: Element, attribute: string): number | null {
   const number = parseInt(element.getAttribute(attribute) ?? '', 10);
@@ -19,9 +24,9 @@ function numberIn(element: Element, attribute: string): number | null {
 /** The tick of a checkbox that comes before all of an item's text. */
 function tickOf(item: Element): boolean | undefined {
   let first = item.firstElementChild;
-  for (let depth = 0; first && depth < 3 && !first.previousSibling?.nodeValue?.trim(); depth++) {
-    if (first.matches('input[type="checkbox" i]')) return (first as HTMLInputElement).checked;
-    if (/^[uo]l$/.test(first.localName)) break;
+  for (let depth = 0; first && depth < 3 && TASK_WRAPPERS.has(first.localName); depth++) {
+    if (first.previousSibling?.nodeValue?.trim()) break;
+    if ((first as HTMLInputElement).type === 'checkbox') return (first as HTMLInputElement).checked;
     first = first.firstElementChild;
   }
   const state = item.getAttribute('aria-checked') ?? item.getAttribute('data-checked');
@@ -41,38 +46,44 @@ function addAtLevel(blocks: Block[], list: List, level: number): void {
 function readItems(list: Element, reader: Reader): { before: Block[]; items: ListItem[] } {
   const items: ListItem[] = [];
   const before: Block[] = [];
-  const step = list.hasAttribute('reversed') ? -1 : 1;
   const isOrdered = list.localName === 'ol';
-  const numbering = isOrdered ? getComputedStyle(list).listStyleType : '';
+  const step = isOrdered && list.hasAttribute('reversed') ? -1 : 1;
+  const numbering = isOrdered ? getComputedStyle(list).listStyleType : null;
   let next = numberIn(list, 'start') ?? (step < 0 ? list.querySelectorAll(':scope > li').length : 1);
 
   // What stands between items, such as a list directly inside this one, belongs to the item before it.
-  const keepStrays = (): void => {
-    for (const block of reader.flow.finish().splice(0)) (items.at(-1)?.blocks ?? before).push(block);
-  };
-  function visit(node: Node): void {
-    if (!isElement(node)) return reader.read(node);
-    const wrapsItems = !isItem(node) && !/^[uo]l$/.test(node.localName) && node.querySelector(':scope > li');
-    if (!isItem(node) && !wrapsItems && node.localName !== 'slot') return reader.read(node);
-    if (!isItem(node)) return reader.enters(node) ? forEachFlatChild(node, visit) : undefined;
-    keepStrays();
-    const number = numberIn(node, 'value') ?? next;
-    const isShown = reader.enters(node);
-    if (isShown || reader.taken.has(node)) next = number + step;
-    const blocks = isShown ? reader.blocksIn(node) : [];
-    while (blocks.at(-1)?.kind === 'rule') blocks.pop();
-    const [first] = blocks;
-    const previous = items.at(-1);
-    if (!first) return;
-    // An item that holds only a list is there to indent it.
-    if (previous && blocks.length === 1 && first.kind === 'list' && !isOrdered) return void previous.blocks.push(first);
-    items.push({
-      number: isOrdered ? Math.min(Math.max(number, 0), LARGEST_NUMBER) : null,
-      letters: inLetters(number, numbering),
-      checked: first.kind === 'paragraph' ? tickOf(node) : undefined,
-      blocks,
-    });
+  function keepStrays(): void {
+    const strays = reader.flow.finish();
+    if (strays.length) for (const block of strays.splice(0)) (items.at(-1)?.blocks ?? before).push(block);
   }
+
+  function readItem(element: Element): void {
+    keepStrays();
+    const number = (isOrdered ? numberIn(element, 'value') : null) ?? next;
+    if (isOrdered && !isHidden(element)) next = number + step;
+    const blocks = reader.enters(element) ? reader.blocksIn(element) : [];
+    while (blocks.at(-1)?.kind === 'rule') blocks.pop();
+    const first = blocks[0];
+    const previous = items.at(-1);
+    if (previous && blocks.length === 1 && first?.kind === 'list' && !isOrdered) {
+      // An item that holds only a list is there to indent it.
+      previous.blocks.push(first);
+    } else if (first) {
+      items.push({
+        number: isOrdered ? Math.min(Math.max(number, 0), LARGEST_NUMBER) : null,
+        letters: numbering ? inLetters(number, numbering) : undefined,
+        checked: first.kind === 'paragraph' ? tickOf(element) : undefined,
+        blocks,
+      });
+    }
+  }
+
+  function visit(node: Node): void {
+    if (isElement(node) && isItem(node)) readItem(node);
+    else if (!isElement(node) || !wrapsItems(node)) reader.read(node);
+    else if (reader.enters(node)) forEachFlatChild(node, visit);
+  }
+
   reader.gather(() => {
     forEachFlatChild(list, visit);
     keepStrays();
@@ -94,7 +105,8 @@ function readList(element: Element, reader: Reader): boolean {
 
 /** Word writes an item as a paragraph, with its marker typed out. */
 function readTypedItem(paragraph: Element, reader: Reader): boolean {
-  const level = /mso-list:\s*l\d+\s+level(\d)/i.exec(paragraph.getAttribute('style') ?? '')?.[1];
+  const style = paragraph.getAttribute('style');
+  const level = style && /mso-list:\s*l\d+\s+level(\d)/i.exec(style)?.[1];
   const marker = level && reader.canNest && paragraph.querySelector(TYPED_MARKER);
   if (!marker) return false;
   const typed = marker.textContent?.trim() ?? '';
@@ -106,7 +118,5 @@ function readTypedItem(paragraph: Element, reader: Reader): boolean {
   return true;
 }
 
-export const LIST_KINDS: Kind[] = [
-  { tags: ['ul', 'ol', 'menu', 'dir'], roles: ['list'], read: readList },
-  { tags: ['p'], read: readTypedItem },
-];
+export const LISTS: Kind = { tags: ['ul', 'ol', 'menu', 'dir'], roles: ['list'], read: readList };
+export const TYPED_ITEMS: Kind = { tags: ['p'], read: readTypedItem };

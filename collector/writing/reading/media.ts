@@ -1,6 +1,7 @@
 // Pictures, players and drawings.
 import { collapseSpaces } from '~/lib/text/spaces';
-import { pictureAddress } from '../../images/picture-address';
+import { noscriptImages } from '../../images/noscript';
+import { pictureAddress, resolvePicture } from '../../images/picture-address';
 import type { Inline } from '../tree';
 import type { Kind } from './kind';
 import { gapAround } from './layout';
@@ -8,7 +9,7 @@ import type { Reader } from './reader';
 
 /** Markdown parsers refuse other `data:` pictures, and would print the whole address as text. */
 const SHOWABLE_PICTURE = /^(https?:|blob:|data:image\/(png|gif|jpeg|webp);)/i;
-const EMOJI = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|[\u200d\ufe0f])+$/u;
+const EMOJI = /^[\u{1f000}-\u{1faff}\u2190-\u2bff™©®\u200d\ufe0f]+$/u;
 const PLAYER_ADDRESSES = ['data-src', 'data-lazy-src', 'src', 'data'];
 const PLAYER_NAMES: Record<string, string> = { video: 'Video', audio: 'Audio' };
 
@@ -24,19 +25,19 @@ function isSpeck(element: Element): boolean {
   return ['width', 'height'].every((side) => /^[012](px)?$/.test(element.getAttribute(side) ?? ''));
 }
 
-function readPicture(element: Element, reader: Reader): boolean {
-  const alt = collapseSpaces(element.getAttribute('alt') ?? '');
-  if (EMOJI.test(alt)) {
-    reader.flow.addText(alt, reader.style);
-    return true;
-  }
-  const src = pictureAddress(element as HTMLImageElement);
-  if (!src || !SHOWABLE_PICTURE.test(src)) return true;
-  if (isSpeck(element) && src === (element as HTMLImageElement).src) return true;
+function addPicture(element: Element, src: string, alt: string, reader: Reader): void {
   // A preview and the picture that fades in over it stand for one file.
   const previous = reader.flow.lastInline;
   if (previous?.kind === 'picture' && previous.src === src) previous.alt ||= alt;
-  else place(element, { kind: 'picture', src, alt, style: reader.style }, reader);
+  else if (SHOWABLE_PICTURE.test(src)) place(element, { kind: 'picture', src, alt, style: reader.style }, reader);
+}
+
+function readPicture(element: Element, reader: Reader): boolean {
+  const image = element as HTMLImageElement;
+  const alt = collapseSpaces(image.getAttribute('alt') ?? '');
+  const src = pictureAddress(image);
+  if (EMOJI.test(alt)) reader.flow.addText(alt, reader.style);
+  else if (src && !(isSpeck(image) && src === image.src)) addPicture(image, src, alt, reader);
   return true;
 }
 
@@ -65,8 +66,21 @@ function readPlayer(player: Element, reader: Reader): boolean {
   return true;
 }
 
+/** A picture that only a script would have added. One beside an `<img>` is read with that. */
+function readFallback(noscript: Element, reader: Reader): boolean {
+  const neighbours = [noscript.previousElementSibling, noscript.nextElementSibling];
+  if (neighbours.some((other) => other?.localName === 'img' || other?.querySelector('img'))) return true;
+  reader.include(noscript);
+  for (const image of noscriptImages(noscript)) {
+    const src = resolvePicture(image, noscript.baseURI).sighting?.src;
+    if (src && !isSpeck(image)) addPicture(noscript.parentElement ?? noscript, src, collapseSpaces(image.alt), reader);
+  }
+  return true;
+}
+
 export const MEDIA_KINDS: Kind[] = [
   { tags: ['img'], read: readPicture },
+  { tags: ['noscript'], evenIfHidden: true, read: readFallback },
   { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
 ];
 

@@ -1,5 +1,6 @@
 // Breaks, rules, scripts, ruby and quotation marks.
-import type { Inline, ScriptTag } from '../tree';
+import type { ScriptTag } from '~/lib/text/scripts';
+import type { Inline } from '../tree';
 import { asOneLine } from './flatten';
 import type { Kind } from './kind';
 import type { Reader } from './reader';

@@ -1,10 +1,11 @@
 // Quotations, and callouts, which Markdown sets off in the same way.
 import type { Block } from '../tree';
-import { readAs, type Kind } from './kind';
+import { names, readAs, type Kind } from './kind';
 import { isInline } from './layout';
 import type { Reader } from './reader';
 
-const CALLOUT = 'admonition|admonitionblock|callout|markdown-alert|alert|notice|notecard|custom-block|starlight-aside';
+const CALLOUTS = names(`admonition admonitionblock theme-admonition callout kg-callout-card alert markdown-alert notice
+  notecard custom-block starlight-aside`);
 
 function readQuote(element: Element, reader: Reader, unwrap: (blocks: Block[]) => Block[]): boolean {
   if (!reader.canNest) return false;
@@ -25,12 +26,12 @@ export const QUOTE_KINDS: Kind[] = [
   {
     tags: ['aside'],
     roles: ['note', 'doc-tip', 'doc-notice'],
-    classes: new RegExp(`(?:theme-)?(?:${CALLOUT})|kg-callout-card`),
+    classes: CALLOUTS,
     read: (element, reader) =>
       !isInline(element) && !element.querySelector('h1, h2') && readQuote(element, reader, withoutInnerBox),
   },
   {
-    classes: new RegExp(`(?:${CALLOUT})(?:-|__)(?:title|heading)|admonitionHeading\\w*`),
+    classes: CALLOUTS.flatMap((name) => [`${name}-title`, `${name}__title`, `${name}-heading`]),
     read: readAs({ strong: true }),
   },
 ];

@@ -1,13 +1,16 @@
 import type { Selection } from '../../article/selection';
 import { flatParent, forEachFlatChild, isElement, isText } from '../../dom/flat-tree';
-import { isHidden } from '../../dom/visibility';
+import { displayOf, isHidden } from '../../dom/visibility';
 import { PLAIN, type Block, type Heading, type Style } from '../tree';
 import { Flow } from './flow';
-import type { KindsOf } from './kind';
+import type { Kind, KindsOf } from './kind';
 import { gapAround, keepsLineBreaks, standsApart } from './layout';
 
 /** Markdown parsers drop what is nested much deeper, and each level lengthens every line within it. */
 const MAX_NESTING = 16;
+
+/** Where in a row of blocks are those that came of an element. */
+export type ReadWhole = Map<Element, { blocks: Block[]; from: number; to: number }>;
 
 /** Walks the live page once, without changing it, and hands each element to its kind. */
 export class Reader {
@@ -18,14 +21,16 @@ export class Reader {
   /** Nodes that are read as part of something else, with what to do on passing them. */
   readonly taken = new Map<Node, (() => void) | null>();
   private nesting = 0;
+  private nodesLeftOut = 0;
 
+  /** A reader that lists what it has `included` fills `readWhole`, and a later one that doesn't draws on it. */
   constructor(
     private readonly selection: Selection,
     private readonly kindsOf: KindsOf,
+    private readonly readWhole: ReadWhole,
     private readonly included?: Set<Element>,
   ) {
-    this.keeps = (node) => selection.keeps(node);
-    if (selection.headline) this.taken.set(selection.headline, null);
+    this.keeps = selection.keeps;
   }
 
   /** False deep within other blocks, where a list, quotation or table is read as paragraphs. */
@@ -39,9 +44,8 @@ export class Reader {
   }
 
   readonly read = (node: Node): void => {
-    if (!this.accepts(node)) return;
     if (isText(node)) this.readText(node);
-    else if (isElement(node)) this.readElement(node);
+    else if (isElement(node) && this.accepts(node)) this.readElement(node);
   };
 
   /** Reads what an element holds, set off from its neighbours as on the page. */
@@ -90,25 +94,41 @@ export class Reader {
   }
 
   private accepts(node: Node): boolean {
-    const onPassing = this.taken.get(node);
+    const onPassing = this.taken.size ? this.taken.get(node) : undefined;
     onPassing?.();
-    return onPassing === undefined && this.keeps(node);
+    const isAccepted = onPassing === undefined && node !== this.selection.headline && this.keeps(node);
+    if (!isAccepted) this.nodesLeftOut++;
+    return isAccepted;
   }
 
   private readElement(element: Element): void {
-    const hidden = isHidden(element);
-    if (!hidden) this.include(element);
-    for (const kind of this.kindsOf(element)) {
-      if ((!hidden || kind.evenIfHidden) && kind.read(element, this)) return;
+    const { flow, included, nodesLeftOut } = this;
+    const earlier = included ? undefined : this.readWhole.get(element);
+    if (earlier) return earlier.blocks.slice(earlier.from, earlier.to).forEach((block) => flow.addBlock(block));
+
+    const display = displayOf(element);
+    const hidden = display === 'none';
+    const from = included && !this.nesting && !flow.lastInline && display !== 'inline' ? flow.finish().length : null;
+    if (!hidden) included?.add(element);
+    const kinds = this.kindsOf(element);
+    let isRead = false;
+    for (let index = 0; index < kinds.length && !isRead; index++) {
+      const kind = kinds[index] as Kind;
+      isRead = (!hidden || !!kind.evenIfHidden) && kind.read(element, this);
     }
-    if (!hidden) this.readContent(element);
+    if (!isRead && !hidden) this.readContent(element);
+    if (from === null || flow.lastInline || nodesLeftOut !== this.nodesLeftOut) return;
+    const blocks = flow.finish();
+    if (blocks.length > from) this.readWhole.set(element, { blocks, from, to: blocks.length });
   }
 
   private readText(node: Text): void {
     const { flow, style } = this;
     const { data } = node;
-    const mayBreak = data.includes('\n') && (flow.lastInline || /\S\s*\n/.test(data));
-    const parent = mayBreak && flatParent(node);
+    const isLineOpen = !!flow.lastInline;
+    // Half of a page's text nodes only indent its source.
+    if ((!isLineOpen && !data.trim()) || !this.accepts(node)) return;
+    const parent = (isLineOpen ? data : data.trimStart()).includes('\n') && flatParent(node);
     if (!parent || !keepsLineBreaks(parent)) return flow.addText(data, style);
     data.split('\n').forEach((line, index) => {
       if (index) flow.addBreak(style);

@@ -1,14 +1,19 @@
 import { forEachFlatChild, isElement } from '../../dom/flat-tree';
-import { inlineText } from '../text/plain-text';
+import { isHidden } from '../../dom/visibility';
+import { inlineText } from '../plain-text';
 import type { Block, Table } from '../tree';
 import { asLines } from './flatten';
 import type { Kind } from './kind';
 import type { Reader } from './reader';
 import { gridOf, type Cell } from './table-grid';
 
-type Part = 'row' | 'header' | 'cell' | 'caption';
+type Part = 'section' | 'row' | 'header' | 'cell' | 'wrapper';
 
+/** By tag or by role. */
 const PARTS = new Map<string, Part>([
+  ['thead', 'section'],
+  ['tbody', 'section'],
+  ['tfoot', 'section'],
   ['tr', 'row'],
   ['row', 'row'],
   ['th', 'header'],
@@ -17,50 +22,53 @@ const PARTS = new Map<string, Part>([
   ['td', 'cell'],
   ['cell', 'cell'],
   ['gridcell', 'cell'],
-  ['caption', 'caption'],
 ]);
+const ANY_CELL = 'td, th, [role$="cell"], [role$="header"]';
 /** Without a header to say otherwise, a cell with this much text in several blocks is a column of the page. */
 const LONGEST_DATA_CELL = 600;
 const LONGEST_CELL_OF_LONE_ROW = 80;
 
-const partOf = (element: Element): Part | undefined =>
-  PARTS.get(element.localName) ?? PARTS.get(element.getAttribute('role') ?? '');
+function partOf(element: Element): Part | null {
+  const part = PARTS.get(element.localName) ?? PARTS.get(element.getAttribute('role') ?? '');
+  return part ?? (!element.matches('caption, table') && element.querySelector(ANY_CELL) ? 'wrapper' : null);
+}
 
-function readCell(element: Element, isHeader: boolean, rowsLeft: () => number, reader: Reader): Cell {
+function readCell(element: Element, isHeader: boolean, rowsLeft: number, reader: Reader): Cell {
   const span = (name: string): number =>
-    parseInt(element.getAttribute(name) ?? element.getAttribute(`aria-${name}`) ?? '1', 10);
+    element.hasAttributes()
+      ? parseInt(element.getAttribute(name) ?? element.getAttribute(`aria-${name}`) ?? '', 10)
+      : NaN;
   const rows = span('rowspan');
   return {
-    blocks: reader.blocksIn(element),
+    // A cell that the selection leaves out, as it does an empty one, still holds its place.
+    blocks: reader.enters(element) ? reader.blocksIn(element) : [],
     isHeader,
     columns: span('colspan') || 1,
-    rows: rows > 1 || rows === 0 ? Math.min(rows || Infinity, rowsLeft()) : 1,
+    // A span of 0 reaches to the end of the section.
+    rows: rows >= 0 ? Math.min(rows || Infinity, rowsLeft) : 1,
   };
 }
 
 /** Reads the rows. Captions and anything else that isn't in a cell go before the table. */
 function readRows(table: Element, reader: Reader): Cell[][] {
-  const sections = { thead: [] as Cell[][], tbody: [] as Cell[][], tfoot: [] as Cell[][] };
-  let rows = sections.tbody;
-  let row: Cell[] | null = null;
+  const sections: Record<string, Cell[][]> = { thead: [], tbody: [], tfoot: [] };
+  let section = 'tbody';
+  let row: Cell[] = [];
   let rowsLeft = Infinity;
 
   function visit(node: Node): void {
-    if (!isElement(node)) return reader.read(node);
-    const part = partOf(node);
-    const section = node.localName in sections ? sections[node.localName as keyof typeof sections] : null;
-    const isWrapper =
-      !part && !section && node.querySelector('tr, td, [role$="row"], [role$="cell"], [role$="header"]');
-    if (part === 'caption' || (!part && !section && (!isWrapper || !reader.canNest))) return reader.read(node);
-    if (part === 'row') rowsLeft--;
-    if (!reader.enters(node)) return;
-    if (section) [rows, rowsLeft] = [section, node.childElementCount];
-    if (part === 'row' || (part && !row)) rows.push((row = []));
+    const part = isElement(node) ? partOf(node) : null;
+    if (!isElement(node) || !part) return reader.read(node);
+    if (isHidden(node)) return;
     if (part === 'cell' || part === 'header') {
-      row?.push(readCell(node, part === 'header' || rows === sections.thead, () => rowsLeft + 1, reader));
-    } else {
-      forEachFlatChild(node, visit);
+      if (!row.length) sections[section]?.push(row);
+      row.push(readCell(node, part === 'header' || section === 'thead', rowsLeft + 1, reader));
+      return;
     }
+    if (part === 'section') [section, rowsLeft] = [node.localName, node.childElementCount];
+    if (part === 'row') [row, rowsLeft] = [[], rowsLeft - 1];
+    if (reader.enters(node)) forEachFlatChild(node, visit);
+    else if (part === 'row') sections[section]?.push(row);
   }
   forEachFlatChild(table, visit);
   return Object.values(sections).flat();

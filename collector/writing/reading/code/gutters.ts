@@ -1,8 +1,6 @@
-import { classOf, wholeClass } from '../kind';
+import { classOf } from '../kind';
 
-export const GUTTER_CLASS =
-  /[\w-]*(?:gutter|[lL]ine-?[nN](?:os?|um|umbers?))(?:[-_][\w-]*)?|ln|lnt|gl|blob-num|hljs-ln-n(?:umbers)?|crayon-nums|[\w-]*highlighter-nums/;
-const NAMED_GUTTER = wholeClass(GUTTER_CLASS);
+const GUTTER_NAME = /gutter|line-?n(o|um)|(^|\s)(lnt?|gl|blob-num|hljs-ln-n\w*|crayon-nums)(\s|$)/i;
 
 export function holdsOnlyNumbers(element: Element): boolean {
   return /^[\d\s.:|]*$/.test(element.textContent ?? '');
@@ -10,7 +8,7 @@ export function holdsOnlyNumbers(element: Element): boolean {
 
 /** Line numbers bear a name that says so, or are kept out of a selection. */
 export function isGutter(element: Element): boolean {
-  if (NAMED_GUTTER.test(classOf(element))) return holdsOnlyNumbers(element);
+  if (GUTTER_NAME.test(classOf(element))) return holdsOnlyNumbers(element);
   const { firstChild } = element;
   if (!firstChild || firstChild !== element.lastChild || !/^\s*\d+\s*$/.test(firstChild.nodeValue ?? '')) return false;
   const style = getComputedStyle(element);

@@ -1,8 +1,8 @@
 // Code blocks, however a highlighter drew them.
 import { isInline, isMonospaced, keepsLineBreaks } from '../layout';
-import { classOf, type Kind } from '../kind';
+import { classOf, names, type Kind } from '../kind';
 import type { Reader } from '../reader';
-import { GUTTER_CLASS, holdsOnlyNumbers, isGutter } from './gutters';
+import { holdsOnlyNumbers, isGutter } from './gutters';
 import { languageOf } from './language';
 import { sourceIn } from './source';
 
@@ -51,11 +51,11 @@ function readLoneCode(element: Element, reader: Reader): boolean {
 }
 
 export const CODE_KINDS: Kind[] = [
-  { classes: GUTTER_CLASS, read: isGutterBesideCode },
+  { classes: names('line-numbers-wrapper line-numbers linenos linenodiv gutter'), read: isGutterBesideCode },
   { tags: ['pre', 'xmp', 'listing'], read: readPreformatted },
   { tags: ['table'], read: readNumberedTable },
   // Editors draw each line as a block of its own.
-  { classes: /CodeMirror-code|cm-content|ace_text-layer/, read: (element, reader) => addCode(element, reader) },
+  { classes: ['CodeMirror-code', 'cm-content', 'ace_text-layer'], read: (element, reader) => addCode(element, reader) },
   { tags: ['code'], read: readLoneCode },
 ];
 

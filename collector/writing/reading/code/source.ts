@@ -1,11 +1,11 @@
 import { forEachFlatChild, isElement, isText } from '../../../dom/flat-tree';
 import { displayOf } from '../../../dom/visibility';
-import { classOf, wholeClass } from '../kind';
+import { classOf } from '../kind';
 import { isInline, keepsLineBreaks } from '../layout';
 import { isGutter } from './gutters';
 
 /** Known by name too, for when the stylesheet that makes them blocks did not load. */
-const LINE_CLASS = wholeClass(/(?:code-|token-|cm-|ec-|crayon-)?line|blob-code/);
+const LINE_CLASS = /(^|\s)((code-|token-|cm-|ec-|crayon-)?line|blob-code)(\s|$)/;
 const CONTROL_CLASS = /(?:^|[\s_-])copy(?:[\s_-]|$)|copy-?(?:btn|button)|clipboard|toolbar/i;
 
 function isLine(element: Element, className: string): boolean {

@@ -1,6 +1,6 @@
 // Formulas as TeX, from the source that each renderer leaves in the page, or else from what it drew.
 import { collapseSpaces } from '~/lib/text/spaces';
-import { classOf, readAs, type Kind } from '../kind';
+import { classOf, names, readAs, type Kind } from '../kind';
 import type { Reader } from '../reader';
 import { texOfMathml } from './mathml';
 
@@ -8,7 +8,8 @@ const TEX_ANNOTATION = 'annotation[encoding*="tex" i]';
 const TEX_ATTRIBUTES = ['data-tex', 'data-latex', 'data-math', 'data-formula', 'alttext'];
 const DISPLAYED = '[display="block"], [display="true"], [mode="display"], [type*="mode=display"]';
 const DISPLAY_CLASS = /(^|[\s_-])display(\s|$|[_-]math)|math-block/i;
-const MATHJAX_2_CLASS = /MathJax(?:_\w+)?|MJXc-display/;
+const MATHJAX_2_CLASSES = names(`MathJax MathJax_Preview MathJax_Display MathJax_CHTML MJXc-display MathJax_SVG
+  MathJax_SVG_Display MathJax_MathML`);
 const DELIMITED = /^(?:\\\((.*)\\\)|\\\[(.*)\\\]|\$\$(.*)\$\$|\$(.*)\$|(\\begin\{.*\}))$/s;
 
 interface MathJaxGlobal {
@@ -71,7 +72,7 @@ function readRendered(element: Element, reader: Reader): boolean {
 function readMathJax2(element: Element, reader: Reader): boolean {
   const parts = [element];
   let script: Element | null = element;
-  while (script && script.localName !== 'script' && parts.length < 4 && MATHJAX_2_CLASS.test(classOf(script))) {
+  while (script && script.localName !== 'script' && parts.length < 4 && /MathJax|MJXc/.test(classOf(script))) {
     script = script.nextElementSibling;
     if (script) parts.push(script);
   }
@@ -115,13 +116,14 @@ function readEquationRow(row: Element, reader: Reader): boolean {
 }
 
 export const FORMULA_KINDS: Kind[] = [
-  { tags: ['math', 'mjx-container'], classes: /katex(?:-display)?|mwe-math-element/, read: readRendered },
-  { tags: ['script'], classes: MATHJAX_2_CLASS, evenIfHidden: true, read: readMathJax2 },
+  { tags: ['math', 'mjx-container'], classes: ['katex', 'katex-display', 'mwe-math-element'], read: readRendered },
+  { tags: ['script'], classes: MATHJAX_2_CLASSES, evenIfHidden: true, read: readMathJax2 },
   {
     tags: ['math-renderer'],
-    classes: /math|math-(?:inline|display|block|tex|container)|arithmatex|latex|tex|ql-img-\w+-(?:formula|equation)/,
+    classes: names(`math math-inline math-display math-block math-tex math-container arithmatex latex tex
+      ql-img-inline-formula ql-img-displayed-equation`),
     read: readUnrendered,
   },
-  { classes: /ltx_eqn_row/, read: readEquationRow },
-  { classes: /ltx_eqn_table/, read: readAs() },
+  { classes: ['ltx_eqn_row'], read: readEquationRow },
+  { classes: ['ltx_eqn_table'], read: readAs() },
 ];

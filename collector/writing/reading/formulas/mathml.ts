@@ -1,5 +1,5 @@
 // MathML as TeX. MathJax's drawings keep MathML's names, so they are read here too.
-import { COMMAND_OF_SYMBOL, FUNCTION_NAMES, ACCENT_COMMANDS } from '../../tex-symbols';
+import { COMMAND_OF_SYMBOL, FUNCTION_NAMES, ACCENT_COMMANDS } from '~/lib/text/tex-symbols';
 
 const TOKEN = /^(mi|mn|mo|mtext|ms)$/;
 const STRUCTURE =

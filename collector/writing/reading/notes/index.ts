@@ -1,7 +1,7 @@
 // Footnotes: marks are read where they stand, and their notes after the body, wherever the page keeps them.
 import { forEachFlatChild, isElement } from '../../../dom/flat-tree';
 import { PLAIN, type Block, type Heading, type Note } from '../../tree';
-import { classOf, type Kind } from '../kind';
+import { classOf, names, type Kind } from '../kind';
 import type { Reader } from '../reader';
 import { NoteBodies } from './bodies';
 import { removeLabel } from './labels';
@@ -38,14 +38,17 @@ export class Footnotes {
       tags: ['a'],
       read: (link, reader) => !!fragmentOf(link) && (this.readMark(link, reader) || this.isBacklink(link)),
     },
-    { classes: /mw-cite-backlink|backrefs|ltx_note_(?:mark|type)|ltx_tag_note/, read: () => !!this.current },
+    {
+      classes: names('mw-cite-backlink backrefs ltx_note_mark ltx_note_type ltx_tag_note'),
+      read: () => !!this.current,
+    },
     // Notes written where they are cited, which a stylesheet moves to the margin or folds away.
     {
-      classes: /ltx_note|sidenote|marginnote/,
+      classes: ['ltx_note', 'sidenote', 'marginnote'],
       evenIfHidden: true,
       read: (element, reader) => this.readInPlace(element, reader),
     },
-    { classes: /margin-toggle/, read: () => true },
+    { classes: ['margin-toggle'], read: () => true },
   ];
 
   /** Reads the notes that were cited, and gives the body without the headings that they leave empty. */
@@ -72,7 +75,7 @@ export class Footnotes {
 
   private add(label: string, nodes: Node[], hasLabel: boolean): Note {
     const wanted = label.replace(/[.\s]+/g, '-');
-    let key = /^[\p{L}\d-]+$/u.test(wanted) ? wanted : 'note';
+    let key = /^[a-z\d-]+$/i.test(wanted) ? wanted : 'note';
     if (this.keys.has(key.toLowerCase())) key = `${key}_${this.pending.length + 1}`;
     this.keys.add(key.toLowerCase());
     const note = { label, key, blocks: [] };
@@ -122,10 +125,10 @@ export class Footnotes {
       current.hasLabel = false;
       return true;
     }
-    const names = [classOf(link), link.getAttribute('role'), link.getAttribute('rev'), fragmentOf(link)].join(' ');
+    const hints = [classOf(link), link.getAttribute('role'), link.getAttribute('rev'), fragmentOf(link)].join(' ');
     return (
       BACKLINK_SIGN.test(text) ||
-      (BACKLINK_NAME.test(names) && (link as HTMLAnchorElement).pathname === location.pathname)
+      (BACKLINK_NAME.test(hints) && (link as HTMLAnchorElement).pathname === location.pathname)
     );
   }
 

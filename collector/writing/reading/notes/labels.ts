@@ -1,5 +1,5 @@
 // A note's number and brackets belong to the Markdown, so the page's own are taken out.
-import { inlineText } from '../../text/plain-text';
+import { inlineText } from '../../plain-text';
 import type { Block } from '../../tree';
 import { labelIn } from './marks';
 

@@ -7,7 +7,8 @@ export interface Mark {
   target: Element;
 }
 
-const LABEL = /^[[(（【]?\s*((?:\p{L}{1,10}\.? ?)?\d{1,4}[a-z]?|\p{L}{1,2}|[ivx]{3,5}|[*†‡§¶‖]{1,3})\s*[\])）】]?\.?$/u;
+const LABEL =
+  /^[[(（【]?\s*((?:[a-zà-ÿа-я注註]{1,10}\.? ?)?\d{1,4}[a-z]?|[a-zα-ωа-я]{1,2}|[ivx]{3,5}|[*†‡§¶‖]{1,3})\s*[\])）】]?\.?$/i;
 const NOTE_NAME = /foot|note|(^|[^a-z])_?(fn|ftn|edn)/i;
 const NEVER_A_NOTE = 'h1, h2, h3, h4, h5, h6, figure, figcaption, img, pre, main, article, body';
 
@@ -61,7 +62,7 @@ export function findMarks(root: Document | ShadowRoot): Map<Element, Mark> {
     // Notes pasted from a word processor often keep the address of the file that they came from.
     const isHere = isNamed || link.getAttribute('href')?.[0] === '#' || link.pathname === location.pathname;
     // A word such as "Note 3" in running text mentions a note without being its mark.
-    const isSetOff = isBracketed(link, text) || isRaised(link) || (isNamed && !/^\p{L}{2}/u.test(label));
+    const isSetOff = isBracketed(link, text) || isRaised(link) || (isNamed && !/^\D{2,}\d/.test(label));
     if (isHere && isSetOff && link.compareDocumentPosition(target) === Node.DOCUMENT_POSITION_FOLLOWING) {
       marks.set(link, { label, target });
     }

@@ -1,7 +1,7 @@
+import { formulaText } from '~/lib/text/formula-text';
+import { proseScript } from '~/lib/text/scripts';
 import { collapseSpaces } from '~/lib/text/spaces';
-import type { Block, Inline, ListItem, Tree } from '../tree';
-import { formulaText } from './formula-text';
-import { proseScript } from './scripts';
+import type { Block, Inline, ListItem, Tree } from './tree';
 
 function textOf(inline: Inline, before: Inline | undefined): string {
   switch (inline.kind) {

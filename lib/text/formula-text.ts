@@ -1,5 +1,5 @@
 // TeX as it would be typed in a plain message. A command that isn't known stays as it is written.
-import { COMBINING_ACCENTS, FUNCTION_NAMES, SYMBOL_OF_COMMAND } from '../tex-symbols';
+import { COMBINING_ACCENTS, FUNCTION_NAMES, SYMBOL_OF_COMMAND } from './tex-symbols';
 import { scriptText } from './scripts';
 
 const TOKEN = /\\(?:begin\{array\}\{[^{}]*\}|(?:begin|end)\{[^{}]*\}|[a-zA-Z]+\*?|.)|\s+|./gsu;

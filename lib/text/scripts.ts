@@ -1,5 +1,6 @@
 // Superscripts and subscripts in plain text, where 10⁶ must never read as 106.
-import type { ScriptTag } from '../tree';
+
+export type ScriptTag = 'sup' | 'sub';
 
 const LEVEL = '0123456789+-−–=()n';
 const SHIFTED = { sup: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿ', sub: '₀₁₂₃₄₅₆₇₈₉₊₋₋₋₌₍₎ₙ' };
