@@ -51,5 +51,9 @@ export const files: Files = {
       return { name: entry.name, isFolder, bytes: isFolder ? 0 : entry.size };
     });
   },
+  async size(path) {
+    const folder = new Directory(uri(path));
+    return folder.exists ? (folder.size ?? 0) : 0;
+  },
   uri,
 };

@@ -43,6 +43,7 @@ export const platform: Platform = {
     move: host.move,
     remove: host.remove,
     list: host.list,
+    size: host.size,
     uri: (path) => `${location.origin}${HOST_FILES_PATH}?${new URLSearchParams({ secret, path })}`,
   },
   printToPdf: host.printToPdf,

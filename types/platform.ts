@@ -68,6 +68,8 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** What a folder holds, or nothing if it is missing. */
   list(folder: string): Promise<FileEntry[]>;
+  /** The bytes of all the files under a folder, or 0 if it is missing. */
+  size(folder: string): Promise<number>;
   /** An address from which the app's own views can show the file. */
   uri(path: string): string;
 }

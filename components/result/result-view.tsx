@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Stage } from '~/lib/extraction/extract-page';
+import { useDueFiles } from '~/stores/use-due-files';
 import type { Extraction, Part } from '~/types/extraction';
 import { ArticleSection } from '../article/article-section';
 import { ImagesSection } from '../images/images-section';
@@ -48,6 +49,7 @@ export interface ResultViewProps {
 export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
   const [section, setSection] = useState<SectionName>('Article');
   const [sharing, setSharing] = useState(false);
+  useDueFiles(extraction.id);
   const { height, fontScale } = useWindowDimensions();
   const hasHeader = height / fontScale >= LEAST_HEIGHT_FOR_HEADER;
   const provisional = stage !== null;

@@ -19,7 +19,7 @@ const textStyles = cva('font-sans text-foreground', {
 });
 
 /** Code must show `!=` and `<!--` as they are written. */
-const NO_LIGATURES: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
+export const NO_LIGATURES: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
 
 export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof textStyles>;
 

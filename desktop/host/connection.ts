@@ -17,13 +17,13 @@ interface Equipment {
 export function serveConnection(socket: WebSocket, { browser, dataFolder, biometrics }: Equipment): () => void {
   const platform = createDesktopPlatform(browser, dataFolder);
   const { close: closeKeyValues, ...keyValues } = openKeyValues(dataFolder);
-  const { append, read, move, remove, list } = platform.files;
+  const { uri: _uri, ...fileCalls } = platform.files;
   const views = new Map<number, WebViewHandle>();
   const requests = new Map<number, { controller: AbortController; response: Promise<HttpResponse> }>();
 
   const calls: HostCalls = {
     ...keyValues,
-    ...{ append, read, move, remove, list },
+    ...fileCalls,
     exec: platform.sql.exec,
     query: platform.sql.query,
     userAgent: platform.userAgent,

@@ -19,7 +19,7 @@ export function folderFiles(folder: string): Files {
     return full;
   }
 
-  return {
+  const files: Files = {
     append: async (path, bytes) => appendFile(await prepared(path), bytes),
     async read(path, offset = 0, length = Infinity) {
       const file = await open(locate(path));
@@ -45,6 +45,14 @@ export function folderFiles(folder: string): Files {
         }),
       );
     },
+    async size(path) {
+      let total = 0;
+      for (const { name, isFolder, bytes } of await files.list(path)) {
+        total += isFolder ? await files.size(`${path}/${name}`) : bytes;
+      }
+      return total;
+    },
     uri: (path) => pathToFileURL(locate(path)).href,
   };
+  return files;
 }

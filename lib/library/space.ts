@@ -3,19 +3,10 @@ import type { Device } from '~/lib/device';
 import { cancelDownloads } from '~/lib/downloads/jobs';
 import { resetDatabase, shrinkDatabase } from '~/lib/storage/database';
 import { ITEMS_FOLDER, TEMP_FOLDER } from '~/lib/storage/paths';
-import type { Files } from '~/types/platform';
-
-async function folderBytes(files: Files, folder: string): Promise<number> {
-  let total = 0;
-  for (const { name, isFolder, bytes } of await files.list(folder)) {
-    total += isFolder ? await folderBytes(files, `${folder}/${name}`) : bytes;
-  }
-  return total;
-}
 
 /** The bytes of all downloaded files. */
 export function storageUsed(device: Device): Promise<number> {
-  return folderBytes(device.platform.files, ITEMS_FOLDER);
+  return device.platform.files.size(ITEMS_FOLDER);
 }
 
 /** Removes every downloaded file. The items stay, and fetch nothing until the user asks. */
