@@ -1,0 +1,49 @@
+// What may be done with a link. A page can forge its message, so the address decides and not the type alone.
+import { mayRequest } from '~/lib/address/reach';
+import { validateAddress } from '~/lib/address/validate';
+import { enqueue, MAX_BATCH_JOBS, type Enqueued } from '~/lib/batch/queue';
+import type { Device } from '~/lib/device';
+import { addressParts, type LinkAddress } from './address';
+
+/** Any fragment but the route of a single-page app, which names a page of its own. */
+const PLACE_IN_PAGE = /^([^#]*)#(?![/!]).*/;
+
+export function mayPreview(link: LinkAddress): boolean {
+  return addressParts(link) !== null;
+}
+
+/** Other schemes could run a script, read a file or make another app act. */
+export function mayOpen(link: LinkAddress): boolean {
+  return mayPreview(link) || /^(mailto|tel):/.test(link.href);
+}
+
+/** The address at which to extract a link's page, or null if it may not be requested for the page at `pageUrl`. */
+export function pageAddressOf(link: LinkAddress, pageUrl: string): string | null {
+  if (!mayPreview(link)) return null;
+  const { url } = validateAddress(link.href.replace(PLACE_IN_PAGE, '$1'));
+  return url && mayRequest(pageUrl, url) ? url : null;
+}
+
+export interface LinksEnqueued extends Enqueued {
+  /** Links that lead to no page that can be extracted. */
+  unusable: number;
+}
+
+/** Adds the links' pages to the batch queue, in order, for as long as they fit. */
+export async function enqueueLinks(device: Device, links: LinkAddress[], pageUrl: string): Promise<LinksEnqueued> {
+  const webLinks = links.filter(mayPreview);
+  const pages = new Set<string>();
+  let read = 0;
+  let unusable = links.length - webLinks.length;
+  // A queue's worth of addresses always fills it, so the rest need no parsing.
+  for (const link of webLinks) {
+    if (pages.size === MAX_BATCH_JOBS) break;
+    read++;
+    const url = pageAddressOf(link, pageUrl);
+    if (url) pages.add(url);
+    else unusable++;
+  }
+  const { added, leftOut } = await enqueue(device, [...pages]);
+  const unfitted = leftOut + webLinks.length - read;
+  return { added, leftOut: unfitted, unusable, merged: links.length - added - unfitted - unusable };
+}

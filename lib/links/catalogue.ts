@@ -1,0 +1,73 @@
+import { foldText } from '~/lib/text/fold';
+import { siteOf } from '~/lib/text/site';
+import type { CollectedLink } from '~/types/link';
+import { addressParts, readableHost, readablePath } from './address';
+
+const NUMBER_WIDTH = 12;
+const LEADING_SIGNS = /^[^\p{L}\p{N}]+/u;
+/** Sorts after any name. */
+const NAMELESS = '\uffff';
+
+const HOSTLESS_GROUPS: Partial<Record<CollectedLink['type'], string>> = {
+  mailto: 'Email addresses',
+  tel: 'Phone numbers',
+  javascript: 'Scripts',
+};
+
+/**
+ * What searching and sorting need to know of a page's links, by their positions. Each part is worked out when first
+ * asked for, and outlives check results, which change no address or text.
+ */
+export interface Catalogue {
+  /** Each link's text, address and `rel` words, folded. */
+  searchTexts(): string[];
+  /** The positions, from A to Z. */
+  alphabetical(): number[];
+  /** Each link's site, or its kind if it has no host. */
+  groupNames(): string[];
+}
+
+function once<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
+/** `Intl.Collator` makes a native call for each comparison on a phone, so keys are made to compare as plain strings. */
+function sortKey({ text, href }: CollectedLink): string {
+  const name = foldText(text).replace(LEADING_SIGNS, '') || NAMELESS + text + href;
+  return name.replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+}
+
+export function compareKeys(first = '', second = ''): number {
+  return first < second ? -1 : first > second ? 1 : 0;
+}
+
+export function catalogueOf(links: readonly CollectedLink[]): Catalogue {
+  const hostNames = new Map<string, string>();
+  function hostName(link: CollectedLink): string | null {
+    const host = addressParts(link)?.host;
+    if (!host) return null;
+    if (!hostNames.has(host)) hostNames.set(host, readableHost(host));
+    return hostNames.get(host) ?? host;
+  }
+
+  /** An address is found both as the browser spells it and as its row shows it. */
+  function searchText(link: CollectedLink): string {
+    const { text, href, rel } = link;
+    const path = readablePath(href);
+    const host = href.includes('xn--') ? hostName(link) : null;
+    const shown = host ? path.replace(addressParts(link)?.host ?? '', host) : path;
+    return `${foldText(text)} ${href.toLowerCase()} ${shown === href ? '' : foldText(shown)} ${rel ?? ''}`;
+  }
+
+  return {
+    searchTexts: once(() => links.map(searchText)),
+    alphabetical: once(() => {
+      const keys = links.map(sortKey);
+      return [...keys.keys()].sort((first, second) => compareKeys(keys[first], keys[second]) || first - second);
+    }),
+    groupNames: once(() =>
+      links.map((link) => siteOf(hostName(link) ?? '') || (HOSTLESS_GROUPS[link.type] ?? 'Other addresses')),
+    ),
+  };
+}
