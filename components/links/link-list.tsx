@@ -1,0 +1,55 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import type { LinkGroup, LinkSelection } from '~/lib/links/select';
+import type { LinkItem } from '~/types/link';
+import { CardList, useCardColumns } from '../ui/list';
+import { GroupHeading } from './group-heading';
+import { LinkRow } from './link-row';
+
+export type LinkListRow = LinkItem | LinkGroup;
+
+export interface LinkListProps {
+  selection: LinkSelection;
+  pageUrl: string;
+  header: ReactElement;
+  empty: ReactElement;
+  onPress(link: LinkItem): void;
+  ref: Ref<FlashListRef<LinkListRow>>;
+}
+
+function isGroup(row: LinkListRow): row is LinkGroup {
+  return 'links' in row;
+}
+
+export function LinkList({ selection, pageUrl, header, empty, onPress, ref }: LinkListProps): ReactElement {
+  const columns = useCardColumns();
+  const [folded, setFolded] = useState<Record<string, boolean>>({});
+  const rows = useMemo(
+    (): LinkListRow[] =>
+      selection.groups?.flatMap((group) => (folded[group.name] === true ? [group] : [group, ...group.links])) ??
+      selection.links,
+    [selection, folded],
+  );
+
+  function renderRow({ item }: { item: LinkListRow }): ReactElement {
+    if (!isGroup(item)) return <LinkRow link={item} pageUrl={pageUrl} onPress={onPress} />;
+    const isFolded = folded[item.name] === true;
+    return (
+      <GroupHeading group={item} folded={isFolded} onPress={() => setFolded({ ...folded, [item.name]: !isFolded })} />
+    );
+  }
+
+  return (
+    <CardList
+      ref={ref}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => (isGroup(row) ? row.name : row.id)}
+      getItemType={(row) => (isGroup(row) ? 'group' : 'link')}
+      overrideItemLayout={(layout, row) => void (layout.span = isGroup(row) ? columns : 1)}
+      contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 0, paddingBottom: 12 }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+    />
+  );
+}

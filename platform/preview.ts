@@ -1,0 +1,11 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+/** Shows a web address in the system's browser view, over the app. */
+export async function previewPage(url: string): Promise<void> {
+  // On a computer it is a window, which must get no handle on the app's own.
+  await openBrowserAsync(url, {
+    showTitle: true,
+    createTask: false,
+    windowFeatures: { noopener: true, noreferrer: true },
+  });
+}
