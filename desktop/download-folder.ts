@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accessSync, constants, mkdirSync, rmSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { accessSync, constants, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DownloadFolder } from '~/lib/downloads/folder';
 import { uniqueNames } from '~/lib/downloads/names';
@@ -23,18 +22,29 @@ export function openUserFolder(root: string): UserFolder {
   // Inside the folder, since a file can't be moved in one step from another disk.
   const tempPath = `.unfinished-${randomUUID()}`;
 
-  async function claim(stem: string, extension: string): Promise<string> {
-    for (;;) {
-      const name = nextName(stem, extension);
-      try {
-        // Only the file system can tell at once that a name is free and take it.
-        await writeFile(join(root, name), '', { flag: 'wx' });
-        return name;
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
-      }
+  /** Only the file system can tell at once that a name is free and take it. */
+  function claim(name: string): boolean {
+    try {
+      writeFileSync(join(root, name), '', { flag: 'wx' });
+      return true;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'EEXIST') return false;
+      throw error;
     }
   }
 
-  return { tempPath, claim, tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true, maxRetries: 3 }) };
+  /** In one synchronous step, so that an interrupted run never leaves a claimed name empty. */
+  async function keep(from: string, stem: string, extension: string): Promise<string> {
+    let name = nextName(stem, extension);
+    while (!claim(name)) name = nextName(stem, extension);
+    try {
+      renameSync(join(root, from), join(root, name));
+    } catch (error) {
+      rmSync(join(root, name));
+      throw error;
+    }
+    return name;
+  }
+
+  return { tempPath, keep, tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true, maxRetries: 3 }) };
 }

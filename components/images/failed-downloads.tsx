@@ -1,11 +1,13 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatCount } from '~/lib/text/format';
 import { useDownloads } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
-import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
+import { classes } from '../ui/classes';
+import { Text } from '../ui/text';
+import { TONES } from '../ui/tones';
 import { downloadImages } from './image-actions';
 
 export function FailedDownloads({ extraction }: { extraction: Extraction }): ReactElement | null {
@@ -15,21 +17,21 @@ export function FailedDownloads({ extraction }: { extraction: Extraction }): Rea
   if (!failed.length || isRunning) return null;
   const [reason, another] = new Set(failed.map((image) => image.downloadError ?? ''));
   return (
-    <Alert
-      icon={TriangleAlert}
-      tone="warning"
-      title={`${formatCount(failed.length, 'image')} not downloaded`}
-      description={another ? 'Open one to see why.' : reason}
-      className="mb-2"
+    <View
+      className={classes('mb-2 flex-row items-center gap-3 rounded-lg border py-2 pl-3 pr-2', TONES.warning.ground)}
     >
+      <View role="alert" className="flex-1">
+        <Text variant="label">{`${formatCount(failed.length, 'image')} not downloaded`}</Text>
+        <Text variant="caption">{another ? 'Open one to see why.' : reason}</Text>
+      </View>
       <Button
-        label="Retry failed"
+        label="Retry"
+        aria-label="Retry the failed images"
         icon={RotateCw}
         variant="outline"
         size="small"
-        className="self-start"
         onPress={() => downloadImages(extraction, failed)}
       />
-    </Alert>
+    </View>
   );
 }

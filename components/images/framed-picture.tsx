@@ -17,17 +17,17 @@ export interface FramedPictureProps {
   frame: Size;
   /** The width, in points, that the file must suit. Without it, the picture's own file is shown. */
   shownWidth?: number;
-  /** Whether it says why, when there is nothing to show. */
+  /** Whether it says why there is nothing to show, unless that is a failed download, which has its own notice. */
   explains?: boolean;
 }
 
 /** A whole picture in the middle of a frame, over a backdrop of its own size. */
 export function FramedPicture({ page, image, frame, shownWidth, explains }: FramedPictureProps): ReactElement {
   const { path, failure } = usePictureFile(page, image, pixelsAcross(shownWidth));
-  // With its path, since the grid hands this component one picture after another. No size means that it failed.
-  const [drawn, setDrawn] = useState<{ path: string; size: Size | null } | null>(null);
-  const outcome = drawn?.path === path ? drawn : null;
-  const problem = failure ?? (outcome && !outcome.size ? 'This device can’t show this file.' : null);
+  // Each says what it is about, since the grid hands this component one picture after another.
+  const [drawn, setDrawn] = useState<({ id: string } & Size) | null>(null);
+  const [brokenPath, setBrokenPath] = useState<string | null>(null);
+  const problem = path && path === brokenPath ? 'This device can’t show this file.' : failure;
 
   if (!path || problem) {
     return (
@@ -35,7 +35,7 @@ export function FramedPicture({ page, image, frame, shownWidth, explains }: Fram
         <View className={problem ? undefined : 'opacity-30'}>
           <Icon as={problem ? ImageOff : ImageIcon} size={24} tone="muted-foreground" />
         </View>
-        {problem && explains ? (
+        {problem && explains && problem !== image.downloadError ? (
           <Text variant="detail" className="text-center">
             {problem}
           </Text>
@@ -45,20 +45,24 @@ export function FramedPicture({ page, image, frame, shownWidth, explains }: Fram
   }
 
   const size = shownSize(image, frame);
-  const covered = outcome?.size && !path.endsWith('.jpg') ? fitInside(outcome.size, size) : null;
+  // A smaller variant may be cropped to another shape.
+  const covered = drawn?.id === image.id ? fitInside(drawn, size) : null;
   return (
     <View className="items-center justify-center" style={frame}>
       {covered ? (
-        <View className="absolute">
-          <Backdrop {...covered} />
+        <View
+          className="absolute border border-border"
+          style={{ width: covered.width + 2, height: covered.height + 2 }}
+        >
+          {path.endsWith('.jpg') ? null : <Backdrop {...covered} />}
         </View>
       ) : null}
       <FileImage
         path={path}
         recyclingKey={image.id}
         style={size}
-        onLoad={({ source }) => setDrawn({ path, size: source.width && source.height ? source : size })}
-        onError={() => setDrawn({ path, size: null })}
+        onLoad={({ source }) => setDrawn({ id: image.id, ...(source.width && source.height ? source : size) })}
+        onError={() => setBrokenPath(path)}
       />
     </View>
   );

@@ -23,6 +23,8 @@ import { downloadImages, saveToPhotos, shareImage } from './image-actions';
 import { ImageFacts } from './image-facts';
 import { ImageStage } from './image-stage';
 
+const LEAST_WIDTH_FOR_ICONS = 360;
+
 interface Subject {
   page: Extraction;
   image: ImageItem;
@@ -39,24 +41,40 @@ function FileButton({
   return <Button variant="ghost" size="icon" busy={isPending} onPress={() => mutate()} {...props} />;
 }
 
-function DownloadButton({ page, image }: Subject): ReactElement {
+function MainButtons({ page, image }: Subject): ReactElement {
   const { mutate, isPending } = useMutation({ mutationFn: () => downloadImages(page, [image]) });
-  const isAlone = useDownloads((all) => all[page.id]?.pending.size === 1);
-  const className = 'flex-1 px-3';
-  if (image.localPath) {
-    return <Button label="Downloaded" icon={Check} variant="secondary" disabled className="flex-1 px-3 opacity-100" />;
-  }
-  if (isPending && isAlone) {
-    return <Button label="Cancel" variant="outline" className={className} onPress={() => stopDownloads(page.id)} />;
-  }
+  const pending = useDownloads((all) => all[page.id]?.pending);
+  const isQueued = pending?.has(image.id) ?? false;
+  const hasIcons = useWindowDimensions().width >= LEAST_WIDTH_FOR_ICONS;
+  const [label, icon] = image.localPath
+    ? ['Downloaded', Check]
+    : image.downloadError
+      ? ['Retry', RotateCw]
+      : ['Download', Download];
   return (
-    <Button
-      label={image.downloadError ? 'Retry' : 'Download'}
-      icon={image.downloadError ? RotateCw : Download}
-      busy={isPending}
-      className={className}
-      onPress={() => mutate()}
-    />
+    <ActionBar>
+      {/* Not in Download's place, where a double tap would hit it. */}
+      {isQueued && pending?.size === 1 ? (
+        <Button label="Cancel" variant="outline" className="flex-1 px-3" onPress={() => stopDownloads(page.id)} />
+      ) : (
+        <Button
+          label="Copy Address"
+          icon={hasIcons ? Copy : undefined}
+          variant="outline"
+          className="flex-1 px-3"
+          onPress={() => copyText('Address', image.src)}
+        />
+      )}
+      <Button
+        label={label}
+        icon={hasIcons ? icon : undefined}
+        variant={image.localPath ? 'secondary' : 'primary'}
+        busy={!image.localPath && (isPending || isQueued)}
+        disabled={!!image.localPath}
+        className="flex-1 px-3 opacity-100"
+        onPress={() => mutate()}
+      />
+    </ActionBar>
   );
 }
 
@@ -85,16 +103,7 @@ function ImageDetail(props: Subject & { images: ImageItem[]; onShow(id: string):
             <ScrollView tabIndex={0}>
               <ImageFacts page={page} image={image} />
             </ScrollView>
-            <ActionBar>
-              <Button
-                label="Copy Address"
-                icon={width < 360 ? undefined : Copy}
-                variant="outline"
-                className="flex-1 px-3"
-                onPress={() => copyText('Address', image.src)}
-              />
-              <DownloadButton page={page} image={image} />
-            </ActionBar>
+            <MainButtons page={page} image={image} />
           </View>
         )}
       </View>

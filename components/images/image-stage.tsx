@@ -17,6 +17,8 @@ import { GLIDE, useZoom, type Zoom } from './use-zoom';
 
 /** A neighbour may never be looked at, so it comes only at about a thumbnail's size. */
 const NEIGHBOUR_WIDTH = 170;
+/** The height of the row of buttons under the picture. */
+const CONTROLS_HEIGHT = 45;
 
 export interface ImageStageProps {
   page: ExtractionSummary;
@@ -33,18 +35,25 @@ interface SlideProps {
   place: number;
   position: SharedValue<number>;
   stage: Size;
-  /** Only the current picture has one. */
-  zoom: Zoom | null;
+  zoom: Zoom;
+  isCurrent: boolean;
 }
 
-function Slide({ page, image, place, position, stage, zoom }: SlideProps): ReactElement {
+function Slide({ page, image, place, position, stage, zoom: { scale, x, y }, isCurrent }: SlideProps): ReactElement {
   const along = useAnimatedStyle(() => ({ transform: [{ translateX: (place - position.get()) * stage.width }] }));
-  const picture = (
-    <FramedPicture page={page} image={image} frame={stage} shownWidth={zoom ? undefined : NEIGHBOUR_WIDTH} explains />
-  );
+  const zoomed = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: isCurrent ? x.get() : 0 },
+      { translateY: isCurrent ? y.get() : 0 },
+      { scale: isCurrent ? scale.get() : 1 },
+    ],
+  }));
+  const shownWidth = isCurrent ? undefined : NEIGHBOUR_WIDTH;
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { overflow: 'hidden' }, along]}>
-      <Animated.View style={zoom?.style}>{picture}</Animated.View>
+      <Animated.View style={zoomed}>
+        <FramedPicture page={page} image={image} frame={stage} shownWidth={shownWidth} explains />
+      </Animated.View>
     </Animated.View>
   );
 }
@@ -73,9 +82,9 @@ function Pager({ stage, ...props }: ImageStageProps & { stage: Size }): ReactEle
           {images.slice(first, index + 2).map((image, offset) => (
             <Slide
               key={image.id}
-              {...{ page, image, position, stage }}
+              {...{ page, image, position, stage, zoom }}
               place={first + offset}
-              zoom={image === current ? zoom : null}
+              isCurrent={image === current}
             />
           ))}
         </View>
@@ -108,9 +117,6 @@ function Pager({ stage, ...props }: ImageStageProps & { stage: Size }): ReactEle
     </>
   );
 }
-
-/** The height of the row of buttons under the picture. */
-const CONTROLS_HEIGHT = 45;
 
 /** The picture itself, to zoom into and swipe past, with buttons that do the same. */
 export function ImageStage(props: ImageStageProps): ReactElement {

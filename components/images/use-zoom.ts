@@ -1,14 +1,6 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type AnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { ViewStyle } from 'react-native';
 import type { Size } from '~/lib/images/fit';
 
 const MAX_ZOOM = 8;
@@ -30,7 +22,9 @@ export interface ZoomOptions {
 
 export interface Zoom {
   gesture: ComposedGesture;
-  style: AnimatedStyle<ViewStyle>;
+  scale: SharedValue<number>;
+  x: SharedValue<number>;
+  y: SharedValue<number>;
   /** Zooms in on the middle, or back out. */
   toggle(): void;
   reset(): void;
@@ -91,9 +85,9 @@ export function useZoom({ stage, picture, position, index, count, onTurn }: Zoom
 
   return {
     gesture: Gesture.Simultaneous(pinch, drag, doubleTap),
-    style: useAnimatedStyle(() => ({
-      transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
-    })),
+    scale,
+    x,
+    y,
     toggle: () => toggleAbout(stage.width / 2, stage.height / 2),
     reset: () => place(1, 0, 0),
   };

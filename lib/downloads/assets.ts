@@ -64,8 +64,7 @@ function faviconAsset(src: string): Asset {
     id: FAVICON_ID,
     async download(services, options) {
       // It is often a listed picture too, which should have the name to itself.
-      const folder = { ...options.folder, claim: (_: string, type: string) => options.folder.claim('site-icon', type) };
-      const { localPath, bytes } = await downloadImage(services, { src }, { ...options, folder });
+      const { localPath, bytes } = await downloadImage(services, { src }, options, 'site-icon');
       return { localPath, bytes, edit: { fields: { faviconPath: localPath } } };
     },
     failed: () => ({}),

@@ -9,7 +9,7 @@ import type { ImageItem } from '~/types/image';
 import type { Files, Platform } from '~/types/platform';
 import { fileWriter, readInPieces } from './file-pieces';
 import type { DownloadFolder } from './folder';
-import { addressStem, imageStem } from './names';
+import { imageStem, sourceStem } from './names';
 import { transfer, type TransferOptions } from './transfer';
 
 /** Enough to tell the type of nearly every file. */
@@ -75,8 +75,7 @@ async function download<Type extends { extension: string }>(
   try {
     const arrival = await receive(services, address, path, options);
     const type = await inspect(arrival);
-    const localPath = await options.folder.claim(stem, type.extension);
-    await files.move(path, localPath);
+    const localPath = await options.folder.keep(path, stem, type.extension);
     return { ...type, localPath, bytes: arrival.bytes };
   } catch (error) {
     await files.remove(path).catch(() => undefined);
@@ -98,8 +97,9 @@ export function downloadImage(
   services: DownloadServices,
   image: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt' | 'inlineData'>>,
   options: DownloadOptions,
+  stem: string = imageStem(image),
 ): Promise<DownloadedImage> {
-  const wanted = { address: image.inlineData ?? image.src, stem: imageStem(image) };
+  const wanted = { address: image.inlineData ?? image.src, stem };
   return download(services, wanted, options, ({ path }) => identifyFile(services.files, path));
 }
 
@@ -109,7 +109,7 @@ export function downloadSource(
   { kind, url }: { kind: SourceFile['kind']; url: string },
   options: DownloadOptions,
 ): Promise<DownloadedFile> {
-  const wanted = { address: url, stem: addressStem(url, kind === 'css' ? 'style' : 'script') };
+  const wanted = { address: url, stem: sourceStem(url, kind === 'css' ? 'style' : 'script') };
   return download(services, wanted, options, async ({ path, headers }) => {
     if (WEB_PAGE.test(new TextDecoder().decode(await services.files.read(path, 0, HEAD_BYTES)))) {
       throw new PlainError('The server sent a web page in place of the file.');

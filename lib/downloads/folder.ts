@@ -6,8 +6,8 @@ import { uniqueNames, type NameGiver } from './names';
 export interface DownloadFolder {
   /** Holds files until they are whole. */
   tempPath: string;
-  /** A path that no other file has, or will be given. */
-  claim(stem: string, extension: string): Promise<string>;
+  /** Moves a whole file in, under a name that no other file has, and returns its new path. */
+  keep(from: string, stem: string, extension: string): Promise<string>;
 }
 
 /** A folder in the app's files folder, to which nothing else writes meanwhile. */
@@ -15,9 +15,11 @@ export function downloadFolder(files: Files, path: string): DownloadFolder {
   let names: Promise<NameGiver> | undefined;
   return {
     tempPath: TEMP_FOLDER,
-    async claim(stem, extension) {
+    async keep(from, stem, extension) {
       names ??= files.list(path).then((entries) => uniqueNames(entries.map(({ name }) => name)));
-      return `${path}/${(await names)(stem, extension)}`;
+      const to = `${path}/${(await names)(stem, extension)}`;
+      await files.move(from, to);
+      return to;
     },
   };
 }

@@ -2,8 +2,9 @@ import { parseWebUrl } from '~/lib/address/parse-url';
 import { fileStem } from '~/lib/text/file-name';
 import type { ImageItem } from '~/types/image';
 
+const PICTURE_ENDING = /\.(a?png|jpe?g|jfif|gif|webp|avif|svgz?|ico|bmp|tiff?|hei[cf]|jxl)$/i;
 /** Only endings that name a type: the dots in `jquery.min` and `photo.2024` belong to the name. */
-const TYPE_ENDING = /\.(a?png|jpe?g|jfif|gif|webp|avif|svgz?|ico|bmp|tiff?|hei[cf]|jxl|css|m?js|php|as[hp]x?|cgi)$/i;
+const OTHER_ENDING = /\.(css|m?js|php|as[hp]x?|cgi)$/i;
 
 /** Hands out `stem.extension`, then `stem-2.extension` and so on. */
 export type NameGiver = (stem: string, extension: string) => string;
@@ -24,24 +25,33 @@ export function uniqueNames(taken: string[] = []): NameGiver {
   };
 }
 
-/** The last part of an address's path, as people read it. Empty for an address that has none, such as a `data:` one. */
-function nameInAddress(address: string): string {
-  const name = (/^http/i.test(address) && parseWebUrl(address)?.pathname.split('/').filter(Boolean).pop()) || '';
+function decoded(text: string): string {
   try {
-    return decodeURIComponent(name);
+    return decodeURIComponent(text);
   } catch {
-    return name;
+    return text;
   }
 }
 
-/** A safe file name, without extension, for what is at an address. */
-export function addressStem(address: string, fallback: string): string {
-  // Image services put the original's whole address in the last part of their own.
-  const name = nameInAddress(address).replace(/^https?:\/\/[^?]*\/|\?.*/g, '');
-  return fileStem(name.replace(TYPE_ENDING, ''), fallback);
+/** The parts of an address's path and of its query, as people read them. A `data:` address has none. */
+function partsOf(address: string): { path: string[]; query: string[] } {
+  const url = /^http/i.test(address) ? parseWebUrl(address) : null;
+  const split = (text = ''): string[] =>
+    decoded(text)
+      .split(/[/?&=]/)
+      .filter(Boolean);
+  return { path: split(url?.pathname), query: split(url?.search) };
 }
 
-/** A picture is named as in its address, else after its alt text. */
+/** A safe file name, without extension, for a stylesheet or script. */
+export function sourceStem(address: string, fallback: string): string {
+  return fileStem(partsOf(address).path.pop()?.replace(OTHER_ENDING, '') ?? '', fallback);
+}
+
+/** A safe file name, without extension: as in the picture's address, else after its alt text. */
 export function imageStem({ src, alt }: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt'>>): string {
-  return addressStem(src, '') || fileStem(alt ?? '', 'image');
+  const { path, query } = partsOf(src);
+  // Image services name the original in the middle of their own address, or in its query.
+  const name = [...query, ...path].filter((part) => PICTURE_ENDING.test(part)).pop() ?? path.pop() ?? '';
+  return fileStem(name.replace(PICTURE_ENDING, '').replace(OTHER_ENDING, ''), '') || fileStem(alt ?? '', 'image');
 }

@@ -102,6 +102,12 @@ export async function fetchPreview(
     throw new Cancelled();
   }
 
+  const twin = shelf.byAddress.get(image.src);
+  if (twin) {
+    discard(device, preview.localPath);
+    return twin;
+  }
+
   shelf.byAddress.set(image.src, preview);
   previews.order.set(preview, { shelf, src: image.src });
   previews.bytes += preview.bytes;
