@@ -72,3 +72,17 @@ export async function closedAddress() {
   await site.close();
   return site.at('/');
 }
+
+/** A route that honours Range, and counts in `bytesSent` what it has served. */
+export function rangedFile(bytes) {
+  function route(request) {
+    const [, start = 0, end = bytes.length - 1] = /(\d+)-(\d+)/.exec(request.headers.range ?? '') ?? [];
+    const body = bytes.subarray(+start, +end + 1);
+    route.bytesSent += body.length;
+    if (!request.headers.range) return { type: 'application/octet-stream', body };
+    const headers = { 'content-range': `bytes ${start}-${+start + body.length - 1}/${bytes.length}` };
+    return { status: 206, type: 'application/octet-stream', headers, body };
+  }
+  route.bytesSent = 0;
+  return route;
+}

@@ -4,43 +4,50 @@ import { forgetPictures, resolvePicture } from './picture-address';
 
 /** A longer page is crossed in strides of more than a screen. */
 const MAX_SCREENS = 40;
+/** Pictures lengthen a page as they come, but a feed would do so without end. */
+const ALLOWED_GROWTH = 2;
 
-let stops: (number | Element)[] = [];
 let origin = 0;
+let pass = { at: 0, stride: 0, limit: 0 };
+/** Pictures that may lie between strides, or in a part of the page that scrolls by itself. */
+let stragglers: Element[] = [];
 
-function isInView(element: Element): boolean {
-  const { top, right, bottom, left } = element.getBoundingClientRect();
-  return bottom >= 0 && top <= innerHeight && right >= 0 && left <= innerWidth;
+function scrollableHeight(): number {
+  return document.documentElement.scrollHeight - innerHeight;
 }
 
-function awaitsScript(element: Element): boolean {
-  return resolvePicture(element as HTMLImageElement).awaitsScript;
+function needsVisit(image: Element): boolean {
+  if (!resolvePicture(image as HTMLImageElement).awaitsScript || !image.getClientRects().length) return false;
+  const { top, right, bottom, left } = image.getBoundingClientRect();
+  return bottom < 0 || top > innerHeight || right < 0 || left > innerWidth;
 }
 
-/** Plans the scroll, and returns its number of stops. The page's height is taken now, so an endless feed ends. */
-export function planScroll(pageWatchesScroll: boolean): number {
-  forgetPictures();
+/** Plans the scroll, and says whether there is anywhere to go. */
+export function planScroll(pageWatchesScroll: boolean): boolean {
+  const height = pageWatchesScroll ? scrollableHeight() : 0;
   origin = scrollY;
-  const distance = pageWatchesScroll ? document.documentElement.scrollHeight - innerHeight : 0;
-  const count = Math.min(MAX_SCREENS, Math.max(0, Math.ceil(distance / innerHeight)));
-  const screens = Array.from({ length: count }, (_, index) => ((index + 1) * distance) / count);
-  // These may lie between strides, or in a part of the page that scrolls by itself.
-  const waiting = pageElements().elements.filter(
-    (element) =>
-      element.localName === 'img' && awaitsScript(element) && element.getClientRects().length && !isInView(element),
-  );
-  stops = [...screens, ...waiting];
-  return stops.length;
+  pass = { at: 0, stride: Math.max(innerHeight, height / MAX_SCREENS), limit: height * ALLOWED_GROWTH };
+  stragglers = pageElements().elements.filter((element) => element.localName === 'img' && needsVisit(element));
+  return height > 0 || stragglers.length > 0;
+}
+
+function moveOn(): boolean {
+  const end = Math.min(pass.limit, scrollableHeight());
+  if (pass.at < end) {
+    pass.at = Math.min(pass.at + pass.stride, end);
+    scrollTo({ top: pass.at, behavior: 'instant' });
+    return true;
+  }
+  forgetPictures();
+  let next = stragglers.shift();
+  while (next && !needsVisit(next)) next = stragglers.shift();
+  next?.scrollIntoView({ block: 'start', inline: 'start', behavior: 'instant' });
+  return next !== undefined;
 }
 
 /** Goes to the next stop, and resolves once the page has drawn it. False when none is left. */
 export async function scrollOn(): Promise<boolean> {
-  forgetPictures();
-  let stop = stops.shift();
-  while (typeof stop === 'object' && (!awaitsScript(stop) || isInView(stop))) stop = stops.shift();
-  if (stop === undefined) return false;
-  if (typeof stop === 'number') scrollTo({ top: stop, behavior: 'instant' });
-  else stop.scrollIntoView({ block: 'start', inline: 'start', behavior: 'instant' });
+  if (!moveOn()) return false;
   // Observers hear of it after the frame that shows it.
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   return true;

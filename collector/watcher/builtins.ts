@@ -31,8 +31,13 @@ function snapshotOfFreshFrame(): Holder[] {
   }
 }
 
-function isNative(value: unknown): boolean {
-  return typeof value === 'function' && /\[native code\]\s*\}\s*$/.test(Function.prototype.toString.call(value));
+/** Whether `value` is the engine's own function of this name, which in a fresh frame is another object. */
+function isNative(value: unknown, original: unknown): boolean {
+  return (
+    typeof value === 'function' &&
+    value.name === (original as () => void).name &&
+    /\[native code\]\s*\}\s*$/.test(Function.prototype.toString.call(value))
+  );
 }
 
 /** Makes a function that runs work with the engine's own built-ins, and then puts the page's back. */
@@ -50,7 +55,8 @@ export function guardBuiltins(pageHasRun: boolean): <T>(work: () => T) => T {
       const holder = holders[index] as Holder;
       const originals = natives[index] as Holder;
       for (const name in originals) {
-        if (holder[name] !== originals[name] && !isNative(holder[name])) swap(holder, name, originals[name]);
+        if (holder[name] !== originals[name] && !isNative(holder[name], originals[name]))
+          swap(holder, name, originals[name]);
       }
       if (holder.toJSON && holder !== (window as unknown)) swap(holder, 'toJSON', undefined);
     }

@@ -7,6 +7,8 @@ import { watchWork, type WorkWatch } from './work';
 const CONTENT_LETTERS = 120;
 const NEVER_SHOWN = 'script, style, noscript, template';
 const PAGE_FRAME = `${NEVER_SHOWN}, nav, header, footer, aside`;
+/** Surveys take at most one part in this many of a loading page's time. */
+const SURVEY_PAUSE = 8;
 const RUNNABLE_TYPE = /^(|module|(text|application)\/(java|ecma)script)$/i;
 
 /** Whether `root` has this many letters outside the elements that match `skipped`. */
@@ -43,66 +45,87 @@ function watchAddedScripts(records: MutationRecord[], work: WorkWatch): void {
   }
 }
 
+/** What takes a pass over the whole document. */
+interface Survey extends Pick<
+  PageStatus,
+  'hasContent' | 'isBlank' | 'hasScripts' | 'usesSpriteFiles' | 'refreshSeconds'
+> {
+  textLength: number;
+  elements: number;
+}
+
+function survey(): Survey {
+  const { body, documentElement, images, scripts } = document;
+  const hasContent = hasLetters(body, CONTENT_LETTERS, PAGE_FRAME);
+  return {
+    hasContent,
+    isBlank: !hasContent && images.length === 0 && !hasLetters(body, 1, NEVER_SHOWN),
+    hasScripts:
+      Boolean(body?.hasAttribute('onload')) ||
+      Array.prototype.some.call(scripts, (script: HTMLScriptElement) => RUNNABLE_TYPE.test(script.type)),
+    usesSpriteFiles: document.querySelector('use[*|href]:not([*|href^="#"])') !== null,
+    refreshSeconds: refreshSeconds(),
+    textLength: documentElement?.textContent?.length ?? 0,
+    elements: document.getElementsByTagName('*').length,
+  };
+}
+
 /** Starts watching the document, and makes a function that says how it stands. */
 export function watchStatus(watchedLate: boolean): () => PageStatus {
   const documentId = String(Math.random());
   const work = watchWork();
   const watchesScroll = watchScrollInterest();
+  let surveyed = survey();
+  let surveyDue = 0;
   let changed = true;
-  let hasScripts = watchedLate;
-  let textLength = 0;
   // Only a new high counts as growth, so that a clock or a carousel doesn't keep a page unsettled.
   let largestText = 0;
   let growths = 0;
   let growthsWhenParsed = Infinity;
 
-  function measure(): void {
-    if (!changed) return;
-    changed = false;
-    textLength = document.documentElement?.textContent?.length ?? 0;
-    if (textLength > largestText) growths++;
-    largestText = Math.max(largestText, textLength);
-    hasScripts ||=
-      document.querySelector('body[onload], frameset') !== null ||
-      Array.prototype.some.call(document.scripts, (script: HTMLScriptElement) => RUNNABLE_TYPE.test(script.type));
+  function refresh(): void {
+    const start = performance.now();
+    surveyed = survey();
+    // On a huge page, surveys at every report would leave the parser no time.
+    surveyDue = start + (performance.now() - start) * SURVEY_PAUSE;
+    changed = document.readyState === 'loading';
+    if (surveyed.textLength > largestText) growths++;
+    largestText = Math.max(largestText, surveyed.textLength);
   }
 
-  new MutationObserver((records) => {
-    changed = true;
-    // A script may remove its own element before the next report.
-    hasScripts ||= work.pending > 0;
-    if (document.readyState === 'complete') watchAddedScripts(records, work);
-  }).observe(document, { childList: true, characterData: true, subtree: true });
-
-  function markParsed(): void {
-    changed = true;
-    measure();
-    growthsWhenParsed = Math.min(growthsWhenParsed, growths);
+  function onParsed(): void {
+    refresh();
+    growthsWhenParsed = growths;
+    // Not before, or the parser would make a record for every node.
+    new MutationObserver((records) => {
+      changed = true;
+      if (document.readyState === 'complete') watchAddedScripts(records, work);
+    }).observe(document, { childList: true, characterData: true, subtree: true });
   }
-  if (document.readyState === 'loading') document.addEventListener('readystatechange', markParsed, { once: true });
-  else markParsed();
+
+  if (document.readyState === 'loading') document.addEventListener('readystatechange', onParsed, { once: true });
+  else onParsed();
   // The old document keeps answering until the next one arrives.
   window.addEventListener('beforeunload', () => void work.begin());
 
   return () => {
-    measure();
-    const { body, images, readyState } = document;
-    const overLimit = document.getElementsByTagName('*').length > MAX_NODES ? 'nodes' : null;
+    // A shell may be filled inside a shadow root, whose changes are not observed.
+    const isStale = changed || !surveyed.hasContent;
+    if (isStale && (performance.now() >= surveyDue || document.readyState === 'complete')) refresh();
+    const { textLength, elements, ...found } = surveyed;
     return {
+      ...found,
       documentId,
       url: location.href,
-      phase: readyState,
-      hasContent: hasLetters(body, CONTENT_LETTERS, PAGE_FRAME),
-      isBlank: images.length === 0 && !hasLetters(body, 1, NEVER_SHOWN),
-      hasScripts: hasScripts || work.pending > 0,
+      phase: document.readyState,
+      // A script may have removed its own element.
+      hasScripts: found.hasScripts || watchedLate || work.pending + work.finished > 0,
       watchedLate,
       watchesScroll: watchedLate || watchesScroll(),
-      usesSpriteFiles: document.querySelector('use[*|href]:not([*|href^="#"])') !== null,
       pendingWork: work.pending,
       activity: work.finished + growths,
       grewByScript: growths > growthsWhenParsed,
-      refreshSeconds: refreshSeconds(),
-      overLimit: textLength > MAX_HTML_BYTES ? 'html' : overLimit,
+      overLimit: textLength > MAX_HTML_BYTES ? 'html' : elements > MAX_NODES ? 'nodes' : null,
     };
   };
 }

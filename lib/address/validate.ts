@@ -17,7 +17,7 @@ export type AddressCheck = { url: string; error?: undefined } | { url?: undefine
 /** Turns an address as typed or pasted into the one to request, or says why it can't be. */
 export function validateAddress(input: string): AddressCheck {
   const invalid = { error: INVALID_ADDRESS };
-  const typed = input.replace(INVISIBLE, '').trim();
+  const typed = input.replace(INVISIBLE, '').normalize().trim();
   if (typed.length > MAX_ADDRESS_LENGTH) return invalid;
   const text = typed.replace(EDGES, '').replace(WRAPPED, '$1$2$3$4$5$6').trim();
   // `URL` would join several lines or addresses into one.

@@ -41,7 +41,7 @@ function withRefreshHeader(status: PageStatus, head: PageHead): PageStatus {
 export async function renderPage(browser: Browser, url: string, options: RenderOptions): Promise<RenderedPage> {
   const { head, signal, onPreview } = options;
   const loading = openScope(options.timeoutMs, signal);
-  const view = openViewSession(browser, url, head.url);
+  const view = openViewSession(browser, url, head);
   const judge = createSettling();
   let preview: CollectedPage | undefined;
 

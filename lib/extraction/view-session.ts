@@ -2,16 +2,20 @@ import type { ZodType } from 'zod';
 import { parseWebUrl, withoutFragment } from '~/lib/address/parse-url';
 import { PlainError } from '~/lib/errors';
 import { networkError } from '~/lib/http/failure';
+import { isSuccess } from '~/lib/http/request';
 import { STATUS_CALL } from '~/lib/text/frames';
 import { pageStatusSchema, replySchema, type PageStatus } from '~/types/messages';
 import type { Browser, WebViewEvent } from '~/types/platform';
+import type { PageHead } from './direct-request';
 import { createInbox } from './inbox';
 import { overLimit } from './refusals';
 
 /** The app does the timing, since a hidden page's own timers may stall. */
 const PROBE_INTERVAL_MS = 25;
-/** A probe is lost when it arrives between two documents, so an unanswered one is sent again. */
-const PROBE_RETRY_MS = 200;
+/** A probe is lost between two documents, so an unanswered one is sent again, ever later in case the page is only busy. */
+const PROBE_RETRY_MS = { first: 50, last: 1000 };
+/** How long the engine gets to say why it shows an error page of its own. */
+const ERROR_PAGE_GRACE_MS = 1000;
 
 /** The document was replaced before it answered. */
 export class Navigated extends Error {}
@@ -43,27 +47,28 @@ function unwrap<T>(body: unknown, schema: ZodType<T>): T {
   return checked.data;
 }
 
-/** Opens `url`, which is expected to redirect to `expectedUrl`. */
-export function openViewSession(browser: Browser, url: string, expectedUrl: string): ViewSession {
+/** Opens `url`, for which the direct request was answered with `head`. */
+export function openViewSession(browser: Browser, url: string, head: PageHead): ViewSession {
   const { watcher, collector } = browser.scripts;
   const token = browser.randomId();
   const receive = createInbox(token);
   // The early script can be late or missing on Android, so each probe carries the watcher too.
   const probeScript = `${watcher};__pageWatcher.report(${JSON.stringify(token)});true;`;
-  const origins = new Set([new URL(url).origin, new URL(expectedUrl).origin]);
+  const origins = new Set([new URL(url).origin, new URL(head.url).origin]);
   const calls = new Map<number, Waiter<unknown>>();
   let statusWaiters: Waiter<PageStatus>[] = [];
   let latest: PageStatus | null = null;
   let destination: URL | null = null;
   let collectorIsIn: string | undefined;
   let lastCallId = STATUS_CALL;
+  let errorPageSince: number | undefined;
   let failure: unknown = null;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function scheduleProbe(delay: number): void {
+  function scheduleProbe(delay: number, retryAfter = PROBE_RETRY_MS.first): void {
     clearTimeout(probeTimer);
     probeTimer = setTimeout(() => {
-      scheduleProbe(PROBE_RETRY_MS);
+      scheduleProbe(retryAfter, Math.min(retryAfter * 1.5, PROBE_RETRY_MS.last));
       view.inject(probeScript);
     }, delay);
   }
@@ -83,7 +88,13 @@ export function openViewSession(browser: Browser, url: string, expectedUrl: stri
   function onStatus(body: unknown): void {
     scheduleProbe(PROBE_INTERVAL_MS);
     const status = pageStatusSchema.safeParse(body).data;
-    // The blank first document and the engine's own error pages answer too.
+    // Chromium shows such a page, with no error event, for an error status that comes with no body.
+    if (status?.url.startsWith('chrome-error:') && Date.now() - (errorPageSince ??= Date.now()) > ERROR_PAGE_GRACE_MS) {
+      throw new PlainError(
+        `The server answered with ${isSuccess(head.status) ? 'an error' : `status ${head.status}`} and no page.`,
+      );
+    }
+    // The view's blank first document answers too.
     if (!status || !parseWebUrl(status.url)) return;
     if (status.overLimit) throw overLimit(status.overLimit);
     if (latest?.documentId !== status.documentId) {

@@ -41,7 +41,7 @@ export async function collectWithPictures(
   if (status.usesSpriteFiles) await within(FILE_WAIT_MS, view.call('loadSpriteFiles', z.null()));
   let page = await view.call('collect', collectedPageSchema);
 
-  if (status.hasScripts && (await view.call('planScroll', z.number(), status.watchesScroll)) > 0) {
+  if (status.hasScripts && (await view.call('planScroll', z.boolean(), status.watchesScroll))) {
     onEarly(page);
     await scrollThrough(view);
     const scrolled = await view.call('collect', collectedPageSchema);

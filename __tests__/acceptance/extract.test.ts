@@ -1,0 +1,147 @@
+import { articlePage, PARAGRAPHS } from '../factories/page';
+import { openApp } from '../support/app';
+import { certificateFor } from '../support/network';
+import { startSite } from '../support/site';
+
+let app, site, secureSite;
+beforeAll(async () => {
+  const tls = certificateFor('example.org');
+  secureSite = await startSite({ '/': { body: articlePage(), headers: { 'x-served-by': 'orchard-1' } } }, tls);
+  site = await startSite();
+  app = await openApp({ hosts: { 'example.org': { port: secureSite.port, cert: tls.cert } } });
+});
+afterAll(() => Promise.all([app.close(), site.close(), secureSite.close()]));
+beforeEach(async () => {
+  site.requests.length = secureSite.requests.length = 0;
+  await app.page.goto(new URL('/', app.host.appUrl).href);
+});
+afterEach(() => expect(app.pageErrors).toEqual([]));
+
+const shows = (text) => app.text(text).first().waitFor();
+const until = (condition) =>
+  new Promise((resolve) => {
+    const timer = setInterval(() => condition() && resolve(clearInterval(timer)), 20);
+  });
+
+test('check 1: a valid address gives its title, final address, headers and HTML', async () => {
+  await app.extract('example.org');
+  await app.page.getByRole('heading', { name: 'Notes from the orchard' }).first().waitFor();
+  expect(
+    await app
+      .text(/^https:\/\//)
+      .first()
+      .innerText(),
+  ).toBe('https://example.org/');
+  await app.openTab('Headers');
+  expect(await app.button(/x-served-by/).innerText()).toContain('orchard-1');
+  await app.openTab('HTML');
+  await shows('<!DOCTYPE html>');
+  await app.button('Copy').click();
+  await shows('HTML copied');
+  expect(await app.clipboard()).toContain(`<p>${PARAGRAPHS[0]}</p>`);
+});
+
+test('check 2: an invalid address is refused, and nothing is requested', async () => {
+  const sent = [];
+  app.page.once('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(String(payload))));
+  await app.page.reload();
+  await app.submit('not a url');
+  await shows('Enter a valid web address.');
+  expect(await app.field('Web address').inputValue()).toBe('not a url');
+  expect(sent.some((frame) => frame.includes('query'))).toBe(true);
+  expect(sent.filter((frame) => /startRequest|openView/.test(frame))).toEqual([]);
+});
+
+test('Paste fills the field, and going offline disables Extract', async () => {
+  await app.page.evaluate('navigator.clipboard.writeText(" example.org/pears\\n")');
+  await app.button('Paste').click();
+  await app.button('Clear').waitFor();
+  expect(await app.field('Web address').inputValue()).toBe('example.org/pears');
+  await app.setOffline(true);
+  await shows('Offline — library still available.');
+  expect(await app.button('Extract').isDisabled()).toBe(true);
+});
+
+test('a failure names its cause, and Retry gives the result with its status badge', async () => {
+  site.routes['/flaky'] = { type: 'application/pdf' };
+  await app.submit(site.at('/flaky'));
+  await shows('This address is not a web page (type: application/pdf).');
+  site.routes['/flaky'] = { status: 410, body: articlePage() };
+  await app.button('Retry').click();
+  await shows('Status 410');
+  expect(await app.text(PARAGRAPHS[0]).count()).toBe(1);
+});
+
+test('progress shows while a page loads, and leaving cancels it', async () => {
+  let closed = false;
+  site.routes['/slow'] = (_, response) => void response.on('close', () => (closed = true));
+  await app.submit(site.at('/slow'));
+  await app.page.getByRole('progressbar', { name: 'Fetching' }).waitFor();
+  await until(() => site.requests.length > 0);
+  await app.button('Back').click();
+  await until(() => closed);
+  expect(site.requests).toHaveLength(1);
+});
+
+test('the article shows before a slow third party, and saving meanwhile saves the final result', async () => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  site.routes['/ad.js'] = () =>
+    released.then(() => ({ type: 'text/javascript', body: `late.textContent = 'The last pear fell in November.'` }));
+  site.routes['/story'] = articlePage('<p id="late"></p><script async src="/ad.js"></script>');
+  await app.submit(site.at('/story'));
+  await shows('Still loading');
+  await shows(PARAGRAPHS[0]);
+  await app.button('Save to Library').click();
+  release();
+  await app.button('Saved ✓').waitFor();
+  await app.page.reload();
+  await shows('The last pear fell in November.');
+  expect(await app.button('Saved ✓').count()).toBe(1);
+});
+
+test('fonts, metadata and sources show, and a 5 MB line opens with only a screenful drawn', async () => {
+  const script = `var pears = [${'"Conference",'.repeat(400_000)}];`;
+  site.routes['/big.js'] = { type: 'text/javascript', body: script };
+  const head = `<meta property="og:site_name" content="Field Journal"><script src="/big.js"></script>
+    <style>@font-face { font-family: "Field Serif"; font-weight: 700; src: url(/field.woff2) }</style>`;
+  site.routes['/parts'] = { body: articlePage('', { head }), headers: { 'set-cookie': 'visit=autumn' } };
+  await app.extract(site.at('/parts'));
+
+  await app.openTab('Fonts');
+  expect(await app.button(/Field Serif/).innerText()).toMatch(/Weight 700 · normal\s+http.*field\.woff2/);
+  await app.openTab('Metadata');
+  expect(await app.button(/og:site_name/).innerText()).toContain('Field Journal');
+  await app.openTab('Headers');
+  await shows('visit=autumn');
+  await app.openTab('Sources');
+  await app.button(/big\.js.*5,078 KB/).click();
+  await shows('var pears');
+  expect((await app.page.getByRole('region', { name: 'JS' }).innerText()).length).toBeLessThan(10_000);
+  await app.button('Copy').click();
+  await shows('JS copied');
+  expect((await app.clipboard()).length).toBe(script.length);
+
+  await app.button('Back').click();
+  await app.page.reload();
+  await app.openTab('Headers');
+  await shows('visit=•••');
+});
+
+test('the five most recent extractions are listed, newest first, and open again', async () => {
+  for (let number = 1; number <= 6; number++) {
+    site.routes[`/${number}`] = articlePage('', { headline: `Harvest ${number}` });
+    await app.extract(site.at(`/${number}`));
+    await app.button('Back').click();
+  }
+  await app.button(/^Harvest 6/).waitFor();
+  expect((await app.button(/^Harvest/).allInnerTexts()).map((text) => text.match(/\d/)[0])).toEqual([
+    '6',
+    '5',
+    '4',
+    '3',
+    '2',
+  ]);
+  await app.button(/^Harvest 2/).click();
+  await shows(site.at('/2'));
+});

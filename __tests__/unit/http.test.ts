@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import { withScope } from '~/lib/async/scope';
+import { adaptFetch } from '~/lib/http/adapt-fetch';
+import { readBody } from '~/lib/http/body';
+import { cookieHeader, maskCookies, pageCookies, receiveCookies, splitCookieHeaders } from '~/lib/http/cookies';
+import { networkError } from '~/lib/http/failure';
+import { referrerFor, referrerPolicyOf } from '~/lib/http/referrer';
+import { request } from '~/lib/http/request';
+import { cannedFetch } from '../support/canned-page';
+import { startSite } from '../support/site';
+
+const PAGE = new URL('https://journal.example/notes/today?x=1#top');
+const setCookies = (...values) => values.map((value) => ({ name: 'set-cookie', value }));
+const get = (url, access, send = adaptFetch(fetch)) =>
+  withScope(30_000, undefined, async (scope) =>
+    readBody(
+      await request(send, url, {
+        scope,
+        access: { userAgent: 'Test', referrerPolicy: referrerPolicyOf(), cookies: [], ...access },
+      }),
+    ),
+  );
+
+describe('cookies', () => {
+  test('go only to their host and path, and secure ones only over https', () => {
+    const jar = receiveCookies(
+      [],
+      PAGE,
+      setCookies('a=1; Path=/; Domain=example', 'b=2', 'c=3; Path=/; Secure', 'd=4; Max-Age=0'),
+    );
+    const sent = ['https://journal.example/notes/x', 'http://journal.example/notesy', 'https://cdn.journal.example/'];
+    expect(sent.map((url) => cookieHeader(jar, new URL(url)))).toEqual(['a=1; b=2; c=3', 'a=1', '']);
+  });
+
+  test('of a page are its own host’s, as its scripts last saw them', () => {
+    const jar = receiveCookies(
+      receiveCookies([], new URL('https://login.example/'), setCookies('x=9')),
+      PAGE,
+      setCookies('a=old', 'h=1; HttpOnly'),
+    );
+    expect(pageCookies(jar, PAGE, 'a=new; s=2').map(({ name, value }) => name + value)).toEqual(['h1', 'anew', 's2']);
+  });
+
+  test('are all masked, also where the engine has joined them', () => {
+    fc.assert(
+      fc.property(fc.array(fc.stringMatching(/^secret[\w=.%-]{0,20}$/), { minLength: 1 }), (values) => {
+        const joined = values
+          .map((value, index) => `c${index}=${value}; Expires=Wed, 01 Jan 2070 00:00:00 GMT`)
+          .join(', ');
+        const masked = maskCookies(splitCookieHeaders(setCookies(joined)));
+        expect(masked.map(({ value }) => value.split(';')[0])).toEqual(values.map((_, index) => `c${index}=•••`));
+      }),
+    );
+  });
+});
+
+test.each([
+  [null, 'https://journal.example/a.png', 'https://journal.example/notes/today?x=1'],
+  [null, 'https://cdn.example/a.png', 'https://journal.example/'],
+  [null, 'http://cdn.example/a.png', ''],
+  ['origin, unknown, NO-REFERRER', 'https://journal.example/a.png', ''],
+  ['unsafe-url', 'http://cdn.example/a.png', 'https://journal.example/notes/today?x=1'],
+])('under policy %s the Referer for %s is %j', (policy, target, referrer) => {
+  expect(referrerFor(PAGE, new URL(target), referrerPolicyOf(policy))).toBe(referrer);
+});
+
+test.each([
+  ['java.net.UnknownHostException: Unable to resolve host "ssl.example"', 'dns'],
+  ['java.net.ConnectException: Failed to connect to ssl.example/203.0.113.1:443', 'refused'],
+  ['javax.net.ssl.SSLHandshakeException: Trust anchor for certification path not found.', 'tls'],
+  ['Could not connect to the server.', 'refused'],
+  ['The Internet connection appears to be offline.', 'offline'],
+  ['Zeitüberschreitung bei der Anforderung. (-1001)', 'timeout'],
+  ['net::ERR_CONNECTION_RESET (-6)', 'cut'],
+  ['something new', 'other'],
+])('%s is a failure of kind %s', (wording, kind) =>
+  expect(networkError(new Error(wording), new URL('https://ssl.example/')).kind).toBe(kind),
+);
+
+describe('a request', () => {
+  let site;
+  beforeEach(async () => (site = await startSite()));
+  afterEach(() => site.close());
+
+  test('chooses cookies and Referer again at each redirect', async () => {
+    site.routes['/hop'] = { status: 302, headers: { location: site.elsewhere('/end') } };
+    await get(site.at('/hop'), {
+      pageUrl: site.at('/page'),
+      cookies: pageCookies([], new URL(site.at('/')), 'visit=1'),
+    });
+    expect(site.requests.map(({ headers }) => [headers.cookie, headers.referer])).toEqual([
+      ['visit=1', site.at('/page')],
+      [undefined, site.at('/')],
+    ]);
+  });
+
+  test('for a public page is not redirected to a private address or a file', async () => {
+    for (const [location, reason] of [
+      [site.at('/'), /private address/],
+      ['file:///a', /Only http/],
+    ]) {
+      const send = jest.fn(cannedFetch(() => ({ status: 302, headers: { location } })));
+      await expect(get(PAGE.href, { pageUrl: PAGE.href }, send)).rejects.toThrow(reason);
+      expect(send).toHaveBeenCalledTimes(1);
+    }
+  });
+
+  test('rejects a body that is cut short', async () => {
+    site.routes['/cut'] = (_, response) =>
+      void response.writeHead(200, { 'content-length': 99 }).write('half', () => response.destroy());
+    await expect(get(site.at('/cut'), { pageUrl: site.at('/') })).rejects.toThrow(/was cut/);
+  });
+});

@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { toCsv } from '~/lib/export/csv';
+import { createInbox } from '~/lib/extraction/inbox';
+import { readStylesheet } from '~/lib/sources/font-faces';
+import { blockAt, cutIntoBlocks } from '~/lib/text/code-blocks';
+import { fileStem } from '~/lib/text/file-name';
+import { encodeFrames } from '~/lib/text/frames';
+
+const anyText = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
+
+test('a long message arrives whole, in frames that split no letter, and only under its own token', () => {
+  for (const text of ['🍐'.repeat(600_000), `a${'🍐'.repeat(600_000)}\0`]) {
+    const frames = encodeFrames('mine', 7, JSON.stringify(text));
+    expect(frames.map((frame) => frame.isWellFormed() && !frame.includes('\0'))).toEqual([true, true, true]);
+    expect(frames.map(createInbox('mine'))).toEqual([null, null, { callId: 7, body: text }]);
+    expect(frames.map(createInbox('other'))).toEqual([null, null, null]);
+  }
+});
+
+test('the blocks of the code viewer show all of the text, in lines that fit', () => {
+  const code = fc.string({ unit: fc.constantFrom('a', 'b', '\n', '🍐'), maxLength: 2000, size: 'max' });
+  fc.assert(
+    fc.property(code, fc.integer({ min: 2, max: 60 }), (text, columns) => {
+      const lines = cutIntoBlocks(text, columns).flatMap((block) => blockAt(text, block, columns).split('\n'));
+      expect(lines.join('').replaceAll(' ', '')).toBe(text.replaceAll('\n', ''));
+      expect(lines.filter((line) => [...line].length > columns || !line.isWellFormed())).toEqual([]);
+    }),
+  );
+});
+
+test.each([
+  ['../../etc: "notes"?', 'etc notes'],
+  ['梨の記録', '梨の記録'],
+  ['CON', 'CON_'],
+  ['photo\u202egnp.exe', 'photo gnp.exe'],
+  [' . ', 'page'],
+])('the file name for %j is %j', (title, stem) => expect(fileStem(title, 'page')).toBe(stem));
+
+test('any title gives a short name that is legal everywhere', () => {
+  fc.assert(
+    fc.property(anyText, (title) => {
+      const stem = fileStem(title, 'page');
+      expect(stem).toMatch(/^(?![. ])[^<>:"/\\|?*\0-\x1f]+(?<![. ])$/);
+      expect(Buffer.byteLength(stem)).toBeLessThanOrEqual(121);
+    }),
+  );
+});
+
+test('any text stays one CSV cell, and never opens as a formula', () => {
+  fc.assert(
+    fc.property(fc.constantFrom('', '=', ' +', '@', '-', '\t', '=\n'), anyText, (opening, text) => {
+      const [, [cell, next]] = Papa.parse(toCsv(['a', 'b'], [[opening + text, 'end']]), {
+        delimiter: ',',
+        newline: '\r\n',
+      }).data;
+      expect([cell.replace(/^'/, ''), next]).toEqual([(opening + text).replace(/^'/, ''), 'end']);
+      expect(cell).not.toMatch(/^\s*[=+@-]/);
+    }),
+  );
+});
+
+test('font rules are read from a damaged, minified sheet, past comments and Internet Explorer’s file', () => {
+  const css = `/* @font-face{font-family:No} */@import url(b.css) screen;p{color:;;}}a{}
+    @supports (top:0){@FONT-FACE{font-family:"A;}";font-weight:100 900;src:url(a.eot?#iefix) format("embedded-opentype"),local(A),url('a b.woff2')format("woff2")}}`;
+  expect(readStylesheet({ css, baseUrl: 'https://journal.example/css/' })).toEqual({
+    imports: ['https://journal.example/css/b.css'],
+    faces: [
+      {
+        family: 'A;}',
+        weight: '100 900',
+        style: 'normal',
+        sourceUrl: 'https://journal.example/css/a%20b.woff2',
+        format: 'woff2',
+      },
+    ],
+  });
+});

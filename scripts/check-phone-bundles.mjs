@@ -1,0 +1,36 @@
+// Exports the iOS and Android bundles, and checks their size and what went into them.
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { runExpo } from './expo.mjs';
+
+const MAX_BYTES = 8_000_000;
+const OUTPUT = 'dist/phones';
+const FOREIGN_FILE =
+  /^\/?(desktop|server|bench|__tests__|platform\/host)\/|^\/?(platform|components)\/.*\.web\.|node_modules\/(playwright|better-sqlite3|hono|drizzle|pg|birpc|turndown|@mozilla)\b/;
+/** What Hermes lacks. The collector may use it all: it is only text in this bundle, and runs in the web view. */
+const NOT_IN_HERMES =
+  /\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)[A-Z]|\bDOMParser\b|\bcrypto\.|\bdocument\.[a-z]\w*\(|\bBuffer\.|\.toSorted\(|\b(Object|Map)\.groupBy\(/;
+
+runExpo('export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', OUTPUT);
+
+const faults = [];
+for (const system of ['ios', 'android']) {
+  const folder = join(OUTPUT, '_expo/static/js', system);
+  const bundle = join(
+    folder,
+    readdirSync(folder).find((name) => name.endsWith('.hbc')),
+  );
+  const { size } = statSync(bundle);
+  console.log(`${system}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  if (size > MAX_BYTES) faults.push(`${system}: the bundle is over ${MAX_BYTES / 1e6} MB`);
+
+  const { sources, sourcesContent } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  sources.forEach((path, index) => {
+    if (FOREIGN_FILE.test(path)) faults.push(`${system}: ${path} does not belong on a phone`);
+    const isOurs = !path.includes('node_modules') && /\.tsx?$/.test(path);
+    const lacking = isOurs && NOT_IN_HERMES.exec(sourcesContent[index])?.[0];
+    if (lacking) faults.push(`${system}: ${path} uses ${lacking}, which Hermes lacks`);
+  });
+}
+faults.forEach((fault) => console.error(fault));
+process.exitCode = faults.length ? 1 : 0;
