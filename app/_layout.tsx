@@ -5,15 +5,22 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { BatchLoop } from '~/components/batch/batch-loop';
+import { LockGate, WhileUncovered } from '~/components/lock/lock-gate';
 import { StartUp } from '~/components/root/start-up';
+import { SharedAddressSheet } from '~/components/shared-address/shared-address-sheet';
+import { SyncLoop } from '~/components/sync/sync-loop';
 import { ThemeRoot } from '~/components/theme/theme-root';
 import { Toasts } from '~/components/ui/toasts';
+import { useIncomingShares } from '~/platform/incoming-shares';
 import { HiddenWebViews } from '~/platform/web-views/hidden-web-views';
 import { queryClient } from '~/stores/query-client';
+import { setSharedText } from '~/stores/shared-text';
 
 export { ErrorBoundary } from 'expo-router';
 
 export default function RootLayout(): ReactElement {
+  useIncomingShares(setSharedText);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <QueryClientProvider client={queryClient}>
@@ -21,9 +28,16 @@ export default function RootLayout(): ReactElement {
           <HiddenWebViews />
           <View className="flex-1 bg-background">
             <StartUp>
-              <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
-              <PortalHost />
-              <Toasts />
+              <BatchLoop />
+              <SyncLoop />
+              <LockGate>
+                <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+                <PortalHost />
+                <WhileUncovered>
+                  <SharedAddressSheet />
+                  <Toasts />
+                </WhileUncovered>
+              </LockGate>
             </StartUp>
           </View>
         </ThemeRoot>

@@ -1,23 +1,29 @@
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { explainFullDisk } from '~/lib/storage/database';
 import { preferences } from '~/platform/preferences';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '~/types/settings';
 
-export const useSettings = create<Settings>()(
-  persist(() => DEFAULT_SETTINGS, {
-    name: 'settings',
-    version: 1,
-    storage: createJSONStorage(() => preferences),
-    merge: (stored) => settingsSchema.parse(stored ?? {}),
-    // The app's start waits for `loadSettings`.
-    skipHydration: true,
-  }),
-);
+const STORAGE_KEY = 'settings';
 
+export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
+
+let stored = DEFAULT_SETTINGS;
+
+/** Rejects if they can't be read: going on with the defaults would turn the lock off. */
 export async function loadSettings(): Promise<void> {
-  await useSettings.persist.rehydrate();
+  stored = settingsSchema.parse(JSON.parse((await preferences.getItem(STORAGE_KEY)) ?? '{}'));
+  useSettings.setState(stored);
 }
 
-export function changeSettings(change: Partial<Settings>): void {
+/** Takes effect at once. If it can't be stored, it is taken back and the promise rejects. */
+export async function changeSettings(change: Partial<Settings>): Promise<void> {
   useSettings.setState(change);
+  const changed = useSettings.getState();
+  try {
+    await preferences.setItem(STORAGE_KEY, JSON.stringify(changed));
+    stored = changed;
+  } catch (error) {
+    if (useSettings.getState() === changed) useSettings.setState(stored);
+    throw explainFullDisk(error);
+  }
 }

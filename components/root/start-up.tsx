@@ -4,10 +4,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { recoverStorage } from '~/lib/library/recover';
+import { restoreAppIcon } from '~/platform/app-icon';
 import { device } from '~/platform/device';
 import { loadFonts } from '~/platform/fonts';
 import { useServiceFailure } from '~/platform/service-failure';
-import { loadSettings } from '~/stores/settings';
+import { loadSettings, useSettings } from '~/stores/settings';
 import { EmptyState } from '../ui/empty-state';
 
 void preventAutoHideAsync();
@@ -15,6 +16,7 @@ loadFonts();
 
 async function start(): Promise<true> {
   await Promise.all([loadSettings(), device.db.ready]);
+  restoreAppIcon(useSettings.getState().iconName);
   // A full disk must not keep the user from their library. The next start tries again.
   await recoverStorage(device).catch(() => undefined);
   return true;

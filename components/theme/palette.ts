@@ -52,9 +52,12 @@ export const ACCENTS: [Accent, ...Accent[]] = [
   { name: 'Violet', hex: '#6d28d9', light: '263 70% 50%', dark: '255 92% 78%' },
 ];
 
+export function accentFor(accentHex: string): Accent {
+  return ACCENTS.find(({ hex }) => hex === accentHex) ?? ACCENTS[0];
+}
+
 export function paletteFor(scheme: Scheme, accentHex: string): Palette {
-  const accent = ACCENTS.find(({ hex }) => hex === accentHex) ?? ACCENTS[0];
-  return { ...(scheme === 'dark' ? DARK : LIGHT), primary: accent[scheme] };
+  return { ...(scheme === 'dark' ? DARK : LIGHT), primary: accentFor(accentHex)[scheme] };
 }
 
 /** A palette value as a colour that native props accept. */

@@ -1,0 +1,48 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { idsByState } from '~/lib/batch/describe';
+import { batch, useBatch } from '~/stores/batch';
+import type { BatchJob } from '~/types/batch';
+import { Button } from '../ui/button';
+import { Progress } from '../ui/progress';
+import { Text } from '../ui/text';
+
+/** The overall progress with Start and Cancel. It stays in reach under a queue of any length. */
+export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }): ReactElement {
+  const isActive = useBatch(({ status }) => status !== 'idle');
+  const failure = useBatch((progress) => progress.failure);
+  const { done, failed } = idsByState(jobs);
+  const finished = done.length + failed.length;
+  const notes = [`${done.length} of ${jobs.length} done`, failed.length && `${failed.length} failed`];
+
+  return (
+    <View className="gap-2 border-t border-border px-4 py-3">
+      {failure ? (
+        <Text role="alert" className="text-sm text-destructive">
+          The run stopped. {failure}
+        </Text>
+      ) : null}
+      <View className="flex-row items-center gap-4">
+        <View className="flex-1 gap-2">
+          <Text variant="label" aria-live="polite">
+            {[...notes, isActive && offline && 'waiting for a connection'].filter(Boolean).join(' · ')}
+          </Text>
+          <Progress label="Overall progress" fraction={finished / jobs.length} />
+        </View>
+        {isActive ? (
+          <Button label="Cancel" icon={Square} variant="outline" className="min-w-32" onPress={batch.cancel} />
+        ) : (
+          <Button
+            label="Start"
+            icon={Play}
+            className="min-w-32"
+            disabled={offline || finished === jobs.length}
+            onPress={batch.start}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { formatBytes } from '~/lib/text/format';
+import { eraseDownloads, eraseEverything } from '~/stores/erase';
+import { useStorageUsed } from '~/stores/use-storage-used';
+import { Button } from '../ui/button';
+import { ConfirmDialog } from './confirm-dialog';
+import { SettingRow } from './setting-row';
+import { SettingsCard } from './settings-card';
+
+function DownloadsRow(): ReactElement {
+  const { data: bytes, error } = useStorageUsed();
+  const [asking, setAsking] = useState(false);
+  const used = bytes === undefined ? 'Counting…' : bytes ? `${formatBytes(bytes)} used` : 'No storage used';
+  return (
+    <>
+      <SettingRow
+        label="Downloaded files"
+        description={error?.message ?? used}
+        control={
+          <Button
+            label="Clear"
+            aria-label="Clear downloaded files"
+            variant="outline"
+            size="small"
+            disabled={bytes === 0}
+            onPress={() => setAsking(true)}
+          />
+        }
+      />
+      {asking ? (
+        <ConfirmDialog
+          title="Clear downloaded files?"
+          description="Your saved pages stay, without their images and source files. A file that its site has since changed or removed can’t be downloaded again."
+          action="Clear files"
+          destructive
+          onConfirm={() => eraseDownloads().then(() => void toast.success('Downloaded files cleared'))}
+          onClose={() => setAsking(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function DeleteAllRow(): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <SettingRow label="All data" description="The library, files, batch queue and settings on this device.">
+        <Button label="Delete all data" icon={Trash} variant="destructive" onPress={() => setAsking(true)} />
+      </SettingRow>
+      {asking ? (
+        <ConfirmDialog
+          title="Delete all data?"
+          description="This deletes every saved page, downloaded file and batch job on this device, resets the settings and stops syncing. Your other devices keep their libraries. It can’t be undone."
+          action="Delete everything"
+          destructive
+          onConfirm={() => eraseEverything().then(() => void toast.success('All data deleted'))}
+          onClose={() => setAsking(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function DataCard(): ReactElement {
+  return (
+    <SettingsCard title="Storage" destructive>
+      <DownloadsRow />
+      <DeleteAllRow />
+    </SettingsCard>
+  );
+}

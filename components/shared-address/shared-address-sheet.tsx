@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { toast } from 'sonner-native';
+import { findAddresses } from '~/lib/address/find';
+import { describeEnqueued } from '~/lib/batch/describe';
+import { enqueue } from '~/lib/batch/queue';
+import { PlainError } from '~/lib/errors';
+import { formatCount } from '~/lib/text/format';
+import { device } from '~/platform/device';
+import { useIsOffline } from '~/platform/network';
+import { setSharedText, useSharedText } from '~/stores/shared-text';
+import { OfflineBanner } from '../extract/offline-banner';
+import { extractAndShow } from '../result/navigation';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Text } from '../ui/text';
+
+function close(): void {
+  setSharedText(null);
+}
+
+async function addToQueue(urls: string[]): Promise<void> {
+  const enqueued = await enqueue(device, urls);
+  // The sheet stays, so that the address can still be extracted.
+  if (enqueued.leftOut && !enqueued.added) throw new PlainError(describeEnqueued(enqueued));
+  close();
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/batch');
+  // At the bottom it would lie over Start.
+  toast(describeEnqueued(enqueued), { position: 'top-center' });
+}
+
+function AddressSheet({ first, others }: { first: string; others: string[] }): ReactElement {
+  const offline = useIsOffline();
+  const adding = useMutation({ mutationFn: addToQueue });
+  const description = `The first of ${formatCount(others.length + 1, 'address', 'addresses')}. The queue takes them all.`;
+
+  function extract(): void {
+    close();
+    extractAndShow(first);
+  }
+
+  return (
+    <Dialog title="Shared address" description={others.length ? description : undefined} onClose={close}>
+      <View className="rounded-md bg-muted p-3">
+        <Text variant="code" numberOfLines={4} selectable>
+          {first}
+        </Text>
+      </View>
+      {offline ? <OfflineBanner /> : null}
+      {adding.error ? (
+        <Text role="alert" className="text-sm text-destructive">
+          {adding.error.message}
+        </Text>
+      ) : null}
+      <Button label="Extract now" icon={ScanText} disabled={offline} onPress={extract} />
+      <Button
+        label="Add to Batch queue"
+        icon={ListPlus}
+        variant="outline"
+        busy={adding.isPending}
+        onPress={() => adding.mutate([first, ...others])}
+      />
+    </Dialog>
+  );
+}
+
+/** Shows what another app has shared. Nothing is fetched until the user chooses. */
+export function SharedAddressSheet(): ReactNode {
+  const text = useSharedText();
+  const [first, ...others] = useMemo(() => [...new Set(findAddresses(text ?? '').urls)], [text]);
+  if (text === null) return null;
+  if (first) return <AddressSheet key={text} first={first} others={others} />;
+  return (
+    <Dialog
+      title="No web address found in shared content."
+      description="Share a page from your browser, or text that has a link in it."
+      onClose={close}
+    >
+      <Button label="OK" variant="secondary" className="mt-2" onPress={close} />
+    </Dialog>
+  );
+}

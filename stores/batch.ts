@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+import { createBatchRunner, type BatchProgress } from '~/lib/batch/runner';
+import { extractAndStore } from '~/lib/extraction/extract-and-store';
+import { device } from '~/platform/device';
+import { saveResult } from './library-actions';
+import { useSettings } from './settings';
+
+export const useBatch = create<BatchProgress>(() => ({ status: 'idle', stages: {}, failure: null }));
+
+/** Settings are read for each job, so a change applies to the rest of a run. */
+export const batch = createBatchRunner(device, {
+  extract: (url, options) =>
+    extractAndStore(device, url, { ...options, timeoutSec: useSettings.getState().timeoutSec }),
+  autoSave: async (id) => (useSettings.getState().batchAutoSave ? saveResult(id) : undefined),
+  onProgress: useBatch.setState,
+});

@@ -1,0 +1,25 @@
+// Settings' two destructive actions. Each first stops whatever could write again.
+import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
+import { device } from '~/platform/device';
+import { clearPictureCaches } from '~/platform/picture-cache';
+import { DEFAULT_SETTINGS } from '~/types/settings';
+import { batch } from './batch';
+import { stopDownloads } from './downloads';
+import { changeSettings, useSettings } from './settings';
+import { unpairThisDevice } from './sync';
+
+export async function eraseDownloads(): Promise<void> {
+  await stopDownloads();
+  await clearDownloadedFiles(device);
+  await clearPictureCaches();
+}
+
+export async function eraseEverything(): Promise<void> {
+  await unpairThisDevice();
+  await batch.cancel();
+  await stopDownloads();
+  await deleteAllData(device);
+  await clearPictureCaches();
+  // Last, so that the lock holds if anything is left. The icon stays, since Android closes the app to change it.
+  await changeSettings({ ...DEFAULT_SETTINGS, iconName: useSettings.getState().iconName });
+}

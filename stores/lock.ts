@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+import { AT_LAUNCH, coverFor, withPassedCheck, withPresence } from '~/lib/lock/lock-state';
+import type { Cover, LockState, Moment, Presence } from '~/lib/lock/lock-state';
+import { biometrics } from '~/platform/biometrics';
+import type { OwnerCheck } from '~/types/biometrics';
+import { changeSettings, useSettings } from './settings';
+
+/** It runs with the lock off too, where it covers nothing. */
+export const useLock = create<LockState>(() => AT_LAUNCH);
+
+function now(): Moment {
+  return { wall: Date.now(), steady: performance.now() };
+}
+
+export function useCover(): Cover {
+  const isEnabled = useSettings((settings) => settings.lockEnabled);
+  return useLock((state) => (isEnabled ? coverFor(state) : 'none'));
+}
+
+export function notePresence(presence: Presence): void {
+  useLock.setState((state) => withPresence(state, presence, now()));
+}
+
+async function checkOwner(reason: string): Promise<OwnerCheck> {
+  const check = await biometrics.checkOwner(reason);
+  if (check === 'passed') useLock.setState((state) => withPassedCheck(state, now()));
+  return check;
+}
+
+/** "impossible" if the device has lost its passcode, so that no check could ever pass. */
+export async function unlock(): Promise<OwnerCheck | 'impossible'> {
+  return (await biometrics.enrolment()) === 'none' ? 'impossible' : checkOwner('Unlock Page Extractor');
+}
+
+/** Asks the owner first. A device with no passcode can't, but only its owner could have removed that. */
+export async function setLockEnabled(lockEnabled: boolean): Promise<OwnerCheck> {
+  const needsNoCheck = !lockEnabled && (await biometrics.enrolment()) === 'none';
+  const check = needsNoCheck ? 'passed' : await checkOwner(lockEnabled ? 'Turn on the lock' : 'Turn off the lock');
+  if (check === 'passed') await changeSettings({ lockEnabled });
+  return check;
+}
