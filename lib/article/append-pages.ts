@@ -1,0 +1,70 @@
+import { domainOf, withoutFragment } from '~/lib/address/parse-url';
+import { Cancelled } from '~/lib/async/scope';
+import type { Device } from '~/lib/device';
+import { messageOf, PlainError } from '~/lib/errors';
+import { applyEdit } from '~/lib/extraction/edit';
+import { extractPage, type ExtractOptions } from '~/lib/extraction/extract-page';
+import { isSuccess } from '~/lib/http/request';
+import { measureImages } from '~/lib/images/measure';
+import { editExtraction, readExtraction } from '~/lib/storage/extractions';
+import type { Extraction, ExtractionEdit, ExtractionSummary } from '~/types/extraction';
+import { isRepeat, joinPage } from './join-page';
+
+export const MAX_APPENDED_PAGES = 20;
+
+export interface AppendOptions extends Pick<ExtractOptions, 'timeoutSec' | 'signal'> {
+  /** Told after each page how many have been added. */
+  onProgress?(added: number): void;
+}
+
+/** The address of the article's next page, if it has one on its own host. */
+export function nextPageOf({ finalUrl, nextPageUrl }: ExtractionSummary): string | null {
+  return nextPageUrl && domainOf(nextPageUrl) === domainOf(finalUrl) ? nextPageUrl : null;
+}
+
+async function fetchPage(device: Device, first: Extraction, url: string, options: AppendOptions): Promise<Extraction> {
+  const { timeoutSec, signal } = options;
+  const { extraction, access } = await extractPage(device.platform, url, { timeoutSec, signal });
+  if (domainOf(extraction.finalUrl) !== domainOf(first.finalUrl)) throw new PlainError('It leads to another site.');
+  if (!isSuccess(extraction.statusCode)) {
+    throw new PlainError(`The server answered with status ${extraction.statusCode}.`);
+  }
+  if (!extraction.articleFound) throw new PlainError('It has no article.');
+
+  const sizes: ExtractionEdit[] = [];
+  const pictures = extraction.images.filter(({ inArticle }) => inArticle);
+  await measureImages(device.platform.fetch, pictures, access, { signal, onEdit: (edit) => sizes.push(edit) });
+  if (signal?.aborted) throw new Cancelled();
+  return sizes.reduce(applyEdit, extraction);
+}
+
+/**
+ * Adds the following pages of a stored article to it, and returns how many. Each is stored as it comes,
+ * so after a failure or a cancellation the next call goes on from there.
+ */
+export async function appendPages(device: Device, id: string, options: AppendOptions): Promise<number> {
+  let article = await readExtraction(device, id);
+  const visited = new Set([withoutFragment(article?.finalUrl ?? '')]);
+  let added = 0;
+  while (article && added < MAX_APPENDED_PAGES) {
+    const url = nextPageOf(article);
+    if (!url) break;
+    const page = await fetchPage(device, article, url, options).catch((error: unknown) => {
+      throw error instanceof Cancelled ? error : new PlainError(`The next page was not added. ${messageOf(error)}`);
+    });
+    // Read again, since sync or the slow details may have changed it meanwhile.
+    article = await readExtraction(device, id);
+    if (article?.nextPageUrl !== url) break;
+    if (isRepeat(article, page)) {
+      await editExtraction(device, id, { fields: { nextPageUrl: null } });
+      break;
+    }
+    visited.add(withoutFragment(url));
+    const goesBack = visited.has(withoutFragment(page.nextPageUrl ?? ''));
+    const edit = joinPage(article, goesBack ? { ...page, nextPageUrl: null } : page);
+    await editExtraction(device, id, edit);
+    article = applyEdit(article, edit);
+    options.onProgress?.(++added);
+  }
+  return added;
+}
