@@ -2,9 +2,15 @@ import { exportText } from '~/lib/export/export-file';
 import { device } from '~/platform/device';
 import { shareFile } from '~/platform/share-file';
 
-const MIME_TYPES = { txt: 'text/plain', md: 'text/markdown', csv: 'text/csv' };
+export const MIME_TYPES = {
+  txt: 'text/plain',
+  md: 'text/markdown',
+  csv: 'text/csv',
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+};
 
-export type TextExtension = keyof typeof MIME_TYPES;
+export type TextExtension = 'txt' | 'md' | 'csv';
 
 /** Writes text to a file named after `title`, and opens the share sheet for it. */
 export async function shareText(title: string, extension: TextExtension, text: string): Promise<void> {

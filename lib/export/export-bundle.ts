@@ -1,0 +1,34 @@
+import { picturesIn, readdressPictures } from '~/lib/article/rewrite';
+import { uniqueNames } from '~/lib/downloads/names';
+import { exportPath } from './export-file';
+import type { ExportedFile, ExportJob } from './export-job';
+import { gatherPictures } from './gather-pictures';
+import { reportAsMarkdown } from './report-markdown';
+import { writeZip } from './zip';
+
+const PICTURES_FOLDER = 'images';
+const FILE_NAME = /([^/]*)\.(\w+)$/;
+
+/** Notes apps differ over escapes in a link, so a name holds nothing that would need one. */
+function linkableStem(stem: string): string {
+  return stem.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '') || 'image';
+}
+
+/** Markdown and its pictures as one ZIP file. A picture that can't be had keeps its web address. */
+export async function exportBundle({ device, extraction, report, gathering }: ExportJob): Promise<ExportedFile> {
+  const addresses = picturesIn(extraction.articleMarkdown);
+  const found = await gatherPictures(device, extraction, addresses, gathering);
+  const nameFor = uniqueNames();
+  const entries = new Map(
+    Array.from(found, ([address, { path }]) => {
+      const [, stem = '', extension = ''] = FILE_NAME.exec(path) ?? [];
+      return [address, { name: `${PICTURES_FOLDER}/${nameFor(linkableStem(stem), extension)}`, path }];
+    }),
+  );
+
+  const path = exportPath(device.platform, report.title, 'zip');
+  const text = readdressPictures(reportAsMarkdown(report), (address) => entries.get(address)?.name);
+  const markdown = { name: `${FILE_NAME.exec(path)?.[1]}.md`, text };
+  await writeZip(device.platform.files, path, [markdown, ...entries.values()], { signal: gathering.signal });
+  return { path, missingPictures: addresses.length - found.size };
+}

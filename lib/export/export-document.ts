@@ -1,0 +1,58 @@
+import { Cancelled, withScope } from '~/lib/async/scope';
+import type { Device } from '~/lib/device';
+import { PlainError } from '~/lib/errors';
+import { explainFullDisk } from '~/lib/storage/database';
+import { readExtraction } from '~/lib/storage/extractions';
+import { TEMP_FOLDER } from '~/lib/storage/paths';
+import { exportBundle } from './export-bundle';
+import { exportText } from './export-file';
+import type { ExportedFile, ExportJob } from './export-job';
+import { exportPdf } from './export-pdf';
+import { describeReport, type Report, type ReportContent } from './report';
+import { reportAsMarkdown } from './report-markdown';
+import { reportAsText } from './report-text';
+
+/** How long a full report waits for the sizes of pictures and sources. */
+const DETAILS_WAIT_MS = 10_000;
+
+function asText(extension: string, write: (report: Report) => string): (job: ExportJob) => Promise<ExportedFile> {
+  return async ({ device, report }) => ({
+    path: await exportText(device.platform, report.title, extension, write(report)),
+    missingPictures: 0,
+  });
+}
+
+const WRITERS = {
+  txt: asText('txt', reportAsText),
+  md: asText('md', reportAsMarkdown),
+  zip: exportBundle,
+  pdf: exportPdf,
+};
+
+export type DocumentFormat = keyof typeof WRITERS;
+
+export interface ExportOptions extends Omit<ExportJob['gathering'], 'folder'> {
+  format: DocumentFormat;
+  content: ReportContent;
+}
+
+/** Writes a stored extraction to a file for sharing. */
+export async function exportDocument(device: Device, id: string, options: ExportOptions): Promise<ExportedFile> {
+  const { format, content, signal, onProgress } = options;
+  const details = content === 'full' && device.live.get(id)?.details;
+  if (details) await withScope(DETAILS_WAIT_MS, signal, (scope) => scope.race(details)).catch(() => undefined);
+  const extraction = await readExtraction(device, id);
+  if (!extraction) throw new PlainError('This result is no longer on the device. Extract the page again.');
+
+  const folder = `${TEMP_FOLDER}/${device.platform.randomId()}`;
+  try {
+    const report = describeReport(extraction, content);
+    const file = await WRITERS[format]({ device, extraction, report, gathering: { folder, signal, onProgress } });
+    if (signal?.aborted) throw new Cancelled();
+    return file;
+  } catch (error) {
+    throw explainFullDisk(error);
+  } finally {
+    await device.platform.files.remove(folder);
+  }
+}

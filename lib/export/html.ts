@@ -1,0 +1,7 @@
+/** Text as it may stand in an element or a quoted attribute. */
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
+}
+
+/** The `data:` address of each picture that could be had, by its own address. */
+export type InlinedPictures = ReadonlyMap<string, string>;

@@ -1,0 +1,95 @@
+// The report as a document for printing, which runs nothing and requests nothing.
+import { formatNumber } from '~/lib/text/format';
+import { articleHtml } from './article-html';
+import { escapeHtml, type InlinedPictures } from './html';
+import { PRINT_STYLE } from './print-style';
+import type { Entry, Passage, Report } from './report';
+import { provenanceOf } from './report-text';
+
+const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
+/** About a dozen pages. */
+const MAX_LISTING_LETTERS = 60_000;
+const MAX_LISTING_LINES = 900;
+
+export interface PrintedPictures {
+  pictures: InlinedPictures;
+  thumbnails: InlinedPictures;
+}
+
+function quiet(text: string): string {
+  return `<p class="quiet" dir="auto">${escapeHtml(text)}</p>`;
+}
+
+function addressHtml(address: string): string {
+  const text = escapeHtml(address);
+  return /^https?:/.test(address) ? `<a href="${text}">${text}</a>` : text;
+}
+
+function entryHtml({ name, details, address, picture }: Entry, pictures: InlinedPictures): string {
+  const data = picture && pictures.get(picture);
+  const thumbnail = picture
+    ? `<div class="thumbnail">${data ? `<img src="${escapeHtml(data)}" alt="">` : ''}</div>`
+    : '';
+  const lines = [
+    `<bdi>${escapeHtml(name)}</bdi> <span class="quiet">${details && `· ${escapeHtml(details)}`}</span>`,
+    ...(address ? [`<span class="quiet">${addressHtml(address)}</span>`] : []),
+  ];
+  return `<div class="entry">${thumbnail}<div>${lines.join('<br>')}</div></div>`;
+}
+
+function listingHtml(code: string): string {
+  const start = code.slice(0, MAX_LISTING_LETTERS).replace(/[\ud800-\udbff]$/, '');
+  const shown = start.split('\n', MAX_LISTING_LINES).join('\n');
+  const notice =
+    `Shortened: these are the first ${formatNumber(shown.length)} of ${formatNumber(code.length)} characters. ` +
+    'The .txt and .md reports have them all.';
+  return `${shown.length < code.length ? quiet(notice) : ''}<pre class="listing">${escapeHtml(shown)}</pre>`;
+}
+
+function passageHtml(passage: Passage, { direction }: Report, { pictures, thumbnails }: PrintedPictures): string {
+  switch (passage.type) {
+    case 'article':
+      return `<article dir="${direction}">${articleHtml(passage.markdown, pictures)}</article>`;
+    case 'remark':
+      return quiet(passage.text);
+    case 'subheading':
+      return `<h3>${escapeHtml(passage.text)}</h3>`;
+    case 'entries':
+      return passage.entries.map((entry) => entryHtml(entry, thumbnails)).join('\n');
+    case 'pairs': {
+      const rows = passage.pairs.map(
+        ({ key, value }) => `<tr><th>${escapeHtml(key)}</th><td dir="auto">${escapeHtml(value)}</td></tr>`,
+      );
+      return `<table class="pairs">${rows.join('\n')}</table>`;
+    }
+    case 'listing':
+      return listingHtml(passage.code);
+  }
+}
+
+export function reportAsHtml(report: Report, pictures: PrintedPictures): string {
+  const title = escapeHtml(report.title);
+  const sections = report.sections.map(({ heading, passages }) => {
+    const body = passages.map((passage) => passageHtml(passage, report, pictures)).join('\n');
+    return `<section>${heading ? `<h2>${heading}</h2>` : ''}${body}</section>`;
+  });
+  // The language picks the right forms of the characters that Chinese and Japanese share.
+  return `<!doctype html>
+<html lang="${escapeHtml(report.language)}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta name="viewport" content="width=device-width">
+<title>${title}</title>
+<style>${PRINT_STYLE}</style>
+</head>
+<body>
+<header>
+<h1 dir="${report.direction}">${title}</h1>
+<p class="quiet">${addressHtml(report.address)}</p>
+${quiet(provenanceOf(report))}
+</header>
+${sections.join('\n')}
+</body>
+</html>`;
+}

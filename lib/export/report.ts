@@ -1,0 +1,128 @@
+// What a shared document says. Each format only decides how that looks.
+import { withoutHeadline } from '~/lib/article/facts';
+import { maskCookies } from '~/lib/http/cookies';
+import { altLabel, shortAddress, sizeLabel } from '~/lib/images/traits';
+import { sourceName } from '~/lib/sources/source-name';
+import { formatKilobytes } from '~/lib/text/format';
+import { META_GROUP_NAMES, type FontItem, type SourceFile } from '~/types/details';
+import type { Extraction } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
+import type { LinkItem } from '~/types/link';
+
+export type ReportContent = 'article' | 'full';
+
+/** One row of a list. */
+export interface Entry {
+  name: string;
+  details: string;
+  address: string | null;
+  /** The address of a picture to show beside it, where the format can. */
+  picture?: string;
+}
+
+export type Passage =
+  | { type: 'article'; text: string; markdown: string }
+  | { type: 'remark'; text: string }
+  | { type: 'subheading'; text: string }
+  | { type: 'entries'; entries: Entry[] }
+  | { type: 'pairs'; pairs: { key: string; value: string }[] }
+  | { type: 'listing'; code: string; language: string };
+
+export interface Section {
+  /** Null when the article is all there is. */
+  heading: string | null;
+  passages: Passage[];
+}
+
+export interface Report {
+  title: string;
+  address: string;
+  author: string | null;
+  /** In ISO 8601, as `fetched` is. */
+  date: string | null;
+  fetched: string;
+  language: string;
+  direction: Extraction['direction'];
+  sections: Section[];
+}
+
+const remark = (text: string): Passage => ({ type: 'remark', text });
+const subheading = (text: string): Passage => ({ type: 'subheading', text });
+const detailsOf = (...details: (string | null | false)[]): string => details.filter(Boolean).join(' · ');
+
+function listOf(entries: Entry[], ifEmpty: string): Passage {
+  return entries.length ? { type: 'entries', entries } : remark(ifEmpty);
+}
+
+function imageEntry(image: ImageItem): Entry {
+  const details = detailsOf(sizeLabel(image), image.format, image.inArticle && 'in the article');
+  return { name: altLabel(image), details, address: shortAddress(image.src), picture: image.src };
+}
+
+function linkEntry({ text, href, type, rel, count }: LinkItem): Entry {
+  const details = detailsOf(type !== 'web' && type, rel && `rel ${rel}`, count > 1 && `${count} times`);
+  return { name: text || 'No text', details, address: shortAddress(href) };
+}
+
+function fontEntry({ family, weight, style, format, sourceUrl }: FontItem): Entry {
+  const address = sourceUrl && shortAddress(sourceUrl);
+  return { name: family, details: detailsOf(`Weight ${weight}`, style, format), address };
+}
+
+function sourceEntry(source: SourceFile): Entry {
+  const { kind, sizeBytes, url } = source;
+  const size = sizeBytes === null ? 'Size unknown' : formatKilobytes(sizeBytes);
+  return { name: sourceName(source), details: detailsOf(kind.toUpperCase(), size), address: url && shortAddress(url) };
+}
+
+function articlePassages({ articleFound, articleText, articleMarkdown, nextPageUrl }: Extraction): Passage[] {
+  return [
+    ...(articleFound ? [] : [remark('No main article found. This is all the text on the page.')]),
+    { type: 'article', text: withoutHeadline(articleText), markdown: withoutHeadline(articleMarkdown) },
+    ...(nextPageUrl ? [remark(`The article continues at ${nextPageUrl}`)] : []),
+  ];
+}
+
+function linkPassages(links: LinkItem[]): Passage[] {
+  return ['Internal', 'External'].flatMap((side) => {
+    const entries = links.filter(({ internal }) => internal === (side === 'Internal')).map(linkEntry);
+    return [subheading(`${side} (${entries.length})`), listOf(entries, 'None.')];
+  });
+}
+
+function metaPassages({ meta }: Extraction): Passage[] {
+  return Object.entries(META_GROUP_NAMES).flatMap(([name, heading]): Passage[] => {
+    const pairs = meta.filter(({ group }) => group === name);
+    return pairs.length ? [subheading(heading), { type: 'pairs', pairs }] : [];
+  });
+}
+
+function allSections(extraction: Extraction): Section[] {
+  const { images, links, fonts, sources, statusCode, headers, html } = extraction;
+  const pairs = maskCookies(headers).map(({ name, value }) => ({ key: name, value }));
+  const sections: Record<string, Passage[]> = {
+    Article: articlePassages(extraction),
+    Images: [listOf(images.map(imageEntry), 'No images.')],
+    Links: linkPassages(links),
+    Fonts: [listOf(fonts.map(fontEntry), 'No web fonts.')],
+    Sources: [listOf(sources.map(sourceEntry), 'No stylesheets or scripts.')],
+    Metadata: metaPassages(extraction),
+    Headers: [remark(`Response with status ${statusCode}.`), { type: 'pairs', pairs }],
+    HTML: [{ type: 'listing', code: html, language: 'html' }],
+  };
+  return Object.entries(sections).map(([heading, passages]) => ({ heading, passages }));
+}
+
+export function describeReport(extraction: Extraction, content: ReportContent): Report {
+  const { title, finalUrl, author, publishedAt, fetchedAt, meta, direction } = extraction;
+  return {
+    title,
+    address: finalUrl,
+    author,
+    date: publishedAt,
+    fetched: fetchedAt,
+    language: meta.find(({ group, key }) => group === 'property' && key === 'language')?.value ?? '',
+    direction,
+    sections: content === 'full' ? allSections(extraction) : [{ heading: null, passages: articlePassages(extraction) }],
+  };
+}
