@@ -1,0 +1,75 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { CODE_LENGTH, CODE_MINUTES, type PairedDevice } from '~/types/sync-pairing';
+import type { Database } from './database';
+import { refusal } from './failures';
+import { devices, libraries, pairingCodes, server } from './schema';
+import { hashOf, newSecret } from './secrets';
+
+const MINUTE_MS = 60_000;
+/** For the whole server, since behind a proxy every request comes from one address. */
+const WRONG_GUESSES_A_MINUTE = 10;
+
+/**
+ * Pairs a device with the library that `findLibrary` names, and returns the device's id. If it names none, that is a
+ * wrong guess. The server's row is locked meanwhile, so that guesses made at once, on any instance, all count.
+ */
+async function admit(
+  db: Database,
+  name: string,
+  wrongGuess: string,
+  findLibrary: (tx: Database, setupKeyHash: string) => Promise<{ id: string }[]>,
+): Promise<string> {
+  const device = await db.transaction(async (tx) => {
+    const [row] = await tx.select().from(server).for('update');
+    const now = Date.now();
+    const isNewMinute = Math.abs(now - row!.guessesCountedFrom) >= MINUTE_MS;
+    if (!isNewMinute && row!.wrongGuesses >= WRONG_GUESSES_A_MINUTE) {
+      throw refusal(429, 'Too many wrong keys or codes were tried. Wait a minute, then try again.');
+    }
+    const [library] = await findLibrary(tx, row!.setupKeyHash);
+    if (library)
+      return (await tx.insert(devices).values({ libraryId: library.id, name, pairedAt: now }).returning())[0];
+    await tx
+      .update(server)
+      .set(isNewMinute ? { wrongGuesses: 1, guessesCountedFrom: now } : { wrongGuesses: row!.wrongGuesses + 1 });
+    return null;
+  });
+  if (!device) throw refusal(403, wrongGuess);
+  return device.id;
+}
+
+export function createLibrary(db: Database, setupKey: string, deviceName: string): Promise<string> {
+  return admit(db, deviceName, 'That is not this server’s set-up key.', async (tx, setupKeyHash) =>
+    hashOf(setupKey) === setupKeyHash ? tx.insert(libraries).values({ createdAt: Date.now() }).returning() : [],
+  );
+}
+
+export function joinLibrary(db: Database, code: string, deviceName: string): Promise<string> {
+  return admit(db, deviceName, 'That code is wrong, used or expired. Get a new one on a paired device.', (tx) =>
+    tx
+      .delete(pairingCodes)
+      .where(and(eq(pairingCodes.codeHash, hashOf(code)), gt(pairingCodes.expiresAt, Date.now())))
+      .returning({ id: pairingCodes.libraryId }),
+  );
+}
+
+/** Replaces the library's pairing code. It ends early if the device that made it is unpaired. */
+export async function newPairingCode(db: Database, libraryId: string, madeBy: string | null): Promise<string> {
+  const code = newSecret(CODE_LENGTH);
+  const values = { madeBy, codeHash: hashOf(code), expiresAt: Date.now() + CODE_MINUTES * MINUTE_MS };
+  await db
+    .insert(pairingCodes)
+    .values({ libraryId, ...values })
+    .onConflictDoUpdate({ target: pairingCodes.libraryId, set: values });
+  return code;
+}
+
+export async function listDevices(db: Database, libraryId: string): Promise<PairedDevice[]> {
+  const rows = await db.select().from(devices).where(eq(devices.libraryId, libraryId)).orderBy(devices.pairedAt);
+  return rows.map(({ id, name, pairedAt }) => ({ id, name, pairedAt: new Date(pairedAt).toISOString() }));
+}
+
+/** The library's records stay, even if this was its last device. */
+export async function removeDevice(db: Database, libraryId: string, id: string): Promise<void> {
+  await db.delete(devices).where(and(eq(devices.libraryId, libraryId), eq(devices.id, id)));
+}
