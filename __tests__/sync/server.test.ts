@@ -1,0 +1,95 @@
+// The server as its operator meets it.
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { readConfig } from '~/server/config';
+import { openPhone, pairedPhones, syncInTurn } from './support/phone';
+import { startServerProcess } from './support/server-process';
+import { administer, newDatabase, POSTGRES_URL, startService } from './support/service';
+
+let service;
+beforeAll(async () => (service = await startService()));
+afterAll(() => service.stop());
+
+test('it needs no settings, and listens on loopback unless told otherwise', () => {
+  expect(readConfig({ HOST: ' ', PORT: '' }, [])).toMatchObject({
+    host: '127.0.0.1',
+    port: 8787,
+    databaseUrl: undefined,
+  });
+  expect(readConfig({ DATA_DIR: 'here', INIT_CWD: '/srv' }, []).dataFolder).toBe('/srv/here');
+  expect(() => readConfig({ PORT: 'eighty' }, [])).toThrow('PORT');
+  expect(() => readConfig({ DATABASE_URL: 'mysql://db' }, [])).toThrow('DATABASE_URL: Must begin with postgres://');
+});
+
+test('at the first start, one instance prints the set-up key, and all are healthy', async () => {
+  expect(service.output().match(/Set-up key: (\w{4}-){4}\w{4}\n/g)).toHaveLength(1);
+  for (const { url } of service.instances) {
+    expect(url).toMatch('http://127.0.0.1:');
+    expect(await (await fetch(`${url}health`)).json()).toEqual({ status: 'ok' });
+  }
+});
+
+if (POSTGRES_URL) {
+  test('it carries on after PostgreSQL has dropped its connections', async () => {
+    const name = new URL(service.database.DATABASE_URL).pathname.slice(1);
+    await administer(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '${name}'`);
+    for (const { url } of service.instances) {
+      await fetch(`${url}health`);
+      expect((await fetch(`${url}health`)).status).toBe(200);
+    }
+  });
+} else {
+  test('a second server on the same folder is refused', async () => {
+    await expect(startServerProcess(service.database)).rejects.toThrow(/Exit status 1: .*Another server is using/);
+  });
+}
+
+test('a stop lets a request finish, and the operator can get a new key and a way back into a library', async () => {
+  const [lost] = await pairedPhones(service, 1);
+  await lost.save({ title: 'Backed up' });
+  await lost.sync();
+
+  const { url } = service.instances[0];
+  const authorization = `Bearer ${await lost.secrets.getItem('sync-token')}`;
+  const body = '{"records":[]}';
+  const headers = { authorization, expect: '100-continue', 'content-length': body.length };
+  const unfinished = request(`${url}sync`, { method: 'POST', headers, agent: false });
+  await once(unfinished, 'continue');
+  const stopped = service.stop();
+  while (await fetch(`${url}health`).catch(() => false)) await sleep(10);
+  expect((await once(unfinished.end(body), 'response'))[0].resume().statusCode).toBe(200);
+  expect(new Set(await stopped)).toEqual(new Set([0]));
+
+  const instance = await startServerProcess(service.database, ['--new-setup-key', '--pairing-codes']);
+  service.instances = [instance];
+  const replacement = openPhone(service);
+  await expect(replacement.pair({ setupKey: service.setupKey })).rejects.toThrow('set-up key');
+  service.setupKey = instance.setupKey;
+  await replacement.pair({ code: /(\S+) {2}1 item, library made/.exec(instance.output())[1] });
+  await replacement.sync();
+  expect(await replacement.titles()).toEqual(['Backed up']);
+});
+
+test('after a restore from a backup, the devices put back what the server lost', async () => {
+  const [phone, tablet, away] = await pairedPhones(service, 3);
+  const doomed = await phone.save({ title: 'Deleted after the backup' });
+  await syncInTurn(phone, tablet, away);
+  await service.stop();
+  const backup = await newDatabase(service.database);
+  await service.start();
+  expect(service.output()).not.toMatch(service.setupKey);
+
+  await phone.delete(doomed.id);
+  await phone.save({ title: 'Saved after the backup' });
+  await syncInTurn(phone, tablet);
+  await service.stop();
+  service.database = backup;
+  await service.start();
+
+  await away.save({ title: 'Saved after the restore' });
+  await syncInTurn(away, tablet, away, phone);
+  for (const { titles } of [phone, tablet, away]) {
+    expect(await titles()).toEqual(['Saved after the backup', 'Saved after the restore']);
+  }
+});

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { cpSync } from 'node:fs';
+import { Client } from 'pg';
+import { tempFolder } from '../../support/temp-folder';
+import { startServerProcess } from './server-process';
+
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+/** What devices take for the service's address. Nothing listens there: `route` picks an instance for each request. */
+export const SERVICE_URL = 'http://127.0.0.1:1/';
+
+export async function administer(statement) {
+  const client = new Client(POSTGRES_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** The server's settings for a new database, empty or a copy of another. */
+export async function newDatabase(original?) {
+  if (!POSTGRES_URL) {
+    const folder = tempFolder();
+    if (original) cpSync(original.DATA_DIR, folder, { recursive: true });
+    return { DATA_DIR: folder };
+  }
+  const name = `sync_${randomUUID().replaceAll('-', '')}`;
+  const template = original ? new URL(original.DATABASE_URL).pathname.slice(1) : 'template0';
+  await administer(`CREATE DATABASE ${name} TEMPLATE ${template}`);
+  return { DATABASE_URL: new URL(name, POSTGRES_URL).href };
+}
+
+/** The real server: two instances that take requests in turn on PostgreSQL, or else one on PGlite. */
+export async function startService() {
+  let turn = 0;
+  const service = {
+    database: await newDatabase(),
+    instances: [],
+    setupKey: '',
+    async start() {
+      const starts = Array.from({ length: POSTGRES_URL ? 2 : 1 }, () => startServerProcess(service.database));
+      service.instances = await Promise.all(starts);
+      service.setupKey = service.instances.find(({ setupKey }) => setupKey)?.setupKey ?? service.setupKey;
+    },
+    stop: (signal?) => Promise.all(service.instances.map((instance) => instance.stop(signal))),
+    setClock: (aheadMs) => Promise.all(service.instances.map((instance) => instance.probe(aheadMs))),
+    output: () => service.instances.map((instance) => instance.output()).join(''),
+    route: (url) => url.replace(SERVICE_URL, service.instances[turn++ % service.instances.length].url),
+
+    /** A request with no client in between. A string body is sent as it is. */
+    async ask(method, path, { token = undefined, body = undefined } = {}) {
+      const response = await fetch(service.route(SERVICE_URL + path), {
+        method,
+        headers: token ? { authorization: `Bearer ${token}` } : {},
+        body: typeof body === 'string' ? body : JSON.stringify(body),
+      });
+      return { status: response.status, headers: response.headers, body: JSON.parse(await response.text()) };
+    },
+    newLibrary: async () => (await service.ask('POST', 'libraries', { body: { setupKey: service.setupKey } })).body,
+    newCode: async ({ token }) => (await service.ask('POST', 'codes', { token })).body.code,
+    join: async (member) =>
+      (await service.ask('POST', 'devices', { body: { code: await service.newCode(member) } })).body,
+  };
+  await service.start();
+  return service;
+}
