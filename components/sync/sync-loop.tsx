@@ -1,3 +1,41 @@
-export function SyncLoop(): null {
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { device } from '~/platform/device';
+import { useIsOffline } from '~/platform/network';
+import { useSettings } from '~/stores/settings';
+import { stopSync, syncIfChanged, syncQuery, wakeSync } from '~/stores/sync';
+
+const POLL_MS = 60_000;
+/** Edits come in bursts, and each push carries the whole item. */
+const AFTER_CHANGE_MS = 2000;
+
+function Running(): null {
+  useQuery({
+    ...syncQuery,
+    refetchInterval: ({ state }) => (state.data?.changedMeanwhile ? AFTER_CHANGE_MS : POLL_MS),
+    notifyOnChangeProps: [],
+  });
+  useEffect(() => () => void stopSync(), []);
+
+  // If storage fails here, the next poll meets the same failure and shows it.
+  const onChange = useDebouncedCallback(() => void syncIfChanged().catch(() => undefined), AFTER_CHANGE_MS);
+  useEffect(() => device.onChange(onChange), [onChange]);
+
+  const isOffline = useIsOffline();
+  useEffect(() => {
+    if (!isOffline) void wakeSync();
+  }, [isOffline]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void wakeSync());
+    return () => subscription.remove();
+  }, []);
   return null;
+}
+
+/** While sync is on: syncs at the start, after a change, on coming back to the app or online, and every minute. */
+export function SyncLoop(): ReactNode {
+  return useSettings((settings) => settings.syncEnabled) ? <Running /> : null;
 }

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { formatDateTime } from '~/lib/text/format';
+import { unpairOtherDevice, usePairedDevices } from '~/stores/use-paired-devices';
+import type { PairedDevice } from '~/types/sync-pairing';
+import { SettingRow } from '../settings/setting-row';
+import { Badge } from '../ui/badge';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { ServerReply } from './server-reply';
+import { UnpairDialog } from './unpair-dialog';
+
+export function DevicesDialog({ ownId, onClose }: { ownId: string; onClose(): void }): ReactElement {
+  const query = usePairedDevices();
+  const [chosen, setChosen] = useState<PairedDevice | null>(null);
+
+  if (chosen) {
+    return (
+      <UnpairDialog name={chosen.name} unpair={() => unpairOtherDevice(chosen.id)} onClose={() => setChosen(null)} />
+    );
+  }
+  return (
+    <Dialog title="Devices" description="Unpair any that you have lost or given away." onClose={onClose}>
+      <ServerReply query={query}>
+        {(devices) =>
+          devices.map((paired) => (
+            <SettingRow
+              key={paired.id}
+              label={paired.name}
+              description={`Paired ${formatDateTime(paired.pairedAt)}`}
+              control={
+                paired.id === ownId ? (
+                  <Badge label="This device" />
+                ) : (
+                  <Button
+                    label="Unpair"
+                    aria-label={`Unpair ${paired.name}`}
+                    variant="outline"
+                    size="small"
+                    onPress={() => setChosen(paired)}
+                  />
+                )
+              }
+            />
+          ))
+        }
+      </ServerReply>
+    </Dialog>
+  );
+}

@@ -1,0 +1,112 @@
+import { useMutation } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Server from 'lucide-react-native/icons/server';
+import { useState, type ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { validateServerAddress } from '~/lib/sync/server-address';
+import { pairThisDevice } from '~/stores/sync';
+import { codeSchema, setupKeySchema } from '~/types/sync-pairing';
+import { Alert } from '../ui/alert';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Input } from '../ui/input';
+import { Segmented } from '../ui/segmented';
+import { Text } from '../ui/text';
+
+const WAYS = {
+  create: {
+    field: 'Set-up key',
+    schema: setupKeySchema,
+    help: 'The server prints it at its first start.',
+    action: 'Create library',
+  },
+  join: {
+    field: 'Pairing code',
+    schema: codeSchema,
+    help: 'On a paired device, open Settings and tap Add a device.',
+    action: 'Join library',
+  },
+};
+
+export interface Draft {
+  way: keyof typeof WAYS;
+  address: string;
+  secret: string;
+}
+
+export const EMPTY_DRAFT: Draft = { way: 'create', address: '', secret: '' };
+
+const CHOICES: { value: Draft['way']; label: string }[] = [
+  { value: 'create', label: 'First device' },
+  { value: 'join', label: 'I have a code' },
+];
+
+export interface PairDialogProps {
+  /** Kept by the caller, so that a stray tap outside the dialog loses nothing that was typed. */
+  draft: Draft;
+  onChange(draft: Draft): void;
+  onClose(): void;
+}
+
+export function PairDialog({ draft, onChange, onClose }: PairDialogProps): ReactElement {
+  const way = WAYS[draft.way];
+  const [errors, setErrors] = useState<{ address?: string; secret?: string }>({});
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: pairThisDevice,
+    onSuccess() {
+      toast.success('This device is paired');
+      onChange(EMPTY_DRAFT);
+      onClose();
+    },
+  });
+
+  function change(values: Partial<Draft>): void {
+    onChange({ ...draft, ...values });
+    setErrors({});
+  }
+
+  function submit(): void {
+    const address = validateServerAddress(draft.address);
+    const secret = way.schema.safeParse(draft.secret);
+    setErrors({ address: address.error, secret: secret.error?.issues[0]?.message });
+    if (address.error !== undefined || !secret.success || isPending) return;
+    const proof = draft.way === 'join' ? { code: secret.data } : { setupKey: secret.data };
+    mutate({ serverUrl: address.url, deviceName: Constants.deviceName ?? '', proof });
+  }
+
+  return (
+    <Dialog
+      title="Set up sync"
+      description="The items saved here are sent to your server and shared with every paired device."
+      onClose={onClose}
+    >
+      <Segmented label="How to pair" choices={CHOICES} value={draft.way} onChange={(way) => change({ way })} />
+      <Input
+        label="Server address"
+        placeholder="sync.example.org"
+        icon={Server}
+        inputMode="url"
+        value={draft.address}
+        error={errors.address}
+        onChangeText={(address) => change({ address })}
+        onSubmitEditing={submit}
+      />
+      <Input
+        label={way.field}
+        icon={KeyRound}
+        autoCapitalize="characters"
+        autoComplete="off"
+        enterKeyHint="go"
+        value={draft.secret}
+        error={errors.secret}
+        onChangeText={(secret) => change({ secret })}
+        onSubmitEditing={submit}
+      />
+      <Text variant="detail">{way.help}</Text>
+      {error ? <Alert icon={CloudAlert} tone="destructive" title="Could not pair" description={error.message} /> : null}
+      <Button label={way.action} busy={isPending} onPress={submit} />
+    </Dialog>
+  );
+}
