@@ -12,7 +12,6 @@ export interface Enqueued {
   merged: number;
   /** Addresses that did not fit. */
   leftOut: number;
-  leftOutUrls: string[];
 }
 
 /** Runs one transaction on the queue, and announces it. */
@@ -23,7 +22,7 @@ export async function changeQueue<T>(device: Device, work: (sql: Sql) => Promise
 }
 
 /** Adds validated addresses to the end of the batch queue. */
-export function enqueue(device: Device, urls: string[]): Promise<Enqueued> {
+export function enqueue(device: Device, urls: string[]): Promise<Enqueued & { leftOutUrls: string[] }> {
   return changeQueue(device, async (sql) => {
     const queued = new Set((await sql.query<{ url: string }>('SELECT url FROM batch_jobs')).map(({ url }) => url));
     const fresh = [...new Set(urls)].filter((url) => !queued.has(url));
