@@ -1,24 +1,27 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Page } from 'playwright-core';
 import { startHost } from '~/desktop/host/server';
 import { launchChromium } from '~/desktop/services/chromium';
-import { loopbackOnly } from './network';
+import type { Biometrics } from '~/types/biometrics';
+import { loopbackOnly, type MappedHosts } from './network';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
 
-/**
- * A fresh install of the app: the desktop host with an empty data folder, and its web build open in a browser.
- * `hosts` is for `loopbackOnly`. `beforeLoad` gets the page before the app starts in it.
- */
-export async function openApp({
-  viewport = PHONE,
-  colorScheme = 'light',
-  hosts = {},
-  beforeLoad = undefined,
-  biometrics = undefined,
-} = {}) {
+interface AppOptions {
+  viewport?: typeof PHONE;
+  colorScheme?: 'light' | 'dark';
+  hosts?: MappedHosts;
+  biometrics?: Biometrics;
+  /** Gets the page before the app starts in it, and the folder in which the app will look for its library. */
+  beforeLoad?(page: Page, dataFolder: string): unknown;
+}
+
+/** A fresh install of the app: the desktop host with an empty data folder, and its web build open in a browser. */
+export async function openApp(options: AppOptions = {}) {
+  const { viewport = PHONE, colorScheme = 'light', hosts, beforeLoad, biometrics } = options;
   const dataFolder = mkdtempSync(join(tmpdir(), 'page-extractor-'));
   const network = loopbackOnly(hosts);
   const host = await startHost({ projectFolder: process.cwd(), dataFolder, network, biometrics });
@@ -26,13 +29,13 @@ export async function openApp({
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await browser.newPage({ viewport, colorScheme, permissions, deviceScaleFactor: 2 });
   page.setDefaultTimeout(45_000);
-  const pageErrors = [];
+  const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.message));
-  await beforeLoad?.(page);
+  await beforeLoad?.(page, dataFolder);
   await page.goto(host.appUrl);
 
   // Screens underneath stay mounted, so only what can be seen counts.
-  const byRole = (role) => (name) =>
+  const byRole = (role: Parameters<Page['getByRole']>[0]) => (name: string | RegExp) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).filter({ visible: true });
   const app = {
     page,
@@ -42,21 +45,21 @@ export async function openApp({
     button: byRole('button'),
     radio: byRole('radio'),
     field: byRole('textbox'),
-    text: (text) => page.getByText(text).filter({ visible: true }),
+    text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
     /** Opens one of the four tabs, or a section of a Result. */
-    openTab: (name) => byRole('tab')(new RegExp(`^${name}`)).click(),
-    clipboard: () => page.evaluate('navigator.clipboard.readText()'),
-    async submit(address) {
+    openTab: (name: string) => byRole('tab')(new RegExp(`^${name}`)).click(),
+    clipboard: () => page.evaluate<string>('navigator.clipboard.readText()'),
+    async submit(address: string) {
       await app.field('Web address').fill(address);
       await app.button('Extract').click();
     },
     /** Extracts from the Extract tab, and waits for the final result. */
-    async extract(address) {
+    async extract(address: string) {
       await app.submit(address);
       await byRole('tab')(/^Links \d/).waitFor();
     },
     /** What the browser says of the network. Playwright's own switch would also cut the line to the host. */
-    setOffline: (offline) =>
+    setOffline: (offline: boolean) =>
       page.evaluate(`Object.defineProperty(navigator, 'onLine', { value: ${!offline}, configurable: true });
         dispatchEvent(new Event('${offline ? 'offline' : 'online'}'))`),
     async close() {

@@ -10,7 +10,7 @@ import { openWebView, phoneUserAgent } from './web-views';
 /** Where requests go. Tests use it to keep everything on loopback. */
 export interface NetworkOptions {
   chromiumFlags?: string[];
-  fetch?: typeof fetch;
+  fetch?: Parameters<typeof adaptFetch>[0];
 }
 
 export interface DesktopBrowser extends Browser {
