@@ -1,4 +1,4 @@
-import { TEMP_FOLDER } from '~/lib/storage/paths';
+import { tempFolderFor } from '~/lib/storage/paths';
 import type { Files } from '~/types/platform';
 import { uniqueNames, type NameGiver } from './names';
 
@@ -14,7 +14,7 @@ export interface DownloadFolder {
 export function downloadFolder(files: Files, path: string): DownloadFolder {
   let names: Promise<NameGiver> | undefined;
   return {
-    tempPath: TEMP_FOLDER,
+    tempPath: tempFolderFor(path),
     async keep(from, stem, extension) {
       names ??= files.list(path).then((entries) => uniqueNames(entries.map(({ name }) => name)));
       const to = `${path}/${(await names)(stem, extension)}`;
