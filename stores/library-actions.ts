@@ -1,3 +1,4 @@
+import { downloadAssets } from '~/lib/downloads/download-assets';
 import { fetchDueFiles } from '~/lib/library/offline-files';
 import { saveToLibrary } from '~/lib/library/save';
 import { device } from '~/platform/device';
@@ -13,6 +14,9 @@ export function startDueDownloads(id: string): void {
 /** Saves a result and starts its downloads, if the settings ask for them. Resolves once its text is safe. */
 export async function saveResult(id: string): Promise<void> {
   await whenStored(id);
-  await saveToLibrary(device, id, { downloadFiles: useSettings.getState().autoDownloadImages });
-  startDueDownloads(id);
+  const downloadFiles = useSettings.getState().autoDownloadImages;
+  await saveToLibrary(device, id, { downloadFiles });
+  if (downloadFiles) startDueDownloads(id);
+  // A saved item shows only a favicon that is on the device.
+  else downloadAssets(device, id, { favicon: true }).catch(() => undefined);
 }

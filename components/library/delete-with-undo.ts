@@ -1,6 +1,7 @@
 import { toast } from 'sonner-native';
 import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
 import { device } from '~/platform/device';
+import { clearPictureCaches } from '~/platform/picture-cache';
 import { showFailure } from '../ui/toasts';
 
 const UNDO_MS = 5000;
@@ -19,5 +20,7 @@ export async function deleteWithUndo(id: string): Promise<void> {
     restoreItem(device, id).catch(showFailure);
   }
 
-  const toastId = toast('Page deleted', { duration: UNDO_MS, action: { label: 'Undo', onClick: undo } });
+  const toastId = toast.success('Page deleted', { duration: UNDO_MS, action: { label: 'Undo', onClick: undo } });
+  // At once, since the app may not live until the delete is final.
+  await clearPictureCaches();
 }

@@ -24,7 +24,7 @@ export interface OfflineFilesDialogProps {
 }
 
 export function describeProgress({ done, total }: DownloadProgress): string {
-  return total ? `Downloading ${formatNumber(done)} of ${formatNumber(total)}` : 'Downloading';
+  return `${formatNumber(done)} of ${formatNumber(total)}`;
 }
 
 function describeCounts({ downloaded, missing }: FileCounts): string {
@@ -45,7 +45,7 @@ export function OfflineFilesDialog({ page, counts, progress, onClose }: OfflineF
     <Dialog title="Offline files" description={describeCounts(counts)} onClose={onClose}>
       {progress ? (
         <>
-          <Text variant="label">{describeProgress(progress)}</Text>
+          <Text variant="label">{progress.total ? `Downloading: ${describeProgress(progress)}` : 'Preparing'}</Text>
           <Progress label="Downloads" fraction={progress.done / progress.total} />
           <Button label="Stop" variant="outline" onPress={() => stopForGood(page.id).catch(showFailure)} />
         </>
@@ -56,7 +56,7 @@ export function OfflineFilesDialog({ page, counts, progress, onClose }: OfflineF
               key={reason}
               icon={TriangleAlert}
               tone="warning"
-              title={formatCount(count, 'file')}
+              title={`${formatCount(count, 'file')} not downloaded`}
               description={reason}
             />
           ))}

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { countFiles } from '~/lib/library/offline-files';
@@ -25,8 +26,11 @@ export function OfflineFiles({ extraction }: { extraction: Extraction }): ReactE
         className="-my-2.5 min-h-11 shrink flex-row flex-wrap items-center gap-1 py-2.5 active:opacity-60"
         onPress={() => setOpen(true)}
       >
-        <Badge label={formatCount(counts.downloaded, 'asset')} />
-        {progress ? <Badge label={describeProgress(progress)} tone="primary" /> : null}
+        {progress?.total ? (
+          <Badge label={describeProgress(progress)} icon={Download} tone="primary" />
+        ) : (
+          <Badge label={formatCount(counts.downloaded, 'asset')} icon={progress && Download} />
+        )}
         {counts.missing && !progress ? (
           <Badge
             label={`${formatNumber(counts.missing)} not downloaded`}

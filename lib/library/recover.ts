@@ -3,12 +3,7 @@ import { emptyLog, shrinkDatabase } from '~/lib/storage/database';
 import { itemFolder, ITEMS_FOLDER, TEMP_FOLDER, tempFolderFor } from '~/lib/storage/paths';
 import type { Sql } from '~/types/platform';
 import { finishDelete } from './delete';
-
-/** The paths that the rows of the extraction with this id point to. */
-const recordedPaths = (id: string): string => `
-  SELECT local_path AS path FROM images WHERE extraction_id = ${id} AND local_path IS NOT NULL
-  UNION ALL SELECT local_path FROM sources WHERE extraction_id = ${id} AND local_path IS NOT NULL
-  UNION ALL SELECT favicon_path FROM extractions WHERE id = ${id} AND favicon_path IS NOT NULL`;
+import { recordedPaths } from './recorded-paths';
 
 async function namesIn({ platform }: Device, folder: string): Promise<string[]> {
   return (await platform.files.list(folder)).map(({ name }) => name);
@@ -45,12 +40,10 @@ async function finishDeletes(device: Device): Promise<void> {
   for (const { id } of hidden) await finishDelete(device, id);
 }
 
-/** Drops the copies of deleted text that a kill can leave in the log or, after "Delete all data", in free pages. */
+/** Drops the copies of deleted text that a kill can leave in the log or, after "Delete all data", in the file. */
 async function dropDeletedText(sql: Sql): Promise<void> {
-  const emptied = await sql.query(
-    'SELECT 1 FROM pragma_freelist_count WHERE freelist_count > 0 AND NOT EXISTS (SELECT 1 FROM extractions)',
-  );
-  await (emptied.length ? shrinkDatabase(sql) : emptyLog(sql));
+  const anyLeft = await sql.query('SELECT 1 FROM extractions LIMIT 1');
+  await (anyLeft.length ? emptyLog(sql) : shrinkDatabase(sql));
 }
 
 /** Finishes or clears whatever the last run of the app left half done. It runs once at each start, before all else. */

@@ -3,6 +3,9 @@ import type { Device } from '~/lib/device';
 import { cancelDownloads } from '~/lib/downloads/jobs';
 import { resetDatabase, shrinkDatabase } from '~/lib/storage/database';
 import { ITEMS_FOLDER, TEMP_FOLDER } from '~/lib/storage/paths';
+import { recordedPaths } from './recorded-paths';
+
+const CLEARED = 'Downloaded files were cleared in Settings.';
 
 /** The bytes of all downloaded files. */
 export function storageUsed(device: Device): Promise<number> {
@@ -12,12 +15,17 @@ export function storageUsed(device: Device): Promise<number> {
 /** Removes every downloaded file. The items stay, and fetch nothing until the user asks. */
 export async function clearDownloadedFiles(device: Device): Promise<void> {
   await cancelDownloads(device);
-  await device.db.transaction((sql) =>
-    sql.exec(`
-      UPDATE images SET local_path = NULL WHERE local_path IS NOT NULL;
-      UPDATE sources SET local_path = NULL WHERE local_path IS NOT NULL;
-      UPDATE extractions SET favicon_path = NULL, files_due = 0 WHERE favicon_path IS NOT NULL OR files_due = 1`),
-  );
+  await device.db.transaction(async (sql) => {
+    await sql.exec(
+      `UPDATE extractions SET favicon_path = NULL, files_due = 0 WHERE EXISTS (${recordedPaths('extractions.id')})`,
+    );
+    // With a reason on its row, a picture is not fetched to be shown either.
+    for (const table of ['images', 'sources']) {
+      await sql.query(`UPDATE ${table} SET local_path = NULL, download_error = ? WHERE local_path IS NOT NULL`, [
+        CLEARED,
+      ]);
+    }
+  });
   try {
     await device.platform.files.remove(ITEMS_FOLDER);
   } finally {

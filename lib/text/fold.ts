@@ -32,6 +32,8 @@ const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g')
 
 /** Text as a search compares it: without case or accents, in any script. */
 export function foldText(text: string): string {
+  // Normalising is a native call on phones, and most addresses and link texts don't need it.
+  if (!/[^\0-\x7f]/.test(text)) return text.toLowerCase();
   return (
     text
       .normalize('NFKD')
