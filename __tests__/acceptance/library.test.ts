@@ -1,0 +1,211 @@
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { openSqlite } from '~/desktop/services/sql';
+import { articlePage } from '../factories/page';
+import { openApp } from '../support/app';
+import { databaseHolds, filesIn, STYLESHEET } from '../support/library';
+import { png, startSite } from '../support/site';
+
+const EMPTY = 'No saved pages yet. Extract a page and tap Save.';
+const ORCHARD = 'Notes from the orchard';
+const TIDES = 'A year of tides';
+
+const ORCHARD_PAGE = articlePage('<img src="/pear.png" alt="A ripe pear"><img src="/pixel-1x1.png" alt="">', {
+  head: `<meta name="description" content="Ninety years of harvests"><link rel="stylesheet" href="/site.css">
+    <style>@font-face { font-family: "Field Serif"; src: url(/field.woff2) }</style>`,
+});
+const TIDES_PAGE = articlePage('<p>The estuary empties twice a day, and the barnacles close.</p>', { headline: TIDES });
+const PEAR = { type: 'image/png', body: png(320, 200) };
+
+let site;
+let app;
+beforeEach(async () => {
+  site = await startSite({ ...STYLESHEET, '/orchard': ORCHARD_PAGE, '/tides': TIDES_PAGE, '/pear.png': PEAR });
+  app = await openApp();
+});
+afterEach(async () => {
+  await app.close();
+  await site.close();
+  expect(app.pageErrors).toEqual([]);
+});
+
+const row = (title) => app.button(new RegExp(`^${title}`));
+const gone = (locator) => locator.waitFor({ state: 'hidden' });
+const downloads = () => filesIn(app.dataFolder).filter((path) => path.startsWith('items'));
+
+async function save(address, assets) {
+  await app.extract(address);
+  await app.button('Save to Library').click();
+  await app.text(assets).waitFor();
+  await app.button('Back').click();
+}
+
+async function openLibrary() {
+  await app.openTab('Library');
+  await app.field('Search the library').waitFor();
+}
+
+async function swipe(title) {
+  const { x, y, width } = await row(title).boundingBox();
+  await app.page.mouse.move(x + width - 70, y + 30);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 10, y + 30, { steps: 12 });
+  await app.page.mouse.up();
+}
+
+async function expectAccessible() {
+  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect(serious.flatMap(({ nodes }) => nodes.map(({ failureSummary }) => failureSummary))).toEqual([]);
+}
+
+async function lookAtEverySection() {
+  await app.text(/^The orchard was planted/).waitFor();
+  await app.openTab('Images');
+  await app.page.waitForFunction('[...document.images].some((image) => image.naturalWidth === 320)');
+  const sections = {
+    Links: 'Archive',
+    Fonts: 'Field Serif',
+    Metadata: 'Ninety years of harvests',
+    Headers: 'content-type',
+    HTML: '<html',
+    Sources: 'site.css',
+  };
+  for (const [section, text] of Object.entries(sections)) {
+    await app.openTab(section);
+    await app.text(text).first().waitFor();
+  }
+  await app.button(/site\.css/).click();
+  await app.text('body { margin: 0 }').waitFor();
+}
+
+test('check 7: a saved item opens offline with every section and its pictures, and makes no request', async () => {
+  await save(site.at('/orchard'), '2 assets');
+  await app.page.reload();
+  await app.field('Web address').fill(site.at('/tides'));
+  await app.setOffline(true);
+  await app.text('Offline — library still available.').waitFor();
+  expect(await app.button('Extract').isDisabled()).toBe(true);
+
+  site.requests.length = 0;
+  await openLibrary();
+  await row(ORCHARD).click();
+  await lookAtEverySection();
+
+  // The same holds with a network.
+  await app.page.goto(app.host.appUrl);
+  await openLibrary();
+  await row(ORCHARD).click();
+  await lookAtEverySection();
+  expect(site.requests).toEqual([]);
+});
+
+test('check 8: a word of one article lists exactly that item', async () => {
+  await save(site.at('/orchard'), '2 assets');
+  await save(site.elsewhere('/tides'), '0 assets');
+  await openLibrary();
+  await app.text('2 pages').waitFor();
+  await expectAccessible();
+
+  await app.field('Search the library').fill('barnacles');
+  await app.text('1 page').waitFor();
+  await row(TIDES).waitFor();
+  expect(await row(ORCHARD).count()).toBe(0);
+
+  await app.button(/^Domain/).click();
+  await app.radio(/^localhost/).click();
+  await app.text('No pages match').waitFor();
+  await app.button('Clear search').click();
+  await row(ORCHARD).waitFor();
+  expect(await row(TIDES).count()).toBe(0);
+});
+
+test('check 12: swiping and deleting removes the item and its files, and shows the empty state', async () => {
+  await save(site.at('/orchard'), '2 assets');
+  await openLibrary();
+  expect(downloads()).toHaveLength(2);
+
+  await swipe(ORCHARD);
+  await app.button('Delete').click();
+  await app.text(EMPTY).waitFor();
+  await gone(app.text('Page deleted'));
+  while (downloads().length || databaseHolds(app.dataFolder, 'south slope')) await app.page.waitForTimeout(100);
+  await app.page.reload();
+  await app.openTab('Library');
+  await app.text(EMPTY).waitFor();
+  expect(filesIn(app.dataFolder)).toEqual([]);
+});
+
+test('without swiping, an item is tagged, found by its tag, deleted, brought back, and deleted across a restart', async () => {
+  await save(site.at('/orchard'), '2 assets');
+  await openLibrary();
+  const choose = async (action) => {
+    await app.button(`Actions for ${ORCHARD}`).click();
+    await app.button(action).click();
+  };
+  await choose('Tag');
+  await app.field(/^Tags/).fill('pomology, to read');
+  await app.button('Close').click();
+  await app.text('These tags are not saved yet.').waitFor();
+  await app.button('Save tags').click();
+  await app.field('Search the library').fill('zzz');
+  await app.text('No pages match').waitFor();
+  await app.field('Search the library').fill('POMOLOGY');
+  await app.text('pomology, to read').waitFor();
+
+  await choose('Delete');
+  await app.text('Undo').click();
+  await app.text('2 assets').waitFor();
+  expect(downloads()).toHaveLength(2);
+
+  await choose('Delete');
+  await app.text(EMPTY).waitFor();
+  await app.page.reload();
+  await app.openTab('Library');
+  await app.text(EMPTY).waitFor();
+  expect(downloads()).toEqual([]);
+});
+
+test('a file that fails is marked, with its reason, and can be retried', async () => {
+  await app.extract(site.at('/orchard'));
+  site.routes['/pear.png'] = { status: 503 };
+  await app.button('Save to Library').click();
+  await app.text('1 not downloaded').click();
+  await app.text(/status 503/).waitFor();
+
+  site.routes['/pear.png'] = PEAR;
+  await app.button('Retry').click();
+  await app.text('All its images and sources are on this device.').waitFor();
+  expect(downloads()).toHaveLength(2);
+});
+
+test('an item whose files are due fetches them when it is opened', async () => {
+  await save(site.at('/orchard'), '2 assets');
+  // As sync leaves it.
+  const sql = openSqlite(join(app.dataFolder, 'library.db'));
+  await sql.exec(
+    'UPDATE images SET local_path = NULL; UPDATE sources SET local_path = NULL; UPDATE extractions SET files_due = 1',
+  );
+  sql.close();
+  await app.page.reload();
+  await openLibrary();
+  await app.text('0 assets').click();
+  await app.text('2 assets').waitFor();
+  expect(downloads()).toHaveLength(2);
+});
+
+test('Download in the source viewer keeps a linked file with its page, and hands out an inline one', async () => {
+  await app.extract(site.at('/orchard'));
+  await app.openTab('Sources');
+  await app.button(/Inline style/).click();
+  const [inline] = await Promise.all([app.page.waitForEvent('download'), app.button('Download').click()]);
+  expect(inline.suggestedFilename()).toBe('Inline style.css');
+  await app.button('Back').click();
+
+  await app.button(/site\.css/).click();
+  await app.button('Download').click();
+  await app.text(/KB · Downloaded/).waitFor();
+  await app.button('Back').click();
+  await app.text('1 asset').waitFor();
+  expect(downloads()).toEqual([expect.stringMatching(/\/site\.css$/)]);
+});

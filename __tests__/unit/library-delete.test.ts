@@ -1,0 +1,122 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
+import { listDomains } from '~/lib/library/list';
+import { fetchDueFiles } from '~/lib/library/offline-files';
+import { deleteAllData } from '~/lib/library/space';
+import { readExtraction } from '~/lib/storage/extractions';
+import { listRecent } from '~/lib/storage/recent';
+import { PARTS } from '~/types/extraction';
+import { openDevice } from '../support/device';
+import {
+  databaseHolds,
+  filesIn,
+  pageWithFiles,
+  pathsOf,
+  rowsOf,
+  saveItem,
+  STYLESHEET,
+  titlesFound,
+} from '../support/library';
+import { startSite } from '../support/site';
+
+// In capitals, so that the folded form can only come from the index, which may share the first letter between words.
+const SECRET = { title: 'QUOKKAWORD', articleText: 'XYLOGRAPHY' };
+const TRACES = ['QUOKKAWORD', 'uokkaword', 'XYLOGRAPHY', 'ylography'];
+const tracesIn = ({ folder }) => TRACES.filter((text) => databaseHolds(folder, text));
+
+let site;
+let device;
+beforeEach(async () => {
+  site = await startSite({ ...STYLESHEET });
+  device = openDevice();
+});
+afterEach(() => site.close());
+
+async function saveWithFiles(overrides = {}) {
+  const { id } = await saveItem(device, pageWithFiles(site, overrides));
+  await fetchDueFiles(device, id);
+  return readExtraction(device, id);
+}
+
+test('a hidden item leaves every list, and Undo brings it back whole', async () => {
+  const item = await saveWithFiles();
+  await hideItem(device, item.id);
+  expect([await titlesFound(device), await listDomains(device), await listRecent(device)]).toEqual([[], [], []]);
+
+  await restoreItem(device, item.id);
+  await finishDelete(device, item.id);
+  expect(await readExtraction(device, item.id)).toEqual({ ...item, updatedAt: expect.any(String) });
+  expect(await titlesFound(device, 'orchard')).toEqual([item.title]);
+  expect(filesIn(device.folder)).toEqual(pathsOf(item));
+  expect(await rowsOf(device, 'SELECT id FROM tombstones')).toEqual([]);
+});
+
+test('a final delete removes rows, files and every copy of the text, and leaves a later tombstone', async () => {
+  const { id } = await saveWithFiles(SECRET);
+  // Enough others that the index has merged its segments.
+  for (let count = 0; count < 40; count++) await saveItem(device);
+  const kept = await saveWithFiles();
+  expect(tracesIn(device)).toEqual(TRACES);
+
+  await hideItem(device, id);
+  const hidden = await readExtraction(device, id);
+  await finishDelete(device, id);
+
+  for (const table of ['bodies', 'library', ...PARTS]) {
+    expect(await rowsOf(device, `SELECT 1 FROM ${table} WHERE extraction_id = ?`, [id])).toEqual([]);
+  }
+  expect(filesIn(device.folder)).toEqual(pathsOf(kept));
+  expect(tracesIn(device)).toEqual([]);
+  expect(await rowsOf(device, 'SELECT id, updated_at FROM tombstones')).toEqual([
+    { id, updated_at: new Date(Date.parse(hidden.updatedAt) + 1).toISOString() },
+  ]);
+  await expect(restoreItem(device, id)).rejects.toThrow('deleted for good');
+});
+
+test('a delete during the downloads stops them and leaves no file', async () => {
+  const asked = new Promise((resolve) => (site.routes['/site.css'] = () => void resolve()));
+  const { id } = await saveItem(device, pageWithFiles(site));
+  const stopped = expect(fetchDueFiles(device, id)).rejects.toThrow('Cancelled');
+  await asked;
+  await hideItem(device, id);
+  await finishDelete(device, id);
+  await stopped;
+  expect(filesIn(device.folder)).toEqual([]);
+});
+
+test('deleting all data leaves a fresh install that works', async () => {
+  const contentsOf = async (one) => {
+    const tables = await rowsOf(
+      one,
+      "SELECT name FROM pragma_table_list WHERE type != 'shadow' AND name NOT LIKE 'sqlite%' ORDER BY 1",
+    );
+    return Promise.all(tables.map(async ({ name }) => [name, await rowsOf(one, `SELECT * FROM ${name}`)]));
+  };
+  const deleted = await saveItem(device);
+  await hideItem(device, deleted.id);
+  await finishDelete(device, deleted.id);
+  const { id } = await saveWithFiles({ ...SECRET, html: 'x'.repeat(2e6) });
+  await rowsOf(
+    device,
+    `INSERT INTO batch_jobs (id, url, state, extraction_id, created_at, position) VALUES ('j', 'u', 'done', ?, '', 0)`,
+    [id],
+  );
+  const stopDetails = jest.fn();
+  device.live.set(id, { stopDetails });
+  const changes = [];
+  device.onChange((change) => changes.push(change));
+
+  await deleteAllData(device);
+  expect(await contentsOf(device)).toEqual(await contentsOf(openDevice()));
+  expect([filesIn(device.folder), tracesIn(device), [...device.live]]).toEqual([[], [], []]);
+  expect(statSync(join(device.folder, 'library.db')).size).toBeLessThan(5e5);
+  expect(stopDetails).toHaveBeenCalled();
+  expect(changes).toEqual([{ type: 'all' }]);
+
+  const next = await saveItem(device, SECRET);
+  expect(await titlesFound(device, 'xylography')).toEqual([SECRET.title]);
+  await hideItem(device, next.id);
+  await finishDelete(device, next.id);
+  expect(tracesIn(device)).toEqual([]);
+});

@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+import { hideItem, restoreItem } from '~/lib/library/delete';
+import { setTags } from '~/lib/library/tags';
+import { insertExtraction, updateExtraction } from '~/lib/storage/extraction-rows';
+import { makeExtraction } from '../factories/extraction';
+import { openDevice, storeExtraction } from '../support/device';
+import { rowsOf, saveItem, titlesFound } from '../support/library';
+
+const ARTICLES = {
+  cpp: 'Templates in C++ and generics in C# differ. NEAR the end, AND only then, 100% of snake_case.',
+  c: 'Plain C has no templates. Mail ops@depot.net about the well-known bug.',
+  quotes: 'She said “don’t” twice.',
+  french: 'Un café crème à Besançon, un Œuf, et une ﬁcelle.',
+  german: 'Die Straße am Donau\u00addampfer in Köln.',
+  polish: 'Łódź i Gdańsk, Ærø.',
+  turkish: 'İSTANBUL ve Diyarbakır.',
+  vietnamese: 'Đường phố Hà Nội.',
+  greek: 'Η ΟΔΟΣ στην Αθήνα, ο κόσμος.',
+  russian: 'Зелёная Ёлка в Москве.',
+  arabic: 'قرأت الكِتَابَ في أسوان',
+  hebrew: 'קראתי בְּסֵפֶר טוב',
+  chinese: '北京的猫喜欢用iPhone看书。',
+  japanese: '東京のパン屋でコーヒーを飲む。',
+  korean: '서울에서 도서관을 찾았다',
+  thai: 'ฉันชอบกินข้าวผัด',
+  hindi: 'यह किताब अच्छी है',
+  emoji: 'Ripe 🍐\ufe0f today',
+};
+
+describe('search', () => {
+  const device = openDevice();
+  beforeAll(async () => {
+    for (const [title, articleText] of Object.entries(ARTICLES)) {
+      await saveItem(device, { title, articleText, requestedUrl: '', finalUrl: 'https://z.zz' });
+    }
+    await saveItem(device, {
+      title: 'Harbour tides',
+      articleText: '',
+      requestedUrl: 'https://short.link/x9',
+      finalUrl: 'https://www.example.org/wiki/%E6%BD%AE%E6%B1%90_(Ebbe)?bad=%20',
+      tags: ['To read'],
+    });
+    await saveItem(device, { title: 'idn', articleText: '', finalUrl: 'https://xn--bcher-kva.example/%E0%A4%A' });
+    await storeExtraction(device, { title: 'unsaved', articleText: 'Templates' });
+  });
+
+  test.each([
+    ['templates', 'c,cpp'],
+    ['  TEMPL  ', 'c,cpp'],
+    ['generics templates', 'cpp'],
+    ['generics plain', ''],
+    ['"generics", (templates)?', 'cpp'],
+    ['gene\u200brics\u00a0differ\n', 'cpp'],
+    ['C++', 'cpp'],
+    ['c#', 'cpp'],
+    ['100%', 'cpp'],
+    ['%', 'Harbour tides,cpp,idn'],
+    ['snake_case', 'cpp'],
+    ['NEAR', 'cpp'],
+    ['generics OR plain', ''],
+    ['gen*', ''],
+    ['tokens:generics', ''],
+    ['"', 'quotes'],
+    ["'", 'quotes'],
+    ["don't", 'quotes'],
+    ['ops@depot.net', 'c'],
+    ['well-known', 'c'],
+    ['known', 'c'],
+    ['harbour', 'Harbour tides'],
+    ['example.org', 'Harbour tides'],
+    ['https://www.example.org/wiki/%E6%BD%AE%E6%B1%90_(Ebbe)', 'Harbour tides'],
+    ['潮汐', 'Harbour tides'],
+    ['short.link', 'Harbour tides'],
+    ['to read', 'Harbour tides'],
+    ['bücher.example', 'idn'],
+    ['CAFE besancon oeuf ficelle', 'french'],
+    ['cre\u0300me', 'french'],
+    ['strasse koln donaudampfer', 'german'],
+    ['STRAẞE', 'german'],
+    ['lodz aero', 'polish'],
+    ['istanbul DIYARBAKIR', 'turkish'],
+    ['duong noi', 'vietnamese'],
+    ['οδός αθηνα ΚΟΣ', 'greek'],
+    ['елка МОСКВ', 'russian'],
+    ['كتاب اسوان', 'arabic'],
+    ['بفي', ''],
+    ['ספר', 'hebrew'],
+    ['猫', 'chinese'],
+    ['北京', 'chinese'],
+    ['京', 'chinese,japanese'],
+    ['京北', ''],
+    ['iphone', 'chinese'],
+    ['用ｉＰｈｏｎｅ看', 'chinese'],
+    ['パン', 'japanese'],
+    ['ｺｰﾋｰ', 'japanese'],
+    ['「東京」', 'japanese'],
+    ['バン', ''],
+    ['서울', 'korean'],
+    ['도서관', 'korean'],
+    ['서도', ''],
+    ['ข้าว', 'thai'],
+    ['किताब', 'hindi'],
+    ['कताब', ''],
+    ['🍐', 'emoji'],
+  ])('for %j finds %j', async (typed, titles) => {
+    expect((await titlesFound(device, typed)).sort().join()).toBe(titles);
+  });
+
+  test('for nothing visible lists all that is saved', async () => {
+    expect(await titlesFound(device, ' \u200b\0')).toHaveLength(Object.keys(ARTICLES).length + 2);
+  });
+
+  test('takes anything that is typed, at any length', async () => {
+    const syntax = fc.constantFrom(...'"\'*^:()-+{}, \0\ud800a猫', 'AND', 'NOT', 'NEAR(');
+    const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: syntax }));
+    await fc.assert(
+      fc.asyncProperty(typed, async (search) => expect(await titlesFound(device, search)).not.toContain('unsaved')),
+      { numRuns: 500, examples: [['a '.repeat(50_000)], ['.'.repeat(50_000)]] },
+    );
+  });
+});
+
+test('any words copied from an article find it', async () => {
+  const device = openDevice();
+  const word = fc.string({
+    unit: fc.oneof(...['grapheme', 'grapheme-ascii'].map((unit) => fc.string({ unit, maxLength: 1 }))),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(word, { minLength: 1 }), fc.nat(), async (words, start) => {
+      const { id } = await saveItem(device, { title: 'it', articleText: words.join(' ') });
+      const copied = words.slice(start % words.length).slice(0, 3);
+      expect(await titlesFound(device, copied.join(' '))).toEqual(['it']);
+      await hideItem(device, id);
+    }),
+    { numRuns: 200 },
+  );
+});
+
+test('the index follows every way in which rows change', async () => {
+  const device = openDevice();
+  const inTransaction = (work) => device.db.transaction(work);
+  const item = makeExtraction({ title: 'Synced', articleText: 'walrus', saved: true });
+
+  await inTransaction((sql) => insertExtraction(sql, item));
+  expect(await titlesFound(device, 'walrus')).toEqual(['Synced']);
+
+  await inTransaction((sql) => updateExtraction(sql, item.id, { fields: { title: 'Edited', articleText: 'narwhal' } }));
+  expect(await titlesFound(device, 'walrus')).toEqual([]);
+  expect(await titlesFound(device, 'narwhal edited')).toEqual(['Edited']);
+
+  await setTags(device, item.id, ['arctic']);
+  expect(await titlesFound(device, 'arctic')).toEqual(['Edited']);
+  await setTags(device, item.id, []);
+  expect(await titlesFound(device, 'arctic')).toEqual([]);
+
+  await hideItem(device, item.id);
+  expect(await titlesFound(device, 'narwhal')).toEqual([]);
+  await restoreItem(device, item.id);
+  expect(await titlesFound(device, 'narwhal')).toEqual(['Edited']);
+
+  await inTransaction(async (sql) => {
+    await sql.query('DELETE FROM extractions WHERE id = ?', [item.id]);
+    await insertExtraction(sql, item);
+  });
+  expect(await titlesFound(device, 'narwhal')).toEqual([]);
+  expect(await titlesFound(device, 'walrus')).toEqual(['Synced']);
+  expect(await rowsOf(device, 'PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+});
