@@ -27,6 +27,8 @@ const [watcher, collector] = await bundle({
   platform: 'browser',
   target: ['ios16.4', 'chrome100'],
   minify: true,
+  // Old pages keep a variable of their own in `URL`. Both engines have the same constructor under this name.
+  define: { URL: 'webkitURL' },
 });
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
 

@@ -3,7 +3,7 @@
 type Realm = Window & typeof globalThis;
 type Holder = Record<string, unknown>;
 
-const GLOBALS = ['Map', 'Set', 'WeakMap', 'WeakSet', 'URL', 'Node', 'NodeFilter', 'Element', 'Text', 'TextEncoder'];
+const GLOBALS = ['Map', 'Set', 'WeakMap', 'WeakSet', 'Node', 'NodeFilter', 'Element', 'Text', 'TextEncoder'];
 
 function holdersOf(realm: Realm): Holder[] {
   const { Array, Object, String, JSON } = realm;
