@@ -53,7 +53,7 @@ async function onList(action) {
 
 test('check 5: choosing Internal lists only same-host links', async () => {
   await openLinks();
-  await app.text('Links in 1 frame from another origin could not be read.').waitFor();
+  await app.text('1 cross-origin frame could not be read.').waitFor();
   await app.radio(/^Internal/).click();
   await expectRows('Home', 'Archive', 'the weights');
   await app.radio(/^External/).click();

@@ -24,7 +24,7 @@ export function GroupHeading({ group: { name, links }, folded, onPress }: GroupH
       className="min-h-11 flex-row items-center gap-3 rounded-md px-3 active:bg-muted"
     >
       <Icon as={folded ? ChevronRight : ChevronDown} size={16} tone="muted-foreground" />
-      <Text className="flex-1 font-semibold">{name}</Text>
+      <Text className="min-w-0 flex-1 text-sm font-semibold">{name}</Text>
       <Badge label={formatNumber(links.length)} />
     </Pressable>
   );

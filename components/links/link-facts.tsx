@@ -4,6 +4,7 @@ import { addressParts, readableHost } from '~/lib/links/address';
 import { redirectOf } from '~/lib/links/tags';
 import { formatDateTime } from '~/lib/text/format';
 import type { LinkItem } from '~/types/link';
+import { classes } from '../ui/classes';
 import { Text } from '../ui/text';
 
 const SHOWN_LETTERS = 1000;
@@ -35,7 +36,7 @@ export function LinkFacts({ link }: { link: LinkItem }): ReactElement {
             <Text
               selectable
               numberOfLines={name === 'Host' || name === 'Punycode' ? undefined : 5}
-              className={name === 'Host' ? 'flex-1 text-sm font-semibold' : 'flex-1 text-sm'}
+              className={classes('min-w-0 flex-1 text-sm', name === 'Host' && 'font-semibold')}
             >
               {value.slice(0, SHOWN_LETTERS)}
             </Text>

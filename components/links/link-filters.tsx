@@ -78,16 +78,12 @@ export function LinkFilters(props: LinkFiltersProps): ReactElement {
         {hasArticle ? (
           <ToggleChip label="In article" checked={view.inArticle} onChange={(inArticle) => onChange({ inArticle })} />
         ) : null}
+        {isChecked ? outcomeChip('broken') : null}
+        {selection.outcomes.unchecked || view.outcome === 'unchecked' ? outcomeChip('unchecked') : null}
         <Text variant="caption" aria-live="polite" className="ml-auto">
           {formatCount(selection.links.length, 'link')}
         </Text>
       </View>
-      {isChecked ? (
-        <View className="flex-row flex-wrap gap-2">
-          {outcomeChip('broken')}
-          {selection.outcomes.unchecked || view.outcome === 'unchecked' ? outcomeChip('unchecked') : null}
-        </View>
-      ) : null}
     </View>
   );
 }

@@ -32,5 +32,5 @@ export function describeTally({ ok, broken, unchecked }: CheckTally): Summary {
 }
 
 export function describeUnreadFrames(count: number): string {
-  return `Links in ${formatCount(count, 'frame')} from another origin could not be read.`;
+  return `${formatCount(count, 'cross-origin frame')} could not be read.`;
 }
