@@ -9,6 +9,7 @@ import { makeExtraction } from '../factories/extraction';
 
 jest.mock('~/platform/services', () => ({ platform: {} }));
 jest.mock('expo-router', () => ({}));
+jest.mock('~/stores/runs', () => ({}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
