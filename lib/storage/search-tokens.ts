@@ -7,7 +7,7 @@ const UNSPACED = '\\u0e00-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\
 const JOINING = '\\u05d0-\\u05f2\\u0620-\\u064a\\u066e-\\u06d3\\uac00-\\ud7a3';
 
 /** A letter of those scripts is a token by itself, and so is each sign: `C++` is three. */
-const LONE_TOKEN = new RegExp(`[${UNSPACED}${JOINING}]|[^\\p{L}\\p{N}\\p{M}\\s]`, 'gu');
+const LONE_TOKEN = new RegExp(`[${UNSPACED}${JOINING}]|[^\\p{L}\\p{N}\\p{M}\\0- ]`, 'gu');
 const JOINING_WORD_END = new RegExp(`([${JOINING}])\\s`, 'gu');
 const WORD_AT_END = /[\p{L}\p{N}\p{M}]$/u;
 /** The quotes, brackets and stops that come along when a word is copied out of a sentence. */
@@ -17,7 +17,7 @@ const MAX_SEARCH_LENGTH = 500;
 
 function spaceTokens(folded: string): string {
   // Without a token for the gap, a run of single letters could match across two words.
-  return folded.replace(JOINING_WORD_END, '$1_').replace(LONE_TOKEN, ' $& ').replace(/\s+/g, ' ').trim();
+  return folded.replace(JOINING_WORD_END, '$1_').replace(LONE_TOKEN, ' $& ');
 }
 
 /** The text as the index holds it. */
@@ -27,8 +27,7 @@ export function tokensOf(text: string): string {
 
 function phraseOf(term: string): string {
   const word = WRAPPED_WORD.exec(term)?.[1] || term;
-  const tokens = spaceTokens(word);
-  return `"${tokens.replaceAll('"', '""')}"${WORD_AT_END.test(tokens) ? '*' : ''}`;
+  return `"${spaceTokens(word).replaceAll('"', '""')}"${WORD_AT_END.test(word) ? '*' : ''}`;
 }
 
 /** The FTS5 query for items that hold every typed term, whole or as the start of a word. Null if nothing is typed. */

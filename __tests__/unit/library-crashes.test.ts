@@ -1,0 +1,186 @@
+import { cpSync } from 'node:fs';
+import pLimit from 'p-limit';
+import { downloadAssets } from '~/lib/downloads/download-assets';
+import { finishDelete, hideItem } from '~/lib/library/delete';
+import { countFiles, fetchDueFiles } from '~/lib/library/offline-files';
+import { recoverStorage } from '~/lib/library/recover';
+import { saveToLibrary } from '~/lib/library/save';
+import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
+import { readExtraction } from '~/lib/storage/extractions';
+import { PARTS } from '~/types/extraction';
+import { openDevice, storeExtraction } from '../support/device';
+import {
+  databaseHolds,
+  filesIn,
+  pageWithFiles,
+  pathsOf,
+  rowsOf,
+  saveItem,
+  STYLESHEET,
+  titlesFound,
+} from '../support/library';
+import { startSite } from '../support/site';
+import { tempFolder } from '../support/temp-folder';
+
+let site;
+beforeAll(async () => (site = await startSite(STYLESHEET)));
+afterAll(() => site.close());
+
+/**
+ * Runs `act`, and copies the data folder after each call to SQLite or the file system. A copy is what a kill at that
+ * moment would leave, with its log not yet merged and its transaction open.
+ */
+async function killedAtEachStep(folder, act) {
+  const copies = [];
+  const inTurn = pLimit(1);
+  const copying = (service, names) => {
+    const wrap =
+      (name) =>
+      (...call) =>
+        inTurn(async () => {
+          const result = await service[name](...call);
+          copies.push(tempFolder());
+          cpSync(folder, copies.at(-1), { recursive: true, filter: (path) => !path.endsWith('-shm') });
+          return result;
+        });
+    return { ...service, ...Object.fromEntries(names.map((name) => [name, wrap(name)])) };
+  };
+  const adapt = ({ sql, files }) => ({
+    sql: copying(sql, ['exec', 'query']),
+    files: copying(files, ['append', 'move', 'remove']),
+  });
+  await act(openDevice({ folder, adapt }));
+  return copies;
+}
+
+/** Starts the app on each copy, checks what must always hold, and returns the outcomes that `judge` names, in order. */
+async function outcomesOf(copies, judge) {
+  const outcomes = new Set();
+  for (const folder of copies) {
+    const device = openDevice({ folder });
+    await recoverStorage(device);
+    const ids = await rowsOf(device, 'SELECT id FROM extractions');
+    const items = await Promise.all(ids.map(({ id }) => readExtraction(device, id)));
+    for (const item of items) expect(PARTS.map((part) => item[part].length)).toEqual([2, 1, 1, 2, 1]);
+    expect(items.filter(({ deleted }) => deleted)).toEqual([]);
+    expect(filesIn(folder)).toEqual(items.flatMap(pathsOf).sort());
+    expect(await titlesFound(device, 'orchard')).toHaveLength(items.filter(({ saved }) => saved).length);
+    expect(await rowsOf(device, 'PRAGMA foreign_key_check')).toEqual([]);
+    expect(await rowsOf(device, 'PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+    outcomes.add(await judge(device, items));
+    device.kill();
+  }
+  return [...outcomes];
+}
+
+async function libraryWithOneItem() {
+  const device = openDevice();
+  const { id } = await saveItem(device, pageWithFiles(site, { articleText: 'Xylography' }));
+  await fetchDueFiles(device, id);
+  return { device, item: await readExtraction(device, id) };
+}
+
+const stateOf = ({ folder }, items) =>
+  items.length
+    ? `${filesIn(folder).length} files`
+    : `absent, text ${databaseHolds(folder, 'ylography') ? 'left' : 'gone'}`;
+
+describe('killed at any point of', () => {
+  test('a save, the item is absent, unsaved or whole, and gets the rest of its files when opened', async () => {
+    const copies = await killedAtEachStep(tempFolder(), async (device) => {
+      const { id } = await saveItem(device, pageWithFiles(site));
+      await fetchDueFiles(device, id);
+    });
+    const outcomes = await outcomesOf(copies, async (device, [item]) => {
+      if (!item?.saved) return item ? 'unsaved' : 'absent';
+      await fetchDueFiles(device, item.id);
+      return `${filesIn(device.folder).length} files`;
+    });
+    expect(outcomes).toEqual(['absent', 'unsaved', '4 files']);
+  });
+
+  test('a download into an item that has files, no orphan stays among them', async () => {
+    const device = openDevice();
+    const { id } = await saveItem(device, pageWithFiles(site));
+    await downloadAssets(device, id, { favicon: true });
+    await recoverStorage(device);
+    device.kill();
+    const copies = await killedAtEachStep(device.folder, (next) => fetchDueFiles(next, id));
+    expect(await outcomesOf(copies, stateOf)).toEqual(expect.arrayContaining(['1 files', '4 files']));
+  });
+
+  test('a delete, the item is whole or gone, and gone only with a tombstone', async () => {
+    const { device, item } = await libraryWithOneItem();
+    device.kill();
+    const copies = await killedAtEachStep(device.folder, async (next) => {
+      await hideItem(next, item.id);
+      await finishDelete(next, item.id);
+    });
+    const outcomes = await outcomesOf(copies, async (next, items) => {
+      expect(await rowsOf(next, 'SELECT id FROM tombstones')).toEqual(items.length ? [] : [{ id: item.id }]);
+      return stateOf(next, items);
+    });
+    expect(outcomes).toEqual(['4 files', 'absent, text gone']);
+  });
+
+  test.each([
+    ['clearing the files', clearDownloadedFiles, '0 files'],
+    ['deleting all data', deleteAllData, 'absent, text gone'],
+  ])('%s, all of it has happened or none', async (_name, act, after) => {
+    const { device } = await libraryWithOneItem();
+    device.kill();
+    expect(await outcomesOf(await killedAtEachStep(device.folder, act), stateOf)).toEqual(['4 files', after]);
+  });
+
+  test('the recovery itself, the next one finishes it', async () => {
+    const { device, item } = await libraryWithOneItem();
+    await hideItem(device, item.id);
+    device.kill();
+    const copies = await killedAtEachStep(device.folder, recoverStorage);
+    expect(await outcomesOf(copies, stateOf)).toEqual(['absent, text gone']);
+  });
+});
+
+describe('a full disk', () => {
+  const FULL = 'This device is out of storage. Free some space and try again.';
+
+  test('refuses a save with a clear error, harms nothing, and the save works once there is room', async () => {
+    const { device, item } = await libraryWithOneItem();
+    const articleText = Array.from({ length: 20_000 }, (_, index) => `word${index}`).join(' ');
+    const result = await storeExtraction(device, { title: 'Long', articleText });
+    await rowsOf(device, 'PRAGMA max_page_count = 1');
+
+    await expect(saveToLibrary(device, result.id, { downloadFiles: true })).rejects.toThrow(FULL);
+    await expect(storeExtraction(device, { articleText })).rejects.toThrow(FULL);
+    expect(await readExtraction(device, result.id)).toEqual(result);
+    expect(await readExtraction(device, item.id)).toEqual(item);
+    expect(await titlesFound(device)).toEqual([item.title]);
+    expect(filesIn(device.folder)).toEqual(pathsOf(item));
+
+    await rowsOf(device, 'PRAGMA max_page_count = 100000');
+    await saveToLibrary(device, result.id, { downloadFiles: false });
+    expect(await titlesFound(device, 'word19999')).toEqual(['Long']);
+  });
+
+  test('during the downloads keeps the text, says why, and leaves no part of a file', async () => {
+    const adapt = ({ files }) => ({
+      files: {
+        ...files,
+        async append(path, bytes) {
+          await files.append(path, bytes.slice(0, 5));
+          throw new Error('ENOSPC: no space left on device, write');
+        },
+      },
+    });
+    const device = openDevice({ adapt });
+    const { id, title } = await saveItem(device, pageWithFiles(site));
+    await fetchDueFiles(device, id);
+    expect(countFiles(await readExtraction(device, id))).toEqual({
+      downloaded: 0,
+      missing: 3,
+      failures: new Map([[FULL, 3]]),
+    });
+    expect(await titlesFound(device)).toEqual([title]);
+    expect(filesIn(device.folder)).toEqual([]);
+  });
+});
