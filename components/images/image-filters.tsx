@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Funnel from 'lucide-react-native/icons/funnel';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KIND_NAMES } from '~/lib/images/traits';
 import { filterCounts, type ImageView } from '~/lib/images/view';
 import { formatCount, formatNumber } from '~/lib/text/format';
@@ -10,6 +10,8 @@ import type { Choice } from '../ui/choice';
 import { SelectButton } from '../ui/select-button';
 import { Text } from '../ui/text';
 import { ToggleChip } from '../ui/toggle-chip';
+
+const LEAST_WIDTH_FOR_ONE_ROW = 740;
 
 const SORTS: Choice<ImageView['sort']>[] = [
   { value: 'page', label: 'Page order' },
@@ -41,10 +43,20 @@ export function ImageFilters({ images, shownCount, view, onChange }: ImageFilter
     })),
   ];
   const total = images.length;
+  const isOneRow = useWindowDimensions().width >= LEAST_WIDTH_FOR_ONE_ROW;
+  const toggles = TOGGLES.map(([name, label]) => (
+    <ToggleChip
+      key={name}
+      label={label}
+      count={counts[name]}
+      checked={view[name]}
+      onChange={(checked) => onChange({ ...view, [name]: checked })}
+    />
+  ));
 
   return (
     <View className="gap-2 pb-1">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <SelectButton
           label="Kind"
           icon={Funnel}
@@ -59,23 +71,16 @@ export function ImageFilters({ images, shownCount, view, onChange }: ImageFilter
           value={view.sort}
           onChange={(sort) => onChange({ ...view, sort })}
         />
+        {isOneRow ? toggles : null}
         <Text variant="detail" aria-live="polite" className="grow text-right">
           {shownCount === total ? formatCount(total, 'image') : `${formatNumber(shownCount)} of ${formatNumber(total)}`}
         </Text>
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
-        <View className="flex-row gap-2 px-4">
-          {TOGGLES.map(([name, label]) => (
-            <ToggleChip
-              key={name}
-              label={label}
-              count={counts[name]}
-              checked={view[name]}
-              onChange={(checked) => onChange({ ...view, [name]: checked })}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      {isOneRow ? null : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
+          <View className="flex-row gap-2 px-4">{toggles}</View>
+        </ScrollView>
+      )}
     </View>
   );
 }

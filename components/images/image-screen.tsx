@@ -23,7 +23,7 @@ import { downloadImages, saveToPhotos, shareImage } from './image-actions';
 import { ImageFacts } from './image-facts';
 import { ImageStage } from './image-stage';
 
-const LEAST_WIDTH_FOR_ICONS = 360;
+const LEAST_WIDTH_FOR_ICONS = 375;
 
 interface Subject {
   page: Extraction;
@@ -55,13 +55,13 @@ function MainButtons({ page, image }: Subject): ReactElement {
     <ActionBar>
       {/* Not in Download's place, where a double tap would hit it. */}
       {isQueued && pending?.size === 1 ? (
-        <Button label="Cancel" variant="outline" className="flex-1 px-3" onPress={() => stopDownloads(page.id)} />
+        <Button label="Cancel" variant="outline" className="shrink grow px-3" onPress={() => stopDownloads(page.id)} />
       ) : (
         <Button
           label="Copy Address"
           icon={hasIcons ? Copy : undefined}
           variant="outline"
-          className="flex-1 px-3"
+          className="shrink grow px-3"
           onPress={() => copyText('Address', image.src)}
         />
       )}
@@ -71,7 +71,7 @@ function MainButtons({ page, image }: Subject): ReactElement {
         variant={image.localPath ? 'secondary' : 'primary'}
         busy={!image.localPath && (isPending || isQueued)}
         disabled={!!image.localPath}
-        className="flex-1 px-3 opacity-100"
+        className="shrink grow px-3 opacity-100"
         onPress={() => mutate()}
       />
     </ActionBar>
@@ -99,7 +99,7 @@ function ImageDetail(props: Subject & { images: ImageItem[]; onShow(id: string):
       <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
         <ImageStage {...{ page, images, index, isExpanded }} onTurn={turn} onExpand={setExpanded} />
         {isExpanded ? null : (
-          <View key={image.id} className={isWide ? 'w-[360px] max-w-[55%] border-l border-border' : 'flex-1'}>
+          <View key={image.id} className={isWide ? 'w-[375px] max-w-[55%] border-l border-border' : 'flex-1'}>
             <ScrollView tabIndex={0}>
               <ImageFacts page={page} image={image} />
             </ScrollView>

@@ -51,6 +51,7 @@ export const ImageTile = memo(function ImageTile(props: ImageTileProps): ReactEl
 
   return (
     <CardButton
+      testID="image-tile"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       aria-label={[sizeLabel(image), alt, kind, state].filter(Boolean).join(', ')}
