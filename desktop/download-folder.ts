@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { accessSync, constants, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { accessSync, appendFileSync, constants, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DownloadFolder } from '~/lib/downloads/folder';
 import { uniqueNames } from '~/lib/downloads/names';
 import { messageOf, PlainError } from '~/lib/errors';
+import type { Files } from '~/types/platform';
+import { folderFiles } from './services/files';
 
 export interface UserFolder extends DownloadFolder {
+  files: Files;
   /** Removes what unfinished downloads have left. */
   tidy(): void;
 }
@@ -21,6 +24,12 @@ export function openUserFolder(root: string): UserFolder {
   const nextName = uniqueNames();
   // Inside the folder, since a file can't be moved in one step from another disk.
   const tempPath = `.unfinished-${randomUUID()}`;
+
+  /** Synchronous, since a write still under way at exit would bring back what `tidy` has removed. */
+  async function append(path: string, bytes: Uint8Array): Promise<void> {
+    mkdirSync(join(root, tempPath), { recursive: true });
+    appendFileSync(join(root, path), bytes);
+  }
 
   /** Only the file system can tell at once that a name is free and take it. */
   function claim(name: string): boolean {
@@ -46,5 +55,5 @@ export function openUserFolder(root: string): UserFolder {
     return name;
   }
 
-  return { tempPath, keep, tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true, maxRetries: 3 }) };
+  return { files: { ...folderFiles(root), append }, tempPath, keep, tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true }) };
 }

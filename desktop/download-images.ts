@@ -6,14 +6,13 @@ import type { PageResult } from '~/lib/extraction/extract-page';
 import type { ExtractionEdit } from '~/types/extraction';
 import type { Browser } from '~/types/platform';
 import { openUserFolder } from './download-folder';
-import { folderFiles } from './services/files';
 
 export type ImageDownloader = (result: PageResult, onEdit: (edit: ExtractionEdit) => void) => Promise<void>;
 
 /** Downloads every picture of each page that it is given into `root`. Nothing unfinished outlives the process. */
 export function imageDownloader({ fetch, randomId }: Browser, root: string, stallMs: number): ImageDownloader {
   const folder = openUserFolder(root);
-  const services = { fetch, randomId, files: folderFiles(root) };
+  const services = { fetch, randomId, files: folder.files };
   process.on('exit', folder.tidy);
 
   return async ({ extraction, access }, onEdit) => {

@@ -152,7 +152,7 @@ test('Download all shows progress, can be cancelled, and retries what failed', a
   await openImages('/mixed');
   site.routes['/flaky'] = () => undefined;
   await app.button('Download all').click();
-  await app.text(/^1 of 2$/).waitFor();
+  await app.page.getByRole('tabpanel').getByText('1 of 2').waitFor();
   await app.button('Cancel').click();
   await expectTiles('90×60, Pear, Downloaded', 'Size unknown, Flaky');
 
