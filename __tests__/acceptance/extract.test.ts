@@ -52,6 +52,15 @@ test('check 2: an invalid address is refused, and nothing is requested', async (
   expect(sent.filter((frame) => /startRequest|openView/.test(frame))).toEqual([]);
 });
 
+test('the host’s secret does not stay in the address', async () => {
+  await app.page.goto('about:blank');
+  await app.page.goto(app.host.appUrl);
+  await app.openTab('Library');
+  await app.page.goBack();
+  await app.button('Extract').waitFor();
+  expect(app.page.url()).not.toContain('secret');
+});
+
 test('Paste fills the field, and going offline disables Extract', async () => {
   await app.page.evaluate('navigator.clipboard.writeText(" example.org/pears\\n")');
   await app.button('Paste').click();

@@ -33,6 +33,8 @@ export async function openApp(options: AppOptions = {}) {
   page.on('pageerror', (error) => pageErrors.push(error.message));
   await beforeLoad?.(page, dataFolder);
   await page.goto(host.appUrl);
+  // Once it has kept the secret, the app can be reloaded.
+  await page.waitForFunction('localStorage.length > 0');
 
   // Screens underneath stay mounted, so only what can be seen counts.
   const byRole = (role: Parameters<Page['getByRole']>[0]) => (name: string | RegExp) =>
