@@ -1,22 +1,14 @@
 import fc from 'fast-check';
-import MarkdownIt from 'markdown-it';
-import footnote from 'markdown-it-footnote';
-import { marked } from 'marked';
 import { escapeInline, escapeMarkdown, fencedCode, inlineCode, markdownLink } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
+import { decode, PARSERS, textOf } from '../collector/fixtures/writing/rendering';
 import { trickyText } from '../collector/fixtures/writing/tricky-text';
 
-const markdownIt = new MarkdownIt({ html: true }).use(footnote);
-const PARSERS = { 'markdown-it': (source) => markdownIt.render(source), marked: (source) => marked.parse(source) };
-const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'" };
-
-const decode = (html) => html.replace(/&(amp|lt|gt|quot|#39);/g, (entity) => ENTITIES[entity]);
-const textOf = (html) => decode(html.replace(/<[^>]*>/g, ''));
 /** Leaves out links, which GFM makes of bare addresses. */
 const tagsOf = (html) => [...html.matchAll(/<(\w+)/g)].map(([, tag]) => tag).filter((tag) => tag !== 'a');
 const someText = trickyText.filter((text) => text.trim());
 
-describe.each(Object.entries(PARSERS))('read by %s', (_name, render) => {
+describe.each(PARSERS)('read by %s', (_name, render) => {
   test.each([
     ['a paragraph', (text) => text, ['p']],
     ['a heading', (text) => `## ${text}`, ['h2']],

@@ -10,6 +10,8 @@ const PHRASE_TAGS = new Set(
 const BOX_TAGS = new Set(['span', 'a', 'time', 'label']);
 /** Blocks that a page may set in a row, and that still hold separate words. */
 const ITEM_TAGS = new Set(['li', 'p', 'dt', 'dd']);
+/** Thai, Khmer, Chinese, Japanese and their neighbours. */
+const UNSPACED_SCRIPT = /^[\u0e00-\u109f\u1780-\u17ff\u2e80-\u9fff]/;
 const NARROWEST_SPACE_PX = 3;
 const LONGEST_DROP_CAP = 3;
 
@@ -44,7 +46,7 @@ export function standsApart(element: Element): boolean {
     return false;
   }
   const [first, second] = [previous.getAttribute('href'), element.getAttribute('href')];
-  if (first && second && first !== second) return true;
+  if (first && second && first !== second) return !UNSPACED_SCRIPT.test(element.textContent ?? '');
   const [before, after] = [getComputedStyle(previous), getComputedStyle(element)];
   const sides = [before.marginRight, before.paddingRight, after.marginLeft, after.paddingLeft];
   return sides.some((side) => parseFloat(side) >= NARROWEST_SPACE_PX);

@@ -67,7 +67,7 @@ function readItems(list: Element, reader: Reader): { before: Block[]; items: Lis
     const previous = items.at(-1);
     if (previous && blocks.length === 1 && first?.kind === 'list' && !isOrdered) {
       // An item that holds only a list is there to indent it.
-      previous.blocks.push(first);
+      addAtLevel(previous.blocks, first, 0);
     } else if (first) {
       items.push({
         number: isOrdered ? Math.min(Math.max(number, 0), LARGEST_NUMBER) : null,

@@ -31,9 +31,10 @@ function readBreak(_element: Element, { flow, style }: Reader): boolean {
   return true;
 }
 
+/** A rule under a heading only underlines it. */
 function readRule(_element: Element, { flow }: Reader): boolean {
   const last = flow.finish().at(-1);
-  if (last && last.kind !== 'rule') flow.addBlock({ kind: 'rule' });
+  if (last && last.kind !== 'rule' && last.kind !== 'heading') flow.addBlock({ kind: 'rule' });
   return true;
 }
 

@@ -4,7 +4,7 @@ import { PLAIN, type Block, type Heading, type Note } from '../../tree';
 import { classOf, names, type Kind } from '../kind';
 import type { Reader } from '../reader';
 import { NoteBodies } from './bodies';
-import { removeLabel } from './labels';
+import { opensWithOwnNumber, removeLabel } from './labels';
 import { findMarks, fragmentOf, labelIn, type Mark } from './marks';
 
 interface Pending {
@@ -17,12 +17,6 @@ interface Pending {
 const BACKLINK_NAME = /back|return|reverse|fnref|ftnref|ednref|_ref|anchor/i;
 const BACKLINK_SIGN = /^[\s↩↑⤴^⏎↵←⬆\ufe0e\ufe0f]+\d*$/;
 const LONGEST_BACKLINK = 30;
-
-/** In such an item, a bare number at the start is the note's first word. */
-const isNumberedByList = (node: Node | undefined): boolean =>
-  node?.parentNode?.nodeName === 'OL' &&
-  /^\s*\d+ /.test(node.textContent ?? '') &&
-  !(node as Element).querySelector('sup');
 
 export class Footnotes {
   private readonly pending: Pending[] = [];
@@ -96,7 +90,7 @@ export class Footnotes {
     if (note === undefined) {
       const nodes = found.bodies.nodesOf(mark, link);
       for (const node of nodes) reader.taken.set(node, () => this.current ?? this.headings.add(reader.lastHeading));
-      note = nodes.length ? this.add(mark.label, nodes, !isNumberedByList(nodes[0])) : null;
+      note = nodes.length ? this.add(mark.label, nodes, !opensWithOwnNumber(nodes)) : null;
       this.noteOfTarget.set(mark.target, note);
     }
     return note;

@@ -6,6 +6,14 @@ import { labelIn } from './marks';
 /** What is left when a link back is taken from the start of a note. */
 const REMAINS = /^(?:\^|[[(] ?[\])]|[\])]|[.:](?= |$))[.:]?\s*/;
 
+/** A list numbers its items itself, so a bare number at the start of one is the note's first word. */
+export function opensWithOwnNumber([item]: Node[]): boolean {
+  if (item?.parentNode?.nodeName !== 'OL') return false;
+  const texts = document.createTreeWalker(item, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode() && !texts.currentNode.nodeValue?.trim());
+  return /^\s*\d+\s+\S/.test(texts.currentNode.nodeValue ?? '');
+}
+
 /** Takes the label, if the note still has it, and its punctuation from the start of a note. */
 export function removeLabel(blocks: Block[], label: string | null): void {
   const [first] = blocks;
