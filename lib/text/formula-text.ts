@@ -82,5 +82,9 @@ export function formulaText(tex: string): string {
     return text;
   }
 
-  return until('').replace(/\s+/g, ' ').replace(/ ;/g, ';').replace(/\( /g, '(').trim();
+  return until('')
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[;)\]])/g, '')
+    .replace(/([([]) /g, '$1')
+    .trim();
 }

@@ -1,4 +1,5 @@
 // Markdown's signs work only where they hug a word or stand clear of one. Elsewhere, as beside CJK punctuation, tags do.
+import type { Style } from '../tree';
 
 /** Emphasis whose signs are not chosen yet, since they depend on what stands on either side. */
 export interface Emphasis {
@@ -19,15 +20,25 @@ const mayBePunctuation = (sign: string): boolean => isPunctuation(sign) || (sign
 
 function signWorks(outside: string, inside: string, isNested = false): boolean {
   if (!outside.trim()) return true;
+  // Not every parser takes a tilde for punctuation here.
+  const isClear = outside !== '~' && isPunctuation(outside);
   // Within other emphasis, a sign that could both open and close might pair with the wrong one.
-  if (isNested) return !mayBePunctuation(inside) && isPunctuation(outside);
-  return !mayBePunctuation(inside) || isPunctuation(outside);
+  if (isNested) return !mayBePunctuation(inside) && isClear;
+  return !mayBePunctuation(inside) || isClear;
+}
+
+/** Signs must touch their text, so the spaces that overlapping styles leave at its ends go outside. */
+export function emphasised(style: Emphasis['style'], content: string): (string | Emphasis)[] {
+  const markdown = content.trim();
+  if (!markdown) return [content];
+  const start = content.length - content.trimStart().length;
+  return [content.slice(0, start), { style, markdown }, content.slice(start + markdown.length)].filter(Boolean);
 }
 
 const asEntity = (character: string): string => `&#${character.codePointAt(0)};`;
 
 /** Struck text has no tag to fall back on, so a letter that would stop its signs is written as an entity. */
-function withStrikeSigns(pieces: (string | Emphasis)[]): void {
+function addStrikeSigns(pieces: (string | Emphasis)[]): void {
   pieces.forEach((piece, index) => {
     if (typeof piece === 'string' || piece.style !== 'strike') return;
     const [before, after] = [pieces[index - 1], pieces[index + 1]];
@@ -46,9 +57,11 @@ function withStrikeSigns(pieces: (string | Emphasis)[]): void {
   });
 }
 
-/** Joins the pieces of a line. `isNested` says that they stand within bold or italic text. */
-export function joinWithEmphasis(pieces: (string | Emphasis)[], isNested: boolean): string {
-  withStrikeSigns(pieces);
+/** Joins the pieces of a line. `open` is the style that they all stand within. */
+export function joinWithEmphasis(pieces: (string | Emphasis)[], open: Style): string {
+  const isNested = open.strong || open.em;
+  const edge = open.strike ? '~' : '';
+  addStrikeSigns(pieces);
   let joined = '';
   for (let index = 0; index < pieces.length; index++) {
     const piece = pieces[index] as string | Emphasis;
@@ -57,7 +70,7 @@ export function joinWithEmphasis(pieces: (string | Emphasis)[], isNested: boolea
       continue;
     }
     const { style, markdown } = piece;
-    const [before = '', after = ''] = [pieces[index - 1], pieces[index + 1]];
+    const [before = edge, after = edge] = [pieces[index - 1], pieces[index + 1]];
     const signsWork =
       typeof before === 'string' &&
       signWorks(lastOf(before), firstOf(markdown), isNested) &&

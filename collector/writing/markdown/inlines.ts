@@ -2,7 +2,7 @@
 // turndown rule can't see.
 import { escapeInline, inlineCode, linkDestination } from '~/lib/text/markdown-escape';
 import { PLAIN, type Inline, type Style } from '../tree';
-import { joinWithEmphasis, type Emphasis } from './emphasis';
+import { emphasised, joinWithEmphasis, type Emphasis } from './emphasis';
 import { inlineFormula } from './formulas';
 
 /** Of styles that cover the same text, the earlier goes outside. */
@@ -28,8 +28,6 @@ function countDollars(content: Inline[]): number {
   }
   return count;
 }
-
-const isBlank = (inline: Inline): boolean => inline.kind === 'break' || (inline.kind === 'text' && inline.text === ' ');
 
 const opensNothing = (style: Style, open: Style): boolean =>
   style === PLAIN || WRAPPERS.every((name) => !style[name] || open[name]);
@@ -79,13 +77,13 @@ function leafMarkdown(inline: Exclude<Inline, { kind: 'text' }>, open: Style, pa
   }
 }
 
-function wrapped(name: Wrapper, content: Inline[], open: Style, paragraph: Paragraph): string | Emphasis {
+function wrapped(name: Wrapper, content: Inline[], open: Style, paragraph: Paragraph): (string | Emphasis)[] {
   const first = content[0] as Inline;
   const { href, code } = first.style;
   const showsAddress = content.length === 1 && first.kind === 'text' && first.text === href && !code;
-  if (name === 'href' && showsAddress && PLAIN_ADDRESS.test(first.text)) return `<${href}>`;
+  if (name === 'href' && showsAddress && PLAIN_ADDRESS.test(first.text)) return [`<${href}>`];
   const markdown = nest(content, { ...open, [name]: first.style[name] }, paragraph);
-  return name === 'href' ? link(markdown, href ?? '') : { style: name, markdown };
+  return name === 'href' ? [link(markdown, href ?? '')] : emphasised(name, markdown);
 }
 
 function textMarkdown(text: string, content: Inline[], from: number, to: number, { loneDollar }: Paragraph): string {
@@ -100,10 +98,10 @@ function nest(content: Inline[], open: Style, paragraph: Paragraph): string {
   const pieces: (string | Emphasis)[] = [];
   for (let from = 0, to = 1; from < content.length; from = to++) {
     const inline = content[from] as Inline;
-    const widest = opensNothing(inline.style, open) || isBlank(inline) ? null : widestWrapper(content, from, open);
+    const widest = opensNothing(inline.style, open) ? null : widestWrapper(content, from, open);
     if (widest) {
-      for (to = widest.to; isBlank(content[to - 1] as Inline);) to--;
-      pieces.push(wrapped(widest.name, content.slice(from, to), open, paragraph));
+      to = widest.to;
+      pieces.push(...wrapped(widest.name, content.slice(from, to), open, paragraph));
     } else if (inline.kind === 'text') {
       let { text } = inline;
       const { code } = inline.style;
@@ -118,7 +116,7 @@ function nest(content: Inline[], open: Style, paragraph: Paragraph): string {
       pieces.push(leafMarkdown(inline, open, paragraph));
     }
   }
-  return joinWithEmphasis(pieces, open.strong || open.em);
+  return joinWithEmphasis(pieces, open);
 }
 
 export function inlineMarkdown(content: Inline[], isInCell = false): string {

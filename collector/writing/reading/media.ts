@@ -36,8 +36,10 @@ function readPicture(element: Element, reader: Reader): boolean {
   const image = element as HTMLImageElement;
   const alt = collapseSpaces(image.getAttribute('alt') ?? '');
   const src = pictureAddress(image);
+  const isBlank =
+    src === image.src && (isSpeck(image) || (src.startsWith('data:') && resolvePicture(image).awaitsScript));
   if (EMOJI.test(alt)) reader.flow.addText(alt, reader.style);
-  else if (src && !(isSpeck(image) && src === image.src)) addPicture(image, src, alt, reader);
+  else if (src && !isBlank) addPicture(image, src, alt, reader);
   return true;
 }
 

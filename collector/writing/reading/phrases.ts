@@ -16,8 +16,11 @@ export function readScript(element: Element, tag: ScriptTag, reader: Reader): bo
   if (!canNest || (text.trim().length > LONGEST_SCRIPT && !element.querySelector('a'))) return false;
   const content = asOneLine(reader.blocksIn(element));
   if (/^\s/.test(text)) flow.addSpace(style);
-  if (content.some(({ kind }) => kind === 'mark')) {
-    // A footnote's mark is raised already.
+  if (
+    content.some(({ kind }) => kind === 'mark') ||
+    (content.length === 1 && content[0]?.kind === 'script' && content[0].tag === tag)
+  ) {
+    // A footnote's mark is raised already, and so is a script that an editor wrapped twice.
     for (const inline of content) if (!isSeparator(inline)) flow.add(inline);
   } else if (content.length) {
     flow.add({ kind: 'script', tag, content, style });

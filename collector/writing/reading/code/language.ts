@@ -13,6 +13,7 @@ const KNOWN_LANGUAGE = new RegExp(
     'dockerfile|docker|makefile|make|cmake|markdown|md|rst|latex|tex',
   ].join('|')})(?:\\s|$)`,
 );
+const LANGUAGE_NAME = /^[\w+#.-]{1,20}$/;
 const NO_LANGUAGE = /^(none|(plain)?(text)?|txt|default|auto|undefined|null|nohighlight|numberSource|sourceCode)$/i;
 const WRAPPERS_TO_ASK = 4;
 /** A wrapper holds the code and perhaps a title and a button. With more, it is part of the page. */
@@ -21,10 +22,12 @@ const MOST_CHILDREN_OF_WRAPPER = 4;
 function namedBy(element: Element): string | undefined {
   const className = classOf(element).replace(/\b(numberSource|lang(uage)?-(auto|undefined)) ?/g, '');
   const name =
-    ATTRIBUTES.map((attribute) => element.getAttribute(attribute)).find(Boolean) ??
+    ATTRIBUTES.map((attribute) => element.getAttribute(attribute)).find(
+      (value) => value && LANGUAGE_NAME.test(value),
+    ) ??
     NAMING_CLASS.exec(className)?.[1] ??
     KNOWN_LANGUAGE.exec(`${className} ${element.localName === 'pre' ? (element.getAttribute('lang') ?? '') : ''}`)?.[1];
-  return name?.trim().toLowerCase();
+  return name?.toLowerCase();
 }
 
 /** The language that a block's own elements or its wrappers name, or `''`. */

@@ -41,7 +41,9 @@ export class NoteBodies {
       holder = parent;
     }
     const nodes = isOnlyLabel(holder, label) ? this.runFrom(holder) : [holder];
-    const isSection = holder.querySelector('h1, h2, h3') || this.targetsWithin.get(holder) !== 1;
+    const isSection =
+      nodes.some((node) => isElement(node) && node.querySelector('h1, h2, h3, h4')) ||
+      this.targetsWithin.get(holder) !== 1;
     const hasWords = nodes.some((node) => !saysNothing(node) && (node !== holder || nodes.length === 1));
     return isSection || !hasWords || (nodes.length === 1 && isOnlyLabel(holder, label)) ? [] : nodes;
   }

@@ -8,7 +8,7 @@ export interface Mark {
 }
 
 const LABEL =
-  /^[[(（【]?\s*((?:[a-zà-ÿа-я注註]{1,10}\.? ?)?\d{1,4}[a-z]?|[a-zα-ωа-я]{1,2}|[ivx]{3,5}|[*†‡§¶‖]{1,3})\s*[\])）】]?\.?$/i;
+  /^[[(（【]?\s*((?:[a-zà-ÿа-я注註]{1,10}\.? ?)?\d{1,4}[a-z]?|[a-zα-ωа-я]{1,2}|[ivx]{3,5}|[*†‡§¶‖◊※]{1,3})\s*[\])）】]?\.?$/i;
 const NOTE_NAME = /foot|note|(^|[^a-z])_?(fn|ftn|edn)/i;
 const NEVER_A_NOTE = 'h1, h2, h3, h4, h5, h6, figure, figcaption, img, pre, main, article, body';
 
