@@ -1,11 +1,12 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { DownloadedImage } from '~/lib/downloads/download-file';
 import { fetchPreview, findPreview } from '~/lib/downloads/previews';
 import { isTrackingPixel } from '~/lib/images/traits';
 import { adequateAddress, type PictureInfo } from '~/lib/images/variants';
 import { device } from '~/platform/device';
-import { MAX_ADDRESS_LENGTH } from '~/types/limits';
 import type { ExtractionSummary } from '~/types/extraction';
+import { MAX_ADDRESS_LENGTH } from '~/types/limits';
+import { useRuns } from './runs';
 
 const PIXEL = 'A tracking pixel has nothing to show.';
 
@@ -18,19 +19,29 @@ export interface PictureFile {
   failure: string | null;
 }
 
-function previewQuery(page: ExtractionSummary, image: PictureInfo, src: string) {
-  return queryOptions({
-    // Keys are serialised at each render, and a `data:` address can be megabytes.
-    queryKey: ['preview', page.id, src.length > MAX_ADDRESS_LENGTH ? (image.id ?? src) : src],
-    async queryFn({ signal }): Promise<DownloadedImage> {
-      const fetchOriginal = (): Promise<DownloadedImage> => fetchPreview(device, page, image, signal);
-      return src === image.src ? fetchOriginal() : fetchPreview(device, page, { src }, signal).catch(fetchOriginal);
-    },
-    initialData: () => findPreview(device, page.id, src),
-    // The previews' own cache knows which files still exist.
-    gcTime: 0,
-    staleTime: 'static',
+function isProvisional(id: string): boolean {
+  const run = useRuns.getState()[id];
+  return !!run && run.stage !== 'done' && !run.error;
+}
+
+function runEnded(id: string): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (isProvisional(id)) return;
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = useRuns.subscribe(check);
+    check();
   });
+}
+
+/** Fetches the variant at `src`, or else the picture's own file. */
+function load(page: ExtractionSummary, image: PictureInfo, src: string, signal: AbortSignal): Promise<DownloadedImage> {
+  const original = (): Promise<DownloadedImage> => fetchPreview(device, page, image, signal);
+  const attempt = src === image.src ? original() : fetchPreview(device, page, { src }, signal).catch(original);
+  // The page's cookies come only with the final result.
+  return isProvisional(page.id) ? attempt.catch(() => runEnded(page.id).then(original)) : attempt;
 }
 
 /** The file that shows a picture at `pixels` wide: its download, else a preview. Leaving stops the transfer. */
@@ -38,8 +49,15 @@ export function usePictureFile(page: ExtractionSummary, image: PictureInfo, pixe
   const { localPath, downloadError, variants = [] } = image;
   // Opening a saved item asks neither for what saving skipped nor for what it failed to get.
   const withheld = isTrackingPixel(image) ? PIXEL : downloadError;
+  const wanted = adequateAddress(image, pixels);
   const { data, error } = useQuery({
-    ...previewQuery(page, image, adequateAddress(image, pixels)),
+    // Keys are serialised at each render, and a `data:` address can be megabytes.
+    queryKey: ['preview', page.id, wanted.length > MAX_ADDRESS_LENGTH ? (image.id ?? wanted) : wanted],
+    queryFn: ({ signal }) => load(page, image, wanted, signal),
+    initialData: () => findPreview(device, page.id, wanted),
+    // The previews' own cache knows which files still exist.
+    gcTime: 0,
+    staleTime: 'static',
     enabled: !localPath && !withheld,
   });
   if (localPath) return { path: localPath, original: undefined, failure: null };

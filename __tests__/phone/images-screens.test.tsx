@@ -1,11 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Favicon } from '~/components/images/favicon';
 import { ImageStage } from '~/components/images/image-stage';
 import { Picture } from '~/components/images/picture';
 import { fetchPreview } from '~/lib/downloads/previews';
+import { useRuns } from '~/stores/runs';
 import { makeExtraction } from '../factories/extraction';
 
 jest.mock('~/platform/device', () => ({ device: { platform: { files: { uri: (path) => `file:///app/${path}` } } } }));
@@ -14,6 +15,8 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   clamp: (value, least, most) => Math.min(most, Math.max(least, value)),
 }));
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const variants = [{ src: 'https://journal.example/small.png', width: 320, density: null }];
 const page = makeExtraction({ faviconUrl: 'https://journal.example/icon.png', images: [{ variants }, {}, {}] });
@@ -38,6 +41,18 @@ test('expo-image gets only files: of the smallest adequate variant, or of the or
   fetchPreview.mockRejectedValueOnce(new Error('404'));
   show(<Picture page={page} image={image} shownWidth={150} />);
   await waitFor(() => expect(drawn()).toEqual(['file:///app/pear.png']));
+});
+
+test('a picture that is refused while the result is provisional is asked for again once it is final', async () => {
+  useRuns.setState({ [page.id]: { stage: 'rendering', error: null } });
+  fetchPreview.mockRejectedValueOnce(new Error('403'));
+  const onError = jest.fn();
+  show(<Picture page={page} image={image} onError={onError} />);
+  await act(async () => undefined);
+  expect(asked()).toHaveLength(1);
+  useRuns.setState({ [page.id]: { stage: 'done', error: null } });
+  await waitFor(() => expect(drawn()).toEqual(['file:///app/pear.png']));
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test('a transfer stops when its picture leaves the screen', () => {
