@@ -1,15 +1,16 @@
-// How the article that was read last is being shown. It outlasts a look at another section of the Result.
+// How each article is being shown. It outlasts a look at another section of the Result, but not a restart.
 import { create } from 'zustand';
+import type { Settings } from '~/types/settings';
 import { useSettings } from './settings';
 
 export interface ReadingChoices {
-  format: 'plain' | 'markdown';
+  format: Settings['defaultFormat'];
   /** Markdown shows as it is written. */
   source: boolean;
   wholePage: boolean;
 }
 
-const useChosen = create<{ id?: string } & Partial<ReadingChoices>>(() => ({}));
+const useChosen = create<Record<string, Partial<ReadingChoices> | undefined>>(() => ({}));
 
 useSettings.subscribe(({ defaultFormat }, before) => {
   if (defaultFormat !== before.defaultFormat) useChosen.setState({}, true);
@@ -17,10 +18,9 @@ useSettings.subscribe(({ defaultFormat }, before) => {
 
 export function useReadingChoices(id: string): ReadingChoices {
   const format = useSettings((settings) => settings.defaultFormat);
-  const chosen = useChosen();
-  return { format, source: false, wholePage: false, ...(chosen.id === id && chosen) };
+  return { format, source: false, wholePage: false, ...useChosen((chosen) => chosen[id]) };
 }
 
 export function chooseReading(id: string, change: Partial<ReadingChoices>): void {
-  useChosen.setState((chosen) => ({ ...(chosen.id === id && chosen), id, ...change }), true);
+  useChosen.setState((chosen) => ({ [id]: { ...chosen[id], ...change } }));
 }

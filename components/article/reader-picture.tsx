@@ -35,6 +35,17 @@ export function InlinePicture({ span: { text, picture = '' } }: { span: Span }):
   );
 }
 
+function MissingPicture({ alt }: { alt: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 self-stretch rounded-lg border border-dashed border-border p-3">
+      <Icon as={ImageOff} tone="muted-foreground" />
+      <Text variant="detail" className="flex-1">
+        {alt || 'This picture could not be loaded.'}
+      </Text>
+    </View>
+  );
+}
+
 export function ReaderPicture({ span }: { span: Span }): ReactElement {
   const { page, images, open } = useReading();
   const { scheme, color } = useTheme();
@@ -45,17 +56,6 @@ export function ReaderPicture({ span }: { span: Span }): ReactElement {
   // By where it failed, so that it is tried again once it is downloaded.
   const [failedAt, setFailedAt] = useState<string | null>(null);
   const location = image?.localPath ?? src;
-
-  if (failedAt === location) {
-    return (
-      <View className="flex-row items-center gap-3 rounded-lg border border-dashed border-border p-3">
-        <Icon as={ImageOff} tone="muted-foreground" />
-        <Text variant="detail" className="flex-1" selectable>
-          {span.text || 'This picture could not be loaded.'}
-        </Text>
-      </View>
-    );
-  }
 
   const size = image?.width && image.height ? { width: image.width, height: image.height } : (loaded ?? UNKNOWN_SIZE);
   const aspectRatio = size.width / size.height;
@@ -70,14 +70,18 @@ export function ReaderPicture({ span }: { span: Span }): ReactElement {
       onPress={() => open(span)}
       className="min-h-11 items-center justify-center active:opacity-80"
     >
-      <Picture
-        page={page}
-        image={image ?? { src, alt: span.text }}
-        shownWidth={Math.min(width, window.width)}
-        style={{ width, maxWidth: '100%', aspectRatio, borderRadius: 6, backgroundColor: ground }}
-        onLoad={({ source }) => setLoaded(source.width && source.height ? source : UNKNOWN_SIZE)}
-        onError={() => setFailedAt(location)}
-      />
+      {failedAt === location ? (
+        <MissingPicture alt={span.text} />
+      ) : (
+        <Picture
+          page={page}
+          image={image ?? { src, alt: span.text }}
+          shownWidth={Math.min(width, window.width)}
+          style={{ width, maxWidth: '100%', aspectRatio, borderRadius: 6, backgroundColor: ground }}
+          onLoad={({ source }) => setLoaded(source.width && source.height ? source : UNKNOWN_SIZE)}
+          onError={() => setFailedAt(location)}
+        />
+      )}
     </Pressable>
   );
 }

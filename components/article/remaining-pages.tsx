@@ -30,7 +30,7 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
     <View className="flex-row items-center gap-3 border-t border-border bg-muted/50 px-4 py-1.5">
       {appending ? <ActivityIndicator aria-hidden size="small" color={color('primary')} /> : null}
       <Text variant="detail" aria-live="polite" className="flex-1 text-foreground">
-        {appending ? `${progress}Fetching the next page…` : 'This article continues on another page.'}
+        {appending ? `${progress}Fetching the next page…` : 'This article has more pages.'}
       </Text>
       {appending ? (
         <Button label="Cancel" variant="outline" size="small" onPress={appending.cancel} />

@@ -64,7 +64,8 @@ export async function appendPages(device: Device, id: string, options: AppendOpt
     const edit = joinPage(article, goesBack ? { ...page, nextPageUrl: null } : page);
     await editExtraction(device, id, edit);
     article = applyEdit(article, edit);
-    options.onProgress?.(++added);
+    added++;
+    options.onProgress?.(added);
   }
   return added;
 }

@@ -4,6 +4,8 @@ import { inlineOf, joined, type Inline, type Span } from './spans';
 
 export const MAX_ROW_LETTERS = 3000;
 const MAX_ROW_CELLS = 160;
+/** A cell with more text counts as several. */
+const LETTERS_A_CELL = 80;
 /** A picture takes about the room of this much text. */
 const PICTURE_LETTERS = 600;
 const SENTENCE = /[^]*?(?:\n|\. |。)|[^]+/g;
@@ -72,7 +74,9 @@ function cutInline(content: Inline): Inline[] {
 }
 
 function cutTable(table: Table): Table[] {
-  const groups = grouped(table.rows, MAX_ROW_CELLS, (cells) => cells.length);
+  const groups = grouped(table.rows, MAX_ROW_CELLS, (cells) =>
+    cells.reduce((sum, { source }) => sum + Math.max(1, source.length / LETTERS_A_CELL), 0),
+  );
   return groups.length > 1 ? groups.map((rows) => ({ ...table, rows })) : [table];
 }
 

@@ -3,6 +3,7 @@ import { itemKeysFor } from '~/lib/extraction/item-ids';
 import type { Extraction, ExtractionEdit, ItemPatch, PartItem } from '~/types/extraction';
 import { withoutHeadline } from './facts';
 import { noteLabelsIn, relabelNotes } from './rewrite';
+import { tally } from './tally';
 
 interface Body {
   text: string;
@@ -12,12 +13,6 @@ interface Body {
 const PLAIN_MARK = /\[([^[\]\s]+)\]/g;
 /** Hermes has no `Intl.Segmenter`. For one headline this is near enough. */
 const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{M}\p{N}]+(?:['’.,][\p{L}\p{N}]+)*/gu;
-
-function tally(labels: string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const label of labels) counts.set(label, (counts.get(label) ?? 0) + 1);
-  return counts;
-}
 
 /** Pages often number their footnotes from 1 again. Then they are numbered on from the last that is taken. */
 function withOwnLabels(body: Body, earlierMarkdown: string): Body {
@@ -32,7 +27,7 @@ function withOwnLabels(body: Body, earlierMarkdown: string): Body {
   const plainUses = tally(Array.from(body.text.matchAll(PLAIN_MARK), ([, label = '']) => label));
   const isClear = labels.every((label) => plainUses.get(label) === uses.get(label));
   return {
-    markdown: relabelNotes(body.markdown, (label) => renamed.get(label) ?? label),
+    markdown: relabelNotes(body.markdown, (label) => renamed.get(label)),
     text: isClear ? body.text.replace(PLAIN_MARK, (_mark, label) => `[${renamed.get(label) ?? label}]`) : body.text,
   };
 }

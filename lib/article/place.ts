@@ -27,19 +27,35 @@ function lettersOf(text: string): string {
 
 /** The first letters of a row, which are the same in each form of the article. */
 function openingOf(row: Row): string {
-  return lettersOf(sourceOf(row).slice(0, 400).replace(MARKUP, '')).slice(0, OPENING_LETTERS);
+  const start = sourceOf(row).slice(0, 400).replace(MARKUP, '');
+  return lettersOf(start.slice(0, 3 * OPENING_LETTERS)).slice(0, OPENING_LETTERS);
+}
+
+function indexesOf(openings: string[], opening: string): number[] {
+  const indexes: number[] = [];
+  for (let at = openings.indexOf(opening); at >= 0; at = openings.indexOf(opening, at + 1)) indexes.push(at);
+  return indexes;
+}
+
+/** Plain text has a whole list in one row, so a passage may be a later line of one. */
+function rowWithLine(rows: Row[], opening: string): number {
+  return rows.findIndex((row) => {
+    const [, ...lines] = sourceOf(row).split('\n');
+    return lines.some((line) => lettersOf(line.replace(/^\s*\d+\. /, '')).slice(0, OPENING_LETTERS) === opening);
+  });
 }
 
 /** The index of the row in `to` that stands for `from[index]`. */
 export function matchingRow(from: Row[], index: number, to: Row[]): number {
   if (from === to) return index;
-  const [old, openings] = [from.map(openingOf), to.map(openingOf)];
-  const indexesOf = (all: string[], opening: string): number[] => all.flatMap((one, at) => (one === opening ? at : []));
-  for (const [step, opening] of old.slice(index, index + ROWS_TRIED).entries()) {
-    const found = opening ? indexesOf(openings, opening) : [];
+  const [old, openings] = [from.slice(0, index + ROWS_TRIED).map(openingOf), to.map(openingOf)];
+  for (const [step, opening] of old.slice(index).entries()) {
+    if (!opening) continue;
+    const found = indexesOf(openings, opening);
     // Of passages that open alike, the one that has as many before it.
-    const match = found[indexesOf(old, opening).indexOf(index + step)] ?? found.at(-1);
-    if (match !== undefined) return Math.max(0, match - Math.min(step, 1));
+    const alike = found[indexesOf(old, opening).indexOf(index + step)] ?? found.at(-1);
+    const match = alike ?? (step ? -1 : rowWithLine(to, opening));
+    if (match >= 0) return Math.max(0, match - Math.min(step, 1));
   }
   return Math.floor((index / from.length) * to.length);
 }

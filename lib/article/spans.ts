@@ -68,7 +68,7 @@ function spansOfToken(token: SyntaxToken, style: SpanStyle): Span[] {
     case 'html': {
       const [, closes, tag] = TAG.exec(token.raw) ?? [];
       if (tag === 'sup' || tag === 'sub') style.script = closes ? undefined : tag;
-      else if (tag === 'strong' || tag === 'em') style[tag] = !closes;
+      else if (tag === 'strong' || tag === 'em') style[tag] = closes ? undefined : true;
       else return [{ ...style, text: tag ? '\n' : token.raw }];
       return [];
     }

@@ -1,5 +1,6 @@
 // The article's Markdown as marked reads it: GFM, with footnotes and maths added.
 import { Lexer, Marked, type MarkedToken, type TokenizerExtension } from 'marked';
+import { blockPieces, FORMULA, inlinePieces } from './pieces';
 
 /** marked's own tokens, and those of the extensions here. */
 export type SyntaxToken =
@@ -11,7 +12,7 @@ export type SyntaxToken =
 const NOTE = /^\[\^([^\]\s]+)\]:[ \t]*(.*(?:\n+ {4}.*)*)/;
 const MARK = /^\[\^([^\]\s]+)\]/;
 const DISPLAYED_FORMULA = /^\$\$\s*((?:\\[^]|[^\\$])+?)\s*\$\$ *(?:\n|$)/;
-const INLINE_FORMULA = /^\$(?![\s$])((?:\\.|[^\\$\n])+)\$/;
+const INLINE_FORMULA = new RegExp(`^${FORMULA}`);
 
 const EXTENSIONS: TokenizerExtension[] = [
   {
@@ -44,35 +45,19 @@ const EXTENSIONS: TokenizerExtension[] = [
     level: 'inline',
     start: (source) => source.indexOf('$'),
     tokenizer(source) {
-      const [raw, tex] = INLINE_FORMULA.exec(source) ?? [];
-      return raw ? { type: 'formula', raw, tex } : undefined;
+      const [raw] = INLINE_FORMULA.exec(source) ?? [];
+      return raw ? { type: 'formula', raw, tex: raw.slice(1, -1) } : undefined;
     },
   },
 ];
 
 const { defaults } = new Marked({ gfm: true, extensions: EXTENSIONS });
 
-const PIECE_LENGTH = 2000;
-/** A fenced block, to be stepped over, or the line break before a block or list item at the margin. */
-const FENCE_OR_JOINT = /^(`{3,})[^`\n]*\n[^]*?^\1`*$|\n(?:\n(?=\S)|(?=(?:[-*]|\d+[.)]) ))/gm;
-
-/** marked copies all that is left of its input after each token, which on Hermes takes quadratic time in a long one. */
-function piecesOf(markdown: string): string[] {
-  const pieces: string[] = [];
-  let start = 0;
-  for (const { 1: fence, index } of markdown.matchAll(FENCE_OR_JOINT)) {
-    if (fence || index - start < PIECE_LENGTH) continue;
-    pieces.push(markdown.slice(start, index));
-    start = index;
-  }
-  return [...pieces, markdown.slice(start)];
-}
-
 /** The blocks of a document. What is inside their lines, which is most of the work, is left to `inlineTokens`. */
 export function blockTokens(markdown: string): SyntaxToken[] {
-  return piecesOf(markdown).flatMap((piece) => new Lexer(defaults).blockTokens(piece) as SyntaxToken[]);
+  return blockPieces(markdown).flatMap((piece) => new Lexer(defaults).blockTokens(piece) as SyntaxToken[]);
 }
 
 export function inlineTokens(source: string): SyntaxToken[] {
-  return new Lexer(defaults).inlineTokens(source) as SyntaxToken[];
+  return inlinePieces(source).flatMap((piece) => new Lexer(defaults).inlineTokens(piece) as SyntaxToken[]);
 }

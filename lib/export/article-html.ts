@@ -8,7 +8,7 @@ const STYLE_TAGS = ['code', 'em', 'strong', 'del'] as const;
 function pictureHtml(src: string, alt: string, pictures: InlinedPictures): string {
   const data = pictures.get(src);
   if (!data) return `<span class="missing">${escapeHtml(alt || 'Picture not available')}</span>`;
-  return `<img src="${escapeHtml(data)}" alt="${escapeHtml(alt)}">`;
+  return `<img src="${data}" alt="${escapeHtml(alt)}">`;
 }
 
 function spanHtml(span: Span, pictures: InlinedPictures): string {

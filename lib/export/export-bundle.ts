@@ -3,6 +3,7 @@ import { uniqueNames } from '~/lib/downloads/names';
 import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { gatherPictures } from './gather-pictures';
+import { describeReport } from './report';
 import { reportAsMarkdown } from './report-markdown';
 import { writeZip } from './zip';
 
@@ -15,8 +16,8 @@ function linkableStem(stem: string): string {
 }
 
 /** Markdown and its pictures as one ZIP file. A picture that can't be had keeps its web address. */
-export async function exportBundle({ device, extraction, report, gathering }: ExportJob): Promise<ExportedFile> {
-  const addresses = picturesIn(extraction.articleMarkdown);
+export async function exportBundle({ device, extraction, content, gathering }: ExportJob): Promise<ExportedFile> {
+  const addresses = [...new Set(picturesIn(extraction.articleMarkdown))];
   const found = await gatherPictures(device, extraction, addresses, gathering);
   const nameFor = uniqueNames();
   const entries = new Map(
@@ -26,8 +27,9 @@ export async function exportBundle({ device, extraction, report, gathering }: Ex
     }),
   );
 
-  const path = exportPath(device.platform, report.title, 'zip');
-  const text = readdressPictures(reportAsMarkdown(report), (address) => entries.get(address)?.name);
+  const path = exportPath(device.platform, extraction.title, 'zip');
+  const articleMarkdown = readdressPictures(extraction.articleMarkdown, (address) => entries.get(address)?.name);
+  const text = reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content));
   const markdown = { name: `${FILE_NAME.exec(path)?.[1]}.md`, text };
   await writeZip(device.platform.files, path, [markdown, ...entries.values()], { signal: gathering.signal });
   return { path, missingPictures: addresses.length - found.size };

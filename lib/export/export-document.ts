@@ -16,8 +16,8 @@ import { reportAsText } from './report-text';
 const DETAILS_WAIT_MS = 10_000;
 
 function asText(extension: string, write: (report: Report) => string): (job: ExportJob) => Promise<ExportedFile> {
-  return async ({ device, report }) => ({
-    path: await exportText(device.platform, report.title, extension, write(report)),
+  return async ({ device, extraction, content }) => ({
+    path: await exportText(device.platform, extraction.title, extension, write(describeReport(extraction, content))),
     missingPictures: 0,
   });
 }
@@ -46,8 +46,7 @@ export async function exportDocument(device: Device, id: string, options: Export
 
   const folder = `${TEMP_FOLDER}/${device.platform.randomId()}`;
   try {
-    const report = describeReport(extraction, content);
-    const file = await WRITERS[format]({ device, extraction, report, gathering: { folder, signal, onProgress } });
+    const file = await WRITERS[format]({ device, extraction, content, gathering: { folder, signal, onProgress } });
     if (signal?.aborted) throw new Cancelled();
     return file;
   } catch (error) {

@@ -1,13 +1,13 @@
 import type { Device } from '~/lib/device';
 import type { Extraction } from '~/types/extraction';
 import type { GatherOptions } from './gather-pictures';
-import type { Report } from './report';
+import type { ReportContent } from './report';
 
 /** One document that is being written. */
 export interface ExportJob {
   device: Device;
   extraction: Extraction;
-  report: Report;
+  content: ReportContent;
   gathering: Pick<GatherOptions, 'folder' | 'signal' | 'onProgress'>;
 }
 

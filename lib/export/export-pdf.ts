@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { picturesIn } from '~/lib/article/rewrite';
+import { tally } from '~/lib/article/tally';
 import { identifyImage } from '~/lib/images/identify';
 import { MEGABYTE } from '~/types/limits';
 import type { Files } from '~/types/platform';
@@ -7,8 +8,8 @@ import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { gatherPictures, type PictureFile } from './gather-pictures';
 import { printInTurn } from './print-queue';
+import { describeReport, type Report } from './report';
 import { reportAsHtml } from './report-html';
-import type { Report } from './report';
 
 /** A phone holds the whole document in memory, several times over. */
 export const PDF_PICTURE_BYTES = 24 * MEGABYTE;
@@ -24,15 +25,15 @@ function thumbnailsIn({ sections }: Report): string[] {
 /** As many of `wanted` as the budget allows, the earlier first. A picture is paid for each time that it shows. */
 async function inlined(
   files: Files,
-  wanted: string[],
+  wanted: Map<string, number>,
   found: Map<string, PictureFile>,
   budget: { bytes: number },
 ): Promise<Map<string, string>> {
   const pictures = new Map<string, string>();
-  for (const address of wanted) {
+  for (const [address, times] of wanted) {
     const file = found.get(address);
-    if (!file || file.bytes > budget.bytes) continue;
-    budget.bytes -= file.bytes;
+    if (!file || file.bytes * times > budget.bytes) continue;
+    budget.bytes -= file.bytes * times;
     const bytes = await files.read(file.path);
     const identity = identifyImage(bytes);
     if (identity) pictures.set(address, `data:${identity.mimeType};base64,${toBase64(bytes)}`);
@@ -40,14 +41,15 @@ async function inlined(
   return pictures;
 }
 
-export async function exportPdf({ device, extraction, report, gathering }: ExportJob): Promise<ExportedFile> {
+export async function exportPdf({ device, extraction, content, gathering }: ExportJob): Promise<ExportedFile> {
   const { platform } = device;
-  const inArticle = picturesIn(extraction.articleMarkdown);
-  const listed = thumbnailsIn(report);
-  const found = await gatherPictures(device, extraction, [...new Set([...inArticle, ...listed])], {
+  const report = describeReport(extraction, content);
+  const inArticle = tally(picturesIn(extraction.articleMarkdown));
+  const listed = tally(thumbnailsIn(report));
+  const found = await gatherPictures(device, extraction, [...new Set([...inArticle.keys(), ...listed.keys()])], {
     ...gathering,
     budgetBytes: PDF_PICTURE_BYTES,
-    widthFor: (address) => (inArticle.includes(address) ? PICTURE_WIDTH : THUMBNAIL_WIDTH),
+    widthFor: (address) => (inArticle.has(address) ? PICTURE_WIDTH : THUMBNAIL_WIDTH),
   });
   const budget = { bytes: PDF_PICTURE_BYTES };
   const pictures = await inlined(platform.files, inArticle, found, budget);
@@ -55,5 +57,5 @@ export async function exportPdf({ device, extraction, report, gathering }: Expor
 
   const path = exportPath(platform, report.title, 'pdf');
   await printInTurn(platform, reportAsHtml(report, { pictures, thumbnails }), path, gathering.signal);
-  return { path, missingPictures: inArticle.length - pictures.size };
+  return { path, missingPictures: inArticle.size - pictures.size };
 }

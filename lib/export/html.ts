@@ -3,5 +3,5 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 
-/** The `data:` address of each picture that could be had, by its own address. */
+/** The `data:` address of each picture that could be had, by its own address. It is base64, so needs no escaping. */
 export type InlinedPictures = ReadonlyMap<string, string>;

@@ -27,9 +27,7 @@ function addressHtml(address: string): string {
 
 function entryHtml({ name, details, address, picture }: Entry, pictures: InlinedPictures): string {
   const data = picture && pictures.get(picture);
-  const thumbnail = picture
-    ? `<div class="thumbnail">${data ? `<img src="${escapeHtml(data)}" alt="">` : ''}</div>`
-    : '';
+  const thumbnail = picture ? `<div class="thumbnail">${data ? `<img src="${data}" alt="">` : ''}</div>` : '';
   const lines = [
     `<bdi>${escapeHtml(name)}</bdi> <span class="quiet">${details && `· ${escapeHtml(details)}`}</span>`,
     ...(address ? [`<span class="quiet">${addressHtml(address)}</span>`] : []),
