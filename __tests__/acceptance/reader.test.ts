@@ -1,0 +1,154 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import AxeBuilder from '@axe-core/playwright';
+import { articlePage, PARAGRAPHS } from '../factories/page';
+import { numberedParagraphs, richPage, signInPage, storyPage } from '../factories/reader-pages';
+import { openApp } from '../support/app';
+import { startSite } from '../support/site';
+
+let app;
+let site;
+beforeAll(async () => {
+  site = await startSite({ '/': richPage(), '/sign-in': signInPage(), '/long': articlePage(numberedParagraphs(400)) });
+  app = await openApp();
+});
+afterEach(() => app.button('Back').click());
+afterAll(async () => {
+  await app.close();
+  await site.close();
+  expect(app.pageErrors).toEqual([]);
+});
+
+const reader = () => app.page.getByRole('article');
+const link = (name) => reader().getByRole('link', { name, exact: true });
+
+async function copied() {
+  await app.page.evaluate('navigator.clipboard.writeText("")');
+  await app.button('Copy').click();
+  await app.page.waitForFunction('navigator.clipboard.readText()');
+  return app.clipboard();
+}
+
+/** Resolves once the text stands this near to the top of the reader. */
+async function nearTop(text, points = 60) {
+  for (let tries = 0; tries < 300; tries++) {
+    const [frame, passage] = [await reader().boundingBox(), await reader().getByText(text).boundingBox()];
+    if (passage && Math.abs(passage.y - frame.y) < points) return;
+    await sleep(100);
+  }
+  throw new Error(`${text} never came to the top.`);
+}
+
+async function jumpTo(heading) {
+  await app.button('Contents').click();
+  await app.page.getByRole('dialog').getByRole('button', { name: heading, exact: true }).click();
+  await nearTop(new RegExp(`${heading}$`));
+}
+
+test('check 3: Markdown is copied with its headings, and a toast confirms it', async () => {
+  await app.extract(site.at('/'));
+  await app.text(/^\d+ words · 1 min read$/).waitFor();
+  await app.text('Orchard desk · 14 May 2026').waitFor();
+  expect(await copied()).toMatch(/^Notes from the orchard\n\nThe orchard/);
+  await app.radio('Markdown').click();
+  const markdown = await copied();
+  await app.text('Markdown copied').waitFor();
+  expect(markdown.match(/^#+ .*/gm).slice(0, 3)).toEqual([
+    '# Notes from the orchard',
+    '## Counting the crop',
+    '### What to bring',
+  ]);
+});
+
+test('Markdown shows formatted, with footnotes, pictures and tables, and then as its source', async () => {
+  await app.extract(site.at('/'));
+  await app.radio('Markdown').click();
+  await reader().getByText('About 10⁶ blossoms').waitFor();
+  await link('Footnote 1').click();
+  await app.page.getByRole('dialog').getByText('Counted on three trees').waitFor();
+  await app.button('Close').click();
+
+  await app.button('The top wall in May').click();
+  await app
+    .text(/900\s?×\s?500/)
+    .first()
+    .waitFor();
+  await app.button('Back').click();
+  await reader().getByRole('cell', { name: 'Jargonelle' }).waitFor();
+  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)).map(({ id }) => id)).toEqual([]);
+
+  await link('the plans').click();
+  await reader().getByText('A plan of the new row').waitFor();
+  await app.page.getByRole('switch', { name: 'Source' }).click();
+  await reader().getByText('## What comes next').waitFor();
+});
+
+test('the whole page is a tap away, and is what shows when there is no article', async () => {
+  await app.extract(site.at('/'));
+  await app.button('Whole page').click();
+  expect(await copied()).toContain('All rights reserved.');
+  await app.button('Back to the article').click();
+  expect(await copied()).not.toContain('All rights reserved.');
+
+  await app.button('Back').click();
+  await app.extract(site.at('/sign-in'));
+  await app.text('No main article found').waitFor();
+  await reader().getByText('Forgotten your password?').waitFor();
+});
+
+test('a long article is drawn only in part, and the place is kept in each form and after another section', async () => {
+  await app.extract(site.at('/long'));
+  await jumpTo('Season 8');
+  expect(
+    await reader()
+      .getByText(/^Entry \d/)
+      .count(),
+  ).toBeLessThan(30);
+  await app.radio('Markdown').click();
+  await nearTop(/Season 8$/);
+  await app.page.getByRole('switch', { name: 'Source' }).click();
+  await nearTop('## Season 8');
+  await app.openTab('Links');
+  await app.openTab('Article');
+  await nearTop('## Season 8');
+});
+
+test('the final result keeps the reader’s place, and is what sharing meanwhile gets', async () => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const late = `<p>A late paragraph arrived. ${PARAGRAPHS.join(' ')}</p>`.repeat(5);
+  const script = `document.querySelector('h1').insertAdjacentHTML('afterend', ${JSON.stringify(late)})`;
+  site.routes['/late.js'] = () => released.then(() => ({ type: 'text/javascript', body: script }));
+  site.routes['/slow'] = articlePage(numberedParagraphs(100), { head: '<script async src="/late.js"></script>' });
+
+  await app.submit(site.at('/slow'));
+  await app.text('Still loading').waitFor();
+  await jumpTo('Season 4');
+  await app.button('Share').click();
+  await app.button('Share .txt').click();
+  await app.text('Waiting for the page to finish loading…').waitFor();
+  const download = app.page.waitForEvent('download');
+  release();
+  const stream = await (await download).createReadStream();
+  expect(Buffer.concat(await stream.toArray()).toString()).toContain('A late paragraph arrived.');
+  await app.text('Still loading').waitFor({ state: 'hidden' });
+  await nearTop(/Season 4$/);
+});
+
+test('an article that is split over pages says so, and adding the rest can be cancelled and taken up again', async () => {
+  Object.assign(site.routes, {
+    '/story': storyPage(1, '/story/2'),
+    '/story/2': storyPage(2, '/story/3'),
+    '/story/3': () => undefined,
+  });
+  await app.extract(site.at('/story'));
+  await app.text('This article has more pages.').waitFor();
+  await app.button('Add the rest').click();
+  await app.text('1 page added. Fetching the next page…').waitFor();
+  await app.button('Cancel').click();
+  site.routes['/story/3'] = storyPage(3);
+  await app.button('Add the rest').click();
+  await app.text(/^1 page added$/).waitFor();
+  expect((await copied()).match(/Part \d/g)).toEqual(['Part 1', 'Part 2', 'Part 3']);
+  expect(await app.button('Add the rest').count()).toBe(0);
+});
