@@ -1,9 +1,9 @@
 // Changes to an article's Markdown that leave everything else in it as it is written.
-import { LITERAL } from './pieces';
+import { DESTINATION, LITERAL } from './pieces';
 import { markdownInline } from './spans';
 
 const ALT = /!\[(?:\\.|[^\\[\]\n]|\[[^[\]\n]*\])*\]/;
-const PICTURE = ALT.source + /\((?:\\.|[^\s\\()]|\([^\s()]*\))*\)/.source;
+const PICTURE = ALT.source + DESTINATION;
 const MARK = /\[\^[^\]\s]+\]/.source;
 
 function replaceMarkup(markdown: string, pattern: string, replace: (found: string) => string): string {
