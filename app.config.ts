@@ -100,6 +100,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-alternate-app-icons', ALTERNATE_ICONS],
+    ['./plugins/with-opaque-alternate-icons', ALTERNATE_ICONS],
     [
       'expo-share-intent',
       {
