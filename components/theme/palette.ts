@@ -7,7 +7,7 @@ const LIGHT = {
   foreground: '240 10% 4%',
   card: '0 0% 100%',
   muted: '240 5% 96%',
-  'muted-foreground': '240 4% 41%',
+  'muted-foreground': '240 4% 39%',
   border: '240 6% 90%',
   input: '240 4% 58%',
   'primary-foreground': '0 0% 100%',
