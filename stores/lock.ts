@@ -21,21 +21,22 @@ export function notePresence(presence: Presence): void {
   useLock.setState((state) => withPresence(state, presence, now()));
 }
 
-async function checkOwner(reason: string): Promise<OwnerCheck> {
-  const check = await biometrics.checkOwner(reason);
+function noteCheck(check: OwnerCheck): OwnerCheck {
   if (check === 'passed') useLock.setState((state) => withPassedCheck(state, now()));
   return check;
 }
 
 /** "impossible" if the device has lost its passcode, so that no check could ever pass. */
 export async function unlock(): Promise<OwnerCheck | 'impossible'> {
-  return (await biometrics.enrolment()) === 'none' ? 'impossible' : checkOwner('Unlock Page Extractor');
+  if ((await biometrics.enrolment()) === 'none') return 'impossible';
+  return noteCheck(await biometrics.checkOwner('Unlock Page Extractor'));
 }
 
 /** Asks the owner first. A device with no passcode can't, but only its owner could have removed that. */
 export async function setLockEnabled(lockEnabled: boolean): Promise<OwnerCheck> {
   const needsNoCheck = !lockEnabled && (await biometrics.enrolment()) === 'none';
-  const check = needsNoCheck ? 'passed' : await checkOwner(lockEnabled ? 'Turn on the lock' : 'Turn off the lock');
+  const reason = lockEnabled ? 'Turn on the lock' : 'Turn off the lock';
+  const check = noteCheck(needsNoCheck ? 'passed' : await biometrics.checkOwner(reason));
   if (check === 'passed') await changeSettings({ lockEnabled });
   return check;
 }

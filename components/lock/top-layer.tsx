@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { BackHandler, View } from 'react-native';
 
-/** An opaque layer over the whole app. */
+/** An opaque layer over the whole app, on Android. */
 export function TopLayer({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     // Android's Back would otherwise go to the screens underneath.
@@ -11,9 +11,5 @@ export function TopLayer({ children }: PropsWithChildren): ReactElement {
     });
     return () => subscription.remove();
   }, []);
-  return (
-    <View aria-modal className="absolute inset-0 bg-background">
-      {children}
-    </View>
-  );
+  return <View className="absolute inset-0 bg-background">{children}</View>;
 }

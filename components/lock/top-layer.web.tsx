@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 /** Dialogs are drawn at the document's body, outside the app's root, so everything there is hidden. */
 const STYLES = `
-  body > :not(#top-layer) { visibility: hidden; opacity: 0 }
+  body > :not(#top-layer), body > :not(#top-layer) * { visibility: hidden !important }
   #top-layer dialog { display: flex; width: 100%; height: 100%; max-width: none; max-height: none; padding: 0; border: 0;
     background: hsl(var(--background)); pointer-events: auto }`;
 

@@ -21,7 +21,7 @@ export interface LockState {
 /** What lies over the app. "blank" holds from leaving until it is known whether the app comes back locked. */
 export type Cover = 'none' | 'blur' | 'blank' | 'lock';
 
-export const AT_LAUNCH: LockState = { locked: true, presence: 'active', leftAt: null };
+export const AT_LAUNCH: LockState = { locked: true, presence: 'inactive', leftAt: null };
 
 function wasAwayTooLong(leftAt: Moment, now: Moment): boolean {
   const byWallClock = now.wall - leftAt.wall;
