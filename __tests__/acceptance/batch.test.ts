@@ -1,0 +1,128 @@
+import { articlePage } from '../factories/page';
+import { openApp } from '../support/app';
+import { leaveApp, returnToApp, share } from '../support/app-life';
+import { closedAddress, startSite } from '../support/site';
+
+let app, site;
+beforeEach(async () => {
+  const pages = ['one', 'two', 'three'].map((name) => [`/${name}`, `<title>Page ${name}</title><p>The ${name}.</p>`]);
+  site = await startSite({ ...Object.fromEntries(pages), '/orchard': articlePage() });
+  app = await openApp();
+});
+afterEach(async () => {
+  await Promise.all([app.close(), site.close()]);
+  expect(app.pageErrors).toEqual([]);
+});
+
+const row = (address, state) => app.button(new RegExp(`^${address.replace(/[()?]/g, '\\$&')} ${state}`));
+
+async function add(...lines) {
+  await app.openTab('Batch');
+  await app.field(/^Web addresses/).fill(lines.join('\n'));
+  await app.button('Add').click();
+  await app.button('Queue options').waitFor();
+}
+
+/** A page that answers only after `release`. */
+function heldPage() {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  site.routes['/held'] = () => released.then(() => articlePage());
+  return { url: site.at('/held'), release };
+}
+
+test('check 6: three addresses are done and an unreachable one fails, until Retry queues it again', async () => {
+  const unreachable = await closedAddress();
+  await add(site.at('/one'), site.at('/two'), unreachable, site.at('/three'));
+  await app.button('Start').click();
+  await app.text('3 of 4 done · 1 failed').waitFor();
+  expect(await app.button(/ Done/).count()).toBe(3);
+  expect(await row(unreachable, 'Failed').innerText()).toContain('refused the connection');
+
+  await row(unreachable, 'Failed').click();
+  await app.button('Retry').click();
+  await row(unreachable, 'Queued').waitFor();
+  expect(await app.button('Start').isEnabled()).toBe(true);
+
+  await row(site.at('/two'), 'Done').click();
+  await app.page.getByRole('heading', { name: 'Page two' }).first().waitFor();
+});
+
+test('a messy list is added, and what was refused or did not fit is said and kept', async () => {
+  const many = Array.from({ length: 101 }, (_, index) => `${index + 1}. [Page](https://a.example/${index})`);
+  await add('My reading list', '', '- a.example/0', ...many);
+  await app
+    .text('Added 100 addresses. Merged 1 duplicate. 1 did not fit: the queue holds 100. Refused 1 line.')
+    .waitFor();
+  await app.text('Line 1, “My reading list”: Enter a valid web address.').waitFor();
+  expect(await app.field(/^Web addresses/).inputValue()).toBe('My reading list\nhttps://a.example/100');
+
+  await share(app, 'https://b.example/');
+  await app.button('Add to Batch queue').click();
+  await app.text('Nothing was added. 1 did not fit').waitFor();
+  await app.button('Close').click();
+
+  await app.openTab('Batch');
+  await app.button('Queue options').click();
+  await app.button('Remove all').click();
+  await app.text('The queue is empty').waitFor();
+});
+
+test('a run can be cancelled, pauses in the background, lets Extract work and saves its results', async () => {
+  const { url, release } = heldPage();
+  await add(url);
+  await app.page.getByRole('switch', { name: 'Auto-save results to Library' }).click();
+  await app.button('Start').click();
+  await row(url, 'Running').waitFor();
+  await app.button('Cancel').click();
+  await row(url, 'Queued').waitFor();
+
+  await app.button('Start').click();
+  await row(url, 'Running').waitFor();
+  await leaveApp(app);
+  await row(url, 'Queued').waitFor();
+  await returnToApp(app);
+  await row(url, 'Running').waitFor();
+
+  await app.openTab('Extract');
+  await app.extract(site.at('/one'));
+  await app.button('Back').click();
+  await app.openTab('Batch');
+  release();
+  await row(url, 'Done Saved').waitFor();
+});
+
+test('the queue survives a restart, and cannot be started offline', async () => {
+  await add(site.at('/one'));
+  await row(site.at('/one'), 'Queued').waitFor();
+  await app.page.reload();
+  await row(site.at('/one'), 'Queued').waitFor();
+  await app.setOffline(true);
+  await app.text('Offline — library still available.').waitFor();
+  expect(await app.button('Start').isDisabled()).toBe(true);
+  expect(site.requests).toEqual([]);
+});
+
+test('check 10: a shared page that is added to the queue shows there as Queued, and is not fetched', async () => {
+  const url = site.at('/wiki/Mercury_(planet)');
+  await share(app, `Mercury (planet) – Wikipedia ${url}`);
+  await app.page.getByRole('dialog').getByText(url).waitFor();
+  await app.button('Add to Batch queue').click();
+  await row(url, 'Queued').waitFor();
+  expect(site.requests).toEqual([]);
+});
+
+test('Extract now opens the shared page’s Result', async () => {
+  await share(app, site.at('/orchard'));
+  await app.button('Extract now').click();
+  await app.page.getByRole('heading', { name: 'Notes from the orchard' }).first().waitFor();
+  await app.button('Back').click();
+  await app.field('Web address').waitFor();
+  expect(await app.page.getByRole('dialog').count()).toBe(0);
+});
+
+test('a share with no address says so', async () => {
+  await share(app, 'Remember notes.txt, e.g. tomorrow');
+  await app.text('No web address found in shared content.').waitFor();
+  expect(await app.button('Extract now').count()).toBe(0);
+});
