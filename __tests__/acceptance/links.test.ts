@@ -78,7 +78,7 @@ test('the filtered list is copied, shared and queued', async () => {
       .split('\n'),
   ).toHaveLength(3);
   await onList('Add to Batch');
-  await app.text('2 pages added to Batch').waitFor();
+  await app.text('Added 2 addresses.').waitFor();
 });
 
 test('a script can only be copied, and a page can be extracted', async () => {

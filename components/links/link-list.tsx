@@ -6,6 +6,9 @@ import { CardList, useCardColumns } from '../ui/list';
 import { GroupHeading } from './group-heading';
 import { LinkRow } from './link-row';
 
+/** What phones use. The web's default is twice that, and drawing rows is most of what a change of filter costs. */
+const DRAW_DISTANCE = 250;
+
 export type LinkListRow = LinkItem | LinkGroup;
 
 export interface LinkListProps {
@@ -43,6 +46,7 @@ export function LinkList({ selection, pageUrl, header, empty, onPress, ref }: Li
     <CardList
       ref={ref}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={(row) => (isGroup(row) ? row.name : row.id)}
       getItemType={(row) => (isGroup(row) ? 'group' : 'link')}

@@ -25,6 +25,15 @@ const ICONS: Record<LinkItem['type'], LucideIcon> = {
   other: CircleQuestionMark,
 };
 
+/** A recycled row mostly keeps its icon, which is costly to draw again. */
+const RowIcon = memo(function RowIcon({ icon }: { icon: LucideIcon }): ReactElement {
+  return (
+    <View className="pt-0.5">
+      <Icon as={icon} size={16} tone="muted-foreground" />
+    </View>
+  );
+});
+
 export interface LinkRowProps {
   link: LinkItem;
   pageUrl: string;
@@ -40,9 +49,7 @@ export const LinkRow = memo(function LinkRow({ link, pageUrl, onPress }: LinkRow
       className="grow flex-row gap-3"
       onPress={() => onPress(link)}
     >
-      <View className="pt-0.5">
-        <Icon as={leavesSite ? ArrowUpRight : ICONS[link.type]} size={16} tone="muted-foreground" />
-      </View>
+      <RowIcon icon={leavesSite ? ArrowUpRight : ICONS[link.type]} />
       <View className="flex-1 gap-0.5">
         <Text variant="label" numberOfLines={2} className={link.text ? undefined : 'font-normal text-muted-foreground'}>
           {shownName(link)}

@@ -1,33 +1,26 @@
-import { MAX_BATCH_JOBS } from '~/lib/batch/queue';
+import { describeEnqueued } from '~/lib/batch/describe';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import type { LinksEnqueued } from './actions';
 import type { CheckTally } from './check-links';
 
 export interface Summary {
   title: string;
-  description: string | undefined;
+  description: string;
+  /** Nothing in it needs the user's attention. */
+  isClean: boolean;
 }
 
-/** A sentence for each count that is not zero. */
-function sentences(...counts: [count: number, words: string][]): string | undefined {
-  return counts.flatMap(([count, words]) => (count ? `${formatNumber(count)} ${words}.` : [])).join(' ') || undefined;
+export function summariseEnqueued(outcome: LinksEnqueued): Summary {
+  const { added, leftOut, unusable } = outcome;
+  const skipped = unusable ? ` Skipped ${formatCount(unusable, 'link')} that cannot be extracted.` : '';
+  return { title: 'Batch queue', description: describeEnqueued(outcome) + skipped, isClean: added > 0 && !leftOut };
 }
 
-export function describeEnqueued({ added, merged, leftOut, unusable }: LinksEnqueued): Summary {
-  return {
-    title: added ? `${formatCount(added, 'page')} added to Batch` : 'Nothing added to Batch',
-    description: sentences(
-      [leftOut, `did not fit: the queue holds ${MAX_BATCH_JOBS}`],
-      [merged, 'already in the queue'],
-      [unusable, 'cannot be extracted'],
-    ),
-  };
-}
-
-export function describeTally({ ok, broken, unchecked }: CheckTally): Summary {
+export function summariseCheck({ ok, broken, unchecked }: CheckTally): Summary {
   return {
     title: broken ? formatCount(broken, 'broken link') : 'No broken links found',
-    description: sentences([ok, 'working'], [unchecked, 'could not be checked']),
+    description: `${formatNumber(ok)} working${unchecked ? `, ${formatNumber(unchecked)} could not be checked` : ''}.`,
+    isClean: !broken && !unchecked,
   };
 }
 
