@@ -7,7 +7,7 @@ import packedModel from './trained-model.json';
 import { readHead, readMetaTags } from './outline/head';
 import { readPage } from './reading';
 import { selectArticle } from './select';
-import { titleWithoutSite } from './survey/headline';
+import { findTitle } from './title';
 
 export interface ReadArticle {
   article: Article;
@@ -19,12 +19,12 @@ export function readArticle(): ReadArticle {
   forgetVisibility();
   const tags = readMetaTags();
   const head = readHead(tags);
-  const reading = readPage(document.body ?? document.documentElement, head, unpackModel(packedModel));
-  const title = reading?.headline?.block.text ?? (titleWithoutSite(head) || location.hostname);
+  const reading = readPage(head, unpackModel(packedModel));
+  const title = findTitle(reading, head);
   const selection = selectArticle(reading, title);
   const { includes, ...written } = writeArticle(selection);
   return {
-    article: { title, articleFound: selection.found, ...written, ...readFacts(reading, selection, tags) },
+    article: { title, articleFound: selection.found, ...written, ...readFacts(reading, selection, tags, head) },
     includes: (element) => selection.found && includes(element),
   };
 }

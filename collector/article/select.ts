@@ -1,8 +1,11 @@
-import { flatParent } from '../dom/flat-tree';
+import { flatParent, isElement } from '../dom/flat-tree';
 import type { Choice } from './choice';
+import { isCredit } from './choice/media';
 import type { Reading } from './reading';
 import { wholePage, type Selection } from './selection';
 import { commonRegion } from './survey';
+
+const SHOWN = 'img, svg, video, audio, iframe, embed, object';
 
 /** The element that shows the headline and nothing else that has text. */
 function headlineElement({ headline, live }: Reading): Element | null {
@@ -22,14 +25,23 @@ function keptNodes({ survey, live }: Reading, choice: Choice): Pick<Selection, '
     }
   }
   const passages = new Set(choice.passages);
-  for (const passage of survey.passages) mark(live.blocks[passage.index], passages.has(passage));
+  for (const passage of survey.passages) {
+    const nodes = live.blocks[passage.index] ?? [];
+    const onlyPictures = passages.has(passage) && isCredit(passage);
+    mark(nodes, passages.has(passage) && !onlyPictures);
+    if (!onlyPictures) continue;
+    for (const element of nodes.filter(isElement)) {
+      mark(element.matches(SHOWN) ? [element] : [...element.querySelectorAll(SHOWN)], true);
+      mark([...element.querySelectorAll('figcaption')], false);
+    }
+  }
   survey.media.forEach((medium, index) => mark(live.media[index], choice.media.has(medium)));
   for (const { region } of [...choice.passages, ...choice.media]) {
     if (region.depth <= holder.depth || region.first < holder.first || region.end > holder.end || !region.blocks) {
       holder = commonRegion(holder, region);
     }
   }
-  // The root itself is not written, so it must lie outside any list, table or quotation.
+  // The root must lie outside any list, table or quotation, which are written only as a whole.
   while (holder.parent && !/^(div|main|article|section)$/.test(holder.tag)) holder = holder.parent;
   // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
   return { root: live.boxes[holder.index] as Element, keeps: (node) => kept.has(node) || !dropped.has(node) };

@@ -1,3 +1,4 @@
+import { BLOCK_TAGS } from './block-tags';
 import { flatParent } from './flat-tree';
 import { isFolded } from './folded';
 
@@ -11,10 +12,17 @@ const FAR_OFF_SCREEN_PX = -900;
 
 /** The computed display of each element asked about, or `none` for one that is hidden in any way. */
 let displays = new WeakMap<Element, string>();
+let fixed = new WeakSet<Element>();
 
 /** Call it before each reading of a page, which may have changed since the last. */
 export function forgetVisibility(): void {
   displays = new WeakMap();
+  fixed = new WeakSet();
+}
+
+/** Counts a hidden element as shown, until the page is next read. */
+export function countAsShown(element: Element): void {
+  displays.set(element, 'block');
 }
 
 function isClippedAway(style: CSSStyleDeclaration): boolean {
@@ -36,13 +44,16 @@ function readDisplay(element: Element): string {
   if (tag === 'body' || tag === 'html') return 'block';
   const style = getComputedStyle(element);
   const { display } = style;
+  // An element parsed apart from the page has no styles.
+  if (!display) return element.hasAttribute('hidden') ? 'none' : BLOCK_TAGS.has(tag) ? 'block' : 'inline';
   if (display === 'none') return isFolded(element) ? 'block' : 'none';
   const className = element.getAttribute('class') ?? '';
   if (className && SCREEN_READER_CLASS.test(className)) return 'none';
   if (style.visibility !== 'visible' && turnsInvisible(element, className) && !isFolded(element)) return 'none';
   // A positioned element is never inline, which saves a question to the browser.
-  if (display !== 'inline' && style.position === 'absolute' && isClippedAway(style)) return 'none';
-  return display;
+  const position = display === 'inline' ? 'static' : style.position;
+  if (position === 'fixed') fixed.add(element);
+  return position === 'absolute' && isClippedAway(style) ? 'none' : display;
 }
 
 /** The element's computed `display`, remembered: `none` if it is hidden, and `block` for a folded section. */
@@ -50,6 +61,11 @@ export function displayOf(element: Element): string {
   let display = displays.get(element);
   if (display === undefined) displays.set(element, (display = readDisplay(element)));
   return display;
+}
+
+/** Whether a shown element stays in place over the page as it scrolls. */
+export function isFixed(element: Element): boolean {
+  return !isHidden(element) && fixed.has(element);
 }
 
 /**

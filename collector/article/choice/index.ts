@@ -29,7 +29,7 @@ export function chooseArticle(
   let body = commonRegion(first.region, last.region);
   // Around a lone paragraph, the body is its container.
   while (body.blocks === 1 && body.parent && !/^(div|article|section|main)$/.test(body.tag)) body = body.parent;
-  if (!isMainContent({ survey, headline, kept: text, body })) return null;
+  if (!isMainContent({ survey, live, headline, kept: text, body })) return null;
 
   const media = chooseMedia(survey, headline, kept, body);
   addNotes(survey, live, body, kept);

@@ -1,5 +1,6 @@
 // Pictures, players, formulas and rules have no text to judge, so they go by the text around them.
 import { commonRegion } from '../survey';
+import { hasCue } from '../survey/cues';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
 import { isClutter } from './passages';
@@ -9,9 +10,17 @@ const CAPTION = hintSet('caption');
 const SHOWN = new Set(['rule', 'picture', 'player', 'formula']);
 /** How many dropped passages, such as a byline and its date, may stand between a medium and the text. */
 const REACH = 8;
+const LONGEST_CREDIT = 70;
 
 function isCaption(passage: Passage | undefined): boolean {
   return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0);
+}
+
+/** A caption that only says whose picture it is. */
+export function isCredit(passage: Passage): boolean {
+  const { block, words, size } = passage;
+  if (size > LONGEST_CREDIT || !isCaption(passage) || !hasCue(words.slice(0, 1), 'credit')) return false;
+  return /^[^\d:]{0,16}(©|:|\b(by|via|courtesy)\b)/i.test(block.text);
 }
 
 /** Chooses the media of the article, and adds the figures and captions that go with them to `kept`. */
@@ -45,7 +54,7 @@ export function chooseMedia(
     const near = before ?? after;
     if (!near || (needsBothSides && !(before && after && before !== headline))) return false;
     const holder = commonRegion(region, before && after ? commonRegion(before.region, after.region) : near.region);
-    if (isClutter(region.hints, holder) || region.hints & ~holder.hints & ASIDE) return false;
+    if (isClutter(region, holder) || region.hints & ~holder.hints & ASIDE) return false;
     if (!(before && after)) {
       // At either end of the text, a medium must be right beside it, and inside the same part of the page.
       const isAdjacent = before ? before.index === next - 1 : near.index <= next + region.blocks;

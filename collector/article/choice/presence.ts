@@ -1,11 +1,14 @@
 // Some pages stand in front of content and have none of their own. All of them say little.
+import { isHidden } from '../../dom/visibility';
+import type { LiveNodes } from '../outline/types';
 import { commonRegion } from '../survey';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey } from '../survey/types';
 import { AGREE, BOT_CHECK, COOKIES, MISSING, SIGN_IN } from './gate-words';
 
-const CHALLENGE_NAME = /captcha|challenge-|turnstile/i;
-const AWAY = hintSet('navigation', 'header', 'footer', 'sidebar', 'comment', 'signup', 'overlay');
+const CHALLENGE =
+  '[class*="captcha" i], [id*="captcha" i], [class*="turnstile"], [id^="challenge-"], iframe[src*="captcha"]';
+const AWAY = 'nav, header, footer, aside, dialog, #comments, #respond, .comments, [class*="sidebar"], [id*="sidebar"]';
 const FURNITURE = hintSet('footer', 'navigation', 'consent');
 const CONSENT = hintSet('consent');
 const STORY_OR_WARE = hintSet('article', 'product', 'thread');
@@ -21,6 +24,7 @@ const LEAST_CARDS = 6;
 
 interface Chosen {
   survey: Survey;
+  live: LiveNodes;
   headline: Passage | null;
   kept: Passage[];
   /** The innermost region that holds what is kept. */
@@ -39,27 +43,30 @@ function isConsentWall({ survey, kept }: Chosen): boolean {
     );
 }
 
-function isGate({ survey, headline, kept, body }: Chosen): boolean {
+/** Whether an element that matches is shown in a part of the page, other than in its furniture. */
+function shows(part: Element | undefined, selector: string): boolean {
+  return Array.from(part?.querySelectorAll(selector) ?? []).some((element) => {
+    for (let around: Element | null = element; around && around !== part; around = around.parentElement) {
+      if (isHidden(around) || around.matches(AWAY)) return false;
+    }
+    return true;
+  });
+}
+
+function isGate({ survey, live, headline, kept, body }: Chosen): boolean {
   const heading = headline?.block.text ?? survey.head.title;
   if (MISSING.test(heading)) return true;
   const text = [heading, ...kept.map(({ block }) => block.text)].join(' ');
   const isBrief = sizeOf(kept) < LONGEST_FORM;
   const holder = headline ? commonRegion(headline.region, body) : body;
-  const part = holder.fields || holder.tag === 'article' ? holder : (holder.wider ?? holder);
-  const fields = survey.media.filter(({ kind, region, next }) => {
-    const isNear = next >= part.first && next <= part.end && !(region.hints & ~part.hints & AWAY);
-    return isNear && (kind === 'field' || kind === 'password');
-  });
-  const asksPassword = fields.some(({ kind }) => kind === 'password');
-  const isStory =
-    part.tag === 'article' || kept.some(({ region }) => (region.hints | body.reading.hints) & STORY_OR_WARE);
+  const isStory = ((holder.reading.hints | body.reading.hints | (kept[0]?.region.hints ?? 0)) & STORY_OR_WARE) !== 0;
+  // A form may stand beside its explanation.
+  const part = live.boxes[(isStory || holder.tag === 'main' ? holder : (holder.parent ?? holder)).index];
+  const asksPassword = shows(part, 'input[type="password"]');
   if (isStory) return asksPassword && (isBrief || SIGN_IN.test(heading));
-  if (asksPassword || BOT_CHECK.test(text)) return true;
-  if (!isBrief) return fields.length > 0 && SIGN_IN.test(heading);
-  if (survey.regions.some(({ name, hints }) => !(hints & AWAY) && CHALLENGE_NAME.test(name))) return true;
-  const hasControls =
-    fields.length > 0 || survey.passages.slice(part.first, part.end).some(({ block }) => block.control);
-  return SIGN_IN.test(hasControls ? text : heading);
+  if (asksPassword || BOT_CHECK.test(text) || (isBrief && shows(part, CHALLENGE))) return true;
+  const asks = shows(part, 'input, button');
+  return isBrief ? SIGN_IN.test(asks ? text : heading) : asks && SIGN_IN.test(heading);
 }
 
 /** Whether what was chosen is main content, and not a menu, a sign-in form, a bot check or a consent wall. */

@@ -2,30 +2,23 @@ import { collapseSpaces } from '~/lib/text/spaces';
 import type { MetaTags } from '../outline/head';
 import type { BylineLine } from './byline';
 
-const META_KEYS = [
-  'citation_author',
-  'author',
-  'article:author',
-  'parsely-author',
-  'dc.creator',
-  'dcterms.creator',
-  'byl',
-];
+const META_KEYS = ['author', 'article:author', 'parsely-author', 'dc.creator', 'dcterms.creator', 'byl'];
 const MARKED = `[rel~="author"], [itemprop~="author"], [itemprop~="author"] [itemprop="name"], [class*="author" i],
   [class*="autor" i], [class*="byline" i], a[href*="/author"], a[href*="/autor"], .fn, .username`;
 const BY =
-  '(?:(?:written|posted|published|words|story|geschrieben|verfasst|écrit|publié|escrito) )?(?:by|von|par|por|door|av)';
-const LABEL = `(?:${BY}:? |(?:authors?|autor(?:in|en|a|e)?|auteur|text|автор|作者|著者|文) ?[:：/] ?)`;
+  '(?:(?:written|authored|posted|published|started|words|story|geschrieben|verfasst|erstellt|écrit|publié|escrito) )?(?:by|von|par|por|door|av)';
+const LABEL = `(?:${BY}(?:: ?| )|(?:authors?|contributors?|autor(?:/?-?in|en|a|e)?|auteur|text|автор|作者|著者|文) ?[:：/] ?)`;
 const LEADING_LABEL = new RegExp(`^(?:${LABEL}|author )`, 'i');
-const LABELLED = new RegExp(`(?:^|[|·•,–—/-] ?|\\d )${LABEL}(.+)`, 'i');
+const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d )${LABEL}(.+)`, 'i');
 /** What follows a name in a byline: its date, the author's post, a count of comments. */
 const TAIL =
-  /\s*(?:[|·•(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|published|posted|last|reviewed)\b|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?\d).*$/i;
+  /\s*(?:[|·•⋅»(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|published|posted|last|reviewed|quelle)\b|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?\d).*$/i;
 const NOT_A_NAME =
-  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow)$|https?:|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more|view|follow|written|updated|published|über)\b/i;
+  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow)$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more|view|follow|written|updated|published|über)\b/i;
 const MOST_WORDS = 6;
 
 function cleanName(text: string): string {
+  if (/^\s*https?:/.test(text)) return '';
   const name = collapseSpaces(text.slice(0, 400))
     .replace(LEADING_LABEL, '')
     .replace(TAIL, '')
@@ -48,24 +41,46 @@ function markedAuthor({ find }: BylineLine): string {
   );
 }
 
-function labelledAuthor({ passage }: BylineLine): string {
+function labelledAuthor({ passage, leads }: BylineLine): string {
   const name = cleanName(LABELLED.exec(passage.block.text)?.[1] ?? '');
   // "By summer the crews had left" is a sentence.
   const isProper = name
     .split(' ')
     .every((word) => word[0] === word[0]?.toUpperCase() || /^(and|und|et|de|van|von|der)$/.test(word));
-  return isProper ? name : '';
+  const isHandle = !name.includes(' ') && passage.block.text.endsWith(name) && leads;
+  return isProper || isHandle ? name : '';
+}
+
+/** A line that is only a name, in a box about the author. */
+function boxedAuthor({ passage: { region, block } }: BylineLine): string {
+  const isBoxed = [region, region.wider].some((box) => box && box.blocks <= 6 && /author|autor|byline/i.test(box.name));
+  const isName = /^\p{Lu}\S*( \p{Lu}\S*){1,3}$/u;
+  return isBoxed && block.text.length < 40 && isName.test(block.text) ? cleanName(block.text) : '';
+}
+
+/** A paper has one tag for each author, often with the family name first. */
+function citedAuthors(): string[] {
+  const tags = document.querySelectorAll('meta[name="citation_author" i]');
+  return Array.from(tags, (tag) => (tag.getAttribute('content') ?? '').split(', ').reverse().join(' '));
 }
 
 /** The author as the page states it: in structured data, in the byline, or in a meta tag. */
-export function findAuthor(stated: string[], tags: MetaTags, lines: () => BylineLine[]): string | null {
+export function findAuthor(
+  stated: string[],
+  tags: MetaTags,
+  isSiteName: (name: string) => boolean,
+  lines: () => BylineLine[],
+): string | null {
   function fromByline(leading: boolean): string {
     for (const line of lines()) {
-      const name = line.leads === leading && (markedAuthor(line) || labelledAuthor(line));
+      const name = line.leads === leading && (markedAuthor(line) || labelledAuthor(line) || boxedAuthor(line));
       if (name) return name;
     }
     return '';
   }
-  const fromTags = (): string | undefined => META_KEYS.map((key) => cleanName(tags.get(key) ?? '')).find(Boolean);
-  return joinNames(stated) || fromByline(true) || fromTags() || fromByline(false) || null;
+  const named = joinNames(tags.has('citation_author') ? citedAuthors() : stated);
+  if (named && !isSiteName(named)) return named;
+  const tagged = META_KEYS.map((key) => cleanName(tags.get(key) ?? '')).find((name) => name && !isSiteName(name));
+  // Many sites name themselves in their metadata, and the writer only in the byline.
+  return fromByline(true) || tagged || fromByline(false) || named || null;
 }

@@ -2,7 +2,7 @@ import { isElement } from '../../dom/flat-tree';
 import type { Reading } from '../reading';
 import { commonRegion, holds } from '../survey';
 import { hintSet } from '../survey/hints';
-import type { Passage } from '../survey/types';
+import type { Passage, Region } from '../survey/types';
 
 /** A short line by the headline or at the end of the article, where its author and date are given. */
 export interface BylineLine {
@@ -13,14 +13,16 @@ export interface BylineLine {
   find(selector: string): Element[];
 }
 
-const OF_OTHERS = hintSet('comment', 'related', 'navigation', 'sidebar', 'review', 'consent', 'overlay', 'caption');
+const OF_OTHERS = hintSet('comment', 'related', 'navigation', 'review', 'consent', 'overlay', 'caption');
+const ASIDE = hintSet('sidebar');
 const LONGEST_LINE = 200;
-const [LINES_BEFORE, LINES_AFTER, LINES_AT_END] = [4, 14, 6];
+const [LINES_BEFORE, LINES_AFTER, LINES_AT_END] = [6, 20, 8];
 
 function findAround({ live }: Reading, passage: Passage, selector: string): Element[] {
   const elements = (live.blocks[passage.index] ?? []).filter(isElement);
   const found = elements.flatMap((one) => [...(one.matches(selector) ? [one] : []), ...one.querySelectorAll(selector)]);
-  for (let around = passage.region; !found.length && around.blocks === 1 && around.parent; around = around.parent) {
+  const isOwn = ({ blocks, parent }: Region): boolean => !!parent && blocks === 1;
+  for (let around = passage.region; !found.length && isOwn(around); around = around.parent as Region) {
     const element = live.boxes[around.index];
     if (element?.matches(selector)) found.push(element);
   }
@@ -37,7 +39,10 @@ export function bylineLines(reading: Reading): BylineLine[] {
   const story = commonRegion(top.region, choice.body);
   const inherited = top.hints | story.hints;
 
-  const ofThisStory = ({ region, size, block }: Passage): boolean => {
+  const ofThisStory = (passage: Passage): boolean => {
+    const { region, size, block, index } = passage;
+    const isWithin = (index > top.index && index < first.index) || (story.tag === 'article' && holds(story, passage));
+    if (region.hints & ~inherited & ASIDE && !isWithin) return false;
     if (size > LONGEST_LINE || block.kind === 'table' || region.hints & ~inherited & OF_OTHERS) return false;
     // The card of another story has a linked heading or an `article` of its own.
     for (let around = region; around.parent && !holds(around, top) && !holds(around, first); around = around.parent) {

@@ -1,7 +1,9 @@
 import type { Article } from '~/types/article';
 import type { MetaTags } from '../outline/head';
+import type { Head } from '../outline/types';
 import type { Reading } from '../reading';
 import type { Selection } from '../selection';
+import { siteNameTest } from '../survey/titles';
 import { findAuthor } from './author';
 import { bylineLines, type BylineLine } from './byline';
 import { findDirection } from './direction';
@@ -11,12 +13,17 @@ import { readStructuredData } from './structured-data';
 
 export type Facts = Pick<Article, 'author' | 'publishedAt' | 'direction' | 'nextPageUrl'>;
 
-export function readFacts(reading: Reading | null, { title, root, found }: Selection, tags: MetaTags): Facts {
+export function readFacts(
+  reading: Reading | null,
+  { title, root, found }: Selection,
+  tags: MetaTags,
+  head: Head,
+): Facts {
   const stated = readStructuredData(title);
   let byline: BylineLine[] | undefined;
   const lines = (): BylineLine[] => (byline ??= reading ? bylineLines(reading) : []);
   return {
-    author: findAuthor(stated.authors, tags, lines),
+    author: findAuthor(stated.authors, tags, siteNameTest(head), lines),
     publishedAt: findPublished(stated.published, tags, lines),
     direction: findDirection(reading?.choice?.passages ?? reading?.survey.passages ?? [], root),
     nextPageUrl: found ? findNextPage() : null,

@@ -10,6 +10,8 @@ const COMMENT_PAGER =
   '#comments, .comments, .comments-area, [class*="comment" i][class*="nav" i], [class*="comment" i][class*="pag" i]';
 const LONGEST_LABEL = 300;
 const LARGEST_PAGER = 40;
+/** Reading a pager takes time, and a page may be nothing but numbered links. */
+const MOST_PAGERS = 30;
 
 /** Whether the link's pager shows `number` as the page that is open: marked so, or as no link. */
 function isOpenInPager(link: Element, number: number): boolean {
@@ -24,7 +26,7 @@ function isOpenInPager(link: Element, number: number): boolean {
   return false;
 }
 
-function leadsToNextPage(link: HTMLAnchorElement): boolean {
+function leadsToNextPage(link: HTMLAnchorElement, isOpen: typeof isOpenInPager): boolean {
   const written = link.getAttribute('href') ?? '';
   if (!/\d/.test(written) || written.startsWith('#')) return false;
   const text = link.textContent ?? '';
@@ -38,11 +40,13 @@ function leadsToNextPage(link: HTMLAnchorElement): boolean {
   if (!step || /comment/i.test(written.replace(location.pathname, '')) || link.closest(COMMENT_PAGER)) return false;
   if (step === 'page' || (saysNext && PAGE.test(label))) return true;
   if (step === 'added') return number === 2 || (saysNext && !OTHER_WORK.test(label));
-  return number ? isOpenInPager(link, number - 1) : step === 'offset';
+  return number ? isOpen(link, number - 1) : step === 'offset';
 }
 
 /** The next page of an article that is split over pages. */
 export function findNextPage(): string | null {
   const links = document.querySelectorAll<HTMLAnchorElement>('a[href], link[rel~="next" i][href]');
-  return Array.from(links).find(leadsToNextPage)?.href ?? null;
+  let pagersRead = 0;
+  const isOpen = (link: Element, number: number): boolean => pagersRead++ < MOST_PAGERS && isOpenInPager(link, number);
+  return Array.from(links).find((link) => leadsToNextPage(link, isOpen))?.href ?? null;
 }

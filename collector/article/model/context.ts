@@ -1,6 +1,7 @@
 // What the second forest learns from the first one's view of the rest of the page.
-import { holds } from '../survey';
+import { distanceFrom } from '../survey';
 import type { Passage, Region, Survey } from '../survey/types';
+import { doubtOf } from './doubt';
 import { amount, offset, ROW_WIDTH, share, type Rows } from './rows';
 
 /** Below this, the first forest's word is final. Most of a page's passages are. */
@@ -37,14 +38,13 @@ export function addContext(rows: Rows, survey: Survey, chances: Float32Array): R
   const sizes = new Float64Array(passages.length + 1);
   const masses = new Float64Array(passages.length + 1);
   const pathMasses = new Float64Array(peerCount);
-  let doubt = 0;
+  const doubt = doubtOf(passages, chances);
   let best = 0;
   for (const { index, size, region } of passages) {
     const chance = chanceAt(index);
     sizes[index + 1] = (sizes[index] ?? 0) + size;
     masses[index + 1] = (masses[index] ?? 0) + size * chance;
     pathMasses[region.path.id] = (pathMasses[region.path.id] ?? 0) + size * chance;
-    doubt += size * chance * (1 - chance);
     best = Math.max(best, chance);
   }
   const between = (sums: Float64Array, first: number, end: number): number => (sums[end] ?? 0) - (sums[first] ?? 0);
@@ -84,14 +84,13 @@ export function addContext(rows: Rows, survey: Survey, chances: Float32Array): R
       amount(between(masses, index + 1, passages.length)),
       share(mass, total),
       amount(total),
-      share(doubt, total),
+      share(doubt),
       region.path.blocks > 1 ? 1 + share((pathMasses[region.path.id] ?? 0) - mass, region.path.size - size) : 0,
       share(pathMasses[region.path.id] ?? 0, total),
     ];
     for (const means of fading) row.push(share(means[index] ?? 0));
     for (const body of bodies) {
-      const distance = index < body.first ? index - body.first : index + 1 - body.end;
-      row.push(holds(body, passage) ? 128 : offset(distance), meanOver(body.first, body.end));
+      row.push(offset(distanceFrom(body, passage)), meanOver(body.first, body.end));
       row.push(offset(region.depth - body.depth));
     }
     let holder = region.blocks > 1 ? region : (region.wider ?? page);

@@ -1,18 +1,18 @@
 // What the first forest knows of a passage. Any change here needs `npm run train:article`.
 import type { BlockKind } from '../outline/types';
-import { commonRegion, holds } from '../survey';
+import { commonRegion } from '../survey';
+import { cuesIn } from '../survey/cues';
 import { hintSet } from '../survey/hints';
-import { overlap, wordsOf } from '../survey/text';
+import { isForum } from '../survey/threads';
 import type { Passage, Region, Survey, Totals } from '../survey/types';
+import { Course } from './course';
 import { findCore, traceLineages, type Lineage } from './landmarks';
-import { amount, flag, offset, ROW_WIDTH, share, type Rows } from './rows';
+import { amount, flag, offset, ROW_WIDTH, SCORE_SCALE, share, type Rows } from './rows';
 
 const KINDS: BlockKind[] = ['heading', 'text', 'quote', 'list', 'table', 'code', 'figure'];
 const TAGS = ['p', 'li', 'td', 'div', 'span', 'a'];
-/** Parts after which the main content seldom goes on. */
-const CLOSERS = (['comment', 'related', 'share', 'footer', 'author'] as const).map((hint) => hintSet(hint));
+const MENU = hintSet('navigation', 'footer');
 const INNER_HINTS = [hintSet('author', 'meta'), hintSet('button', 'share', 'signup'), hintSet('product')];
-const SCORE_SCALE = 4;
 
 function ownFeatures({ block, region, shape, size, linkShare, wording, inner }: Passage): number[] {
   const { characters, lines, links } = block;
@@ -23,6 +23,9 @@ function ownFeatures({ block, region, shape, size, linkShare, wording, inner }: 
     share(linkShare),
     amount(links),
     share(block.jumps, links),
+    share(block.outLinks, links),
+    links && amount(block.beforeLink + 1),
+    links && amount(characters - block.beforeLink - block.linked + 1),
     share(block.bold, characters),
     share(block.italic, characters),
     share(block.control, characters),
@@ -93,7 +96,8 @@ function neighbourFeatures(passage: Passage, other: Passage | undefined): number
   return [amount(other.size), share(other.linkShare), other.block.level, other.wording.mean * SCORE_SCALE, distance];
 }
 
-function pageFeatures({ head, page, passages }: Survey, headline: Passage | null, core: Region): number[] {
+function pageFeatures(survey: Survey, headline: Passage | null, core: Region): number[] {
+  const { head, page, passages } = survey;
   const proseUnder = (hints: number): number =>
     share(
       passages.reduce((sum, passage) => sum + (passage.hints & hints ? passage.prose : 0), 0),
@@ -106,95 +110,63 @@ function pageFeatures({ head, page, passages }: Survey, headline: Passage | null
     amount(core.prose),
     flag(headline),
     flag(head.type === 'article'),
-    flag(/forum|thread|topic|question|discuss|community|\/t\//i.test(head.url + page.name)),
+    flag(isForum(survey)),
     proseUnder(hintSet('thread')),
     proseUnder(hintSet('product')),
     proseUnder(hintSet('comment')),
   ];
 }
 
+/** Nothing but links, in a menu or footer. These are a third of a page, and need no judging. */
+export function isMenuItem({ linkShare, region }: Passage): boolean {
+  return linkShare > 0.95 && (region.hints & MENU) !== 0;
+}
+
 /** Describes every passage by itself, its ancestors, its neighbours and its place in the page. */
 export function describePassages(survey: Survey, headline: Passage | null): Rows {
-  const { head, page, passages, media } = survey;
+  const { page, passages } = survey;
   const core = findCore(survey);
   const lineages = traceLineages(survey, headline, core);
   const ofPage = pageFeatures(survey, headline, core);
-  const titleWords = new Set(wordsOf(`${head.title} ${headline?.block.text ?? ''}`));
-  const descriptionWords = new Set(wordsOf(head.description));
-  const coreWords = new Set<string>();
-  for (const { words, size } of passages.slice(core.first, core.end)) {
-    if (size > 80) for (const word of words) coreWords.add(word);
-  }
-  const afterPicture = new Set(media.filter(({ kind }) => kind === 'picture').map(({ next }) => next));
-  const copies = new Map<string, { total: number; seen: number }>();
-  const copiesOf = passages.map(({ block }) => {
-    const key = block.text.slice(0, 80);
-    const count = copies.get(key) ?? { total: 0, seen: 0 };
-    if (!count.total++) copies.set(key, count);
-    return count;
-  });
-  const start = headline?.index ?? core.first;
-  const proseAtStart = passages.slice(0, start).reduce((sum, { prose }) => sum + prose, 0);
-  const closedAt = CLOSERS.map(() => -1);
-
+  const course = new Course(survey, headline, core);
   const values = new Uint8ClampedArray(passages.length * ROW_WIDTH);
+  const known = new Map<Totals, number[]>();
+  function sharedFeatures(totals: Totals): number[] {
+    let features = known.get(totals);
+    if (!features) known.set(totals, (features = totalsFeatures(totals, page)));
+    return features;
+  }
+
   let width = 0;
-  let proseBefore = 0;
-  let heading: Passage | undefined;
   for (const passage of passages) {
-    const { index, region, words } = passage;
-    const lineage = lineages[region.index] as Lineage;
-    const near = region.blocks > 1 ? region : (region.wider ?? page);
-    const middle = near.wider ?? page;
-    const copy = copiesOf[index] as { total: number; seen: number };
-    const groups = [
-      ownFeatures(passage),
-      lineage.hints,
-      lineageFeatures(lineage, passage, survey),
-      totalsFeatures(near, page),
-      totalsFeatures(middle, page),
-      totalsFeatures(middle.wider ?? page, page),
-      totalsFeatures(lineage.branch, page),
-      totalsFeatures(region.path, page),
-      neighbourFeatures(passage, passages[index - 1]),
-      neighbourFeatures(passage, passages[index + 1]),
-      closedAt.map((prose) => (prose < 0 ? 0 : 1 + share(prose, page.prose))),
-      ofPage,
-      [
-        share(index, passages.length),
-        share(proseBefore, page.prose),
-        offset(index - start),
-        offset((proseBefore - proseAtStart) / 20),
-        holds(core, passage) ? 128 : offset(index < core.first ? index - core.first : index + 1 - core.end),
-        core.depth - lineage.withCore.depth,
-        share(index - near.first, near.blocks - 1),
-        amount(near.fields),
-        flag(afterPicture.has(index)),
-        amount(copy.total),
-        amount(copy.seen++),
-        share(overlap(words, titleWords)),
-        share(overlap(words, descriptionWords)),
-        share(overlap(words, coreWords)),
-        amount(index - (heading?.index ?? index)),
-        heading?.block.level ?? 0,
-        heading?.wording.least ?? 0,
-        (heading?.wording.mean ?? 0) * SCORE_SCALE,
-        share(heading?.linkShare ?? 0),
-      ],
-    ];
-    width = 0;
-    for (const group of groups) {
-      values.set(group, index * ROW_WIDTH + width);
-      width += group.length;
+    if (!isMenuItem(passage)) {
+      const { index, region } = passage;
+      const lineage = lineages[region.index] as Lineage;
+      const near = region.blocks > 1 ? region : (region.wider ?? page);
+      const middle = near.wider ?? page;
+      const groups = [
+        ownFeatures(passage),
+        cuesIn(passage.words),
+        lineage.hints,
+        lineageFeatures(lineage, passage, survey),
+        sharedFeatures(near),
+        sharedFeatures(middle),
+        sharedFeatures(middle.wider ?? page),
+        sharedFeatures(lineage.branch),
+        sharedFeatures(region.path),
+        neighbourFeatures(passage, passages[index - 1]),
+        neighbourFeatures(passage, passages[index + 1]),
+        [core.depth - lineage.withCore.depth, share(index - near.first, near.blocks - 1), amount(near.fields)],
+        course.features(passage),
+        ofPage,
+      ];
+      width = 0;
+      for (const group of groups) {
+        values.set(group, index * ROW_WIDTH + width);
+        width += group.length;
+      }
     }
-    proseBefore += passage.prose;
-    if (passage.headings) heading = passage;
-    if (index <= start) continue;
-    CLOSERS.forEach((hints, closer) => {
-      // Remembers how much prose came between the headline and the latest such part.
-      const opens = passage.hints & hints && !((passages[index - 1]?.hints ?? 0) & hints);
-      if (opens) closedAt[closer] = Math.max(0, proseBefore - proseAtStart);
-    });
+    course.pass(passage);
   }
   return { width, values };
 }

@@ -17,21 +17,25 @@ export const LEAF_ZERO = 128;
 /** Gives the chance that a row is main content. */
 export type Forest = (rows: Rows, row: number) => number;
 
+/** Log-odds so low that later trees would not change the verdict. Most of a page gets there within a few trees. */
+const SETTLED = -5;
+
 export function unpackForest({ depth, leafStep, trees }: PackedForest): Forest {
   const bytes = atob(trees);
   const forks = 2 ** depth - 1;
-  const treeLength = 3 * forks + 1;
-  return ({ values }, row) => {
-    const start = row * ROW_WIDTH;
-    let sum = 0;
-    for (let tree = 0; tree < bytes.length; tree += treeLength) {
-      let node = 0;
-      while (node < forks) {
-        const fork = tree + 2 * node;
-        node = 2 * node + ((values[start + bytes.charCodeAt(fork)] as number) > bytes.charCodeAt(fork + 1) ? 2 : 1);
-      }
-      sum += bytes.charCodeAt(tree + forks + node) - LEAF_ZERO;
+  const settled = Math.floor(SETTLED / leafStep);
+  return ({ values }, row) => 1 / (1 + Math.exp(-leafStep * sumLeaves(bytes, forks, settled, values, row * ROW_WIDTH)));
+}
+
+function sumLeaves(bytes: string, forks: number, floor: number, values: Uint8ClampedArray, start: number): number {
+  let sum = 0;
+  for (let tree = 0; tree < bytes.length && sum > floor; tree += 3 * forks + 1) {
+    let node = 0;
+    while (node < forks) {
+      const fork = tree + 2 * node;
+      node = 2 * node + ((values[start + bytes.charCodeAt(fork)] as number) > bytes.charCodeAt(fork + 1) ? 2 : 1);
     }
-    return 1 / (1 + Math.exp(-sum * leafStep));
-  };
+    sum += bytes.charCodeAt(tree + forks + node) - LEAF_ZERO;
+  }
+  return sum;
 }

@@ -1,13 +1,13 @@
 import type { Lexicon } from '../survey/lexicon';
 import type { Passage, Survey } from '../survey/types';
 import { addContext, HOPELESS } from './context';
-import { describePassages } from './features';
+import { describePassages, isMenuItem } from './features';
 import { unpackForest, type Forest, type PackedForest } from './forest';
+import type { Rows } from './rows';
 
-/** The form of trained-model.json. A lexicon is one string of words for each score, from 1 up. */
+/** The form of trained-model.json. */
 export interface PackedModel {
-  names: string[];
-  words: string[];
+  lexicon: Lexicon;
   first: PackedForest;
   second: PackedForest;
 }
@@ -18,26 +18,20 @@ export interface Model {
   second: Forest;
 }
 
-function unpackScores(lists: string[]): Map<string, number> {
-  const scores = new Map<string, number>();
-  lists.forEach((list, index) => {
-    for (const word of list.split(' ')) scores.set(word, index + 1);
-  });
-  return scores;
-}
-
-export function unpackLexicon({ names, words }: Pick<PackedModel, 'names' | 'words'>): Lexicon {
-  return { names: unpackScores(names), words: unpackScores(words) };
-}
-
 export function unpackModel(packed: PackedModel): Model {
-  return { lexicon: unpackLexicon(packed), first: unpackForest(packed.first), second: unpackForest(packed.second) };
+  return { lexicon: packed.lexicon, first: unpackForest(packed.first), second: unpackForest(packed.second) };
+}
+
+export function firstChances({ passages }: Survey, rows: Rows, forest: Forest): Float32Array {
+  const chances = new Float32Array(passages.length);
+  for (const passage of passages) if (!isMenuItem(passage)) chances[passage.index] = forest(rows, passage.index);
+  return chances;
 }
 
 /** The chance that each passage is main content: judged alone first, and then in the light of the others. */
 export function judgePassages(survey: Survey, headline: Passage | null, { first, second }: Model): Float32Array {
   const rows = describePassages(survey, headline);
-  const chances = Float32Array.from(survey.passages, ({ index }) => first(rows, index));
+  const chances = firstChances(survey, rows, first);
   addContext(rows, survey, chances);
   return chances.map((chance, index) => (chance < HOPELESS ? chance : second(rows, index)));
 }

@@ -7,6 +7,9 @@ export interface Rows {
 /** A tree names a feature in one byte. */
 export const ROW_WIDTH = 256;
 
+/** Mean lexicon scores are multiplied by this, to keep their fractions. */
+export const SCORE_SCALE = 4;
+
 export const share = (part: number, whole = 1): number => (whole > 0 ? (100 * part) / whole : 0);
 export const amount = (count: number): number => 12 * Math.log1p(count);
 /** For a count that may be negative. */

@@ -1,7 +1,8 @@
+import { BLOCK_TAGS } from '../../dom/block-tags';
 import { forEachFlatChild, isElement, isText } from '../../dom/flat-tree';
 import { displayOf } from '../../dom/visibility';
-import { addMedium, commonPlace, joinRuns, startRun, type Place, type Run } from './runs';
-import { BLOCK_TAGS, mediumKind } from './tags';
+import { addMedium, joinRuns, startRun, type Place, type Run } from './runs';
+import { mediumKind, tagOfRole } from './tags';
 import { emptyCensus, UNIT_TAGS, unitKind } from './units';
 
 const [LINKED, BOLD, ITALIC, CONTROL] = [1, 2, 4, 8];
@@ -18,12 +19,15 @@ const HEADING_LEVELS = new Map([1, 2, 3, 4, 5, 6].map((level) => [`h${level}`, l
 const HOME_ADDRESS = /^((https?:)?\/\/[^/]+\/?|\/)(index\.\w+)?$/;
 const INNER_ELEMENTS = 3;
 
-/** Cuts what is visible under `root` into runs, in one walk. */
+/** Cuts what is visible under `root` into runs. It goes by tags, so a page is cut alike without its stylesheets. */
 export function cutIntoRuns(root: Element): Run[] {
   const runs: Run[] = [];
   const census = emptyCensus();
+  const site = location.hostname.replace(/^www\./, '');
   let open: Run | null = null;
   let place: Place = { element: root, tag: root.localName, parent: null, depth: 0, box: -1 };
+  /** The outermost place that the walk has been in since the open run began. */
+  let reach = place;
   let [style, level, lineBreaks] = [0, 0, 0];
 
   function close(blockTag: string): void {
@@ -34,8 +38,8 @@ export function cutIntoRuns(root: Element): Run[] {
   function extend(node: Node): Run {
     if (!open) runs.push((open = startRun(place, level)));
     // A picture beside the text says nothing of where the text belongs.
-    if (isText(node) && !open.tally.characters) open.place = place;
-    else if (isText(node) || !open.tally.characters) open.place = commonPlace(open.place, place);
+    if (!open.nodes.length || (isText(node) && !open.tally.characters)) reach = place;
+    if (isText(node) || !open.tally.characters) open.place = reach;
     open.nodes.push(node);
     return open;
   }
@@ -54,6 +58,7 @@ export function cutIntoRuns(root: Element): Run[] {
     run.text += data;
     tally.characters += length;
     if (style & LINKED) tally.linked += length;
+    else if (!tally.linked) tally.beforeLink += length;
     if (style & BOLD) tally.bold += length;
     if (style & ITALIC) tally.italic += length;
     if (style & CONTROL) tally.control += length;
@@ -71,6 +76,7 @@ export function cutIntoRuns(root: Element): Run[] {
     run.tally.links++;
     if (href.startsWith('#')) run.tally.jumps++;
     else if (HOME_ADDRESS.test(href)) run.tally.homeLinks++;
+    if (href.startsWith('http') && !href.includes(site)) run.tally.outLinks++;
   }
 
   function countTag(tag: string): void {
@@ -108,10 +114,9 @@ export function cutIntoRuns(root: Element): Run[] {
     close(tag);
     level = outerLevel;
     if (!before || runs.length === first) return;
-    const parts = runs.slice(first);
-    const kind = unitKind(tag, parts, before, census);
+    const kind = unitKind(tag, () => runs.slice(first), before, census);
     if (!kind) return;
-    runs.splice(first, parts.length, joinRuns(parts, place, kind));
+    runs.push(joinRuns(runs.splice(first), place, kind));
     census.looseBlocks = before.looseBlocks;
   }
 
@@ -132,11 +137,12 @@ export function cutIntoRuns(root: Element): Run[] {
       if (medium === 'picture') run.tally.pictures++;
       if (medium === 'rule') close(tag);
     } else if (BLOCK_TAGS.has(tag) || (tag.includes('-') && !display.startsWith('inline'))) {
-      visitBlock(node, tag);
+      visitBlock(node, tag === 'div' ? tagOfRole(node) : tag);
     } else {
       visitInline(node, tag);
     }
     place = parent;
+    if (reach.depth > parent.depth) reach = parent;
   }
 
   forEachFlatChild(root, visit);

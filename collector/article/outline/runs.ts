@@ -33,18 +33,12 @@ export function startRun(place: Place, level: number): Run {
     links: 0,
     jumps: 0,
     homeLinks: 0,
+    outLinks: 0,
+    beforeLink: 0,
     pictures: 0,
     lines: 0,
   };
   return { place, kind: level ? 'heading' : 'text', level, medium: 'rule', text: '', nodes: [], inner: [], tally };
-}
-
-export function commonPlace(one: Place, other: Place): Place {
-  while (one !== other) {
-    if (one.depth > other.depth) one = one.parent as Place;
-    else other = other.parent as Place;
-  }
-  return one;
 }
 
 export function addMedium(run: Run, kind: MediumKind): void {
@@ -64,6 +58,7 @@ export function joinRuns(parts: Run[], place: Place, kind: BlockKind): Run {
     sum.links += tally.links;
     sum.jumps += tally.jumps;
     sum.homeLinks += tally.homeLinks;
+    sum.outLinks += tally.outLinks;
     sum.pictures += tally.pictures;
     sum.lines += tally.lines;
     whole.text += ` ${text}`;

@@ -1,13 +1,5 @@
+import { isFixed } from '../../dom/visibility';
 import type { MediumKind } from './types';
-
-/**
- * Blocks are cut by tag and not by computed style, so that a page is cut alike with and without its stylesheets.
- */
-export const BLOCK_TAGS = new Set(
-  `address article aside blockquote body caption center dd details dialog div dl dt fieldset figcaption figure footer
-  form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main menu nav ol p pre search section summary table tbody td tfoot
-  th thead tr ul`.split(/\s+/),
-);
 
 /** Elements that are not looked into. */
 const MEDIA = new Map<string, MediumKind>([
@@ -30,7 +22,6 @@ const LARGEST_ICON_PX = 48;
 
 export function mediumKind(element: Element, tag: string): MediumKind | undefined {
   const kind = MEDIA.get(tag);
-  if (kind === 'field' && element.getAttribute('type') === 'password') return 'password';
   if (kind !== 'picture') return kind;
   const stated = element.getAttribute('width') ?? element.getAttribute('viewBox')?.split(/[\s,]+/)[2];
   const isSmall = stated ? !stated.endsWith('%') && parseFloat(stated) <= LARGEST_ICON_PX : tag === 'svg';
@@ -38,16 +29,38 @@ export function mediumKind(element: Element, tag: string): MediumKind | undefine
   return isSmall && !element.hasAttribute('data-src') ? 'icon' : kind;
 }
 
+const TAGS_BY_ROLE = new Map([
+  ['table', 'grid'],
+  ['grid', 'grid'],
+  ['list', 'ul'],
+  ['listitem', 'li'],
+  ['heading', 'h2'],
+]);
+
+/** The tag that a `div` stands in for. */
+export function tagOfRole(element: Element): string {
+  return TAGS_BY_ROLE.get(element.getAttribute('role') ?? '') ?? 'div';
+}
+
 const NAMING_ATTRIBUTES = ['class', 'id', 'role', 'itemprop', 'data-testid', 'data-component'];
 const LONGEST_NAME = 300;
 
-/** What the page's authors call an element. */
+/** An id made from a heading, such as "cookies" or "related-work", tells a section's topic and not its purpose. */
+function isHeadingSlug(element: Element, id: string): boolean {
+  const heading = /^(section|div)$/.test(element.localName) ? element.firstElementChild : element;
+  if (!heading || !/^h[1-6]$/.test(heading.localName)) return false;
+  const letters = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
+  return (heading === element || !element.hasAttribute('class')) && letters(id) === letters(heading.textContent ?? '');
+}
+
+/** What the page's authors call an element. One that is fixed over the page is a modal, whatever they call it. */
 export function nameOf(element: Element): string {
-  let name = '';
+  let name = isFixed(element) ? 'modal' : '';
   if (!element.hasAttributes()) return name;
   for (const attribute of NAMING_ATTRIBUTES) {
     const value = element.getAttribute(attribute);
-    if (value) name += `${name && ' '}${value.slice(0, LONGEST_NAME)}`;
+    if (value && !(attribute === 'id' && isHeadingSlug(element, value)))
+      name += `${name && ' '}${value.slice(0, LONGEST_NAME)}`;
   }
   return name;
 }

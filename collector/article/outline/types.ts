@@ -25,6 +25,10 @@ export interface Tally {
   jumps: number;
   /** Links to the front page of a site. */
   homeLinks: number;
+  /** Links to other sites. */
+  outLinks: number;
+  /** The characters before the first link. */
+  beforeLink: number;
   pictures: number;
   lines: number;
 }
@@ -41,7 +45,7 @@ export interface Block extends Tally {
 }
 
 /** In rising order of weight: a medium with several parts takes the kind of the weightiest. */
-export const MEDIUM_KINDS = ['rule', 'icon', 'field', 'password', 'picture', 'player', 'formula'] as const;
+export const MEDIUM_KINDS = ['rule', 'icon', 'field', 'picture', 'player', 'formula'] as const;
 export type MediumKind = (typeof MEDIUM_KINDS)[number];
 
 /** Something with no text that stands between blocks. */

@@ -14,36 +14,41 @@ export interface Census {
 }
 
 const LONGEST_CELL = 400;
-const LONGEST_CAPTION = 2000;
 
-export const UNIT_TAGS = new Set(['ul', 'ol', 'dl', 'table', 'pre', 'figure', 'blockquote']);
+export const UNIT_TAGS = new Set(['ul', 'ol', 'dl', 'table', 'grid', 'pre', 'figure', 'blockquote']);
 
 export function emptyCensus(): Census {
   return { items: 0, cells: 0, headerCells: 0, tables: 0, headings: 0, looseBlocks: 0 };
 }
 
-/** The kind of block that an element makes as a whole, or null if its parts are to be judged one by one. */
-export function unitKind(tag: string, parts: Run[], before: Census, after: Census): BlockKind | null {
-  const held = (key: keyof Census): number => after[key] - before[key];
+function tableKind(parts: Run[], held: (key: keyof Census) => number): BlockKind | null {
   const texts = parts.filter(({ tally }) => tally.characters);
+  // Code with a gutter of line numbers.
+  if (texts.length <= 2 && texts.some(({ kind }) => kind === 'code')) return 'code';
+  const cells = held('cells');
+  if (held('headerCells') > 1 && cells > 1 && texts.length <= 4 * cells) return 'table';
   const lines = texts.reduce((sum, { tally }) => sum + tally.lines, 0);
-  const longest = texts.reduce((most, { tally }) => Math.max(most, tally.characters), 0);
-  const wrapped = texts.find(({ kind }) => kind === 'table' || kind === 'code')?.kind;
+  const isGrid = cells > 3 && lines <= 2 * cells && texts.every(({ tally }) => tally.characters < LONGEST_CELL);
+  return isGrid && !held('headings') ? 'table' : null;
+}
+
+/** The kind of block that an element makes as a whole, or null if its parts are to be judged one by one. */
+export function unitKind(tag: string, parts: () => Run[], before: Census, after: Census): BlockKind | null {
+  const held = (key: keyof Census): number => after[key] - before[key];
   switch (tag) {
     case 'pre':
       return 'code';
     case 'figure':
-      return wrapped ?? (held('headings') < 2 && longest < LONGEST_CAPTION ? 'figure' : null);
+      if (held('headings') > 1) return null;
+      return parts().find(({ kind }) => kind === 'table' || kind === 'code')?.kind ?? 'figure';
     case 'blockquote':
-      return held('headings') < 2 ? 'quote' : null;
-    case 'table': {
-      if (held('tables') > 1) return null;
-      if (wrapped === 'code' && texts.length <= 2) return 'code';
-      if (held('headerCells') > 1 && held('cells') > 1 && texts.length <= 4 * held('cells')) return 'table';
-      const isGrid = held('cells') > 3 && lines <= 2 * held('cells') && longest < LONGEST_CELL;
-      return isGrid && !held('headings') ? 'table' : null;
-    }
+      return held('headings') > 1 ? null : 'quote';
+    // A table made of `div`s.
+    case 'grid':
+      return held('headings') > 1 ? null : 'table';
+    case 'table':
+      return held('tables') > 1 ? null : tableKind(parts(), held);
     default:
-      return !held('headings') && held('looseBlocks') <= held('items') ? 'list' : null;
+      return held('headings') || held('looseBlocks') > held('items') ? null : 'list';
   }
 }

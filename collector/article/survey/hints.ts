@@ -1,42 +1,50 @@
-// What tags and class names say about a part of the page. Each pattern is tried on one word of a name.
+// What tags and class names say about a part of the page.
 
-const PATTERNS = {
-  article: /^(article|story|entry|hentry|post|blog|news|beitrag|artikel)$/,
-  body: /^(articlebody|postbody|postcontent|prose|markdown|richtext|rich|rte|wysiwyg|bodytext|storybody|cooked)$/,
-  content: /^(content|body|text|inhalt|description|document)$/,
-  main: /^(main|maincontent|primary)$/,
-  lead: /^(lead|lede|intro|standfirst|dek|subtitle|subhead|subheadline|summary|abstract|excerpt|chapo)$/,
-  navigation: /^(nav|navi|navbar|navigation|subnav|breadcrumbs?|pagination|pager|prev|previous|next|skip)$|menu/,
-  header: /^(header|masthead|banner|topbar|hero)$/,
-  footer: /footer|^(contentinfo|copyright|colophon|legal|disclaimer)$/,
-  sidebar: /sidebar|^(aside|complementary|rail|secondary|side)$/,
-  comment: /^comment(?!ar(y|ies))|kommentar|comentario|^(disqus|respond|responses|replies|discussion)$/,
-  related: /related|recommend|^(more|similar|popular|trending|teasers?|outbrain|taboola|upsells?|recent|latest|yarpp)$/,
-  share: /^shar(e|ing)|social|^(addthis|addtoany|follow|facebook|print|likes?)$/,
-  advert: /^(ads?|adv|dfp|promo|promotion|anzeige|werbung|affiliate)$|advert|sponsor|adsby|adslot/,
-  signup: /newsletter|subscri|^(signup|cta|paywall|optin|login|register|donate|mailchimp)$/,
-  consent: /cookie|consent|^(gdpr|cmp|onetrust|didomi|usercentrics|cmplz)$/,
-  overlay: /^(modal|dialog|alertdialog|popup|overlay|drawer|offcanvas|dropdown|tooltip|toast|flyout)$/,
-  hidden: /^(hidden|hide|none|invisible|noscript|nocontent|noprint)$/,
-  author: /^(authors?|byline|bio|autor|vcard|avatar|profile|postprofile|username|userinfo|signature)$/,
-  meta: /^(meta|metadata|date|time|timestamp|published|posted|tags|categories|postmeta|stats)$/,
-  caption: /caption|^(credits?|bildunterschrift)$/,
-  gallery: /^(gallery|carousel|slider|slides?|slideshow|swiper|slick)$/,
-  form: /^(form|fieldset|search|filters?|facets?|sort|cart)$/,
-  button: /^(button|btn|buttons|actions?|toolbar|controls?|edit|editsection)$/,
-  contents: /^(toc|toctree|tableofcontents|jump)$/,
-  card: /^(cards?|tile|item|grid|listing|results?)$/,
-  product: /^(products?|pdp|price|specs?|specifications?|attributes)$/,
-  review: /^(reviews?|ratings?|testimonials?|yotpo)$/,
-  thread: /^(forums?|thread|topic|message|answers?|question|reply|postbit|bbwrapper)$/,
-  panel: /^(faqs?|accordion|details|tabpanel|tabs?|collapse|collapsible)$/,
-  note: /footnote|endnote|^(callout|admonition|note|warning|tip|caution|references|reflist|bibliography|ftn|fn)$/,
-  formula: /^(katex|mathjax|math|equation|mwe)$/,
+/** The words that give each hint. One with a star also counts inside a longer word. */
+const WORDS = {
+  article: 'article story entry hentry post blog news beitrag artikel',
+  body: 'articlebody postbody postcontent prose markdown richtext rich rte wysiwyg bodytext storybody cooked',
+  content: 'content body text inhalt description document',
+  main: 'main maincontent primary',
+  lead: 'lead lede intro standfirst dek subtitle subhead subheadline summary abstract excerpt chapo',
+  navigation: 'nav navi navbar navigation subnav breadcrumb breadcrumbs pagination pager prev previous next skip *menu',
+  header: 'header masthead banner topbar hero',
+  footer: 'contentinfo copyright colophon legal disclaimer *footer',
+  sidebar: 'aside complementary rail secondary side *sidebar',
+  comment: 'disqus respond responses replies discussion *comment *kommentar *comentario',
+  related: `more similar popular trending teaser teasers outbrain taboola upsell upsells recent latest yarpp
+    *related *recommend`,
+  share: 'addthis addtoany follow facebook print like likes *share *sharing *social',
+  advert: 'ad ads adv dfp promo promotion anzeige werbung affiliate *advert *sponsor *adsby *adslot',
+  signup: 'signup cta paywall optin login register donate mailchimp *newsletter *subscri',
+  consent: 'gdpr cmp onetrust didomi usercentrics cmplz *cookie *consent',
+  overlay: 'modal dialog alertdialog popup overlay drawer offcanvas dropdown tooltip toast flyout',
+  hidden: 'hidden hide none invisible noscript nocontent noprint',
+  author: 'author authors byline bio autor vcard avatar profile postprofile username userinfo signature',
+  meta: 'meta metadata date time timestamp published posted tags categories postmeta stats',
+  caption: 'credit credits bildunterschrift *caption',
+  gallery: 'gallery carousel slider slide slides slideshow swiper slick',
+  form: 'form fieldset search filter filters facet facets sort cart',
+  button: 'button btn buttons action actions toolbar control controls edit editsection',
+  contents: 'toc toctree tableofcontents jump',
+  card: 'card cards tile item grid listing result results',
+  product: 'product products pdp price spec specs specification specifications attributes',
+  review: 'review reviews rating ratings testimonial testimonials yotpo',
+  thread: 'forum forums thread topic message answer answers question reply postbit bbwrapper',
+  panel: 'faq faqs accordion details tabpanel tab tabs collapse collapsible',
+  note: 'callout admonition note warning tip caution references reflist bibliography ftn fn *footnote *endnote',
+  formula: 'katex mathjax math equation mwe',
 };
 
-export type Hint = keyof typeof PATTERNS;
-export const HINTS = Object.keys(PATTERNS) as Hint[];
-const PATTERN_LIST = Object.values(PATTERNS);
+export type Hint = keyof typeof WORDS;
+export const HINTS = Object.keys(WORDS) as Hint[];
+const HINT_OF = new Map(
+  HINTS.flatMap((hint, bit) => WORDS[hint].split(/\s+/).map((word) => [word, 1 << bit] as const)),
+);
+const INNER_WORDS = new RegExp(
+  [...HINT_OF.keys()].flatMap((word) => (word[0] === '*' ? word.slice(1) : [])).join('|'),
+  'g',
+);
 
 /** A set of hints, one bit each. */
 export function hintSet(...hints: Hint[]): number {
@@ -44,8 +52,10 @@ export function hintSet(...hints: Hint[]): number {
 }
 
 export function hintsOfWord(word: string): number {
-  let set = 0;
-  for (let bit = 0; bit < PATTERN_LIST.length; bit++) if (PATTERN_LIST[bit]?.test(word)) set |= 1 << bit;
+  // A commentary is an opinion piece.
+  if (/^commentar(y|ies)$/.test(word)) return 0;
+  let set = HINT_OF.get(word) ?? 0;
+  for (const part of word.match(INNER_WORDS) ?? []) set |= HINT_OF.get(`*${part}`) ?? 0;
   return set;
 }
 

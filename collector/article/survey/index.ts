@@ -138,6 +138,11 @@ export function holds(region: Region, { index }: Passage): boolean {
   return region.first <= index && index < region.end;
 }
 
+/** How many passages before (negative) or after the region this one stands. */
+export function distanceFrom({ first, end }: Region, { index }: Passage): number {
+  return index < first ? index - first : Math.max(0, index + 1 - end);
+}
+
 /** The innermost region that holds both. */
 export function commonRegion(one: Region, other: Region): Region {
   while (one !== other) {

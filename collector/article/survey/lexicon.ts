@@ -1,9 +1,14 @@
 import { hintsOfWord, nameWords } from './hints';
 
-/** How often a word went with main content in training, from 1 (never) to `TOP_SCORE` (always). */
+/**
+ * How often each word went with main content in training, from 1 (never) to `TOP_SCORE` (always). Words are filed
+ * under their first two letters, as in `{ fo: ' lder:21 oter:02' }`, so that nothing has to be built before use.
+ */
+export type WordScores = Record<string, string | undefined>;
+
 export interface Lexicon {
-  names: Map<string, number>;
-  words: Map<string, number>;
+  names: WordScores;
+  words: WordScores;
 }
 
 export const TOP_SCORE = 40;
@@ -19,13 +24,30 @@ export interface NameReading extends Scores {
   hints: number;
 }
 
-export function scoreWords(words: string[], scores: Map<string, number>): Scores {
+export function fileScores(scored: [word: string, score: number][]): WordScores {
+  const scores: WordScores = {};
+  for (const [word, score] of scored) {
+    const key = word.slice(0, 2);
+    scores[key] = `${scores[key] ?? ''} ${word.slice(2)}:${String(score).padStart(2, '0')}`;
+  }
+  return scores;
+}
+
+function scoreOf(word: string, scores: WordScores): number {
+  const filed = scores[word.slice(0, 2)];
+  if (!filed) return 0;
+  const entry = ` ${word.slice(2)}:`;
+  const at = filed.indexOf(entry);
+  return at < 0 ? 0 : +filed.slice(at + entry.length, at + entry.length + 2);
+}
+
+export function scoreWords(words: string[], scores: WordScores): Scores {
   let sum = 0;
   let known = 0;
   let least = TOP_SCORE;
   let most = 0;
   for (const word of words) {
-    const score = scores.get(word);
+    const score = scoreOf(word, scores);
     if (!score) continue;
     sum += score;
     known++;

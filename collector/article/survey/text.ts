@@ -1,6 +1,7 @@
 // Measures of text that mean the same in any language.
 
 const WORD = /[a-z\d\u00c0-\u1fff]+|[\u3040-\ud7ff]|[©@€£$»›→|]/g;
+export const SOFT_HYPHEN = '\u00ad';
 const OPENING_LENGTH = 160;
 /** Only so much of a block is looked at letter by letter. */
 const SAMPLE_LENGTH = 400;
@@ -9,7 +10,7 @@ const WIDE_CHARACTER_SIZE = 2.5;
 
 /** Lower-cased words, with each ideograph and telling symbol as a word of its own. */
 export function wordsOf(text: string): string[] {
-  return text.toLowerCase().match(WORD) ?? [];
+  return text.toLowerCase().replaceAll(SOFT_HYPHEN, '').match(WORD) ?? [];
 }
 
 /** The words that a block opens with, numbers reduced to their length. Boilerplate gives itself away in these. */

@@ -1,0 +1,132 @@
+import { articlePage, htmlPage, paragraphs } from '../factories/page';
+import { setUpCollector } from '../support/collector';
+
+const { collect, at } = setUpCollector();
+
+const data = (value) => `<script type="application/ld+json">${JSON.stringify(value)}</script>`;
+const withByline = (byline, options?) => articlePage('', options).replace('</h1>', `</h1>${byline}`);
+const withEnding = (ending, options?) => articlePage('', options).replace('</article>', `${ending}</article>`);
+
+test.each([
+  [
+    'under a site name in an h1',
+    'Field Journal » Pears - or plums?',
+    '<h1><a href="/">Field Journal</a></h1><article><h2>Pears - or plums?</h2>',
+    'Pears - or plums?',
+  ],
+  [
+    'under an unlinked site name',
+    'Early pears | Field Journal',
+    '<header><h1>Field Journal</h1></header><article><h2>Early pears</h2>',
+    'Early pears',
+  ],
+  [
+    'when the site’s name is the longer',
+    'Pears | The Field Journal of the Vale',
+    '<header><h1>The Field Journal of the Vale</h1></header><article><h1>Pears</h1>',
+    'Pears',
+  ],
+  [
+    'when the title says something else',
+    'Ten facts on fruit | Field Journal',
+    '<article><h1>Early pears</h1>',
+    'Early pears',
+  ],
+  [
+    'without its kicker',
+    'Early pears fail again',
+    '<article><h1><span>Fruit</span> <span>Early pears fail again</span></h1>',
+    'Early pears fail again',
+  ],
+  ['without its permalink', 'Docs', '<article><h1>Early pears<a href="#top">#</a></h1>', 'Early pears'],
+  [
+    'when it is no heading',
+    'Early pears - Field Journal',
+    '<article><div class="post-title">Early pears</div>',
+    'Early pears',
+  ],
+  ['from the document when there is none', 'Early pears', '<article>', 'Early pears'],
+])('gives the headline %s', async (_, title, opening, expected) => {
+  const page = await collect(htmlPage(`${opening}${paragraphs()}</article>`, { title }));
+  expect(page.title).toBe(expected);
+  expect(page.articleText.startsWith(`${expected}\n\nThe orchard was planted`)).toBe(true);
+});
+
+test.each([
+  [
+    'linked structured data',
+    articlePage('', {
+      head: data({
+        '@graph': [
+          {
+            '@type': 'BlogPosting',
+            author: [{ '@id': '#w' }],
+            dateModified: '2024-06-01',
+            datePublished: '2024-03-12T08:00:00+0100',
+          },
+          { '@type': 'Person', '@id': '#w', name: 'Wren Ashby' },
+        ],
+      }),
+    }),
+    '2024-03-12T08:00:00+01:00',
+  ],
+  [
+    'meta tags, after broken structured data',
+    articlePage('', {
+      head: '<script type="application/ld+json">{</script><meta property="article:author" content="https://example.org/w"><meta name="author" content="Wren Ashby"><meta property="article:published_time" content="2024-03-12">',
+    }),
+    '2024-03-12',
+  ],
+  [
+    'a marked byline',
+    withByline('<p>By <a rel="author" href="/w">Wren Ashby</a>, <time datetime="2024-03-12">Tuesday</time></p>'),
+    '2024-03-12',
+  ],
+  ['a plain byline', withByline('<div>By Wren Ashby on March 12, 2024</div>'), '2024-03-12'],
+  ['a German byline', withByline('<div>12. März 2024 | von Wren Ashby</div>', { lang: 'de' }), '2024-03-12'],
+  [
+    'a closing line',
+    withEnding('<footer><span class="author">Wren Ashby</span> <span>12.03.2024</span></footer>'),
+    '2024-03-12',
+  ],
+  ['a byline with only a revision date', withByline('<div>By Wren Ashby</div><div>Updated 1 June 2024</div>'), null],
+])('reads the author and date from %s', async (_, html, publishedAt) => {
+  expect(await collect(html)).toMatchObject({ author: 'Wren Ashby', publishedAt });
+});
+
+const OTHER = '<span class="author">Tansy Moss</span> <time datetime="2023-08-19">19 August 2023</time>';
+test.each([
+  [
+    'a teaser',
+    articlePage().replace('</main>', `<article><h2><a href="/c">Cider week</a></h2>${OTHER}</article></main>`),
+  ],
+  ['a related story', withEnding(`<div class="related"><a href="/c">Cider week</a> ${OTHER}</div>`)],
+  ['a comment', withEnding(`<div class="comments"><div>${OTHER}</div><p>Lovely.</p></div>`)],
+  ['a sentence', withByline('<p>By summer the pears were gone.</p>')],
+])('takes no author or date from %s', async (_, html) => {
+  expect(await collect(html)).toMatchObject({ author: null, publishedAt: null });
+});
+
+test.each([
+  ['<div><span>1</span> <a href="2/">2</a> <a href="3/">3</a></div>', '2/'],
+  ['<a href="?page=2">Next page</a>', '?page=2'],
+  ['<a href="seite-2">Weiter</a>', 'seite-2'],
+  ['<div><b>1</b> <a href="?start=15">2</a> <a href="?start=30">3</a></div>', '?start=15'],
+  ['<a rel="next" href="/cider-week-2/">Next: Cider week</a>', null],
+  ['<div class="comment-navigation"><a href="?page=2">Next</a></div>', null],
+])('finds the next page in %s', async (pager, expected) => {
+  const { nextPageUrl } = await collect(withEnding(pager));
+  expect(nextPageUrl).toBe(expected && at(expected));
+});
+
+test.each([
+  [
+    'Hebrew with no direction stated',
+    '',
+    'המטע ניטע על מדרון דרומי, ובכל סתיו שוקלים את היבול של כל עץ ורושמים אותו במחברת.',
+    'rtl',
+  ],
+  ['English on a right-to-left site', 'dir="rtl"', 'Each autumn the keepers weigh the crop of every tree.', 'ltr'],
+])('gives the direction of %s', async (_, attribute, text, direction) => {
+  expect(await collect(htmlPage(`<article ${attribute}><p>${text}</p></article>`))).toMatchObject({ direction });
+});

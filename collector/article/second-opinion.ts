@@ -1,0 +1,60 @@
+// Readability takes longer than all the rest, so it is asked only where the model is in doubt about running text.
+import { Readability } from '@mozilla/readability';
+import { doubtOf } from './model/doubt';
+import type { LiveNodes } from './outline/types';
+import type { Survey } from './survey/types';
+
+const LEAST_DOUBT = 0.2;
+/** On listings and grids, which have less prose than this, Readability is no guide. */
+const LEAST_PROSE_SHARE = 0.5;
+/** How many times likelier its verdict makes a passage, or less likely. */
+const ODDS = 1.8;
+/** Its time grows faster than the page does. */
+const MOST_ELEMENTS = 5000;
+const DEEPEST = 60;
+
+function textNodes(root: Node): Node[] {
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  const nodes: Node[] = [];
+  while (walker.nextNode()) nodes.push(walker.currentNode);
+  return nodes;
+}
+
+/** The live nodes that hold text which Readability keeps. It works on a copy. */
+function keptByReadability(page: Document): Set<Node> {
+  const copy = page.cloneNode(true) as Document;
+  const originals = textNodes(page);
+  const originalOf = new Map(textNodes(copy).map((node, index) => [node, originals[index]]));
+  // Unwrapping these, and trying again after a short result, both parse text, which Trusted Types forbid.
+  for (const noscript of copy.querySelectorAll('noscript')) noscript.remove();
+  const options = { charThreshold: 1, disableJSONLD: true, serializer: (node: Node) => node };
+  const kept = new Set<Node>();
+  try {
+    const content = new Readability(copy, options).parse()?.content;
+    for (const text of content ? textNodes(content) : []) {
+      let node: Node | null | undefined = text.nodeValue?.trim() ? originalOf.get(text) : null;
+      for (; node && !kept.has(node); node = node.parentNode) kept.add(node);
+    }
+  } catch {
+    // Then it has no opinion.
+  }
+  return kept;
+}
+
+/** The chances of the passages, moved towards Readability's choice if they leave the article in doubt. */
+export function withSecondOpinion(
+  { page, regions, passages }: Survey,
+  live: LiveNodes,
+  chances: Float32Array,
+): Float32Array {
+  if (page.prose < LEAST_PROSE_SHARE * page.size || doubtOf(passages, chances) < LEAST_DOUBT) return chances;
+  const owner = live.boxes[0]?.ownerDocument;
+  if (!owner || owner.getElementsByTagName('*').length > MOST_ELEMENTS || regions.some(({ depth }) => depth > DEEPEST))
+    return chances;
+  const kept = keptByReadability(owner);
+  if (!kept.size) return chances;
+  return chances.map((chance, index) => {
+    const odds = live.blocks[index]?.some((node) => kept.has(node)) ? ODDS : 1 / ODDS;
+    return (chance * odds) / (chance * odds + 1 - chance);
+  });
+}

@@ -1,0 +1,30 @@
+import { collapseSpaces } from '~/lib/text/spaces';
+import type { Head } from './outline/types';
+import type { Reading } from './reading';
+import { SOFT_HYPHEN, wordsOf } from './survey/text';
+import { isStated, statedTitles, titleWithoutSite } from './survey/titles';
+
+/** A heading may also hold a kicker, a date or a button. The part that is exactly a stated title is the headline. */
+function statedPart(nodes: Node[], whole: string, head: Head): string | undefined {
+  const titles = statedTitles(head).filter(({ weight }) => weight === 1);
+  if (isStated(whole, titles)) return whole;
+  const parts = nodes.length === 1 ? Array.from(nodes[0]?.childNodes ?? []) : nodes;
+  const isEmphasis = ({ nodeName }: Node): boolean => /^(EM|I|B|CODE|MARK)$/.test(nodeName);
+  if (parts.some(isEmphasis)) return undefined;
+  return parts
+    .map(({ textContent }) => collapseSpaces(textContent ?? ''))
+    .find((text) => text.length > whole.length / 2 && whole.includes(text) && isStated(text, titles));
+}
+
+/** The headline; with none, the document's title; with neither, the host. */
+export function findTitle(reading: Reading | null, head: Head): string {
+  if (!reading?.headline) return titleWithoutSite(head) || location.hostname;
+  const { block, index } = reading.headline;
+  const nodes = reading.live.blocks[index] ?? [];
+  const last = nodes[nodes.length - 1];
+  // A permalink or a button often ends a heading.
+  const label = nodes.length > 1 && /^(A|BUTTON)$/.test(last?.nodeName ?? '') ? (last?.textContent?.trim() ?? '') : '';
+  const isControl = block.text.endsWith(label) && (last?.nodeName === 'BUTTON' || !wordsOf(label).length);
+  const text = (isControl && block.text.slice(0, block.text.length - label.length).trim()) || block.text;
+  return (statedPart(nodes, text, head) ?? text).replaceAll(SOFT_HYPHEN, '').replace(/\s*[¶\u200b]+$/, '');
+}
