@@ -26,6 +26,12 @@ test('the page text holds the whole body once and in order, the article only wha
   expect(wordCount).toBe(8);
 });
 
+test('the page text holds a list once when its items were separate paragraphs', async () => {
+  const item = (text) => `<p style="mso-list:l0 level1"><span style="mso-list:Ignore">·</span>${text}</p>`;
+  const { pageText } = await writeMain(`<main>${item('Dig')}${item('Plant')}<p class="out">Advert</p></main>`);
+  expect(pageText).toBe('Title\n\n• Dig\n• Plant\n\nAdvert');
+});
+
 test('pictures, drawings, players and links are included only where they are part of the article', async () => {
   const { included } = await writeMain(`<a id="menu" href="/">Home</a><main><h1><a id="title" href="./">Title</a></h1>
     <div id="backdrop"><img id="picture" src="a-9x9.png"><svg id="drawing"><a id="drawn" href="x"></a></svg>

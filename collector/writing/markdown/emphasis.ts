@@ -20,11 +20,9 @@ const mayBePunctuation = (sign: string): boolean => isPunctuation(sign) || (sign
 
 function signWorks(outside: string, inside: string, isNested = false): boolean {
   if (!outside.trim()) return true;
-  // Not every parser takes a tilde for punctuation here.
-  const isClear = outside !== '~' && isPunctuation(outside);
   // Within other emphasis, a sign that could both open and close might pair with the wrong one.
-  if (isNested) return !mayBePunctuation(inside) && isClear;
-  return !mayBePunctuation(inside) || isClear;
+  if (isNested) return !mayBePunctuation(inside) && isPunctuation(outside);
+  return !mayBePunctuation(inside) || isPunctuation(outside);
 }
 
 /** Signs must touch their text, so the spaces that overlapping styles leave at its ends go outside. */
@@ -34,6 +32,9 @@ export function emphasised(style: Emphasis['style'], content: string): (string |
   const start = content.length - content.trimStart().length;
   return [content.slice(0, start), { style, markdown }, content.slice(start + markdown.length)].filter(Boolean);
 }
+
+/** Not every parser takes a tilde beside a star for punctuation. */
+const tildeAsLetter = (sign: string): string => (sign === '~' ? 'a' : sign);
 
 const asEntity = (character: string): string => `&#${character.codePointAt(0)};`;
 
@@ -73,8 +74,8 @@ export function joinWithEmphasis(pieces: (string | Emphasis)[], open: Style): st
     const [before = edge, after = edge] = [pieces[index - 1], pieces[index + 1]];
     const signsWork =
       typeof before === 'string' &&
-      signWorks(lastOf(before), firstOf(markdown), isNested) &&
-      signWorks(typeof after === 'string' ? firstOf(after) : '<', lastOf(markdown), isNested);
+      signWorks(tildeAsLetter(lastOf(before)), firstOf(markdown), isNested) &&
+      signWorks(typeof after === 'string' ? tildeAsLetter(firstOf(after)) : '<', lastOf(markdown), isNested);
     joined += signsWork ? SIGNS[style] + markdown + SIGNS[style] : `<${style}>${markdown}</${style}>`;
   }
   return joined;

@@ -16,17 +16,8 @@ import { Reader, type ReadWhole } from './reader';
 import { TABLES } from './tables';
 
 /** The kinds without which plain text would be wrong. */
-const TEXT_KINDS = [FORM_FIELDS, ...FORMULA_KINDS, ...CODE_KINDS, TABLES, LISTS, ...PHRASE_KINDS];
-const FINER_KINDS = [
-  HEADINGS,
-  TYPED_ITEMS,
-  ...MEDIA_KINDS,
-  UNREAD_CONTENT,
-  LINKS,
-  ...QUOTE_KINDS,
-  STYLED_CODE,
-  ...EMPHASIS_KINDS,
-];
+const TEXT_KINDS = [FORM_FIELDS, ...FORMULA_KINDS, ...CODE_KINDS, TABLES, LISTS, TYPED_ITEMS, ...PHRASE_KINDS];
+const FINER_KINDS = [HEADINGS, ...MEDIA_KINDS, UNREAD_CONTENT, LINKS, ...QUOTE_KINDS, STYLED_CODE, ...EMPHASIS_KINDS];
 
 export interface ReadTree {
   tree: Tree;

@@ -22,6 +22,7 @@ export class Reader {
   readonly taken = new Map<Node, (() => void) | null>();
   private nesting = 0;
   private nodesLeftOut = 0;
+  private lastParent?: { element: Element; keepsLines: boolean };
 
   /** A reader that lists what it has `included` fills `readWhole`, and a later one that doesn't draws on it. */
   constructor(
@@ -108,7 +109,8 @@ export class Reader {
 
     const display = displayOf(element);
     const hidden = display === 'none';
-    const from = included && !this.nesting && !flow.lastInline && display !== 'inline' ? flow.finish().length : null;
+    const from =
+      included && !hidden && !this.nesting && !flow.lastInline && display !== 'inline' ? flow.finish().length : null;
     if (!hidden) included?.add(element);
     const kinds = this.kindsOf(element);
     let isRead = false;
@@ -119,7 +121,12 @@ export class Reader {
     if (!isRead && !hidden) this.readContent(element);
     if (from === null || flow.lastInline || nodesLeftOut !== this.nodesLeftOut) return;
     const blocks = flow.finish();
-    if (blocks.length > from) this.readWhole.set(element, { blocks, from, to: blocks.length });
+    this.readWhole.set(element, { blocks, from, to: blocks.length });
+  }
+
+  private keepsLines(parent: Element): boolean {
+    if (this.lastParent?.element !== parent) this.lastParent = { element: parent, keepsLines: keepsLineBreaks(parent) };
+    return this.lastParent.keepsLines;
   }
 
   private readText(node: Text): void {
@@ -129,7 +136,7 @@ export class Reader {
     // Half of a page's text nodes only indent its source.
     if ((!isLineOpen && !data.trim()) || !this.accepts(node)) return;
     const parent = (isLineOpen ? data : data.trimStart()).includes('\n') && flatParent(node);
-    if (!parent || !keepsLineBreaks(parent)) return flow.addText(data, style);
+    if (!parent || !this.keepsLines(parent)) return flow.addText(data, style);
     data.split('\n').forEach((line, index) => {
       if (index) flow.addBreak(style);
       flow.addText(line, style);

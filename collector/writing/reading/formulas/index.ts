@@ -43,6 +43,8 @@ function addFormula(
   const tex = tidy(source ?? '');
   if (!tex) return false;
   reader.includeWhole(element);
+  // The dollar signs of two formulas must not meet.
+  if (reader.flow.lastInline?.kind === 'formula') reader.flow.addSpace(reader.style);
   if (isDisplayed) reader.flow.addBlock({ kind: 'formula', tex });
   else reader.flow.add({ kind: 'formula', tex, style: reader.style });
   return true;

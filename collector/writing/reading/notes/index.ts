@@ -16,7 +16,7 @@ interface Pending {
 
 const BACKLINK_NAME = /back|return|reverse|fnref|ftnref|ednref|_ref|anchor/i;
 const BACKLINK_SIGN = /^[\s↩↑⤴^⏎↵←⬆\ufe0e\ufe0f]+\d*$/;
-const LONGEST_BACKLINK = 30;
+const LONGEST_BACKLINK = 50;
 
 export class Footnotes {
   private readonly pending: Pending[] = [];
@@ -49,7 +49,7 @@ export class Footnotes {
   complete(body: Block[], reader: Reader): { blocks: Block[]; notes: Note[] } {
     const emptied = new Set(
       body.filter((block, index) => {
-        const next = body[index + 1]?.kind === 'rule' ? body[index + 2] : body[index + 1];
+        const next = body[index + 1];
         const isEmpty = block.kind === 'heading' && (!next || (next.kind === 'heading' && next.level <= block.level));
         return isEmpty && this.headings.has(block);
       }),

@@ -13,7 +13,8 @@ const NOTE_NAME = /foot|note|(^|[^a-z])_?(fn|ftn|edn)/i;
 const NEVER_A_NOTE = 'h1, h2, h3, h4, h5, h6, figure, figcaption, img, pre, main, article, body';
 
 export function labelIn(text: string): string | undefined {
-  return LABEL.exec(collapseSpaces(text))?.[1];
+  // Some marks spell the word out for screen readers.
+  return LABEL.exec(collapseSpaces(text))?.[1]?.replace(/^footnote ?/i, '');
 }
 
 export function fragmentOf(link: Element): string {
