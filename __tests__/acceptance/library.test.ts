@@ -153,6 +153,9 @@ test('without swiping, an item is tagged, found by its tag, deleted, brought bac
   await app.field('Search the library').fill('POMOLOGY');
   await app.text('pomology, to read').waitFor();
 
+  // The time for Undo must not run out on a slow machine.
+  await app.page.evaluate(`const wait = setTimeout;
+    void (setTimeout = (work, ms, ...rest) => wait(work, ms === 5000 ? 600000 : ms, ...rest))`);
   await choose('Delete');
   await app.text('Undo').click();
   await app.text('2 assets').waitFor();

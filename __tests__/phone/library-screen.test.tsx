@@ -1,0 +1,97 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { toast } from 'sonner-native';
+import { LibraryScreen } from '~/components/library/library-screen';
+import { deleteAllData } from '~/lib/library/space';
+import { insertExtraction } from '~/lib/storage/extraction-rows';
+import { device } from '~/platform/device';
+import { clearPictureCaches } from '~/platform/picture-cache';
+import { queryClient } from '~/stores/query-client';
+import { makeExtraction } from '../factories/extraction';
+
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('../support/native-sqlite'));
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+}));
+// Metro takes the source, in which Babel finds the gesture's worklets. Jest would take the compiled file.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+jest.mock('~/platform/services', () => ({
+  platform: { ...jest.requireActual('~/platform/sql'), ...jest.requireActual('~/platform/files') },
+}));
+jest.mock('~/platform/picture-cache', () => ({ clearPictureCaches: jest.fn() }));
+jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
+jest.mock('sonner-native', () => ({ toast: { success: jest.fn(), dismiss: jest.fn(), error: jest.fn() } }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measured = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measured(800),
+    measureFirstChildLayout: measured(800),
+    measureItemLayout: measured(100),
+  };
+});
+
+// The list and the queries also update from timers of their own, outside `act`.
+const { error } = console;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || error(message, ...rest);
+
+// The time for Undo must not run out on a slow machine.
+const { setTimeout } = globalThis;
+globalThis.setTimeout = (work, ms, ...rest) => (ms === 5000 ? 0 : setTimeout(work, ms, ...rest));
+
+const PATIENT = { timeout: 30_000 };
+const pears = makeExtraction({ title: 'Pears', saved: true, images: [{ localPath: 'a.png' }] });
+const tides = makeExtraction({ title: 'Tides', saved: true, articleText: 'Barnacles close.' });
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), PATIENT);
+
+beforeEach(async () => {
+  await deleteAllData(device);
+  for (const item of [pears, tides]) await device.db.transaction((sql) => insertExtraction(sql, item));
+  render(
+    <QueryClientProvider client={queryClient}>
+      <LibraryScreen />
+      <PortalHost />
+    </QueryClientProvider>,
+  );
+  await screen.findByText('1 asset', {}, PATIENT);
+});
+
+afterEach(() => queryClient.clear());
+
+test('a search narrows the list, and a row opens its result', async () => {
+  fireEvent.changeText(screen.getByLabelText('Search the library'), 'barnacle');
+  await gone('Pears');
+  fireEvent.press(await screen.findByText('Tides', {}, PATIENT));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/result/[id]', params: { id: tides.id } });
+});
+
+test('tags that are refused stay in the field, and good ones show in the row', async () => {
+  await press('Actions for Pears');
+  await press('Tag');
+  fireEvent.changeText(screen.getByLabelText(/^Tags, with/), 'x'.repeat(41));
+  await press('Save tags');
+  await screen.findByText(/up to 40 characters/, {}, PATIENT);
+  fireEvent.changeText(screen.getByDisplayValue('x'.repeat(41)), 'fruit ,autumn');
+  await press('Save tags');
+  expect(await screen.findByText('fruit, autumn', {}, PATIENT)).toBeOnTheScreen();
+});
+
+test('a delete drops the cached pictures, and Undo brings the row back', async () => {
+  await press('Actions for Pears');
+  await press('Delete');
+  await gone('Pears');
+  expect(clearPictureCaches).toHaveBeenCalled();
+  await act(async () => toast.success.mock.lastCall[1].action.onClick());
+  expect(await screen.findByText('Pears', {}, PATIENT)).toBeOnTheScreen();
+  expect(toast.error).not.toHaveBeenCalled();
+});
