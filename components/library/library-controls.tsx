@@ -52,7 +52,7 @@ export function LibraryControls({ view, onChange, domains, total }: LibraryContr
           ) : null
         }
       />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <SelectButton
           label="Domain"
           icon={Funnel}
