@@ -23,8 +23,6 @@ export async function startDownloads(
   if (!saved) {
     await whenStored(id);
     await saveToLibrary(device, id, { downloadFiles: false });
-    // A saved item shows only a favicon that is on the device.
-    if (which !== 'offline') downloadAssets(device, id, { favicon: true }).catch(() => undefined);
   }
   return downloadAssets(device, id, which, options);
 }

@@ -178,9 +178,9 @@ test('a saved page draws its pictures with no request, and its SVG runs no scrip
   await app.text('1 image not downloaded').waitFor();
 
   await app.page.goto('about:blank');
-  await app.page.goto(app.host.appUrl);
-  await app.button(/A page to keep/).waitFor();
   site.requests.length = 0;
+  await app.page.goto(app.host.appUrl);
+  await until(async () => (await drawnWidths(app.button(/A page to keep/)))[0] === 32);
   await app.button(/A page to keep/).click();
   await app.openTab('Images');
   await until(async () => (await drawnWidths(tiles())).filter(Boolean).length === 2);

@@ -61,14 +61,14 @@ test('a transfer stops when its picture leaves the screen', () => {
   expect(fetchPreview.mock.calls[0][3].aborted).toBe(true);
 });
 
-test('nothing is asked for a download, a failed download, a tracking pixel or a saved page’s favicon', () => {
+test('nothing is asked for a download, a failed download, a tracking pixel or a favicon', () => {
   const onError = jest.fn();
   show(
     <>
       <Picture page={page} image={{ ...image, localPath: 'items/pear.png' }} />
       <Picture page={page} image={{ ...image, downloadError: 'Gone.' }} onError={onError} />
       <Picture page={page} image={{ ...image, width: 1, height: 1 }} />
-      <Favicon page={{ ...page, saved: true }} />
+      <Favicon page={page} />
     </>,
   );
   expect([asked(), drawn()]).toEqual([[], ['file:///app/items/pear.png']]);

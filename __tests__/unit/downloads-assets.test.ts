@@ -99,6 +99,20 @@ test('only a few transfers run at once, and Cancel keeps the whole files and mar
   expect((await rowsOf(page)).filter((row) => row.downloadError)).toEqual([]);
 });
 
+test('a favicon that is slow to come neither shows as progress nor prolongs it', async () => {
+  const page = await store(['/a-9x9.png'], { faviconUrl: site.at('/held.png') });
+  const seen = [];
+  onDownloadProgress(device, (_id, progress) => seen.push(progress));
+  const favicon = downloadAssets(device, page.id, { favicon: true });
+  await until(() => site.requests.length);
+  expect(seen.filter(Boolean)).toEqual([]);
+  await downloadAssets(device, page.id, only(page, 0));
+  expect(seen.slice(-2)).toMatchObject([{ done: 1, total: 1 }, null]);
+  release();
+  await favicon;
+  expect((await readExtraction(device, page.id)).faviconPath).toBe(`items/${page.id}/site-icon.png`);
+});
+
 test('the budget is never passed, and the rest can still be fetched', async () => {
   const page = await store(Array.from({ length: 30 }, (_, index) => `/${index}-9x9.png`));
   const { downloaded, failures } = await downloadAssets(device, page.id, 'offline', {

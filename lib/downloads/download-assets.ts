@@ -103,14 +103,14 @@ export function downloadAssets(
   options: DownloadAssetsOptions = {},
 ): Promise<DownloadSummary> {
   const { budgetBytes = Infinity } = options;
-  return inJob(device, extractionId, async (job) => {
+  const isWatched = which === 'offline' || !!(which.images ?? which.sources);
+  return inJob(device, extractionId, isWatched, async (job) => {
     const controller = new AbortController();
     const { signal } = controller;
     for (const parent of [job.controller.signal, options.signal]) {
       parent?.addEventListener('abort', () => controller.abort());
       if (parent?.aborted) controller.abort();
     }
-    publishProgress(device, extractionId);
 
     const details = which === 'offline' && device.live.get(extractionId)?.details;
     if (details) await withScope(MEASURING_WAIT_MS, signal, (scope) => scope.race(details)).catch(() => undefined);

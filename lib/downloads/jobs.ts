@@ -29,6 +29,8 @@ export interface Job {
   /** Files that no stored row points to yet. */
   unrecorded: Set<string>;
   isGone: boolean;
+  /** How many of its requests show progress. One for the favicon alone does not. */
+  watched: number;
   /** One for each request that is using the job. Each resolves once that request has left it. */
   users: Set<Promise<void>>;
 }
@@ -65,7 +67,9 @@ export function publishProgress(device: Device, id: string): void {
   const states = [...(jobs.get(id)?.states ?? [])];
   const pending = new Set(states.filter(([, state]) => state === 'pending').map(([assetId]) => assetId));
   const failed = states.filter(([, state]) => state === 'failed').length;
-  const progress = jobs.has(id) ? { total: states.length, done: states.length - pending.size, failed, pending } : null;
+  const progress = jobs.get(id)?.watched
+    ? { total: states.length, done: states.length - pending.size, failed, pending }
+    : null;
   listeners.forEach((listener) => listener(id, progress));
 }
 
@@ -101,6 +105,7 @@ function createJob(device: Device, id: string): Job {
     edits: bufferEdits(record),
     unrecorded: new Set(),
     isGone: false,
+    watched: 0,
     users: new Set(),
   };
   return job;
@@ -113,13 +118,17 @@ function abandon(job: Job): void {
 
 async function closeJob(device: Device, id: string, job: Job): Promise<void> {
   downloadsOn(device).jobs.delete(id);
-  publishProgress(device, id);
   const leftovers = job.isGone ? [itemFolder(id)] : job.unrecorded;
   for (const path of leftovers) await device.platform.files.remove(path).catch(() => undefined);
 }
 
 /** Runs `work` in the extraction's job, and resolves once its edits are stored. */
-export async function inJob<T>(device: Device, id: string, work: (job: Job) => Promise<T>): Promise<T> {
+export async function inJob<T>(
+  device: Device,
+  id: string,
+  isWatched: boolean,
+  work: (job: Job) => Promise<T>,
+): Promise<T> {
   const { jobs } = downloadsOn(device);
   // A job that is winding down takes no new work.
   while (jobs.get(id)?.controller.signal.aborted) await cancelDownloads(device, id);
@@ -129,13 +138,16 @@ export async function inJob<T>(device: Device, id: string, work: (job: Job) => P
   const user = new Promise<void>((resolve) => (leave = resolve));
   job.users.add(user);
   const unsubscribe = device.onChange((change) => change.type === 'removed' && change.id === id && abandon(job));
+  if (isWatched) job.watched++;
+  publishProgress(device, id);
   try {
     return await work(job).finally(job.edits.flush);
   } finally {
     unsubscribe();
     job.users.delete(user);
-    if (job.users.size) publishProgress(device, id);
-    else await closeJob(device, id, job);
+    if (isWatched && !--job.watched) job.states.clear();
+    publishProgress(device, id);
+    if (!job.users.size) await closeJob(device, id, job);
     leave();
   }
 }

@@ -3,7 +3,7 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
-import { accessFor } from '~/lib/extraction/extract-and-store';
+import { accessFor } from '~/lib/extraction/access';
 import type { PictureInfo } from '~/lib/images/variants';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import type { ExtractionSummary } from '~/types/extraction';

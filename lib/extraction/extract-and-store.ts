@@ -1,21 +1,16 @@
 import type { Device } from '~/lib/device';
-import type { PageAccess } from '~/lib/http/request';
+import { downloadAssets } from '~/lib/downloads/download-assets';
 import { editExtraction } from '~/lib/storage/extractions';
 import { insertRecent, pruneUnsaved } from '~/lib/storage/recent';
-import type { Extraction, ExtractionSummary } from '~/types/extraction';
+import type { Extraction } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { bufferEdits } from './edit';
-import { accessOf, extractPage, type ExtractOptions, type PageResult } from './extract-page';
+import { extractPage, type ExtractOptions, type PageResult } from './extract-page';
 import { fillDetails } from './fill-details';
 
 export interface StoreOptions extends ExtractOptions {
   /** Runs in the transaction that stores the result. If it throws, nothing is stored. */
   onStore?(sql: Sql, extraction: Extraction): Promise<void>;
-}
-
-/** How to ask for this extraction's files, with its cookies if it was made in this run of the app. */
-export function accessFor(device: Device, extraction: ExtractionSummary): PageAccess {
-  return accessOf(extraction, device.live.get(extraction.id)?.cookies ?? []);
 }
 
 function startDetails(device: Device, result: PageResult): void {
@@ -27,6 +22,8 @@ function startDetails(device: Device, result: PageResult): void {
     // The result stands without them, and shows them as unknown.
     .catch(() => undefined);
   device.live.set(id, { headers, cookies: result.access.cookies, details, stopDetails: () => controller.abort() });
+  // Once, now, so that no list ever has to ask the site for it.
+  downloadAssets(device, id, { favicon: true }, { signal: controller.signal }).catch(() => undefined);
 }
 
 /** Extracts a page and stores it as an unsaved result. Its slow details arrive afterwards, as edits. */

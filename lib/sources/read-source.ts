@@ -1,6 +1,6 @@
 import { withScope } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
-import { accessFor } from '~/lib/extraction/extract-and-store';
+import { accessFor } from '~/lib/extraction/access';
 import type { SourceFile } from '~/types/details';
 import type { ExtractionSummary } from '~/types/extraction';
 import { decodeSource, fetchSourceText, SOURCE_TIMEOUT_MS } from './source-text';
