@@ -22,16 +22,22 @@ function tidy(text: string | null | undefined): string {
   return READABLE.test(name) ? name : '';
 }
 
+function isEmpty(element: Element): boolean {
+  return !element.firstChild && !element.shadowRoot && element.localName !== 'slot';
+}
+
 /** The root's own style is not asked about, so a hidden link keeps its text. */
 function textWithin(root: Element, isLeftOut: Test): string {
   let text = '';
   function visit(node: Node): void {
-    if (isText(node)) text += node.data;
-    if (!isElement(node) || NOT_TEXT.has(node.localName) || isLeftOut(node)) return;
-    const gap = node.localName === 'br' || !IN_LINE.test(displayOf(node)) ? ' ' : '';
-    text += gap;
+    if (isText(node)) text += text ? node.data : node.data.trimStart();
+    if (!isElement(node) || NOT_TEXT.has(node.localName)) return;
+    // Styles are slow to ask for, and an icon before any text can't change the name.
+    if ((!text && isEmpty(node)) || isLeftOut(node)) return;
+    const isApart = node.localName === 'br' || !IN_LINE.test(displayOf(node));
+    if (isApart && text) text += ' ';
     forEachFlatChild(node, visit);
-    text += gap;
+    if (isApart && text) text += ' ';
   }
   forEachFlatChild(root, visit);
   return tidy(text);
