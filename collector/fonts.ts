@@ -1,15 +1,15 @@
 import type { FontFace } from '~/types/details';
 import type { CollectedPage, StyleText } from '~/types/messages';
-import { forEachRule } from './dom/style-rules';
+import type { PageRules } from './dom/style-rules';
 
 type PageFonts = Pick<CollectedPage, 'fontRules' | 'unreadStylesheets' | 'documentFonts'>;
 
 /** Gathers `@font-face` rules as text. The app parses them, as it does the sheets that only it can fetch. */
-export function readFonts(): PageFonts {
+export function readFonts({ rules, unread }: PageRules): PageFonts {
   const fontRules: StyleText[] = [];
-  const unreadStylesheets = forEachRule((rule, baseUrl) => {
+  for (const { rule, baseUrl } of rules) {
     if (rule instanceof CSSFontFaceRule) fontRules.push({ css: rule.cssText, baseUrl });
-  });
+  }
 
   const documentFonts: FontFace[] = [];
   document.fonts.forEach(({ family, weight, style }) => {
@@ -21,5 +21,5 @@ export function readFonts(): PageFonts {
       format: null,
     });
   });
-  return { fontRules, unreadStylesheets, documentFonts };
+  return { fontRules, unreadStylesheets: unread, documentFonts };
 }

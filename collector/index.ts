@@ -2,6 +2,7 @@
 import type { CollectedPage } from '~/types/messages';
 import { readArticle } from './article';
 import { pageElements } from './dom/elements';
+import { pageRules } from './dom/style-rules';
 import { readFonts } from './fonts';
 import { readHtml } from './html';
 import { imageCalls, listImages } from './images';
@@ -11,22 +12,14 @@ import { listLinks } from './links';
 import { faviconUrl, listMeta, referrerPolicy } from './meta';
 import { listSources } from './sources';
 
-function documentCookie(): string {
-  try {
-    return document.cookie;
-  } catch {
-    // A sandboxed document may not read its cookies.
-    return '';
-  }
-}
-
 function collect(): CollectedPage {
   requireTreeWithinLimits();
   const html = readHtml();
   requireHtmlWithinLimit(html);
   forgetPictures();
   const { article, includes } = readArticle();
-  const { elements, unreadFrames } = pageElements();
+  const page = pageElements();
+  const rules = pageRules();
   return {
     ...article,
     url: location.href,
@@ -35,13 +28,12 @@ function collect(): CollectedPage {
     faviconUrl: faviconUrl(),
     userAgent: navigator.userAgent,
     referrerPolicy: referrerPolicy(),
-    documentCookie: documentCookie(),
-    images: listImages(elements, includes),
-    links: listLinks(elements, includes),
-    unreadFrames,
+    images: listImages(page, rules, includes),
+    links: listLinks(page.elements, includes),
+    unreadFrames: page.unreadFrames,
     sources: listSources(),
     meta: listMeta(),
-    ...readFonts(),
+    ...readFonts(rules),
   };
 }
 

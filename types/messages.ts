@@ -10,6 +10,7 @@ export const pageStatusSchema = z.object({
   /** Differs for each document that a view loads. */
   documentId: z.string(),
   url: z.string(),
+  documentCookie: z.string(),
   phase: z.enum(['loading', 'interactive', 'complete']),
   /** Whether the body has more text than an app shell or a notice does. */
   hasContent: z.boolean(),
@@ -43,7 +44,6 @@ export const collectedPageSchema = articleSchema.extend({
   faviconUrl: z.string().nullable(),
   userAgent: z.string(),
   referrerPolicy: z.string().nullable(),
-  documentCookie: z.string(),
   unreadFrames: z.number(),
   images: z.array(collectedImageSchema),
   links: z.array(collectedLinkSchema),

@@ -88,6 +88,22 @@ test('lists every background layer, lazy and pseudo-element ones too, and the la
   expect(new Set(images.map(({ kind }) => kind))).toEqual(new Set(['background']));
 });
 
+test.each([
+  ['a variable', '<style>p { background: var(--art) }</style><div style="--art: url(a.png)"><p>Text</p></div>'],
+  [
+    'a rule that a script inserts',
+    '<style></style><p>Text</p><script>document.styleSheets[0].insertRule("p { background: url(a.png) }")</script>',
+  ],
+  [
+    'a rule among unknown selectors',
+    '<style>p::-webkit-scrollbar, p { background: url(a.png) }</style><p hidden>Text</p>',
+  ],
+  [
+    'a shadow root',
+    `<p></p><script>document.querySelector('p').attachShadow({ mode: 'open' }).innerHTML = '<style>b { background: url(a.png) }</style><b></b>'</script>`,
+  ],
+])('finds a background that comes from %s', async (_, body) => expect(paths(await list(body))).toEqual(['a.png']));
+
 describe('inline SVG', () => {
   test('becomes well-formed XML with its paint, without scripts or a framework’s attributes', async () => {
     const body = `<svg viewBox="0 0 40 20" width="80" @click="x" onload="void 0" aria-label="Crop"><script>void 0</script>

@@ -16,6 +16,7 @@ export function makeStatus(overrides = {}) {
   return {
     documentId: 'first',
     url: 'https://journal.example/',
+    documentCookie: '',
     phase: 'complete',
     hasContent: true,
     isBlank: false,
@@ -52,7 +53,7 @@ export function cannedDocument(fetchPage, url, post) {
     unreadStylesheets: [],
     documentFonts: [],
   };
-  const rest = { direction: 'ltr', contentType: 'text/html', userAgent: 'Test', documentCookie: '', unreadFrames: 0 };
+  const rest = { direction: 'ltr', contentType: 'text/html', userAgent: 'Test', unreadFrames: 0 };
   const collector = { collect: () => ({ ...text, ...unknown, ...lists, ...rest, url, html: fetchPage(url).html }) };
   const send = (token, callId, body) =>
     encodeFrames(token, callId, JSON.stringify(body)).forEach((frame) => post(frame));

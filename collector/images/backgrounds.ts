@@ -1,5 +1,7 @@
 import parseValue, { type Node as ValueNode } from 'postcss-value-parser';
-import { forEachRule } from '../dom/style-rules';
+import type { PageElements } from '../dom/elements';
+import type { PageRules } from '../dom/style-rules';
+import { backgroundHosts } from './background-hosts';
 import {
   absolute,
   largest,
@@ -11,7 +13,6 @@ import {
 } from './candidates';
 
 const PSEUDO_ELEMENTS = ['::before', '::after'];
-const PSEUDO_IN_SELECTOR = /::?(before|after)\b/g;
 const LAZY_ATTRIBUTES = [
   'bg',
   'bgset',
@@ -60,36 +61,27 @@ function lazyPictures(element: Element): Sighting[] {
   });
 }
 
-/** Asking for a pseudo-element's style is slow, so the rules say whom to ask. Null if they can't all be read. */
-function pseudoPictureHosts(): Set<Element> | null {
-  const selectors: string[] = [];
-  const unread = forEachRule((rule) => {
-    const { selectorText, style } = rule as Partial<CSSStyleRule>;
-    if (!selectorText?.match(PSEUDO_IN_SELECTOR) || !/url\(|var\(|inherit/.test(style?.cssText ?? '')) return;
-    selectors.push(selectorText.includes('&') ? '*' : selectorText.replace(PSEUDO_IN_SELECTOR, ':is(*)'));
-  });
-  try {
-    return unread.length ? null : new Set(selectors.length ? document.querySelectorAll(selectors.join()) : []);
-  } catch {
-    return null;
+function styledPictures(element: Element, withPseudo: boolean): Sighting[] {
+  const values = [getComputedStyle(element).backgroundImage];
+  for (const pseudo of withPseudo ? PSEUDO_ELEMENTS : []) {
+    const style = getComputedStyle(element, pseudo);
+    // Without content, a pseudo-element doesn't exist.
+    if (style.content !== 'none') values.push(style.content, style.backgroundImage);
   }
+  return picturesIn(values.join(), element.baseURI);
 }
 
 /** Makes a function that gives the pictures which CSS draws on an element and its pseudo-elements. */
-export function backgroundFinder(): (element: Element) => Sighting[] {
-  const hosts = pseudoPictureHosts();
+export function backgroundFinder(rules: PageRules, { nested }: PageElements): (element: Element) => Sighting[] | null {
+  const { own, pseudo } = backgroundHosts(rules);
+  const lazy = new Set(document.querySelectorAll(HAS_LAZY_BACKGROUND));
 
   return (element) => {
-    const { backgroundImage } = getComputedStyle(element);
-    const found = backgroundImage === 'none' ? [] : picturesIn(backgroundImage, element.baseURI);
-    if (element.matches(HAS_LAZY_BACKGROUND)) found.push(...lazyPictures(element));
-    if (hosts && !hosts.has(element) && element.getRootNode() === document) return found;
-    for (const pseudo of PSEUDO_ELEMENTS) {
-      const style = getComputedStyle(element, pseudo);
-      // Without content, a pseudo-element doesn't exist.
-      if (style.content !== 'none')
-        found.push(...picturesIn(`${style.content}, ${style.backgroundImage}`, element.baseURI));
-    }
-    return found;
+    // Shadow roots and frames have rules of their own.
+    const isNested = nested.has(element);
+    const isLazy = isNested ? element.matches(HAS_LAZY_BACKGROUND) : lazy.has(element);
+    if (!(isLazy || isNested || (own?.has(element) ?? true)) || (element as SVGElement).ownerSVGElement) return null;
+    const withPseudo = isNested || (pseudo?.has(element) ?? true);
+    return [...styledPictures(element, withPseudo), ...(isLazy ? lazyPictures(element) : [])];
   };
 }

@@ -1,5 +1,7 @@
 import { collapseSpaces } from '~/lib/text/spaces';
 import type { CollectedImage } from '~/types/image';
+import type { PageElements } from '../dom/elements';
+import type { PageRules } from '../dom/style-rules';
 import { backgroundFinder } from './backgrounds';
 import { readBlob } from './blobs';
 import type { Sighting } from './candidates';
@@ -14,7 +16,6 @@ import { loadSpriteFiles } from './sprites';
 export const imageCalls = { planScroll, scrollOn, scrollBack, loadSpriteFiles, readBlob };
 
 const NEVER_DRAWN = new Set(['head', 'meta', 'link', 'script', 'style', 'title', 'br', 'source', 'option']);
-const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 const UNKNOWN = {
   width: null,
   height: null,
@@ -41,17 +42,20 @@ function merge(first: CollectedImage, later: CollectedImage): void {
   first.inArticle ||= later.inArticle;
 }
 
-export function listImages(elements: Element[], inArticle: (element: Element) => boolean): CollectedImage[] {
+export function listImages(
+  page: PageElements,
+  rules: PageRules,
+  inArticle: (element: Element) => boolean,
+): CollectedImage[] {
   const images = new Map<string, CollectedImage>();
-  const backgroundsOf = backgroundFinder();
+  const backgroundsOf = backgroundFinder(rules, page);
   const svgOf = inlineSvgFinder();
-  const fallbacks = new Set(
-    elements.flatMap(
-      (element) => (element.localName === 'img' && resolvePicture(element as HTMLImageElement).fallback) || [],
-    ),
-  );
+  const fallbacks = new Set<Element | null>();
+  for (const element of page.elements) {
+    if (element.localName === 'img') fallbacks.add(resolvePicture(element as HTMLImageElement).fallback);
+  }
 
-  function ownPictures(element: Element, name: string): Sighting[] {
+  function ownPictures(element: Element, name: string): Sighting[] | null {
     if (name === 'svg') return svgOf(element);
     if (name === 'img') return [resolvePicture(element as HTMLImageElement).sighting ?? []].flat();
     if (name !== 'noscript') return namedPicture(element, name);
@@ -66,16 +70,16 @@ export function listImages(elements: Element[], inArticle: (element: Element) =>
     else images.set(image.src, image);
   }
 
-  for (const element of elements) {
+  for (const element of page.elements) {
     const name = element.localName;
     if (NEVER_DRAWN.has(name)) continue;
     const own = ownPictures(element, name);
-    const backgrounds = element.namespaceURI === SVG_NAMESPACE ? [] : backgroundsOf(element);
-    if (!own.length && !backgrounds.length) continue;
+    const backgrounds = backgroundsOf(element);
+    if (!own?.length && !backgrounds?.length) continue;
     // The article holds neither a `<noscript>` nor the inside of a drawing, only what is around them.
     const holder = name === 'noscript' ? element.parentElement : ((element as SVGElement).ownerSVGElement ?? element);
     const place = { inArticle: holder !== null && inArticle(holder), caption: captionOf(element) };
-    for (const sighting of [...own, ...backgrounds]) add({ ...sighting, ...place });
+    for (const sighting of [...(own ?? []), ...(backgrounds ?? [])]) add({ ...sighting, ...place });
   }
   headPictures().forEach(add);
   return [...images.values()];

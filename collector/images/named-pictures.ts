@@ -32,9 +32,9 @@ function sight(element: Element, { kind, attributes, accepts }: Naming): Sightin
   return src && (accepts?.(element, src) ?? true) ? [{ src, kind, alt: element.getAttribute('alt') }] : [];
 }
 
-export function namedPicture(element: Element, localName: string): Sighting[] {
+export function namedPicture(element: Element, localName: string): Sighting[] | null {
   const naming = IN_BODY.get(localName);
-  return naming ? sight(element, naming) : [];
+  return naming ? sight(element, naming) : null;
 }
 
 /** Icons and social pictures, in the page's order. */

@@ -26,6 +26,15 @@ function hasLetters(root: Node | null, wanted: number, skipped: string): boolean
   return root !== null && visit(root);
 }
 
+function documentCookie(): string {
+  try {
+    return document.cookie;
+  } catch {
+    // A sandboxed document may not read its cookies.
+    return '';
+  }
+}
+
 function refreshSeconds(): number | null {
   const content = document.querySelector<HTMLMetaElement>('meta[http-equiv="refresh" i]:not(noscript *)')?.content;
   const seconds = /^\s*(\d+)[\d.]*\s*[;,\s]\s*\S/.exec(content ?? '')?.[1];
@@ -117,6 +126,7 @@ export function watchStatus(watchedLate: boolean): () => PageStatus {
       ...found,
       documentId,
       url: location.href,
+      documentCookie: documentCookie(),
       phase: document.readyState,
       // A script may have removed its own element.
       hasScripts: found.hasScripts || watchedLate || work.pending + work.finished > 0,

@@ -30,9 +30,12 @@ export function PageRow({ page, trailing, children, className, ...props }: PageR
         <Text className="font-medium" numberOfLines={1}>
           {page.title}
         </Text>
-        <Text variant="detail" numberOfLines={1}>
-          {domainOf(page.finalUrl)} · {formatDate(page.fetchedAt)}
-        </Text>
+        <View className="flex-row">
+          <Text variant="detail" numberOfLines={1} className="shrink">
+            {domainOf(page.finalUrl)}
+          </Text>
+          <Text variant="detail" className="shrink-0">{`\u00a0· ${formatDate(page.fetchedAt)}`}</Text>
+        </View>
         {children}
       </View>
       {trailing}

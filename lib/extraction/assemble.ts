@@ -17,7 +17,11 @@ export interface ExtractionOrigin {
 const NOT_DOWNLOADED = { localPath: null, downloadError: null };
 
 /** Joins what the view and the direct request found into one extraction. */
-export function assemble(origin: ExtractionOrigin, { page, partial }: RenderedPage, head: PageHead): Extraction {
+export function assemble(
+  origin: ExtractionOrigin,
+  { page, partial }: Pick<RenderedPage, 'page' | 'partial'>,
+  head: PageHead,
+): Extraction {
   function rows<Item, Extra>(part: Part, items: Item[], extra: Extra) {
     return items.map((item, position) => ({ ...itemKeysFor(origin.id, part, position), ...item, ...extra }));
   }

@@ -62,8 +62,8 @@ export async function extractPage(browser: Browser, address: string, options: Ex
     onPreview: onProvisional && ((page) => onProvisional(assemble(origin, { page, partial: false }, first))),
   }).catch((failure: unknown) => Promise.reject(failure instanceof TimedOut ? new TimedOut(timeoutMs) : failure));
 
-  const { page } = rendered;
-  const cookiesAfter = (jar: Cookie[]): Cookie[] => pageCookies(jar, new URL(page.url), page.documentCookie);
+  const { page, documentCookie } = rendered;
+  const cookiesAfter = (jar: Cookie[]): Cookie[] => pageCookies(jar, new URL(page.url), documentCookie);
   const head =
     withoutFragment(page.url) === withoutFragment(first.url)
       ? first

@@ -22,6 +22,7 @@ export interface RenderOptions {
 export interface RenderedPage {
   page: CollectedPage;
   partial: boolean;
+  documentCookie: string;
 }
 
 function checked(view: ViewSession, page: CollectedPage): CollectedPage {
@@ -69,14 +70,15 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
 
   async function collect(status: PageStatus): Promise<RenderedPage> {
     options.onParsing();
+    const { documentCookie, phase } = status;
     try {
       const page = await withScope(PARSE_ALLOWANCE_MS, signal, (scope) =>
         scope.race(collectWithPictures(view, status, showEarly)),
       );
-      return { page: checked(view, page), partial: status.phase !== 'complete' };
+      return { page: checked(view, page), partial: phase !== 'complete', documentCookie };
     } catch (error) {
       if (!(error instanceof TimedOut)) throw error;
-      if (preview) return { page: preview, partial: true };
+      if (preview) return { page: preview, partial: true, documentCookie };
       throw new PlainError('Timed out: the page’s own scripts kept it too busy to be read.');
     }
   }
