@@ -63,6 +63,12 @@ test('headings move down a level when the body has a top-level one', async () =>
   );
 });
 
+test('a table with a header is still layout when a cell holds the sections of a page', async () => {
+  const story = `<h2>Story</h2>${'<p>The keepers weigh the crop of every tree.</p>'.repeat(20)}`;
+  const { articleMarkdown } = await write(`<table><tr><th>Menu<th>News<tr><td>Home<td>${story}</table>`);
+  expect(articleMarkdown).toMatch(/^# Fixture\n\nMenu\n\nNews\n\nHome\n\n## Story\n\n[^|]+$/);
+});
+
 test('a table whose spans would make millions of empty cells is written as paragraphs', async () => {
   const rows = Array.from({ length: 400 }, (_, row) => `<tr><td colspan="${row + 1}"></td><td>${row}</td></tr>`);
   const { articleMarkdown } = await write(`<table><tr><th>Steps</th><th>Down</th></tr>${rows.join('')}</table>`);

@@ -1,7 +1,7 @@
 import { forEachFlatChild, isElement } from '../../dom/flat-tree';
 import { isHidden } from '../../dom/visibility';
 import { inlineText } from '../plain-text';
-import type { Block, Table } from '../tree';
+import type { Block } from '../tree';
 import { asLines } from './flatten';
 import type { Kind } from './kind';
 import type { Reader } from './reader';
@@ -76,6 +76,11 @@ function readRows(table: Element, reader: Reader): Cell[][] {
 
 const lengthOf = (blocks: Block[]): number => inlineText(asLines(blocks)).length;
 
+/** Even under a header, no value has headings and this much text. */
+function holdsSections({ blocks }: Cell): boolean {
+  return blocks.some(({ kind }) => kind === 'heading') && lengthOf(blocks) > LONGEST_DATA_CELL;
+}
+
 function holdsPageContent({ blocks }: Cell): boolean {
   const [first] = blocks;
   if (blocks.length < 2 && first?.kind !== 'code' && first?.kind !== 'formula') return false;
@@ -88,6 +93,7 @@ function isLayout(table: Element, rows: Cell[][]): boolean {
   if (/^(presentation|none)$/.test(table.getAttribute('role') ?? '')) return true;
   const filled = rows.map((cells) => cells.filter(({ blocks }) => blocks.length)).filter((cells) => cells.length);
   const [first = [], second] = filled;
+  if (filled.some((cells) => cells.some(holdsSections))) return true;
   if (second && filled.some((cells) => cells.some(({ isHeader }) => isHeader))) {
     // A table of one column needs a header of its own to be one.
     return filled.every((cells) => cells.length < 2) && !(first[0]?.isHeader && !second[0]?.isHeader);
@@ -106,7 +112,7 @@ export const TABLES: Kind = {
     const { flow } = reader;
     flow.finish();
     const rows = readRows(element, reader);
-    const table: Table | null = isLayout(element, rows) ? null : gridOf(rows);
+    const table = isLayout(element, rows) ? null : gridOf(rows);
     if (table) flow.addBlock(table);
     else for (const { blocks } of rows.flat()) for (const block of blocks) flow.addBlock(block);
     return true;

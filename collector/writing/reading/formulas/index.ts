@@ -4,7 +4,7 @@ import { classOf, names, readAs, type Kind } from '../kind';
 import type { Reader } from '../reader';
 import { texOfMathml } from './mathml';
 
-const TEX_ANNOTATION = 'annotation[encoding*="tex" i]';
+const TEX_ANNOTATION = 'annotation[encoding$="tex" i]';
 const TEX_ATTRIBUTES = ['data-tex', 'data-latex', 'data-math', 'data-formula', 'alttext'];
 const DISPLAYED = '[display="block"], [display="true"], [mode="display"], [type*="mode=display"]';
 const DISPLAY_CLASS = /(^|[\s_-])display(\s|$|[_-]math)|math-block/i;
@@ -92,6 +92,8 @@ function readMathJax2(element: Element, reader: Reader): boolean {
 function addDelimited(element: Element, text: string, reader: Reader): boolean {
   const [, inline, bracketed, doubled, single, environment] = DELIMITED.exec(text.trim()) ?? [];
   const displayed = bracketed ?? doubled ?? environment;
+  // Text that only begins and ends with formulas is not one formula.
+  if (inline?.includes('\\)') || single?.includes('$')) return false;
   return addFormula(element, displayed ?? inline ?? single, displayed !== undefined, reader);
 }
 
