@@ -7,7 +7,7 @@ import { forgetProblems, readSyncStatus } from '~/lib/sync/state';
 import { device } from '~/platform/device';
 import { secrets } from '~/platform/secrets';
 import { LISTS_KEY, queryClient } from './query-client';
-import { changeSettings } from './settings';
+import { changeSettings, useSettings } from './settings';
 
 const client = createHttpClient((signal) => connectWithFreshToken(device, secrets, signal));
 
@@ -23,7 +23,7 @@ export const syncQuery = queryOptions({
   queryKey: ['sync'],
   async queryFn({ signal }) {
     await syncLibrary(device, client, signal).finally(refreshStatus);
-    if (!signal.aborted) changeSettings({ lastSyncAt: new Date().toISOString() });
+    if (!signal.aborted) await changeSettings({ lastSyncAt: new Date().toISOString() });
     return { changedMeanwhile: await hasWaitingChanges(device) };
   },
   staleTime: 0,
@@ -63,14 +63,18 @@ export async function pairThisDevice(request: PairingRequest): Promise<void> {
   await pair(device, secrets, request);
   await stopSync();
   await refreshStatus();
-  changeSettings({ syncEnabled: true, lastSyncAt: null });
+  await changeSettings({ syncEnabled: true, lastSyncAt: null });
   startSync();
 }
 
 /** Works offline, and deletes no item here or anywhere else. */
 export async function unpairThisDevice(): Promise<void> {
-  changeSettings({ syncEnabled: false, lastSyncAt: null });
-  await stopSync();
+  // With nothing to undo, nothing is written, so that "Delete all data" can go on with a full disk.
+  const { syncEnabled, lastSyncAt } = useSettings.getState();
+  await Promise.all([
+    stopSync(),
+    (syncEnabled || lastSyncAt) && changeSettings({ syncEnabled: false, lastSyncAt: null }),
+  ]);
   await unpair(device, secrets);
   await refreshStatus();
 }

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { formatDateTime } from '~/lib/text/format';
 import { unpairOtherDevice, usePairedDevices } from '~/stores/use-paired-devices';
 import type { PairedDevice } from '~/types/sync-pairing';
+import { ConfirmDialog } from '../settings/confirm-dialog';
 import { SettingRow } from '../settings/setting-row';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { ServerReply } from './server-reply';
-import { UnpairDialog } from './unpair-dialog';
 
 export function DevicesDialog({ ownId, onClose }: { ownId: string; onClose(): void }): ReactElement {
   const query = usePairedDevices();
@@ -15,7 +15,14 @@ export function DevicesDialog({ ownId, onClose }: { ownId: string; onClose(): vo
 
   if (chosen) {
     return (
-      <UnpairDialog name={chosen.name} unpair={() => unpairOtherDevice(chosen.id)} onClose={() => setChosen(null)} />
+      <ConfirmDialog
+        title={`Unpair ${chosen.name}?`}
+        description="It can no longer read or change your library. It keeps the items that it already has."
+        action="Unpair"
+        destructive
+        onConfirm={() => unpairOtherDevice(chosen.id)}
+        onClose={() => setChosen(null)}
+      />
     );
   }
   return (

@@ -5,11 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Pairing } from '~/lib/sync/state';
 import { unpairThisDevice } from '~/stores/sync';
+import { ConfirmDialog } from '../settings/confirm-dialog';
 import { SettingRow } from '../settings/setting-row';
 import { Button } from '../ui/button';
 import { CodeDialog } from './code-dialog';
 import { DevicesDialog } from './devices-dialog';
-import { UnpairDialog } from './unpair-dialog';
 
 const SMALL = { variant: 'outline', size: 'small', className: 'grow' } as const;
 
@@ -29,7 +29,16 @@ export function DevicesRow({ pairing, isOn }: { pairing: Pairing; isOn: boolean 
       </SettingRow>
       {open === 'code' ? <CodeDialog address={address} onClose={close} /> : null}
       {open === 'devices' ? <DevicesDialog ownId={pairing.deviceId} onClose={close} /> : null}
-      {open === 'unpair' ? <UnpairDialog name="this device" unpair={unpairThisDevice} onClose={close} /> : null}
+      {open === 'unpair' ? (
+        <ConfirmDialog
+          title="Unpair this device?"
+          description="It stops syncing. Its items stay here, on the server and on your other devices. To pair again, it needs a new code."
+          action="Unpair"
+          destructive
+          onConfirm={unpairThisDevice}
+          onClose={close}
+        />
+      ) : null}
     </>
   );
 }

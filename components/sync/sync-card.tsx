@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { changeSettings, useSettings } from '~/stores/settings';
+import { useSettings } from '~/stores/settings';
 import { syncStatusQuery } from '~/stores/sync';
+import { saveSetting } from '../settings/save-setting';
 import { SettingRow } from '../settings/setting-row';
 import { SettingsCard } from '../settings/settings-card';
 import { Switch } from '../ui/switch';
@@ -32,7 +33,7 @@ export function SyncCard(): ReactElement {
               label="Cloud sync"
               checked={isOn}
               disabled={!status}
-              onChange={(syncEnabled) => (pairing ? changeSettings({ syncEnabled }) : setIsPairing(true))}
+              onChange={(syncEnabled) => (pairing ? saveSetting({ syncEnabled }) : setIsPairing(true))}
             />
           }
         />

@@ -68,9 +68,10 @@ async function revoke(connection: Connection, deviceId: string): Promise<void> {
 export async function unpair(device: Device, secrets: KeyValueStore): Promise<void> {
   const pairing = await readPairing(device);
   const connection = await connect(device, secrets).catch(() => null);
-  await replacePairing(device, null);
   await secrets.removeItem(TOKEN_KEY);
-  if (pairing && connection) revoke(connection, pairing.deviceId).catch(() => undefined);
+  if (!pairing) return;
+  if (connection) revoke(connection, pairing.deviceId).catch(() => undefined);
+  await replacePairing(device, null);
 }
 
 export async function unpairOther(device: Device, secrets: KeyValueStore, deviceId: string): Promise<void> {

@@ -3,7 +3,7 @@ const realNow = Date.now;
 
 process.on('message', ({ clockAheadMs }) => {
   Date.now = () => realNow() + clockAheadMs;
-  process.send(process.resourceUsage().maxRSS * 1024);
+  process.send(process.memoryUsage.rss());
 });
 // The server must neither outlive a test that crashed nor be kept alive by this channel.
 process.on('disconnect', () => process.exit(1));
