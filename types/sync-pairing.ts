@@ -7,6 +7,8 @@ export const SETUP_KEY_LENGTH = 20;
 export const CODE_LENGTH = 8;
 export const CODE_MINUTES = 10;
 const MAX_NAME_LENGTH = 60;
+/** Anyone may send these, so nothing longer is worked on. */
+const MAX_TYPED_LENGTH = 1000;
 
 /** A key or code as people type it: in any case and width, with or without dashes, spaces and quotes. */
 export function cleanSecret(typed: string): string {
@@ -19,10 +21,8 @@ export function cleanSecret(typed: string): string {
 }
 
 function secretSchema(name: string, length: number): z.ZodType<string, string> {
-  return z
-    .string()
-    .transform(cleanSecret)
-    .pipe(z.string().length(length, `A ${name} has ${length} letters and digits.`));
+  const rule = `A ${name} has ${length} letters and digits.`;
+  return z.string().max(MAX_TYPED_LENGTH, rule).transform(cleanSecret).pipe(z.string().length(length, rule));
 }
 
 export const setupKeySchema = secretSchema('set-up key', SETUP_KEY_LENGTH);
@@ -30,6 +30,7 @@ export const codeSchema = secretSchema('pairing code', CODE_LENGTH);
 
 const deviceNameSchema = z
   .string()
+  .max(MAX_TYPED_LENGTH)
   .default('')
   .transform((name) => [...name.replace(/\p{Cc}/gu, '').trim()].slice(0, MAX_NAME_LENGTH).join('') || 'Unnamed device');
 

@@ -45,25 +45,28 @@ const CHOICES: { value: Draft['way']; label: string }[] = [
 
 export interface PairDialogProps {
   /** Kept by the caller, so that a stray tap outside the dialog loses nothing that was typed. */
-  draft: Draft;
-  onChange(draft: Draft): void;
+  kept: Draft;
+  onKeep(draft: Draft): void;
   onClose(): void;
 }
 
-export function PairDialog({ draft, onChange, onClose }: PairDialogProps): ReactElement {
+/** It holds the text itself: props reach a dialog's content a render late, which would move the caret. */
+function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
+  const [draft, setDraft] = useState(kept);
   const way = WAYS[draft.way];
   const [errors, setErrors] = useState<{ address?: string; secret?: string }>({});
   const { mutate, isPending, error } = useMutation({
     mutationFn: pairThisDevice,
     onSuccess() {
       toast.success('This device is paired');
-      onChange(EMPTY_DRAFT);
+      onKeep(EMPTY_DRAFT);
       onClose();
     },
   });
 
   function change(values: Partial<Draft>): void {
-    onChange({ ...draft, ...values });
+    setDraft({ ...draft, ...values });
+    onKeep({ ...draft, ...values });
     setErrors({});
   }
 
@@ -77,11 +80,7 @@ export function PairDialog({ draft, onChange, onClose }: PairDialogProps): React
   }
 
   return (
-    <Dialog
-      title="Set up sync"
-      description="The items saved here are sent to your server and shared with every paired device."
-      onClose={onClose}
-    >
+    <>
       <Segmented label="How to pair" choices={CHOICES} value={draft.way} onChange={(way) => change({ way })} />
       <Input
         label="Server address"
@@ -107,6 +106,18 @@ export function PairDialog({ draft, onChange, onClose }: PairDialogProps): React
       <Text variant="detail">{way.help}</Text>
       {error ? <Alert icon={CloudAlert} tone="destructive" title="Could not pair" description={error.message} /> : null}
       <Button label={way.action} busy={isPending} onPress={submit} />
+    </>
+  );
+}
+
+export function PairDialog(props: PairDialogProps): ReactElement {
+  return (
+    <Dialog
+      title="Set up sync"
+      description="The items saved here will be shared with every paired device."
+      onClose={props.onClose}
+    >
+      <PairForm {...props} />
     </Dialog>
   );
 }

@@ -40,7 +40,7 @@ export function SyncCard(): ReactElement {
         {pairing ? <StatusRow status={status} isOn={isOn} onPairAgain={pairAgain} /> : null}
         {pairing ? <DevicesRow pairing={pairing} isOn={isOn} /> : null}
       </SettingsCard>
-      {isPairing ? <PairDialog draft={draft} onChange={setDraft} onClose={() => setIsPairing(false)} /> : null}
+      {isPairing ? <PairDialog kept={draft} onKeep={setDraft} onClose={() => setIsPairing(false)} /> : null}
     </>
   );
 }
