@@ -1,34 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { Hono, type Context } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { createMiddleware } from 'hono/factory';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
-import type { z } from 'zod';
-import { MEGABYTE } from '~/types/limits';
-import { idSchema, MAX_REQUEST_BYTES, pieceSchema, pullSchema, pushSchema, recordSchema } from '~/types/sync';
+import { idSchema, pieceSchema, pullSchema, pushSchema, recordSchema } from '~/types/sync';
 import { newDeviceSchema, newLibrarySchema } from '~/types/sync-pairing';
+import { bodyOf } from './body';
 import type { Database } from './database';
-import { checked, checkedJson, logFailure, refusal } from './failures';
+import { checked, checkedJson, logFailure } from './failures';
 import { createLibrary, joinLibrary, listDevices, newPairingCode, removeDevice } from './pairing';
 import { pullChanges, pushChanges } from './records';
 import type { DeviceRow } from './schema';
 import { authenticate, grantFor } from './tokens';
 import { receivePiece, takeUpload } from './uploads';
-
-const limited = bodyLimit({
-  maxSize: MAX_REQUEST_BYTES,
-  onError(c) {
-    // The rest of the body is not read, so the connection can't be used again.
-    c.header('connection', 'close');
-    throw refusal(413, `A request may hold at most ${MAX_REQUEST_BYTES / MEGABYTE} MB.`);
-  },
-});
-
-async function bodyOf<Value>(c: Context, schema: z.ZodType<Value>): Promise<Value> {
-  return checkedJson(schema, await c.req.text());
-}
 
 export function createApp(db: Database, tokenSecret: string): Hono {
   const app = new Hono();
@@ -41,7 +26,7 @@ export function createApp(db: Database, tokenSecret: string): Hono {
     // Android keeps replies in a cache on disk.
     c.header('cache-control', 'no-store');
     return next();
-  }, limited);
+  });
 
   app.get('/health', async (c) => {
     await db.execute(sql`SELECT 1`);
@@ -49,11 +34,11 @@ export function createApp(db: Database, tokenSecret: string): Hono {
   });
 
   app.post('/libraries', async (c) => {
-    const { setupKey, deviceName } = await bodyOf(c, newLibrarySchema);
+    const { setupKey, deviceName } = await bodyOf(c.req.raw, newLibrarySchema);
     return c.json(await grantFor(await createLibrary(db, setupKey, deviceName), tokenSecret), 201);
   });
   app.post('/devices', async (c) => {
-    const { code, deviceName } = await bodyOf(c, newDeviceSchema);
+    const { code, deviceName } = await bodyOf(c.req.raw, newDeviceSchema);
     return c.json(await grantFor(await joinLibrary(db, code, deviceName), tokenSecret), 201);
   });
   app.get('/devices', paired, async (c) => c.json({ devices: await listDevices(db, c.var.device.libraryId) }));
@@ -74,12 +59,12 @@ export function createApp(db: Database, tokenSecret: string): Hono {
   });
   app.post('/sync', paired, async (c) => {
     const { device } = c.var;
-    const { since, records = [], upload } = await bodyOf(c, pushSchema);
+    const { since, records = [], upload } = await bodyOf(c.req.raw, pushSchema);
     if (upload) records.push(checkedJson(recordSchema, await takeUpload(db, device.id, upload)));
     return c.json(await pushChanges(db, device, records, since));
   });
   app.post('/sync/pieces', paired, async (c) =>
-    c.json({ received: await receivePiece(db, c.var.device.id, await bodyOf(c, pieceSchema)) }),
+    c.json({ received: await receivePiece(db, c.var.device.id, await bodyOf(c.req.raw, pieceSchema)) }),
   );
 
   app.notFound((c) => c.json({ error: 'The sync server has nothing at this address.' }, 404));

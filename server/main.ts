@@ -45,10 +45,9 @@ async function serve(db: Database, config: Config, stopAsked: Promise<unknown>):
   else console.log('The set-up key was shown at the first start. For another: npm run server -- --new-setup-key');
   if (config.printPairingCodes) await printPairingCodes(db);
 
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
-    getRequestListener(createApp(db, tokenSecret).fetch),
-  );
+  // Node then discards the body of a refused request, where Hono would cut the connection under its sender.
+  const listener = getRequestListener(createApp(db, tokenSecret).fetch, { autoCleanupIncoming: false });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, listener);
   await once(server.listen(config.port, config.host), 'listening');
   const { address, port } = server.address() as AddressInfo;
   console.log(`Sync server listening on http://${isIPv6(address) ? `[${address}]` : address}:${port}`);

@@ -158,6 +158,13 @@ describe('bad requests', () => {
     expect((await pull()).records).toEqual([]);
   });
 
+  test('a push that gives no length is held to the same limit', async () => {
+    const body = new Blob([' '.repeat(MAX_REQUEST_BYTES), '{"records":[]}']).stream();
+    const headers = { authorization: `Bearer ${ours.token}` };
+    const reply = await fetch(`${service.instances[0].url}sync`, { method: 'POST', headers, body, duplex: 'half' });
+    expect(reply.status).toBe(413);
+  });
+
   test.each(['yesterday', '1700000000', '2026-13-01T00:00:00Z'])('since=%s is refused', async (since) => {
     expect((await service.ask('GET', `sync?since=${since}`, ours)).status).toBe(400);
   });
