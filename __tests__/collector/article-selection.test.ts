@@ -143,6 +143,21 @@ describe('in the middle of a story', () => {
       ['Tool', 'Saw'],
     ],
     ['a button in a heading’s role', '<div role="heading"><button>Which wall?</button></div>', ['Which wall?']],
+    [
+      'a heading with an edit link',
+      '<div class="head"><h2>Frost</h2><span>[<a href="?edit">edit</a>]</span></div>',
+      ['Frost'],
+    ],
+    [
+      'links that a sentence announces',
+      '<p>The figures are here:</p><ul class="files"><li><a href="/a">Yields</a></li></ul>',
+      ['Yields'],
+    ],
+    [
+      'a quoted post',
+      '<div class="social-embed"><blockquote class="twitter-tweet">Bees at last</blockquote></div>',
+      ['Bees at last'],
+    ],
     ['a very short paragraph', '<p>Why?</p><p>Frost</p>', ['Why?', 'Frost']],
     [
       'a captioned picture',

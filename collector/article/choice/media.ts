@@ -3,7 +3,7 @@ import { commonRegion } from '../survey';
 import { hasCue } from '../survey/cues';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
-import { isClutter } from './passages';
+import { isClutter } from './gaps';
 
 const ASIDE = hintSet('sidebar');
 const CAPTION = hintSet('caption');

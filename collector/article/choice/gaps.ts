@@ -1,0 +1,67 @@
+// Nothing should go missing from the middle of an article, unless it is plainly something else.
+import { commonRegion } from '../survey';
+import { hasCue } from '../survey/cues';
+import { hintSet } from '../survey/hints';
+import { ENDINGS } from '../survey/text';
+import type { Passage, Region } from '../survey/types';
+
+/** The chance that a passage needs when a rule speaks for it, strongly or weakly. */
+export const [WELL_VOUCHED, VOUCHED] = [0.03, 0.4];
+const LONGEST_GAP = 8;
+/** How many levels below the kept text's container a passage may be, to count as part of its flow. */
+const NEAR = 3;
+const NOTE = hintSet('note');
+const ASIDE = hintSet('sidebar');
+const FORMULA = hintSet('formula');
+const ELSEWHERE = hintSet('comment', 'hidden');
+const CLUTTER =
+  hintSet('navigation', 'footer', 'comment', 'related', 'share', 'advert', 'signup') |
+  hintSet('consent', 'overlay', 'hidden', 'author', 'form', 'button', 'contents');
+const QUOTED_POST = /tweet|instagram|tiktok|bluesky|mastodon/;
+
+export type ChanceOf = (passage: Passage) => number;
+
+/** Whether a region is named as clutter by itself or an ancestor below `holder`. */
+export function isClutter({ hints }: Region, holder: Region): boolean {
+  return (hints & ~holder.hints & CLUTTER) !== 0;
+}
+
+/** Whether a doubtful passage with content on both sides of it reads as part of that content. */
+function belongsBetween(passage: Passage, before: Passage, holder: Region, chance: number): boolean {
+  const { block, region, shape, linkShare } = passage;
+  const { kind } = block;
+  const own = region.hints & ~holder.hints;
+  // Code comes wrapped with its toolbar, and a quoted post in names that speak of sharing.
+  const isEmbedded = kind === 'code' || (kind === 'quote' && QUOTED_POST.test(region.name));
+  if (own & FORMULA || (isEmbedded && !(own & ELSEWHERE))) return true;
+  if (block.control === block.characters || isClutter(region, holder)) return false;
+  if (own & NOTE && linkShare < 0.5) return true;
+  const isSentence = shape.ending >= ENDINGS.colon;
+  if (own & ASIDE && (!isSentence || linkShare > 0.5)) return false;
+
+  const wrapper = region.wider?.wider === holder ? region.wider : region;
+  const isAnnounced = before.shape.ending === ENDINGS.colon && !hasCue(before.words, 'onward');
+  if (isAnnounced && wrapper.first === before.index + 1) return true;
+  const isUnit = kind === 'table' || ((kind === 'list' || kind === 'quote') && linkShare < 0.6);
+  // An unnamed sibling of the kept paragraphs is what the author wrote between them.
+  const isWriting = isUnit || (region.tag === 'p' && linkShare < 0.6);
+  if (isWriting && region.parent === holder && !region.name) return true;
+  if (wrapper.tag === 'a' && wrapper.blocks > 1 && !wrapper.name) return true;
+  const isNear = region.depth - holder.depth <= NEAR;
+  return chance > (kind === 'table' || ((isUnit || isSentence) && isNear) ? WELL_VOUCHED : VOUCHED);
+}
+
+export function fillGaps(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>): void {
+  let last = -1;
+  passages.forEach((passage, at) => {
+    if (!kept.has(passage)) return;
+    const before = passages[last];
+    if (before && at - last > 1 && at - last <= LONGEST_GAP + 1) {
+      const holder = commonRegion(before.region, passage.region);
+      for (const between of passages.slice(last + 1, at)) {
+        if (belongsBetween(between, before, holder, chanceOf(between))) kept.add(between);
+      }
+    }
+    last = at;
+  });
+}
