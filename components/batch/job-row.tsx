@@ -50,8 +50,8 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
     >
       <View className="flex-row items-center gap-2">
         <Icon as={icon} tone={TONES[tone].token} />
-        {/* Addresses from one site differ at their ends. */}
-        <Text className="flex-1 font-medium" numberOfLines={1} ellipsizeMode="middle">
+        {/* Two lines, since addresses from one site differ at their ends. */}
+        <Text variant="label" className="flex-1" numberOfLines={2}>
           {job.url.replace(/^https:\/\//, '')}
         </Text>
         <Badge label={label} tone={tone} />

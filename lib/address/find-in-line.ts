@@ -14,7 +14,8 @@ const LIST_MARKERS = new RegExp(`^(?:${BULLET.source}|${NUMBERING.source}){1,40}
 
 const LINKED_PICTURE = /\[!\[[^[\]]*\]\([^()]*\)\]/g;
 const MARKDOWN_LINK = /\[[^[\]]*\]\( ?(<[^<>]*>|(?:\\.|[^\s()\\]|\([^\s()]*\))+)(?: ["'][^"'()]*["'])? ?\)/g;
-const HTML_LINK = /<a\s[^<>]*?href=(?:"([^"<>]*)"|'([^'<>]*)')[^<>]*>(?:[^<]*<\/a>)?/gi;
+const HTML_LINK = /<a\s[^<>]*>(?:[^<]*<\/a>)?/gi;
+const HREF = /\shref=(["'])(.*?)\1/i;
 const XML_TEXT = />(https?:\/\/[^\s<>]+)(?=<\/)/gi;
 /** In `https://example.org/annual report.html`, the word after the space is the rest of a file's name. */
 const PATH_WITH_SPACES = /^https?:\/\/[^\s/]+\/[^\t:]*\.(?:html?|php|aspx?)$/i;
@@ -38,7 +39,7 @@ function withoutMarkup(line: string): string {
   return line
     .replace(LINKED_PICTURE, '[]')
     .replace(MARKDOWN_LINK, (_, target: string) => enclosed(target.replace(/^<|>$|\\(?=\W)/g, '')))
-    .replace(HTML_LINK, (_, inDouble?: string, inSingle?: string) => enclosed(inDouble ?? inSingle ?? ''))
+    .replace(HTML_LINK, (link) => enclosed(HREF.exec(link)?.[2] ?? ''))
     .replace(XML_TEXT, (_, target: string) => `>${enclosed(target)}`);
 }
 
