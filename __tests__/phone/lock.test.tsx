@@ -59,7 +59,6 @@ async function answerPrompt(result, seconds = 2) {
   secondsPassed += seconds;
   await act(async () => mockPhone.prompts.pop().resolve(result));
   await setAppState('active');
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 async function launchAndUnlock() {

@@ -1,9 +1,12 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 const METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
+
+// By default it tells components on a timer, which may fire outside `act`.
+notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
 
 /** Renders part of a screen with what the app's root provides. */
 export async function renderOnPhone(element) {
@@ -18,5 +21,5 @@ export async function renderOnPhone(element) {
       </QueryClientProvider>
     </SafeAreaProvider>,
   );
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(async () => undefined);
 }

@@ -48,7 +48,13 @@ function DeleteAllRow(): ReactElement {
   return (
     <>
       <SettingRow label="All data" description="The library, files, batch queue and settings on this device.">
-        <Button label="Delete all data" icon={Trash} variant="destructive" className="max-w-sm" onPress={() => setAsking(true)} />
+        <Button
+          label="Delete all data"
+          icon={Trash}
+          variant="destructive"
+          className="max-w-sm"
+          onPress={() => setAsking(true)}
+        />
       </SettingRow>
       {asking ? (
         <ConfirmDialog
