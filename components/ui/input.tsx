@@ -33,7 +33,7 @@ export function Input({ label, hideLabel, icon, trailing, error, className, ...p
           autoCorrect={false}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={classes(
-            'min-w-0 flex-1 py-2 font-sans text-[16px] text-foreground web:outline-none web:placeholder:text-muted-foreground',
+            'min-w-0 flex-1 py-2 font-sans text-[16px] text-foreground web:outline-none web:placeholder:text-muted-foreground web:placeholder-shown:text-foreground',
             props.multiline ? 'max-h-40 min-h-24' : 'min-h-12',
           )}
           {...props}
