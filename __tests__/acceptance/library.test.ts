@@ -105,12 +105,12 @@ test('check 8: a word of one article lists exactly that item', async () => {
   await save(site.elsewhere('/tides'), '0 assets');
   await openLibrary();
   await app.text('2 pages').waitFor();
-  await expectAccessible();
 
   await app.field('Search the library').fill('barnacles');
   await app.text('1 page').waitFor();
   await row(TIDES).waitFor();
   expect(await row(ORCHARD).count()).toBe(0);
+  await expectAccessible();
 
   await app.button(/^Domain/).click();
   await app.radio(/^localhost/).click();
