@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { ReadingChoices } from '~/stores/reading';
 import { Button } from '../ui/button';
+import { classes } from '../ui/classes';
 import { Segmented } from '../ui/segmented';
 
 const FORMATS = [
@@ -26,8 +27,14 @@ export interface ArticleToolbarProps {
 export function ArticleToolbar({ choices, onChoose, onContents, onCopy }: ArticleToolbarProps): ReactElement {
   const { format, source, wholePage } = choices;
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < ROOM_FOR_LABEL;
   return (
-    <View className="flex-row flex-wrap items-center justify-between border-b border-border py-1.5 pl-4 pr-2">
+    <View
+      className={classes(
+        'flex-row flex-wrap items-center border-b border-border py-1.5',
+        isNarrow ? 'pl-3' : 'pl-4 pr-2',
+      )}
+    >
       {wholePage ? (
         <Button
           label="Back to the article"
@@ -39,7 +46,7 @@ export function ArticleToolbar({ choices, onChoose, onContents, onCopy }: Articl
       ) : (
         <Segmented label="Format" choices={FORMATS} value={format} onChange={(format) => onChoose({ format })} />
       )}
-      <View className="flex-row">
+      <View className="ml-auto flex-row">
         {format === 'markdown' && !wholePage ? (
           <Button
             label="Source"
@@ -55,13 +62,7 @@ export function ArticleToolbar({ choices, onChoose, onContents, onCopy }: Articl
         {onContents ? (
           <Button label="Contents" icon={TableOfContents} variant="ghost" size="icon" onPress={onContents} />
         ) : null}
-        <Button
-          label="Copy"
-          icon={Copy}
-          variant="ghost"
-          size={width / fontScale < ROOM_FOR_LABEL ? 'icon' : 'small'}
-          onPress={onCopy}
-        />
+        <Button label="Copy" icon={Copy} variant="ghost" size={isNarrow ? 'icon' : 'small'} onPress={onCopy} />
       </View>
     </View>
   );

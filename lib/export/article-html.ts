@@ -1,9 +1,11 @@
 // The article for printing, from the rows that the reader shows. All that comes from the page is escaped here.
 import { markdownRows, type Block, type Row, type Table } from '~/lib/article/rows';
-import type { Inline, Span } from '~/lib/article/spans';
+import { textOf, type Inline, type Span } from '~/lib/article/spans';
 import { escapeHtml, type InlinedPictures } from './html';
 
 const STYLE_TAGS = ['code', 'em', 'strong', 'del'] as const;
+/** A table with more columns is set in small type. */
+const MOST_COLUMNS = 6;
 
 function pictureHtml(src: string, alt: string, pictures: InlinedPictures): string {
   const data = pictures.get(src);
@@ -24,13 +26,19 @@ function inlineHtml(content: Inline, pictures: InlinedPictures): string {
   return spans.join('');
 }
 
+/** Only a cell with a very long word may break words, or a column of prose would squeeze all the others. */
+function cellHtml(cell: Inline, tag: string, pictures: InlinedPictures): string {
+  const hasLongWord = /\S{18}/.test(textOf(cell.spans()));
+  return `<${tag}${hasLongWord ? ' class="long"' : ''}>${inlineHtml(cell, pictures)}</${tag}>`;
+}
+
 function tableHtml({ header, rows }: Table, pictures: InlinedPictures): string {
   const rowHtml = (cells: Inline[], tag: string): string =>
-    `<tr>${cells.map((cell) => `<${tag}>${inlineHtml(cell, pictures)}</${tag}>`).join('')}</tr>`;
+    `<tr>${cells.map((cell) => cellHtml(cell, tag, pictures)).join('')}</tr>`;
   const columns = (header ?? rows[0] ?? []).length;
   const head = header ? `<thead>${rowHtml(header, 'th')}</thead>` : '';
   const body = rows.map((cells) => rowHtml(cells, 'td')).join('');
-  return `<table class="${columns > 6 ? 'wide' : ''}">${head}<tbody>${body}</tbody></table>`;
+  return `<table class="${columns > MOST_COLUMNS ? 'wide' : ''}">${head}<tbody>${body}</tbody></table>`;
 }
 
 function blockHtml(block: Block, pictures: InlinedPictures): string {

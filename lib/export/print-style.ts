@@ -21,10 +21,11 @@ hr { margin: 14pt 0; border: 0; border-top: 0.5pt solid #d4d4d8; }
 table { border-collapse: collapse; font-size: 9pt; }
 th, td { padding: 3pt 6pt; border: 0.5pt solid #d4d4d8; text-align: start; vertical-align: top; }
 th { background: #f4f4f5; }
-td, th { min-width: 4.5em; }
+td, th { overflow-wrap: break-word; }
+.long { min-width: 8em; overflow-wrap: anywhere; }
 tr, .entry { break-inside: avoid; }
 .wide { font-size: 7pt; }
-.wide td, .wide th { min-width: 0; padding: 2pt; }
+.wide td, .wide th { min-width: 0; padding: 2pt; overflow-wrap: anywhere; }
 .item { padding-inline-start: 24pt; }
 .item p { margin-bottom: 4pt; }
 .marker { float: left; min-width: 18pt; margin-inline: -24pt 6pt; text-align: end; white-space: nowrap; }
