@@ -64,5 +64,5 @@ test('the article is shared as text, as Markdown, and as Markdown with its pictu
   await app.page.getByRole('switch', { name: 'Include pictures' }).click();
   const entries = unzipSync(readFileSync((await sharedBy('Share .zip')).path));
   expect(Object.keys(entries)).toEqual(['Notes from the orchard.md', 'images/wall-900x500.png']);
-  await app.text('1 picture could not be included.').waitFor();
+  await app.text('1 picture could not be included.').first().waitFor();
 });

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { Cancelled } from '~/lib/async/scope';
@@ -26,6 +26,11 @@ async function articleWith(device, paths, overrides = {}) {
   });
 }
 
+const filesOn = ({ folder }) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && !entry.name.startsWith('library.db'))
+    .map(({ name }) => name);
+
 async function share(device, { id }, format, options = {}) {
   const file = await exportDocument(device, id, { format, content: 'article', ...options });
   return { ...file, name: basename(file.path), onDisk: join(device.folder, 'files', file.path) };
@@ -52,7 +57,7 @@ test('the ZIP holds the Markdown and its pictures under relative links, and the 
   ]);
   expect([Buffer.from(entries[names[0]]), file.missingPictures]).toEqual([png(30, 20), 1]);
   expect(await readExtraction(device, article.id)).toEqual(article);
-  expect(await device.platform.files.list('temp')).toHaveLength(1);
+  expect(filesOn(device)).toEqual([file.name]);
 });
 
 test('a backtick in the title hides no picture from the ZIP', async () => {
@@ -120,7 +125,7 @@ test('cancelling leaves no file', async () => {
     signal: controller.signal,
   });
   await expect(sharing).rejects.toBeInstanceOf(Cancelled);
-  expect(await device.platform.files.list('temp')).toEqual([]);
+  expect(filesOn(device)).toEqual([]);
 });
 
 test('a result that has gone gives a clear error', async () => {

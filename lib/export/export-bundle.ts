@@ -1,5 +1,5 @@
 import { picturesIn, readdressPictures } from '~/lib/article/rewrite';
-import { uniqueNames } from '~/lib/downloads/names';
+import { imageStem, uniqueNames } from '~/lib/downloads/names';
 import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { gatherPictures } from './gather-pictures';
@@ -8,7 +8,6 @@ import { reportAsMarkdown } from './report-markdown';
 import { writeZip } from './zip';
 
 const PICTURES_FOLDER = 'images';
-const FILE_NAME = /([^/]*)\.(\w+)$/;
 
 /** Notes apps differ over escapes in a link, so a name holds nothing that would need one. */
 function linkableStem(stem: string): string {
@@ -22,15 +21,15 @@ export async function exportBundle({ device, extraction, content, gathering }: E
   const nameFor = uniqueNames();
   const entries = new Map(
     Array.from(found, ([address, { path }]) => {
-      const [, stem = '', extension = ''] = FILE_NAME.exec(path) ?? [];
-      return [address, { name: `${PICTURES_FOLDER}/${nameFor(linkableStem(stem), extension)}`, path }];
+      const name = nameFor(linkableStem(imageStem({ src: address })), path.replace(/^.*\./, ''));
+      return [address, { name: `${PICTURES_FOLDER}/${name}`, path }];
     }),
   );
 
   const path = exportPath(device.platform, extraction.title, 'zip');
   const articleMarkdown = readdressPictures(extraction.articleMarkdown, (address) => entries.get(address)?.name);
   const text = reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content));
-  const markdown = { name: `${FILE_NAME.exec(path)?.[1]}.md`, text };
+  const markdown = { name: path.replace(/^.*\/(.*)zip$/, '$1md'), text };
   await writeZip(device.platform.files, path, [markdown, ...entries.values()], { signal: gathering.signal });
   return { path, missingPictures: addresses.length - found.size };
 }
