@@ -16,7 +16,8 @@ export function imageDownloader({ fetch, randomId }: Browser, root: string, stal
   process.on('exit', folder.tidy);
 
   return async ({ extraction, access }, onEdit) => {
-    await pLimit(CONCURRENT_DOWNLOADS).map(extraction.images.map(imageAsset), (asset) =>
+    const assets = extraction.images.map((image) => imageAsset(image, true));
+    await pLimit(CONCURRENT_DOWNLOADS).map(assets, (asset) =>
       asset.download(services, { access, folder, stallMs }).then(
         ({ edit }) => onEdit(edit),
         (failure: unknown) => onEdit(asset.failed(messageOf(failure))),

@@ -30,8 +30,10 @@ async function extractOne(
     const result = await extractPage(browser, address, { timeoutSec });
     let { extraction } = result;
     const edits = bufferEdits((edit) => void (extraction = applyEdit(extraction, edit)));
-    if (format === 'json') await fillDetails(browser.fetch, result, { onEdit: edits.add });
-    await download?.(result, edits.add);
+    if (format === 'json' || download) await fillDetails(browser.fetch, result, { onEdit: edits.add });
+    // Measuring may have found a picture's larger file, which is then the one to download.
+    await edits.flush();
+    await download?.({ ...result, extraction }, edits.add);
     await edits.flush();
     return extraction;
   } catch (error) {

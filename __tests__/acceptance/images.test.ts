@@ -162,7 +162,7 @@ test('Download all shows progress, can be cancelled, and retries what failed', a
   await expectTiles('90×60, Pear, Downloaded', 'Size unknown, Flaky, not downloaded');
   site.routes['/flaky'] = { body: png(70, 50) };
   await app.button('Retry the failed images').click();
-  await app.text('2 assets').waitFor();
+  await expectTiles('90×60, Pear, Downloaded', '70×50, Flaky, Downloaded');
 });
 
 test('a saved page draws its pictures with no request, and its SVG runs no script', async () => {
@@ -176,6 +176,13 @@ test('a saved page draws its pictures with no request, and its SVG runs no scrip
   await openImages('/kept');
   await app.button('Save to Library').click();
   await app.text('1 image not downloaded').waitFor();
+  // Its query waits its turn behind the last write of the save.
+  await app.button('Back').click();
+  await app.openTab('Library');
+  await app
+    .button(/A page to keep.* assets/)
+    .first()
+    .waitFor();
 
   await app.page.goto('about:blank');
   site.requests.length = 0;

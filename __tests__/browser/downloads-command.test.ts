@@ -56,6 +56,16 @@ test('pictures behind the page’s cookies and Referer are downloaded, and blob:
   expect(site.requests.filter(({ path, headers }) => path.includes('badge') && headers.cookie)).toEqual([]);
 });
 
+test('the file downloaded is the one that measuring found to be the largest', async () => {
+  site.routes['/sizes'] = articlePage(
+    '<picture><source media="(min-width: 1px)" srcset="/mole-48x32.png"><img src="/mole-150x100.png"></picture>' +
+      '<picture><source media="print" srcset="/bay-280x140.png"><img src="/bay-35x17.png"></picture>',
+  );
+  const folder = tempFolder();
+  const images = await imagesOf(start(folder, '/sizes'));
+  expect(images.map(({ localPath }) => readFileSync(join(folder, localPath)))).toEqual([png(150, 100), png(280, 140)]);
+});
+
 test.each(['SIGINT', 'SIGTERM'])('%s leaves no unfinished file', async (signal) => {
   site.routes['/slow'] = articlePage('', { head: `<meta property="og:image" content="${site.at('/endless.png')}">` });
   site.routes['/endless.png'] = (_request, response) =>

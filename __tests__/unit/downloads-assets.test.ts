@@ -38,7 +38,11 @@ test('saving records each file or its failure, skips tracking pixels, and is no 
   site.routes['/site.css'] = { type: 'text/css', body: 'p{}' };
   const page = await store([], {
     faviconUrl: site.at('/icon-16x16.png'),
-    images: [{ src: site.at('/a-40x30.png') }, { src: site.at('/gone') }, { src: site.at('/t'), width: 1, height: 1 }],
+    images: [
+      { src: site.at('/a-40x30.png'), width: null, height: null },
+      { src: site.at('/gone') },
+      { src: site.at('/t'), width: 1, height: 1 },
+    ],
     sources: [{ url: site.at('/site.css') }, { url: null, content: 'b{}' }],
   });
   const summary = await downloadAssets(device, page.id, 'offline');

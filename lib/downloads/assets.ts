@@ -36,13 +36,17 @@ export function offlineChoice({ images, sources }: Extraction): AssetChoice {
   };
 }
 
-export function imageAsset(image: ImageItem): Asset {
+/** With `fillsSize`, a picture that could not be measured gets the size of its download. */
+export function imageAsset(image: ImageItem, fillsSize: boolean): Asset {
   const { id } = image;
+  // Measuring may yet replace a picture that has other sizes on offer.
+  const lacksSize = fillsSize && image.width === null && image.variants.length < 2;
   return {
     id,
     async download(services, options) {
-      const { localPath, bytes, format } = await downloadImage(services, image, options);
-      return { localPath, bytes, edit: { patch: { images: [{ id, localPath, bytes, format, downloadError: null }] } } };
+      const { localPath, bytes, format, width, height } = await downloadImage(services, image, options);
+      const row = { id, localPath, bytes, format, downloadError: null, ...(lacksSize && { width, height }) };
+      return { localPath, bytes, edit: { patch: { images: [row] } } };
     },
     failed: (downloadError) => ({ patch: { images: [{ id, downloadError }] } }),
   };
@@ -72,15 +76,15 @@ function faviconAsset(src: string): Asset {
 }
 
 /** The chosen assets that are not on the device, those that matter most to a reader first. */
-export function missingAssets(extraction: Extraction, choice: AssetChoice): Asset[] {
+export function missingAssets(extraction: Extraction, choice: AssetChoice, fillsSizes = false): Asset[] {
   const chosen = new Set([...(choice.images ?? []), ...(choice.sources ?? [])]);
   const isMissing = (item: { id: string; localPath: string | null }): boolean => chosen.has(item.id) && !item.localPath;
   const { faviconUrl, faviconPath } = extraction;
   const images = extraction.images.filter(isMissing);
   return [
     ...(choice.favicon && faviconUrl && !faviconPath ? [faviconAsset(faviconUrl)] : []),
-    ...images.filter((image) => image.inArticle).map(imageAsset),
-    ...images.filter((image) => !image.inArticle).map(imageAsset),
+    ...images.filter((image) => image.inArticle).map((image) => imageAsset(image, fillsSizes)),
+    ...images.filter((image) => !image.inArticle).map((image) => imageAsset(image, fillsSizes)),
     ...extraction.sources.filter(isMissing).flatMap(({ id, kind, url }) => (url ? sourceAsset(id, { kind, url }) : [])),
   ];
 }

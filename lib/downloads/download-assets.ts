@@ -116,7 +116,9 @@ export function downloadAssets(
     if (details) await withScope(MEASURING_WAIT_MS, signal, (scope) => scope.race(details)).catch(() => undefined);
     const extraction = await readExtraction(device, extractionId);
     if (!extraction) throw new Cancelled();
-    const assets = missingAssets(extraction, which === 'offline' ? offlineChoice(extraction) : which);
+    // A size is a change that syncs. From an older copy of the item, it would win over edits made elsewhere.
+    const isFresh = device.live.has(extractionId);
+    const assets = missingAssets(extraction, which === 'offline' ? offlineChoice(extraction) : which, isFresh);
     for (const { id } of assets) if (id !== FAVICON_ID) job.states.set(id, 'pending');
     publishProgress(device, extractionId);
 
