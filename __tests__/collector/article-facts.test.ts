@@ -94,6 +94,11 @@ test.each([
   expect(await collect(html)).toMatchObject({ author: 'Wren Ashby', publishedAt });
 });
 
+test('keeps the whole of an author’s name in structured data', async () => {
+  const head = data({ '@type': 'Report', author: { name: 'Centre for Fruit &amp; Bees' } });
+  expect((await collect(articlePage('', { head }))).author).toBe('Centre for Fruit & Bees');
+});
+
 const OTHER = '<span class="author">Tansy Moss</span> <time datetime="2023-08-19">19 August 2023</time>';
 test.each([
   [

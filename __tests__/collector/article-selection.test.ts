@@ -41,6 +41,13 @@ describe('a story split over containers', () => {
   });
 });
 
+test('keeps a very short first and last sentence', () =>
+  expectArticle(framed(`<div>${HEADLINE}<p>It froze.</p>${paragraphs()}<p>We wait.</p></div>`), [
+    'It froze.',
+    ...STORY,
+    'We wait.',
+  ]));
+
 describe('comments under a short story', () => {
   test.each([
     ['a blog', 'id="comments"', '3 replies', (text) => `<article class="comment"><b>Wren</b><p>${text}</p></article>`],

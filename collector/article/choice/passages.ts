@@ -5,7 +5,7 @@ import { hasCue } from '../survey/cues';
 import { openingPost } from '../survey/threads';
 import type { Passage, Survey } from '../survey/types';
 import { excludedPassages } from './exclusions';
-import { fillGaps, isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
+import { extendEnds, fillGaps, isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
 import { addLookAlikes } from './look-alikes';
 
 /** The chance that a passage needs: the less sure the model is of a page, the more of it is kept. */
@@ -44,6 +44,7 @@ export function choosePassages(survey: Survey, headline: Passage | null, chances
   const bar = Math.min(BAR.ofBest * best, byDoubt);
   const kept = new Set(passages.filter((passage) => chanceOf(passage) > bar));
   addLookAlikes(passages, kept, headline && openingPost(survey, headline));
+  extendEnds(passages, chanceOf, kept);
   fillGaps(passages, chanceOf, kept);
   settleHeadings(passages, chanceOf, kept, headline?.index ?? -1);
   return kept;

@@ -14,17 +14,22 @@ const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d )${LABEL}(.+)`, 'i'
 const TAIL =
   /\s*(?:[|·•⋅»(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|published|posted|last|reviewed|quelle)\b|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?\d).*$/i;
 const NOT_A_NAME =
-  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow)$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more|view|follow|written|updated|published|über)\b/i;
+  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow)$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more (from|by)|read more|view|follow|written|updated|published|über)\b/i;
 const MOST_WORDS = 6;
+const LONGEST_TEXT = 400;
 
 function cleanName(text: string): string {
   if (/^\s*https?:/.test(text)) return '';
-  const name = collapseSpaces(text.slice(0, 400))
+  const name = collapseSpaces(text.slice(0, LONGEST_TEXT))
     .replace(LEADING_LABEL, '')
-    .replace(TAIL, '')
     .replace(/[\s,;:]+$/, '');
   const isShort = name.split(/,| and | und | et | & /).every((one) => one.trim().split(' ').length <= MOST_WORDS);
   return name.length > 1 && isShort && !NOT_A_NAME.test(name) ? name : '';
+}
+
+/** A name as a byline shows it, which runs on into other things. */
+function shownName(text: string): string {
+  return cleanName(collapseSpaces(text.slice(0, LONGEST_TEXT)).replace(LEADING_LABEL, '').replace(TAIL, ''));
 }
 
 function joinNames(names: string[]): string {
@@ -37,12 +42,12 @@ function markedAuthor({ find }: BylineLine): string {
   return joinNames(
     innermost
       .filter((one) => !/date|time|role|job|title|position|bio|desc|label/i.test(one.getAttribute('class') ?? ''))
-      .map((one) => one.textContent ?? ''),
+      .map((one) => shownName(one.textContent ?? '')),
   );
 }
 
 function labelledAuthor({ passage, leads }: BylineLine): string {
-  const name = cleanName(LABELLED.exec(passage.block.text)?.[1] ?? '');
+  const name = shownName(LABELLED.exec(passage.block.text)?.[1] ?? '');
   // "By summer the crews had left" is a sentence.
   const isProper = name
     .split(' ')
@@ -55,7 +60,7 @@ function labelledAuthor({ passage, leads }: BylineLine): string {
 function boxedAuthor({ passage: { region, block } }: BylineLine): string {
   const isBoxed = [region, region.wider].some((box) => box && box.blocks <= 6 && /author|autor|byline/i.test(box.name));
   const isName = /^\p{Lu}\S*( \p{Lu}\S*){1,3}$/u;
-  return isBoxed && block.text.length < 40 && isName.test(block.text) ? cleanName(block.text) : '';
+  return isBoxed && block.text.length < 40 && isName.test(block.text) ? shownName(block.text) : '';
 }
 
 /** A paper has one tag for each author, often with the family name first. */

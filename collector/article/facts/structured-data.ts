@@ -14,6 +14,9 @@ const isEntity = (value: unknown): value is Entity => typeof value === 'object' 
 const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value.flat() : [value]);
 const textOf = (value: unknown): string => (typeof value === 'string' ? value : '');
 
+/** Blog software escapes names for HTML even here. */
+const unescaped = (name: string): string => name.replace(/&#0?39;|&#8217;/g, '’').replaceAll('&amp;', '&');
+
 function readEntities(): Entity[] {
   const withParts = (entity: Entity, key: string): Entity[] => [entity, ...listOf(entity[key]).filter(isEntity)];
   return Array.from(document.querySelectorAll('script[type="application/ld+json" i]'), ({ textContent }): Entity[] => {
@@ -45,6 +48,7 @@ export function readStructuredData(title: string): StatedFacts {
   const authors = subjects.map((subject) =>
     listOf(subject.author ?? subject.creator)
       .map(nameOf)
+      .map(unescaped)
       .filter(Boolean),
   );
   return {
