@@ -27,8 +27,10 @@ function isBesideCode(element: Element): boolean {
 /** Other buttons may hold a picture to enlarge, or the question of an accordion. */
 function isCodeButton(button: Element): boolean {
   const hints = [classOf(button), button.getAttribute('aria-label'), button.getAttribute('title')].join(' ');
-  const isForCode = COPY_NAME.test(hints) ? isBrief(button) : isBesideCode(button);
-  return isForCode && !button.querySelector('img') && !button.closest('h1, h2, h3, h4, h5, h6');
+  // On anything but a button, "copy" may well mean body text.
+  const isNamedSo = COPY_NAME.test(hints) && button.matches('button, clipboard-copy, [role="button"]');
+  const isForCode = isNamedSo ? isBrief(button) : isBesideCode(button);
+  return isForCode && !button.querySelector('img, p') && !button.closest('h1, h2, h3, h4, h5, h6');
 }
 
 /** The sign beside a heading or a definition that links to it. */

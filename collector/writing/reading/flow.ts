@@ -14,6 +14,12 @@ const UNUSUAL = /  |[\0-\x1f\x7f-\xa0\xad\u1680\u2000-\u200f\u2028-\u202f\u205f\
 const CLINGS_TO_PREVIOUS = '.,:;!?%)]';
 const CLINGS_TO_NEXT = '([$£€¥₹';
 
+/** French keeps its punctuation on the line of its word with a no-break space. */
+function collapsed(spaces: string, at: number, text: string): string {
+  const isNoBreak = spaces === '\xa0' || spaces === '\u202f';
+  return isNoBreak && (text[at - 1] === '«' || '»:;!?'.includes(text.charAt(at + 1))) ? spaces : ' ';
+}
+
 function sharedStyle(a: Style, b: Style): Style {
   if (a === b) return a;
   return {
@@ -62,7 +68,7 @@ export class Flow {
     ) {
       this.waiting = 'none';
     }
-    this.add({ kind: 'text', text: isOrdinary ? words : words.replace(SPACES_TO_COLLAPSE, ' '), style });
+    this.add({ kind: 'text', text: isOrdinary ? words : words.replace(SPACES_TO_COLLAPSE, collapsed), style });
     this.lastCharacter = words.charAt(words.length - 1);
     if (text[text.length - 1] !== this.lastCharacter) this.addSpace(style);
   }
