@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { articlePage, htmlPage, PARAGRAPHS, paragraphs } from '../factories/page';
 import { setUpCollector } from '../support/collector';
 
@@ -289,6 +290,22 @@ test('counts the lead, middle and last pictures as the article’s, and no other
   );
   const inArticle = images.filter((image) => image.inArticle).map(({ src }) => /(\w+)\.png/.exec(src)[1]);
   expect(inArticle).toEqual(['lead', 'middle', 'last']);
+});
+
+test('no wrapping of a paragraph or picture in other elements loses it', async () => {
+  const wrappers = fc.array(fc.constantFrom('span', 'em', 'strong', 'font', 'a', 'x-part'), { maxLength: 4 });
+  const wrap = (tags, inner) => tags.reduce((html, tag) => `<${tag}>${html}</${tag}>`, inner);
+  await fc.assert(
+    fc.asyncProperty(wrappers, async (tags) => {
+      const picture = wrap(tags, '<img src="wall.png" alt="The wall">');
+      const page = await collect(
+        articlePage(`<p>${wrap(tags, 'The hives arrived on Monday.')}</p><div>${picture}</div>`),
+      );
+      expect(page.articleText).toContain('The hives arrived on Monday.');
+      expect(page.articleMarkdown).toContain('![The wall](');
+    }),
+    { numRuns: 8, examples: [[['em', 'span']]] },
+  );
 });
 
 test('keeps a picture without a caption that is only its credit', async () => {

@@ -7,8 +7,8 @@ import type { Survey } from './survey/types';
 const LEAST_DOUBT = 0.2;
 /** On listings and grids, which have less prose than this, Readability is no guide. */
 const LEAST_PROSE_SHARE = 0.5;
-/** How many times likelier its verdict makes a passage, or less likely. */
-const ODDS = 1.8;
+/** What its verdict multiplies a passage's odds by. It takes only one container, so leaving out means less. */
+const ODDS = { kept: 1.8, leftOut: 0.8 };
 /** Its time grows faster than the page does. */
 const MOST_ELEMENTS = 5000;
 const DEEPEST = 60;
@@ -54,7 +54,7 @@ export function withSecondOpinion(
   const kept = keptByReadability(owner);
   if (!kept.size) return chances;
   return chances.map((chance, index) => {
-    const odds = live.blocks[index]?.some((node) => kept.has(node)) ? ODDS : 1 / ODDS;
+    const odds = live.blocks[index]?.some((node) => kept.has(node)) ? ODDS.kept : ODDS.leftOut;
     return (chance * odds) / (chance * odds + 1 - chance);
   });
 }

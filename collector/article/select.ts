@@ -4,6 +4,7 @@ import { isCredit } from './choice/media';
 import type { Reading } from './reading';
 import { wholePage, type Selection } from './selection';
 import { commonRegion } from './survey';
+import type { Region } from './survey/types';
 
 const SHOWN = 'img, svg, video, audio, iframe, embed, object';
 
@@ -15,41 +16,51 @@ function headlineElement({ headline, live }: Reading): Element | null {
   return region.parent ? (live.boxes[region.index] ?? null) : null;
 }
 
-function keptNodes({ survey, live }: Reading, choice: Choice): Pick<Selection, 'root' | 'keeps'> {
-  const [kept, dropped] = [new Set<Node>(), new Set<Node>(live.boxes)];
-  let holder = choice.body;
-  function mark(nodes: Node[] | undefined, isKept: boolean): void {
-    for (const node of nodes ?? []) {
-      if (!isKept) dropped.add(node);
-      else for (let at: Node | null = node; at && !kept.has(at); at = flatParent(at)) kept.add(at);
-    }
+/** The innermost container of everything chosen. */
+function rootRegion({ body, passages, media }: Choice): Region {
+  let root = body;
+  for (const { region } of [...passages, ...media]) {
+    const isInside =
+      region.blocks > 0 && region.depth > root.depth && region.first >= root.first && region.end <= root.end;
+    if (!isInside) root = commonRegion(root, region);
   }
-  const passages = new Set(choice.passages);
+  // It must lie outside any list, table or quotation, which are written only as a whole.
+  while (root.parent && !/^(div|main|article|section)$/.test(root.tag)) root = root.parent;
+  return root;
+}
+
+function keepsTest({ survey, live }: Reading, choice: Choice): Selection['keeps'] {
+  const kept = new Set<Node>();
+  const dropped = new Set<Node>(live.boxes);
+  const drop = (node: Node): unknown => dropped.add(node);
+  function keep(node: Node | null | undefined): void {
+    for (let at = node; at && !kept.has(at); at = flatParent(at)) kept.add(at);
+  }
+  function settle(nodes: Node[] = [], { index }: Region, isChosen: boolean): void {
+    nodes.forEach(isChosen ? keep : drop);
+    // The box may lie within the nodes, as a picture does in its link.
+    if (isChosen) keep(live.boxes[index]);
+  }
+
+  const chosen = new Set(choice.passages);
   for (const passage of survey.passages) {
-    const nodes = live.blocks[passage.index] ?? [];
-    const onlyPictures = passages.has(passage) && isCredit(passage);
-    mark(nodes, passages.has(passage) && !onlyPictures);
-    if (!onlyPictures) continue;
-    for (const element of nodes.filter(isElement)) {
-      mark(element.matches(SHOWN) ? [element] : [...element.querySelectorAll(SHOWN)], true);
-      mark([...element.querySelectorAll('figcaption')], false);
+    const nodes = live.blocks[passage.index];
+    const onlyPictures = chosen.has(passage) && isCredit(passage);
+    settle(nodes, passage.region, chosen.has(passage) && !onlyPictures);
+    for (const element of onlyPictures ? (nodes ?? []).filter(isElement) : []) {
+      (element.matches(SHOWN) ? [element] : element.querySelectorAll(SHOWN)).forEach(keep);
+      element.querySelectorAll('figcaption').forEach(drop);
     }
   }
-  survey.media.forEach((medium, index) => mark(live.media[index], choice.media.has(medium)));
-  for (const { region } of [...choice.passages, ...choice.media]) {
-    if (region.depth <= holder.depth || region.first < holder.first || region.end > holder.end || !region.blocks) {
-      holder = commonRegion(holder, region);
-    }
-  }
-  // The root must lie outside any list, table or quotation, which are written only as a whole.
-  while (holder.parent && !/^(div|main|article|section)$/.test(holder.tag)) holder = holder.parent;
+  survey.media.forEach((medium, index) => settle(live.media[index], medium.region, choice.media.has(medium)));
   // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
-  return { root: live.boxes[holder.index] as Element, keeps: (node) => kept.has(node) || !dropped.has(node) };
+  return (node) => kept.has(node) || !dropped.has(node);
 }
 
 /** Turns a reading of the page into the live nodes to write out. */
 export function selectArticle(reading: Reading | null, title: string): Selection {
   const headline = reading && headlineElement(reading);
   if (!reading?.choice) return wholePage({ title, headline });
-  return { found: true, title, headline, ...keptNodes(reading, reading.choice) };
+  const root = reading.live.boxes[rootRegion(reading.choice).index] as Element;
+  return { found: true, title, headline, root, keeps: keepsTest(reading, reading.choice) };
 }
