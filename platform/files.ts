@@ -46,10 +46,7 @@ export const files: Files = {
   },
   async list(path) {
     const folder = new Directory(uri(path));
-    return (folder.exists ? folder.list() : []).map((entry) => {
-      const isFolder = entry instanceof Directory;
-      return { name: entry.name, isFolder, bytes: isFolder ? 0 : entry.size };
-    });
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
   async size(path) {
     const folder = new Directory(uri(path));

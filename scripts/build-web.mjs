@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { runExpo } from './expo.mjs';
 
 const FOLDERS = ['app', 'components', 'stores', 'platform', 'lib', 'types', 'assets', 'collector/dist'];
-const FILES = ['package-lock.json', 'app.config.ts', 'global.css', 'tailwind.config.js', 'metro.config.js'];
+const FILES = ['package-lock.json', 'index.ts', 'app.config.ts', 'global.css', 'tailwind.config.js', 'metro.config.js'];
 const STAMP = 'dist/web/.inputs';
 
 const inputs = [

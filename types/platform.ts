@@ -50,12 +50,6 @@ export interface Sql {
   query<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
-export interface FileEntry {
-  name: string;
-  isFolder: boolean;
-  bytes: number;
-}
-
 /** The app's files folder. Paths are relative to it, with `/` between their parts. */
 export interface Files {
   /** Adds bytes to the end of a file, creating it and its folders if need be. */
@@ -66,8 +60,8 @@ export interface Files {
   move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all in it. A missing one is no error. */
   remove(path: string): Promise<void>;
-  /** What a folder holds, or nothing if it is missing. */
-  list(folder: string): Promise<FileEntry[]>;
+  /** The names in a folder, or none if it is missing. */
+  list(folder: string): Promise<string[]>;
   /** The bytes of all the files under a folder, or 0 if it is missing. */
   size(folder: string): Promise<number>;
   /** An address from which the app's own views can show the file. */

@@ -26,19 +26,16 @@ test('moving replaces the target, and listing and sizes follow', async () => {
   await files.move('temp/a.part', 'items/one/a.png');
   await files.move('temp/b.part', 'items/two/b.css');
   expect(await files.list('temp')).toEqual([]);
-  expect(await files.list('items')).toMatchObject([
-    { name: 'one', isFolder: true },
-    { name: 'two', isFolder: true },
-  ]);
-  expect(await files.list('items/one')).toMatchObject([{ name: 'a.png', isFolder: false }]);
+  expect(await files.list('items')).toEqual(['one', 'two']);
+  expect(await files.list('items/one')).toEqual(['a.png']);
   expect(await files.size('items')).toBe(2);
 });
 
 test('removing takes a file or a whole folder, and what is missing is no error', async () => {
   for (const path of ['items/one/a', 'items/one/b', 'items/two/c']) await files.append(path, Uint8Array.of(1));
   for (const path of ['items/one/a', 'items/two', 'items/two', 'nowhere/at/all']) await files.remove(path);
-  expect(await files.list('items')).toMatchObject([{ name: 'one' }]);
-  expect(await files.list('items/one')).toMatchObject([{ name: 'b' }]);
+  expect(await files.list('items')).toEqual(['one']);
+  expect(await files.list('items/one')).toEqual(['b']);
   expect([await files.list('nowhere'), await files.size('nowhere')]).toEqual([[], 0]);
 });
 
@@ -49,7 +46,7 @@ test.each(['[PDF] a^b {c} `d`.md', 'pêche 猫.png', '100% #1?.txt', '%41.txt'])
     await files.move(`temp/${name}/${name}`, `items/${name}`);
     expect(files.uri(`items/${name}`)).toMatch(/^file:\/\/\/([\w.!~*'()/-]|%[0-9A-F]{2})+$/);
     expect(new File(files.uri(`items/${name}`))).toMatchObject({ uri: files.uri(`items/${name}`), exists: true });
-    expect(await files.list('items')).toMatchObject([{ name }]);
+    expect(await files.list('items')).toEqual([name]);
     expect(await bytesOf(`items/${name}`)).toEqual([5]);
   },
 );

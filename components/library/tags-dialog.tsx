@@ -24,7 +24,8 @@ export function TagsDialog({ page, onClose }: { page: ExtractionSummary; onClose
         label="Tags, with commas between them"
         icon={Tag}
         placeholder="research, to read"
-        value={typed}
+        // A dialog's content gets new props one render late, which would move a controlled field's caret.
+        defaultValue={stored}
         error={saving.error?.message ?? (triedToLeave ? 'These tags are not saved yet.' : null)}
         autoFocus
         returnKeyType="done"

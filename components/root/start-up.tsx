@@ -6,13 +6,11 @@ import { View } from 'react-native';
 import { recoverStorage } from '~/lib/library/recover';
 import { restoreAppIcon } from '~/platform/app-icon';
 import { device } from '~/platform/device';
-import { loadFonts } from '~/platform/fonts';
 import { useServiceFailure } from '~/platform/service-failure';
 import { loadSettings, useSettings } from '~/stores/settings';
 import { EmptyState } from '../ui/empty-state';
 
 void preventAutoHideAsync();
-loadFonts();
 
 async function start(): Promise<true> {
   await Promise.all([loadSettings(), device.db.ready]);

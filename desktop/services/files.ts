@@ -1,7 +1,12 @@
 import { appendFile, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import type { FileEntry, Files } from '~/types/platform';
+import type { Files } from '~/types/platform';
+
+function nothingIfMissing(error: NodeJS.ErrnoException): never[] {
+  if (error.code !== 'ENOENT') throw error;
+  return [];
+}
 
 /** The files under `folder`. A path that leads out of it is refused. */
 export function folderFiles(folder: string): Files {
@@ -19,7 +24,7 @@ export function folderFiles(folder: string): Files {
     return full;
   }
 
-  const files: Files = {
+  return {
     append: async (path, bytes) => appendFile(await prepared(path), bytes),
     async read(path, offset = 0, length = Infinity) {
       const file = await open(locate(path));
@@ -33,26 +38,12 @@ export function folderFiles(folder: string): Files {
     },
     move: async (from, to) => rename(locate(from), await prepared(to)),
     remove: async (path) => rm(locate(path), { recursive: true, force: true }),
-    async list(path) {
-      const full = locate(path);
-      const names = await readdir(full).catch((error: NodeJS.ErrnoException) =>
-        error.code === 'ENOENT' ? [] : Promise.reject(error),
-      );
-      return Promise.all(
-        names.map(async (name): Promise<FileEntry> => {
-          const info = await stat(join(full, name));
-          return { name, isFolder: info.isDirectory(), bytes: info.isDirectory() ? 0 : info.size };
-        }),
-      );
-    },
+    list: async (path) => readdir(locate(path)).catch(nothingIfMissing),
     async size(path) {
-      let total = 0;
-      for (const { name, isFolder, bytes } of await files.list(path)) {
-        total += isFolder ? await files.size(`${path}/${name}`) : bytes;
-      }
-      return total;
+      const names = await readdir(locate(path), { recursive: true }).catch(nothingIfMissing);
+      const entries = await Promise.all(names.map((name) => stat(join(locate(path), name)).catch(nothingIfMissing)));
+      return entries.flat().reduce((total, entry) => total + (entry.isFile() ? entry.size : 0), 0);
     },
     uri: (path) => pathToFileURL(locate(path)).href,
   };
-  return files;
 }

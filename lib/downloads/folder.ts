@@ -16,7 +16,7 @@ export function downloadFolder(files: Files, path: string): DownloadFolder {
   return {
     tempPath: tempFolderFor(path),
     async keep(from, stem, extension) {
-      names ??= files.list(path).then((entries) => uniqueNames(entries.map(({ name }) => name)));
+      names ??= files.list(path).then(uniqueNames);
       const to = `${path}/${(await names)(stem, extension)}`;
       await files.move(from, to);
       return to;

@@ -37,16 +37,16 @@ export async function gatherPictures(
 ): Promise<Map<string, PictureFile>> {
   const { platform } = device;
   const images = imagesByAddress(extraction.images);
-  const onDevice = await platform.files.list(itemFolder(extraction.id));
-  const sizes = new Map(onDevice.map(({ name, bytes }) => [`${itemFolder(extraction.id)}/${name}`, bytes]));
+  const ownFolder = itemFolder(extraction.id);
+  // iOS lists a name with its accents taken apart.
+  const onDevice = new Set((await platform.files.list(ownFolder)).map((name) => `${ownFolder}/${name.normalize()}`));
   const options = { ...optionsFor(device, extraction), folder: downloadFolder(platform.files, folder), signal };
   let [done, usedBytes] = [0, 0];
 
   async function fileOf(address: string): Promise<PictureFile | null> {
     const image = images.get(address);
     if (signal?.aborted || usedBytes >= budgetBytes || (image && isTrackingPixel(image))) return null;
-    const size = sizes.get(image?.localPath ?? '');
-    if (image?.localPath && size) return { path: image.localPath, bytes: size };
+    if (image?.localPath && onDevice.has(image.localPath)) return { path: image.localPath, bytes: image.bytes ?? 0 };
     const src = image ? adequateAddress(image, widthFor?.(address) ?? Infinity) : address;
     const download = (from: string): Promise<DownloadedImage | null> =>
       downloadImage(platform, { ...image, src: from }, options).catch(() => null);

@@ -23,7 +23,8 @@ export function assemble(
   head: PageHead,
 ): Extraction {
   function rows<Item, Extra>(part: Part, items: Item[], extra: Extra) {
-    return items.map((item, position) => ({ ...itemKeysFor(origin.id, part, position), ...item, ...extra }));
+    // Objects made by spreading several others are many times slower to read.
+    return items.map((item, position) => Object.assign({}, itemKeysFor(origin.id, part, position), item, extra));
   }
   const status: CollectedMeta = { group: 'property', key: 'status', value: String(head.status) };
 

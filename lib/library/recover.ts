@@ -5,13 +5,9 @@ import type { Sql } from '~/types/platform';
 import { finishDelete } from './delete';
 import { recordedPaths } from './recorded-paths';
 
-async function namesIn({ platform }: Device, folder: string): Promise<string[]> {
-  return (await platform.files.list(folder)).map(({ name }) => name);
-}
-
 /** The folders of items that were deleted, or whose files were cleared. */
 async function removeStrayFolders(device: Device): Promise<void> {
-  const names = JSON.stringify(await namesIn(device, ITEMS_FOLDER));
+  const names = JSON.stringify(await device.platform.files.list(ITEMS_FOLDER));
   const strays = await device.db.read((sql) =>
     sql.query<{ value: string }>(`SELECT value FROM json_each(?) WHERE NOT EXISTS (${recordedPaths('value')})`, [
       names,
@@ -22,11 +18,11 @@ async function removeStrayFolders(device: Device): Promise<void> {
 
 /** Files that arrived but were never recorded. Only the items that downloaded in the last run can have any. */
 async function removeStrayFiles(device: Device): Promise<void> {
-  for (const id of await namesIn(device, tempFolderFor(ITEMS_FOLDER))) {
+  for (const id of await device.platform.files.list(tempFolderFor(ITEMS_FOLDER))) {
     const rows = await device.db.read((sql) => sql.query<{ path: string }>(recordedPaths('?'), [id, id, id]));
     // iOS lists a name with its accents taken apart.
     const recorded = new Set(rows.map(({ path }) => path.normalize()));
-    for (const name of await namesIn(device, itemFolder(id))) {
+    for (const name of await device.platform.files.list(itemFolder(id))) {
       const path = `${itemFolder(id)}/${name}`;
       if (!recorded.has(path.normalize())) await device.platform.files.remove(path);
     }

@@ -1,3 +1,6 @@
+// Before the router reads the address, this takes the host's secret out of it.
+import './host/connection';
+
 type Face = [family: string, weight: number, style: string, file: string];
 
 const FACES: Face[] = [
@@ -15,9 +18,7 @@ const FACES: Face[] = [
   ],
 ];
 
-/** Registers the files as weights of one family, as phones have them. expo-font's loader can't. */
-export function loadFonts(): void {
+// The files become weights of one family, as phones have them. expo-font's loader can't do that.
   for (const [family, weight, style, file] of FACES) {
     document.fonts.add(new FontFace(family, `url("${file}")`, { weight: String(weight), style, display: 'swap' }));
   }
-}
