@@ -55,5 +55,10 @@ export function openUserFolder(root: string): UserFolder {
     return name;
   }
 
-  return { files: { ...folderFiles(root), append }, tempPath, keep, tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true }) };
+  return {
+    files: { ...folderFiles(root), append },
+    tempPath,
+    keep,
+    tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true }),
+  };
 }

@@ -19,6 +19,6 @@ const FACES: Face[] = [
 ];
 
 // The files become weights of one family, as phones have them. expo-font's loader can't do that.
-  for (const [family, weight, style, file] of FACES) {
-    document.fonts.add(new FontFace(family, `url("${file}")`, { weight: String(weight), style, display: 'swap' }));
-  }
+for (const [family, weight, style, file] of FACES) {
+  document.fonts.add(new FontFace(family, `url("${file}")`, { weight: String(weight), style, display: 'swap' }));
+}

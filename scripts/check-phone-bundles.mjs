@@ -10,6 +10,7 @@ const FOREIGN_FILE =
 /** What Hermes lacks. The collector may use it all: it is only text in this bundle, and runs in the web view. */
 const NOT_IN_HERMES =
   /\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)[A-Z]|\bDOMParser\b|\bcrypto\.|\bdocument\.[a-z]\w*\(|\bBuffer\.|\.toSorted\(|\b(Object|Map)\.groupBy\(/;
+const COMMENT_LINE = /^\s*(\/\/|\/?\*).*/gm;
 
 runExpo('export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', OUTPUT);
 
@@ -28,7 +29,7 @@ for (const system of ['ios', 'android']) {
   sources.forEach((path, index) => {
     if (FOREIGN_FILE.test(path)) faults.push(`${system}: ${path} does not belong on a phone`);
     const isOurs = !path.includes('node_modules') && /\.tsx?$/.test(path);
-    const lacking = isOurs && NOT_IN_HERMES.exec(sourcesContent[index])?.[0];
+    const lacking = isOurs && NOT_IN_HERMES.exec(sourcesContent[index].replace(COMMENT_LINE, ''))?.[0];
     if (lacking) faults.push(`${system}: ${path} uses ${lacking}, which Hermes lacks`);
   });
 }

@@ -89,7 +89,7 @@ test('progress shows while a page loads, and leaving cancels it', async () => {
   await until(() => site.requests.length > 0);
   await app.button('Back').click();
   await until(() => closed);
-  expect(site.requests).toHaveLength(1);
+  expect(site.requests.map(({ path }) => path)).toEqual(['/slow']);
 });
 
 test('the article shows before a slow third party, and saving meanwhile saves the final result', async () => {
