@@ -4,6 +4,7 @@ import { articlePage, PARAGRAPHS } from '../factories/page';
 import { openApp } from '../support/app';
 import { startSite } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
+import { until } from '../support/until';
 import { startServerProcess } from '../sync/support/server-process';
 
 const DATA_DIR = tempFolder();
@@ -83,7 +84,7 @@ test('a second device joins with a code, and reads an item saved on the first', 
   const fetchedByPhone = pictureRequests();
   await storyRow(tablet).click();
   await tablet.text(PARAGRAPHS[0]).waitFor();
-  while (pictureRequests() === fetchedByPhone) await tablet.page.waitForTimeout(100);
+  await until(() => pictureRequests() > fetchedByPhone);
   await tablet.button('Back').click();
 });
 

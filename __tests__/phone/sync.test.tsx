@@ -1,7 +1,6 @@
 // The Sync card and loop on a phone, with real SQLite, a fake Keychain and the in-memory stand-in for the server.
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { SyncCard } from '~/components/sync/sync-card';
 import { SyncLoop } from '~/components/sync/sync-loop';
 import { editExtraction } from '~/lib/storage/extractions';
@@ -12,6 +11,7 @@ import { queryClient } from '~/stores/query-client';
 import { useSettings } from '~/stores/settings';
 import { pairThisDevice, unpairThisDevice } from '~/stores/sync';
 import { makeExtraction } from '../factories/extraction';
+import { setAppState } from '../support/app-state';
 
 const mockKeychain = new Map();
 
@@ -39,7 +39,6 @@ const pull = jest.spyOn(server, 'pull');
 const { fetch } = device.platform;
 
 const letPass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000 + 5));
-const comeToFront = () => act(async () => AppState.addEventListener.mock.calls.at(-1)[1]('active'));
 
 async function pair() {
   const pieces = [Buffer.from(JSON.stringify({ deviceId, token }))];
@@ -95,7 +94,7 @@ test('it syncs soon after a change, every minute and on coming to the front, unt
   await letPass(2);
   expect(server.changes.at(-1).id).toBe(id);
   await letPass(60);
-  await comeToFront();
+  await setAppState('active');
   await letPass(0);
   expect(pull).toHaveBeenCalledTimes(4);
 
@@ -118,7 +117,7 @@ test('a failure shows beside the last-sync time, and retries back off whatever i
   expect(useSettings.getState().lastSyncAt).toBe(lastSyncAt);
 
   server.release();
-  await comeToFront();
+  await setAppState('active');
   await letPass(0);
   expect(screen.queryByText('Sync failed')).toBeNull();
 });

@@ -1,8 +1,8 @@
 // The server as its operator meets it.
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { readConfig } from '~/server/config';
+import { until } from '../support/until';
 import { openPhone, pairedPhones, syncInTurn } from './support/phone';
 import { startServerProcess } from './support/server-process';
 import { administer, newDatabase, POSTGRES_URL, startService } from './support/service';
@@ -57,7 +57,7 @@ test('a stop lets a request finish, and the operator can get a new key and a way
   const unfinished = request(`${url}sync`, { method: 'POST', headers, agent: false });
   await once(unfinished, 'continue');
   const stopped = service.stop();
-  while (await fetch(`${url}health`).catch(() => false)) await sleep(10);
+  await until(async () => !(await fetch(`${url}health`).catch(() => false)));
   expect((await once(unfinished.end(body), 'response'))[0].resume().statusCode).toBe(200);
   expect(new Set(await stopped)).toEqual(new Set([0]));
 

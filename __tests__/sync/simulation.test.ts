@@ -12,7 +12,16 @@ const CLOCK_SKEWS = [0, 0, -5 * HOUR];
 const STEPS = 200;
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 2) }, (_, index) => index + 1);
 
-const ACTIONS = { save: 4, tag: 8, delete: 2, undoneDelete: 1, sync: 5, syncAtOnce: 2, editInMidSync: 2 };
+const ACTIONS = {
+  save: 4,
+  tag: 6,
+  tagEverywhere: 2,
+  delete: 2,
+  undoneDelete: 1,
+  sync: 5,
+  syncAtOnce: 2,
+  editInMidSync: 2,
+};
 const stepArbitrary = fc.record({
   action: fc.constantFrom(...Object.entries(ACTIONS).flatMap(([action, weight]) => Array(weight).fill(action))),
   who: fc.integer({ min: 0, max: 2 }),
@@ -80,6 +89,15 @@ test.each(SEEDS)('seed %i converges on the latest version of every item', async 
         await note(phone, id);
       },
       tag,
+      async tagEverywhere() {
+        const [{ id } = {}] = await phone.query(
+          'SELECT id FROM extractions ORDER BY title LIMIT 1 OFFSET ?',
+          pick % 20,
+        );
+        for (const [place, each] of phones.entries()) {
+          if (id && (await atTime(now, () => each.tag(id, `step ${index} on ${place}`)))) await note(each, id);
+        }
+      },
       delete: () => change(phone.delete),
       undoneDelete: () => change((id) => hideItem(phone.device, id).then(() => restoreItem(phone.device, id))),
       sync: () =>

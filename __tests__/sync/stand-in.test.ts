@@ -1,6 +1,5 @@
 // The device's side alone, against the in-memory stand-in.
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Cancelled } from '~/lib/async/scope';
 import { hideItem } from '~/lib/library/delete';
 import { deleteAllData } from '~/lib/library/space';
@@ -10,6 +9,7 @@ import { hasWaitingChanges } from '~/lib/sync/push';
 import { retryDelay } from '~/lib/sync/run';
 import { forgetProblems, readSyncStatus, replacePairing } from '~/lib/sync/state';
 import { makeExtraction } from '../factories/extraction';
+import { until } from '../support/until';
 import { createMemoryClient } from './support/memory-client';
 import { openPhone } from './support/phone';
 
@@ -22,10 +22,6 @@ beforeEach(async () => {
   server = phone.client = createMemoryClient();
   await replacePairing(phone.device, { deviceId: randomUUID(), serverUrl: 'https://sync.example/' });
 });
-
-async function untilHeld() {
-  while (!server.isHolding()) await nextTurn();
-}
 
 test.each([
   ['fail', 'The server is down.'],
@@ -46,7 +42,7 @@ test('the library can be used while the server delays, and an edit made during a
     return { records: [], since, more: false, unknownSince: false };
   });
   const syncing = phone.sync();
-  await untilHeld();
+  await until(server.isHolding);
   await phone.tag(id, 'meanwhile');
   server.release();
   await syncing;
@@ -59,7 +55,7 @@ test('a reply that comes after all data was deleted is not stored', async () => 
   server.changes.push(makeExtraction());
   server.behaviour = 'delay';
   const syncing = phone.sync();
-  await untilHeld();
+  await until(server.isHolding);
   await deleteAllData(phone.device);
   server.release();
   await expect(syncing).rejects.toThrow(Cancelled);
