@@ -4,12 +4,13 @@ import { MAX_REQUEST_BYTES } from '~/types/sync';
 import { checkedJson, refusal } from './failures';
 
 /** A body over the limit is dropped as it comes. Cutting the connection would keep the sender from seeing the refusal. */
-export async function bodyOf<Value>({ headers, body }: Request, schema: z.ZodType<Value>): Promise<Value> {
+export async function bodyOf<Value>(request: Request, schema: z.ZodType<Value>): Promise<Value> {
   const tooLarge = `A request may hold at most ${MAX_REQUEST_BYTES / MEGABYTE} MB.`;
-  if (Number(headers.get('content-length')) > MAX_REQUEST_BYTES) throw refusal(413, tooLarge);
+  // Before `body` is touched: Node discards only a body that nobody has begun to read.
+  if (Number(request.headers.get('content-length')) > MAX_REQUEST_BYTES) throw refusal(413, tooLarge);
   const pieces: Uint8Array[] = [];
   let size = 0;
-  for await (const piece of (body ?? []) as AsyncIterable<Uint8Array>) {
+  for await (const piece of (request.body ?? []) as AsyncIterable<Uint8Array>) {
     size += piece.length;
     if (size <= MAX_REQUEST_BYTES) pieces.push(piece);
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Client } from 'undici';
 import { BEGINNING, MAX_RECORDS, MAX_REQUEST_BYTES, recordSchema } from '~/types/sync';
 import { makeExtraction } from '../factories/extraction';
 import { startService } from './support/service';
@@ -156,6 +157,20 @@ describe('bad requests', () => {
   ])('a push with %s is refused whole, and says why', async (_, body, status, reason) => {
     expect(await post('sync', body)).toMatchObject({ status, body: { error: expect.stringContaining(reason) } });
     expect((await pull()).records).toEqual([]);
+  });
+
+  test('a connection can be used again after its request was refused unread', async () => {
+    const connection = new Client(new URL(service.instances[0].url).origin);
+    const body = ' '.repeat(MAX_REQUEST_BYTES + 1);
+    const statuses = [];
+    for (const token of [ours.token, 'wrong', ours.token]) {
+      const headers = { authorization: `Bearer ${token}` };
+      const reply = await connection.request({ method: 'POST', path: '/sync', headers, body });
+      await reply.body.dump();
+      statuses.push(reply.statusCode);
+    }
+    await connection.close();
+    expect(statuses).toEqual([413, 401, 413]);
   });
 
   test('a push that gives no length is held to the same limit', async () => {
