@@ -2,6 +2,7 @@ import { articlePage, PARAGRAPHS } from '../factories/page';
 import { openApp } from '../support/app';
 import { certificateFor } from '../support/network';
 import { startSite } from '../support/site';
+import { until } from '../support/until';
 
 let app, site, secureSite;
 beforeAll(async () => {
@@ -18,10 +19,6 @@ beforeEach(async () => {
 afterEach(() => expect(app.pageErrors).toEqual([]));
 
 const shows = (text) => app.text(text).first().waitFor();
-const until = (condition) =>
-  new Promise((resolve) => {
-    const timer = setInterval(() => condition() && resolve(clearInterval(timer)), 20);
-  });
 
 test('check 1: a valid address gives its title, final address, headers and HTML', async () => {
   await app.extract('example.org');

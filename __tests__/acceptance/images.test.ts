@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { unzipSync } from 'fflate';
 import { articlePage } from '../factories/page';
+import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { filesUnder } from '../support/files-under';
 import { png, startSite } from '../support/site';
@@ -56,8 +56,7 @@ async function sharedFile(button) {
 }
 
 async function expectAccessible() {
-  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(await seriousFaults(app.page)).toEqual([]);
 }
 
 test('check 4: an image shows its size and alt text, Download saves it, and the asset count rises by 1', async () => {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { openSqlite } from '~/desktop/services/sql';
 import { articlePage } from '../factories/page';
+import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { databaseHolds, filesIn, STYLESHEET } from '../support/library';
 import { png, startSite } from '../support/site';
@@ -54,9 +54,7 @@ async function swipe(title) {
 }
 
 async function expectAccessible() {
-  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect(serious.flatMap(({ nodes }) => nodes.map(({ failureSummary }) => failureSummary))).toEqual([]);
+  expect(await seriousFaults(app.page)).toEqual([]);
 }
 
 async function lookAtEverySection() {

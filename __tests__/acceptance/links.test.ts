@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { articlePage, htmlPage } from '../factories/page';
+import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { startSite } from '../support/site';
 
@@ -58,8 +58,7 @@ test('check 5: choosing Internal lists only same-host links', async () => {
   await expectRows('Home', 'Archive', 'the weights');
   await app.radio(/^External/).click();
   await expectRows('rootstock', 'Write', 'print');
-  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(await seriousFaults(app.page)).toEqual([]);
 });
 
 test('the filtered list is copied, shared and queued', async () => {

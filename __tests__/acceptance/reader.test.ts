@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import AxeBuilder from '@axe-core/playwright';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { numberedParagraphs, richPage, signInPage, storyPage } from '../factories/reader-pages';
+import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { startSite } from '../support/site';
 
@@ -74,8 +74,7 @@ test('Markdown shows formatted, with footnotes, pictures and tables, and then as
     .waitFor();
   await app.button('Back').click();
   await reader().getByRole('cell', { name: 'Jargonelle' }).waitFor();
-  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)).map(({ id }) => id)).toEqual([]);
+  expect(await seriousFaults(app.page)).toEqual([]);
 
   await link('the plans').click();
   await reader().getByText('A plan of the new row').waitFor();

@@ -1,6 +1,6 @@
 // Two copies of the app, and the real sync server between them.
-import AxeBuilder from '@axe-core/playwright';
 import { articlePage, PARAGRAPHS } from '../factories/page';
+import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { startSite } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
@@ -27,8 +27,7 @@ const pictureRequests = () => site.requests.filter(({ path }) => path === '/64x4
 async function expectAccessible({ page }) {
   // Colours are judged once a dialog has faded in.
   await page.waitForFunction('document.getAnimations().every(({ playState }) => playState !== "running")');
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(await seriousFaults(page)).toEqual([]);
 }
 
 async function syncNow(app) {

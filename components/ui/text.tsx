@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Text as NativeText, type TextStyle } from 'react-native';
 import { classes } from './classes';
 
-const textStyles = cva('font-sans text-foreground', {
+const textStyles = cva('font-sans text-foreground web:min-w-0', {
   variants: {
     variant: {
       body: 'text-base',
