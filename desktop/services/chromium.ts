@@ -22,6 +22,30 @@ const QUIET_FLAGS = [
   '--disable-sync',
   '--disable-quic',
 ];
+/** Chromium heeds only the last such list, so this one repeats what matters of Playwright's. */
+const DISABLED_FEATURES = [
+  // Each view has a window, whose unseen address bar would cost more processor time than the page.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'SpareRendererForSitePerProcess'],
+  // An http:// address is loaded as it was typed.
+  ...['HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable'],
+  // These contact the vendor.
+  ...[
+    'OptimizationHints',
+    'NetworkTimeServiceQuerying',
+    'PreconnectToSearch',
+    'AimEnabled',
+    'LensOverlay',
+    'MediaRouter',
+    'Translate',
+  ],
+  // Playwright relies on these being off.
+  ...[
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'PaintHolding',
+    'AvoidCorsURLLoaderRestartOnRedirect',
+  ],
+];
 
 const isRoot = process.getuid?.() === 0;
 
@@ -59,7 +83,7 @@ export function ensureChromium(): string {
 export function launchChromium(extraFlags: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: ensureChromium(),
-    args: [...QUIET_FLAGS, ...extraFlags],
+    args: [...QUIET_FLAGS, `--disable-features=${DISABLED_FEATURES.join()}`, ...extraFlags],
     ignoreDefaultArgs: ['--disable-popup-blocking'],
     // It loads strangers' pages, but its sandbox won't start as root.
     chromiumSandbox: !isRoot,
