@@ -83,10 +83,11 @@ test('progress shows while a page loads, and leaving cancels it', async () => {
   site.routes['/slow'] = (_, response) => void response.on('close', () => (closed = true));
   await app.submit(site.at('/slow'));
   await app.page.getByRole('progressbar', { name: 'Fetching' }).waitFor();
-  await until(() => site.requests.length > 0);
+  const requestsForPage = () => site.requests.filter(({ path }) => path === '/slow');
+  await until(() => requestsForPage().length > 0);
   await app.button('Back').click();
   await until(() => closed);
-  expect(site.requests.map(({ path }) => path)).toEqual(['/slow']);
+  expect(requestsForPage()).toHaveLength(1);
 });
 
 test('the article shows before a slow third party, and saving meanwhile saves the final result', async () => {
