@@ -7,18 +7,17 @@ import { readFonts } from './fonts';
 import { readHtml } from './html';
 import { imageCalls, listImages } from './images';
 import { forgetPictures } from './images/picture-address';
-import { requireHtmlWithinLimit, requireTreeWithinLimits } from './limits';
+import { requireHtmlWithinLimit } from './limits';
 import { listLinks } from './links';
 import { faviconUrl, listMeta, referrerPolicy } from './meta';
 import { listSources } from './sources';
 
 function collect(): CollectedPage {
-  requireTreeWithinLimits();
+  const page = pageElements();
   const html = readHtml();
   requireHtmlWithinLimit(html);
   forgetPictures();
   const { article, includes } = readArticle();
-  const page = pageElements();
   const rules = pageRules();
   return {
     ...article,

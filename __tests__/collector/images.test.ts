@@ -2,7 +2,7 @@ import { articlePage, htmlPage } from '../factories/page';
 import { setUpCollector } from '../support/collector';
 import { png } from '../support/site';
 
-const { collect, at, run } = setUpCollector();
+const { collect, at, elsewhere, run } = setUpCollector();
 
 const PIXEL = `data:image/png;base64,${png(1, 1).toString('base64')}`;
 const list = async (body, head = '', routes = {}) => (await collect(htmlPage(body, { head }), routes)).images;
@@ -103,6 +103,15 @@ test.each([
     `<p></p><script>document.querySelector('p').attachShadow({ mode: 'open' }).innerHTML = '<style>b { background: url(a.png) }</style><b></b>'</script>`,
   ],
 ])('finds a background that comes from %s', async (_, body) => expect(paths(await list(body))).toEqual(['a.png']));
+
+test('finds the backgrounds of a stylesheet on another origin, whose rules it may not read', async () => {
+  await list('', '', {
+    'far.css': { type: 'text/css', body: 'p { background: url(a.png) } p::before { content: url(b.png) }' },
+  });
+  const sheet = elsewhere(new URL(at('far.css')).pathname);
+  const images = await list('<p>Text</p>', `<link rel="stylesheet" href="${sheet}">`);
+  expect(images.map(({ src }) => src)).toEqual(['a.png', 'b.png'].map((name) => new URL(name, sheet).href));
+});
 
 describe('inline SVG', () => {
   test('becomes well-formed XML with its paint, without scripts or a framework’s attributes', async () => {

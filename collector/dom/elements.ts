@@ -1,7 +1,5 @@
-/** The document of a same-origin frame, else null. */
-function frameDocument(element: Element): Document | null {
-  return (element as HTMLIFrameElement).contentDocument ?? null;
-}
+import { MAX_DEPTH, MAX_NODES } from '~/types/limits';
+import { OverLimit } from '../limits';
 
 export interface PageElements {
   /** Every element in document order, with open shadow roots and same-origin frames where their host stands. */
@@ -12,22 +10,25 @@ export interface PageElements {
   unreadFrames: number;
 }
 
+/** Refuses a page with too many elements or too deep a tree, so call it before anything recurses into the page. */
 export function pageElements(): PageElements {
   const found: PageElements = { elements: [], nested: new Set(), unreadFrames: 0 };
-  function visit(root: ParentNode): void {
-    const all = root.querySelectorAll('*');
-    for (let index = 0; index < all.length; index++) {
-      const element = all[index] as Element;
-      found.elements.push(element);
-      if (root !== document) found.nested.add(element);
-      if (element.shadowRoot) visit(element.shadowRoot);
-      const name = element.localName;
-      if (name !== 'iframe' && name !== 'frame') continue;
-      const inner = frameDocument(element);
-      if (inner) visit(inner);
-      else found.unreadFrames++;
+
+  function visit(parent: ParentNode, depth: number, isNested: boolean): void {
+    for (let element = parent.firstElementChild; element; element = element.nextElementSibling) {
+      if (found.elements.push(element) > MAX_NODES) throw new OverLimit('nodes');
+      if (depth > MAX_DEPTH) throw new OverLimit('depth');
+      if (isNested) found.nested.add(element);
+      // Undefined for all but frames and objects, and null for those of another origin.
+      const { shadowRoot, contentDocument } = element as HTMLIFrameElement;
+      const isFrame = contentDocument !== undefined && /^i?frame$/.test(element.localName);
+      const inner = isFrame ? contentDocument : shadowRoot;
+      if (inner) visit(inner, depth + 1, true);
+      else if (isFrame) found.unreadFrames++;
+      visit(element, depth + 1, isNested);
     }
   }
-  visit(document);
+
+  visit(document, 1, false);
   return found;
 }
