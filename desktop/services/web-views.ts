@@ -67,6 +67,18 @@ async function load(view: BlankView, options: WebViewOptions, emit: (event: WebV
   session.send('Page.navigate', { url: options.url }).catch(ignore);
 }
 
+/** Starting a view's process takes as long as loading a page, so the next one is always being made. */
+const spares = new WeakMap<Browser, Promise<BlankView>>();
+
+function takeBlankView(browser: Browser): Promise<BlankView> {
+  const view = spares.get(browser) ?? createBlankView(browser);
+  const spare = view.then(() => createBlankView(browser));
+  // It fails if the browser closes first, which matters only to a job that takes it.
+  spare.catch(() => spares.get(browser) === spare && spares.delete(browser));
+  spares.set(browser, spare);
+  return view;
+}
+
 export function openWebView(
   browser: Promise<Browser>,
   options: WebViewOptions,
@@ -74,7 +86,7 @@ export function openWebView(
 ): WebViewHandle {
   let open = true;
   const emit = (event: WebViewEvent): void => (open ? onEvent(event) : undefined);
-  const blank = browser.then(createBlankView);
+  const blank = browser.then(takeBlankView);
   let loaded: BlankView | undefined;
   blank
     .then(async (view) => {
