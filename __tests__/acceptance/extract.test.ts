@@ -40,12 +40,13 @@ test('check 1: a valid address gives its title, final address, headers and HTML'
 
 test('check 2: an invalid address is refused, and nothing is requested', async () => {
   const sent = [];
-  app.page.once('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(String(payload))));
+  app.page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(String(payload))));
   await app.page.reload();
   await app.submit('not a url');
   await shows('Enter a valid web address.');
   expect(await app.field('Web address').inputValue()).toBe('not a url');
-  expect(sent.some((frame) => frame.includes('query'))).toBe(true);
+  // Shows that the line to the host is being listened to.
+  await until(() => sent.some((frame) => frame.includes('query')));
   expect(sent.filter((frame) => /startRequest|openView/.test(frame))).toEqual([]);
 });
 
