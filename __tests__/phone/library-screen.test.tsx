@@ -48,6 +48,8 @@ const { setTimeout } = globalThis;
 globalThis.setTimeout = (work, ms, ...rest) => (ms === 5000 ? 0 : setTimeout(work, ms, ...rest));
 
 const PATIENT = { timeout: 30_000 };
+/** Also what an open dialog hides from screen readers. */
+const BEHIND = { includeHiddenElements: true };
 const pears = makeExtraction({ title: 'Pears', saved: true, images: [{ localPath: 'a.png' }] });
 const tides = makeExtraction({ title: 'Tides', saved: true, articleText: 'Barnacles close.' });
 
@@ -84,6 +86,22 @@ test('tags that are refused stay in the field, and good ones show in the row', a
   fireEvent.changeText(screen.getByDisplayValue('x'.repeat(41)), 'fruit ,autumn');
   await press('Save tags');
   expect(await screen.findByText('fruit, autumn', {}, PATIENT)).toBeOnTheScreen();
+});
+
+test.each([
+  ['still lists the item', 'pears', '1 page'],
+  ['lists nothing', 'zzz', 'No pages match'],
+])('the menu and typed tags outlast a search that ends late and %s', async (_name, search, outcome) => {
+  const searchFor = (text) => fireEvent.changeText(screen.getByLabelText('Search the library', BEHIND), text);
+  searchFor(search);
+  fireEvent.press(screen.getByRole('button', { name: 'Actions for Pears' }));
+  await screen.findByText(outcome, BEHIND, PATIENT);
+  fireEvent.press(screen.getByRole('button', { name: 'Tag' }));
+  fireEvent.changeText(screen.getByLabelText(/^Tags, with/), 'fruit');
+  searchFor('');
+  await screen.findByText('2 pages', BEHIND, PATIENT);
+  await press('Save tags');
+  expect(await screen.findByText('fruit', {}, PATIENT)).toBeOnTheScreen();
 });
 
 test('a delete drops the cached pictures, and Undo brings the row back', async () => {

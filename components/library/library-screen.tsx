@@ -12,12 +12,13 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { ScreenScroll, TabScreen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
+import { ItemDialog, type OpenedItem } from './item-dialog';
 import { LibraryControls } from './library-controls';
 import { LibraryList } from './library-list';
 
 const SEARCH_DELAY_MS = 200;
 
-function LibraryBody(): ReactElement {
+function LibraryBody({ onOpen }: { onOpen(opened: OpenedItem): void }): ReactElement {
   const [typed, setTyped] = useState<LibraryView>({ search: '', sort: 'newest', domain: null });
   const change = (values: Partial<LibraryView>): void => setTyped({ ...typed, ...values });
   const [search] = useDebounce(typed.search, SEARCH_DELAY_MS);
@@ -57,10 +58,10 @@ function LibraryBody(): ReactElement {
     <>
       <LibraryControls view={typed} onChange={change} domains={domains.data} total={list.data.total} />
       {list.data.total ? (
-        // A new search, sort or filter starts at the top.
         <LibraryList
-          key={JSON.stringify(view)}
           items={list.data.items}
+          view={view}
+          onOpen={onOpen}
           onEndReached={() => list.fetchNextPage({ cancelRefetch: false })}
         />
       ) : search ? (
@@ -77,9 +78,12 @@ function LibraryBody(): ReactElement {
 }
 
 export function LibraryScreen(): ReactElement {
+  // Above the list, which a late search or a sync can take away while a dialog is open.
+  const [opened, setOpened] = useState<OpenedItem | null>(null);
   return (
     <TabScreen title="Library">
-      <LibraryBody />
+      <LibraryBody onOpen={setOpened} />
+      {opened ? <ItemDialog {...opened} onChange={setOpened} /> : null}
     </TabScreen>
   );
 }
