@@ -52,7 +52,8 @@ export function AddCard(): ReactElement {
       const { urls, refused } = findAddresses(text);
       const enqueued = await enqueue(device, urls);
       const rest = [...refused.map((line) => line.text), ...enqueued.leftOutUrls];
-      setText(rest.join('\n'));
+      // The box can be typed in while the queue is being written to.
+      setText((now) => (now.startsWith(text) ? rest.join('\n') + now.slice(text.length) : now));
       Keyboard.dismiss();
       return { summary: describeEnqueued(enqueued), isComplete: !rest.length, refused };
     },

@@ -61,24 +61,22 @@ export interface GridActionsProps {
   selection: Selection;
 }
 
-/** Download and Export, for the selection or else for all that is shown. Progress takes their place while they run. */
-export function GridActions({ page, shown, isFiltered, selection }: GridActionsProps): ReactElement {
-  const [exporting, setExporting] = useState(false);
+interface BarProps extends GridActionsProps {
+  targets: ImageItem[];
+  onDownload(): void;
+  onExport(): void;
+}
+
+/** Progress takes the place of the buttons while their work runs. */
+function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport }: BarProps): ReactElement {
   const downloads = useDownloads((all) => all[page.id]);
   const archive = useImageArchives((all) => all[page.id]);
-  const targets = selection.isActive ? selection.images : shown;
   const missing = targets.filter((image) => !image.localPath);
   const isComplete = targets.length > 0 && !missing.length;
   const isPart = selection.isActive || isFiltered;
   const downloadLabel = isPart
     ? `Download ${missing.length ? formatNumber(missing.length) : ''}`.trim()
     : 'Download all';
-
-  function run(action: typeof downloadImages): void {
-    setExporting(false);
-    selection.stop();
-    void action(page, targets);
-  }
 
   if (archive) {
     const label = archive.stage === 'collecting' ? 'Collecting images' : 'Making the ZIP file';
@@ -101,7 +99,7 @@ export function GridActions({ page, shown, isFiltered, selection }: GridActionsP
           variant="outline"
           size="small"
           disabled={!targets.length}
-          onPress={() => setExporting(true)}
+          onPress={onExport}
         />
         <Button
           label={isComplete ? 'Downloaded' : downloadLabel}
@@ -110,9 +108,28 @@ export function GridActions({ page, shown, isFiltered, selection }: GridActionsP
           size="small"
           disabled={!missing.length}
           className={isComplete ? 'ml-auto max-w-xs flex-1 opacity-100' : 'ml-auto max-w-xs flex-1'}
-          onPress={() => run(downloadImages)}
+          onPress={onDownload}
         />
       </ActionBar>
+    </>
+  );
+}
+
+/** Download and Export, for the selection or else for all that is shown. */
+export function GridActions(props: GridActionsProps): ReactElement {
+  const { page, shown, selection } = props;
+  const [exporting, setExporting] = useState(false);
+  const targets = selection.isActive ? selection.images : shown;
+
+  function run(action: typeof downloadImages): void {
+    setExporting(false);
+    selection.stop();
+    void action(page, targets);
+  }
+
+  return (
+    <>
+      <Bar {...props} targets={targets} onDownload={() => run(downloadImages)} onExport={() => setExporting(true)} />
       {exporting ? (
         <Dialog title={`Export ${formatCount(targets.length, 'image')}`} onClose={() => setExporting(false)}>
           <View>

@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { EVERY_IMAGE, viewImages } from '~/lib/images/view';
 import { formatCount } from '~/lib/text/format';
+import { useSectionView } from '~/stores/section-views';
 import type { Extraction } from '~/types/extraction';
 import type { SectionProps } from '../result/section';
 import { Button } from '../ui/button';
@@ -30,7 +31,7 @@ function unreadNote({ unreadFrames }: Extraction): string | undefined {
 
 function ImageGrid({ extraction, width }: { extraction: Extraction; width: number }): ReactElement {
   const { id, images } = extraction;
-  const [view, setView] = useState(EVERY_IMAGE);
+  const [view, setView] = useSectionView(id, 'images');
   const shown = useMemo(() => viewImages(images, view), [images, view]);
   const selection = useSelection(shown);
   const { fontScale } = useWindowDimensions();

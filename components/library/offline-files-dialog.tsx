@@ -1,27 +1,20 @@
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import type { DownloadProgress } from '~/lib/downloads/jobs';
-import { settleFiles, type FileCounts } from '~/lib/library/offline-files';
+import { countFiles, settleFiles, type FileCounts } from '~/lib/library/offline-files';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { useIsOffline } from '~/platform/network';
-import { startDownloads, stopDownloads } from '~/stores/downloads';
-import type { ExtractionSummary } from '~/types/extraction';
+import { startDownloads, stopDownloads, useDownloads } from '~/stores/downloads';
+import type { Extraction } from '~/types/extraction';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
-
-export interface OfflineFilesDialogProps {
-  page: ExtractionSummary;
-  counts: FileCounts;
-  progress: DownloadProgress | undefined;
-  onClose(): void;
-}
 
 export function describeProgress({ done, total }: DownloadProgress): string {
   return `${formatNumber(done)} of ${formatNumber(total)}`;
@@ -38,7 +31,9 @@ async function stopForGood(id: string): Promise<void> {
   await settleFiles(device, id);
 }
 
-export function OfflineFilesDialog({ page, counts, progress, onClose }: OfflineFilesDialogProps): ReactElement {
+export function OfflineFilesDialog({ page, onClose }: { page: Extraction; onClose(): void }): ReactElement {
+  const progress = useDownloads((downloads) => downloads[page.id]);
+  const counts = useMemo(() => countFiles(page), [page]);
   const offline = useIsOffline();
   const failed = counts.failures.size > 0;
   return (

@@ -26,13 +26,10 @@ export interface LinkFiltersProps {
   /** Some link of the page has a check result. */
   isChecked: boolean;
   onChange(change: Partial<LinkView>): void;
-  /** The search field has the focus, so there is a moment to get ready for the first letter. */
-  onSearchFocus(): void;
 }
 
-export function LinkFilters(props: LinkFiltersProps): ReactElement {
-  const { view, selection, hasArticle, isChecked, onChange, onSearchFocus } = props;
-  const [searching, setSearching] = useState(false);
+export function LinkFilters({ view, selection, hasArticle, isChecked, onChange }: LinkFiltersProps): ReactElement {
+  const [searching, setSearching] = useState(view.search !== '');
 
   function endSearch(): void {
     setSearching(false);
@@ -56,11 +53,10 @@ export function LinkFilters(props: LinkFiltersProps): ReactElement {
           hideLabel
           icon={Search}
           placeholder="Text, address or rel"
-          autoFocus
+          autoFocus={!view.search}
           enterKeyHint="search"
           value={view.search}
           onChangeText={(search) => onChange({ search })}
-          onFocus={onSearchFocus}
           trailing={<Button label="End search" icon={X} variant="ghost" size="icon" onPress={endSearch} />}
         />
       ) : null}

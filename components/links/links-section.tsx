@@ -4,9 +4,9 @@ import Link from 'lucide-react-native/icons/link';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { catalogueOf } from '~/lib/links/catalogue';
 import { EVERY_LINK, selectLinks, type LinkView, type Side } from '~/lib/links/select';
 import { describeUnreadFrames } from '~/lib/links/summaries';
+import { useSectionView } from '~/stores/section-views';
 import type { Extraction } from '~/types/extraction';
 import type { LinkItem } from '~/types/link';
 import type { SectionProps } from '../result/section';
@@ -20,6 +20,7 @@ import { LinkDialog } from './link-dialog';
 import { LinkFilters } from './link-filters';
 import { LinkList, type LinkListRow } from './link-list';
 import { ListDialog } from './list-dialog';
+import { useCatalogue } from './use-catalogue';
 
 const SIDES = [
   { value: 'all', label: 'All' },
@@ -30,8 +31,8 @@ const SIDES = [
 function PageLinks({ extraction }: { extraction: Extraction }): ReactElement {
   const { id, links, finalUrl, articleFound, unreadFrames } = extraction;
   const list = useRef<FlashListRef<LinkListRow>>(null);
-  const [catalogue] = useState(() => catalogueOf(links));
-  const [view, setView] = useState(EVERY_LINK);
+  const catalogue = useCatalogue(links);
+  const [view, setView] = useSectionView(id, 'links');
   /** The id of the link whose dialog is open, or `list` for the whole list's. */
   const [opened, setOpened] = useState<string | null>(null);
   const selection = useMemo(() => selectLinks(links, catalogue, view), [links, catalogue, view]);
@@ -57,7 +58,6 @@ function PageLinks({ extraction }: { extraction: Extraction }): ReactElement {
         hasArticle={articleFound}
         isChecked={isChecked}
         onChange={changeView}
-        onSearchFocus={() => setTimeout(catalogue.searchTexts)}
       />
       {unreadFrames ? <Text variant="caption">{describeUnreadFrames(unreadFrames)}</Text> : null}
     </View>

@@ -9,7 +9,11 @@ import { Badge } from '../ui/badge';
 import { Text } from '../ui/text';
 import type { SectionProps } from './section';
 
-export function ResultHeader({ extraction, provisional }: SectionProps): ReactElement {
+export interface ResultHeaderProps extends SectionProps {
+  onOfflineFiles(): void;
+}
+
+export function ResultHeader({ extraction, provisional, onOfflineFiles }: ResultHeaderProps): ReactElement {
   const { title, finalUrl, fetchedAt, statusCode, partial } = extraction;
   return (
     <View className="flex-row gap-3 px-4 py-1">
@@ -27,7 +31,7 @@ export function ResultHeader({ extraction, provisional }: SectionProps): ReactEl
           {provisional ? <Badge label="Still loading" tone="primary" /> : null}
           {isSuccess(statusCode) ? null : <Badge label={`Status ${statusCode}`} tone="warning" icon={TriangleAlert} />}
           {partial ? <Badge label="Partly loaded" tone="warning" icon={TriangleAlert} /> : null}
-          {provisional ? null : <OfflineFiles extraction={extraction} />}
+          {provisional ? null : <OfflineFiles extraction={extraction} onPress={onOfflineFiles} />}
         </View>
       </View>
     </View>

@@ -1,12 +1,14 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Stage } from '~/lib/extraction/extract-page';
+import { forgetSectionViews } from '~/stores/section-views';
 import { useDueFiles } from '~/stores/use-due-files';
 import type { Extraction, Part } from '~/types/extraction';
 import { ArticleSection } from '../article/article-section';
 import { ImagesSection } from '../images/images-section';
+import { OfflineFilesDialog } from '../library/offline-files-dialog';
 import { SaveButton } from '../library/save-button';
 import { LinksSection } from '../links/links-section';
 import { ShareDialog } from '../share/share-dialog';
@@ -48,7 +50,9 @@ export interface ResultViewProps {
 
 export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
   const [section, setSection] = useState<SectionName>('Article');
-  const [sharing, setSharing] = useState(false);
+  const [dialog, setDialog] = useState<'share' | 'files' | null>(null);
+  const close = (): void => setDialog(null);
+  useEffect(() => () => forgetSectionViews(extraction.id), [extraction.id]);
   useDueFiles(extraction.id);
   const { height, fontScale } = useWindowDimensions();
   const hasHeader = height / fontScale >= LEAST_HEIGHT_FOR_HEADER;
@@ -70,13 +74,15 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
         size="icon"
         onPress={() => openOutside(extraction.finalUrl)}
       />
-      <Button label="Share" icon={Share} variant="ghost" size="icon" onPress={() => setSharing(true)} />
+      <Button label="Share" icon={Share} variant="ghost" size="icon" onPress={() => setDialog('share')} />
     </>
   );
 
   return (
     <StackScreen title={hasHeader ? undefined : extraction.title} actions={actions}>
-      {hasHeader ? <ResultHeader extraction={extraction} provisional={provisional} /> : null}
+      {hasHeader ? (
+        <ResultHeader extraction={extraction} provisional={provisional} onOfflineFiles={() => setDialog('files')} />
+      ) : null}
       <Tabs<SectionName> label="Parts of the page" choices={choices} value={section} onChange={setSection} />
       <View role="tabpanel" aria-label={section} className="flex-1 border-t border-border">
         {stage && section !== 'Article' ? (
@@ -88,7 +94,8 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
           <Body extraction={extraction} provisional={provisional} />
         )}
       </View>
-      {sharing ? <ShareDialog extractionId={extraction.id} onClose={() => setSharing(false)} /> : null}
+      {dialog === 'share' ? <ShareDialog extractionId={extraction.id} onClose={close} /> : null}
+      {dialog === 'files' ? <OfflineFilesDialog page={extraction} onClose={close} /> : null}
     </StackScreen>
   );
 }

@@ -7,6 +7,8 @@ const NUMBER_WIDTH = 12;
 const LEADING_SIGNS = /^[^\p{L}\p{N}]+/u;
 /** Sorts after any name. */
 const NAMELESS = '\uffff';
+/** Well within a frame, also on a phone. */
+const LINKS_AT_A_TIME = 200;
 
 const HOSTLESS_GROUPS: Partial<Record<CollectedLink['type'], string>> = {
   mailto: 'Email addresses',
@@ -19,6 +21,9 @@ const HOSTLESS_GROUPS: Partial<Record<CollectedLink['type'], string>> = {
  * asked for, and outlives check results, which change no address or text.
  */
 export interface Catalogue {
+  size: number;
+  /** Does a little of the work ahead of time. False once none is left. */
+  prepareSome(): boolean;
   /** Each link's text, address and `rel` words, folded. */
   searchTexts(): string[];
   /** The positions, from A to Z. */
@@ -36,6 +41,18 @@ function once<Value>(make: () => Value): () => Value {
 function sortKey({ text, href }: CollectedLink): string {
   const name = foldText(text).replace(LEADING_SIGNS, '') || NAMELESS + text + href;
   return name.replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+}
+
+/** A value for each link, which can be worked out in stretches. */
+function column(
+  links: readonly CollectedLink[],
+  valueOf: (link: CollectedLink) => string,
+): (upTo?: number) => string[] {
+  const values: string[] = [];
+  return (upTo = links.length) => {
+    for (const link of links.slice(values.length, upTo)) values.push(valueOf(link));
+    return values;
+  };
 }
 
 export function compareKeys(first = '', second = ''): number {
@@ -60,14 +77,26 @@ export function catalogueOf(links: readonly CollectedLink[]): Catalogue {
     return `${foldText(text)} ${href.toLowerCase()} ${shown === href ? '' : foldText(shown)} ${rel ?? ''}`;
   }
 
+  const searchTexts = column(links, searchText);
+  const sortKeys = column(links, sortKey);
+  const groupNames = column(
+    links,
+    (link) => siteOf(hostName(link) ?? '') || (HOSTLESS_GROUPS[link.type] ?? 'Other addresses'),
+  );
+  let prepared = 0;
+
   return {
-    searchTexts: once(() => links.map(searchText)),
+    size: links.length,
+    prepareSome() {
+      prepared += LINKS_AT_A_TIME;
+      for (const values of [searchTexts, sortKeys, groupNames]) values(prepared);
+      return prepared < links.length;
+    },
+    searchTexts,
     alphabetical: once(() => {
-      const keys = links.map(sortKey);
+      const keys = sortKeys();
       return [...keys.keys()].sort((first, second) => compareKeys(keys[first], keys[second]) || first - second);
     }),
-    groupNames: once(() =>
-      links.map((link) => siteOf(hostName(link) ?? '') || (HOSTLESS_GROUPS[link.type] ?? 'Other addresses')),
-    ),
+    groupNames,
   };
 }

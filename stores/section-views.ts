@@ -1,0 +1,23 @@
+// The filters, searches and orders of an open Result. They outlast a look at another of its sections.
+import { create } from 'zustand';
+import { EVERY_IMAGE } from '~/lib/images/view';
+import { EVERY_LINK } from '~/lib/links/select';
+
+const UNFILTERED = { images: EVERY_IMAGE, links: EVERY_LINK };
+type Views = typeof UNFILTERED;
+
+const useViews = create<Record<string, Views | undefined>>(() => ({}));
+
+export function useSectionView<Section extends keyof Views>(
+  id: string,
+  section: Section,
+): [view: Views[Section], setView: (view: Views[Section]) => void] {
+  return [
+    useViews((all) => (all[id] ?? UNFILTERED)[section]),
+    (view) => useViews.setState((all) => ({ [id]: { ...(all[id] ?? UNFILTERED), [section]: view } })),
+  ];
+}
+
+export function forgetSectionViews(id: string): void {
+  useViews.setState(({ [id]: _closed, ...others }) => others, true);
+}
