@@ -1,7 +1,8 @@
 import { articlePage } from '../factories/page';
 import { openApp } from '../support/app';
 import { leaveApp, returnToApp, share } from '../support/app-life';
-import { closedAddress, startSite } from '../support/site';
+import { closedAddress, heldRoute, startSite } from '../support/site';
+import { eventually } from '../support/until';
 
 let app, site;
 beforeEach(async () => {
@@ -23,20 +24,14 @@ async function add(...lines) {
   await app.button('Queue options').waitFor();
 }
 
-/** A page that answers only after `release`. */
-function heldPage() {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  site.routes['/held'] = () => released.then(() => articlePage());
-  return { url: site.at('/held'), release };
-}
-
 test('check 6: three addresses are done and an unreachable one fails, until Retry queues it again', async () => {
   const unreachable = await closedAddress();
   await add(site.at('/one'), site.at('/two'), unreachable, site.at('/three'));
   await app.button('Start').click();
   await app.text('3 of 4 done · 1 failed').waitFor();
-  expect(await app.button(/ Done/).count()).toBe(3);
+  // A job that is retried before the run has ended is taken up by it.
+  await app.button('Start').waitFor();
+  await eventually(async () => expect(await app.button(/ Done/).count()).toBe(3));
   expect(await row(unreachable, 'Failed').innerText()).toContain('refused the connection');
 
   await row(unreachable, 'Failed').click();
@@ -69,7 +64,8 @@ test('a messy list is added, and what was refused or did not fit is said and kep
 });
 
 test('a run can be cancelled, pauses in the background, lets Extract work and saves its results', async () => {
-  const { url, release } = heldPage();
+  const url = site.at('/held');
+  const { release } = (site.routes['/held'] = heldRoute(articlePage()));
   await add(url);
   await app.page.getByRole('switch', { name: 'Auto-save results to Library' }).click();
   await app.button('Start').click();
@@ -86,7 +82,7 @@ test('a run can be cancelled, pauses in the background, lets Extract work and sa
 
   await app.openTab('Extract');
   await app.extract(site.at('/one'));
-  await app.button('Back').click();
+  await app.back();
   await app.openTab('Batch');
   release();
   await row(url, 'Done Saved').waitFor();
@@ -116,7 +112,7 @@ test('Extract now opens the shared page’s Result', async () => {
   await share(app, site.at('/orchard'));
   await app.button('Extract now').click();
   await app.page.getByRole('heading', { name: 'Notes from the orchard' }).first().waitFor();
-  await app.button('Back').click();
+  await app.back();
   await app.field('Web address').waitFor();
   expect(await app.page.getByRole('dialog').count()).toBe(0);
 });

@@ -6,7 +6,7 @@ import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { filesUnder } from '../support/files-under';
 import { png, startSite } from '../support/site';
-import { until } from '../support/until';
+import { eventually, until } from '../support/until';
 
 const PICTURES = `
   <figure><img src="/pear-1200x800.png" alt="A ripe pear"><figcaption>Picked in October.</figcaption></figure>
@@ -24,13 +24,11 @@ afterAll(() => Promise.all([app.close(), site.close()]));
 afterEach(() => expect(app.pageErrors).toEqual([]));
 
 const tiles = () => app.page.getByTestId('image-tile').filter({ visible: true });
-const checkbox = (name) => app.page.getByRole('checkbox', { name });
 const itemFiles = () => filesUnder(join(app.dataFolder, 'files/items'));
 const drawnWidths = (locator) => locator.locator('img').evaluateAll((all) => all.map((image) => image.naturalWidth));
 
 async function openImages(path = '/story') {
-  await app.page.goto('about:blank');
-  await app.page.goto(app.host.appUrl);
+  await app.restart();
   await app.extract(site.at(path));
   await app.openTab('Images');
   await tiles().first().waitFor();
@@ -45,9 +43,7 @@ async function expectTiles(...names) {
         .sort(([a], [b]) => a.top - b.top || a.left - b.left)
         .map(([, name]) => name),
     );
-  const deadline = Date.now() + 30_000;
-  await until(async () => String(await read()) === String(names) || Date.now() > deadline);
-  expect(await read()).toEqual(names);
+  await eventually(async () => expect(await read()).toEqual(names));
 }
 
 async function sharedFile(button) {
@@ -65,19 +61,19 @@ test('check 4: an image shows its size and alt text, Download saves it, and the 
   for (const fact of ['1200×800', 'A ripe pear', 'Picked in October.', /^PNG$/]) await app.text(fact).waitFor();
   await expectAccessible();
   await app.button('Copy Address').click();
-  await app.text('Address copied').waitFor();
+  await app.toast('Address copied');
   expect(await app.clipboard()).toBe(site.at('/pear-1200x800.png'));
 
   await app.button('Download').dblclick();
   await app.button('Downloaded').waitFor();
   expect(itemFiles().map((path) => readFileSync(join(app.dataFolder, 'files/items', path)))).toEqual([png(1200, 800)]);
-  await app.button('Back').click();
+  await app.back();
   await app.text('1 asset').waitFor();
 
   await app.button(/The keepers/).click();
   await app.button('Download').click();
   await app.button('Downloaded').waitFor();
-  await app.button('Back').click();
+  await app.back();
   await app.text('2 assets').waitFor();
 });
 
@@ -90,22 +86,23 @@ test('the grid lists everything, draws small variants as the page would, and fil
     '300×200, The keepers',
   ];
   await expectTiles(pear, wall, rule, keepers);
-  await until(async () => (await drawnWidths(tiles())).filter(Boolean).length === 4);
-  expect((await drawnWidths(tiles())).sort((a, b) => a - b)).toEqual([300, 400, 600, 1200]);
+  await eventually(async () =>
+    expect((await drawnWidths(tiles())).sort((a, b) => a - b)).toEqual([300, 400, 600, 1200]),
+  );
   await expectAccessible();
 
-  await checkbox('Hide tiny 1').click();
+  await app.checkbox('Hide tiny 1').click();
   await app.button('Sort: Page order').click();
   await app.radio('Largest first').click();
   await expectTiles(wall, pear, keepers);
-  await checkbox('Missing alt 1').click();
+  await app.checkbox('Missing alt 1').click();
   await expectTiles(wall);
   await app.text('1 of 4').waitFor();
 });
 
 test('the detail swipes through what the grid shows, and a zoomed picture is dragged instead', async () => {
   await openImages();
-  await checkbox('Hide tiny 1').click();
+  await app.checkbox('Hide tiny 1').click();
   await app.button(/A ripe pear/).click();
   await app.text('Image 1 of 3').waitFor();
   const swipe = async () => {
@@ -133,8 +130,8 @@ test('the detail swipes through what the grid shows, and a zoomed picture is dra
 test('a selection is shared as ZIP, and the list as CSV', async () => {
   await openImages();
   await app.button('Select').click();
-  await checkbox(/A ripe pear/).click();
-  await checkbox(/no alt/).click();
+  await app.checkbox(/A ripe pear/).click();
+  await app.checkbox(/no alt/).click();
   await app.button('Export').click();
   const zip = await sharedFile('The files, as ZIP');
   expect(zip.name).toBe('Notes from the orchard images.zip');
@@ -176,7 +173,7 @@ test('a saved page draws its pictures with no request, and its SVG runs no scrip
   await app.button('Save to Library').click();
   await app.text('1 image not downloaded').waitFor();
   // Its query waits its turn behind the last write of the save.
-  await app.button('Back').click();
+  await app.back();
   await app.openTab('Library');
   await app
     .button(/A page to keep.* assets/)

@@ -5,6 +5,7 @@ import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { databaseHolds, filesIn, STYLESHEET } from '../support/library';
 import { png, startSite } from '../support/site';
+import { eventually } from '../support/until';
 
 const EMPTY = 'No saved pages yet. Extract a page and tap Save.';
 const ORCHARD = 'Notes from the orchard';
@@ -37,7 +38,7 @@ async function save(address, assets) {
   await app.extract(address);
   await app.button('Save to Library').click();
   await app.text(assets).waitFor();
-  await app.button('Back').click();
+  await app.back();
 }
 
 async function openLibrary() {
@@ -46,6 +47,8 @@ async function openLibrary() {
 }
 
 async function swipe(title) {
+  // Waits until the list has placed it.
+  await row(title).hover();
   const { x, y, width } = await row(title).boundingBox();
   await app.page.mouse.move(x + width - 70, y + 30);
   await app.page.mouse.down();
@@ -91,7 +94,7 @@ test('check 7: a saved item opens offline with every section and its pictures, a
   await lookAtEverySection();
 
   // The same holds with a network.
-  await app.page.goto(app.host.appUrl);
+  await app.restart();
   await openLibrary();
   await row(ORCHARD).click();
   await lookAtEverySection();
@@ -107,7 +110,7 @@ test('check 8: a word of one article lists exactly that item', async () => {
   await app.field('Search the library').fill('barnacles');
   await app.text('1 page').waitFor();
   await row(TIDES).waitFor();
-  expect(await row(ORCHARD).count()).toBe(0);
+  await gone(row(ORCHARD));
   await expectAccessible();
 
   await app.button(/^Domain/).click();
@@ -115,7 +118,7 @@ test('check 8: a word of one article lists exactly that item', async () => {
   await app.text('No pages match').waitFor();
   await app.button('Clear search').click();
   await row(ORCHARD).waitFor();
-  expect(await row(TIDES).count()).toBe(0);
+  await gone(row(TIDES));
 });
 
 test('check 12: swiping and deleting removes the item and its files, and shows the empty state', async () => {
@@ -126,12 +129,12 @@ test('check 12: swiping and deleting removes the item and its files, and shows t
   await swipe(ORCHARD);
   await app.button('Delete').click();
   await app.text(EMPTY).waitFor();
-  await gone(app.text('Page deleted'));
-  while (downloads().length || databaseHolds(app.dataFolder, 'south slope')) await app.page.waitForTimeout(100);
+  await app.toast('Page deleted');
+  await eventually(() => expect([downloads(), databaseHolds(app.dataFolder, 'south slope')]).toEqual([[], false]));
   await app.page.reload();
   await app.openTab('Library');
   await app.text(EMPTY).waitFor();
-  expect(filesIn(app.dataFolder)).toEqual([]);
+  await eventually(() => expect(filesIn(app.dataFolder)).toEqual([]));
 });
 
 test('without swiping, an item is tagged, found by its tag, deleted, brought back, and deleted across a restart', async () => {
@@ -146,14 +149,16 @@ test('without swiping, an item is tagged, found by its tag, deleted, brought bac
   await app.button('Close').click();
   await app.text('These tags are not saved yet.').waitFor();
   await app.button('Save tags').click();
+  await gone(app.button('Save tags'));
+  await app.text('pomology, to read').waitFor();
   await app.field('Search the library').fill('zzz');
   await app.text('No pages match').waitFor();
   await app.field('Search the library').fill('POMOLOGY');
   await app.text('pomology, to read').waitFor();
 
-  // The time for Undo must not run out on a slow machine.
+  // The time for Undo, and its toast's, must not run out on a slow machine.
   await app.page.evaluate(`const wait = setTimeout;
-    void (setTimeout = (work, ms, ...rest) => wait(work, ms === 5000 ? 600000 : ms, ...rest))`);
+    void (setTimeout = (work, ms, ...rest) => wait(work, ms >= 5000 ? 600000 : ms, ...rest))`);
   await choose('Delete');
   await app.text('Undo').click();
   await app.text('2 assets').waitFor();
@@ -164,7 +169,7 @@ test('without swiping, an item is tagged, found by its tag, deleted, brought bac
   await app.page.reload();
   await app.openTab('Library');
   await app.text(EMPTY).waitFor();
-  expect(downloads()).toEqual([]);
+  await eventually(() => expect(downloads()).toEqual([]));
 });
 
 test('a file that fails is marked, with its reason, and can be retried', async () => {
@@ -201,12 +206,12 @@ test('Download in the source viewer keeps a linked file with its page, and hands
   await app.button(/Inline style/).click();
   const [inline] = await Promise.all([app.page.waitForEvent('download'), app.button('Download').click()]);
   expect(inline.suggestedFilename()).toBe('Inline style.css');
-  await app.button('Back').click();
+  await app.back();
 
   await app.button(/site\.css/).click();
   await app.button('Download').click();
   await app.text(/KB · Downloaded/).waitFor();
-  await app.button('Back').click();
+  await app.back();
   await app.text('1 asset').waitFor();
   expect(downloads()).toEqual([expect.stringMatching(/\/site\.css$/)]);
 });

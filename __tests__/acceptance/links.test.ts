@@ -3,8 +3,7 @@ import { articlePage, htmlPage } from '../factories/page';
 import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { startSite } from '../support/site';
-
-jest.setTimeout(120_000);
+import { eventually } from '../support/until';
 
 let app;
 let site;
@@ -26,11 +25,9 @@ afterAll(() => Promise.all([app.close(), site.close()]));
 afterEach(() => expect(app.pageErrors).toEqual([]));
 
 const rows = () => app.page.getByTestId('link-row').filter({ visible: true });
-const chip = (name) => app.page.getByRole('checkbox', { name });
 
 async function openLinks(path = '/story') {
-  await app.page.goto('about:blank');
-  await app.page.goto(app.host.appUrl);
+  await app.restart();
   await app.extract(site.at(path));
   await app.openTab('Links');
   await rows().first().waitFor();
@@ -39,11 +36,8 @@ async function openLinks(path = '/story') {
 /** Recycled rows are in no order in the document, so the names are compared sorted. */
 async function expectRows(...names) {
   await app.text(new RegExp(`^${names.length} links?$`)).waitFor();
-  await rows().nth(names.length).waitFor({ state: 'detached' });
-  await rows()
-    .nth(names.length - 1)
-    .waitFor();
-  expect((await rows().allInnerTexts()).map((text) => text.split('\n')[0]).sort()).toEqual(names.sort());
+  const read = async () => (await rows().allInnerTexts()).map((text) => text.split('\n')[0]);
+  await eventually(async () => expect((await read()).sort()).toEqual(names.sort()));
 }
 
 async function onList(action) {
@@ -63,12 +57,12 @@ test('check 5: choosing Internal lists only same-host links', async () => {
 
 test('the filtered list is copied, shared and queued', async () => {
   await openLinks();
-  await chip('In article').click();
+  await app.checkbox('In article').click();
   await app.button('Search links').click();
   await app.field('Search links').fill('HTTP');
   await expectRows('rootstock', 'the weights');
   await onList('Copy all');
-  await app.text('2 addresses copied').waitFor();
+  await app.toast('2 addresses copied');
   expect(await app.clipboard()).toBe(`${site.elsewhere('/seeds')}\n${site.at('/gone.pdf')}`);
   const [download] = await Promise.all([app.page.waitForEvent('download'), onList('Share as CSV')]);
   expect(
@@ -77,12 +71,13 @@ test('the filtered list is copied, shared and queued', async () => {
       .split('\n'),
   ).toHaveLength(3);
   await onList('Add to Batch');
-  await app.text('Added 2 addresses.').waitFor();
+  await app.toast('Added 2 addresses.');
 });
 
 test('a script can only be copied, and a page can be extracted', async () => {
   await openLinks();
   await app.button(/^print/).click();
+  await app.button('Close').waitFor();
   expect(await app.page.getByRole('dialog').getByRole('button').allInnerTexts()).toEqual([
     '',
     'Copy address',
@@ -98,17 +93,16 @@ test('links are checked only when asked, and the results stay with the item', as
   await openLinks();
   expect(site.requests.filter(({ path }) => path === '/gone.pdf')).toEqual([]);
   await onList('Check links');
-  await app.text('1 broken link').waitFor();
-  await app.page.goto('about:blank');
-  await app.page.goto(app.host.appUrl);
+  await app.toast('1 broken link');
+  await app.restart();
   await app
     .button(/Notes from the orchard/)
     .first()
     .click();
   await app.openTab('Links');
-  await chip('Broken 1').click();
+  await app.checkbox('Broken 1').click();
   await expectRows('the weights');
-  await chip('Could not check 1').click();
+  await app.checkbox('Could not check 1').click();
   await expectRows('Archive');
 });
 

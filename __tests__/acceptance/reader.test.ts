@@ -1,9 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { numberedParagraphs, richPage, signInPage, storyPage } from '../factories/reader-pages';
 import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
-import { startSite } from '../support/site';
+import { heldRoute, startSite } from '../support/site';
+import { eventually, until } from '../support/until';
 
 let app;
 let site;
@@ -11,7 +11,7 @@ beforeAll(async () => {
   site = await startSite({ '/': richPage(), '/sign-in': signInPage(), '/long': articlePage(numberedParagraphs(400)) });
   app = await openApp();
 });
-afterEach(() => app.button('Back').click());
+beforeEach(() => app.restart());
 afterAll(async () => {
   await app.close();
   await site.close();
@@ -24,18 +24,16 @@ const link = (name) => reader().getByRole('link', { name, exact: true });
 async function copied() {
   await app.page.evaluate('navigator.clipboard.writeText("")');
   await app.button('Copy').click();
-  await app.page.waitForFunction('navigator.clipboard.readText()');
+  await until(app.clipboard);
   return app.clipboard();
 }
 
 /** Resolves once the text stands this near to the top of the reader. */
-async function nearTop(text, points = 60) {
-  for (let tries = 0; tries < 300; tries++) {
+function nearTop(text, points = 60) {
+  return eventually(async () => {
     const [frame, passage] = [await reader().boundingBox(), await reader().getByText(text).boundingBox()];
-    if (passage && Math.abs(passage.y - frame.y) < points) return;
-    await sleep(100);
-  }
-  throw new Error(`${text} never came to the top.`);
+    expect(Math.abs(passage.y - frame.y)).toBeLessThan(points);
+  });
 }
 
 async function jumpTo(heading) {
@@ -51,7 +49,7 @@ test('check 3: Markdown is copied with its headings, and a toast confirms it', a
   expect(await copied()).toMatch(/^Notes from the orchard\n\nThe orchard/);
   await app.radio('Markdown').click();
   const markdown = await copied();
-  await app.text('Markdown copied').waitFor();
+  await app.toast('Markdown copied');
   expect(markdown.match(/^#+ .*/gm).slice(0, 3)).toEqual([
     '# Notes from the orchard',
     '## Counting the crop',
@@ -72,7 +70,7 @@ test('Markdown shows formatted, with footnotes, pictures and tables, and then as
     .text(/900\s?×\s?500/)
     .first()
     .waitFor();
-  await app.button('Back').click();
+  await app.back();
   await reader().getByRole('cell', { name: 'Jargonelle' }).waitFor();
   expect(await seriousFaults(app.page)).toEqual([]);
 
@@ -89,7 +87,7 @@ test('the whole page is a tap away, and is what shows when there is no article',
   await app.button('Back to the article').click();
   expect(await copied()).not.toContain('All rights reserved.');
 
-  await app.button('Back').click();
+  await app.back();
   await app.extract(site.at('/sign-in'));
   await app.text('No main article found').waitFor();
   await reader().getByText('Forgotten your password?').waitFor();
@@ -113,11 +111,9 @@ test('a long article is drawn only in part, and the place is kept in each form a
 });
 
 test('the final result keeps the reader’s place, and is what sharing meanwhile gets', async () => {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
   const late = `<p>A late paragraph arrived. ${PARAGRAPHS.join(' ')}</p>`.repeat(5);
   const script = `document.querySelector('h1').insertAdjacentHTML('afterend', ${JSON.stringify(late)})`;
-  site.routes['/late.js'] = () => released.then(() => ({ type: 'text/javascript', body: script }));
+  const { release } = (site.routes['/late.js'] = heldRoute({ type: 'text/javascript', body: script }));
   site.routes['/slow'] = articlePage(numberedParagraphs(100), { head: '<script async src="/late.js"></script>' });
 
   await app.submit(site.at('/slow'));
@@ -147,7 +143,7 @@ test('an article that is split over pages says so, and adding the rest can be ca
   await app.button('Cancel').click();
   site.routes['/story/3'] = storyPage(3);
   await app.button('Add the rest').click();
-  await app.text(/^1 page added$/).waitFor();
+  await app.toast('1 page added');
+  await app.text(/has more pages|Fetching the next/).waitFor({ state: 'hidden' });
   expect((await copied()).match(/Part \d/g)).toEqual(['Part 1', 'Part 2', 'Part 3']);
-  expect(await app.button('Add the rest').count()).toBe(0);
 });

@@ -1,8 +1,10 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { openApp } from '../support/app';
+import { filesUnder } from '../support/files-under';
 import { startSite } from '../support/site';
+import { eventually } from '../support/until';
 
 let app, site;
 beforeEach(async () => {
@@ -19,18 +21,15 @@ afterEach(async () => {
 const toggle = (name) => app.page.getByRole('switch', { name });
 const groundOf = (locator) =>
   locator.evaluate((element) => element.ownerDocument.defaultView.getComputedStyle(element).backgroundColor);
-const storedFiles = () =>
-  readdirSync(app.dataFolder, { recursive: true })
-    .map((name) => join(app.dataFolder, name))
-    .filter((path) => statSync(path).isFile());
+const storedFiles = () => filesUnder(app.dataFolder).map((name) => join(app.dataFolder, name));
 const pictures = () => storedFiles().filter((path) => path.endsWith('.png'));
 
-async function savePicturedPage() {
+async function savePicturedPage(assets = '1 asset') {
   await app.openTab('Extract');
   await app.extract(site.at('/pictured'));
   await app.button(/^Save/).click();
-  await app.button(/^Saved/).waitFor();
-  await app.button('Back').click();
+  await app.text(assets).waitFor();
+  await app.back();
   await app.openTab('Settings');
 }
 
@@ -39,20 +38,22 @@ test('every setting survives a restart, and is in effect', async () => {
   await toggle('Download images when saving').click();
   await app.page.getByRole('slider').click({ position: { x: 2, y: 22 } });
   await app.text('10 s').waitFor();
-  await savePicturedPage();
+  await savePicturedPage('0 assets');
   await app.page.reload();
 
   for (const choice of ['Dark', 'Blue', 'Moss', 'Markdown']) expect(await app.radio(choice).isChecked()).toBe(true);
   expect(await toggle('Download images when saving').isChecked()).toBe(false);
   expect(pictures()).toEqual([]);
-  expect(await app.page.locator('link[rel~=icon]').getAttribute('href')).toContain('14532d');
-  expect(await groundOf(app.page.locator('html'))).toBe('rgb(9, 9, 11)');
+  await eventually(async () =>
+    expect(await app.page.locator('link[rel~=icon]').getAttribute('href')).toContain('14532d'),
+  );
+  await eventually(async () => expect(await groundOf(app.page.locator('html'))).toBe('rgb(9, 9, 11)'));
 
   await app.openTab('Extract');
   expect(await groundOf(app.button('Extract'))).toBe('rgb(107, 171, 250)');
   await app.extract(site.at('/'));
   expect(await app.radio('Markdown').isChecked()).toBe(true);
-  await app.button('Back').click();
+  await app.back();
   await app.submit(site.at('/hanging'));
   await app.text('more than 10 seconds').waitFor();
 });
@@ -61,7 +62,7 @@ test('System follows the device’s theme', async () => {
   await app.page.emulateMedia({ colorScheme: 'dark' });
   await app.page.waitForFunction('document.documentElement.style.colorScheme === "dark"');
   await app.radio('Light').click();
-  expect(await groundOf(app.page.locator('html'))).toBe('rgb(255, 255, 255)');
+  await eventually(async () => expect(await groundOf(app.page.locator('html'))).toBe('rgb(255, 255, 255)'));
 });
 
 test('the desktop host says that it has no biometrics', async () => {
@@ -77,7 +78,7 @@ test('clearing downloaded files shows what they use, warns, and keeps the page',
   await app.text('can’t be downloaded again').waitFor();
   await app.button('Clear files').click();
   await app.text('No storage used').waitFor();
-  expect(pictures()).toEqual([]);
+  await eventually(() => expect(pictures()).toEqual([]));
   await app.openTab('Extract');
   await app.button(/Quince harvest.*Saved/).waitFor();
 });
@@ -97,7 +98,7 @@ test('Delete all data asks, stops the batch and leaves nothing on the device', a
   expect(pictures()).toHaveLength(1);
   await app.button('Delete all data').click();
   await app.button('Delete everything').click();
-  await app.text('All data deleted').waitFor();
+  await app.toast('All data deleted');
 
   expect(await app.radio('System').isChecked()).toBe(true);
   expect(storedFiles().filter((path) => /quince|hanging|IHDR/i.test(readFileSync(path, 'latin1')))).toEqual([]);

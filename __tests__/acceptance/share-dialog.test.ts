@@ -16,6 +16,8 @@ beforeAll(async () => {
   app = await openApp();
   await app.extract(site.at('/'));
 });
+// An earlier test's toast must not stand in for a later one's.
+beforeEach(() => app.page.reload());
 afterAll(async () => {
   await app.close();
   await site.close();
@@ -64,5 +66,5 @@ test('the article is shared as text, as Markdown, and as Markdown with its pictu
   await app.page.getByRole('switch', { name: 'Include pictures' }).click();
   const entries = unzipSync(readFileSync((await sharedBy('Share .zip')).path));
   expect(Object.keys(entries)).toEqual(['Notes from the orchard.md', 'images/wall-900x500.png']);
-  await app.text('1 picture could not be included.').first().waitFor();
+  await app.toast('1 picture could not be included.');
 });

@@ -6,6 +6,8 @@ import { startHost } from '~/desktop/host/server';
 import { launchChromium } from '~/desktop/services/chromium';
 import type { Biometrics } from '~/types/biometrics';
 import { loopbackOnly, type MappedHosts } from './network';
+import { recordToasts } from './toasts';
+import { PATIENCE_MS } from './until';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
@@ -28,9 +30,10 @@ export async function openApp(options: AppOptions = {}) {
   const browser = await launchChromium(network.chromiumFlags);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await browser.newPage({ viewport, colorScheme, permissions, deviceScaleFactor: 2 });
-  page.setDefaultTimeout(45_000);
+  page.setDefaultTimeout(PATIENCE_MS);
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.message));
+  const toast = await recordToasts(page);
   await beforeLoad?.(page, dataFolder);
   await page.goto(host.appUrl);
   // Once it has kept the secret, the app can be reloaded.
@@ -44,8 +47,10 @@ export async function openApp(options: AppOptions = {}) {
     host,
     dataFolder,
     pageErrors,
+    toast,
     button: byRole('button'),
     radio: byRole('radio'),
+    checkbox: byRole('checkbox'),
     field: byRole('textbox'),
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
     /** Opens one of the four tabs, or a section of a Result. */
@@ -59,6 +64,17 @@ export async function openApp(options: AppOptions = {}) {
     async extract(address: string) {
       await app.submit(address);
       await byRole('tab')(/^Links \d/).waitFor();
+    },
+    /** Goes back a screen. The browser does so in its own time, and a reload before then would undo it. */
+    async back() {
+      const from = page.url();
+      await app.button('Back').click();
+      await page.waitForURL(({ href }) => href !== from, { waitUntil: 'commit' });
+    },
+    /** Starts the app anew, on its first screen. */
+    async restart() {
+      await page.goto('about:blank');
+      await page.goto(host.appUrl);
     },
     /** What the browser says of the network. Playwright's own switch would also cut the line to the host. */
     setOffline: (offline: boolean) =>

@@ -1,8 +1,9 @@
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listLibrary } from '~/lib/library/list';
 import { saveToLibrary } from '~/lib/library/save';
 import { storeExtraction } from './device';
+import { filesUnder } from './files-under';
 
 export const rowsOf = (device, statement, parameters = []) => device.db.read((sql) => sql.query(statement, parameters));
 
@@ -19,11 +20,7 @@ export async function titlesFound(device, search = '', view = {}) {
 }
 
 /** The paths of all the files in a data folder's files folder. */
-export function filesIn(dataFolder) {
-  const root = join(dataFolder, 'files');
-  const paths = existsSync(root) ? readdirSync(root, { recursive: true }) : [];
-  return paths.filter((path) => statSync(join(root, path)).isFile()).sort();
-}
+export const filesIn = (dataFolder) => filesUnder(join(dataFolder, 'files'));
 
 /** The paths that an extraction's rows point to. */
 export function pathsOf({ faviconPath, images, sources }) {

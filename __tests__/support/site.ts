@@ -92,6 +92,13 @@ export async function closedAddress() {
   return site.at('/');
 }
 
+/** A route that answers only after `release`. */
+export function heldRoute(reply: string | Reply) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  return Object.assign(() => released.then(() => reply), { release });
+}
+
 /** A route that honours Range, and counts in `bytesSent` what it has served. */
 export function rangedFile(bytes: Buffer) {
   function route(request: IncomingMessage) {
