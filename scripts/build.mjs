@@ -1,10 +1,10 @@
 // Bundles the scripts that run in a page, then the desktop programs that carry them. Usage: build.mjs [collector]
-import { mkdirSync, readFileSync, renameSync, writeFileSync, existsSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
+const SETTINGS = ['scripts/build.mjs', 'tsconfig.json', 'package-lock.json'];
 
 /** Several commands may build at once, so a file is replaced whole, and only if it changed. */
 function publish(path, text) {
@@ -14,13 +14,33 @@ function publish(path, text) {
   renameSync(`${path}.${process.pid}`, path);
 }
 
-async function bundle(options) {
-  const { outputFiles } = await build({ absWorkingDir: root, bundle: true, write: false, ...options });
-  for (const { path, text } of outputFiles) publish(path, text);
-  return outputFiles.map(({ text }) => text);
+/** Whether the files that `record` lists are all as they were when it was written. */
+function isCurrent(record) {
+  const files = existsSync(record) && Object.entries(JSON.parse(readFileSync(record, 'utf8')));
+  return files && files.every(([path, changedAt]) => changeTime(path) === changedAt);
 }
 
-const [watcher, collector] = await bundle({
+function changeTime(path) {
+  return statSync(join(root, path), { throwIfNoEntry: false })?.ctimeMs;
+}
+
+/** Runs esbuild, unless nothing that it read or wrote last time has changed. The command builds at every run. */
+async function bundle(options) {
+  const record = join(root, options.outdir, 'built-from.json');
+  if (isCurrent(record)) return;
+  const startedAt = Date.now();
+  const { build } = await import('esbuild');
+  const built = await build({ absWorkingDir: root, bundle: true, write: false, metafile: true, ...options });
+  for (const { path, text } of built.outputFiles) publish(path, text);
+
+  const sources = [...SETTINGS, ...Object.keys(built.metafile.inputs)].map((path) => [path, changeTime(path)]);
+  // What was saved during this build may not be in it.
+  if (sources.some(([, changedAt]) => changedAt > startedAt)) return;
+  const outputs = Object.keys(built.metafile.outputs).map((path) => [path, changeTime(path)]);
+  publish(record, JSON.stringify(Object.fromEntries([...sources, ...outputs])));
+}
+
+await bundle({
   entryPoints: { watcher: 'collector/watcher/index.ts', collector: 'collector/index.ts' },
   outdir: 'collector/dist',
   format: 'iife',
@@ -30,6 +50,9 @@ const [watcher, collector] = await bundle({
   // Old pages keep a variable of their own in `URL`. Both engines have the same constructor under this name.
   define: { URL: 'webkitURL' },
 });
+const [watcher, collector] = ['watcher', 'collector'].map((name) =>
+  readFileSync(join(root, `collector/dist/${name}.js`), 'utf8'),
+);
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
 
 if (process.argv[2] !== 'collector') {
