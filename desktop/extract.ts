@@ -10,24 +10,28 @@ import { extractPage } from '~/lib/extraction/extract-page';
 import { fillDetails } from '~/lib/extraction/fill-details';
 import { formatCount } from '~/lib/text/format';
 import type { Extraction } from '~/types/extraction';
+import type { Browser } from '~/types/platform';
 import { readCommandLine, USAGE, type CommandLine } from './command-line';
 import { imageDownloader, type ImageDownloader } from './download-images';
 import { createDesktopBrowser } from './services/browser';
 
-const CONCURRENT_PAGES = 2;
+const CONCURRENT_VIEWS = 2;
+/** A page's details and downloads need no view, so the next pages load meanwhile. */
+const CONCURRENT_JOBS = 2 * CONCURRENT_VIEWS;
 
 type Outcome = Extraction | { requestedUrl: string; error: string };
 
-const browser = createDesktopBrowser();
-const pageSlots = pLimit(CONCURRENT_PAGES);
+interface Run extends CommandLine {
+  browser: Browser;
+  download?: ImageDownloader;
+}
 
-async function extractOne(
-  address: string,
-  { timeoutSec, format }: CommandLine,
-  download?: ImageDownloader,
-): Promise<Outcome> {
+const viewSlots = pLimit(CONCURRENT_VIEWS);
+const jobSlots = pLimit(CONCURRENT_JOBS);
+
+async function extractOne(address: string, { browser, timeoutSec, format, download }: Run): Promise<Outcome> {
   try {
-    const result = await extractPage(browser, address, { timeoutSec });
+    const result = await viewSlots(extractPage, browser, address, { timeoutSec });
     let { extraction } = result;
     const edits = bufferEdits((edit) => void (extraction = applyEdit(extraction, edit)));
     if (format === 'json' || download) await fillDetails(browser.fetch, result, { onEdit: edits.add });
@@ -55,15 +59,15 @@ function report(outcome: Outcome, { downloadFolder }: CommandLine): string {
   return `done, ${saved} of ${formatCount(outcome.images.length, 'image')} downloaded`;
 }
 
-async function run(commandLine: CommandLine, download?: ImageDownloader): Promise<void> {
-  const total = commandLine.addresses.length;
-  const outcomes = commandLine.addresses.map((address) => pageSlots(extractOne, address, commandLine, download));
+async function extractAll(run: Run): Promise<void> {
+  const total = run.addresses.length;
+  const outcomes = run.addresses.map((address) => jobSlots(extractOne, address, run));
   // Each is dropped once printed, so that a long list doesn't hold every page in memory.
   for (let next = outcomes.shift(); next; next = outcomes.shift()) {
     const outcome = await next;
-    print(outcome, commandLine);
+    print(outcome, run);
     if ('error' in outcome) process.exitCode = 1;
-    console.error(`[${total - outcomes.length}/${total}] ${outcome.requestedUrl}: ${report(outcome, commandLine)}`);
+    console.error(`[${total - outcomes.length}/${total}] ${outcome.requestedUrl}: ${report(outcome, run)}`);
   }
 }
 
@@ -71,10 +75,11 @@ function main(): Promise<void> | undefined {
   try {
     const commandLine = readCommandLine(process.argv.slice(2));
     if (!commandLine) return void console.log(USAGE);
-    const { downloadFolder, timeoutSec } = commandLine;
+    const { addresses, downloadFolder, timeoutSec } = commandLine;
+    const browser = createDesktopBrowser({}, addresses.length);
     const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
     const download = downloadFolder ? imageDownloader(browser, downloadFolder, stallMs) : undefined;
-    return run(commandLine, download).finally(browser.close);
+    return extractAll({ ...commandLine, browser, download }).finally(browser.close);
   } catch (error) {
     console.error(`${messageOf(error)}\n\n${USAGE}`);
     process.exitCode = 2;

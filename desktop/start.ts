@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import open from 'open';
 import { messageOf } from '~/lib/errors';
 import { startHost } from './host/server';
-import { ensureChromium } from './services/chromium';
+import { ensureChromium } from './chromium/find';
 
 async function main(): Promise<void> {
   ensureChromium();

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Browser as Chromium } from 'playwright-core';
 import scripts from '~/collector/dist/scripts.json';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
 import type { Browser } from '~/types/platform';
-import { launchChromium } from './chromium';
+import { startEngine, type BlankPage, type Engine } from '../chromium/engine';
 import { printPdf } from './print';
-import { openWebView, phoneUserAgent } from './web-views';
+import { blankViews, openWebView, phoneUserAgent } from './web-views';
 
 /** Where requests go. Tests use it to keep everything on loopback. */
 export interface NetworkOptions {
@@ -18,24 +17,31 @@ export interface DesktopBrowser extends Browser {
   close(): Promise<void>;
 }
 
-/** Chromium starts when it is first needed, and again if it has died. */
-export function createDesktopBrowser(network: NetworkOptions = {}): DesktopBrowser {
-  let running: Promise<Chromium> | undefined;
+interface Running {
+  engine: Engine;
+  takeView(): Promise<BlankPage>;
+}
 
-  function chromium(): Promise<Chromium> {
-    running ??= launchChromium(network.chromiumFlags).then((browser) =>
-      browser.on('disconnected', () => (running = undefined)),
-    );
-    return running;
+/** Chromium starts when it is first needed, and again if it has died. No more than `expectedViews` are made ahead. */
+export function createDesktopBrowser(network: NetworkOptions = {}, expectedViews = Infinity): DesktopBrowser {
+  let running: Promise<Running> | undefined;
+
+  async function start(): Promise<Running> {
+    const engine = await startEngine(network.chromiumFlags);
+    void engine.ended.then(() => (running = undefined));
+    return { engine, takeView: blankViews(engine, expectedViews) };
   }
+
+  const chromium = (): Promise<Running> => (running ??= start());
+  const blankView = async (): Promise<BlankPage> => (await chromium()).takeView();
 
   return {
     scripts,
-    openWebView: (options, onEvent) => openWebView(chromium(), options, onEvent),
-    userAgent: async () => phoneUserAgent(await chromium()),
+    openWebView: (options, onEvent) => openWebView(blankView(), options, onEvent),
+    userAgent: async () => phoneUserAgent((await chromium()).engine),
     fetch: adaptFetch(network.fetch ?? fetch),
     randomId: randomUUID,
-    printPdf: async (html) => printPdf(await chromium(), html),
-    close: async () => (await running?.catch(() => undefined))?.close(),
+    printPdf: async (html) => printPdf((await chromium()).engine, html),
+    close: async () => (await running?.catch(() => undefined))?.engine.close(),
   };
 }

@@ -1,108 +1,124 @@
 // Hidden Chromium pages with the powers of react-native-webview and no more.
-import type { Browser, BrowserContext, CDPSession, Page } from 'playwright-core';
 import { mayNavigate } from '~/lib/address/reach';
 import { messageOf } from '~/lib/errors';
 import type { WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
+import type { BlankPage, Engine } from '../chromium/engine';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_SCREEN = { width: 390, height: 844, screenWidth: 390, screenHeight: 844 };
 const BINDING = '__postToApp';
 const BRIDGE = `window.ReactNativeWebView = { postMessage: window.${BINDING} };`;
+/** Phones report neither cancelled loads nor error statuses as failures. */
+const NO_FAILURE = /ERR_ABORTED|ERR_HTTP_RESPONSE_CODE_FAILURE/;
 
-interface BlankView {
-  context: BrowserContext;
-  page: Page;
-  session: CDPSession;
-  mainFrameId: string;
+const ignore = (): void => undefined;
+
+export function phoneUserAgent({ majorVersion }: Engine): string {
+  return `Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${majorVersion}.0.0.0 Mobile Safari/537.36`;
 }
 
-export function phoneUserAgent(browser: Browser): string {
-  const [major] = browser.version().split('.');
-  return `Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${major}.0.0.0 Mobile Safari/537.36`;
-}
-
-/** Each view has a store of its own in memory, as on iOS. */
-async function createBlankView(browser: Browser): Promise<BlankView> {
-  const context = await browser.newContext({
-    viewport: PHONE_VIEWPORT,
-    userAgent: phoneUserAgent(browser),
-    acceptDownloads: false,
-  });
-  const page = await context.newPage();
-  const session = await context.newCDPSession(page);
-  const [{ frameTree }] = await Promise.all([
-    session.send('Page.getFrameTree'),
-    session.send('Page.enable'),
-    session.send('Runtime.enable'),
-    session.send('Runtime.addBinding', { name: BINDING }),
-    session.send('Fetch.enable', { patterns: [{ resourceType: 'Document' }] }),
+async function createBlankView(engine: Engine): Promise<BlankPage> {
+  const page = await engine.openPage();
+  const { send } = page.session;
+  await Promise.all([
+    send('Emulation.setDeviceMetricsOverride', { ...PHONE_SCREEN, deviceScaleFactor: 1, mobile: false }),
+    send('Emulation.setUserAgentOverride', { userAgent: phoneUserAgent(engine) }),
+    send('Emulation.setFocusEmulationEnabled', { enabled: true }),
+    send('Page.enable'),
+    send('Runtime.enable'),
+    send('Runtime.addBinding', { name: BINDING }),
+    // Only to hear why a page failed to load, so no bodies are kept.
+    send('Network.enable', { maxTotalBufferSize: 0, maxResourceBufferSize: 0 }),
+    send('Fetch.enable', { patterns: [{ resourceType: 'Document' }], handleAuthRequests: true }),
   ]);
-  return { context, page, session, mainFrameId: frameTree.frame.id };
+  return page;
 }
 
-async function load(view: BlankView, options: WebViewOptions, emit: (event: WebViewEvent) => void): Promise<void> {
-  const { page, session, mainFrameId } = view;
-  const ignore = (): void => undefined;
+/**
+ * Makes a function that hands out blank views, each once. Making one takes as long as loading a page,
+ * so the next is made ahead, as long as it is among the `expected`.
+ */
+export function blankViews(engine: Engine, expected: number): () => Promise<BlankPage> {
+  let toCome = expected;
+  let spare: Promise<BlankPage> | undefined;
+
+  function makeSpare(): void {
+    spare = toCome-- > 0 ? createBlankView(engine) : undefined;
+    // It fails if the engine closes first, which matters only to a job that takes it.
+    spare?.catch(ignore);
+  }
+
+  makeSpare();
+  return () => {
+    const view = spare ?? createBlankView(engine);
+    makeSpare();
+    return view;
+  };
+}
+
+function listen(page: BlankPage, pageUrl: string, emit: (event: WebViewEvent) => void): void {
+  const { session, mainFrameId } = page;
+  let mainRequestId: string | undefined;
+
   session.on('Runtime.bindingCalled', ({ payload }) => emit({ type: 'message', data: payload }));
-  session.on('Fetch.requestPaused', ({ requestId, request, frameId }) => {
-    if (!mayNavigate(options.url, request.url)) {
+  session.on('Fetch.requestPaused', ({ requestId, networkId, request, frameId }) => {
+    if (!mayNavigate(pageUrl, request.url)) {
       session.send('Fetch.failRequest', { requestId, errorReason: 'Aborted' }).catch(ignore);
       return;
     }
-    if (frameId === mainFrameId) emit({ type: 'navigation', url: request.url });
+    if (frameId === mainFrameId) {
+      mainRequestId = networkId;
+      emit({ type: 'navigation', url: request.url });
+    }
     session.send('Fetch.continueRequest', { requestId }).catch(ignore);
   });
-  page.on('framenavigated', (frame) => frame === page.mainFrame() && emit({ type: 'navigation', url: frame.url() }));
-  page.on('requestfailed', (request) => {
-    const description = request.failure()?.errorText ?? '';
-    const isMainLoad = request.isNavigationRequest() && request.frame() === page.mainFrame();
-    // Phones report neither cancelled loads nor error statuses as failures.
-    if (isMainLoad && !/ERR_ABORTED|ERR_HTTP_RESPONSE_CODE_FAILURE/.test(description))
-      emit({ type: 'error', description });
+  // With no password to give, a phone shows the page that asked for one.
+  session.on('Fetch.authRequired', ({ requestId }) => {
+    session
+      .send('Fetch.continueWithAuth', { requestId, authChallengeResponse: { response: 'CancelAuth' } })
+      .catch(ignore);
   });
-  page.on('download', () => emit({ type: 'download' }));
-  page.on('popup', (popup) => void popup.close().catch(ignore));
-  page.on('crash', () => emit({ type: 'crash' }));
-
-  await session.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + options.earlyScript });
-  session.send('Page.navigate', { url: options.url }).catch(ignore);
-}
-
-/** Starting a view's process takes as long as loading a page, so the next one is always being made. */
-const spares = new WeakMap<Browser, Promise<BlankView>>();
-
-function takeBlankView(browser: Browser): Promise<BlankView> {
-  const view = spares.get(browser) ?? createBlankView(browser);
-  const spare = view.then(() => createBlankView(browser));
-  // It fails if the browser closes first, which matters only to a job that takes it.
-  spare.catch(() => spares.get(browser) === spare && spares.delete(browser));
-  spares.set(browser, spare);
-  return view;
+  session.on('Page.frameNavigated', ({ frame }) => {
+    if (frame.id === mainFrameId) emit({ type: 'navigation', url: frame.url });
+  });
+  session.on('Page.navigatedWithinDocument', ({ frameId, url }) => {
+    if (frameId === mainFrameId) emit({ type: 'navigation', url });
+  });
+  session.on('Network.loadingFailed', ({ requestId, errorText }) => {
+    if (requestId === mainRequestId && !NO_FAILURE.test(errorText)) emit({ type: 'error', description: errorText });
+  });
+  session.on('Page.javascriptDialogOpening', ({ type }) => {
+    session.send('Page.handleJavaScriptDialog', { accept: type === 'beforeunload' }).catch(ignore);
+  });
+  page.onDownload = () => emit({ type: 'download' });
+  session.on('Inspector.targetCrashed', () => emit({ type: 'crash' }));
+  void session.ended.then(() => emit({ type: 'crash' }));
 }
 
 export function openWebView(
-  browser: Promise<Browser>,
-  options: WebViewOptions,
+  blank: Promise<BlankPage>,
+  { url, earlyScript }: WebViewOptions,
   onEvent: (event: WebViewEvent) => void,
 ): WebViewHandle {
   let open = true;
   const emit = (event: WebViewEvent): void => (open ? onEvent(event) : undefined);
-  const blank = browser.then(takeBlankView);
-  let loaded: BlankView | undefined;
-  blank
-    .then(async (view) => {
-      if (open) await load(view, options, emit);
-      loaded = view;
-    })
-    .catch((error: unknown) => emit({ type: 'error', description: messageOf(error) }));
+  let loading: BlankPage | undefined;
+
+  async function load(page: BlankPage): Promise<void> {
+    listen(page, url, emit);
+    await page.session.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + earlyScript });
+    if (open) page.session.send('Page.navigate', { url }).catch(ignore);
+    loading = page;
+  }
+  blank.then(load).catch((error: unknown) => emit({ type: 'error', description: messageOf(error) }));
 
   return {
     inject(script) {
       const evaluation = { expression: script, silent: true, allowUnsafeEvalBlockedByCSP: false };
-      loaded?.session.send('Runtime.evaluate', evaluation).catch(() => undefined);
+      loading?.session.send('Runtime.evaluate', evaluation).catch(ignore);
     },
     close() {
       open = false;
-      blank.then(({ context }) => context.close()).catch(() => undefined);
+      blank.then((page) => page.close(), ignore);
     },
   };
 }

@@ -37,7 +37,7 @@ const CAUSES: [FailureCause, RegExp, (host: string) => string][] = [
   ['redirects', /too.many.(HTTP.)?redirects|-1007\b/i, (host) => `${host} redirects in an endless loop.`],
   [
     'cut',
-    /RESET|CLOSED|SOCKET|EMPTY_RESPONSE|terminated|connection was lost|end of stream|-1005\b/i,
+    /RESET|CLOSED|SOCKET|EMPTY_RESPONSE|INCOMPLETE|LENGTH_MISMATCH|terminated|connection was lost|end of stream|-1005\b/i,
     (host) => `The connection to ${host} was cut.`,
   ],
 ];
