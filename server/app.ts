@@ -9,6 +9,7 @@ import { newDeviceSchema, newLibrarySchema } from '~/types/sync-pairing';
 import { bodyOf } from './body';
 import type { Database } from './database';
 import { checked, checkedJson, logFailure } from './failures';
+import { senderOf } from './guesses';
 import { createLibrary, joinLibrary, listDevices, newPairingCode, removeDevice } from './pairing';
 import { pullChanges, pushChanges } from './records';
 import type { DeviceRow } from './schema';
@@ -23,7 +24,7 @@ export function createApp(db: Database, tokenSecret: string): Hono {
   });
 
   app.use((c, next) => {
-    // Android keeps replies in a cache on disk.
+    // No proxy may keep a library's records.
     c.header('cache-control', 'no-store');
     return next();
   });
@@ -35,11 +36,13 @@ export function createApp(db: Database, tokenSecret: string): Hono {
 
   app.post('/libraries', async (c) => {
     const { setupKey, deviceName } = await bodyOf(c.req.raw, newLibrarySchema);
-    return c.json(await grantFor(await createLibrary(db, setupKey, deviceName), tokenSecret), 201);
+    const sender = senderOf(c.req.header('x-forwarded-for'));
+    return c.json(await grantFor(await createLibrary(db, setupKey, { deviceName, sender }), tokenSecret), 201);
   });
   app.post('/devices', async (c) => {
     const { code, deviceName } = await bodyOf(c.req.raw, newDeviceSchema);
-    return c.json(await grantFor(await joinLibrary(db, code, deviceName), tokenSecret), 201);
+    const sender = senderOf(c.req.header('x-forwarded-for'));
+    return c.json(await grantFor(await joinLibrary(db, code, { deviceName, sender }), tokenSecret), 201);
   });
   app.get('/devices', paired, async (c) => c.json({ devices: await listDevices(db, c.var.device.libraryId) }));
   app.delete('/devices/:id', paired, async (c) => {

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 
 /** Each is a list of statements. A released one is never changed. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   [
     `CREATE TABLE server (
       only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
@@ -47,6 +47,10 @@ const MIGRATIONS = [
       json text NOT NULL,
       PRIMARY KEY (device_id, ends_at)
     )`,
+  ],
+  [
+    'ALTER TABLE server DROP COLUMN wrong_guesses, DROP COLUMN guesses_counted_from',
+    'CREATE TABLE wrong_guesses (sender text NOT NULL, made_at bigint NOT NULL)',
   ],
 ];
 

@@ -2,12 +2,17 @@ import { and, eq, gt } from 'drizzle-orm';
 import { CODE_LENGTH, CODE_MINUTES, type PairedDevice } from '~/types/sync-pairing';
 import type { Database } from './database';
 import { refusal } from './failures';
-import { devices, libraries, pairingCodes, server } from './schema';
+import { requireGuessesLeft } from './guesses';
+import { devices, libraries, pairingCodes, server, wrongGuesses } from './schema';
 import { hashOf, newSecret } from './secrets';
 
 const MINUTE_MS = 60_000;
-/** For the whole server, since behind a proxy every request comes from one address. */
-const WRONG_GUESSES_A_MINUTE = 10;
+
+export interface Applicant {
+  deviceName: string;
+  /** As `senderOf` gives it. */
+  sender: string;
+}
 
 /**
  * Pairs a device with the library that `findLibrary` names, and returns the device's id. If it names none, that is a
@@ -15,37 +20,32 @@ const WRONG_GUESSES_A_MINUTE = 10;
  */
 async function admit(
   db: Database,
-  name: string,
+  { deviceName: name, sender }: Applicant,
   wrongGuess: string,
   findLibrary: (tx: Database, setupKeyHash: string) => Promise<{ id: string }[]>,
 ): Promise<string> {
   const device = await db.transaction(async (tx) => {
     const [row] = await tx.select().from(server).for('update');
     const now = Date.now();
-    const isNewMinute = Math.abs(now - row!.guessesCountedFrom) >= MINUTE_MS;
-    if (!isNewMinute && row!.wrongGuesses >= WRONG_GUESSES_A_MINUTE) {
-      throw refusal(429, 'Too many wrong keys or codes were tried. Wait a minute, then try again.');
-    }
+    await requireGuessesLeft(tx, sender, now);
     const [library] = await findLibrary(tx, row!.setupKeyHash);
     if (library)
       return (await tx.insert(devices).values({ libraryId: library.id, name, pairedAt: now }).returning())[0];
-    await tx
-      .update(server)
-      .set(isNewMinute ? { wrongGuesses: 1, guessesCountedFrom: now } : { wrongGuesses: row!.wrongGuesses + 1 });
+    await tx.insert(wrongGuesses).values({ sender, madeAt: now });
     return null;
   });
   if (!device) throw refusal(403, wrongGuess);
   return device.id;
 }
 
-export function createLibrary(db: Database, setupKey: string, deviceName: string): Promise<string> {
-  return admit(db, deviceName, 'That is not this server’s set-up key.', async (tx, setupKeyHash) =>
+export function createLibrary(db: Database, setupKey: string, applicant: Applicant): Promise<string> {
+  return admit(db, applicant, 'That is not this server’s set-up key.', async (tx, setupKeyHash) =>
     hashOf(setupKey) === setupKeyHash ? tx.insert(libraries).values({ createdAt: Date.now() }).returning() : [],
   );
 }
 
-export function joinLibrary(db: Database, code: string, deviceName: string): Promise<string> {
-  return admit(db, deviceName, 'That code is wrong, used or expired. Get a new one on a paired device.', (tx) =>
+export function joinLibrary(db: Database, code: string, applicant: Applicant): Promise<string> {
+  return admit(db, applicant, 'That code is wrong, used or expired. Get a new one on a paired device.', (tx) =>
     tx
       .delete(pairingCodes)
       .where(and(eq(pairingCodes.codeHash, hashOf(code)), gt(pairingCodes.expiresAt, Date.now())))

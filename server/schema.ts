@@ -7,9 +7,10 @@ const time = () => bigint({ mode: 'number' }).notNull();
 export const server = pgTable('server', {
   tokenSecret: text().notNull(),
   setupKeyHash: text().notNull(),
-  wrongGuesses: integer().notNull().default(0),
-  guessesCountedFrom: time().default(0),
 });
+
+/** Of keys and codes, within the last minute. */
+export const wrongGuesses = pgTable('wrong_guesses', { sender: text().notNull(), madeAt: time() });
 
 export const libraries = pgTable('libraries', {
   id: uuid().notNull().defaultRandom(),

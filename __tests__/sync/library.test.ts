@@ -40,6 +40,17 @@ test('a saved item arrives whole and can be found, and an unsaved one stays', as
   expect(await listRecent(tablet.device)).toEqual([]);
 });
 
+test('a font keeps its format through an edit, though a picture’s format stays on its device', async () => {
+  const id = await shared({ fonts: [{ format: 'woff2' }], images: [{ format: 'PNG' }] });
+  await phone.tag(id, 'type');
+  await syncInTurn(phone, tablet);
+  expect(await tablet.read(id)).toMatchObject({
+    tags: ['type'],
+    fonts: [{ format: 'woff2' }],
+    images: [{ format: null }],
+  });
+});
+
 test('no cookie value, local path or download error is sent', async () => {
   await shared({
     headers: [{ name: 'set-cookie', value: 'session=PRIVATE; Path=/' }],

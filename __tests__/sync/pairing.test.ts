@@ -13,7 +13,8 @@ let service;
 let clockAhead = 0;
 let testsRun = 0;
 const letPass = (milliseconds) => service.setClock((clockAhead += milliseconds));
-const join = (code) => service.ask('POST', 'devices', { body: { code } });
+const join = (code, from?) =>
+  service.ask('POST', 'devices', { body: { code }, headers: from && { 'x-forwarded-for': from } });
 const pullStatus = async (token) => (await service.ask('GET', 'sync', { token })).status;
 const routesAsked = (phone) => phone.requests.splice(0).map(({ url }) => new URL(url).pathname);
 
@@ -59,7 +60,7 @@ describe('the set-up key and codes', () => {
     expect((await join(last)).status).toBe(403);
   });
 
-  test('ten wrong guesses stop all pairing for a minute, and no syncing', async () => {
+  test('ten wrong guesses stop their sender’s pairing for a minute, and no syncing', async () => {
     const member = await service.newLibrary();
     const code = await service.newCode(member);
     const replies = await Promise.all(Array.from({ length: 14 }, () => join('ZZZZ-ZZZZ')));
@@ -68,6 +69,16 @@ describe('the set-up key and codes', () => {
     expect(await pullStatus(member.token)).toBe(200);
     await letPass(MINUTE);
     expect((await join(code)).status).toBe(201);
+  });
+
+  test.each([
+    ['claims other addresses', (index) => `198.51.100.${index}, 203.0.113.9`],
+    ['uses its whole IPv6 network', (index) => `2001:db8:1:2::${index}`],
+  ])('a stranger who %s is stopped, and does not stop the owner', async (_, addressFor) => {
+    const code = await service.newCode(await service.newLibrary());
+    for (let index = 0; index < 10; index++) await join('ZZZZ-ZZZZ', addressFor(index));
+    expect((await join(code, addressFor(10))).status).toBe(429);
+    expect((await join(code, '2001:db8:1:3::1')).status).toBe(201);
   });
 });
 

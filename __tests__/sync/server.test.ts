@@ -1,6 +1,8 @@
 // The server as its operator meets it.
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { promisify } from 'node:util';
 import { readConfig } from '~/server/config';
 import { until } from '../support/until';
 import { openPhone, pairedPhones, syncInTurn } from './support/phone';
@@ -92,4 +94,27 @@ test('after a restore from a backup, the devices put back what the server lost',
   for (const { titles } of [phone, tablet, away]) {
     expect(await titles()).toEqual(['Saved after the backup', 'Saved after the restore']);
   }
+});
+
+/** Restarts the server on `database`, brought to `version` and changed by `statement`. */
+async function restartAfter(database, version, statement, args = []) {
+  await service.stop();
+  const command = ['--import', 'tsx', '__tests__/sync/support/prepare-database.ts', String(version), statement];
+  await promisify(execFile)(process.execPath, command, { env: { ...process.env, DATABASE_URL: '', ...database } });
+  Object.assign(service, { database, instances: [await startServerProcess(database, args)] });
+}
+
+test('a database of the first version is upgraded, and keeps its libraries', async () => {
+  await restartAfter(await newDatabase(), 1, 'INSERT INTO libraries (created_at) VALUES (0)', ['--pairing-codes']);
+  const code = /(\S+) {2}0 items/.exec(service.output())[1];
+  expect((await service.ask('POST', 'devices', { body: { code } })).status).toBe(201);
+});
+
+test('a thousand wrong guesses in a minute stop all pairing, whatever addresses they claim', async () => {
+  const then = Date.parse('2100-01-01');
+  const guesses = `INSERT INTO wrong_guesses SELECT number::text, ${then} FROM generate_series(1, 999) AS number`;
+  await restartAfter(service.database, Infinity, guesses);
+  await service.setClock(then - Date.now());
+  const guess = async () => (await service.ask('POST', 'devices', { body: { code: 'ZZZZ-ZZZZ' } })).status;
+  expect([await guess(), await guess()]).toEqual([403, 429]);
 });

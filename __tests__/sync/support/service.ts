@@ -45,10 +45,10 @@ export async function startService() {
     route: (url) => url.replace(SERVICE_URL, service.instances[turn++ % service.instances.length].url),
 
     /** A request with no client in between. A string body is sent as it is. */
-    async ask(method, path, { token = undefined, body = undefined } = {}) {
+    async ask(method, path, { token = undefined, body = undefined, headers = {} } = {}) {
       const response = await fetch(service.route(SERVICE_URL + path), {
         method,
-        headers: token ? { authorization: `Bearer ${token}` } : {},
+        headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
         body: typeof body === 'string' ? body : JSON.stringify(body),
       });
       return { status: response.status, headers: response.headers, body: JSON.parse(await response.text()) };
