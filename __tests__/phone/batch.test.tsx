@@ -3,7 +3,7 @@ import { batch } from '~/stores/batch';
 import { goToBackground, setAppState } from '../support/app-state';
 import { renderOnPhone } from '../support/phone-screen';
 
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true, isInternetReachable: false }) }));
+jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
 jest.mock('~/stores/batch', () => ({
   batch: { recover: jest.fn(async () => undefined), pause: jest.fn(), resume: jest.fn(), setOnline: jest.fn() },
 }));

@@ -1,21 +1,21 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { useNetworkState } from 'expo-network';
 import { openBrowserAsync } from 'expo-web-browser';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { LinkDialog } from '~/components/links/link-dialog';
+import { useIsOffline } from '~/platform/network';
 import { makeExtraction } from '../factories/extraction';
 
 jest.mock('~/platform/services', () => ({ platform: {} }));
 jest.mock('expo-router', () => ({}));
 jest.mock('~/stores/runs', () => ({}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
-jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));
+jest.mock('~/platform/network');
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
 function showLink(link, isConnected = true) {
-  useNetworkState.mockReturnValue({ isConnected });
+  useIsOffline.mockReturnValue(!isConnected);
   const page = makeExtraction({ links: [link] });
   const onClose = jest.fn();
   render(

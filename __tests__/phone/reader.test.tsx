@@ -18,7 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({}) }));
+jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('sonner-native', () => ({ toast: { success: jest.fn(), warning: jest.fn(), error: jest.fn() } }));
 jest.mock('~/components/images/picture', () => ({ Picture: () => null }));

@@ -5,11 +5,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { SharedAddressSheet } from '~/components/shared-address/shared-address-sheet';
 import { enqueue } from '~/lib/batch/queue';
+import { useIsOffline } from '~/platform/network';
 import { startRun } from '~/stores/runs';
 import { setSharedText } from '~/stores/shared-text';
 
-const mockNetwork = {};
-jest.mock('expo-network', () => ({ useNetworkState: () => mockNetwork }));
+jest.mock('~/platform/network');
 jest.mock('~/platform/device', () => ({ device: {} }));
 jest.mock('~/stores/runs', () => ({ startRun: jest.fn(() => 'new') }));
 jest.mock('~/lib/batch/queue', () => ({ enqueue: jest.fn(async () => ({ added: 2, merged: 0, leftOut: 0 })) }));
@@ -37,7 +37,7 @@ function shareOverResult(text) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockNetwork.isConnected = true;
+  useIsOffline.mockReturnValue(false);
 });
 
 test('check 10: Add to Batch queue takes every shared address and goes back to the Batch tab', async () => {
@@ -59,7 +59,7 @@ test('Extract now opens a new Result, and only then is anything fetched', () => 
 });
 
 test('offline, the address can only be queued', () => {
-  mockNetwork.isConnected = false;
+  useIsOffline.mockReturnValue(true);
   shareOverResult('https://a.org/1');
   expect(screen.getByRole('button', { name: 'Extract now' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add to Batch queue' })).toBeEnabled();
