@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { BlurView } from 'expo-blur';
-import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, BackHandler, Platform, Text } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { LockGate, WhileUncovered } from '~/components/lock/lock-gate';
@@ -11,15 +10,12 @@ import { goToBackground, setAppState } from '../support/app-state';
 import { renderOnPhone } from '../support/phone-screen';
 
 const mockPhone = {};
-jest.mock('expo-screen-capture', () => {
-  const names = [
-    'enableAppSwitcherProtection',
-    'disableAppSwitcherProtection',
-    'preventScreenCapture',
-    'allowScreenCapture',
-  ];
-  return Object.fromEntries(names.map((name) => [`${name}Async`, jest.fn(async () => undefined)]));
-});
+jest.mock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () => ({
+  enableAppSwitcherProtection: async (strength) => void (mockPhone.protection = `blur ${strength}`),
+  preventScreenCapture: async () => void (mockPhone.protection = 'secure window'),
+  disableAppSwitcherProtection: async () => void (mockPhone.protection = null),
+  allowScreenCapture: async () => void (mockPhone.protection = null),
+}));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   isEnrolledAsync: async () => mockPhone.hasBiometrics,
@@ -32,7 +28,7 @@ const HIDDEN_TOO = { includeHiddenElements: true };
 let secondsPassed;
 
 beforeEach(() => {
-  Object.assign(mockPhone, { hasBiometrics: true, hasPasscode: true, prompts: [] });
+  Object.assign(mockPhone, { hasBiometrics: true, hasPasscode: true, prompts: [], protection: null });
   useLock.setState(useLock.getInitialState());
   useSettings.setState({ lockEnabled: true });
   const now = Date.now;
@@ -104,10 +100,12 @@ test('check 11: it locks after 60 seconds in the background, and keeps the scree
   expect(screen.getByText('Saved page')).toBeVisible();
 });
 
-test('the app switcher gets no picture while the lock is on', async () => {
+test('the app switcher gets no picture while the lock is on, in a new window too', async () => {
   await launchAndUnlock();
-  const { enableAppSwitcherProtectionAsync: blur, preventScreenCaptureAsync: secure } = ScreenCapture;
-  expect([blur.mock.calls.at(-1), secure.mock.calls.at(-1)]).toEqual(isIos ? [[1], undefined] : [undefined, []]);
+  screen.unmount();
+  mockPhone.protection = null;
+  await launch();
+  expect(mockPhone.protection).toBe(isIos ? 'blur 1' : 'secure window');
   await setAppState('inactive');
   expect(screen.UNSAFE_getByType(BlurView).props.intensity).toBe(100);
   await setAppState('active');
@@ -115,9 +113,7 @@ test('the app switcher gets no picture while the lock is on', async () => {
   fireEvent.press(screen.getByRole('switch'));
   await answerPrompt({ success: true });
   expect(useSettings.getState().lockEnabled).toBe(false);
-  expect(
-    isIos ? ScreenCapture.disableAppSwitcherProtectionAsync : ScreenCapture.allowScreenCaptureAsync,
-  ).toHaveBeenCalled();
+  expect(mockPhone.protection).toBeNull();
 });
 
 test(isIos ? 'the lock lies over the system’s sheets too' : 'Back leaves the app, not the lock', async () => {
