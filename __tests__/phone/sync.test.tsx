@@ -7,6 +7,7 @@ import { editExtraction } from '~/lib/storage/extractions';
 import { insertRecent } from '~/lib/storage/recent';
 import { createHttpClient } from '~/lib/sync/http-client';
 import { device } from '~/platform/device';
+import { clearPictureCaches } from '~/platform/picture-cache';
 import { queryClient } from '~/stores/query-client';
 import { useSettings } from '~/stores/settings';
 import { pairThisDevice, unpairThisDevice } from '~/stores/sync';
@@ -22,8 +23,13 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => void mockKeychain.delete(key),
 }));
 jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
+jest.mock('~/platform/picture-cache');
 jest.mock('~/platform/services', () => ({
-  platform: { sql: jest.requireActual('~/desktop/services/sql').openSqlite(':memory:'), fetch: jest.fn() },
+  platform: {
+    sql: jest.requireActual('~/desktop/services/sql').openSqlite(':memory:'),
+    fetch: jest.fn(),
+    ...jest.requireActual('~/platform/files'),
+  },
 }));
 jest.mock('~/lib/sync/http-client', () => {
   const client = jest.requireActual('../sync/support/memory-client').createMemoryClient();
@@ -102,6 +108,15 @@ test('it syncs soon after a change, every minute and on coming to the front, unt
   await save();
   await letPass(600);
   expect(pull).toHaveBeenCalledTimes(4);
+});
+
+test('a delete from another device drops the pictures that are kept in memory', async () => {
+  const id = await save();
+  await pair();
+  expect(clearPictureCaches).not.toHaveBeenCalled();
+  server.changes.push({ id, deleted: true, updatedAt: '2100-01-01T00:00:00.000Z' });
+  await letPass(60);
+  expect(clearPictureCaches).toHaveBeenCalledTimes(1);
 });
 
 test('a failure shows beside the last-sync time, and retries back off whatever is saved meanwhile', async () => {

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { device } from '~/platform/device';
 import { useIsOffline } from '~/platform/network';
+import { clearPictureCaches } from '~/platform/picture-cache';
 import { useSettings } from '~/stores/settings';
 import { stopSync, syncIfChanged, syncQuery, wakeSync } from '~/stores/sync';
 
@@ -22,6 +23,8 @@ function Running(): null {
   // If storage fails here, the next poll meets the same failure and shows it.
   const onChange = useDebouncedCallback(() => void syncIfChanged().catch(() => undefined), AFTER_CHANGE_MS);
   useEffect(() => device.onChange(onChange), [onChange]);
+  // A delete that comes from another device must leave as little behind as one made here.
+  useEffect(() => device.onChange(({ type }) => type === 'removed' && void clearPictureCaches()), []);
 
   const isOffline = useIsOffline();
   useEffect(() => {
