@@ -127,6 +127,8 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true }, ios: { enableSceneSupport: true } }],
     './plugins/with-quiet-web-view',
+    './plugins/with-no-browsing-traces',
+    './plugins/with-left-to-right-layout',
   ],
 };
 

@@ -6,6 +6,7 @@ import { openWebView } from '~/platform/web-views/open-views';
 import { cannedDocument, cannedFetch } from '../support/canned-page';
 
 const mockViews = [];
+const mockClearCache = jest.fn();
 
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle, useState } = jest.requireActual('react');
@@ -13,7 +14,11 @@ jest.mock('react-native-webview', () => {
     WebView(props) {
       // Until a document has loaded, an injected script is lost.
       const [view] = useState(() => mockViews[mockViews.push({ props, run() {} }) - 1]);
-      useImperativeHandle(props.ref, () => ({ injectJavaScript: (script) => view.run(script) }), [view]);
+      useImperativeHandle(
+        props.ref,
+        () => ({ injectJavaScript: (script) => view.run(script), clearCache: mockClearCache }),
+        [view],
+      );
       return null;
     },
   };
@@ -133,6 +138,7 @@ test('keeps the page from other apps, private hosts, popups, downloads and the c
   expect([URL_B, 'about:blank'].every(allows)).toBe(true);
   expect(view.props).toMatchObject({
     originWhitelist: ['*'],
+    contentMode: 'mobile',
     injectedJavaScriptBeforeContentLoaded: expect.stringContaining('watcher'),
     injectedJavaScriptBeforeContentLoadedForMainFrameOnly: false,
     mediaCapturePermissionGrantType: 'deny',
@@ -143,15 +149,16 @@ test('keeps the page from other apps, private hosts, popups, downloads and the c
   await outcome;
 });
 
-test('keeps no cookies once idle, and never wipes them under a running job', async () => {
+test('keeps no cookies or cached pages once idle, and never wipes them under a running job', async () => {
   const first = await start(URL_A);
-  clearCookies.mockClear();
+  mockClearCache.mockClear();
   const second = await start(URL_B);
   expect(Boolean(first.view.props.incognito)).toBe(isIos);
   first.load();
   await first.outcome;
-  expect(clearCookies).not.toHaveBeenCalled();
+  expect([clearCookies.mock.calls, mockClearCache.mock.calls]).toEqual([[], []]);
   second.load();
   await second.outcome;
   expect(clearCookies).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  expect(mockClearCache.mock.calls).toEqual(isIos ? [] : [[true]]);
 });

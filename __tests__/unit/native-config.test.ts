@@ -13,6 +13,7 @@ const all = (text, pattern) => Array.from(text.matchAll(pattern), (match) => mat
 const ALTERNATES = APP_ICONS.slice(1).map(({ name }) => name);
 const RESOURCES = 'android/app/src/main/res';
 let manifest;
+let application;
 let plist;
 
 beforeAll(async () => {
@@ -24,6 +25,7 @@ beforeAll(async () => {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...command], { cwd: folder, env });
   manifest = read('android/app/src/main/AndroidManifest.xml');
+  application = read('android/app/src/main/java/org/pageextractor/app/MainApplication.kt');
   plist = read('ios/PageExtractor/Info.plist');
 });
 
@@ -48,6 +50,14 @@ describe('Android', () => {
     expect(manifest).toContain('android:usesCleartextTraffic="true"');
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('"android.webkit.WebView.EnableSafeBrowsing" android:value="false"');
+  });
+
+  test('what pages have stored is removed at launch, before anything can open a web view', () => {
+    expect(application).toMatch(/super\.onCreate\(\).*getDir\("webview".*deleteRecursively\(\).*loadReactNative\(/s);
+  });
+
+  test('the screens are not mirrored on a phone whose language runs from right to left', () => {
+    expect(manifest).toContain('android:supportsRtl="false"');
   });
 
   test('no camera, microphone, location or media-read permission is left, not even a library’s', () => {
@@ -83,7 +93,6 @@ describe('Android', () => {
   });
 
   test('the fonts are registered under the names that the styles use', () => {
-    const application = read('android/app/src/main/java/org/pageextractor/app/MainApplication.kt');
     expect(all(application, /addCustomFont\(this, "(.*?)"/g)).toEqual(['Inter', 'JetBrains Mono']);
     const faces = all(application, /R\.font\.(\w+)/g).flatMap((name) =>
       all(read(`${RESOURCES}/font/${name}.xml`), /<font (.*?)\/>/g),
@@ -117,6 +126,11 @@ describe('iOS', () => {
     const reasons = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key><string>(.*?)</g)];
     expect(reasons.map(([, name]) => name)).toEqual(['FaceID', 'LocalNetwork', 'PhotoLibraryAdd']);
     for (const [, , text] of reasons) expect(text).not.toMatch(/PRODUCT_NAME|Expo/);
+  });
+
+  test('replies are not cached', () => {
+    const delegate = read('ios/PageExtractor/AppDelegate.swift');
+    expect(delegate).toMatch(/didFinishLaunchingWithOptions[^}]*URLCache\(memoryCapacity: 0, diskCapacity: 0/);
   });
 
   test('the library is not open to the Files app', () => {

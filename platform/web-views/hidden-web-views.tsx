@@ -7,7 +7,7 @@ import { mayNavigate } from '~/lib/address/reach';
 import { useOpenViews, type OpenView } from './open-views';
 import { PRIVACY_PROPS } from './privacy';
 
-/** Pages lay themselves out for a phone, on a tablet too. */
+/** Pages lay themselves out for a phone, on a tablet too. Without `contentMode`, an iPad would pose as a Mac. */
 const PAGE_FRAME = { position: 'absolute', flex: 0, width: 390, height: 844 } as const;
 /** Addresses outside this list would open in other apps, without our being asked. */
 const EVERY_ORIGIN = ['*'];
@@ -31,6 +31,7 @@ const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }):
       ref={attach}
       source={{ uri: url }}
       containerStyle={PAGE_FRAME}
+      contentMode="mobile"
       originWhitelist={EVERY_ORIGIN}
       injectedJavaScriptBeforeContentLoaded={earlyScript}
       injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}

@@ -1,3 +1,4 @@
+import type { WebView } from 'react-native-webview';
 import { create } from 'zustand';
 import type { WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
 import { forgetBrowsing } from './privacy';
@@ -7,7 +8,7 @@ export interface OpenView extends WebViewOptions {
   key: number;
   onEvent(event: WebViewEvent): void;
   /** Receives the native view when it mounts, and null when it goes. */
-  attach(view: { injectJavaScript(script: string): void } | null): void;
+  attach(view: WebView | null): void;
 }
 
 /** The views that the pipeline has asked for, which `HiddenWebViews` mounts. */
@@ -16,17 +17,16 @@ export const useOpenViews = create<OpenView[]>(() => []);
 let lastKey = 0;
 
 export function openWebView(options: WebViewOptions, onEvent: OpenView['onEvent']): WebViewHandle {
-  let native: Parameters<OpenView['attach']>[0] = null;
+  let native: WebView | null = null;
   const view: OpenView = { ...options, key: ++lastKey, onEvent, attach: (mounted) => void (native = mounted) };
-  // Also clears what an earlier run left, if the app was killed during a job.
-  if (!useOpenViews.getState().length) forgetBrowsing();
   useOpenViews.setState((views) => [...views, view], true);
 
   return {
     inject: (script) => native?.injectJavaScript(script),
     close() {
-      useOpenViews.setState((views) => views.filter((other) => other !== view), true);
-      if (!useOpenViews.getState().length) forgetBrowsing();
+      const others = useOpenViews.getState().filter((other) => other !== view);
+      if (!others.length) forgetBrowsing(native);
+      useOpenViews.setState(others, true);
     },
   };
 }

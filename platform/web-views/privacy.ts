@@ -1,5 +1,5 @@
 // Android: all views share one store, and `incognito` would wipe it under the other running job.
-import type { WebViewProps } from 'react-native-webview';
+import type { WebView, WebViewProps } from 'react-native-webview';
 
 // React Native exports this without types, and `import *` would load all of its modules.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -7,7 +7,8 @@ const { Networking } = require('react-native') as { Networking: { clearCookies(d
 
 export const PRIVACY_PROPS: WebViewProps = { cacheEnabled: false, thirdPartyCookiesEnabled: false };
 
-/** Called whenever no view is open. */
-export function forgetBrowsing(): void {
+/** Called as the last open view closes. `cacheEnabled` only keeps the cache from being read, not from being filled. */
+export function forgetBrowsing(lastView: WebView | null): void {
+  lastView?.clearCache(true);
   Networking.clearCookies(() => undefined);
 }

@@ -1,0 +1,63 @@
+// Expo's own fetch, over a stand-in for its native module.
+import { readBody } from '~/lib/http/body';
+import { fetch } from '~/platform/fetch';
+
+const mockNative = {};
+jest.mock('../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () => {
+  class NativeResponse extends globalThis.expo.SharedObject {
+    get status() {
+      return 200;
+    }
+    get _rawHeaders() {
+      return mockNative.headers;
+    }
+    async startStreaming() {
+      mockNative.streaming.resolve(this);
+      return null;
+    }
+  }
+  class NativeRequest {
+    start = async (_url, init) => void (mockNative.sent = init);
+    cancel = () => void (mockNative.isCancelled = true);
+  }
+  return { ExpoFetchModule: { NativeRequest, NativeResponse } };
+});
+
+async function get(headers = [], signal = new AbortController().signal) {
+  const streaming = new Promise((resolve) => Object.assign(mockNative, { headers, streaming: { resolve } }));
+  const response = await fetch({ url: 'https://journal.example/', method: 'GET', headers: { cookie: 'a=1' } }, signal);
+  return { response, native: await streaming };
+}
+
+test('a request follows no redirect, takes no stored cookie and leaves nothing in the cache', async () => {
+  await get();
+  expect(mockNative.sent).toEqual({
+    method: 'GET',
+    redirect: 'manual',
+    credentials: 'omit',
+    headers: Object.entries({ cookie: 'a=1', 'cache-control': 'no-store' }),
+  });
+});
+
+test('a header with a malformed name is left out, and does not fail the page', async () => {
+  const { response } = await get(Object.entries({ 'Expires ': '0', 'Content-Type': 'text/html' }));
+  expect(response.headers).toEqual([{ name: 'content-type', value: 'text/html' }]);
+});
+
+test.each([
+  ['didComplete', { value: Uint8Array.of(1, 2) }],
+  ['didFailWithError', { reason: new Error('unexpected end of stream') }],
+])('the body streams before anyone reads it, so that %s is heard', async (event, outcome) => {
+  const { response, native } = await get();
+  native.emit('didReceiveResponseData', Uint8Array.of(1, 2));
+  native.emit(event, 'unexpected end of stream');
+  expect(await Promise.allSettled([readBody(response)])).toMatchObject([outcome]);
+});
+
+test('the signal stops the transfer', async () => {
+  const controller = new AbortController();
+  const { response } = await get([], controller.signal);
+  controller.abort();
+  await expect(response.read()).rejects.toBeDefined();
+  expect(mockNative.isCancelled).toBe(true);
+});
