@@ -1,8 +1,6 @@
+import { isRunnableType } from '~/lib/text/script-type';
 import { utf8Length } from '~/lib/text/utf8';
 import type { CollectedSource } from '~/types/details';
-
-/** Other types, such as JSON and templates, are data that no browser runs. */
-const SCRIPT_TYPE = /^\s*(|module|(text|application)\/(x-)?(java|ecma)script(;.*)?)\s*$/i;
 
 /** The page's stylesheets and scripts in document order, each address once. */
 export function listSources(): CollectedSource[] {
@@ -11,7 +9,7 @@ export function listSources(): CollectedSource[] {
 
   for (const element of document.querySelectorAll('link[rel~="stylesheet" i], style, script')) {
     const kind = element.localName === 'script' ? 'js' : 'css';
-    if (kind === 'js' && !SCRIPT_TYPE.test(element.getAttribute('type') ?? '')) continue;
+    if (kind === 'js' && !isRunnableType(element.getAttribute('type'))) continue;
     const attribute = kind === 'js' ? 'src' : 'href';
     if (element.getAttribute(attribute)?.trim() && element.localName !== 'style') {
       const url = (element as HTMLScriptElement & HTMLLinkElement)[attribute];

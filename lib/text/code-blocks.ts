@@ -1,4 +1,5 @@
 // Cuts source text into blocks of a few screen lines, so that a list can draw only those in view.
+import { cutPoint } from './cut-point';
 
 const LINES_PER_BLOCK = 12;
 
@@ -14,8 +15,7 @@ function forEachLine(code: string, columns: number, take: (start: number, end: n
     // Looked for once per source line, which keeps a file of one long line linear.
     if (lineBreak < start) lineBreak = code.indexOf('\n', start);
     if (lineBreak < 0) lineBreak = code.length;
-    let end = Math.min(lineBreak, start + columns);
-    if ((code.charCodeAt(end) & 0xfc00) === 0xdc00) end++;
+    const end = cutPoint(code, Math.min(lineBreak, start + columns));
     const next = end === lineBreak ? end + 1 : end;
     take(start, end, next);
     start = next;

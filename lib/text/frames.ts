@@ -1,4 +1,5 @@
 // Messages from a page cross the native bridge as short strings: `token callId index count payload`.
+import { cutPoint } from './cut-point';
 
 /** The call id under which a page reports its status. */
 export const STATUS_CALL = 0;
@@ -15,9 +16,8 @@ export interface Frame {
 export function encodeFrames(token: string, callId: number, json: string): string[] {
   const payloads: string[] = [];
   for (let start = 0; start < json.length;) {
-    let end = start + FRAME_LENGTH;
     // Native strings can't hold half of a surrogate pair.
-    if ((json.charCodeAt(end) & 0xfc00) === 0xdc00) end++;
+    const end = cutPoint(json, start + FRAME_LENGTH);
     payloads.push(json.slice(start, end));
     start = end;
   }
