@@ -47,6 +47,13 @@ describe('writeZip', () => {
     expect(Math.max(...append.mock.calls.map(([, bytes]) => bytes.length))).toBeLessThan(3 * PIECE);
   });
 
+  test('refuses more files than the format can count', async () => {
+    const entries = Array.from({ length: 2 ** 16 }, (_, index) => ({ name: String(index), path: 'empty' }));
+    const read = async () => new Uint8Array();
+    await expect(writeZip({ ...files, read }, 'out.zip', entries)).rejects.toThrow('65,535 files');
+    expect(filesUnder(root)).toEqual([]);
+  });
+
   test('a failure or Cancel leaves no archive', async () => {
     await files.append('in', randomBytes(2 * PIECE));
     const entries = ['in', 'missing'].map((path) => ({ name: path, path }));

@@ -25,6 +25,10 @@ export function uniqueNames(taken: string[] = []): NameGiver {
   };
 }
 
+export function extensionOf(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1);
+}
+
 function decoded(text: string): string {
   try {
     return decodeURIComponent(text);

@@ -1,5 +1,5 @@
 import { picturesIn, readdressPictures } from '~/lib/article/rewrite';
-import { imageStem, uniqueNames } from '~/lib/downloads/names';
+import { extensionOf, imageStem, uniqueNames } from '~/lib/downloads/names';
 import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { gatherPictures } from './gather-pictures';
@@ -21,7 +21,7 @@ export async function exportBundle({ device, extraction, content, gathering }: E
   const nameFor = uniqueNames();
   const entries = new Map(
     Array.from(found, ([address, { path }]) => {
-      const name = nameFor(linkableStem(imageStem({ src: address })), path.replace(/^.*\./, ''));
+      const name = nameFor(linkableStem(imageStem({ src: address })), extensionOf(path));
       return [address, { name: `${PICTURES_FOLDER}/${name}`, path }];
     }),
   );

@@ -1,16 +1,17 @@
-// The files of the pictures that go into a shared document. Nothing here changes what is stored.
+// The files of the pictures that go into a shared document or archive. Nothing here changes what is stored.
 import pLimit from 'p-limit';
 import { imagesByAddress } from '~/lib/article/pictures';
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
-import { downloadImage, type DownloadedImage } from '~/lib/downloads/download-file';
+import { downloadImage } from '~/lib/downloads/download-file';
 import { downloadFolder } from '~/lib/downloads/folder';
 import { CONCURRENT_DOWNLOADS } from '~/lib/downloads/jobs';
 import { optionsFor } from '~/lib/downloads/previews';
+import { messageOf, PlainError } from '~/lib/errors';
 import { isTrackingPixel } from '~/lib/images/traits';
-import { adequateAddress } from '~/lib/images/variants';
+import { adequateAddress, type PictureInfo } from '~/lib/images/variants';
 import { itemFolder } from '~/lib/storage/paths';
-import type { Extraction } from '~/types/extraction';
+import type { Extraction, ExtractionSummary } from '~/types/extraction';
 
 export interface PictureFile {
   path: string;
@@ -20,46 +21,73 @@ export interface PictureFile {
 export interface GatherOptions {
   /** Takes the pictures that are not on the device. The caller removes it. */
   folder: string;
-  /** How wide a picture need be, in pixels, if not as wide as can be had. */
-  widthFor?(address: string): number;
   /** No more are asked for once this much has been had. */
   budgetBytes?: number;
   signal?: AbortSignal;
   onProgress?(done: number, total: number): void;
 }
 
-/** The file of each picture that can be had, by its address, in the order given. */
+interface Wanted {
+  image: PictureInfo;
+  /** How wide it need be, in pixels, if not as wide as can be had. */
+  width?: number;
+}
+
+/** Each picture with its file, or with the reason why it has none. */
+export async function gatherFiles<Item extends Wanted>(
+  device: Device,
+  page: ExtractionSummary,
+  wanted: Item[],
+  { folder, budgetBytes = Infinity, signal, onProgress }: GatherOptions,
+): Promise<(Item & ({ file: PictureFile } | { reason: string }))[]> {
+  const { platform } = device;
+  const ownFolder = itemFolder(page.id);
+  // iOS lists a name with its accents taken apart.
+  const onDevice = new Set((await platform.files.list(ownFolder)).map((name) => `${ownFolder}/${name.normalize()}`));
+  const options = { ...optionsFor(device, page), folder: downloadFolder(platform.files, folder), signal };
+  let [done, usedBytes] = [0, 0];
+
+  async function fileOf({ image, width = Infinity }: Wanted): Promise<PictureFile> {
+    if (signal?.aborted) throw new Cancelled();
+    if (usedBytes >= budgetBytes) throw new PlainError('There was no room for it.');
+    if (image.localPath && onDevice.has(image.localPath)) return { path: image.localPath, bytes: image.bytes ?? 0 };
+    const src = adequateAddress(image, width);
+    const { localPath, bytes } = await downloadImage(platform, { ...image, src }, options).catch((failure: unknown) =>
+      src === image.src ? Promise.reject(failure) : downloadImage(platform, image, options),
+    );
+    return { path: localPath, bytes };
+  }
+
+  const outcomes = await pLimit(CONCURRENT_DOWNLOADS).map(wanted, async (item) => {
+    try {
+      const file = await fileOf(item);
+      usedBytes += file.bytes;
+      return { ...item, file };
+    } catch (failure) {
+      return { ...item, reason: messageOf(failure) };
+    } finally {
+      if (!signal?.aborted) onProgress?.(++done, wanted.length);
+    }
+  });
+  if (signal?.aborted) throw new Cancelled();
+  return outcomes;
+}
+
+/** The file of each of a document's pictures that can be had, by its address, in the order given. */
 export async function gatherPictures(
   device: Device,
   extraction: Extraction,
   addresses: string[],
-  { folder, widthFor, budgetBytes = Infinity, signal, onProgress }: GatherOptions,
+  options: GatherOptions & { widthFor?(address: string): number },
 ): Promise<Map<string, PictureFile>> {
-  const { platform } = device;
   const images = imagesByAddress(extraction.images);
-  const ownFolder = itemFolder(extraction.id);
-  // iOS lists a name with its accents taken apart.
-  const onDevice = new Set((await platform.files.list(ownFolder)).map((name) => `${ownFolder}/${name.normalize()}`));
-  const options = { ...optionsFor(device, extraction), folder: downloadFolder(platform.files, folder), signal };
-  let [done, usedBytes] = [0, 0];
-
-  async function fileOf(address: string): Promise<PictureFile | null> {
-    const image = images.get(address);
-    if (signal?.aborted || usedBytes >= budgetBytes || (image && isTrackingPixel(image))) return null;
-    if (image?.localPath && onDevice.has(image.localPath)) return { path: image.localPath, bytes: image.bytes ?? 0 };
-    const src = image ? adequateAddress(image, widthFor?.(address) ?? Infinity) : address;
-    const download = (from: string): Promise<DownloadedImage | null> =>
-      downloadImage(platform, { ...image, src: from }, options).catch(() => null);
-    const file = (await download(src)) ?? (image && image.src !== src ? await download(image.src) : null);
-    return file && { path: file.localPath, bytes: file.bytes };
-  }
-
-  const files = await pLimit(CONCURRENT_DOWNLOADS).map(addresses, async (address) => {
-    const file = await fileOf(address);
-    usedBytes += file?.bytes ?? 0;
-    onProgress?.(++done, addresses.length);
-    return file ? [[address, file] as const] : [];
-  });
-  if (signal?.aborted) throw new Cancelled();
-  return new Map(files.flat());
+  const wanted = addresses
+    .map((address): Wanted & { address: string } => ({
+      address,
+      image: images.get(address) ?? { src: address },
+      width: options.widthFor?.(address),
+    }))
+    .filter(({ image }) => !isTrackingPixel(image));
+  const outcomes = await gatherFiles(device, extraction, wanted, options);
+  return new Map(outcomes.flatMap((outcome) => ('file' in outcome ? [[outcome.address, outcome.file]] : [])));
 }

@@ -1,11 +1,14 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { Cancelled } from '~/lib/async/scope';
 import { fileWriter, readInPieces } from '~/lib/downloads/file-pieces';
+import { PlainError } from '~/lib/errors';
 import { explainFullDisk } from '~/lib/storage/database';
 import type { Files } from '~/types/platform';
 
 /** Short enough that a phone's screen keeps moving. */
 const LONGEST_BUSY_MS = 30;
+/** Past these, the format's counters would wrap around and damage the archive. */
+const MOST = { bytes: 2 ** 32 - 1, entries: 2 ** 16 - 1 };
 
 /** `name` is the path inside the archive, and `path` that of a file in the files folder. */
 export type ZipEntry = { name: string; text: string } | { name: string; path: string };
@@ -27,11 +30,16 @@ export async function writeZip(
   const output: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
     if (error) throw error;
+    bytes += piece.length;
     output.push(piece);
   });
   let lastPause = Date.now();
+  let [bytes, written] = [0, 0];
 
   async function drain(): Promise<void> {
+    if (bytes > MOST.bytes || written > MOST.entries) {
+      throw new PlainError('A ZIP file holds at most 4 GB and 65,535 files. Choose fewer.');
+    }
     for (const piece of output.splice(0)) await writer.write(piece);
     // A phone's file calls are synchronous, so nothing else would run until the end, not even Cancel.
     if (Date.now() - lastPause > LONGEST_BUSY_MS) {
@@ -54,7 +62,6 @@ export async function writeZip(
 
   try {
     await files.remove(path);
-    let written = 0;
     for (const entry of entries) {
       await add(entry);
       written++;

@@ -1,13 +1,8 @@
-import pLimit from 'p-limit';
-import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
-import { downloadImage } from '~/lib/downloads/download-file';
-import { downloadFolder } from '~/lib/downloads/folder';
-import { CONCURRENT_DOWNLOADS } from '~/lib/downloads/jobs';
-import { imageStem, uniqueNames } from '~/lib/downloads/names';
-import { optionsFor } from '~/lib/downloads/previews';
-import { messageOf, PlainError } from '~/lib/errors';
+import { extensionOf, imageStem, uniqueNames } from '~/lib/downloads/names';
+import { PlainError } from '~/lib/errors';
 import { exportPath } from '~/lib/export/export-file';
+import { gatherFiles } from '~/lib/export/gather-pictures';
 import { writeZip, type ZipEntry } from '~/lib/export/zip';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import type { ExtractionSummary } from '~/types/extraction';
@@ -25,19 +20,6 @@ export interface ArchiveOptions {
   onProgress?(progress: ArchiveProgress): void;
 }
 
-type Collected = { image: ImageItem; path: string } | { image: ImageItem; reason: string };
-
-function entriesOf(collected: Collected[]): { pictures: ZipEntry[]; missing: string[] } {
-  const nextName = uniqueNames();
-  const pictures: ZipEntry[] = [];
-  const missing: string[] = [];
-  for (const { image, ...outcome } of collected) {
-    if ('reason' in outcome) missing.push(`${shortAddress(image.src)}\n${outcome.reason}\n`);
-    else pictures.push({ name: nextName(imageStem(image), outcome.path.replace(/^.*\./, '')), path: outcome.path });
-  }
-  return { pictures, missing };
-}
-
 /**
  * Packs pictures into a ZIP file for sharing. Those that are not on the device are fetched for it alone, so the
  * library stays as it is. Any that can't be had are named, with the reason, in a text file in the archive.
@@ -50,28 +32,27 @@ export async function archiveImages(
 ): Promise<{ path: string; leftOut: number }> {
   const { platform } = device;
   const scratch = `${TEMP_FOLDER}/${platform.randomId()}`;
-  const options = { ...optionsFor(device, page), folder: downloadFolder(platform.files, scratch), signal };
-  let done = 0;
-
-  async function collect(image: ImageItem): Promise<Collected> {
-    try {
-      return { image, path: image.localPath ?? (await downloadImage(platform, image, options)).localPath };
-    } catch (error) {
-      return { image, reason: messageOf(error) };
-    } finally {
-      if (!signal?.aborted) onProgress?.({ stage: 'collecting', done: ++done, total: images.length });
-    }
-  }
 
   try {
-    const collected = await pLimit(CONCURRENT_DOWNLOADS).map(images, collect);
-    if (signal?.aborted) throw new Cancelled();
-    const { pictures, missing } = entriesOf(collected);
-    const [first] = collected;
-    if (!pictures.length) {
-      throw new PlainError(`No image could be downloaded. ${first && 'reason' in first ? first.reason : ''}`.trim());
-    }
-    const entries = missing.length ? [...pictures, { name: 'not downloaded.txt', text: missing.join('\n') }] : pictures;
+    const outcomes = await gatherFiles(
+      device,
+      page,
+      images.map((image) => ({ image })),
+      {
+        folder: scratch,
+        signal,
+        onProgress: (done, total) => onProgress?.({ stage: 'collecting', done, total }),
+      },
+    );
+    const nextName = uniqueNames();
+    const entries: ZipEntry[] = outcomes
+      .filter((outcome) => 'file' in outcome)
+      .map(({ image, file: { path } }) => ({ name: nextName(imageStem(image), extensionOf(path)), path }));
+    const missing = outcomes.filter((outcome) => 'reason' in outcome);
+    if (!entries.length) throw new PlainError(`No image could be downloaded. ${missing[0]?.reason ?? ''}`.trim());
+    const text = missing.map(({ image, reason }) => `${shortAddress(image.src)}\n${reason}\n`).join('\n');
+    if (text) entries.push({ name: 'not downloaded.txt', text });
+
     const path = exportPath(platform, `${page.title} images`, 'zip');
     await writeZip(platform.files, path, entries, {
       signal,
