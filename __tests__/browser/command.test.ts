@@ -1,11 +1,13 @@
 import { execFile } from 'node:child_process';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { startSite } from '../support/site';
+import { until } from '../support/until';
 
 let site;
 beforeAll(async () => {
   site = await startSite({
     '/slow': { body: articlePage('', { headline: 'Slow' }), delayMs: 500 },
+    '/policy': { body: articlePage(), headers: { 'x-policy': 'a'.repeat(40_000) } },
     '/quick': articlePage('', { headline: 'Quick' }),
   });
 });
@@ -31,6 +33,31 @@ test('prints one line for each address in the order given, and fails if any did'
     expect.objectContaining({ title: 'Quick' }),
   ]);
   expect(status).toBe(1);
+});
+
+test('reads a page whose headers are large', async () => {
+  const { headers } = JSON.parse((await extract(site.at('/policy'))).stdout);
+  expect(headers.find(({ name }) => name === 'x-policy').value).toHaveLength(40_000);
+});
+
+test('has two pages open at a time, and loads the next while details fill in', async () => {
+  const paths = ['/1', '/2', '/3', '/4'];
+  const byView = (request) => request.headers['sec-fetch-dest'] === 'script';
+  let [open, mostOpen, loaded] = [0, 0, 0];
+  for (const path of paths) site.routes[path] = articlePage(`<script src="/held.js"></script>`);
+  site.routes['/held.js'] = async (request) => {
+    if (byView(request)) {
+      mostOpen = Math.max(mostOpen, ++open);
+      await until(() => mostOpen >= 2);
+      [open, loaded] = [open - 1, loaded + 1];
+    } else {
+      await until(() => loaded === paths.length);
+    }
+    return { type: 'text/javascript', body: '// four' };
+  };
+  const { stdout } = await extract(...paths.map(site.at));
+  expect(stdout.match(/"sizeBytes":7/g)).toHaveLength(4);
+  expect(mostOpen).toBe(2);
 });
 
 test.each([

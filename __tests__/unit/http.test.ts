@@ -105,6 +105,17 @@ describe('a request', () => {
     }
   });
 
+  test('follows a Location that is bare UTF-8', async () => {
+    site.routes['/hop'] = { status: 302, headers: { location: Buffer.from('/café/港').toString('latin1') } };
+    await get(site.at('/hop'), { pageUrl: site.at('/') });
+    expect(decodeURI(site.requests[1].path)).toBe('/café/港');
+  });
+
+  test('rejects a short body that the engine passes off as whole', async () => {
+    const send = cannedFetch(() => ({ status: 200, headers: { 'content-length': '99' } }));
+    await expect(get(PAGE.href, { pageUrl: PAGE.href }, send)).rejects.toThrow(/was cut/);
+  });
+
   test('rejects a body that is cut short', async () => {
     site.routes['/cut'] = (_, response) =>
       void response.writeHead(200, { 'content-length': 99 }).write('half', () => response.destroy());

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent, fetch } from 'undici';
 import scripts from '~/collector/dist/scripts.json';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
 import type { Browser } from '~/types/platform';
@@ -16,6 +17,11 @@ export interface DesktopBrowser extends Browser {
   printPdf(html: string): Promise<Uint8Array>;
   close(): Promise<void>;
 }
+
+/** Node's own limit of 16 KB is less than some sites' content policies. This is Chromium's. */
+const dispatcher = new Agent({ maxHeaderSize: 256 * 1024 });
+const roomyFetch: NonNullable<NetworkOptions['fetch']> = async (url, init) =>
+  (await fetch(url, { ...(init as object), dispatcher })) as unknown as Response;
 
 interface Running {
   engine: Engine;
@@ -39,7 +45,7 @@ export function createDesktopBrowser(network: NetworkOptions = {}, expectedViews
     scripts,
     openWebView: (options, onEvent) => openWebView(blankView(), options, onEvent),
     userAgent: async () => phoneUserAgent((await chromium()).engine),
-    fetch: adaptFetch(network.fetch ?? fetch),
+    fetch: adaptFetch(network.fetch ?? roomyFetch),
     randomId: randomUUID,
     printPdf: async (html) => printPdf((await chromium()).engine, html),
     close: async () => (await running?.catch(() => undefined))?.engine.close(),

@@ -12,13 +12,16 @@ export async function streamBody(
   response: HttpResponse,
   take: (piece: Uint8Array) => void | Promise<void>,
 ): Promise<number> {
-  requireWithinLimit(declaredSize(response.headers) ?? 0);
+  const declared = declaredSize(response.headers) ?? 0;
+  requireWithinLimit(declared);
   let size = 0;
   for (let piece = await response.read(); piece; piece = await response.read()) {
     size += piece.length;
     requireWithinLimit(size);
     await take(piece);
   }
+  // On Android, a connection that is cut before the first read looks like a whole body.
+  if (size < declared) throw new PlainError('The connection was cut before the whole file came.');
   return size;
 }
 

@@ -11,6 +11,8 @@ import { referrerFor } from './referrer';
 
 const MAX_REDIRECTS = 20;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+/** Servers put bare UTF-8 in a Location header, and most engines hand it over byte by byte. */
+const UTF8_AS_LATIN1 = /[\xc2-\xf4][\x80-\xbf]+/g;
 
 /** What it takes to ask for something as a page would. */
 export interface PageAccess {
@@ -74,7 +76,7 @@ export async function request(fetch: Fetch, address: string, options: RequestOpt
     const location = REDIRECT_STATUSES.includes(response.status) && headerValue(headers, 'location');
     if (!location)
       return { url: url.href, status: response.status, headers, cookies, read: () => guard(response.read()) };
-    url = permitted(access.pageUrl, location, url.href);
+    url = permitted(access.pageUrl, location.replace(UTF8_AS_LATIN1, escape), url.href);
   }
   throw networkError('too many redirects', url);
 }
