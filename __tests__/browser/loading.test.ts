@@ -3,6 +3,7 @@ import { articlePage, htmlPage, PARAGRAPHS, paragraphs } from '../factories/page
 import { certificateFor } from '../support/network';
 import { setUpPipeline } from '../support/pipeline';
 import { closedAddress, startSite } from '../support/site';
+import { until } from '../support/until';
 
 const pipeline = setUpPipeline();
 const { extract, browser } = pipeline;
@@ -67,6 +68,11 @@ test.each([
       `var x = new XMLHttpRequest(); x.open('GET', '/rest'); x.onload = () => (rest.innerHTML = x.response); x.send()`,
     ),
   ],
+  [
+    'a frame',
+    unfinished(`const next = requestAnimationFrame; onload = () => next(() => next(() => next(() => (${finish}))))`),
+  ],
+  ['an idle moment', unfinished(`onload = () => requestIdleCallback(() => setTimeout(() => (${finish}), 300))`)],
   ['a timer', unfinished(`onload = () => setTimeout(() => (${finish}), 800)`)],
   [
     'an added script',
@@ -95,6 +101,42 @@ test('shows the article while a third party holds the page up, and then gives th
   const result = await extract(page, { routes, onProvisional: release });
   expect(await shown).toMatchObject({ id: result.id, articleText: expect.not.stringContaining(LAST) });
   expect(result.articleText).toContain(LAST);
+});
+
+test('shows the article once it is parsed, after a script has blocked the parser in its middle', async () => {
+  const shown = [];
+  const afterShowing = (count) => async () => {
+    await until(() => shown.length >= count);
+    return { type: 'text/javascript' };
+  };
+  const body = `${paragraphs(0, 2)}<script src="/blocking.js"></script>${paragraphs(2)}`;
+  await extract(htmlPage(`<article><h1>Notes</h1>${body}</article><script async src="/ad.js"></script>`), {
+    routes: { '/blocking.js': afterShowing(1), '/ad.js': afterShowing(2) },
+    onProvisional: ({ articleText }) => shown.push(articleText.includes(LAST)),
+  });
+  expect(shown).toEqual([false, true]);
+});
+
+test('a call that reaches the next document is made again once that has settled', async () => {
+  let hasMoved = false;
+  const openWebView = (options, onEvent) => {
+    const view = browser.openWebView(options, onEvent);
+    let isHolding = false;
+    async function inject(script) {
+      if (isHolding) return;
+      if (!hasMoved && script.includes('pageCollector.collect')) {
+        isHolding = true;
+        view.inject(`location.href = '/moved'`);
+        await until(() => pipeline.site.requests.some(({ path }) => path === '/rest'));
+        [hasMoved, isHolding] = [true, false];
+      }
+      view.inject(script);
+    }
+    return { ...view, inject };
+  };
+  const moved = unfinished(`fetch('/rest').then((reply) => reply.text()).then((html) => (rest.innerHTML = html))`);
+  const result = await extract(articlePage(), { routes: { ...REST, '/moved': moved }, services: { openWebView } });
+  expect(result).toMatchObject({ finalUrl: pipeline.site.at('/moved'), articleText: expect.stringContaining(LAST) });
 });
 
 test('keeps the content, marked partial, when time runs out', async () => {

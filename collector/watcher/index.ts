@@ -10,8 +10,8 @@ interface PageWatcher {
   blobs: Record<string, Blob | undefined>;
   /** Posts the page's status now, and again whenever its loading moves on. */
   report(token: string): void;
-  /** Posts what `produce` returns, resolves to, or throws. */
-  answer(token: string, callId: number, produce: () => unknown): void;
+  /** Posts what `produce` returns, resolves to, or throws. If the call was meant for another document, it only reports. */
+  answer(token: string, callId: number, produce: () => unknown, meantFor: string): void;
 }
 
 declare global {
@@ -38,7 +38,8 @@ function createWatcher(): PageWatcher {
   const withNatives = guardBuiltins(late);
   // Taken before timers are watched, so that ours don't count as the page's work.
   const later = window.setTimeout.bind(window);
-  const readStatus = watchStatus(late);
+  const documentId = String(Math.random());
+  const readStatus = watchStatus(documentId, late);
   let listener: string | undefined;
 
   function post(token: string, callId: number, read: () => unknown): void {
@@ -59,7 +60,8 @@ function createWatcher(): PageWatcher {
   return {
     blobs: keepBlobs(),
     report,
-    async answer(token, callId, produce) {
+    async answer(token, callId, produce, meantFor) {
+      if (meantFor !== documentId) return report(token);
       let reply: Reply;
       try {
         reply = { value: (await withNatives(produce)) ?? null };

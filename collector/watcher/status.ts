@@ -1,3 +1,4 @@
+import { isRunnableType } from '~/lib/text/script-type';
 import { MAX_HTML_BYTES, MAX_NODES } from '~/types/limits';
 import type { PageStatus } from '~/types/messages';
 import { watchScrollInterest } from './pictures';
@@ -9,7 +10,6 @@ const NEVER_SHOWN = 'script, style, noscript, template';
 const PAGE_FRAME = `${NEVER_SHOWN}, nav, header, footer, aside`;
 /** Surveys take at most one part in this many of a loading page's time. */
 const SURVEY_PAUSE = 8;
-const RUNNABLE_TYPE = /^(|module|(text|application)\/(java|ecma)script)$/i;
 
 /** Whether `root` has this many letters outside the elements that match `skipped`. */
 function hasLetters(root: Node | null, wanted: number, skipped: string): boolean {
@@ -46,7 +46,7 @@ function watchAddedScripts(records: MutationRecord[], work: WorkWatch): void {
   for (const { addedNodes } of records) {
     addedNodes.forEach((node) => {
       const script = node as HTMLScriptElement;
-      if (node.nodeName !== 'SCRIPT' || !script.src || script.noModule || !RUNNABLE_TYPE.test(script.type)) return;
+      if (node.nodeName !== 'SCRIPT' || !script.src || script.noModule || !isRunnableType(script.type)) return;
       const finish = work.begin();
       script.addEventListener('load', finish);
       script.addEventListener('error', finish);
@@ -60,7 +60,7 @@ interface Survey extends Pick<
   'hasContent' | 'isBlank' | 'hasScripts' | 'usesSpriteFiles' | 'refreshSeconds'
 > {
   textLength: number;
-  elements: number;
+  nodes: number;
 }
 
 function survey(): Survey {
@@ -71,17 +71,17 @@ function survey(): Survey {
     isBlank: !hasContent && images.length === 0 && !hasLetters(body, 1, NEVER_SHOWN),
     hasScripts:
       Boolean(body?.hasAttribute('onload')) ||
-      Array.prototype.some.call(scripts, (script: HTMLScriptElement) => RUNNABLE_TYPE.test(script.type)),
+      Array.prototype.some.call(scripts, (script: HTMLScriptElement) => isRunnableType(script.type)),
     usesSpriteFiles: document.querySelector('use[*|href]:not([*|href^="#"])') !== null,
     refreshSeconds: refreshSeconds(),
     textLength: documentElement?.textContent?.length ?? 0,
-    elements: document.getElementsByTagName('*').length,
+    // The engine counts these without making an object for each.
+    nodes: document.evaluate('count(descendant::node())', document).numberValue,
   };
 }
 
 /** Starts watching the document, and makes a function that says how it stands. */
-export function watchStatus(watchedLate: boolean): () => PageStatus {
-  const documentId = String(Math.random());
+export function watchStatus(documentId: string, watchedLate: boolean): () => PageStatus {
   const work = watchWork();
   const watchesScroll = watchScrollInterest();
   let surveyed = survey();
@@ -121,7 +121,7 @@ export function watchStatus(watchedLate: boolean): () => PageStatus {
     // A shell may be filled inside a shadow root, whose changes are not observed.
     const isStale = changed || !surveyed.hasContent;
     if (isStale && (performance.now() >= surveyDue || document.readyState === 'complete')) refresh();
-    const { textLength, elements, ...found } = surveyed;
+    const { textLength, nodes, ...found } = surveyed;
     return {
       ...found,
       documentId,
@@ -135,7 +135,7 @@ export function watchStatus(watchedLate: boolean): () => PageStatus {
       pendingWork: work.pending,
       activity: work.finished + growths,
       grewByScript: growths > growthsWhenParsed,
-      overLimit: textLength > MAX_HTML_BYTES ? 'html' : elements > MAX_NODES ? 'nodes' : null,
+      overLimit: textLength > MAX_HTML_BYTES ? 'html' : nodes > MAX_NODES ? 'nodes' : null,
     };
   };
 }

@@ -5,6 +5,8 @@ import { intercept, type Callback } from './intercept';
 const LONGEST_AWAITED_TIMER_MS = 3000;
 /** Timers that keep setting timers are a poll or an animation, and never finish. */
 const LONGEST_AWAITED_CHAIN = 4;
+/** A hidden view may draw no frames, and a busy one is never idle. */
+const LONGEST_AWAITED_FRAME_MS = 250;
 
 export interface WorkWatch {
   pending: number;
@@ -32,6 +34,29 @@ export function watchWork(): WorkWatch {
     },
   };
 
+  /** Runs a callback as the next link of the chain that asked for it. */
+  function inChain(depth: number, handler: unknown, values: unknown[]): void {
+    const outer = chain;
+    chain = depth;
+    try {
+      if (typeof handler === 'function') handler.apply(window, values);
+    } finally {
+      chain = outer;
+    }
+  }
+
+  function watchFrame(start: Callback, _self: unknown, [handler, ...options]: unknown[]): unknown {
+    if (typeof handler !== 'function') return start.call(window, handler, ...options);
+    const finish = work.begin();
+    const depth = chain + 1;
+    nativeTimeout(finish, LONGEST_AWAITED_FRAME_MS);
+    const tick = (...values: unknown[]): void => {
+      finish();
+      inChain(depth, handler, values);
+    };
+    return start.call(window, tick, ...options);
+  }
+
   function watchTimer(start: Callback, _self: unknown, parameters: unknown[]): unknown {
     const [handler, delay] = parameters;
     const finish = Number(delay) > LONGEST_AWAITED_TIMER_MS ? undefined : work.begin();
@@ -39,13 +64,7 @@ export function watchWork(): WorkWatch {
     const tick = (...values: unknown[]): void => {
       finish?.();
       delete timers[id];
-      const outer = chain;
-      chain = ++depth;
-      try {
-        if (typeof handler === 'function') handler.apply(window, values);
-      } finally {
-        chain = outer;
-      }
+      inChain(++depth, handler, values);
     };
     // Code given as text is left to the engine, with a timer of ours beside it.
     const isCode = typeof handler !== 'function';
@@ -74,6 +93,8 @@ export function watchWork(): WorkWatch {
   intercept(window, 'setInterval', watchTimer);
   intercept(window, 'clearTimeout', watchClearing);
   intercept(window, 'clearInterval', watchClearing);
+  intercept(window, 'requestAnimationFrame', watchFrame);
+  intercept(window, 'requestIdleCallback', watchFrame);
   intercept(window, 'fetch', watchPromise);
   for (const reader of ['json', 'text', 'blob', 'arrayBuffer'] as const)
     intercept(Response.prototype, reader, watchPromise);

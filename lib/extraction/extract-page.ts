@@ -45,10 +45,11 @@ export async function extractPage(browser: Browser, address: string, options: Ex
   if (error !== undefined) throw new PlainError(error);
   const origin = { id: options.id ?? browser.randomId(), requestedUrl: url, fetchedAt: new Date().toISOString() };
   const timeoutMs = options.timeoutSec * 1000;
-  const deadline = Date.now() + timeoutMs;
 
   onStage?.('fetching');
   const userAgent = await browser.userAgent();
+  // The engine may have had to start, which is not the page's time.
+  const deadline = Date.now() + timeoutMs;
   const visitor: PageAccess = { pageUrl: url, userAgent, referrerPolicy: 'no-referrer', cookies: [] };
   const first = await requestHead(browser.fetch, url, visitor, { timeoutMs, signal });
   requirePage(first);

@@ -59,6 +59,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
         status = withRefreshHeader(await loading.race(view.nextStatus()), head);
         const verdict = judge({ status, now: Date.now(), isLeaving: view.isLeaving() });
         if (verdict === 'settled') return status;
+        if (status.hasContent && !view.isLeaving()) view.loadCollector();
         if (verdict === 'preview' && onPreview)
           showEarly(await loading.race(view.call('collect', collectedPageSchema)));
       }
@@ -79,7 +80,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
     } catch (error) {
       if (!(error instanceof TimedOut)) throw error;
       if (preview) return { page: preview, partial: true, documentCookie };
-      throw new PlainError('Timed out: the page’s own scripts kept it too busy to be read.');
+      throw new PlainError('Timed out: the page is too large, or its own scripts kept it too busy, to be read.');
     }
   }
 

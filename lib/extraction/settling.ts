@@ -23,7 +23,8 @@ interface DocumentClock {
   activeAt: number;
   contentAt: number | null;
   loadedAt: number | null;
-  previewed: boolean;
+  /** The report for which the last preview was asked. */
+  previewed: PageStatus | null;
 }
 
 function isSettled({ status, now, isLeaving }: Observation, clock: DocumentClock): boolean {
@@ -37,7 +38,18 @@ function isSettled({ status, now, isLeaving }: Observation, clock: DocumentClock
   return now - clock.activeAt >= (status.grewByScript ? QUIET_MS.scripted : QUIET_MS.served);
 }
 
-/** Makes a function that judges a view's reports, one after another. It asks for one preview of each document. */
+function needsPreview(
+  { status, now, isLeaving }: Observation,
+  { previewed, activeAt, contentAt }: DocumentClock,
+): boolean {
+  if (contentAt === null || isLeaving) return false;
+  if (status.phase === 'loading') return !previewed && now - activeAt >= PREVIEW_AFTER_MS.stillParsing;
+  // A script that blocked the parser may have stood before the article, or in the middle of it.
+  if (previewed) return previewed.phase === 'loading' && previewed.activity !== status.activity;
+  return now - contentAt >= PREVIEW_AFTER_MS.parsed;
+}
+
+/** Makes a function that judges a view's reports, one after another. */
 export function createSettling(): (observation: Observation) => Verdict {
   let clock: DocumentClock | undefined;
 
@@ -45,18 +57,14 @@ export function createSettling(): (observation: Observation) => Verdict {
     const { status, now } = observation;
     const { documentId, activity } = status;
     if (clock?.documentId !== documentId) {
-      clock = { documentId, activity, activeAt: now, contentAt: null, loadedAt: null, previewed: false };
+      clock = { documentId, activity, activeAt: now, contentAt: null, loadedAt: null, previewed: null };
     }
     if (clock.activity !== activity) Object.assign(clock, { activity, activeAt: now });
     if (status.hasContent) clock.contentAt ??= now;
     if (status.phase === 'complete') clock.loadedAt ??= now;
     if (isSettled(observation, clock)) return 'settled';
-
-    if (clock.previewed || clock.contentAt === null || observation.isLeaving) return 'wait';
-    clock.previewed =
-      status.phase === 'loading'
-        ? now - clock.activeAt >= PREVIEW_AFTER_MS.stillParsing
-        : now - clock.contentAt >= PREVIEW_AFTER_MS.parsed;
-    return clock.previewed ? 'preview' : 'wait';
+    if (!needsPreview(observation, clock)) return 'wait';
+    clock.previewed = status;
+    return 'preview';
   };
 }

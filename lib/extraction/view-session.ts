@@ -28,6 +28,8 @@ export interface ViewSession {
   isLeaving(): boolean;
   /** Whether the view itself, and not only the page's word, has been at this address's origin. */
   hasVisited(url: string): boolean;
+  /** Has the current document compile the collector now, which `call` would otherwise wait for. */
+  loadCollector(): void;
   /** Calls a function of `pageCollector` in the current document and checks what it returns. */
   call<T>(method: string, schema: ZodType<T>, ...parameters: unknown[]): Promise<T>;
   close(): void;
@@ -141,7 +143,21 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
   });
   scheduleProbe(PROBE_INTERVAL_MS);
 
+  /** Has the document of the last report answer with `expression`, loading the collector first if it has not. */
+  function ask(callId: number, expression: string): void {
+    const load = collectorIsIn === latest?.documentId ? '' : collector;
+    collectorIsIn = latest?.documentId;
+    // In brackets, a function is compiled at once, and not skimmed first and read again later.
+    const produce = `(function(){${load};return ${expression}})`;
+    view.inject(
+      `${watcher};__pageWatcher.answer(${JSON.stringify(token)},${callId},${produce},${JSON.stringify(collectorIsIn)});true;`,
+    );
+  }
+
   return {
+    loadCollector() {
+      if (collectorIsIn !== latest?.documentId) ask(++lastCallId, 'null');
+    },
     async nextStatus(options) {
       if (failure) throw failure;
       if (options?.now) scheduleProbe(0);
@@ -153,11 +169,7 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
       if (failure) throw failure;
       const callId = ++lastCallId;
       const reply = new Promise((resolve, reject) => calls.set(callId, { resolve, reject }));
-      const load = collectorIsIn === latest?.documentId ? '' : collector;
-      collectorIsIn = latest?.documentId;
-      const invocation = `pageCollector.${method}.apply(null,${JSON.stringify(parameters)})`;
-      const answer = `__pageWatcher.answer(${JSON.stringify(token)},${callId},function(){${load};return ${invocation}})`;
-      view.inject(`${watcher};${answer};true;`);
+      ask(callId, `pageCollector.${method}.apply(null,${JSON.stringify(parameters)})`);
       return unwrap(await reply, schema);
     },
     close() {
