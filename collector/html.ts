@@ -1,7 +1,10 @@
 /** The rendered document as text, with its doctype and the comments around its root. */
 export function readHtml(): string {
   const serializer = new XMLSerializer();
-  return Array.from(document.childNodes, (node) =>
-    node === document.documentElement ? document.documentElement.outerHTML : serializer.serializeToString(node),
-  ).join('\n');
+  const root = document.documentElement;
+  let html = '';
+  // Unlike `join`, adding copies nothing.
+  for (const node of document.childNodes)
+    html += (html && '\n') + (node === root ? root.outerHTML : serializer.serializeToString(node));
+  return html;
 }

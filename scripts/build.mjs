@@ -4,7 +4,13 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
-const SETTINGS = ['scripts/build.mjs', 'tsconfig.json', 'package-lock.json'];
+const SETTINGS = [
+  'scripts/build.mjs',
+  'scripts/page-script.mjs',
+  'scripts/first-run.mjs',
+  'tsconfig.json',
+  'package-lock.json',
+];
 
 /** Several commands may build at once, so a file is replaced whole, and only if it changed. */
 function publish(path, text) {
@@ -25,12 +31,13 @@ function changeTime(path) {
 }
 
 /** Runs esbuild, unless nothing that it read or wrote last time has changed. The command builds at every run. */
-async function bundle(options) {
-  const record = join(root, options.outdir, 'built-from.json');
+async function bundle(outdir, readOptions) {
+  const record = join(root, outdir, 'built-from.json');
   if (isCurrent(record)) return;
   const startedAt = Date.now();
   const { build } = await import('esbuild');
-  const built = await build({ absWorkingDir: root, bundle: true, write: false, metafile: true, ...options });
+  const options = await readOptions();
+  const built = await build({ absWorkingDir: root, outdir, bundle: true, write: false, metafile: true, ...options });
   for (const { path, text } of built.outputFiles) publish(path, text);
 
   const sources = [...SETTINGS, ...Object.keys(built.metafile.inputs)].map((path) => [path, changeTime(path)]);
@@ -40,25 +47,18 @@ async function bundle(options) {
   publish(record, JSON.stringify(Object.fromEntries([...sources, ...outputs])));
 }
 
-await bundle({
+await bundle('collector/dist', async () => ({
   entryPoints: { watcher: 'collector/watcher/index.ts', collector: 'collector/index.ts' },
-  outdir: 'collector/dist',
-  format: 'iife',
-  platform: 'browser',
-  target: ['ios16.4', 'chrome100'],
-  minify: true,
-  // Old pages keep a variable of their own in `URL`. Both engines have the same constructor under this name.
-  define: { URL: 'webkitURL' },
-});
+  ...(await import('./page-script.mjs')).PAGE_SCRIPT,
+}));
 const [watcher, collector] = ['watcher', 'collector'].map((name) =>
   readFileSync(join(root, `collector/dist/${name}.js`), 'utf8'),
 );
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
 
 if (process.argv[2] !== 'collector') {
-  await bundle({
+  await bundle('desktop/dist', () => ({
     entryPoints: ['desktop/extract.ts', 'desktop/start.ts'],
-    outdir: 'desktop/dist',
     outExtension: { '.js': '.mjs' },
     format: 'esm',
     platform: 'node',
@@ -68,5 +68,5 @@ if (process.argv[2] !== 'collector') {
     banner: {
       js: "import { createRequire as nodeRequire } from 'node:module'; const require = nodeRequire(import.meta.url);",
     },
-  });
+  }));
 }

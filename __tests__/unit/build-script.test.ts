@@ -7,7 +7,7 @@ test('builds again exactly when a source or a bundle has changed', () => {
   const root = tempFolder();
   const write = (path, text) => writeFileSync(join(root, path), text);
   mkdirSync(join(root, 'collector/watcher'), { recursive: true });
-  cpSync('scripts/build.mjs', join(root, 'scripts/build.mjs'));
+  cpSync('scripts', join(root, 'scripts'), { recursive: true });
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
   write('collector/watcher/index.ts', '');
   write('collector/index.ts', `import './part';`);

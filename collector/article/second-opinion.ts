@@ -1,5 +1,5 @@
 // Readability takes longer than all the rest, so it is asked only where the model is in doubt about running text.
-import { Readability } from '@mozilla/readability';
+import type * as Mozilla from '@mozilla/readability';
 import { doubtOf } from './model/doubt';
 import type { LiveNodes } from './outline/types';
 import type { Survey } from './survey/types';
@@ -28,6 +28,8 @@ function keptByReadability(page: Document): Set<Node> {
   // Unwrapping these, and trying again after a short result, both parse text, which Trusted Types forbid.
   for (const noscript of copy.querySelectorAll('noscript')) noscript.remove();
   const options = { charThreshold: 1, disableJSONLD: true, serializer: (node: Node) => node };
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would set it up on every page.
+  const { Readability } = require('@mozilla/readability') as typeof Mozilla;
   const kept = new Set<Node>();
   try {
     const content = new Readability(copy, options).parse()?.content;

@@ -10,8 +10,8 @@ export function isText(node: Node): node is Text {
 
 /** Calls `visit` with each child that the node has when drawn. */
 export function forEachFlatChild(parent: Node, visit: (child: Node) => void): void {
-  if (parent.nodeName === 'SLOT') {
-    const assigned = (parent as HTMLSlotElement).assignedNodes();
+  if (parent instanceof HTMLSlotElement) {
+    const assigned = parent.assignedNodes();
     if (assigned.length) return assigned.forEach((node) => visit(node));
   }
   const source = (parent as Element).shadowRoot ?? parent;

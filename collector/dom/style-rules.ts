@@ -8,9 +8,25 @@ export interface PageRules {
   unread: string[];
 }
 
+/**
+ * A sheet that the browser refused to request, as under a content policy, is unreadable too but styles nothing.
+ * One that an earlier page of this view left in the memory cache would look the same.
+ */
+function wasRefused(href: string): boolean {
+  const timings = performance.getEntriesByName(href) as PerformanceResourceTiming[];
+  const tookNoTime = timings.every(({ duration, responseStatus }) => duration === 0 && responseStatus === 0);
+  return timings.length > 0 && tookNoTime && !document.referrer;
+}
+
+/** Asking such a sheet for its rules throws, and the first throw in a script can take milliseconds. */
+function isForeign({ href, ownerNode }: CSSStyleSheet): boolean {
+  const isElsewhere = !!href?.startsWith('http') && !href.startsWith(`${location.origin}/`);
+  return isElsewhere && !(ownerNode as HTMLLinkElement | null)?.crossOrigin;
+}
+
 function rulesOf(sheet: CSSStyleSheet): CSSRuleList | null {
   try {
-    return sheet.cssRules;
+    return isForeign(sheet) ? null : sheet.cssRules;
   } catch {
     return null;
   }
@@ -36,7 +52,7 @@ export function pageRules(): PageRules {
   }
 
   function visitSheet(sheet: CSSStyleSheet): void {
-    if (canSkip(sheet)) return;
+    if (canSkip(sheet) || (sheet.href && wasRefused(sheet.href))) return;
     const rules = rulesOf(sheet);
     if (rules) visitRules(rules, sheet.href ?? document.baseURI);
     else if (sheet.href) unread.add(sheet.href);

@@ -11,13 +11,13 @@ const AWAITS_SCROLL_CLASS = /(^|\s)(wow|elementor-invisible)(\s|$)|animat|reveal
 const FAR_OFF_SCREEN_PX = -900;
 
 /** The computed display of each element asked about, or `none` for one that is hidden in any way. */
-let displays = new WeakMap<Element, string>();
-let fixed = new WeakSet<Element>();
+const displays = new Map<Element, string>();
+const fixed = new Set<Element>();
 
 /** Call it before each reading of a page, which may have changed since the last. */
 export function forgetVisibility(): void {
-  displays = new WeakMap();
-  fixed = new WeakSet();
+  displays.clear();
+  fixed.clear();
 }
 
 /** Counts a hidden element as shown, until the page is next read. */
@@ -63,9 +63,9 @@ export function displayOf(element: Element): string {
   return display;
 }
 
-/** Whether a shown element stays in place over the page as it scrolls. */
+/** Whether an element, whose display has been asked for, stays in place over the page as it scrolls. */
 export function isFixed(element: Element): boolean {
-  return !isHidden(element) && fixed.has(element);
+  return fixed.has(element);
 }
 
 /**

@@ -19,19 +19,9 @@ function matching(selectors: string[]): Set<Element> {
   return new Set(selectors.length ? document.querySelectorAll(`:is(${selectors.join()})`) : []);
 }
 
-/**
- * A sheet that the browser refused to request, as under a content policy, is unreadable too but paints nothing.
- * One that an earlier page left in the memory cache would look the same.
- */
-function wasRefused(href: string): boolean {
-  const timings = performance.getEntriesByName(href) as PerformanceResourceTiming[];
-  const tookNoTime = timings.every(({ duration, responseStatus }) => duration === 0 && responseStatus === 0);
-  return timings.length > 0 && tookNoTime && !document.referrer;
-}
-
 /** The elements of the document itself that may have a picture from CSS. */
 export function backgroundHosts({ rules, unread }: PageRules): BackgroundHosts {
-  if (!unread.every(wasRefused)) return EVERY_ELEMENT;
+  if (unread.length) return EVERY_ELEMENT;
   const selectors = { own: [INLINE_PICTURE], pseudo: [] as string[] };
   for (const element of document.querySelectorAll('[style*="--"]')) {
     if (PICTURE_IN_VARIABLE.test(element.getAttribute('style') ?? '')) return EVERY_ELEMENT;

@@ -1,13 +1,6 @@
 // How pages that stand in front of content put it, in the commoner languages of the web.
 
-const anyOf = (phrases: string): RegExp =>
-  new RegExp(
-    phrases
-      .trim()
-      .split(/\s*;\s*/)
-      .join('|'),
-    'i',
-  );
+const anyOf = (phrases: string): RegExp => new RegExp(phrases.trim().replace(/;\s+/g, '|'), 'i');
 
 export const SIGN_IN = anyOf(String.raw`
   \b(sign|log)[ -]?(in|on|up)\b; password; anmeld; einlogg; passwort; connexion; connectez; se connecter; mot de passe;

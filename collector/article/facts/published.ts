@@ -20,35 +20,39 @@ function markedDate(element: Element): Statement {
   );
 }
 
-/** The texts that may give the date, the most trusted first. */
-function* statements(stated: string | null, tags: MetaTags, lines: () => BylineLine[]): Generator<Statement> {
-  yield stated;
-  for (const key of META_KEYS) yield tags.get(key);
+function taggedDate(): Statement {
   const tagged = document.querySelectorAll('meta[itemprop~="datePublished"]');
-  if (tagged.length === 1) yield tagged[0]?.getAttribute('content');
-  for (const { passage, find } of lines()) {
-    const { block, shape, size } = passage;
-    const revisedAt = block.text.search(REVISED);
-    // "Updated on…" gives another date.
-    const text = revisedAt < 0 ? block.text : block.text.slice(0, revisedAt);
-    if (revisedAt >= 0 && !/\d/.test(text)) continue;
-    const isSentence = shape.ending === ENDINGS.stop && size > 60;
-    if (isSentence) continue;
-    for (const element of find(MARKED)) {
-      const name = `${element.getAttribute('class')} ${element.getAttribute('itemprop')}`;
-      if (/publish/i.test(name) || !REVISED.test(name)) yield markedDate(element);
-    }
-    if (!block.level || size < 40) yield text;
-  }
-  yield DATED_PATH.exec(location.pathname)?.[1];
+  return tagged.length === 1 ? tagged[0]?.getAttribute('content') : null;
+}
+
+/** The texts of a byline that may give the date, the most trusted first. */
+function statementsIn({ passage, find }: BylineLine): Statement[] {
+  const { block, shape, size } = passage;
+  const isSentence = shape.ending === ENDINGS.stop && size > 60;
+  if (isSentence) return [];
+  const revisedAt = block.text.search(REVISED);
+  // "Updated on…" gives another date.
+  const text = revisedAt < 0 ? block.text : block.text.slice(0, revisedAt);
+  if (revisedAt >= 0 && !/\d/.test(text)) return [];
+  const marked = find(MARKED).filter((element) => {
+    const name = `${element.getAttribute('class')} ${element.getAttribute('itemprop')}`;
+    return /publish/i.test(name) || !REVISED.test(name);
+  });
+  return [...marked.map(markedDate), !block.level || size < 40 ? text : null];
 }
 
 /** When the page says that the article was first published, in ISO 8601. */
 export function findPublished(stated: string | null, tags: MetaTags, lines: () => BylineLine[]): string | null {
   const language = document.documentElement.getAttribute('lang') ?? '';
-  for (const text of statements(stated, tags, lines)) {
-    const date = text && /\d{4}/.test(text) && parseDate(text, language);
-    if (date) return date;
+  function firstDate(statements: Statement[]): string | null {
+    for (const text of statements) {
+      const date = text && /\d{4}/.test(text) && parseDate(text, language);
+      if (date) return date;
+    }
+    return null;
   }
-  return null;
+  return (
+    firstDate([stated, ...META_KEYS.map((key) => tags.get(key))]) ??
+    firstDate([taggedDate(), ...lines().flatMap(statementsIn), DATED_PATH.exec(location.pathname)?.[1]])
+  );
 }

@@ -88,7 +88,9 @@ export function cutIntoRuns(root: Element): Run[] {
   }
 
   function visitInline(element: Element, tag: string): void {
-    const [outerStyle, outerRun, runCount] = [style, open, runs.length];
+    const outerStyle = style;
+    const outerRun = open;
+    const runCount = runs.length;
     const nodeCount = open?.nodes.length ?? 0;
     const href = tag === 'a' ? element.getAttribute('href') : null;
     style |= href === null ? (STYLES.get(tag) ?? 0) : LINKED;
@@ -106,7 +108,8 @@ export function cutIntoRuns(root: Element): Run[] {
 
   function visitBlock(element: Element, tag: string): void {
     close(place.parent?.tag ?? '');
-    const [outerLevel, first] = [level, runs.length];
+    const outerLevel = level;
+    const first = runs.length;
     const before = UNIT_TAGS.has(tag) ? { ...census } : null;
     countTag(tag);
     level = HEADING_LEVELS.get(tag) ?? level;
@@ -127,6 +130,8 @@ export function cutIntoRuns(root: Element): Run[] {
     if (display === 'none') return;
     const tag = node.localName;
     if (tag === 'br') return addLineBreak();
+    // A reading would split the word that it stands over.
+    if (tag === 'rt' || tag === 'rp') return;
     const parent = place;
     place = { element: node, tag, parent, depth: parent.depth + 1, box: -1 };
     const medium = mediumKind(node, tag);

@@ -1,4 +1,5 @@
 // Words that give away a line of boilerplate. The lexicon learns such words only for languages with many training pages.
+import { indexWords } from './text';
 
 const WORDS = {
   onward: `read also related more recommended next previous lesen lies auch mehr weiterlesen thema lire lisez aussi également
@@ -23,9 +24,7 @@ const WORDS = {
   price: `€ £ $ price cart basket preis warenkorb prix panier precio carrito prezzo`,
 };
 
-const CUES = new Map(
-  Object.values(WORDS).flatMap((words, kind) => words.split(/\s+/).map((word) => [word, kind] as const)),
-);
+const CUES = indexWords(WORDS);
 const KINDS = Object.keys(WORDS);
 
 export function hasCue(words: string[], kind: keyof typeof WORDS): boolean {

@@ -1,4 +1,5 @@
 // What tags and class names say about a part of the page.
+import { indexWords } from './text';
 
 /** The words that give each hint. One with a star also counts inside a longer word. */
 const WORDS = {
@@ -38,13 +39,19 @@ const WORDS = {
 
 export type Hint = keyof typeof WORDS;
 export const HINTS = Object.keys(WORDS) as Hint[];
-const HINT_OF = new Map(
-  HINTS.flatMap((hint, bit) => WORDS[hint].split(/\s+/).map((word) => [word, 1 << bit] as const)),
-);
+const KIND_OF = indexWords(WORDS);
 const INNER_WORDS = new RegExp(
-  [...HINT_OF.keys()].flatMap((word) => (word[0] === '*' ? word.slice(1) : [])).join('|'),
+  [...KIND_OF.keys()]
+    .filter((word) => word[0] === '*')
+    .join('|')
+    .replaceAll('*', ''),
   'g',
 );
+
+function hintOf(word: string): number {
+  const bit = KIND_OF.get(word);
+  return bit === undefined ? 0 : 1 << bit;
+}
 
 /** A set of hints, one bit each. */
 export function hintSet(...hints: Hint[]): number {
@@ -54,14 +61,14 @@ export function hintSet(...hints: Hint[]): number {
 export function hintsOfWord(word: string): number {
   // A commentary is an opinion piece.
   if (/^commentar(y|ies)$/.test(word)) return 0;
-  let set = HINT_OF.get(word) ?? 0;
-  for (const part of word.match(INNER_WORDS) ?? []) set |= HINT_OF.get(`*${part}`) ?? 0;
+  let set = hintOf(word);
+  for (const part of word.match(INNER_WORDS) ?? []) set |= hintOf(`*${part}`);
   return set;
 }
 
 /** Classes that tell of an element's topic, state or style, and would mislead if read as its purpose. */
 const MISLEADING_CLASS =
-  /(^|\s)((tag|category|has|no|with|is|not|format|overflow|product_cat|product_tag)-|\S*[:[])\S*/g;
+  /(^|\s)((tag|category|has|no|with|is|not|format|overflow|product_cat|product_tag)-|[^\s:[]*[:[])\S*/g;
 
 /** The words of a class, id or tag, lower-cased. */
 export function nameWords(name: string): string[] {

@@ -13,6 +13,15 @@ export function wordsOf(text: string): string[] {
   return text.toLowerCase().replaceAll(SOFT_HYPHEN, '').match(WORD) ?? [];
 }
 
+/** For each word of some lists, which list it is in. */
+export function indexWords(lists: Record<string, string>): Map<string, number> {
+  const places = new Map<string, number>();
+  Object.values(lists).forEach((list, place) => {
+    for (const word of list.match(/\S+/g) ?? []) places.set(word, place);
+  });
+  return places;
+}
+
 /** The words that a block opens with, numbers reduced to their length. Boilerplate gives itself away in these. */
 export function openingWords(text: string): string[] {
   return wordsOf(text.slice(0, OPENING_LENGTH).replace(/\d/g, '0'));
@@ -58,7 +67,7 @@ export function shapeOf(text: string): TextShape {
   }
   const sampleSize = length + wide * (WIDE_CHARACTER_SIZE - 1);
   return {
-    size: (text.length * sampleSize) / length,
+    size: Math.round((text.length * sampleSize) / length),
     digits: digits / sampleSize,
     capitals: capitals / sampleSize,
     commas: commas / sampleSize,

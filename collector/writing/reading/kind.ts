@@ -36,8 +36,9 @@ const NO_KINDS: Kind[] = [];
 
 function groupBy(kinds: Kind[], trait: 'tags' | 'classes' | 'roles'): Map<string, Kind[]> {
   const groups = new Map<string, Kind[]>();
-  for (const kind of kinds)
-    for (const name of kind[trait] ?? []) groups.set(name, (groups.get(name) ?? NO_KINDS).concat(kind));
+  for (const kind of kinds) {
+    for (const name of kind[trait] ?? []) if (!groups.get(name)?.push(kind)) groups.set(name, [kind]);
+  }
   return groups;
 }
 
