@@ -23,9 +23,9 @@ const FONTS = [
     ],
   },
   {
-    fontFamily: 'JetBrains Mono',
+    fontFamily: 'Source Code Pro',
     fontDefinitions: [
-      { path: 'node_modules/@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf', weight: 400 },
+      { path: 'node_modules/@expo-google-fonts/source-code-pro/400Regular/SourceCodePro_400Regular.ttf', weight: 400 },
     ],
   },
 ];

@@ -19,7 +19,7 @@ module.exports = {
         ...Object.fromEntries(['primary', 'muted', 'destructive'].map((name) => [name, withForeground(name)])),
       },
       // Phones use only the first name.
-      fontFamily: { sans: ['Inter', 'sans-serif'], mono: ['"JetBrains Mono"', 'monospace'] },
+      fontFamily: { sans: ['Inter', 'sans-serif'], mono: ['"Source Code Pro"', 'monospace'] },
     },
   },
 };

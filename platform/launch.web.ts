@@ -11,10 +11,10 @@ const FACES: Face[] = [
   ['Inter', 700, 'normal', require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')],
   ['Inter', 700, 'italic', require('@expo-google-fonts/inter/700Bold_Italic/Inter_700Bold_Italic.ttf')],
   [
-    'JetBrains Mono',
+    'Source Code Pro',
     400,
     'normal',
-    require('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf'),
+    require('@expo-google-fonts/source-code-pro/400Regular/SourceCodePro_400Regular.ttf'),
   ],
 ];
 

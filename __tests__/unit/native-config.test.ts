@@ -93,7 +93,7 @@ describe('Android', () => {
   });
 
   test('the fonts are registered under the names that the styles use', () => {
-    expect(all(application, /addCustomFont\(this, "(.*?)"/g)).toEqual(['Inter', 'JetBrains Mono']);
+    expect(all(application, /addCustomFont\(this, "(.*?)"/g)).toEqual(['Inter', 'Source Code Pro']);
     const faces = all(application, /R\.font\.(\w+)/g).flatMap((name) =>
       all(read(`${RESOURCES}/font/${name}.xml`), /<font (.*?)\/>/g),
     );
@@ -166,6 +166,6 @@ describe('iOS', () => {
     const paths = all(read('ios/PageExtractor.xcodeproj/project.pbxproj'), /path = "(.*?\.ttf)"/g);
     expect(all(plist, /<string>(\w+\.ttf)</g).sort()).toEqual(paths.map((path) => basename(path)).sort());
     const families = paths.map((path) => familyOf(readFileSync(resolve(folder, 'ios', path))));
-    expect(families.sort()).toEqual([...Array(6).fill('Inter'), 'JetBrains Mono']);
+    expect(families.sort()).toEqual([...Array(6).fill('Inter'), 'Source Code Pro']);
   });
 });

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, View, type StyleProp, type TextStyle } 
 import type { Inline, Span } from '~/lib/article/spans';
 import { proseScript } from '~/lib/text/scripts';
 import { useTheme, type Theme } from '../theme/use-theme';
-import { NO_LIGATURES, Text, type TextProps } from '../ui/text';
+import { Text, type TextProps } from '../ui/text';
 import { InlinePicture, isInlinePicture, ReaderPicture } from './reader-picture';
 import { useReading, type Reading } from './reading-context';
 
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
   em: { fontStyle: 'italic' },
   del: { textDecorationLine: 'line-through' },
   link: { textDecorationLine: 'underline' },
-  code: { fontFamily: 'JetBrains Mono', fontSize: 14, fontWeight: '400', fontStyle: 'normal', ...NO_LIGATURES },
+  code: { fontFamily: 'Source Code Pro', fontSize: 14, fontWeight: '400', fontStyle: 'normal' },
   mark: { fontSize: 13, fontWeight: '600' },
 });
 

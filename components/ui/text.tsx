@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ComponentProps, ReactElement } from 'react';
-import { Text as NativeText, type TextStyle } from 'react-native';
+import { Text as NativeText } from 'react-native';
 import { classes } from './classes';
 
 const textStyles = cva('font-sans text-foreground web:min-w-0', {
@@ -18,17 +18,13 @@ const textStyles = cva('font-sans text-foreground web:min-w-0', {
   defaultVariants: { variant: 'body' },
 });
 
-/** Code must show `!=` and `<!--` as they are written. */
-export const NO_LIGATURES: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
-
 export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof textStyles>;
 
-export function Text({ variant, className, style, ...props }: TextProps): ReactElement {
+export function Text({ variant, className, ...props }: TextProps): ReactElement {
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       className={classes(textStyles({ variant }), className)}
-      style={variant === 'code' ? [NO_LIGATURES, style] : style}
       {...props}
     />
   );
