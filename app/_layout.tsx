@@ -11,6 +11,7 @@ import { StartUp } from '~/components/root/start-up';
 import { SharedAddressSheet } from '~/components/shared-address/shared-address-sheet';
 import { SyncLoop } from '~/components/sync/sync-loop';
 import { ThemeRoot } from '~/components/theme/theme-root';
+import { BehindDialogs } from '~/components/ui/behind-dialogs';
 import { Toasts } from '~/components/ui/toasts';
 import { useIncomingShares } from '~/platform/incoming-shares';
 import { HiddenWebViews } from '~/platform/web-views/hidden-web-views';
@@ -31,7 +32,9 @@ export default function RootLayout(): ReactElement {
               <BatchLoop />
               <SyncLoop />
               <LockGate>
-                <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+                <BehindDialogs>
+                  <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+                </BehindDialogs>
                 <PortalHost />
                 <WhileUncovered>
                   <SharedAddressSheet />

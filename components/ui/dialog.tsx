@@ -1,9 +1,10 @@
 import { Content, Description, Overlay, Portal, Root, Title } from '@rn-primitives/dialog';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCountAsOpenDialog } from './behind-dialogs';
 import { Button } from './button';
 import { Text } from './text';
 
@@ -27,25 +28,31 @@ export function Dialog({ title, description, onClose, children, scrolls = true }
   const width = Math.min(MAX_WIDTH, window.width - 2 * MARGIN);
   const maxHeight = window.height - insets.top - insets.bottom - 2 * MARGIN;
   const body = <View className="gap-3 px-4 pb-4">{children}</View>;
+  useCountAsOpenDialog();
+  // A keyboard that is already up would cover it, since only later ones are avoided.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Root open onOpenChange={onClose} className="absolute">
       <Portal>
-        <Overlay
-          accessible={false}
-          tabIndex={-1}
-          className="absolute inset-0 items-center justify-end bg-black/70 web:fixed web:cursor-default sm:justify-center"
+        <View
+          className="absolute inset-0 items-center justify-end web:fixed sm:justify-center"
           style={{ paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }}
         >
+          {/* Beside the content, which claims no touch either: a phone scrolls nothing inside a view that does. */}
+          <Overlay tabIndex={-1} className="absolute inset-0 bg-black/70 web:cursor-default" />
           <KeyboardAvoidingView behavior="padding" style={{ flexShrink: 1 }}>
             <Animated.View entering={FadeIn.duration(150)} style={{ flexShrink: 1 }}>
-              <Content className="shrink rounded-2xl border border-border bg-card" style={{ width, maxHeight }}>
+              <Content
+                className="shrink rounded-2xl border border-border bg-card"
+                style={{ width, maxHeight }}
+                onStartShouldSetResponder={undefined}
+              >
                 <View className="flex-row items-start gap-2 pb-2 pl-4 pr-1.5 pt-1.5">
                   <View className="flex-1 gap-1 pt-2">
-                    <Title asChild>
-                      <Text variant="heading" numberOfLines={3}>
-                        {title}
-                      </Text>
+                    {/* Phones ignore `asChild` here and nest the two, and then only the outer limit counts. */}
+                    <Title asChild numberOfLines={3}>
+                      <Text variant="heading">{title}</Text>
                     </Title>
                     {description ? (
                       <Description asChild>
@@ -59,7 +66,7 @@ export function Dialog({ title, description, onClose, children, scrolls = true }
               </Content>
             </Animated.View>
           </KeyboardAvoidingView>
-        </Overlay>
+        </View>
       </Portal>
     </Root>
   );
