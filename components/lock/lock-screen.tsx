@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setLockEnabled, unlock, useLock } from '~/stores/lock';
 import { useSettings } from '~/stores/settings';
 import { AppIcon } from '../settings/app-icon';
+import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 
@@ -29,21 +31,17 @@ export function LockScreen(): ReactElement {
 
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}>
-      <View role="main" className="w-full max-w-md grow gap-6 self-center p-6">
-        <View className="grow items-center justify-center gap-2">
+      <View role="main" className="w-full max-w-md grow justify-center gap-4 self-center p-6">
+        <View className="grow items-center justify-center gap-2 pb-4 sm:grow-0">
           <AppIcon name={iconName} size={72} />
           <Text variant="title" className="pt-4 text-center">
             Page Extractor is locked
           </Text>
-          <Text className="text-center text-muted-foreground">
+          <Text className="max-w-72 text-center text-muted-foreground">
             {outcome === 'impossible' ? NO_PASSCODE : HOW_TO_UNLOCK}
           </Text>
         </View>
-        {failure ? (
-          <Text role="alert" className="text-center text-sm text-destructive">
-            {failure}
-          </Text>
-        ) : null}
+        {failure ? <Alert icon={CircleAlert} tone="destructive" title={failure} /> : null}
         {outcome === 'impossible' ? (
           <Button label="Turn off the lock" icon={LockOpen} onPress={() => turningOff.mutate(false)} />
         ) : (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatDateTime } from '~/lib/text/format';
 import { unpairOtherDevice, usePairedDevices } from '~/stores/use-paired-devices';
 import type { PairedDevice } from '~/types/sync-pairing';
@@ -30,24 +31,25 @@ export function DevicesDialog({ ownId, onClose }: { ownId: string; onClose(): vo
       <ServerReply query={query}>
         {(devices) =>
           devices.map((paired) => (
-            <SettingRow
-              key={paired.id}
-              label={paired.name}
-              description={`Paired ${formatDateTime(paired.pairedAt)}`}
-              control={
-                paired.id === ownId ? (
-                  <Badge label="This device" />
-                ) : (
-                  <Button
-                    label="Unpair"
-                    aria-label={`Unpair ${paired.name}`}
-                    variant="outline"
-                    size="small"
-                    onPress={() => setChosen(paired)}
-                  />
-                )
-              }
-            />
+            <View key={paired.id} className="border-t border-border pt-3">
+              <SettingRow
+                label={paired.name}
+                description={`Paired ${formatDateTime(paired.pairedAt)}`}
+                control={
+                  paired.id === ownId ? (
+                    <Badge label="This device" />
+                  ) : (
+                    <Button
+                      label="Unpair"
+                      aria-label={`Unpair ${paired.name}`}
+                      variant="outline"
+                      size="small"
+                      onPress={() => setChosen(paired)}
+                    />
+                  )
+                }
+              />
+            </View>
           ))
         }
       </ServerReply>

@@ -19,12 +19,14 @@ const WAYS = {
   create: {
     field: 'Set-up key',
     schema: setupKeySchema,
+    placeholder: 'XXXX-XXXX-XXXX-XXXX-XXXX',
     help: 'The server prints it at its first start.',
     action: 'Create library',
   },
   join: {
     field: 'Pairing code',
     schema: codeSchema,
+    placeholder: 'XXXX-XXXX',
     help: 'On a paired device, open Settings and tap Add a device.',
     action: 'Join library',
   },
@@ -55,7 +57,7 @@ function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
   const [draft, setDraft] = useState(kept);
   const way = WAYS[draft.way];
   const [errors, setErrors] = useState<{ address?: string; secret?: string }>({});
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
     mutationFn: pairThisDevice,
     onSuccess() {
       toast.success('This device is paired');
@@ -68,6 +70,7 @@ function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
     setDraft({ ...draft, ...values });
     onKeep({ ...draft, ...values });
     setErrors({});
+    if (error) reset();
   }
 
   function submit(): void {
@@ -94,6 +97,7 @@ function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
       />
       <Input
         label={way.field}
+        placeholder={way.placeholder}
         icon={KeyRound}
         autoCapitalize="characters"
         autoComplete="off"
