@@ -1,5 +1,5 @@
 import { seriousFaults } from '../support/accessibility';
-import { openApp, PHONE, TABLET } from '../support/app';
+import { PHONE, TABLET } from '../support/app';
 import { tour } from '../support/tour';
 
 /** Links inside running text are exempt, as in WCAG. */
@@ -14,17 +14,12 @@ test.each([
 ])(
   'no screen has a serious accessibility fault or a small target, %s on a %s',
   async (colorScheme, _, viewport) => {
-    const app = await openApp({ colorScheme, viewport });
     const faults = [];
-    try {
-      await tour(app, async (screen) => {
-        const found = [...(await seriousFaults(app.page)), ...(await app.page.evaluate(SMALL_TARGETS))];
-        faults.push(...found.map((fault) => `${screen}: ${fault}`));
-      });
-      expect([...faults, ...app.pageErrors]).toEqual([]);
-    } finally {
-      await app.close();
-    }
+    await tour({ colorScheme, viewport }, async (screen, { page, pageErrors }) => {
+      const found = [...(await seriousFaults(page)), ...(await page.evaluate(SMALL_TARGETS)), ...pageErrors.splice(0)];
+      faults.push(...found.map((fault) => `${screen}: ${fault}`));
+    });
+    expect(faults).toEqual([]);
   },
   300_000,
 );

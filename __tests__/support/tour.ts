@@ -1,16 +1,35 @@
-import type { openApp } from './app';
+import type { Locator } from 'playwright-core';
+import type { Biometrics } from '~/types/biometrics';
+import { openApp } from './app';
 
 type App = Awaited<ReturnType<typeof openApp>>;
 
+/** Its owner can turn the lock on, and is then not recognised. */
+const biometrics: Biometrics = {
+  enrolment: async () => 'biometrics',
+  checkOwner: async (reason) => (reason === 'Turn on the lock' ? 'passed' : 'failed'),
+};
+
 /** Walks a fresh install through every screen with the sample page, and calls `visit` at each. */
-export async function tour(app: App, visit: (screen: string) => Promise<unknown>): Promise<void> {
+export async function tour(
+  options: Parameters<typeof openApp>[0],
+  visit: (screen: string, app: App) => Promise<unknown>,
+): Promise<void> {
+  const app = await openApp({ ...options, biometrics });
+  await walk(app, (screen) => visit(screen, app)).finally(app.close);
+}
+
+async function walk(app: App, visit: (screen: string) => Promise<unknown>): Promise<void> {
   const { sampleUrl } = app.host;
+  const toggle = (name: string): Locator => app.page.getByRole('switch', { name });
+  const share = (text: string): Promise<unknown> =>
+    app.page.goto(new URL(`/share?text=${encodeURIComponent(text)}`, sampleUrl).href);
   async function see(screen: string, text: string | RegExp): Promise<void> {
     await app.text(text).first().waitFor();
     await visit(screen);
   }
-  async function seeDialog(screen: string, opener: string | RegExp): Promise<void> {
-    await app.button(opener).first().click();
+  async function seeDialog(screen: string, opener: Locator): Promise<void> {
+    await opener.first().click();
     await app.button('Close').waitFor();
     await visit(screen);
     await app.button('Close').click();
@@ -28,15 +47,17 @@ export async function tour(app: App, visit: (screen: string) => Promise<unknown>
   await see('article-plain', 'A tide table can name');
   await app.radio('Markdown').click();
   await see('article', 'The main waves');
-  await seeDialog('share', 'Share');
+  await seeDialog('contents', app.button('Contents'));
+  await seeDialog('share', app.button('Share'));
   await app.openTab('Images');
   await see('images', '960×540');
+  await seeDialog('image-sort', app.button(/^Sort/));
   await app.button(/The Moon over/).click();
   await see('image', 'Copy Address');
   await app.button('Back').click();
   await app.openTab('Links');
   await see('links', 'Shore Almanac');
-  await seeDialog('link-actions', /^Tides/);
+  await seeDialog('link-actions', app.button(/^Tides/));
   const plainSections = {
     Fonts: 'Almanac Serif',
     Metadata: 'Open Graph',
@@ -52,7 +73,7 @@ export async function tour(app: App, visit: (screen: string) => Promise<unknown>
   await see('source', 'IntersectionObserver');
   await app.button('Back').click();
   await app.button('Save to Library').click();
-  await app.button('Saved ✓').waitFor();
+  await seeDialog('offline-files', app.button(/\d assets/));
   await app.button('Back').click();
   await see('extract', 'Recent');
 
@@ -64,11 +85,27 @@ export async function tour(app: App, visit: (screen: string) => Promise<unknown>
   await app.button('Start').click();
   await app.button(/ Done/).nth(1).waitFor();
   await see('batch', 'Failed');
+  await seeDialog('batch-job', app.button(/curve\.svg/));
   await app.openTab('Library');
   await see('library', /\d assets/);
+  await app
+    .button(/^Actions for/)
+    .first()
+    .click();
+  await seeDialog('tags', app.button('Tag'));
   await app.openTab('Settings');
   await see('settings', 'Appearance');
-  await seeDialog('delete-all', 'Delete all data');
-  await app.page.goto(new URL(`/share?text=${encodeURIComponent('https://example.org/article')}`, sampleUrl).href);
+  await seeDialog('delete-all', app.button('Delete all data'));
+  await seeDialog('pairing', toggle('Cloud sync'));
+
+  await share('Nothing to fetch');
+  await see('shared-nothing', 'No web address found');
+  await share('https://example.org/article');
   await see('shared-address', 'Extract now');
+  await app.button('Close').click();
+  await app.openTab('Settings');
+  await toggle('Biometric lock').click();
+  await toggle('Biometric lock').and(app.page.locator('[aria-checked=true]:not([aria-disabled=true])')).waitFor();
+  await app.restart();
+  await see('lock', 'could not confirm');
 }
