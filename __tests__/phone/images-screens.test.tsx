@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Favicon } from '~/components/images/favicon';
@@ -11,12 +11,6 @@ import { makeExtraction } from '../factories/extraction';
 
 jest.mock('~/platform/device', () => ({ device: { platform: { files: { uri: (path) => `file:///app/${path}` } } } }));
 jest.mock('~/lib/downloads/previews', () => ({ fetchPreview: jest.fn(), findPreview: () => undefined }));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  clamp: (value, least, most) => Math.min(most, Math.max(least, value)),
-}));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 const variants = [{ src: 'https://journal.example/small.png', width: 320, density: null }];
 const page = makeExtraction({ faviconUrl: 'https://journal.example/icon.png', images: [{ variants }, {}, {}] });

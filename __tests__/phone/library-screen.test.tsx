@@ -11,14 +11,6 @@ import { clearPictureCaches } from '~/platform/picture-cache';
 import { queryClient } from '~/stores/query-client';
 import { makeExtraction } from '../factories/extraction';
 
-jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('../support/native-sqlite'));
-jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
-  registerDatabaseForDevToolsAsync() {},
-}));
-// Metro takes the source, in which Babel finds the gesture's worklets. Jest would take the compiled file.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 jest.mock('~/platform/services', () => ({
   platform: { ...jest.requireActual('~/platform/sql'), ...jest.requireActual('~/platform/files') },
 }));
@@ -29,15 +21,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measured = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measured(800),
-    measureFirstChildLayout: measured(800),
-    measureItemLayout: measured(100),
-  };
-});
 
 // The list and the queries also update from timers of their own, outside `act`.
 const { error } = console;
@@ -47,14 +30,13 @@ console.error = (message, ...rest) => /not wrapped in act/.test(message) || erro
 const { setTimeout } = globalThis;
 globalThis.setTimeout = (work, ms, ...rest) => (ms === 5000 ? 0 : setTimeout(work, ms, ...rest));
 
-const PATIENT = { timeout: 30_000 };
 /** Also what an open dialog hides from screen readers. */
 const BEHIND = { includeHiddenElements: true };
 const pears = makeExtraction({ title: 'Pears', saved: true, images: [{ localPath: 'a.png' }] });
 const tides = makeExtraction({ title: 'Tides', saved: true, articleText: 'Barnacles close.' });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
-const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), PATIENT);
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 beforeEach(async () => {
   await deleteAllData(device);
@@ -65,7 +47,7 @@ beforeEach(async () => {
       <PortalHost />
     </QueryClientProvider>,
   );
-  await screen.findByText('1 asset', {}, PATIENT);
+  await screen.findByText('1 asset');
 });
 
 afterEach(() => queryClient.clear());
@@ -73,7 +55,7 @@ afterEach(() => queryClient.clear());
 test('a search narrows the list, and a row opens its result', async () => {
   fireEvent.changeText(screen.getByLabelText('Search the library'), 'barnacle');
   await gone('Pears');
-  fireEvent.press(await screen.findByText('Tides', {}, PATIENT));
+  fireEvent.press(await screen.findByText('Tides'));
   expect(router.push).toHaveBeenCalledWith({ pathname: '/result/[id]', params: { id: tides.id } });
 });
 
@@ -82,10 +64,10 @@ test('tags that are refused stay in the field, and good ones show in the row', a
   await press('Tag');
   fireEvent.changeText(screen.getByLabelText(/^Tags, with/), 'x'.repeat(41));
   await press('Save tags');
-  await screen.findByText(/up to 40 characters/, {}, PATIENT);
+  await screen.findByText(/up to 40 characters/);
   fireEvent.changeText(screen.getByDisplayValue('x'.repeat(41)), 'fruit ,autumn');
   await press('Save tags');
-  expect(await screen.findByText('fruit, autumn', {}, PATIENT)).toBeOnTheScreen();
+  expect(await screen.findByText('fruit, autumn')).toBeOnTheScreen();
 });
 
 test.each([
@@ -95,13 +77,13 @@ test.each([
   const searchFor = (text) => fireEvent.changeText(screen.getByLabelText('Search the library', BEHIND), text);
   searchFor(search);
   fireEvent.press(screen.getByRole('button', { name: 'Actions for Pears' }));
-  await screen.findByText(outcome, BEHIND, PATIENT);
+  await screen.findByText(outcome, BEHIND);
   fireEvent.press(screen.getByRole('button', { name: 'Tag' }));
   fireEvent.changeText(screen.getByLabelText(/^Tags, with/), 'fruit');
   searchFor('');
-  await screen.findByText('2 pages', BEHIND, PATIENT);
+  await screen.findByText('2 pages', BEHIND);
   await press('Save tags');
-  expect(await screen.findByText('fruit', {}, PATIENT)).toBeOnTheScreen();
+  expect(await screen.findByText('fruit')).toBeOnTheScreen();
 });
 
 test('a delete drops the cached pictures, and Undo brings the row back', async () => {
@@ -110,6 +92,6 @@ test('a delete drops the cached pictures, and Undo brings the row back', async (
   await gone('Pears');
   expect(clearPictureCaches).toHaveBeenCalled();
   await act(async () => toast.success.mock.lastCall[1].action.onClick());
-  expect(await screen.findByText('Pears', {}, PATIENT)).toBeOnTheScreen();
+  expect(await screen.findByText('Pears')).toBeOnTheScreen();
   expect(toast.error).not.toHaveBeenCalled();
 });

@@ -10,12 +10,6 @@ import { makeExtraction } from '../factories/extraction';
 const mockWritten = [];
 
 jest.useFakeTimers();
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 50 }),
-}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));

@@ -11,11 +11,6 @@ import { listLibrary } from '~/lib/library/list';
 import { makeExtraction } from '../factories/extraction';
 import { openedDatabases } from '../support/native-sqlite';
 
-jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('../support/native-sqlite'));
-jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
-  registerDatabaseForDevToolsAsync() {},
-}));
-
 const device = createDevice({ sql, files });
 const find = (search) => listLibrary(device, { search, sort: 'newest', domain: null });
 

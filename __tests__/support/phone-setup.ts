@@ -1,12 +1,44 @@
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+// A ceiling for a busy machine, where the default of one second runs out.
+configure({ asyncUtilTimeout: 60_000 });
+
+// A finished query or mutation is kept for minutes by a timer, which must not keep Jest's worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (...call) => setTimeout(...call).unref(),
+  setInterval: (...call) => setInterval(...call).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  clamp: (value, least, most) => Math.min(most, Math.max(least, value)),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('./native-sqlite'));
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+}));
+// Metro takes the source, in which Babel finds the gesture's worklets. Jest would take the compiled file.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+// Nothing is laid out here, so lists are told their sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measured = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measured(900),
+    measureFirstChildLayout: measured(900),
+    measureItemLayout: measured(50),
+  };
+});
 // Seeing Node's Buffer, which phones lack, the library would take Expo's TextDecoder for a complete one.
 jest.mock('../../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
   const { Buffer } = globalThis;
