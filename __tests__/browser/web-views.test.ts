@@ -1,12 +1,14 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensureChromium } from '~/desktop/chromium/find';
 import { createDesktopBrowser } from '~/desktop/services/browser';
 import { extractPage } from '~/lib/extraction/extract-page';
-import { articlePage, PARAGRAPHS } from '../factories/page';
-import { loopbackOnly } from '../support/network';
+import { articlePage, htmlPage, PARAGRAPHS, paragraphs } from '../factories/page';
+import { certificateFor, loopbackOnly } from '../support/network';
 import { setUpPipeline } from '../support/pipeline';
+import { startSite } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
+import { until } from '../support/until';
 
 const pipeline = setUpPipeline();
 const { extract } = pipeline;
@@ -31,6 +33,58 @@ test('a view is a phone, in frames of other sites too', async () => {
   const result = await extract(page, { routes: { '/frame': '<img src="/inner-9x9.png">' } });
   expect(titleOf(result)).toBe('390,844,false');
   expect(pipeline.site.requests.find(({ path }) => path === '/inner-9x9.png').headers['user-agent']).toMatch(/Mobile/);
+});
+
+test('a view has frames, so what waits for them or for the screen goes on', async () => {
+  const body = `<p id="fading">Note</p><img loading="lazy" src="/near-9x9.png" id="near"><div style="height: 50vh" id="half"></div>`;
+  const script = `Promise.all([
+      fading.animate({ opacity: [0, 1] }, 50).finished.then(() => 'animated'),
+      new Promise((done) => (near.onload = () => done('loaded'))),
+      new Promise((done) => new ResizeObserver(([{ contentRect }]) => done(contentRect.height)).observe(half)),
+      new Promise((done) => new IntersectionObserver(([{ isIntersecting }]) => done(isIntersecting)).observe(fading)),
+      matchMedia('(width: 390px)').matches,
+    ]).then((seen) => { document.title = seen; fetch('/seen') })`;
+  const held = () => until(() => pipeline.site.requests.some(({ path }) => path === '/seen')).then(() => '');
+  const page = htmlPage(`${body}<script>${script}</script><script async src="/held"></script>${paragraphs()}`);
+  expect(titleOf(await extract(page, { routes: { '/held': held } }))).toBe('animated,loaded,422,true,true');
+});
+
+test('a page that asks for what a browser’s window would offer is still read', async () => {
+  const body = `<form><input name="user" autofocus><input type="password" id="secret"><input type="file" id="file"></form>
+    <embed src="/a.pdf"><iframe src="/a.pdf"></iframe><video src="/a.mp4" autoplay></video><link rel="manifest" href="/m.json">`;
+  const script = `for (const ask of [
+    () => Notification.requestPermission(), () => navigator.geolocation.getCurrentPosition(() => {}),
+    () => navigator.mediaDevices.getUserMedia({ video: true }), () => navigator.credentials.get({ password: true }),
+    () => navigator.clipboard.readText(), () => navigator.storage.persist(), () => navigator.wakeLock.request(),
+    () => navigator.serviceWorker.register('/worker.js'), () => document.body.requestFullscreen(), () => file.click(),
+    () => secret.focus(), () => document.createElement('canvas').getContext('webgl'), () => speechSynthesis.getVoices(),
+  ]) Promise.resolve().then(ask).catch(() => {}); setTimeout(() => {}, 300)`;
+  const routes = { '/a.pdf': { type: 'application/pdf', body: '%PDF' }, '/worker.js': { type: 'text/javascript' } };
+  expect((await extract(articlePage(`${body}<script>${script}</script>`), { routes })).partial).toBe(false);
+});
+
+test('a script that leads to an untrusted certificate is a failure that says so', async () => {
+  const secure = await startSite({ '/': articlePage() }, certificateFor('localhost'));
+  expect(await failureOf(`<script>location.href = '${secure.at('/')}'</script>`)).toMatch(
+    /^Could not connect securely/,
+  );
+  await secure.close();
+});
+
+test('closing a view ends its page, even one that is stuck or asks to stay', async () => {
+  let ended = 0;
+  const routes = {
+    '/': `<script>onbeforeunload = () => 'Stay'; fetch('/line' + location.search).then(() => { if (location.search) for (;;); })</script>`,
+    '/line': (_request, response) => void response.on('close', () => ended++).write(' '.repeat(2048)),
+  };
+  Object.assign(pipeline.site.routes, routes);
+  const views = ['/', '/?stuck'].map((path) =>
+    pipeline.browser.openWebView({ url: pipeline.site.at(path), earlyScript: '' }, () => undefined),
+  );
+  await until(() => pipeline.site.requests.filter(({ path }) => path === '/line').length === 2);
+  views.forEach((view) => view.close());
+  await until(() => ended === 2);
+  expect((await extract(articlePage())).articleFound).toBe(true);
 });
 
 test('a dialog that gets past the early script holds nothing up, and a link opens no popup', async () => {
@@ -80,6 +134,18 @@ describe('the engine', () => {
     await expect(run('/fatal')).rejects.toThrow('The web engine stopped');
     expect((await run('/next')).extraction.articleFound).toBe(true);
     await browser.close();
+  });
+
+  test('lets no page open the mail app', async () => {
+    const program = useProgram(`PATH="$(dirname "$0"):$PATH" exec "${ensureChromium()}" "$@"`);
+    writeFileSync(join(program, '../xdg-email'), `#!/bin/sh\ntouch "${program}.mailed"`, { mode: 0o755 });
+    pipeline.site.routes['/'] = articlePage(
+      `<iframe src="mailto:keeper@localhost"></iframe><script>setTimeout('', 500)</script>`,
+    );
+    const browser = createDesktopBrowser(loopbackOnly());
+    await extractPage(browser, pipeline.site.at('/'), { timeoutSec: 60 });
+    await browser.close();
+    expect(existsSync(`${program}.mailed`)).toBe(false);
   });
 
   test('says why it did not start', async () => {

@@ -6,7 +6,7 @@ const LONGEST_AWAITED_TIMER_MS = 3000;
 /** Timers that keep setting timers are a poll or an animation, and never finish. */
 const LONGEST_AWAITED_CHAIN = 4;
 /** A hidden view may draw no frames, and a busy one is never idle. */
-const LONGEST_AWAITED_FRAME_MS = 250;
+const LONGEST_AWAITED_FRAME_MS = 1500;
 
 export interface WorkWatch {
   pending: number;
@@ -47,14 +47,15 @@ export function watchWork(): WorkWatch {
 
   function watchFrame(start: Callback, _self: unknown, [handler, ...options]: unknown[]): unknown {
     if (typeof handler !== 'function') return start.call(window, handler, ...options);
-    const finish = work.begin();
     const depth = chain + 1;
-    nativeTimeout(finish, LONGEST_AWAITED_FRAME_MS);
-    const tick = (...values: unknown[]): void => {
-      finish();
-      inChain(depth, handler, values);
-    };
-    return start.call(window, tick, ...options);
+    const id = start.call(window, (...values: unknown[]) => inChain(depth, handler, values), ...options);
+    if (chain < LONGEST_AWAITED_CHAIN) {
+      const finish = work.begin();
+      // Asked for apart, since the page may cancel its own.
+      start.call(window, finish, ...options);
+      nativeTimeout(finish, LONGEST_AWAITED_FRAME_MS);
+    }
+    return id;
   }
 
   function watchTimer(start: Callback, _self: unknown, parameters: unknown[]): unknown {

@@ -10,7 +10,10 @@ import { ensureChromium } from './find';
 import { WEB_VIEW_FLAGS } from './flags';
 
 const START_TIMEOUT_MS = 120_000;
+const CLOSE_AGAIN_MS = 1500;
 const KEPT_LOG_LENGTH = 500;
+
+const ignore = (): void => undefined;
 
 /** An empty page with a store of its own in memory, as a web view has on iOS. */
 export interface BlankPage {
@@ -24,9 +27,15 @@ export interface BlankPage {
 /** One running Chromium. */
 export interface Engine {
   majorVersion: string;
-  openPage(): Promise<BlankPage>;
+  /** A page with no window costs a third less, but can't be printed. */
+  openPage(place: 'hidden' | 'window'): Promise<BlankPage>;
   ended: Promise<void>;
   close(): Promise<void>;
+}
+
+/** With no click, Chromium lets pages call on another app once, and for `mailto:` it would not ask. No app takes this. */
+async function spendAppLaunch({ session }: BlankPage): Promise<void> {
+  await session.send('Page.navigate', { url: 'page-extractor-nothing:' });
 }
 
 export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
@@ -36,6 +45,8 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   const flags = [...WEB_VIEW_FLAGS, ...(isRoot ? ['--no-sandbox'] : []), ...extraFlags];
   const child = spawn(program, [...flags, '--remote-debugging-pipe', `--user-data-dir=${profile}`], {
     stdio: ['ignore', 'ignore', 'pipe', 'pipe', 'pipe'],
+    // A crash report holds a page's memory, so it goes with the profile.
+    env: { ...process.env, BREAKPAD_DUMP_LOCATION: profile },
   });
   let log = '';
   child.stderr?.on('data', (text) => (log = `${log}${text}`.slice(-KEPT_LOG_LENGTH)));
@@ -59,17 +70,30 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   const pages = new Map<string, BlankPage>();
   browser.on('Browser.downloadWillBegin', ({ frameId }) => pages.get(frameId)?.onDownload?.());
 
-  async function openPage(): Promise<BlankPage> {
+  // Chromium makes hidden pages only while it has some other page.
+  const firstPage = openPage('window').then(spendAppLaunch);
+  firstPage.catch(ignore);
+
+  async function openPage(place: 'hidden' | 'window'): Promise<BlankPage> {
+    const hidden = place === 'hidden' && (await firstPage.then(() => true));
     const context = await browser.send('Target.createBrowserContext');
     const [{ targetId }] = await Promise.all([
-      browser.send('Target.createTarget', { ...context, url: 'about:blank' }),
+      browser.send('Target.createTarget', { ...context, url: 'about:blank', hidden, background: true }),
       browser.send('Browser.setDownloadBehavior', { ...context, behavior: 'deny', eventsEnabled: true }),
     ]);
+    const session = await attach(targetId);
+    // Not before the page has gone: a hidden one would outlive its store, and take the browser down.
+    session.ended
+      .then(() => pages.delete(targetId))
+      .then(() => browser.send('Target.disposeBrowserContext', context))
+      .catch(ignore);
     function close(): void {
-      pages.delete(targetId);
-      browser.send('Target.disposeBrowserContext', context).catch(() => undefined);
+      if (!pages.has(targetId)) return;
+      browser.send('Target.closeTarget', { targetId }).catch(ignore);
+      // The request is lost if another document arrives meanwhile.
+      setTimeout(close, CLOSE_AGAIN_MS).unref();
     }
-    const page = { session: await attach(targetId), mainFrameId: targetId, close };
+    const page = { session, mainFrameId: targetId, close };
     pages.set(targetId, page);
     return page;
   }
@@ -79,7 +103,7 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
     openPage,
     ended: browser.ended,
     async close() {
-      browser.send('Browser.close').catch(() => undefined);
+      browser.send('Browser.close').catch(ignore);
       await gone;
     },
   };

@@ -1,6 +1,6 @@
 /** Chromium heeds only the last such list. */
 const DISABLED_FEATURES = [
-  // Each view has a window, whose unseen address bar would cost more processor time than the page.
+  // A window's unseen address bar would cost more processor time than its page.
   ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'SpareRendererForSitePerProcess'],
   // An http:// address is loaded as it was typed.
   ...['HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable'],
@@ -33,6 +33,8 @@ export const WEB_VIEW_FLAGS = [
   // Unseen pages run at full speed.
   ...['--disable-background-timer-throttling', '--disable-backgrounding-occluded-windows'],
   ...['--disable-renderer-backgrounding', '--disable-hang-monitor', '--disable-back-forward-cache'],
+  // A page with no window gets no frames from a display. With these, it times its own and its animations end.
+  ...['--disable-frame-rate-limit', '--disable-threaded-animation'],
   // As on a phone, a page's frames share its process. So the early script and the navigation rule reach them all.
   '--disable-site-isolation-trials',
   // Containers give little shared memory, and Windows would restart it without its pipes.

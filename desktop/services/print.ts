@@ -5,7 +5,7 @@ const WHEN_LOADED = `document.readyState === 'complete' || new Promise((resolve)
 
 /** Prints with scripts and the network on, as a phone does: the document's own policy must hold them off. */
 export async function printPdf(engine: Engine, html: string): Promise<Uint8Array> {
-  const { session, mainFrameId, close } = await engine.openPage();
+  const { session, mainFrameId, close } = await engine.openPage('window');
   try {
     await session.send('Page.setDocumentContent', { frameId: mainFrameId, html });
     await session.send('Runtime.evaluate', { expression: WHEN_LOADED, awaitPromise: true });

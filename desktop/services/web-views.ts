@@ -4,9 +4,11 @@ import { messageOf } from '~/lib/errors';
 import type { WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
 import type { BlankPage, Engine } from '../chromium/engine';
 
-const PHONE_SCREEN = { width: 390, height: 844, screenWidth: 390, screenHeight: 844 };
+const PHONE_SCREEN = { width: 390, height: 844, screenWidth: 390, screenHeight: 844, deviceScaleFactor: 1 };
 const BINDING = '__postToApp';
 const BRIDGE = `window.ReactNativeWebView = { postMessage: window.${BINDING} };`;
+/** With no display, Chromium finds idle time only between frames, so a page's idle callbacks need some. */
+const HEARTBEAT = `if (window === top) (function (next) { (function beat() { next(beat) })() })(requestAnimationFrame);`;
 /** Phones report neither cancelled loads nor error statuses as failures. */
 const NO_FAILURE = /ERR_ABORTED|ERR_HTTP_RESPONSE_CODE_FAILURE/;
 
@@ -17,10 +19,11 @@ export function phoneUserAgent({ majorVersion }: Engine): string {
 }
 
 async function createBlankView(engine: Engine): Promise<BlankPage> {
-  const page = await engine.openPage();
+  const page = await engine.openPage('hidden');
   const { send } = page.session;
   await Promise.all([
-    send('Emulation.setDeviceMetricsOverride', { ...PHONE_SCREEN, deviceScaleFactor: 1, mobile: false }),
+    // The page is laid out at this size, but with no visible size nothing is drawn, and its frames keep to 60 a second.
+    send('Emulation.setDeviceMetricsOverride', { ...PHONE_SCREEN, mobile: false, dontSetVisibleSize: true }),
     send('Emulation.setUserAgentOverride', { userAgent: phoneUserAgent(engine) }),
     send('Emulation.setFocusEmulationEnabled', { enabled: true }),
     send('Page.enable'),
@@ -105,7 +108,7 @@ export function openWebView(
 
   async function load(page: BlankPage): Promise<void> {
     listen(page, url, emit);
-    await page.session.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + earlyScript });
+    await page.session.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + HEARTBEAT + earlyScript });
     if (open) page.session.send('Page.navigate', { url }).catch(ignore);
     loading = page;
   }
