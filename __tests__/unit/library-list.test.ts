@@ -72,9 +72,9 @@ test.each(SORTS)('the first screen by %s is read from an index, with no sort of 
     adapt: ({ sql }) => ({ sql: { ...sql, query: (...call) => (statements.push(call), sql.query(...call)) } }),
   });
   await listLibrary(device, { ...ALL, sort });
-  const [statement, parameters] = statements.find(([text]) => text.includes('FROM library'));
+  const [statement, parameters] = statements.find(([text]) => /FROM library ORDER BY/.test(text));
   const plan = JSON.stringify(await device.platform.sql.query(`EXPLAIN QUERY PLAN ${statement}`, parameters));
-  expect(plan).toMatch(/SCAN library USING INDEX/);
+  expect(plan).toMatch(/SCAN library USING (COVERING )?INDEX/);
   expect(plan).not.toMatch(/TEMP B-TREE/);
 });
 

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { hideItem, restoreItem } from '~/lib/library/delete';
 import { setTags } from '~/lib/library/tags';
+import { emptyLog } from '~/lib/storage/database';
 import { insertExtraction, updateExtraction } from '~/lib/storage/extraction-rows';
 import { makeExtraction } from '../factories/extraction';
 import { openDevice, storeExtraction } from '../support/device';
-import { rowsOf, saveItem, titlesFound } from '../support/library';
+import { databaseHolds, rowsOf, saveItem, titlesFound } from '../support/library';
 
 const ARTICLES = {
   cpp: 'Templates in C++ and generics in C# differ. NEAR the end, AND only then, 100% of snake_case.',
@@ -72,6 +73,9 @@ describe('search', () => {
     ['潮汐', 'Harbour tides'],
     ['short.link', 'Harbour tides'],
     ['to read', 'Harbour tides'],
+    ['read harbour', 'Harbour tides'],
+    ['read templates', ''],
+    ['ё', 'russian'],
     ['bücher.example', 'idn'],
     ['CAFE besancon oeuf ficelle', 'french'],
     ['cre\u0300me', 'french'],
@@ -134,6 +138,34 @@ test('any words copied from an article find it', async () => {
     }),
     { numRuns: 200 },
   );
+});
+
+test.each([100_000, 2_000_000])(
+  'an article of %i letters is indexed in stretches, and found by any of its words',
+  async (length) => {
+    const written = [];
+    const device = openDevice({
+      adapt: ({ sql }) => ({ sql: { ...sql, query: (...call) => (written.push(call), sql.query(...call)) } }),
+    });
+    const words = Array.from({ length: length / 20 }, (_, index) => `tree${index}-row`.padStart(19));
+    await saveItem(device, { title: 'Long', articleText: words.join('\n') });
+    await saveItem(device, { title: 'Next', articleText: 'walrus' });
+
+    const stretches = written.filter(([text]) => text.includes('INTO library_search')).map(([, [tokens]]) => tokens);
+    expect(Math.max(...stretches.map((tokens) => tokens.length))).toBeLessThan(40_000);
+    expect(stretches.join('\0').match(/tree\d+ - row/g)).toHaveLength(words.length);
+    expect(await titlesFound(device, `${words[0]} ${words.at(-1)}`)).toEqual(['Long']);
+    expect(await titlesFound(device, 'walrus')).toEqual(['Next']);
+  },
+);
+
+test('a tag that is taken off leaves no trace in the index', async () => {
+  const device = openDevice();
+  const { id } = await saveItem(device, { tags: ['XYLOGRAPHY'] });
+  expect(databaseHolds(device.folder, 'ylography')).toBe(true);
+  await setTags(device, id, []);
+  await device.db.read(emptyLog);
+  expect(databaseHolds(device.folder, 'ylography')).toBe(false);
 });
 
 test('the index follows every way in which rows change', async () => {

@@ -8,7 +8,7 @@ import { editExtraction, readExtraction } from '~/lib/storage/extractions';
 import { MIGRATIONS } from '~/lib/storage/migrations';
 import { listRecent, pruneUnsaved } from '~/lib/storage/recent';
 import { openDevice, storeExtraction } from '../support/device';
-import { databaseHolds, filesIn, rowsOf, saveItem } from '../support/library';
+import { databaseHolds, filesIn, rowsOf, saveItem, titlesFound } from '../support/library';
 import { tempFolder } from '../support/temp-folder';
 
 const schemaOf = (device) => rowsOf(device, 'SELECT name, sql FROM sqlite_schema ORDER BY name');
@@ -36,6 +36,24 @@ describe('the format', () => {
     const device = openDevice({ folder });
     expect(await schemaOf(device)).toEqual(await schemaOf(openDevice()));
     expect(await rowsOf(device, 'SELECT id FROM tombstones')).toEqual([{ id: 'kept' }]);
+  });
+
+  test('the items of version 4 are indexed anew, with their tags apart', async () => {
+    const older = openDevice();
+    const { id } = await saveItem(older, { title: 'Kept', articleText: 'walrus', tags: ['arctic'] });
+    await storeExtraction(older, { title: 'Hidden', articleText: 'walrus', saved: true, deleted: true });
+    await storeExtraction(older, { title: 'Unsaved', articleText: 'walrus' });
+    older.kill();
+    const folder = await folderWith(`${MIGRATIONS.slice(0, 4).join(';')}; PRAGMA user_version = 4;
+      ATTACH '${join(older.folder, 'library.db')}' AS older;
+      ${['extractions', 'bodies', 'library'].map((table) => `INSERT INTO ${table} SELECT * FROM older.${table}`).join(';')};
+      INSERT INTO library_search (rowid, tokens) SELECT entry, 'kept arctic walrus' FROM library`);
+
+    const device = openDevice({ folder });
+    expect(await titlesFound(device, 'arctic w')).toEqual(['Kept']);
+    expect(await titlesFound(device, 'walrus')).toEqual(['Kept']);
+    await editExtraction(device, id, { fields: { tags: [] } });
+    expect(await titlesFound(device, 'arctic')).toEqual([]);
   });
 
   test('a migration that fails halfway leaves the version before it', async () => {

@@ -1,8 +1,10 @@
 import type { Device } from '~/lib/device';
 import { summaryColumns } from '~/lib/storage/extraction-rows';
-import { matchQueryOf } from '~/lib/storage/search-tokens';
+import { entriesHolding } from '~/lib/storage/library-index';
+import { selectList } from '~/lib/storage/rows';
+import { phrasesOf } from '~/lib/storage/search-tokens';
 import type { ExtractionSummary } from '~/types/extraction';
-import type { Sql, SqlValue } from '~/types/platform';
+import type { Sql } from '~/types/platform';
 
 export const PAGE_SIZE = 40;
 
@@ -41,35 +43,32 @@ export interface DomainCount {
 const downloadedIn = (table: string): string =>
   `(SELECT count(*) FROM ${table} WHERE extraction_id = extractions.id AND local_path IS NOT NULL)`;
 
-async function selectLibraryItems(sql: Sql, ids: string[]): Promise<LibraryItem[]> {
+async function selectLibraryItems(sql: Sql, entries: number[]): Promise<LibraryItem[]> {
   const rows = await sql.query<Record<string, unknown>>(
     `SELECT ${summaryColumns.selection}, ${downloadedIn('images')} + ${downloadedIn('sources')} AS assetCount
-     FROM (SELECT key AS place, value AS wanted FROM json_each(?)) CROSS JOIN extractions ON id = wanted ORDER BY place`,
-    [JSON.stringify(ids)],
+     FROM (SELECT key AS place, value AS wanted FROM json_each(?))
+     CROSS JOIN extractions ON id = (SELECT extraction_id FROM library WHERE entry = wanted) ORDER BY place`,
+    [JSON.stringify(entries)],
   );
   return rows.map(summaryColumns.decode) as LibraryItem[];
 }
 
 /** One page of the Library, from the item at `offset`. No body is read. */
 export function listLibrary({ db }: Device, { search, sort, domain }: LibraryView, offset = 0): Promise<LibraryPage> {
-  const match = matchQueryOf(search);
-  const filters: [condition: string, value: SqlValue][] = [
-    ['entry IN (SELECT rowid FROM library_search(?))', match],
-    ['domain = ?', domain],
-  ];
-  const used = filters.filter(([, value]) => value !== null);
-  const values = used.map(([, value]) => value);
-  const rows = `library ${used.length ? `WHERE ${used.map(([condition]) => condition).join(' AND ')}` : ''}`;
+  const phrases = phrasesOf(search);
+  const [rows, values] = domain === null ? ['library', []] : ['library WHERE domain = ?', [domain]];
+  const inOrder = `SELECT entry AS value FROM ${rows} ORDER BY ${ORDERS[sort]}`;
 
   return db.read(async (sql) => {
-    // A search is run once for both the page and the total. Without one, each is quicker from its own index.
-    const [found] = await sql.query<{ ids: string; total: number }>(
-      `WITH shown AS ${match ? '' : 'NOT'} MATERIALIZED (SELECT * FROM ${rows})
-       SELECT (SELECT count(*) FROM shown) AS total, json_group_array(extraction_id) AS ids
-       FROM (SELECT extraction_id FROM shown ORDER BY ${ORDERS[sort]} LIMIT ${PAGE_SIZE} OFFSET ?)`,
-      [...values, offset],
-    );
-    return { items: await selectLibraryItems(sql, JSON.parse(found?.ids ?? '[]')), total: found?.total ?? 0 };
+    if (!phrases.length) {
+      const [all] = await sql.query<{ total: number }>(`SELECT count(*) AS total FROM ${rows}`, values);
+      const page = await selectList<number>(sql, `${inOrder} LIMIT ${PAGE_SIZE} OFFSET ?`, [...values, offset]);
+      return { items: await selectLibraryItems(sql, page), total: all?.total ?? 0 };
+    }
+    // Sifting the numbers here is quicker than having SQLite join and sort all that a common word finds.
+    let entries = await selectList<number>(sql, inOrder, values);
+    for (const phrase of phrases) if (entries.length) entries = await entriesHolding(sql, entries, phrase);
+    return { items: await selectLibraryItems(sql, entries.slice(offset, offset + PAGE_SIZE)), total: entries.length };
   });
 }
 

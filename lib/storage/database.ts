@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { messageOf, PlainError } from '~/lib/errors';
 import type { Sql } from '~/types/platform';
+import { completeIndex } from './extraction-rows';
 import { MIGRATIONS } from './migrations';
 
 /** The one connection, behind one queue: phones' SQLite lets overlapping transactions roll each other back. */
@@ -41,7 +42,11 @@ async function migrate(sql: Sql): Promise<void> {
   }
   await sql.exec(`PRAGMA journal_mode = WAL; ${SAFEGUARDS}`);
   for (const [index, script] of MIGRATIONS.entries()) {
-    if (index >= version) await inTransaction(sql, () => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+    if (index < version) continue;
+    await inTransaction(sql, async () => {
+      await sql.exec(`${script}; PRAGMA user_version = ${index + 1}`);
+      if (index === MIGRATIONS.length - 1) await completeIndex(sql);
+    });
   }
 }
 

@@ -13,8 +13,8 @@ import {
 } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { columnsOf, type Columns } from './columns';
-import { addToIndex, INDEXED_FIELDS, removeFromIndex } from './library-index';
-import { insertRow, insertRows, updateRow } from './rows';
+import { addToIndex, INDEXED_FIELDS, indexTags, removeFromIndex } from './library-index';
+import { insertRow, insertRows, selectList, updateRow } from './rows';
 
 type Values = Record<string, unknown>;
 
@@ -69,6 +69,12 @@ async function reindex(sql: Sql, id: string): Promise<void> {
   if (row) await addToIndex(sql, indexedColumns.decode(row));
 }
 
+/** Enters the items that have no entry, as after a migration that empties the index. */
+export async function completeIndex(sql: Sql): Promise<void> {
+  const missing = 'SELECT id AS value FROM extractions WHERE saved AND id NOT IN (SELECT extraction_id FROM library)';
+  for (const id of await selectList<string>(sql, missing)) await reindex(sql, id);
+}
+
 export async function updateExtraction(
   sql: Sql,
   id: string,
@@ -77,7 +83,8 @@ export async function updateExtraction(
   await updateRow(sql, 'extractions', { id }, pick(fields, summaryColumns));
   const headers = fields.headers && maskCookies(fields.headers);
   await updateRow(sql, 'bodies', { extractionId: id }, pick({ ...fields, headers }, bodyColumns));
-  if (Object.keys(pick(fields, indexedColumns)).length) await reindex(sql, id);
+  if (Object.keys(pick({ ...fields, tags: undefined }, indexedColumns)).length) await reindex(sql, id);
+  else if (fields.tags) await indexTags(sql, id, fields.tags);
   for (const part of PARTS) {
     for (const { id: itemId, ...values } of patch?.[part] ?? []) {
       await updateRow(sql, part, { extractionId: id, id: itemId }, pick(values, partColumns[part]));

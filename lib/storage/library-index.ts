@@ -4,8 +4,13 @@ import { domainOf } from '~/lib/address/parse-url';
 import { foldText } from '~/lib/text/fold';
 import type { ExtractionFields } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { insertRow } from './rows';
+import { insertRow, selectList } from './rows';
 import { tokensOf } from './search-tokens';
+
+/** As the table's trigger has it. An entry's first row holds its tags, and the others its text. */
+const ROWS_PER_ENTRY = 64;
+/** Folding this many letters takes a small part of a frame. */
+const STRETCH_LENGTH = 20_000;
 
 /** An edit to any other field leaves the index as it is. */
 export const INDEXED_FIELDS = {
@@ -29,9 +34,31 @@ function readableAddress(address: string): string {
   }
 }
 
-function searchableText({ title, requestedUrl, finalUrl, tags, articleText }: IndexedFields): string {
+function searchableText({ title, requestedUrl, finalUrl, articleText }: IndexedFields): string {
   const addresses = [requestedUrl, finalUrl].flatMap((address) => [address, readableAddress(address)]);
-  return [title, ...new Set(addresses), toUnicode(domainOf(finalUrl)).domain, ...tags, articleText].join('\n');
+  return [title, ...new Set(addresses), toUnicode(domainOf(finalUrl)).domain, articleText].join('\n');
+}
+
+/** The text cut after spaces and line ends, which no phrase spans, into fewer stretches than an entry has rows. */
+function stretchesOf(text: string): string[] {
+  const length = Math.max(STRETCH_LENGTH, Math.ceil(text.length / (ROWS_PER_ENTRY - 1)));
+  const gap = /[ \n]/g;
+  const stretches: string[] = [];
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    gap.lastIndex = start + length;
+    end = gap.test(text) ? gap.lastIndex : text.length;
+    stretches.push(text.slice(start, end));
+  }
+  return stretches;
+}
+
+async function insertTokens(sql: Sql, id: string, part: number, text: string): Promise<void> {
+  if (!text) return;
+  await sql.query(
+    `INSERT INTO library_search (rowid, tokens)
+     SELECT entry * ${ROWS_PER_ENTRY} + ${part}, ? FROM library WHERE extraction_id = ?`,
+    [tokensOf(text), id],
+  );
 }
 
 /** Sorts "Émile" among the Es, and “Quoted” among the Qs. */
@@ -49,11 +76,30 @@ export async function addToIndex(sql: Sql, fields: IndexedFields): Promise<void>
     domain: domainOf(finalUrl),
     fetchedAt,
   });
-  await sql.query('INSERT INTO library_search (rowid, tokens) VALUES (last_insert_rowid(), ?)', [
-    tokensOf(searchableText(fields)),
-  ]);
+  await insertTokens(sql, id, 0, fields.tags.join('\n'));
+  // A query for each stretch, so that the screen is drawn in between.
+  for (const [index, stretch] of stretchesOf(searchableText(fields)).entries()) {
+    await insertTokens(sql, id, index + 1, stretch);
+  }
+}
+
+/** Leaves the text's rows alone: erasing them from a large index is slow. */
+export async function indexTags(sql: Sql, id: string, tags: string[]): Promise<void> {
+  await sql.query(
+    `DELETE FROM library_search WHERE rowid = (SELECT entry * ${ROWS_PER_ENTRY} FROM library WHERE extraction_id = ?)`,
+    [id],
+  );
+  await insertTokens(sql, id, 0, tags.join('\n'));
 }
 
 export async function removeFromIndex(sql: Sql, id: string): Promise<void> {
   await sql.query('DELETE FROM library WHERE extraction_id = ?', [id]);
+}
+
+/** Those of `entries` that hold the phrase, in their order. */
+export async function entriesHolding(sql: Sql, entries: number[], phrase: string): Promise<number[]> {
+  const found = new Set(
+    await selectList<number>(sql, `SELECT rowid / ${ROWS_PER_ENTRY} AS value FROM library_search(?)`, [phrase]),
+  );
+  return entries.filter((entry) => found.has(entry));
 }

@@ -1,4 +1,4 @@
-import type { Sql } from '~/types/platform';
+import type { Sql, SqlValue } from '~/types/platform';
 import { columnOf, toSqlValue } from './columns';
 
 type Values = Record<string, unknown>;
@@ -26,4 +26,10 @@ export async function updateRow(sql: Sql, table: string, key: Values, values: Va
   if (!Object.keys(values).length) return;
   const statement = `UPDATE ${table} SET ${equalities(values).join()} WHERE ${equalities(key).join(' AND ')}`;
   await sql.query(statement, [...Object.values(values), ...Object.values(key)].map(toSqlValue));
+}
+
+/** The column `value` of a query. It comes as one JSON array, which is many times quicker than a row for each. */
+export async function selectList<Value>(sql: Sql, query: string, parameters: SqlValue[] = []): Promise<Value[]> {
+  const [row] = await sql.query<{ list: string }>(`SELECT json_group_array(value) AS list FROM (${query})`, parameters);
+  return JSON.parse(row?.list ?? '[]');
 }

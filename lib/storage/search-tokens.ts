@@ -30,10 +30,10 @@ function phraseOf(term: string): string {
   return `"${spaceTokens(word).replaceAll('"', '""')}"${WORD_AT_END.test(word) ? '*' : ''}`;
 }
 
-/** The FTS5 query for items that hold every typed term, whole or as the start of a word. Null if nothing is typed. */
-export function matchQueryOf(typed: string): string | null {
+/** An FTS5 query for each typed term, which finds it whole or as the start of a word. */
+export function phrasesOf(typed: string): string[] {
   const terms = foldText(typed.slice(0, MAX_SEARCH_LENGTH))
     .split(/[\s\p{Cc}]+/u)
     .filter(Boolean);
-  return terms.length ? [...new Set(terms.map(phraseOf))].join(' ') : null;
+  return [...new Set(terms.map(phraseOf))];
 }
