@@ -134,6 +134,25 @@ test.each([',', ';'])('reads a table with a header whose cells are parted by "%s
   expect(refused.map(({ number }) => number)).toEqual([1, 2]);
 });
 
+test.each([',', ';'])('reads a table with no header whose first cell is the address, parted by "%s"', (delimiter) => {
+  const rows = [
+    ['https://a.org/1', 'First', '2024'],
+    ['b.org/2', 'The second page', ''],
+    ['https://a.org/3?page=1', '"Paris, Texas"', '1984'],
+  ];
+  expect(findAddresses(rows.map((row) => row.join(delimiter)).join('\n'))).toEqual({
+    urls: ['https://a.org/1', 'https://b.org/2', 'https://a.org/3?page=1'],
+    refused: [],
+  });
+});
+
+test.each([
+  ['https://a.org/@52.5,13.4,15z', 'https://a.org/@48.8,2.3,12z'],
+  ['https://a.org/wiki/Paris,_Texas', 'https://a.org/place/Rome,Italy'],
+])('addresses with equally many commas are no table: %s', (...urls) => {
+  expect(findAddresses(`${urls[0]} my trip\n${urls[1]}`).urls).toEqual(urls);
+});
+
 test('a sentence above a list is no header', () => {
   const url = 'https://a.org/wiki/Paris,_Texas';
   expect(findAddresses(`Hello, here they are\n${url}`).urls).toEqual([url]);

@@ -23,21 +23,32 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Column names, as in `url,title`. Prose has a space after its commas. */
 const CSV_HEADER = /^[^,;]*([,;])\S/;
 
-/** Commas are common in addresses, so they part cells only under a header that has as many. */
-function cellsUnder(header: string, line: string): string[] | null {
-  const delimiter = CSV_HEADER.exec(header)?.[1];
+/** A later cell that can't be more of the address: it is quoted, or has several words. */
+const CELL_OF_WORDS = /^\S*?[,;](?:"|\p{L}[^\s,;/=]* )/u;
+
+/** Commas are common in addresses, so they part cells only in a row that has as many as `model`. */
+function cellsLike(model: string, line: string): string[] | null {
+  const delimiter = CSV_HEADER.exec(model)?.[1];
   if (!delimiter) return null;
   const cellsOf = (row: string): string[] => Papa.parse<string[]>(row, { delimiter }).data[0] ?? [];
   const cells = cellsOf(line);
-  return cells.length === cellsOf(header).length ? cells : null;
+  return cells.length === cellsOf(model).length ? cells : null;
+}
+
+/** A row that shows the lines to be a table with no header, if they all have as many cells as it. */
+function telltaleRow(lines: string[]): string | undefined {
+  const rows = lines.filter((line) => HAS_WORDS.test(line));
+  const telltale = rows.find((row) => row.length <= MAX_ADDRESS_LENGTH && CELL_OF_WORDS.test(row));
+  return telltale && rows.length > 1 && rows.every((row) => cellsLike(telltale, row)) ? telltale : undefined;
 }
 
 export function findAddresses(text: string): FoundAddresses {
   const found: FoundAddresses = { urls: [], refused: [] };
-  let header = '';
-  text.split(LINE_END).forEach((line, index) => {
+  const lines = text.split(LINE_END);
+  let header = telltaleRow(lines) ?? '';
+  lines.forEach((line, index) => {
     if (!HAS_WORDS.test(line)) return;
-    const checks = candidatesIn(cellsUnder(header, line)?.join('\t') ?? line).map(validateAddress);
+    const checks = candidatesIn(cellsLike(header, line)?.join('\t') ?? line).map(validateAddress);
     for (const { url } of checks) if (url) found.urls.push(url);
     if (!found.urls.length && line.length <= MAX_ADDRESS_LENGTH) header = line;
     const reason = checks.length ? checks.find(({ error }) => error)?.error : INVALID_ADDRESS;
