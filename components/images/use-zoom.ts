@@ -60,10 +60,11 @@ export function useZoom({ stage, picture, position, index, count, onTurn }: Zoom
     zoomAbout(scale.get() > 1 ? 1 : STEP_ZOOM, pointX, pointY, true);
   }
 
-  const pinch = Gesture.Pinch().onChange((event) =>
-    zoomAbout(clamp(scale.get() * event.scaleChange, 1, MAX_ZOOM), event.focalX, event.focalY),
-  );
+  const pinch = Gesture.Pinch()
+    .withTestId('pinch')
+    .onChange((event) => zoomAbout(clamp(scale.get() * event.scaleChange, 1, MAX_ZOOM), event.focalX, event.focalY));
   const doubleTap = Gesture.Tap()
+    .withTestId('double-tap')
     .numberOfTaps(2)
     .maxDistance(24)
     .onEnd((event, succeeded) => {
