@@ -26,17 +26,15 @@ export function ArticleIntro({ article, wholePage, hasText, onWholePage }: Artic
       {articleFound ? null : (
         <Alert icon={FileQuestion} tone="warning" title="No main article found" description={offer} className="mt-3" />
       )}
+      {byline && !wholePage ? (
+        <Text variant="label" selectable className="-mb-2 pt-3">
+          {byline}
+        </Text>
+      ) : null}
       <View className="min-h-11 flex-row items-center gap-2">
-        <View className="flex-1 py-2">
-          {byline && !wholePage ? (
-            <Text variant="label" selectable>
-              {byline}
-            </Text>
-          ) : null}
-          <Text variant="detail">
-            {wholePage ? 'All the text on the page, with its menus and notices' : describeLength(wordCount)}
-          </Text>
-        </View>
+        <Text variant="detail" className="flex-1 py-2">
+          {wholePage ? 'All the text on the page, with its menus and notices' : hasText && describeLength(wordCount)}
+        </Text>
         {pageText && !wholePage ? (
           <Button
             label="Whole page"

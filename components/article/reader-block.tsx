@@ -10,6 +10,7 @@ import { Sideways } from './sideways';
 /** By level, from 1. */
 const HEADINGS = ['text-2xl font-bold', 'text-[22px] font-bold leading-7', 'text-[19px] font-semibold leading-7'];
 const SMALLEST_HEADING = 'text-[17px] font-semibold leading-7';
+const CAPTION = 'text-sm text-muted-foreground';
 /** A phone can't draw a view of any width, so a line of minified code wraps here. */
 const CODE = { maxWidth: 2400, writingDirection: 'ltr' } as const;
 
@@ -18,12 +19,18 @@ export function textLook({ note, frames }: Row): string {
   return classes(note ? 'text-[15px] leading-6' : 'text-[17px] leading-7', isQuoted && 'text-foreground/80');
 }
 
-/** `index` keeps a recycled row from inheriting how far another was scrolled sideways. */
-export function ReaderBlock({ row, index }: { row: Row; index: number }): ReactElement {
+export interface ReaderBlockProps {
+  row: Row;
+  /** Keeps a recycled row from inheriting how far another was scrolled sideways. */
+  index: number;
+  isCaption: boolean;
+}
+
+export function ReaderBlock({ row, index, isCaption }: ReaderBlockProps): ReactElement {
   const { block } = row;
   switch (block.type) {
     case 'paragraph':
-      return <RunningText content={block.content} className={textLook(row)} />;
+      return <RunningText content={block.content} className={isCaption ? CAPTION : textLook(row)} />;
     case 'heading':
       return (
         <RunningText

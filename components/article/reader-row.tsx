@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { isCaption } from '~/lib/article/pictures';
 import type { Row } from '~/lib/article/rows';
 import { classes } from '../ui/classes';
 import { Text } from '../ui/text';
@@ -9,6 +10,7 @@ import { useReading } from './reading-context';
 
 /** Deeper frames are not indented further, or a long thread would leave no room for its words. */
 const DEEPEST = 5;
+const CAPTION_GAP = 8;
 
 /** The room above a row, in points. */
 function gapAbove({ block, frames, continues, note }: Row, previous: Row | undefined): number {
@@ -28,8 +30,9 @@ export interface ReaderRowProps {
 
 /** A block inside its quotations and list items. */
 export const ReaderRow = memo(function ReaderRow({ row, previous, index }: ReaderRowProps): ReactElement {
-  const { rtl } = useReading();
-  const gap = gapAbove(row, previous);
+  const { rtl, images } = useReading();
+  const captions = isCaption(row, previous, images);
+  const gap = captions ? CAPTION_GAP : gapAbove(row, previous);
   const frames = row.frames.slice(-DEEPEST);
   return (
     <Measure style={{ flexDirection: rtl ? 'row-reverse' : 'row' }}>
@@ -57,7 +60,7 @@ export const ReaderRow = memo(function ReaderRow({ row, previous, index }: Reade
         ),
       )}
       <View style={{ flex: 1, paddingTop: gap }}>
-        <ReaderBlock row={row} index={index} />
+        <ReaderBlock row={row} index={index} isCaption={captions} />
       </View>
     </Measure>
   );
