@@ -19,6 +19,7 @@ import {
   STYLESHEET,
   titlesFound,
 } from '../support/library';
+import { saveWithFiles } from '../support/library-set-up';
 import { startSite } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
 
@@ -75,9 +76,7 @@ async function outcomesOf(copies, judge) {
 
 async function libraryWithOneItem() {
   const device = openDevice();
-  const { id } = await saveItem(device, pageWithFiles(site, { articleText: 'Xylography' }));
-  await fetchDueFiles(device, id);
-  return { device, item: await readExtraction(device, id) };
+  return { device, item: await saveWithFiles(device, site, { articleText: 'Xylography' }) };
 }
 
 const stateOf = ({ folder }, items) =>

@@ -8,39 +8,19 @@ import { readExtraction } from '~/lib/storage/extractions';
 import { listRecent } from '~/lib/storage/recent';
 import { PARTS } from '~/types/extraction';
 import { openDevice } from '../support/device';
-import {
-  databaseHolds,
-  filesIn,
-  pageWithFiles,
-  pathsOf,
-  rowsOf,
-  saveItem,
-  STYLESHEET,
-  titlesFound,
-} from '../support/library';
-import { startSite } from '../support/site';
+import { databaseHolds, filesIn, pageWithFiles, pathsOf, rowsOf, saveItem, titlesFound } from '../support/library';
+import { beforeEachWithLibrary, saveWithFiles } from '../support/library-set-up';
 
 // In capitals, so that the folded form can only come from the index, which may share the first letter between words.
 const SECRET = { title: 'QUOKKAWORD', articleText: 'XYLOGRAPHY' };
 const TRACES = ['QUOKKAWORD', 'uokkaword', 'XYLOGRAPHY', 'ylography'];
 const tracesIn = ({ folder }) => TRACES.filter((text) => databaseHolds(folder, text));
 
-let site;
-let device;
-beforeEach(async () => {
-  site = await startSite({ ...STYLESHEET });
-  device = openDevice();
-});
-afterEach(() => site.close());
-
-async function saveWithFiles(overrides = {}) {
-  const { id } = await saveItem(device, pageWithFiles(site, overrides));
-  await fetchDueFiles(device, id);
-  return readExtraction(device, id);
-}
+let site, device;
+beforeEachWithLibrary((fresh) => ({ site, device } = fresh));
 
 test('a hidden item leaves every list, and Undo brings it back whole', async () => {
-  const item = await saveWithFiles();
+  const item = await saveWithFiles(device, site);
   await hideItem(device, item.id);
   expect([await titlesFound(device), await listDomains(device), await listRecent(device)]).toEqual([[], [], []]);
 
@@ -53,10 +33,10 @@ test('a hidden item leaves every list, and Undo brings it back whole', async () 
 });
 
 test('a final delete removes rows, files and every copy of the text, and leaves a later tombstone', async () => {
-  const { id } = await saveWithFiles(SECRET);
+  const { id } = await saveWithFiles(device, site, SECRET);
   // Enough others that the index has merged its segments.
   for (let count = 0; count < 40; count++) await saveItem(device);
-  const kept = await saveWithFiles();
+  const kept = await saveWithFiles(device, site);
   expect(tracesIn(device)).toEqual(TRACES);
 
   await hideItem(device, id);
@@ -96,7 +76,7 @@ test('deleting all data leaves a fresh install that works', async () => {
   const deleted = await saveItem(device);
   await hideItem(device, deleted.id);
   await finishDelete(device, deleted.id);
-  const { id } = await saveWithFiles({ ...SECRET, html: 'x'.repeat(2e6) });
+  const { id } = await saveWithFiles(device, site, { ...SECRET, html: 'x'.repeat(2e6) });
   await rowsOf(
     device,
     `INSERT INTO batch_jobs (id, url, state, extraction_id, created_at, position) VALUES ('j', 'u', 'done', ?, '', 0)`,

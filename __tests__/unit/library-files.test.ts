@@ -7,17 +7,13 @@ import { clearDownloadedFiles, storageUsed } from '~/lib/library/space';
 import { insertExtraction } from '~/lib/storage/extraction-rows';
 import { readExtraction } from '~/lib/storage/extractions';
 import { makeExtraction } from '../factories/extraction';
-import { openDevice, storeExtraction } from '../support/device';
-import { filesIn, pageWithFiles, pathsOf, saveItem, STYLESHEET, titlesFound } from '../support/library';
-import { png, startSite } from '../support/site';
+import { storeExtraction } from '../support/device';
+import { filesIn, pageWithFiles, pathsOf, saveItem, titlesFound } from '../support/library';
+import { beforeEachWithLibrary } from '../support/library-set-up';
+import { png } from '../support/site';
 
-let site;
-let device;
-beforeEach(async () => {
-  site = await startSite({ ...STYLESHEET });
-  device = openDevice();
-});
-afterEach(() => site.close());
+let site, device;
+beforeEachWithLibrary((fresh) => ({ site, device } = fresh));
 
 const countsOf = async (id) => countFiles(await readExtraction(device, id));
 
