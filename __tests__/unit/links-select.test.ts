@@ -24,6 +24,18 @@ const LINKS = linksOf([
   { text: 'Archive', href: 'http://journal.example:8080/old', ...checked('ok') },
 ]);
 
+test('a catalogue gives the same lists however far it has been made ready', () => {
+  const links = linksOf(
+    Array.from({ length: 450 }, (_, at) => ({ text: `Tree ${450 - at}`, href: `https://h${at % 7}.example/${at}` })),
+  );
+  const catalogue = catalogueOf(links);
+  expect([catalogue.prepareSome(), catalogue.prepareSome()]).toEqual([true, true]);
+  for (const view of [{ search: 'tree 1' }, { order: 'name' }, { order: 'host' }]) {
+    expect(selectLinks(links, catalogue, { ...EVERY_LINK, ...view })).toEqual(select(links, view));
+    expect(catalogue.prepareSome()).toBe(false);
+  }
+});
+
 describe('filters', () => {
   test.each([
     [{ side: 'internal' }, ['Café notes', 'Archive']],
