@@ -38,6 +38,10 @@ test('every setting survives a restart, and is in effect', async () => {
   await toggle('Download images when saving').click();
   await app.page.getByRole('slider').click({ position: { x: 2, y: 22 } });
   await app.text('10 s').waitFor();
+  await app.button('Longer timeout').press('Enter');
+  await app.text('15 s').waitFor();
+  await app.button('Shorter timeout').press('Enter');
+  await app.text('10 s').waitFor();
   await savePicturedPage('0 assets');
   await app.page.reload();
 
