@@ -2,9 +2,8 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { LibraryItem } from '~/lib/library/list';
+import { ActionMenu } from '../ui/action-menu';
 import { Dialog } from '../ui/dialog';
-import { MenuItem } from '../ui/menu-item';
-import { showFailure } from '../ui/toasts';
 import { deleteWithUndo } from './delete-with-undo';
 import { TagsDialog } from './tags-dialog';
 
@@ -21,15 +20,15 @@ export function ItemDialog({ dialog, item, onChange }: ItemDialogProps): ReactEl
   const close = (): void => onChange(null);
   if (dialog === 'tags') return <TagsDialog page={item} onClose={close} />;
 
-  function remove(): void {
-    close();
-    deleteWithUndo(item.id).catch(showFailure);
-  }
-
   return (
     <Dialog title={item.title} onClose={close}>
-      <MenuItem label="Tag" icon={Tag} onPress={() => onChange({ dialog: 'tags', item })} />
-      <MenuItem label="Delete" icon={Trash} destructive onPress={remove} />
+      <ActionMenu
+        onClose={close}
+        actions={[
+          { label: 'Tag', icon: Tag, run: () => onChange({ dialog: 'tags', item }) },
+          { label: 'Delete', icon: Trash, destructive: true, run: () => deleteWithUndo(item.id) },
+        ]}
+      />
     </Dialog>
   );
 }

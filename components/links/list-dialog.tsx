@@ -14,9 +14,9 @@ import { useLinkChecks } from '~/stores/link-checks';
 import type { ExtractionSummary } from '~/types/extraction';
 import { copyText } from '../share/copy-text';
 import { shareText } from '../share/share-text';
+import { ActionMenu } from '../ui/action-menu';
 import { Dialog } from '../ui/dialog';
 import { Text } from '../ui/text';
-import { ActionMenu } from './action-menu';
 import { addToBatch, check } from './commands';
 
 export interface ListDialogProps {

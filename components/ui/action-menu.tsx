@@ -1,14 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuItem } from '../ui/menu-item';
-import { Text } from '../ui/text';
-import { showFailure } from '../ui/toasts';
+import { MenuItem } from './menu-item';
+import { Text } from './text';
+import { showFailure } from './toasts';
 
 export interface Action {
   label: string;
   icon: LucideIcon;
   run(): void | Promise<void>;
+  disabled?: boolean;
+  destructive?: boolean;
   /** Why it can't be done now. */
   obstacle?: string | false;
 }
@@ -23,7 +25,8 @@ export function ActionMenu({ actions, onClose }: { actions: (Action | false)[]; 
             key={action.label}
             label={action.label}
             icon={action.icon}
-            disabled={Boolean(action.obstacle)}
+            destructive={action.destructive}
+            disabled={action.disabled || Boolean(action.obstacle)}
             trailing={action.obstacle ? <Text variant="detail">{action.obstacle}</Text> : null}
             onPress={() => {
               onClose();
