@@ -1,5 +1,6 @@
 import { articlePage, PARAGRAPHS } from '../factories/page';
-import { openApp } from '../support/app';
+import { seriousFaults } from '../support/accessibility';
+import { openApp, PHONE } from '../support/app';
 import { certificateFor } from '../support/network';
 import { heldRoute, startSite } from '../support/site';
 import { eventually, until } from '../support/until';
@@ -14,6 +15,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all([app.close(), site.close(), secureSite.close()]));
 beforeEach(async () => {
   site.requests.length = secureSite.requests.length = 0;
+  await app.page.setViewportSize(PHONE);
   await app.restart();
 });
 afterEach(() => expect(app.pageErrors).toEqual([]));
@@ -58,10 +60,10 @@ test('the host’s secret does not stay in the address', async () => {
 });
 
 test('Paste fills the field, and going offline disables Extract', async () => {
-  await app.page.evaluate('navigator.clipboard.writeText(" example.org/pears\\n")');
+  await app.page.evaluate('navigator.clipboard.writeText(" Pears – Field Journal example.org/pears\\n")');
   await app.button('Paste').click();
   await app.button('Clear').waitFor();
-  expect(await app.field('Web address').inputValue()).toBe('example.org/pears');
+  expect(await app.field('Web address').inputValue()).toBe('https://example.org/pears');
   await app.setOffline(true);
   await shows('Offline — library still available.');
   expect(await app.button('Extract').isDisabled()).toBe(true);
@@ -75,6 +77,19 @@ test('a failure names its cause, and Retry gives the result with its status badg
   await app.button('Retry').click();
   await shows('Status 410');
   await app.text(PARAGRAPHS[0]).waitFor();
+});
+
+test('with no room for the header, its warning and facts are behind the title', async () => {
+  site.routes['/moved'] = { status: 302, headers: { location: '/gone' } };
+  site.routes['/gone'] = { status: 410, body: articlePage() };
+  await app.extract(site.at('/moved'));
+  await app.page.setViewportSize({ width: PHONE.height, height: PHONE.width });
+  await app.button('Details of Notes from the orchard. Status 410').click();
+  for (const fact of [site.at('/moved'), site.at('/gone'), 'Status 410']) await shows(fact);
+  expect(await seriousFaults(app.page)).toEqual([]);
+  await app.button('Copy address').click();
+  await app.toast('Address copied');
+  expect(await app.clipboard()).toBe(site.at('/gone'));
 });
 
 test('progress shows while a page loads, and leaving cancels it', async () => {

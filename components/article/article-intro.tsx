@@ -31,8 +31,8 @@ export function ArticleIntro({ article, wholePage, hasText, onWholePage }: Artic
           {byline}
         </Text>
       ) : null}
-      <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="detail" className="flex-1 py-2">
+      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+        <Text variant="detail" className="shrink grow py-2">
           {wholePage ? 'All the text on the page, with its menus and notices' : hasText && describeLength(wordCount)}
         </Text>
         {pageText && !wholePage ? (

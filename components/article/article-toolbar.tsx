@@ -3,11 +3,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ReadingChoices } from '~/stores/reading';
 import { Button } from '../ui/button';
 import { classes } from '../ui/classes';
 import { Segmented } from '../ui/segmented';
+import { useTextRoom } from '../ui/use-text-room';
 
 const FORMATS = [
   { value: 'plain', label: 'Plain' },
@@ -26,8 +27,7 @@ export interface ArticleToolbarProps {
 
 export function ArticleToolbar({ choices, onChoose, onContents, onCopy }: ArticleToolbarProps): ReactElement {
   const { format, source, wholePage } = choices;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < ROOM_FOR_LABEL;
+  const isNarrow = useTextRoom() < ROOM_FOR_LABEL;
   return (
     <View
       className={classes(

@@ -5,6 +5,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { findAddresses } from '~/lib/address/find';
 import { validateAddress } from '~/lib/address/validate';
 import { extractAndShow } from '../result/navigation';
 import { Button } from '../ui/button';
@@ -25,7 +26,8 @@ export function AddressCard({ disabled }: { disabled: boolean }): ReactElement {
 
   async function paste(): Promise<void> {
     const text = (await getStringAsync().catch(() => '')).trim();
-    if (text) change(text);
+    // Apps often copy a title along with the address.
+    if (text) change(validateAddress(text).url ? text : (findAddresses(text).urls[0] ?? text));
     else setError(NOTHING_PASTED);
   }
 
@@ -41,10 +43,11 @@ export function AddressCard({ disabled }: { disabled: boolean }): ReactElement {
     <Card className="gap-4">
       <Input
         label="Web address"
-        placeholder="example.org/article"
+        placeholder="example.org"
         icon={Link}
         inputMode="url"
         enterKeyHint="go"
+        selectTextOnFocus
         value={address}
         error={error}
         onChangeText={change}

@@ -8,7 +8,7 @@ import { RecentExtractions } from './recent-extractions';
 export function ExtractScreen(): ReactElement {
   const offline = useIsOffline();
   return (
-    <TabScreen title="Page Extractor">
+    <TabScreen title="Page Extractor" isForm>
       <ScreenScroll>
         {offline ? <OfflineBanner /> : null}
         <AddressCard disabled={offline} />

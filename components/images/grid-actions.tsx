@@ -13,6 +13,7 @@ import { useImageArchives } from '~/stores/image-archives';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import { Button } from '../ui/button';
+import { classes } from '../ui/classes';
 import { Dialog } from '../ui/dialog';
 import { MenuItem } from '../ui/menu-item';
 import { Progress } from '../ui/progress';
@@ -26,7 +27,7 @@ function ProgressRow(props: { label: string; done: number; total: number; onCanc
   return (
     <ActionBar>
       <View className="flex-1 gap-1.5 pr-2">
-        <View className="flex-row justify-between gap-2">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="label">{label}</Text>
           <Text variant="detail">{`${formatNumber(done)} of ${formatNumber(total)}`}</Text>
         </View>
@@ -107,7 +108,7 @@ function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport
           variant={isComplete ? 'secondary' : 'primary'}
           size="small"
           disabled={!missing.length}
-          className={isComplete ? 'ml-auto max-w-xs flex-1 opacity-100' : 'ml-auto max-w-xs flex-1'}
+          className={classes('ml-auto max-w-sm shrink grow', isComplete && 'opacity-100')}
           onPress={onDownload}
         />
       </ActionBar>

@@ -39,7 +39,7 @@ function OtherSizeRow({ src, width, density }: OtherSize): ReactElement {
       className="-mx-2 min-h-11 flex-row items-center gap-3 rounded-md px-2 active:bg-muted"
       onPress={() => copyText('Address', src)}
     >
-      <Text variant="label" className="min-w-20">
+      <Text variant="label" style={{ minWidth: 80 }}>
         {size}
       </Text>
       <Text variant="detail" className="flex-1" numberOfLines={1} ellipsizeMode="middle">

@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Funnel from 'lucide-react-native/icons/funnel';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KIND_NAMES } from '~/lib/images/traits';
 import { filterCounts, type ImageView } from '~/lib/images/view';
 import { formatCount, formatNumber } from '~/lib/text/format';
@@ -10,6 +10,7 @@ import type { Choice } from '../ui/choice';
 import { SelectButton } from '../ui/select-button';
 import { Text } from '../ui/text';
 import { ToggleChip } from '../ui/toggle-chip';
+import { useTextRoom } from '../ui/use-text-room';
 
 const LEAST_WIDTH_FOR_ONE_ROW = 740;
 
@@ -43,7 +44,7 @@ export function ImageFilters({ images, shownCount, view, onChange }: ImageFilter
     })),
   ];
   const total = images.length;
-  const isOneRow = useWindowDimensions().width >= LEAST_WIDTH_FOR_ONE_ROW;
+  const isOneRow = useTextRoom() >= LEAST_WIDTH_FOR_ONE_ROW;
   const toggles = TOGGLES.map(([name, label]) => (
     <ToggleChip
       key={name}

@@ -18,6 +18,7 @@ import { MissingResult } from '../result/missing-result';
 import { copyText } from '../share/copy-text';
 import { Button, type ButtonProps } from '../ui/button';
 import { StackScreen } from '../ui/screen';
+import { useTextRoom } from '../ui/use-text-room';
 import { ActionBar } from './action-bar';
 import { downloadImages, saveToPhotos, shareImage } from './image-actions';
 import { ImageFacts } from './image-facts';
@@ -45,7 +46,7 @@ function MainButtons({ page, image }: Subject): ReactElement {
   const { mutate, isPending } = useMutation({ mutationFn: () => downloadImages(page, [image]) });
   const pending = useDownloads((all) => all[page.id]?.pending);
   const isQueued = pending?.has(image.id) ?? false;
-  const hasIcons = useWindowDimensions().width >= LEAST_WIDTH_FOR_ICONS;
+  const hasIcons = useTextRoom() >= LEAST_WIDTH_FOR_ICONS;
   const [label, icon] = image.localPath
     ? ['Downloaded', Check]
     : image.downloadError

@@ -1,20 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 import { confirmByTouch } from '~/platform/haptics';
 import { saveResult } from '~/stores/library-actions';
 import type { Extraction } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { showFailure } from '../ui/toasts';
+import { useIsCramped } from '../ui/use-text-room';
 
 export function SaveButton({ extraction: { id, saved } }: { extraction: Extraction }): ReactElement {
   const saving = useMutation({ mutationFn: saveResult, onSuccess: confirmByTouch, onError: showFailure });
-  if (saved) return <Button label="Saved ✓" variant="secondary" size="small" disabled className="opacity-100" />;
+  const size = useIsCramped() ? 'icon' : 'small';
+  if (saved) {
+    const icon = size === 'icon' ? BookmarkCheck : undefined;
+    return <Button label="Saved ✓" icon={icon} variant="secondary" size={size} disabled className="opacity-100" />;
+  }
   return (
     <Button
       label="Save to Library"
       icon={Bookmark}
-      size="small"
+      size={size}
       busy={saving.isPending}
       onPress={() => saving.mutate(id)}
     />

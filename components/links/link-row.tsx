@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { shownName } from '~/lib/links/tags';
 import type { LinkItem } from '~/types/link';
 import { CardButton } from '../ui/card';
+import { classes } from '../ui/classes';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { AddressText } from './address-text';
@@ -51,7 +52,11 @@ export const LinkRow = memo(function LinkRow({ link, pageUrl, onPress }: LinkRow
     >
       <RowIcon icon={leavesSite ? ArrowUpRight : ICONS[link.type]} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={2} className={link.text ? undefined : 'font-normal text-muted-foreground'}>
+        <Text
+          variant="label"
+          numberOfLines={2}
+          className={classes('text-left', !link.text && 'font-normal text-muted-foreground')}
+        >
           {shownName(link)}
         </Text>
         <AddressText link={link} />

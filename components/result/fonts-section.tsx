@@ -19,12 +19,12 @@ function renderFont({ item: { family, weight, style, sourceUrl, format } }: { it
       onPress={() => copyText(sourceUrl ? 'Address' : 'Family', sourceUrl ?? family)}
     >
       <View className="flex-row items-center gap-2">
-        <Text className="flex-1 font-medium" numberOfLines={1}>
+        <Text className="flex-1 font-medium" numberOfLines={2}>
           {family}
         </Text>
         {format ? <Badge label={format} /> : null}
       </View>
-      <Text variant="detail">{`Weight ${weight} · ${style}`}</Text>
+      <Text variant="detail">{`Weight ${weight.replace(' ', '–')} · ${style}`}</Text>
       <Text variant="caption" numberOfLines={3}>
         {origin ?? 'No file named: installed, or added by a script'}
       </Text>

@@ -7,6 +7,7 @@ import { Favicon } from '../images/favicon';
 import { CardButton } from '../ui/card';
 import { classes } from '../ui/classes';
 import { Text } from '../ui/text';
+import { useIsCramped } from '../ui/use-text-room';
 import { showResult } from './navigation';
 
 export interface PageRowProps extends Omit<PressableProps, 'children'> {
@@ -18,6 +19,7 @@ export interface PageRowProps extends Omit<PressableProps, 'children'> {
 
 /** A stored extraction in a list. Pressing it opens its Result. */
 export function PageRow({ page, trailing, children, className, ...props }: PageRowProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <CardButton
       accessibilityHint="Opens the result"
@@ -27,14 +29,17 @@ export function PageRow({ page, trailing, children, className, ...props }: PageR
     >
       <Favicon page={page} />
       <View className="flex-1 gap-0.5">
-        <Text className="font-medium" numberOfLines={1}>
+        <Text className="text-left font-medium" numberOfLines={isCramped ? 2 : 1}>
           {page.title}
         </Text>
-        <View className="flex-row">
+        <View className={isCramped ? undefined : 'flex-row'}>
           <Text variant="detail" numberOfLines={1} className="shrink">
             {domainOf(page.finalUrl)}
           </Text>
-          <Text variant="detail" className="shrink-0">{`\u00a0· ${formatDate(page.fetchedAt)}`}</Text>
+          <Text
+            variant="detail"
+            className="shrink-0"
+          >{`${isCramped ? '' : '\u00a0· '}${formatDate(page.fetchedAt)}`}</Text>
         </View>
         {children}
       </View>

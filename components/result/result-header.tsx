@@ -1,39 +1,65 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { isSuccess } from '~/lib/http/request';
+import { Pressable, View } from 'react-native';
 import { formatDateTime } from '~/lib/text/format';
 import { Favicon } from '../images/favicon';
-import { OfflineFiles } from '../library/offline-files';
-import { Badge } from '../ui/badge';
+import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import type { SectionProps } from './section';
+import { ResultBadges, warningsOf, type ResultBadgesProps } from './result-badges';
 
-export interface ResultHeaderProps extends SectionProps {
-  onOfflineFiles(): void;
+const DETAILS_HINT = 'Shows the whole title and address';
+
+export interface ResultHeaderProps extends ResultBadgesProps {
+  onDetails(): void;
 }
 
-export function ResultHeader({ extraction, provisional, onOfflineFiles }: ResultHeaderProps): ReactElement {
-  const { title, finalUrl, fetchedAt, statusCode, partial } = extraction;
+export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactElement {
+  const { title, finalUrl, fetchedAt } = props.extraction;
   return (
     <View className="flex-row gap-3 px-4 py-1">
-      <Favicon page={extraction} />
+      <Favicon page={props.extraction} />
       <View className="flex-1 gap-0.5">
-        <Text variant="heading" className="leading-6" numberOfLines={2} selectable>
-          {title}
-        </Text>
-        <Text variant="detail" numberOfLines={1} selectable>
-          {finalUrl}
-        </Text>
+        <Pressable
+          role="button"
+          aria-label={`Details of ${title}`}
+          accessibilityHint={DETAILS_HINT}
+          className="min-h-11 gap-0.5 active:opacity-60"
+          onPress={onDetails}
+        >
+          <Text variant="heading" className="text-left leading-6" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="detail" numberOfLines={1}>
+            {finalUrl}
+          </Text>
+        </Pressable>
         {/* As high as a badge, so that the article doesn't move when one comes or goes. */}
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption">Fetched {formatDateTime(fetchedAt)}</Text>
-          {provisional ? <Badge label="Still loading" tone="primary" /> : null}
-          {isSuccess(statusCode) ? null : <Badge label={`Status ${statusCode}`} tone="warning" icon={TriangleAlert} />}
-          {partial ? <Badge label="Partly loaded" tone="warning" icon={TriangleAlert} /> : null}
-          {provisional ? null : <OfflineFiles extraction={extraction} onPress={onOfflineFiles} />}
+          <ResultBadges {...props} />
         </View>
       </View>
     </View>
+  );
+}
+
+/** The header as one line of the top bar. The rest is in the details. */
+export function ResultTitle({ extraction, onDetails }: ResultHeaderProps): ReactElement {
+  const warnings = warningsOf(extraction);
+  return (
+    <Pressable
+      role="button"
+      aria-label={[`Details of ${extraction.title}`, ...warnings].join('. ')}
+      accessibilityHint={DETAILS_HINT}
+      className="min-h-11 flex-row items-center gap-1.5 pr-2 active:opacity-60"
+      onPress={onDetails}
+    >
+      {warnings.length ? <Icon as={TriangleAlert} tone="warning" /> : null}
+      <Text variant="heading" className="shrink" numberOfLines={1}>
+        {extraction.title}
+      </Text>
+      <Icon as={ChevronDown} size={16} tone="muted-foreground" />
+    </Pressable>
   );
 }

@@ -16,12 +16,13 @@ import { Button } from '../ui/button';
 import { ScreenScroll, StackScreen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 import { Tabs } from '../ui/tabs';
+import { DetailsDialog } from './details-dialog';
 import { FontsSection } from './fonts-section';
 import { HeadersSection } from './headers-section';
 import { HtmlSection } from './html-section';
 import { MetadataSection } from './metadata-section';
 import { openOutside } from './navigation';
-import { ResultHeader } from './result-header';
+import { ResultHeader, ResultTitle } from './result-header';
 import type { SectionProps } from './section';
 import { SourcesSection } from './sources-section';
 import { StageLine } from './stage-line';
@@ -39,7 +40,7 @@ const SECTIONS = {
 
 type SectionName = keyof typeof SECTIONS;
 
-/** On a lower screen, such as a phone on its side, the header would leave no room to read. */
+/** On a lower screen, such as a phone on its side or with large text, the header would leave no room to read. */
 const LEAST_HEIGHT_FOR_HEADER = 440;
 
 export interface ResultViewProps {
@@ -50,7 +51,7 @@ export interface ResultViewProps {
 
 export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
   const [section, setSection] = useState<SectionName>('Article');
-  const [dialog, setDialog] = useState<'share' | 'files' | null>(null);
+  const [dialog, setDialog] = useState<'share' | 'details' | 'files' | null>(null);
   const close = (): void => setDialog(null);
   useEffect(() => () => forgetSectionViews(extraction.id), [extraction.id]);
   useDueFiles(extraction.id);
@@ -64,6 +65,8 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
     count: counts && !provisional ? extraction[counts].length : undefined,
   }));
 
+  const badges = { extraction, provisional, onOfflineFiles: () => setDialog('files') };
+  const header = { ...badges, onDetails: () => setDialog('details') };
   const actions = (
     <>
       <SaveButton extraction={extraction} />
@@ -79,10 +82,8 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
   );
 
   return (
-    <StackScreen title={hasHeader ? undefined : extraction.title} actions={actions}>
-      {hasHeader ? (
-        <ResultHeader extraction={extraction} provisional={provisional} onOfflineFiles={() => setDialog('files')} />
-      ) : null}
+    <StackScreen title={hasHeader ? undefined : <ResultTitle {...header} />} actions={actions}>
+      {hasHeader ? <ResultHeader {...header} /> : null}
       <Tabs<SectionName> label="Parts of the page" choices={choices} value={section} onChange={setSection} />
       <View role="tabpanel" aria-label={section} className="flex-1 border-t border-border">
         {stage && section !== 'Article' ? (
@@ -95,6 +96,7 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
         )}
       </View>
       {dialog === 'share' ? <ShareDialog extractionId={extraction.id} onClose={close} /> : null}
+      {dialog === 'details' ? <DetailsDialog {...badges} onClose={close} /> : null}
       {dialog === 'files' ? <OfflineFilesDialog page={extraction} onClose={close} /> : null}
     </StackScreen>
   );

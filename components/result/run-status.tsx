@@ -1,3 +1,4 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { Card } from '../ui/card';
 import { ScreenScroll, StackScreen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 import { Text } from '../ui/text';
+import { openOutside } from './navigation';
 import { StageLine } from './stage-line';
 
 /** The Result screen before there is a result: its progress, or why it failed. */
@@ -23,6 +25,7 @@ export function RunStatus({ id, run: { url, stage, error } }: { id: string; run:
             <>
               <Alert icon={TriangleAlert} tone="destructive" title={error} />
               <Button label="Retry" icon={RotateCw} onPress={() => startRun(url, id)} />
+              <Button label="Open in Browser" icon={ExternalLink} variant="outline" onPress={() => openOutside(url)} />
             </>
           ) : (
             <StageLine stage={stage === 'done' ? 'parsing' : stage} />

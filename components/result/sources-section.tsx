@@ -22,9 +22,9 @@ function renderSource({ item: source }: { item: SourceFile }): ReactElement {
       className="gap-1"
       onPress={() => router.push({ pathname: '/source', params: { id: extractionId, source: id } })}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Badge label={kind.toUpperCase()} tone={kind === 'css' ? 'primary' : 'neutral'} />
-        <Text className="flex-1 font-medium" numberOfLines={1}>
+        <Text className="shrink grow basis-32 font-medium" numberOfLines={1}>
           {sourceName(source)}
         </Text>
         <Text variant="detail">{sizeBytes === null ? 'Size unknown' : formatKilobytes(sizeBytes)}</Text>

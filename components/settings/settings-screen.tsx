@@ -51,7 +51,7 @@ function ChoiceRow<Name extends 'appearance' | 'defaultFormat'>(props: ChoiceRow
 
 export function SettingsScreen(): ReactElement {
   return (
-    <TabScreen title="Settings">
+    <TabScreen title="Settings" isForm>
       <ScreenScroll>
         <SettingsCard title="Look">
           <ChoiceRow name="appearance" label="Appearance" choices={APPEARANCES} />

@@ -4,10 +4,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
+import { classes } from './classes';
 import { Text } from './text';
 
-export interface ScreenProps {
-  title?: string;
+/** On a tablet, a form as wide as the screen would put its labels far from their controls. */
+const FORM_COLUMN = 'w-full max-w-2xl self-center';
+
+export interface ScreenProps<Title = string> {
+  title?: Title;
   /** Buttons at the end of the top bar. */
   actions?: ReactNode;
   children: ReactNode;
@@ -25,11 +29,11 @@ function Frame({ children, clearsHomeBar }: { children: ReactNode; clearsHomeBar
   );
 }
 
-/** One of the four tabs. The tab bar keeps it clear of the home bar. */
-export function TabScreen({ title, actions, children }: ScreenProps): ReactElement {
+/** One of the four tabs. The tab bar keeps it clear of the home bar. A form's title lines up with its `ScreenScroll`. */
+export function TabScreen({ title, actions, children, isForm }: ScreenProps & { isForm?: boolean }): ReactElement {
   return (
     <Frame clearsHomeBar={false}>
-      <View className="min-h-14 flex-row items-center gap-2 px-4 pt-2">
+      <View className={classes('min-h-14 flex-row items-center gap-2 px-4 pt-2', isForm && FORM_COLUMN)}>
         <Text variant="title" className="flex-1">
           {title}
         </Text>
@@ -46,17 +50,19 @@ function goBack(): void {
 }
 
 /** A screen that slides in over the tabs. */
-export function StackScreen({ title, actions, children }: ScreenProps): ReactElement {
+export function StackScreen({ title, actions, children }: ScreenProps<string | ReactElement>): ReactElement {
   return (
     <Frame clearsHomeBar>
       <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
         <Button label="Back" icon={ArrowLeft} variant="ghost" size="icon" onPress={goBack} />
         <View className="flex-1">
-          {title ? (
+          {typeof title === 'string' ? (
             <Text variant="heading" numberOfLines={1}>
               {title}
             </Text>
-          ) : null}
+          ) : (
+            title
+          )}
         </View>
         {actions}
       </View>
@@ -69,7 +75,7 @@ export function StackScreen({ title, actions, children }: ScreenProps): ReactEle
 export function ScreenScroll({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      <View className="gap-4 p-4">{children}</View>
+      <View className={classes('gap-4 p-4', FORM_COLUMN)}>{children}</View>
     </ScrollView>
   );
 }

@@ -4,12 +4,18 @@ import { formatNumber } from '~/lib/text/format';
 import type { ChoiceProps } from './choice';
 import { classes } from './classes';
 import { Text } from './text';
+import { useIsCramped } from './use-text-room';
 
 /** A few choices side by side. */
 export function Segmented<Value extends string>(props: ChoiceProps<Value> & { className?: string }): ReactElement {
   const { label, choices, value, onChange, className } = props;
+  const wraps = useIsCramped();
   return (
-    <View role="radiogroup" aria-label={label} className={classes('flex-row rounded-lg bg-muted', className)}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row rounded-lg bg-muted', wraps && 'flex-wrap', className)}
+    >
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (

@@ -1,0 +1,37 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatDateTime } from '~/lib/text/format';
+import { copyText } from '../share/copy-text';
+import { ActionMenu } from '../ui/action-menu';
+import { Dialog } from '../ui/dialog';
+import { FactTable } from '../ui/fact-table';
+import { ResultBadges, type ResultBadgesProps } from './result-badges';
+
+/** What the header cuts short or has no room for. */
+export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClose(): void }): ReactElement {
+  const { title, finalUrl, requestedUrl, fetchedAt, tags } = props.extraction;
+  return (
+    <Dialog title="Page details" onClose={onClose}>
+      <FactTable
+        facts={[
+          { name: 'Title', value: title, isKey: true },
+          { name: 'Address', value: finalUrl },
+          { name: 'Asked for', value: requestedUrl === finalUrl ? null : requestedUrl },
+          { name: 'Fetched', value: formatDateTime(fetchedAt) },
+          { name: 'Tags', value: tags.join(', ') },
+        ]}
+      />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <ResultBadges {...props} />
+      </View>
+      <ActionMenu
+        onClose={onClose}
+        actions={[
+          { label: 'Copy title', icon: Copy, run: () => copyText('Title', title) },
+          { label: 'Copy address', icon: Copy, run: () => copyText('Address', finalUrl) },
+        ]}
+      />
+    </Dialog>
+  );
+}
