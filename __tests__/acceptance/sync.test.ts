@@ -71,12 +71,11 @@ test('a second device joins with a code, and reads an item saved on the first', 
   await phone.button('Save to Library').click();
   await phone.button('Back').click();
   // The phone sends it unasked, a moment after the save.
-  await tablet.openTab('Library');
-  while (!(await storyRow(tablet).isVisible())) {
+  await until(async () => {
     await syncNow(tablet);
     await tablet.openTab('Library');
-    await tablet.page.waitForTimeout(300);
-  }
+    return storyRow(tablet).isVisible();
+  });
 
   const fetchedByPhone = pictureRequests();
   await storyRow(tablet).click();

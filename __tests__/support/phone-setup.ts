@@ -1,17 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // A ceiling for a busy machine, where the default of one second runs out.
 configure({ asyncUtilTimeout: 60_000 });
 
-// A finished query or mutation is kept for minutes by a timer, which must not keep Jest's worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (...call) => setTimeout(...call).unref(),
-  setInterval: (...call) => setInterval(...call).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Finished queries and toasts leave timers of up to minutes, which must not keep Jest's worker alive.
+const { setTimeout } = globalThis;
+globalThis.setTimeout = (...call) => setTimeout(...call).unref();
 
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
