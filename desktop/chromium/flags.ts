@@ -35,6 +35,8 @@ export const WEB_VIEW_FLAGS = [
   ...['--disable-renderer-backgrounding', '--disable-hang-monitor', '--disable-back-forward-cache'],
   // A page with no window gets no frames from a display. With these, it times its own and its animations end.
   ...['--disable-frame-rate-limit', '--disable-threaded-animation'],
+  // As on Android, a page that names no encoding, and shows no sign of an old one, is UTF-8.
+  '--blink-settings=defaultTextEncodingName=UTF-8',
   // As on a phone, a page's frames share its process. So the early script and the navigation rule reach them all.
   '--disable-site-isolation-trials',
   // Containers give little shared memory, and Windows would restart it without its pipes.
