@@ -1,5 +1,5 @@
 import { isRunnableType } from '~/lib/text/script-type';
-import { MAX_HTML_BYTES, MAX_NODES } from '~/types/limits';
+import { MAX_DEPTH, MAX_HTML_BYTES, MAX_NODES } from '~/types/limits';
 import type { PageStatus } from '~/types/messages';
 import { watchScrollInterest } from './pictures';
 import { watchWork, type WorkWatch } from './work';
@@ -14,16 +14,17 @@ const SURVEY_PAUSE = 8;
 /** Whether `root` has this many letters outside the elements that match `skipped`. */
 function hasLetters(root: Node | null, wanted: number, skipped: string): boolean {
   let letters = 0;
-  function visit(parent: Node): boolean {
+  function visit(parent: Node, depth: number): boolean {
+    if (depth > MAX_DEPTH) return false;
     for (let node = parent.firstChild; node && letters < wanted; node = node.nextSibling) {
       if (node.nodeType === Node.TEXT_NODE) letters += (node as Text).data.trim().length;
       if (node.nodeType !== Node.ELEMENT_NODE || (node as Element).matches(skipped)) continue;
       const { shadowRoot } = node as Element;
-      if (!shadowRoot || !visit(shadowRoot)) visit(node);
+      if (!shadowRoot || !visit(shadowRoot, depth + 1)) visit(node, depth + 1);
     }
     return letters >= wanted;
   }
-  return root !== null && visit(root);
+  return root !== null && visit(root, 0);
 }
 
 function documentCookie(): string {

@@ -1,4 +1,4 @@
-import { withScope } from '~/lib/async/scope';
+import { withScope, type Scope } from '~/lib/async/scope';
 import { contentTypeOf, declaredSize, headerValue } from '~/lib/http/headers';
 import { isSuccess, request, type PageAccess, type PageResponse } from '~/lib/http/request';
 import { MAX_HTML_BYTES } from '~/types/limits';
@@ -10,16 +10,31 @@ const NO_CONTENT_STATUSES = [204, 205];
 
 export type PageHead = Omit<PageResponse, 'read'>;
 
+interface Limit {
+  timeoutMs: number;
+  signal?: AbortSignal;
+}
+
+function requestPage(fetch: Fetch, url: string, access: PageAccess, scope: Scope): Promise<PageResponse> {
+  return request(fetch, url, { access, scope, headers: { accept: ACCEPT_PAGE }, keepCookies: true });
+}
+
 /** Requests a page and stops after its headers. */
-export function requestHead(
-  fetch: Fetch,
-  url: string,
-  access: PageAccess,
-  limit: { timeoutMs: number; signal?: AbortSignal },
-): Promise<PageHead> {
-  return withScope(limit.timeoutMs, limit.signal, (scope) =>
-    request(fetch, url, { access, scope, headers: { accept: ACCEPT_PAGE }, keepCookies: true }),
-  );
+export function requestHead(fetch: Fetch, url: string, access: PageAccess, limit: Limit): Promise<PageHead> {
+  return withScope(limit.timeoutMs, limit.signal, (scope) => requestPage(fetch, url, access, scope));
+}
+
+/** Whether a page's body, which is counted and not kept, is over the limit. False if that can't be found out. */
+export function isOverLimit(fetch: Fetch, url: string, access: PageAccess, limit: Limit): Promise<boolean> {
+  return withScope(limit.timeoutMs, limit.signal, async (scope) => {
+    const response = await requestPage(fetch, url, access, scope);
+    let size = 0;
+    for (let piece = await response.read(); piece; piece = await response.read()) {
+      size += piece.length;
+      if (size > MAX_HTML_BYTES) return true;
+    }
+    return false;
+  }).catch(() => false);
 }
 
 /** Throws for what must not reach the web view, since Android's saves anything but a page to public Downloads. */

@@ -9,7 +9,7 @@ import type { FontFace } from '~/types/details';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Browser } from '~/types/platform';
 import { assemble } from './assemble';
-import { requestHead, requirePage } from './direct-request';
+import { isOverLimit, requestHead, requirePage } from './direct-request';
 import { renderPage } from './render';
 
 export const STAGES = ['fetching', 'rendering', 'parsing'] as const;
@@ -59,6 +59,8 @@ export async function extractPage(browser: Browser, address: string, options: Ex
     head: first,
     timeoutMs: deadline - Date.now(),
     signal,
+    weigh: (stop) =>
+      isOverLimit(browser.fetch, first.url, { ...visitor, cookies: first.cookies }, { timeoutMs, signal: stop }),
     onParsing: () => onStage?.('parsing'),
     onPreview: onProvisional && ((page) => onProvisional(assemble(origin, { page, partial: false }, first))),
   }).catch((failure: unknown) => Promise.reject(failure instanceof TimedOut ? new TimedOut(timeoutMs) : failure));

@@ -1,20 +1,25 @@
 import { openScope, TimedOut, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
+import { declaredSize } from '~/lib/http/headers';
 import { collectWithPictures } from '~/lib/images/capture';
+import { MAX_HTML_BYTES } from '~/types/limits';
 import { collectedPageSchema, type CollectedPage, type PageStatus } from '~/types/messages';
 import type { Browser } from '~/types/platform';
 import type { PageHead } from './direct-request';
-import { requirePageType } from './refusals';
+import { overLimit, requirePageType } from './refusals';
 import { createSettling } from './settling';
 import { Navigated, openViewSession, type ViewSession } from './view-session';
 
 /** Reading a page has its own allowance, so that one that loaded just in time is not lost. */
 const PARSE_ALLOWANCE_MS = 20_000;
+const WEIGH_AFTER_MS = 1000;
 
 export interface RenderOptions {
   head: PageHead;
   timeoutMs: number;
   signal?: AbortSignal;
+  /** Says, by a request of its own, whether the page is over the limit on HTML. */
+  weigh(signal: AbortSignal): Promise<boolean>;
   onParsing(): void;
   onPreview?(page: CollectedPage): void;
 }
@@ -38,11 +43,28 @@ function withRefreshHeader(status: PageStatus, head: PageHead): PageStatus {
   return seconds ? { ...status, refreshSeconds: Number(seconds) } : status;
 }
 
+/**
+ * A page can't see how much it has received, and an endless one may never answer at all. So one of unknown size
+ * that is slow to parse is weighed from outside. Returns the function that calls this off.
+ */
+function weighIfSlow(view: ViewSession, { head, weigh }: RenderOptions): () => void {
+  const controller = new AbortController();
+  const timer = setTimeout(async () => {
+    const mayBeOver = (declaredSize(head.headers) ?? Infinity) > MAX_HTML_BYTES;
+    if (mayBeOver && (await weigh(controller.signal))) view.fail(overLimit('html'));
+  }, WEIGH_AFTER_MS);
+  return () => {
+    clearTimeout(timer);
+    controller.abort();
+  };
+}
+
 /** Loads `url` in a hidden web view, waits until it settles, and collects it. */
 export async function renderPage(browser: Browser, url: string, options: RenderOptions): Promise<RenderedPage> {
   const { head, signal, onPreview } = options;
   const loading = openScope(options.timeoutMs, signal);
   const view = openViewSession(browser, url, head);
+  const stopWeighing = weighIfSlow(view, options);
   const judge = createSettling();
   let preview: CollectedPage | undefined;
 
@@ -57,6 +79,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
     try {
       for (;;) {
         status = withRefreshHeader(await loading.race(view.nextStatus()), head);
+        if (status.phase !== 'loading') stopWeighing();
         const verdict = judge({ status, now: Date.now(), isLeaving: view.isLeaving() });
         if (verdict === 'settled') return status;
         if (status.hasContent && !view.isLeaving()) view.loadCollector();
@@ -94,6 +117,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
       }
     }
   } finally {
+    stopWeighing();
     loading.close();
     view.close();
   }

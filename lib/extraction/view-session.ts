@@ -32,6 +32,8 @@ export interface ViewSession {
   loadCollector(): void;
   /** Calls a function of `pageCollector` in the current document and checks what it returns. */
   call<T>(method: string, schema: ZodType<T>, ...parameters: unknown[]): Promise<T>;
+  /** Rejects whatever waits for the view, now and later. */
+  fail(reason: Error): void;
   close(): void;
 }
 
@@ -172,6 +174,7 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
       ask(callId, `pageCollector.${method}.apply(null,${JSON.stringify(parameters)})`);
       return unwrap(await reply, schema);
     },
+    fail,
     close() {
       fail(new PlainError('The page was closed.'));
       view.close();
