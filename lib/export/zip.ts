@@ -1,4 +1,4 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { Cancelled } from '~/lib/async/scope';
 import { fileWriter, readInPieces } from '~/lib/downloads/file-pieces';
 import { PlainError } from '~/lib/errors';
@@ -9,6 +9,8 @@ import type { Files } from '~/types/platform';
 const LONGEST_BUSY_MS = 30;
 /** Past these, the format's counters would wrap around and damage the archive. */
 const MOST = { bytes: 2 ** 32 - 1, entries: 2 ** 16 - 1 };
+const DEFLATE = 8;
+const LONGEST_BLOCK = 2 ** 16 - 1;
 
 /** `name` is the path inside the archive, and `path` that of a file in the files folder. */
 export type ZipEntry = { name: string; text: string } | { name: string; path: string };
@@ -17,6 +19,27 @@ export interface ZipOptions {
   signal?: AbortSignal;
   /** Gets the number of entries written so far. */
   onProgress?(written: number): void;
+}
+
+/**
+ * Pictures don't shrink, but Java can't read a streamed archive unless they are framed as Deflate.
+ * fflate's own level 0 does that a byte at a time.
+ */
+class FramedOnly extends ZipPassThrough {
+  override compression = DEFLATE;
+
+  protected override process(piece: Uint8Array<ArrayBuffer>, isLast: boolean): void {
+    for (let start = 0; start < piece.length; start += LONGEST_BLOCK) {
+      const block = piece.subarray(start, start + LONGEST_BLOCK);
+      this.ondata(null, blockHead(block.length, false), false);
+      this.ondata(null, block, false);
+    }
+    if (isLast) this.ondata(null, blockHead(0, true), true);
+  }
+}
+
+function blockHead(length: number, isLast: boolean): Uint8Array<ArrayBuffer> {
+  return Uint8Array.of(Number(isLast), length, length >> 8, ~length, ~length >> 8);
 }
 
 /** Writes a ZIP file piece by piece, so memory stays flat. If it fails or is cancelled, no file is left. */
@@ -50,8 +73,7 @@ export async function writeZip(
   }
 
   async function add(entry: ZipEntry): Promise<void> {
-    // Pictures don't shrink. Level 0 still frames them as Deflate, without which Java can't read a streamed archive.
-    const member = new ZipDeflate(entry.name, { level: 'text' in entry ? 6 : 0 });
+    const member = 'text' in entry ? new ZipDeflate(entry.name) : new FramedOnly(entry.name);
     zip.add(member);
     const push = (piece: Uint8Array, isLast: boolean): Promise<void> => {
       member.push(piece, isLast);
