@@ -11,7 +11,7 @@ const tuneAndMinify = {
     onEnd(async ({ outputFiles = [] }) => {
       for (const file of outputFiles) {
         const { code } = await transform(tuneForFirstRun(file.text), { minify: true, target });
-        file.contents = Buffer.from(code);
+        file.contents = new TextEncoder().encode(code);
       }
     }),
 };

@@ -46,10 +46,27 @@ test.each([
     'Early pears',
   ],
   ['from the document when there is none', 'Early pears', '<article>', 'Early pears'],
+  [
+    'without ruby readings',
+    '梨の花',
+    '<article><h1><ruby>梨<rp>(</rp><rt>なし</rt><rp>)</rp></ruby>の花</h1>',
+    '梨の花',
+  ],
 ])('gives the headline %s', async (_, title, opening, expected) => {
   const page = await collect(htmlPage(`${opening}${paragraphs()}</article>`, { title }));
   expect(page.title).toBe(expected);
   expect(page.articleText.startsWith(`${expected}\n\nThe orchard was planted`)).toBe(true);
+});
+
+test.each([
+  ['a heading that repeats it', 'Early pears | Field Journal', '<h1>Early pears | Field Journal</h1>', ''],
+  ['a longer form of it', 'Early pears | Shop FieldJournal', '', ''],
+  ['a section', 'Early pears - Fruit - Field Journal', '', '<meta property="og:title" content="Early pears">'],
+])('leaves the site’s name out of the title, with %s', async (_, title, heading, tags) => {
+  const head = `<meta property="og:site_name" content="Field Journal">${tags}`;
+  expect((await collect(htmlPage(`<article>${heading}${paragraphs()}</article>`, { title, head }))).title).toBe(
+    'Early pears',
+  );
 });
 
 test.each([
@@ -107,6 +124,8 @@ test.each([
   ],
   ['a related story', withEnding(`<div class="related"><a href="/c">Cider week</a> ${OTHER}</div>`)],
   ['a comment', withEnding(`<div class="comments"><div>${OTHER}</div><p>Lovely.</p></div>`)],
+  ['a name in code', withByline('<p>Implemented in 1.2 by <code>is_ripe</code></p>')],
+  ['a label', withByline('<div class="byline"><span class="author-note">Posted</span></div>')],
   ['a sentence', withByline('<p>By summer the pears were gone.</p>')],
 ])('takes no author or date from %s', async (_, html) => {
   expect(await collect(html)).toMatchObject({ author: null, publishedAt: null });

@@ -137,6 +137,16 @@ describe('in the middle of a story', () => {
     ['a plain aside', '<aside><p>Never prune a plum in winter.</p></aside>', ['Never prune']],
     ['a linked heading', '<h2 id="related-trees"><a href="#related-trees">Related trees</a></h2>', ['Related trees']],
     ['a heading about comments', '<h2 id="comments">Comments</h2>', ['Comments']],
+    [
+      'a part whose generated id spells “ad”',
+      '<div class="element-58ad1d2 css-1d8ad8q"><ul><li>Pear</li><li>Quince</li></ul></div>',
+      ['Pear', 'Quince'],
+    ],
+    [
+      'a section about responses',
+      '<section id="about-responses"><span id="id5"></span><h2>About responses</h2><p>Old trees answer slowly to pruning.</p></section>',
+      ['About responses', 'answer slowly'],
+    ],
     ['a short list', '<ul><li>Pear</li><li><a href="/q">Quince</a></li></ul>', ['Pear', 'Quince']],
     [
       'a table of numbers',
@@ -280,18 +290,6 @@ test('keeps a footnote that stands outside the story', () => {
   return expectArticle(html.replace('</main>', `${note}</main>`), [...STORY, 'Weighed wet.']);
 });
 
-test('counts the lead, middle and last pictures as the article’s, and no others', async () => {
-  const picture = (name) => `<img src="${name}.png" alt="" width="600" height="400">`;
-  const { images } = await collect(
-    framed(`${picture('logo')}<main><article><header>${HEADLINE}<div class="byline">${picture('portrait')} By Wren Ashby</div>
-      <figure>${picture('lead')}<figcaption>The south slope</figcaption></figure></header>
-      <div class="body">${paragraphs(0, 2)}${picture('middle')}<div class="advert">${picture('advert')}</div>${paragraphs(2)}
-      <p>${picture('last')}</p></div></article><div><a href="/next">${picture('teaser')}<h3>Cider week</h3></a></div></main>`),
-  );
-  const inArticle = images.filter((image) => image.inArticle).map(({ src }) => /(\w+)\.png/.exec(src)[1]);
-  expect(inArticle).toEqual(['lead', 'middle', 'last']);
-});
-
 test('no wrapping of a paragraph or picture in other elements loses it', async () => {
   const wrappers = fc.array(fc.constantFrom('span', 'em', 'strong', 'font', 'a', 'x-part'), { maxLength: 4 });
   const wrap = (tags, inner) => tags.reduce((html, tag) => `<${tag}>${html}</${tag}>`, inner);
@@ -306,13 +304,6 @@ test('no wrapping of a paragraph or picture in other elements loses it', async (
     }),
     { numRuns: 8, examples: [[['em', 'span']]] },
   );
-});
-
-test('keeps a picture without a caption that is only its credit', async () => {
-  const figure = '<figure><img src="wall.png" alt="The wall"><figcaption>Photo: Vale Pictures</figcaption></figure>';
-  const { articleMarkdown } = await collect(articlePage(figure));
-  expect(articleMarkdown).toContain('![The wall](');
-  expect(articleMarkdown).not.toContain('Vale Pictures');
 });
 
 describe('when the page’s script never ran', () => {

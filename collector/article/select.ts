@@ -1,12 +1,15 @@
 import { flatParent, isElement } from '../dom/flat-tree';
 import type { Choice } from './choice';
-import { isCredit } from './choice/media';
 import type { Reading } from './reading';
 import { wholePage, type Selection } from './selection';
 import { commonRegion } from './survey';
 import type { Region } from './survey/types';
 
 const SHOWN = 'img, svg, video, audio, iframe, embed, object';
+
+function within(nodes: Node[] = [], selector: string): Element[] {
+  return nodes.filter(isElement).flatMap((one) => (one.matches(selector) ? one : [...one.querySelectorAll(selector)]));
+}
 
 /** The element that shows the headline and nothing else that has text. */
 function headlineElement({ headline, live }: Reading): Element | null {
@@ -45,16 +48,27 @@ function keepsTest({ survey, live }: Reading, choice: Choice): Selection['keeps'
   const chosen = new Set(choice.passages);
   for (const passage of survey.passages) {
     const nodes = live.blocks[passage.index];
-    const onlyPictures = chosen.has(passage) && isCredit(passage);
+    const onlyPictures = choice.photoCaptions.has(passage);
     settle(nodes, passage.region, chosen.has(passage) && !onlyPictures);
-    for (const element of onlyPictures ? (nodes ?? []).filter(isElement) : []) {
-      (element.matches(SHOWN) ? [element] : element.querySelectorAll(SHOWN)).forEach(keep);
-      element.querySelectorAll('figcaption').forEach(drop);
-    }
+    if (!onlyPictures) continue;
+    within(nodes, SHOWN).forEach(keep);
+    within(nodes, 'figcaption').forEach(drop);
   }
   survey.media.forEach((medium, index) => settle(live.media[index], medium.region, choice.media.has(medium)));
   // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
   return (node) => kept.has(node) || !dropped.has(node);
+}
+
+/** Gives each photograph's caption to the last picture in it, or else to the one just before it. */
+function pictureTitles({ survey, live }: Reading, choice: Choice): Selection['pictureTitles'] {
+  const titles = new Map<Element, string>();
+  if (!choice.photoCaptions.size) return titles;
+  const before = new Map(survey.media.map(({ next }, index) => [next, live.media[index]]));
+  for (const { index, block } of choice.photoCaptions) {
+    const picture = within(live.blocks[index], 'img').pop() ?? within(before.get(index), 'img').pop();
+    if (picture) titles.set(picture, block.text);
+  }
+  return titles;
 }
 
 /** Turns a reading of the page into the live nodes to write out. */
@@ -62,5 +76,12 @@ export function selectArticle(reading: Reading | null, title: string): Selection
   const headline = reading && headlineElement(reading);
   if (!reading?.choice) return wholePage({ title, headline });
   const root = reading.live.boxes[rootRegion(reading.choice).index] as Element;
-  return { found: true, title, headline, root, keeps: keepsTest(reading, reading.choice) };
+  return {
+    found: true,
+    title,
+    headline,
+    root,
+    keeps: keepsTest(reading, reading.choice),
+    pictureTitles: pictureTitles(reading, reading.choice),
+  };
 }

@@ -12,9 +12,18 @@ export interface Selection {
    * what it has accepted. Hidden nodes are left out separately, so it may accept them.
    */
   keeps(node: Node): boolean;
+  /** The captions that are written as the title of their picture. */
+  pictureTitles: Map<Element, string>;
 }
 
 /** The whole body, under the same title. */
 export function wholePage({ title, headline }: Pick<Selection, 'title' | 'headline'>): Selection {
-  return { found: false, title, headline, root: document.body ?? document.documentElement, keeps: () => true };
+  return {
+    found: false,
+    title,
+    headline,
+    root: document.body ?? document.documentElement,
+    keeps: () => true,
+    pictureTitles: new Map(),
+  };
 }

@@ -2,7 +2,7 @@ import { collapseSpaces } from '~/lib/text/spaces';
 import type { Head } from './outline/types';
 import type { Reading } from './reading';
 import { SOFT_HYPHEN, wordsOf } from './survey/text';
-import { isStated, statedTitles, titleWithoutSite } from './survey/titles';
+import { documentTitle, isStated, siteNameTest, statedTitles, withoutSite } from './survey/titles';
 
 /** A heading may also hold a kicker, a date or a button. The part that is exactly a stated title is the headline. */
 function statedPart(nodes: Node[], whole: string, head: Head): string | undefined {
@@ -18,7 +18,7 @@ function statedPart(nodes: Node[], whole: string, head: Head): string | undefine
 
 /** The headline; with none, the document's title; with neither, the host. */
 export function findTitle(reading: Reading | null, head: Head): string {
-  if (!reading?.headline) return titleWithoutSite(head) || location.hostname;
+  if (!reading?.headline) return documentTitle(head) || location.hostname;
   const { block, index } = reading.headline;
   const nodes = reading.live.blocks[index] ?? [];
   const last = nodes[nodes.length - 1];
@@ -26,5 +26,8 @@ export function findTitle(reading: Reading | null, head: Head): string {
   const label = nodes.length > 1 && /^(A|BUTTON)$/.test(last?.nodeName ?? '') ? (last?.textContent?.trim() ?? '') : '';
   const isControl = block.text.endsWith(label) && (last?.nodeName === 'BUTTON' || !wordsOf(label).length);
   const text = (isControl && block.text.slice(0, block.text.length - label.length).trim()) || block.text;
-  return (statedPart(nodes, text, head) ?? text).replaceAll(SOFT_HYPHEN, '').replace(/\s*[¶\u200b]+$/, '');
+  const headline = statedPart(nodes, text, head) ?? text;
+  // Some pages repeat their whole document title as the heading.
+  const bare = headline === head.title ? withoutSite(headline, siteNameTest(head)) : headline;
+  return bare.replaceAll(SOFT_HYPHEN, '').replace(/\s*[¶\u200b]+$/, '');
 }

@@ -10,13 +10,18 @@ export interface PageElements {
   unreadFrames: number;
 }
 
-/** Refuses a page with too many elements or too deep a tree, so call it before anything recurses into the page. */
+/** Refuses a page with too many nodes or too deep a tree, so call it before anything recurses into the page. */
 export function pageElements(): PageElements {
   const found: PageElements = { elements: [], nested: new Set(), unreadFrames: 0 };
+  let nodes = 0;
 
   function visit(parent: ParentNode, depth: number, isNested: boolean): void {
+    // The watcher has counted the document's own text nodes, but can't see these.
+    if (isNested) nodes += parent.childNodes.length - parent.childElementCount;
+    if (nodes > MAX_NODES) throw new OverLimit('nodes');
     for (let element = parent.firstElementChild; element; element = element.nextElementSibling) {
-      if (found.elements.push(element) > MAX_NODES) throw new OverLimit('nodes');
+      found.elements.push(element);
+      nodes++;
       if (depth > MAX_DEPTH) throw new OverLimit('depth');
       if (isNested) found.nested.add(element);
       // Undefined for all but frames and objects, and null for those of another origin.

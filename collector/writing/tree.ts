@@ -17,7 +17,7 @@ export type Inline = { style: Style } & (
   | { kind: 'break' }
   | { kind: 'script'; tag: ScriptTag; content: Inline[] }
   | { kind: 'formula'; tex: string }
-  | { kind: 'picture'; src: string; alt: string }
+  | { kind: 'picture'; src: string; alt: string; title: string }
   | { kind: 'player'; href: string; name: string }
   | { kind: 'mark'; note: Note }
 );

@@ -1,5 +1,5 @@
 // On a short page the model has little to compare, and any prose looks like content. Plain markup then decides.
-import { commonRegion, holds } from '../survey';
+import { commonRegion, holds, isSmallPage } from '../survey';
 import { hasCue } from '../survey/cues';
 import { hintSet } from '../survey/hints';
 import { wordsOf } from '../survey/text';
@@ -14,13 +14,17 @@ const NOTE = hintSet('note');
 const LIKELY = 0.5;
 const LEAST_PROSE = 15;
 const LARGEST_ADVERT = 200;
-/** A page with no more blocks than this is plain enough for its `article` element to be taken at its word. */
-const SMALL_PAGE = 30;
+const RIGHTS_RESERVED =
+  /^(rights|rechten?|droits|derechos|direitos|diritti|prawa|права) (r[eéi]serv|voo?rbeh|zastrz|защищ)/;
+const ABOUT_THE_SITE =
+  /^(about( (this|me|us)\b|$)|à propos|über (uns|mich|diese)|sobre |acerca de|chi siamo|over (ons|mij))/i;
 
-/** "Advertisement", a copyright line, or "Read also:" and a link. */
+/** "Advertisement", a copyright line, "Add to cart", or "Read also:" and a link. */
 function isNotice({ words, block, linkShare }: Passage): boolean {
   if (words.length === 1) return hasCue(words, 'advert') && !block.level;
-  if (words[0] === '©') return block.kind === 'text' && !block.pictures && block.text.length < LARGEST_ADVERT;
+  const isLegal = words[0] === '©' || (words.length < 12 && RIGHTS_RESERVED.test(words.slice(-2).join(' ')));
+  if (isLegal) return block.kind === 'text' && !block.pictures && block.text.length < LARGEST_ADVERT;
+  if (block.control === block.characters) return words.length < 5 && hasCue(words, 'price');
   if (linkShare < 0.5 || block.lines > 1) return false;
   const label = /^([^:]{3,28}):/.exec(block.text)?.[1];
   return !!label && words[0] !== 'see' && hasCue(wordsOf(label), 'onward');
@@ -40,8 +44,7 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
   const { passages } = survey;
   const story = commonRegion(headline.region, opening.region);
   const isThread = isForum(survey) || !!openingPost(survey, headline);
-  const isSelfContained =
-    !isThread && story.tag === 'article' && story.alike.members === 1 && passages.length <= SMALL_PAGE;
+  const isSelfContained = !isThread && story.tag === 'article' && story.alike.members === 1 && isSmallPage(survey);
   return (region) => {
     const {
       reading: { hints },
@@ -61,6 +64,8 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
     const mayBeComments = !isThread && first > opening.index && region.blocks > 1;
     if (mayBeComments && (hints & COMMENTS || opensComments(region, passages))) return true;
     if (!isOutside || hints & NOTE) return false;
+    const top = passages[first];
+    if (top?.headings && region.blocks > 1 && isSmallPage(survey) && ABOUT_THE_SITE.test(top.block.text)) return true;
     return isSelfContained || tag === 'aside' || /(^|\s)(sidebar|complementary)(\s|$)/.test(name);
   };
 }

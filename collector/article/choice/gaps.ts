@@ -1,13 +1,12 @@
 // Nothing should go missing from the middle of an article, unless it is plainly something else.
 import { commonRegion } from '../survey';
-import { cuesIn, hasCue } from '../survey/cues';
+import { hasCue } from '../survey/cues';
 import { hintSet } from '../survey/hints';
 import { ENDINGS } from '../survey/text';
 import type { Passage, Region } from '../survey/types';
 
 /** The chance that a passage needs when a rule speaks for it, strongly or weakly. */
 export const [WELL_VOUCHED, VOUCHED] = [0.03, 0.4];
-const BESIDE = 0.1;
 const LONGEST_GAP = 8;
 /** How many levels below the kept text's container a passage may be, to count as part of its flow. */
 const NEAR = 3;
@@ -45,31 +44,11 @@ function belongsBetween(passage: Passage, before: Passage, holder: Region, chanc
   if (isAnnounced && wrapper.first === before.index + 1) return true;
   const isUnit = kind === 'table' || ((kind === 'list' || kind === 'quote') && linkShare < 0.6);
   // An unnamed sibling of the kept paragraphs is what the author wrote between them.
-  const isWriting = isUnit || (region.tag === 'p' && linkShare < 0.6);
+  const isWriting = isUnit || (region.tag === 'p' && linkShare < 0.6) || (kind === 'list' && linkShare < 0.9);
   if (isWriting && region.parent === holder && !region.name) return true;
   if (wrapper.tag === 'a' && wrapper.blocks > 1 && !wrapper.name) return true;
   const isNear = region.depth - holder.depth <= NEAR;
   return chance > (kind === 'table' || ((isUnit || isSentence) && isNear) ? WELL_VOUCHED : VOUCHED);
-}
-
-/** Carries the text on over plain sentences beside it, such as a short opening or last word, until a plea or credit. */
-export function extendEnds(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>): void {
-  const isKept = (passage: Passage): boolean => kept.has(passage);
-  const ends = [
-    [passages.findIndex(isKept), -1],
-    [passages.findLastIndex(isKept), 1],
-  ] as const;
-  for (const [end, step] of ends) {
-    const edge = passages[end]?.region;
-    for (let at = end + step, passage; (passage = passages[at]); at += step) {
-      const { region, block, shape, words } = passage;
-      const isSibling = region.tag === 'p' && region.parent === edge?.parent && region.name === edge.name;
-      const isPlain =
-        !block.linked && !block.italic && shape.ending >= ENDINGS.question && !cuesIn(words).some(Boolean);
-      if (!isSibling || !isPlain || chanceOf(passage) < BESIDE) break;
-      kept.add(passage);
-    }
-  }
 }
 
 export function fillGaps(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>): void {

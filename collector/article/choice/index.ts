@@ -1,7 +1,7 @@
 import type { LiveNodes } from '../outline/types';
 import { commonRegion } from '../survey';
 import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
-import { chooseMedia } from './media';
+import { chooseMedia, isPhotoCaption } from './media';
 import { addNotes } from './notes';
 import { choosePassages } from './passages';
 import { isMainContent } from './presence';
@@ -9,6 +9,8 @@ import { isMainContent } from './presence';
 export interface Choice {
   /** In the order of the page, without the headline. */
   passages: Passage[];
+  /** Those of them that go with a photograph, and stay out of the running text. */
+  photoCaptions: Set<Passage>;
   media: Set<SurveyedMedium>;
   /** The innermost region that holds the running text. */
   body: Region;
@@ -33,5 +35,9 @@ export function chooseArticle(
 
   const media = chooseMedia(survey, headline, kept, body);
   addNotes(survey, live, body, kept);
-  return { passages: inOrder(), media, body };
+  const passages = inOrder();
+  const photoCaptions = new Set(
+    passages.filter((passage) => isPhotoCaption(survey, passage, chances[passage.index] ?? 0)),
+  );
+  return { passages, photoCaptions, media, body };
 }

@@ -1,6 +1,5 @@
 // Pictures, players, formulas and rules have no text to judge, so they go by the text around them.
-import { commonRegion } from '../survey';
-import { hasCue } from '../survey/cues';
+import { commonRegion, isSmallPage } from '../survey';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
 import { isClutter } from './gaps';
@@ -10,17 +9,23 @@ const CAPTION = hintSet('caption');
 const SHOWN = new Set(['rule', 'picture', 'player', 'formula']);
 /** How many dropped passages, such as a byline and its date, may stand between a medium and the text. */
 const REACH = 8;
-const LONGEST_CREDIT = 70;
+const LONGEST_CREDITED = 400;
+const PHOTO_CREDIT =
+  /©|\b(f|ph)oto\w{0,6} ?(:|by\b|via\b|\/)|\b(bild|imagen?|cr[eé]dit)s? ?(:|by\b|via\b|copyright|courtesy)|фото|\b(getty|reuters|dpa|afp|imago|shutterstock|unsplash|pixabay)\b/i;
+/** The text refers to a numbered figure, so its caption is part of the text. */
+const NUMBERED = /^\S{3,10} ?\d+[.:]/;
+const LIKELY = 0.5;
 
 function isCaption(passage: Passage | undefined): boolean {
   return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0);
 }
 
-/** A caption that only says whose picture it is. */
-export function isCredit(passage: Passage): boolean {
-  const { block, words, size } = passage;
-  if (size > LONGEST_CREDIT || !isCaption(passage) || !hasCue(words.slice(0, 1), 'credit')) return false;
-  return /^[^\d:]{0,16}(©|:|\b(by|via|courtesy)\b)/i.test(block.text);
+/** A credited caption comes with the photograph and not from the author. Without its picture it only breaks the text. */
+export function isPhotoCaption(survey: Survey, passage: Passage, chance: number): boolean {
+  const { block, size } = passage;
+  if (size > LONGEST_CREDITED || !isCaption(passage) || NUMBERED.test(block.text)) return false;
+  const creditAt = block.text.search(PHOTO_CREDIT);
+  return creditAt === 0 || (creditAt > 0 && chance < LIKELY && !isSmallPage(survey));
 }
 
 /** Chooses the media of the article, and adds the figures and captions that go with them to `kept`. */

@@ -4,12 +4,14 @@ import { commonRegion } from '../survey';
 import { hasCue } from '../survey/cues';
 import { openingPost } from '../survey/threads';
 import type { Passage, Survey } from '../survey/types';
+import { extendEnds } from './ends';
 import { excludedPassages } from './exclusions';
-import { extendEnds, fillGaps, isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
+import { fillGaps, isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
 import { addLookAlikes } from './look-alikes';
+import { addProductFacts } from './wares';
 
 /** The chance that a passage needs: the less sure the model is of a page, the more of it is kept. */
-const BAR = { whenSure: 0.52, perDoubt: 0.6, lowest: 0.22, ofBest: 0.8 };
+const BAR = { whenSure: 0.55, perDoubt: 0.75, lowest: 0.22, ofBest: 0.8 };
 /** The size of an edit link or the like, which may stand between a heading and its section. */
 const TRIFLE = 20;
 
@@ -44,6 +46,7 @@ export function choosePassages(survey: Survey, headline: Passage | null, chances
   const bar = Math.min(BAR.ofBest * best, byDoubt);
   const kept = new Set(passages.filter((passage) => chanceOf(passage) > bar));
   addLookAlikes(passages, kept, headline && openingPost(survey, headline));
+  if (headline) addProductFacts(passages, headline, kept);
   extendEnds(passages, chanceOf, kept);
   fillGaps(passages, chanceOf, kept);
   settleHeadings(passages, chanceOf, kept, headline?.index ?? -1);

@@ -14,7 +14,7 @@ const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d )${LABEL}(.+)`, 'i'
 const TAIL =
   /\s*(?:[|·•⋅»(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|published|posted|last|reviewed|quelle)\b|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?\d).*$/i;
 const NOT_A_NAME =
-  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow)$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more (from|by)|read more|view|follow|written|updated|published|über)\b/i;
+  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow|posted|stand|veröffentlicht)$| from$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more (from|by)|read more|view|follow|written|updated|published|über)\b/i;
 const MOST_WORDS = 6;
 const LONGEST_TEXT = 400;
 
@@ -52,7 +52,8 @@ function labelledAuthor({ passage, leads }: BylineLine): string {
   const isProper = name
     .split(' ')
     .every((word) => word[0] === word[0]?.toUpperCase() || /^(and|und|et|de|van|von|der)$/.test(word));
-  const isHandle = !name.includes(' ') && passage.block.text.endsWith(name) && leads;
+  const isHandle =
+    !name.includes(' ') && passage.block.text.endsWith(name) && leads && !passage.block.innerName.includes(' code ');
   return isProper || isHandle ? name : '';
 }
 

@@ -4,8 +4,11 @@ import type { Passage, Region, Survey } from '../survey/types';
 import { doubtOf } from './doubt';
 import { amount, offset, ROW_WIDTH, share, type Rows } from './rows';
 
-/** Below this, the first forest's word is final. Most of a page's passages are. */
-export const HOPELESS = 0.01;
+/** Outside these, the first forest's word is final, as it is for most of a page's passages. */
+const HOPELESS = 0.01;
+const CERTAIN = 0.98;
+
+export const isOpen = (chance: number): boolean => chance >= HOPELESS && chance <= CERTAIN;
 
 /** A running mean of the chances that come before each passage, fading over about `reach` characters. */
 function fadingMeans(passages: Passage[], chances: Float32Array, reach: number): Float32Array {
@@ -30,7 +33,7 @@ function sectionEnds(passages: Passage[]): Int32Array {
   return ends;
 }
 
-/** Adds to each hopeful row how likely its neighbours, containers and look-alikes are to be content. */
+/** Adds to each open row how likely its neighbours, containers and look-alikes are to be content. */
 export function addContext(rows: Rows, survey: Survey, chances: Float32Array): Rows {
   const { page, regions, passages, peerCount } = survey;
   const chanceAt = (index: number): number => chances[index] ?? 0;
@@ -66,7 +69,7 @@ export function addContext(rows: Rows, survey: Survey, chances: Float32Array): R
     const { index, size, region } = passage;
     const chance = chanceAt(index);
     if (passage.headings) heading = index;
-    if (chance < HOPELESS) continue;
+    if (!isOpen(chance)) continue;
     const mass = size * chance;
     const row = [
       share(chance, 0.4),

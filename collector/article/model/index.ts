@@ -1,6 +1,6 @@
 import type { Lexicon } from '../survey/lexicon';
 import type { Passage, Survey } from '../survey/types';
-import { addContext, HOPELESS } from './context';
+import { addContext, isOpen } from './context';
 import { describePassages, isMenuItem } from './features';
 import { unpackForest, type Forest, type PackedForest } from './forest';
 import type { Rows } from './rows';
@@ -33,5 +33,5 @@ export function judgePassages(survey: Survey, headline: Passage | null, { first,
   const rows = describePassages(survey, headline);
   const chances = firstChances(survey, rows, first);
   addContext(rows, survey, chances);
-  return chances.map((chance, index) => (chance < HOPELESS ? chance : second(rows, index)));
+  return chances.map((chance, index) => (isOpen(chance) ? second(rows, index) : chance));
 }

@@ -47,7 +47,9 @@ const LONGEST_NAME = 300;
 
 /** An id made from a heading, such as "cookies" or "related-work", tells a section's topic and not its purpose. */
 function isHeadingSlug(element: Element, id: string): boolean {
-  const heading = /^(section|div)$/.test(element.localName) ? element.firstElementChild : element;
+  let heading = /^(section|div)$/.test(element.localName) ? element.firstElementChild : element;
+  // Generators put empty anchors before it.
+  while (heading && heading !== element && !heading.firstChild) heading = heading.nextElementSibling;
   if (!heading || !/^h[1-6]$/.test(heading.localName)) return false;
   const letters = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
   return (heading === element || !element.hasAttribute('class')) && letters(id) === letters(heading.textContent ?? '');

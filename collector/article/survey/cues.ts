@@ -14,7 +14,7 @@ const WORDS = {
     bildquelle titelbild quelle dpa imago crédit crédits crédito imagen imagem fot źródło фото`,
   advert: `advertisement advertising sponsored affiliate commission anzeige werbung publicité publicidad publicidade
     pubblicità advertentie reklama реклама`,
-  comment: `comment comments reply replies responses kommentar kommentare leserkommentare antworten commentaire commentaires répondre comentario
+  comment: `comment comments reply replies responses reactions kommentar kommentare leserkommentare antworten commentaire commentaires réactions répondre comentario
     comentarios comentários commenti reacties komentarze комментарии`,
   legal: `cookie cookies privacy consent javascript browser reserved terms datenschutz datenschutzerklärung impressum
     vorbehalten confidentialité réservés privacidad reservados riservata prywatności zastrzeżone`,

@@ -10,10 +10,10 @@ const WORDS = {
   lead: 'lead lede intro standfirst dek subtitle subhead subheadline summary abstract excerpt chapo',
   navigation: 'nav navi navbar navigation subnav breadcrumb breadcrumbs pagination pager prev previous next skip *menu',
   header: 'header masthead banner topbar hero',
-  footer: 'contentinfo copyright colophon legal disclaimer *footer',
-  sidebar: 'aside complementary rail secondary side *sidebar',
-  comment: 'disqus respond responses replies discussion *comment *kommentar *comentario',
-  related: `more similar popular trending teaser teasers outbrain taboola upsell upsells recent latest yarpp
+  footer: 'contentinfo copyright colophon legal disclaimer fuss fusszeile pied rodape stopka *footer',
+  sidebar: 'aside complementary rail secondary side seitenleiste lateral laterale *sidebar',
+  comment: 'disqus respond responses replies discussion reacties komentarze *comment *kommentar *comentario',
+  related: `more similar popular trending teaser teasers outbrain taboola upsell upsells crosssell selling recent latest yarpp
     *related *recommend`,
   share: 'addthis addtoany follow facebook print like likes *share *sharing *social',
   advert: 'ad ads adv dfp promo promotion anzeige werbung affiliate *advert *sponsor *adsby *adslot',
@@ -70,8 +70,15 @@ export function hintsOfWord(word: string): number {
 const MISLEADING_CLASS =
   /(^|\s)((tag|category|has|no|with|is|not|format|overflow|product_cat|product_tag)-|[^\s:[]*[:[])\S*/g;
 
+/** A generated id, such as `58ad1d2`, spells words by chance. */
+const HASH = /\b(?:\d[a-z\d]{4,}|(?=[a-f]*\d)[a-f\d]{6,}|css-\w+)\b/g;
+
 /** The words of a class, id or tag, lower-cased. */
 export function nameWords(name: string): string[] {
-  const words = name.replace(MISLEADING_CLASS, '').match(/[A-Z]?[a-z]{2,}|[A-Z]{2,}(?![a-z])/g) ?? [];
+  const words =
+    name
+      .replace(MISLEADING_CLASS, '')
+      .replace(HASH, '')
+      .match(/[A-Z]?[a-z]{2,}|[A-Z]{2,}(?![a-z])/g) ?? [];
   return words.map((word) => word.toLowerCase());
 }

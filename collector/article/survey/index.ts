@@ -7,6 +7,7 @@ import type { Passage, Peers, Region, Survey, Totals } from './types';
 const FULL_LINE = 100;
 /** A region with more of the page's text than this is a wrapper, whatever it is called. */
 const WRAPPER_SHARE = 0.85;
+const SMALL_PAGE = 30;
 
 function addTo(sum: Totals, part: Totals): void {
   sum.blocks += part.blocks;
@@ -36,8 +37,8 @@ function measure(block: Block, index: number, region: Region, inner: NameReading
     hints: 0,
     blocks: 1,
     size,
-    linked: Math.round(size * linkShare),
-    prose: Math.round(size * (1 - linkShare) * fullness * fullness),
+    linked: size * linkShare,
+    prose: size * (1 - linkShare) * fullness * fullness,
     headings: block.level && 1,
     pictures: block.pictures,
     fields: 0,
@@ -132,6 +133,11 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
   }
   const placed = media.map(({ box, kind, next }) => ({ region: regionAt(box), kind, next }));
   return { head, page, regions, passages, media: placed, peerCount: findPeers(regions, passages) };
+}
+
+/** On a page of so few blocks the model has little to compare, and plain markup can be taken at its word. */
+export function isSmallPage({ passages }: Survey): boolean {
+  return passages.length <= SMALL_PAGE;
 }
 
 export function holds(region: Region, { index }: Passage): boolean {

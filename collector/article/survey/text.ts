@@ -67,7 +67,7 @@ export function shapeOf(text: string): TextShape {
   }
   const sampleSize = length + wide * (WIDE_CHARACTER_SIZE - 1);
   return {
-    size: Math.round((text.length * sampleSize) / length),
+    size: (text.length * sampleSize) / length,
     digits: digits / sampleSize,
     capitals: capitals / sampleSize,
     commas: commas / sampleSize,

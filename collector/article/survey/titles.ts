@@ -22,13 +22,24 @@ export function siteNameTest({ siteName, url }: Head): (text: string) => boolean
   return (text) => squeeze(text) !== '' && names.has(squeeze(text));
 }
 
-/** The document's title, less a first or last part that names the site. */
-export function titleWithoutSite(head: Head): string {
-  const isSiteName = siteNameTest(head);
-  const parts = head.title.split(new RegExp(`(${SEPARATOR.source})`));
-  if (parts.length < 3) return head.title;
+/** A title less a first or last part that names the site. */
+export function withoutSite(title: string, isSiteName: (text: string) => boolean): string {
+  const parts = title.split(new RegExp(`(${SEPARATOR.source})`));
+  if (parts.length < 3) return title;
   if (isSiteName(parts[parts.length - 1] ?? '')) return parts.slice(0, -2).join('');
-  return isSiteName(parts[0] ?? '') ? parts.slice(2).join('') : head.title;
+  return isSiteName(parts[0] ?? '') ? parts.slice(2).join('') : title;
+}
+
+/** The document's title, without the site's name. Its title for sharing often leaves out the section's name as well. */
+export function documentTitle(head: Head): string {
+  const isSiteName = siteNameTest(head);
+  const social = head.socialTitles.find((title) => head.title.includes(title) && !isSiteName(title));
+  const title = social ?? head.title;
+  const rest = withoutSite(title, isSiteName);
+  // "Shop Acme" and "Acme UK" name the site too, where a title ends in them.
+  const [, start, last = ''] = /^(.+) \| ([^|]+)$/.exec(rest) ?? [];
+  const words = last.split(' ');
+  return start && rest === title && words.length <= 3 && words.some(isSiteName) ? start : rest;
 }
 
 /** The titles that the page states, whole and in parts, each weighted by how much of its title it is. */

@@ -2,7 +2,7 @@ import type { Block, Head, MediumKind } from '../outline/types';
 import type { NameReading, Scores } from './lexicon';
 import type { TextShape } from './text';
 
-/** Sums over some blocks. All are whole numbers, which an interpreter adds without allocating. */
+/** Sums over some blocks. */
 export interface Totals {
   blocks: number;
   size: number;

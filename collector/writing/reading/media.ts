@@ -28,8 +28,13 @@ function isSpeck(element: Element): boolean {
 function addPicture(element: Element, src: string, alt: string, reader: Reader): void {
   // A preview and the picture that fades in over it stand for one file.
   const previous = reader.flow.lastInline;
-  if (previous?.kind === 'picture' && previous.src === src) previous.alt ||= alt;
-  else if (SHOWABLE_PICTURE.test(src)) place(element, { kind: 'picture', src, alt, style: reader.style }, reader);
+  const title = reader.selection.pictureTitles.get(element) ?? '';
+  if (previous?.kind === 'picture' && previous.src === src) {
+    previous.alt ||= alt;
+    previous.title ||= title;
+  } else if (SHOWABLE_PICTURE.test(src)) {
+    place(element, { kind: 'picture', src, alt, title, style: reader.style }, reader);
+  }
 }
 
 function readPicture(element: Element, reader: Reader): boolean {

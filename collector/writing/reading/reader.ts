@@ -26,7 +26,7 @@ export class Reader {
 
   /** A reader that lists what it has `included` fills `readWhole`, and a later one that doesn't draws on it. */
   constructor(
-    private readonly selection: Selection,
+    readonly selection: Selection,
     private readonly kindsOf: KindsOf,
     private readonly readWhole: ReadWhole,
     private readonly included?: Set<Element>,

@@ -1,0 +1,43 @@
+// What an author wrote first or last is often too short for the model to believe in.
+import { cuesIn } from '../survey/cues';
+import { ENDINGS } from '../survey/text';
+import type { Passage, Region } from '../survey/types';
+import type { ChanceOf } from './gaps';
+
+const BESIDE = 0.1;
+
+const hasNoCue = ({ words }: Passage): boolean => !cuesIn(words).some(Boolean);
+
+function isPlainSentence(passage: Passage, edge: Region): boolean {
+  const { region, block, shape } = passage;
+  const isAlike = region.tag === 'p' && region.name === edge.name;
+  return isAlike && !block.linked && !block.italic && shape.ending >= ENDINGS.question && hasNoCue(passage);
+}
+
+/** Code, or a bare list or table. Links to other sites are its sources, and those to this site are suggestions. */
+function isAppendix(passage: Passage): boolean {
+  const { block, region, linkShare } = passage;
+  if (block.kind === 'code') return true;
+  const isOwn = linkShare < 0.6 || block.outLinks === block.links;
+  return (block.kind === 'list' || block.kind === 'table') && !region.name && isOwn && hasNoCue(passage);
+}
+
+/** Carries the text on over its plain siblings, until a plea, a credit or anything of another kind. */
+export function extendEnds(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>): void {
+  const isKept = (passage: Passage): boolean => kept.has(passage);
+  const ends = [
+    [passages.findIndex(isKept), -1],
+    [passages.findLastIndex(isKept), 1],
+  ] as const;
+  for (const [end, step] of ends) {
+    const edge = passages[end]?.region;
+    for (let at = end + step, passage; edge && (passage = passages[at]); at += step) {
+      if (passage.region.parent !== edge.parent) break;
+      const next = passages[at + 1];
+      const part = passage.headings && hasNoCue(passage) && next?.region.parent === edge.parent ? next : passage;
+      const follows = step > 0 && isAppendix(part);
+      if (!follows && !(isPlainSentence(passage, edge) && chanceOf(passage) >= BESIDE)) break;
+      kept.add(passage);
+    }
+  }
+}
