@@ -35,5 +35,6 @@ test.each([
 test('a preview is asked for once content is there, and not of a page that settles first', () => {
   expect(timeOf('preview', (now) => ({ phase: 'interactive', hasContent: now >= 100 }))).toBe(160);
   expect(timeOf('preview', () => ({ phase: 'loading' }))).toBe(250);
+  expect(timeOf('preview', (now) => ({ phase: 'loading', activity: now }))).toBe(250);
   expect(timeOf('preview', () => ({ phase: 'interactive', hasContent: false }))).toBeNull();
 });

@@ -38,13 +38,10 @@ function isSettled({ status, now, isLeaving }: Observation, clock: DocumentClock
   return now - clock.activeAt >= (status.grewByScript ? QUIET_MS.scripted : QUIET_MS.served);
 }
 
-function needsPreview(
-  { status, now, isLeaving }: Observation,
-  { previewed, activeAt, contentAt }: DocumentClock,
-): boolean {
+function needsPreview({ status, now, isLeaving }: Observation, { previewed, contentAt }: DocumentClock): boolean {
   if (contentAt === null || isLeaving) return false;
-  if (status.phase === 'loading') return !previewed && now - activeAt >= PREVIEW_AFTER_MS.stillParsing;
-  // A script that blocked the parser may have stood before the article, or in the middle of it.
+  if (status.phase === 'loading') return !previewed && now - contentAt >= PREVIEW_AFTER_MS.stillParsing;
+  // What was shown while the page was being parsed may have lacked the article, or its end.
   if (previewed) return previewed.phase === 'loading' && previewed.activity !== status.activity;
   return now - contentAt >= PREVIEW_AFTER_MS.parsed;
 }
