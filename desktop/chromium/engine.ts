@@ -77,8 +77,10 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   async function openPage(place: 'hidden' | 'window'): Promise<BlankPage> {
     const hidden = place === 'hidden' && (await firstPage.then(() => true));
     const context = await browser.send('Target.createBrowserContext');
+    // Nobody looks at a window either, and a minimized one is not drawn.
+    const shape = hidden ? { hidden } : ({ newWindow: true, windowState: 'minimized' } as const);
     const [{ targetId }] = await Promise.all([
-      browser.send('Target.createTarget', { ...context, url: 'about:blank', hidden, background: true }),
+      browser.send('Target.createTarget', { ...context, ...shape, url: 'about:blank', background: true }),
       browser.send('Browser.setDownloadBehavior', { ...context, behavior: 'deny', eventsEnabled: true }),
     ]);
     const session = await attach(targetId);
