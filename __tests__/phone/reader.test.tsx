@@ -28,7 +28,7 @@ const MARKDOWN = [
   '# Notes from the orchard',
   '[Ledger](https://journal.example/ledger) [Ring](tel:+441234) [Run](javascript:a()) [App](intent://a) 10<sup>6</sup>[^1]',
   '## Frost',
-  '1. ![Star](https://journal.example/star.png) Inline ![Wall](https://journal.example/wall.png) after',
+  '1. ![Star](https://journal.example/star.png) Inline ![Wall](https://journal.example/wall.png "In May. © Agency") after',
   '> | a |\n> | --- |\n> | ![😀](https://journal.example/smile.png) |',
   '```js\ncode\n```',
   '$$\nx^2\n$$',
@@ -51,7 +51,7 @@ beforeEach(() => jest.clearAllMocks());
 
 test('it starts in the format of the setting, and draws every kind of block as text that can be selected', async () => {
   await show();
-  for (const text of [/10⁶/, 'Frost', /Inline/, 'after', '😀', 'code', 'x²', 'Note']) {
+  for (const text of [/10⁶/, 'Frost', /Inline/, 'In May. © Agency', 'after', '😀', 'code', 'x²', 'Note']) {
     expect(screen.getByText(text).props.selectable).toBe(true);
   }
   expect(screen.getByRole('button', { name: 'Wall' })).toBeTruthy();

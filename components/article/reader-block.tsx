@@ -4,13 +4,12 @@ import type { Row } from '~/lib/article/rows';
 import { classes } from '../ui/classes';
 import { Text } from '../ui/text';
 import { ReaderTable } from './reader-table';
-import { RunningText } from './running-text';
+import { CAPTION, RunningText } from './running-text';
 import { Sideways } from './sideways';
 
 /** By level, from 1. */
 const HEADINGS = ['text-2xl font-bold', 'text-[22px] font-bold leading-7', 'text-[19px] font-semibold leading-7'];
 const SMALLEST_HEADING = 'text-[17px] font-semibold leading-7';
-const CAPTION = 'text-sm text-muted-foreground';
 /** A phone can't draw a view of any width, so a line of minified code wraps here. */
 const CODE = { maxWidth: 2400, writingDirection: 'ltr' } as const;
 

@@ -17,9 +17,9 @@ const UNKNOWN_SIZE = { width: MEASURE, height: MEASURE / 2 };
 const EMOJI = /^[\p{Extended_Pictographic}\p{Regional_Indicator}][^\p{L}]{0,10}$/u;
 
 /** Icons and emoji stay within their sentence. */
-export function isInlinePicture({ text }: Span, image: ImageItem | undefined): boolean {
+export function isInlinePicture({ text, caption }: Span, image: ImageItem | undefined): boolean {
   const [width, height] = [image?.width ?? Infinity, image?.height ?? Infinity];
-  return EMOJI.test(text) || (height <= HIGHEST_INLINE && width <= 4 * HIGHEST_INLINE);
+  return !caption && (EMOJI.test(text) || (height <= HIGHEST_INLINE && width <= 4 * HIGHEST_INLINE));
 }
 
 export function InlinePicture({ span: { text, picture = '' } }: { span: Span }): ReactElement {

@@ -7,6 +7,8 @@ import { Text, type TextProps } from '../ui/text';
 import { InlinePicture, isInlinePicture, ReaderPicture } from './reader-picture';
 import { useReading, type Reading } from './reading-context';
 
+export const CAPTION = 'text-sm text-muted-foreground';
+
 const styles = StyleSheet.create({
   rtl: { writingDirection: 'rtl', textAlign: 'right' },
   ltr: { writingDirection: 'ltr' },
@@ -68,10 +70,22 @@ function trimmed(spans: Span[]): Span[] {
 export function RunningText({ content, ...props }: { content: Inline } & Omit<TextProps, 'style'>): ReactElement {
   const reading = useReading();
   const theme = useTheme();
+  const direction = reading.rtl ? styles.rtl : styles.ltr;
   const parts = partsOf(content.spans(), reading).map((part, index) => {
-    if (!Array.isArray(part)) return <ReaderPicture key={`${index} ${part.picture}`} span={part} />;
+    if (!Array.isArray(part)) {
+      return (
+        <View key={`${index} ${part.picture}`} className="gap-2">
+          <ReaderPicture span={part} />
+          {part.caption ? (
+            <Text selectable className={CAPTION} style={direction}>
+              {part.caption}
+            </Text>
+          ) : null}
+        </View>
+      );
+    }
     return part.length ? (
-      <Text key={index} selectable style={reading.rtl ? styles.rtl : styles.ltr} {...props}>
+      <Text key={index} selectable style={direction} {...props}>
         {part.map((span, at) => (
           <Fragment key={at}>{renderSpan(span, part[at - 1], reading, theme)}</Fragment>
         ))}

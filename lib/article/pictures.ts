@@ -9,7 +9,7 @@ export function imagesByAddress(images: ImageItem[]): Map<string, ImageItem> {
   return new Map([...variants, ...images.map((image) => [image.src, image] as const)]);
 }
 
-/** Markdown has no captions, so one is known by repeating that of the picture above it. */
+/** A caption that is a paragraph, and not its picture's title, is known by repeating that of the picture above it. */
 export function isCaption({ block }: Row, previous: Row | undefined, images: Map<string, ImageItem>): boolean {
   if (block.type !== 'paragraph' || previous?.block.type !== 'paragraph') return false;
   const caption = images.get(previous.block.content.spans().at(-1)?.picture ?? '')?.caption;

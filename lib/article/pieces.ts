@@ -7,7 +7,9 @@ const FENCE_OR_JOINT = /^(`{3,})[^`\n]*\n[^]*?^\1`*$|\n(?:\n(?=\S)|(?=(?:[-*]|\d
 /** An escaped sign, or code, whether fenced or inline. What looks like markup there is text. */
 export const LITERAL = /\\[^]|(`+)(?!`)[^]*?[^`]\1(?!`)/.source;
 export const FORMULA = /\$(?![\s$])(?:\\.|[^\\$\n])+\$/.source;
-export const DESTINATION = /\((?:\\.|[^\s\\()]|\([^\s()]*\))*\)/.source;
+export const TITLE = / "(?:\\.|[^\\"\n])*"/.source;
+const ADDRESS = /(?:\\.|[^\s\\()]|\([^\s()]*\))*/.source;
+export const DESTINATION = `\\(${ADDRESS}(?:${TITLE})?\\)`;
 /** A link's end with its address, and signs that stand apart, which open nothing. */
 const CLOSED = `\\]${DESTINATION}|(?<= )[*~]+(?= )`;
 const SIGN_OR_JOINT = new RegExp(`${LITERAL}|${FORMULA}|${CLOSED}|(\\*+|~~|\\[|\\])|([.,] |\\n|。(?![*~]))`, 'g');

@@ -1,14 +1,16 @@
 // Changes to an article's Markdown that leave everything else in it as it is written.
-import { DESTINATION, LITERAL } from './pieces';
+import { DESTINATION, LITERAL, TITLE } from './pieces';
 import { markdownInline } from './spans';
 
 const ALT = /!\[(?:\\.|[^\\[\]\n]|\[[^[\]\n]*\])*\]/;
 const PICTURE = ALT.source + DESTINATION;
+const ENDING = new RegExp(`(?:${TITLE})?\\)$`);
 const MARK = /\[\^[^\]\s]+\]/.source;
 
 function replaceMarkup(markdown: string, pattern: string, replace: (found: string) => string): string {
-  return markdown.replace(new RegExp(`${LITERAL}|(${pattern})`, 'gm'), (found, _fence, markup?: string) =>
-    markup ? replace(markup) : found,
+  return markdown.replace(
+    new RegExp(`${LITERAL}|(${pattern})|\\]${DESTINATION}`, 'gm'),
+    (found, _fence, markup?: string) => (markup ? replace(markup) : found),
   );
 }
 
@@ -17,7 +19,7 @@ export function readdressPictures(markdown: string, addressFor: (src: string) =>
   return replaceMarkup(markdown, PICTURE, (found) => {
     const [span] = markdownInline(found).spans();
     const address = span?.picture && addressFor(span.picture);
-    return address ? `${ALT.exec(found)?.[0]}(${address})` : found;
+    return address ? `${ALT.exec(found)?.[0]}(${address}${ENDING.exec(found)?.[0]}` : found;
   });
 }
 

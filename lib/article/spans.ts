@@ -17,6 +17,8 @@ export interface Span extends SpanStyle {
   text: string;
   /** The address of the picture that this span is. */
   picture?: string;
+  /** A picture's title. */
+  caption?: string;
   /** The label of the footnote that this span marks. */
   note?: string;
 }
@@ -51,10 +53,11 @@ function spansOfToken(token: SyntaxToken, style: SpanStyle): Span[] {
       const href = OPENABLE.test(token.href) ? withAmpersands(token.href) : undefined;
       return spansOf(token.tokens as SyntaxToken[], { ...style, href });
     }
-    case 'image':
-      return [
-        { ...style, text: textOf(spansOf(token.tokens as SyntaxToken[], {})), picture: withAmpersands(token.href) },
-      ];
+    case 'image': {
+      const text = textOf(spansOf(token.tokens as SyntaxToken[], {}));
+      const caption = token.title ? withAmpersands(token.title) : undefined;
+      return [{ ...style, text, picture: withAmpersands(token.href), caption }];
+    }
     case 'codespan':
       return [{ ...style, code: true, text: token.text }];
     case 'formula':

@@ -7,6 +7,10 @@ const STYLE_TAGS = ['code', 'em', 'strong', 'del'] as const;
 /** A table with more columns is set in small type. */
 const MOST_COLUMNS = 6;
 
+function captionHtml({ caption }: Span): string {
+  return caption ? `<span class="caption quiet">${escapeHtml(caption)}</span>` : '';
+}
+
 function pictureHtml(src: string, alt: string, pictures: InlinedPictures): string {
   const data = pictures.get(src);
   if (!data) return `<span class="missing">${escapeHtml(alt || 'Picture not available')}</span>`;
@@ -18,7 +22,7 @@ function spanHtml(span: Span, pictures: InlinedPictures): string {
   const tags = [...STYLE_TAGS.filter((tag) => span[tag]), ...(note ? ['sup'] : script ? [script] : [])];
   const inner = picture ? pictureHtml(picture, text, pictures) : escapeHtml(text).replaceAll('\n', '<br>');
   const styled = tags.reduce((html, tag) => `<${tag}>${html}</${tag}>`, inner);
-  return href ? `<a href="${escapeHtml(href)}">${styled}</a>` : styled;
+  return (href ? `<a href="${escapeHtml(href)}">${styled}</a>` : styled) + captionHtml(span);
 }
 
 function inlineHtml(content: Inline, pictures: InlinedPictures): string {

@@ -33,6 +33,7 @@ tr, .entry { break-inside: avoid; }
 .note { font-size: 9pt; }
 .formula { text-align: center; font-style: italic; }
 .missing { padding: 0 4pt; border: 0.5pt dashed #a1a1aa; color: #52525b; font-style: italic; }
+.caption { display: block; margin-top: 3pt; break-before: avoid; }
 .quiet { color: #52525b; font-size: 9pt; }
 .entry { display: flex; gap: 8pt; padding: 3pt 0; border-bottom: 0.5pt solid #e4e4e7; font-size: 9.5pt; }
 .thumbnail { flex: none; width: 54pt; text-align: center; }

@@ -92,7 +92,7 @@ export function linkDestination(href: string): string {
 
 /** Text as it stands after the address of a link or picture. */
 export function linkTitle(text: string): string {
-  return `"${text.replace(/[\\"<`$]/g, '\\$&').replace(/&(?=#?\w+;)/g, '&amp;')}"`;
+  return `"${text.replace(/[\\"<`$[\]]/g, '\\$&').replace(/&(?=#?\w+;)/g, '&amp;')}"`;
 }
 
 /** A link to an absolute address, named by the address if `text` is empty. One that isn't linkable gives its text. */
