@@ -104,6 +104,13 @@ test.each([
   ],
 ])('finds a background that comes from %s', async (_, body) => expect(paths(await list(body))).toEqual(['a.png']));
 
+test('a stylesheet that the page’s policy refuses hides no picture of the others', async () => {
+  const policy = `<meta http-equiv="content-security-policy" content="style-src 'unsafe-inline'">`;
+  const head = `${policy}<link rel="stylesheet" href="${elsewhere('/refused.css')}"><style>p { background: url(a.png) }</style>`;
+  const { images } = await collect(htmlPage('<p>Text</p>', { head }));
+  expect(images.map(({ src }) => src)).toEqual([at('a.png')]);
+});
+
 test('finds the backgrounds of a stylesheet on another origin, whose rules it may not read', async () => {
   await list('', '', {
     'far.css': { type: 'text/css', body: 'p { background: url(a.png) } p::before { content: url(b.png) }' },

@@ -1,5 +1,7 @@
 /** All that we read rules for is in an address or a font face. */
 const WORTH_READING = /url\(|image-set\(|@font-face|@import/i;
+/** The clock is blurred by a tenth of a millisecond, and no request is as quick as this. */
+const INSTANT_MS = 0.3;
 
 export interface PageRules {
   /** The document's CSS rules, nested and imported ones too, each with the address of its sheet. */
@@ -14,7 +16,7 @@ export interface PageRules {
  */
 function wasRefused(href: string): boolean {
   const timings = performance.getEntriesByName(href) as PerformanceResourceTiming[];
-  const tookNoTime = timings.every(({ duration, responseStatus }) => duration === 0 && responseStatus === 0);
+  const tookNoTime = timings.every(({ duration, responseStatus }) => duration < INSTANT_MS && responseStatus === 0);
   return timings.length > 0 && tookNoTime && !document.referrer;
 }
 

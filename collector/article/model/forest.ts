@@ -17,19 +17,19 @@ export const LEAF_ZERO = 128;
 /** Gives the chance that a row is main content. */
 export type Forest = (rows: Rows, row: number) => number;
 
-/** Log-odds so low that later trees would not change the verdict. Most of a page gets there within a few trees. */
-const SETTLED = -5;
+/** Log-odds so far from even that later trees would not change the verdict. Most of a page soon gets there. */
+const SETTLED = 4.6;
 
 export function unpackForest({ depth, leafStep, trees }: PackedForest): Forest {
   const bytes = atob(trees);
   const forks = 2 ** depth - 1;
-  const settled = Math.floor(SETTLED / leafStep);
+  const settled = Math.ceil(SETTLED / leafStep);
   return ({ values }, row) => 1 / (1 + Math.exp(-leafStep * sumLeaves(bytes, forks, settled, values, row * ROW_WIDTH)));
 }
 
-function sumLeaves(bytes: string, forks: number, floor: number, values: Uint8ClampedArray, start: number): number {
+function sumLeaves(bytes: string, forks: number, settled: number, values: Uint8ClampedArray, start: number): number {
   let sum = 0;
-  for (let tree = 0; tree < bytes.length && sum > floor; tree += 3 * forks + 1) {
+  for (let tree = 0; tree < bytes.length && sum > -settled && sum < settled; tree += 3 * forks + 1) {
     let node = 0;
     while (node < forks) {
       const fork = tree + 2 * node;

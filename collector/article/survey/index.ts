@@ -8,6 +8,8 @@ const FULL_LINE = 100;
 /** A region with more of the page's text than this is a wrapper, whatever it is called. */
 const WRAPPER_SHARE = 0.85;
 const SMALL_PAGE = 30;
+/** Starts a sum of fractions. From a plain 0, V8 would rebuild every object at its first addition. */
+const ZERO = -0;
 
 function addTo(sum: Totals, part: Totals): void {
   sum.blocks += part.blocks;
@@ -46,7 +48,7 @@ function measure(block: Block, index: number, region: Region, inner: NameReading
 }
 
 function newPeers(id: number): Peers {
-  return { id, members: 0, blocks: 0, size: 0, linked: 0, prose: 0, headings: 0, pictures: 0, fields: 0 };
+  return { id, members: 0, blocks: 0, size: ZERO, linked: ZERO, prose: ZERO, headings: 0, pictures: 0, fields: 0 };
 }
 
 /** Links each region to its look-alikes, among its siblings and across the page. Returns how many groups there are. */
@@ -92,9 +94,9 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
       rank: 0,
       path: unknown,
       blocks: 0,
-      size: 0,
-      linked: 0,
-      prose: 0,
+      size: ZERO,
+      linked: ZERO,
+      prose: ZERO,
       headings: 0,
       pictures: 0,
       fields: 0,

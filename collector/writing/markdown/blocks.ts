@@ -8,10 +8,8 @@ import { tableElement } from './tables';
 
 const NOTE_INDENT = 4;
 
-function blockElement(block: Exclude<Block, { kind: 'list' }>): HTMLElement {
+function blockElement(block: Exclude<Block, { kind: 'list' | 'paragraph' }>): HTMLElement {
   switch (block.kind) {
-    case 'paragraph':
-      return element('p', [written(inlineMarkdown(block.content))]);
     case 'heading':
       return element(`h${Math.max(block.level, 2)}`, [written(inlineMarkdown(block.content))]);
     case 'code':
@@ -29,10 +27,19 @@ function blockElement(block: Exclude<Block, { kind: 'list' }>): HTMLElement {
 
 export function blockElements(blocks: Block[]): HTMLElement[] {
   const elements: HTMLElement[] = [];
-  for (const block of blocks) {
-    if (block.kind !== 'list') elements.push(blockElement(block));
-    else for (const list of listElements(block, elements.at(-1), blockElements)) elements.push(list);
-  }
+  // Turndown's time goes by the element, so paragraphs in a row share one.
+  const paragraphs: string[] = [];
+  blocks.forEach((block, index) => {
+    if (block.kind === 'list') {
+      for (const list of listElements(block, elements.at(-1), blockElements)) elements.push(list);
+    } else if (block.kind !== 'paragraph') {
+      elements.push(blockElement(block));
+    } else {
+      paragraphs.push(inlineMarkdown(block.content));
+      if (blocks[index + 1]?.kind !== 'paragraph')
+        elements.push(element('p', [written(paragraphs.splice(0).join('\n\n'))]));
+    }
+  });
   return elements;
 }
 

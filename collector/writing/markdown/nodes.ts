@@ -16,7 +16,7 @@ export function element(tag: string, children: (Node | string)[], data: Record<s
 
 /** Markdown that is already written. Turndown collapses spaces and line breaks everywhere but in `<code>`. */
 export function written(markdown: string): Node | string {
-  return markdown.includes('  ') ? element('code', [markdown]) : markdown;
+  return markdown.includes('\n') || markdown.includes('  ') ? element('code', [markdown]) : markdown;
 }
 
 export function dataOf(node: Node, name: string): string {

@@ -14,7 +14,7 @@ function levelOf(element: Element): number {
 }
 
 function withoutSelfLinks(content: Inline[]): Inline[] {
-  if (!content.some(({ style }) => style.href)) return content;
+  if (!content.some(({ style }) => style.href?.includes('#'))) return content;
   const here = `${location.href.replace(/#.*/, '')}#`;
   return content.map((inline) =>
     inline.style.href?.startsWith(here) ? { ...inline, style: { ...inline.style, href: null } } : inline,
