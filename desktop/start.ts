@@ -18,7 +18,8 @@ async function main(): Promise<void> {
   console.log(`Page Extractor is running at ${host.appUrl}`);
   console.log(`A page to try without internet: ${host.sampleUrl}`);
   console.log(`Your library is kept in ${dataFolder}. Press Ctrl+C to stop.`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void host.close().then(() => process.exit()));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.once(signal, () => void host.close().then(() => process.exit()));
   // With no browser to open, the printed address is enough.
   await open(host.appUrl).catch(() => undefined);
 }
