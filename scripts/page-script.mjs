@@ -23,5 +23,9 @@ export const PAGE_SCRIPT = {
   target,
   // Old pages keep a variable of their own in `URL`. Both engines have the same constructor under this name.
   define: { URL: 'webkitURL' },
+  // Constants can only be inlined while bundling.
+  minifySyntax: true,
+  // As literals, these would be built at every start, if only to check them.
+  supported: { 'regexp-unicode-property-escapes': false },
   plugins: [tuneAndMinify],
 };
