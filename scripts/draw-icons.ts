@@ -1,5 +1,5 @@
 // Draws every PNG in assets/icons. Run it with `npx tsx scripts/draw-icons.ts` after changing the mark or its colours.
-import { launchChromium } from '~/desktop/services/chromium';
+import { launchChromium } from '~/__tests__/support/chromium';
 import { APP_ICONS, appIconNamed, drawAppIcon, type IconColours } from '~/lib/app-icons';
 
 /** Android may cut an adaptive icon down to a circle of 66 in 108, and does the same to the splash. */

@@ -1,6 +1,6 @@
 // Gets the programs that the tests call, once, before Jest's workers would each try to.
 import which from 'which';
-import { ensureChromium } from '~/desktop/services/chromium';
+import { ensureChromium } from '~/desktop/chromium/find';
 import { canInstallPackages, installPackages } from '~/desktop/services/install';
 
 /** By command. The PDF tests also print scripts that few systems have fonts for. */

@@ -8,10 +8,13 @@ import { device } from '~/platform/device';
 import type { ExtractionSummary } from '~/types/extraction';
 import { whenStored } from './runs';
 
-export const useDownloads = create<Record<string, DownloadProgress | undefined>>(() => ({}));
+export const useDownloadProgress = create<Record<string, DownloadProgress | undefined>>(() => ({}));
 
 onDownloadProgress(device, (id, progress) =>
-  useDownloads.setState(({ [id]: _before, ...others }) => (progress ? { ...others, [id]: progress } : others), true),
+  useDownloadProgress.setState(
+    ({ [id]: _before, ...others }) => (progress ? { ...others, [id]: progress } : others),
+    true,
+  ),
 );
 
 /** Downloads files of a result, which is saved first if it isn't yet. Rejects with `Cancelled` if it is stopped. */

@@ -2,7 +2,7 @@
 import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
 import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
-import { DEFAULT_SETTINGS } from '~/types/settings';
+import { FIRST_RUN_SETTINGS } from '~/types/settings';
 import { batch } from './batch';
 import { stopDownloads } from './downloads';
 import { changeSettings, useSettings } from './settings';
@@ -21,5 +21,5 @@ export async function eraseEverything(): Promise<void> {
   await deleteAllData(device);
   await clearPictureCaches();
   // Last, so that the lock holds if anything is left. The icon stays, since Android closes the app to change it.
-  await changeSettings({ ...DEFAULT_SETTINGS, iconName: useSettings.getState().iconName });
+  await changeSettings({ ...FIRST_RUN_SETTINGS, iconName: useSettings.getState().iconName });
 }

@@ -1,17 +1,17 @@
 import { create } from 'zustand';
 import { explainFullDisk } from '~/lib/storage/database';
 import { preferences } from '~/platform/preferences';
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '~/types/settings';
+import { FIRST_RUN_SETTINGS, storedSettingsSchema, type Settings } from '~/types/settings';
 
 const STORAGE_KEY = 'settings';
 
-export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
+export const useSettings = create<Settings>(() => FIRST_RUN_SETTINGS);
 
-let stored = DEFAULT_SETTINGS;
+let stored = FIRST_RUN_SETTINGS;
 
 /** Rejects if they can't be read: going on with the defaults would turn the lock off. */
 export async function loadSettings(): Promise<void> {
-  stored = settingsSchema.parse(JSON.parse((await preferences.getItem(STORAGE_KEY)) ?? '{}'));
+  stored = storedSettingsSchema.parse(JSON.parse((await preferences.getItem(STORAGE_KEY)) ?? '{}'));
   useSettings.setState(stored);
 }
 

@@ -2,12 +2,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { storageUsed } from '~/lib/library/space';
 import { device } from '~/platform/device';
-import { useDownloads } from './downloads';
+import { useDownloadProgress } from './downloads';
 
 /** Counting walks every folder, so it happens only when the screen comes into view or downloads end. */
 export function useStorageUsed(): UseQueryResult<number> {
   const isFocused = useIsFocused();
-  const isDownloading = useDownloads((downloads) => Object.keys(downloads).length > 0);
+  const isDownloading = useDownloadProgress((downloads) => Object.keys(downloads).length > 0);
   return useQuery({
     queryKey: ['storage-used', isDownloading],
     queryFn: () => storageUsed(device),

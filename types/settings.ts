@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const TIMEOUT_SECONDS = { min: 10, max: 60, default: 30 };
 
 /** Each field falls back on its own, so one unreadable value never resets the others. */
-export const settingsSchema = z.object({
+export const storedSettingsSchema = z.object({
   appearance: z.enum(['light', 'dark', 'system']).catch('system'),
   accent: z
     .string()
@@ -18,6 +18,6 @@ export const settingsSchema = z.object({
   timeoutSec: z.int().min(TIMEOUT_SECONDS.min).max(TIMEOUT_SECONDS.max).catch(TIMEOUT_SECONDS.default),
   batchAutoSave: z.boolean().catch(false),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = z.infer<typeof storedSettingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+export const FIRST_RUN_SETTINGS: Settings = storedSettingsSchema.parse({});

@@ -1,10 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Favicon } from '~/components/images/favicon';
 import { ImageStage } from '~/components/images/image-stage';
 import { Picture } from '~/components/images/picture';
+import { useSelection } from '~/components/images/use-selection';
 import { fetchPreview } from '~/lib/downloads/previews';
 import { useRuns } from '~/stores/runs';
 import { makeExtraction } from '../factories/extraction';
@@ -67,6 +69,17 @@ test('nothing is asked for a download, a failed download, a tracking pixel or a 
   );
   expect([asked(), drawn()]).toEqual([[], ['file:///app/items/pear.png']]);
   expect(onError.mock.calls).toEqual([[{ error: 'Gone.' }]]);
+});
+
+test('Android’s Back ends a selection, and is then given back', () => {
+  const remove = jest.fn();
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  const { result } = renderHook(() => useSelection(page.images));
+  expect(listen).not.toHaveBeenCalled();
+  act(() => result.current.toggle(image.id));
+  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect([result.current.isActive, remove.mock.calls.length]).toEqual([false, 1]);
+  listen.mockRestore();
 });
 
 test.each([

@@ -6,7 +6,7 @@ import { toast } from 'sonner-native';
 import { IconRow } from '~/components/settings/icon-row';
 import { ThemeRoot } from '~/components/theme/theme-root';
 import { changeSettings, loadSettings, useSettings } from '~/stores/settings';
-import { DEFAULT_SETTINGS } from '~/types/settings';
+import { FIRST_RUN_SETTINGS } from '~/types/settings';
 import { renderOnPhone } from '../support/phone-screen';
 
 const mockIcon = { running: null, changes: [] };
@@ -26,9 +26,9 @@ beforeEach(() => AsyncStorage.clear().then(loadSettings));
 test('settings are stored, and one unreadable value resets no other', async () => {
   await changeSettings({ lockEnabled: true, appearance: 'dark' });
   await AsyncStorage.mergeItem('settings', JSON.stringify({ timeoutSec: 600 }));
-  useSettings.setState(DEFAULT_SETTINGS);
+  useSettings.setState(FIRST_RUN_SETTINGS);
   await loadSettings();
-  expect(useSettings.getState()).toEqual({ ...DEFAULT_SETTINGS, lockEnabled: true, appearance: 'dark' });
+  expect(useSettings.getState()).toEqual({ ...FIRST_RUN_SETTINGS, lockEnabled: true, appearance: 'dark' });
 });
 
 test('settings that can’t be read stop the start, so the lock never fails open', async () => {

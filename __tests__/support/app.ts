@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { startHost } from '~/desktop/host/server';
-import { launchChromium } from '~/desktop/services/chromium';
+import { launchChromium } from './chromium';
 import type { Biometrics } from '~/types/biometrics';
 import { loopbackOnly, type MappedHosts } from './network';
 import { recordToasts } from './toasts';

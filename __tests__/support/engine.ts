@@ -1,7 +1,7 @@
 // The engines that collector tests run in: Chromium, or with ENGINE=webkit the one behind iOS's web view.
 import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { launchChromium } from '~/desktop/services/chromium';
+import { launchChromium } from './chromium';
 import { loopbackOnly } from './network';
 import { closedAddress } from './site';
 

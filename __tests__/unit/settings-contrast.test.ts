@@ -1,5 +1,5 @@
 import { ACCENTS, paletteFor } from '~/components/theme/palette';
-import { DEFAULT_SETTINGS } from '~/types/settings';
+import { FIRST_RUN_SETTINGS } from '~/types/settings';
 
 const TEXT = 4.5;
 const CONTROL = 3;
@@ -32,7 +32,7 @@ test('contrast is measured as WCAG defines it', () => {
 
 test('there are eight accents, and the default is the first', () => {
   expect(new Set(ACCENTS.map(({ hex }) => hex)).size).toBe(8);
-  expect(ACCENTS[0].hex).toBe(DEFAULT_SETTINGS.accent);
+  expect(ACCENTS[0].hex).toBe(FIRST_RUN_SETTINGS.accent);
 });
 
 describe.each(['light', 'dark'])('in the %s theme', (scheme) => {

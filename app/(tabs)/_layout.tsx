@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '~/components/theme/use-theme';
+import { useLook } from '~/components/theme/use-look';
 import { Icon } from '~/components/ui/icon';
 
 const TABS = [
@@ -17,7 +17,7 @@ const TABS = [
 ];
 
 export default function TabsLayout(): ReactElement {
-  const { color } = useTheme();
+  const { color } = useLook();
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   return (

@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Span } from '~/lib/article/spans';
 import type { ImageItem } from '~/types/image';
 import { Picture } from '../images/picture';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { MEASURE } from './measure';
@@ -48,7 +48,7 @@ function MissingPicture({ alt }: { alt: string }): ReactElement {
 
 export function ReaderPicture({ span }: { span: Span }): ReactElement {
   const { page, images, open } = useReading();
-  const { scheme, color } = useTheme();
+  const { scheme, color } = useLook();
   const window = useWindowDimensions();
   const src = span.picture ?? '';
   const image = images.get(src);

@@ -6,7 +6,7 @@ import { formatCount } from '~/lib/text/format';
 import { useIsOffline } from '~/platform/network';
 import { addRemainingPages, useAppending } from '~/stores/appending';
 import type { ExtractionSummary } from '~/types/extraction';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
@@ -22,7 +22,7 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
   const { id } = extraction;
   const appending = useAppending((all) => all[id]);
   const offline = useIsOffline();
-  const { color } = useTheme();
+  const { color } = useLook();
   if (!appending && !nextPageOf(extraction)) return null;
 
   const progress = appending?.added ? `${formatCount(appending.added, 'page')} added. ` : '';

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import type { Inline, Span } from '~/lib/article/spans';
 import { proseScript } from '~/lib/text/scripts';
-import { useTheme, type Theme } from '../theme/use-theme';
+import { useLook, type Theme } from '../theme/use-look';
 import { Text, type TextProps } from '../ui/text';
 import { InlinePicture, isInlinePicture, ReaderPicture } from './reader-picture';
 import { useReading, type Reading } from './reading-context';
@@ -69,7 +69,7 @@ function trimmed(spans: Span[]): Span[] {
 /** The text and pictures of a paragraph, heading or cell. */
 export function RunningText({ content, ...props }: { content: Inline } & Omit<TextProps, 'style'>): ReactElement {
   const reading = useReading();
-  const theme = useTheme();
+  const theme = useLook();
   const direction = reading.rtl ? styles.rtl : styles.ltr;
   const parts = partsOf(content.spans(), reading).map((part, index) => {
     if (!Array.isArray(part)) {

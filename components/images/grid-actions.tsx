@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatNumber } from '~/lib/text/format';
-import { stopDownloads, useDownloads } from '~/stores/downloads';
+import { stopDownloads, useDownloadProgress } from '~/stores/downloads';
 import { useImageArchives } from '~/stores/image-archives';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -70,7 +70,7 @@ interface BarProps extends GridActionsProps {
 
 /** Progress takes the place of the buttons while their work runs. */
 function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport }: BarProps): ReactElement {
-  const downloads = useDownloads((all) => all[page.id]);
+  const downloads = useDownloadProgress((all) => all[page.id]);
   const archive = useImageArchives((all) => all[page.id]);
   const missing = targets.filter((image) => !image.localPath);
   const isComplete = targets.length > 0 && !missing.length;

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { altLabel, altState, KIND_NAMES, shortAddress, sizeLabel } from '~/lib/images/traits';
 import { otherSizes, type OtherSize } from '~/lib/images/variants';
-import { formatBytes } from '~/lib/text/format';
+import { formatByteCount } from '~/lib/text/format';
 import { usePictureFile } from '~/stores/use-picture-file';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -64,7 +64,7 @@ export function ImageFacts({ page, image }: { page: ExtractionSummary; image: Im
       <View className="flex-row flex-wrap gap-x-8 gap-y-3">
         <Fact name="Dimensions">{sizeLabel(image.width ? image : known)}</Fact>
         {known.format ? <Fact name="Format">{known.format}</Fact> : null}
-        {known.bytes ? <Fact name="File size">{formatBytes(known.bytes)}</Fact> : null}
+        {known.bytes ? <Fact name="File size">{formatByteCount(known.bytes)}</Fact> : null}
       </View>
       <Fact name="Alt text">
         {alt === 'written' ? (

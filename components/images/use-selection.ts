@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { takeBackButton } from '~/platform/back-button';
 import type { ImageItem } from '~/types/image';
 
 export interface Selection {
@@ -21,8 +22,10 @@ export function useSelection(shown: ImageItem[]): Selection {
       return after;
     });
   }, []);
+  const isActive = ids !== null;
+  useEffect(() => (isActive ? takeBackButton(() => setIds(null)) : undefined), [isActive]);
   return {
-    isActive: ids !== null,
+    isActive,
     ids,
     images: useMemo(() => (ids ? shown.filter(({ id }) => ids.has(id)) : []), [ids, shown]),
     toggle,

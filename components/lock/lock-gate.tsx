@@ -4,7 +4,7 @@ import { AppState, StyleSheet, View, type AppStateStatus } from 'react-native';
 import { hideFromAppSwitcher } from '~/platform/app-switcher';
 import { notePresence, useCover } from '~/stores/lock';
 import { useSettings } from '~/stores/settings';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 import { showFailure } from '../ui/toasts';
 import { LockScreen } from './lock-screen';
 import { TopLayer } from './top-layer';
@@ -19,7 +19,7 @@ function followAppState(state: AppStateStatus): void {
 
 /** Keeps its children out of sight while the app is locked or away. At launch they don't exist until it is unlocked. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
-  const { scheme } = useTheme();
+  const { scheme } = useLook();
   const isEnabled = useSettings((settings) => settings.lockEnabled);
   const cover = useCover();
   const isHidden = cover === 'lock' || cover === 'blank';

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { toast } from 'sonner-native';
-import { formatBytes } from '~/lib/text/format';
+import { formatByteCount } from '~/lib/text/format';
 import { eraseDownloads, eraseEverything } from '~/stores/erase';
 import { useStorageUsed } from '~/stores/use-storage-used';
 import { Button } from '../ui/button';
@@ -12,7 +12,7 @@ import { SettingsCard } from './settings-card';
 function DownloadsRow(): ReactElement {
   const { data: bytes, error } = useStorageUsed();
   const [asking, setAsking] = useState(false);
-  const used = bytes === undefined ? 'Counting…' : bytes ? `${formatBytes(bytes)} used` : 'No storage used';
+  const used = bytes === undefined ? 'Counting…' : bytes ? `${formatByteCount(bytes)} used` : 'No storage used';
   return (
     <>
       <SettingRow

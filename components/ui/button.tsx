@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import type { Token } from '../theme/palette';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 import { classes } from './classes';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -42,7 +42,7 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
 export function Button(props: ButtonProps): ReactElement {
   const { label, icon, variant = 'primary', size = 'regular', busy, disabled, className, ...rest } = props;
   const tone = TONES[variant];
-  const color = useTheme().color(tone);
+  const color = useLook().color(tone);
   return (
     <Pressable
       role="button"

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Token } from '../theme/palette';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 
 export interface IconProps {
   as: LucideIcon;
@@ -12,7 +12,7 @@ export interface IconProps {
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ as: Glyph, size = 18, tone = 'foreground' }: IconProps): ReactElement {
-  const { color } = useTheme();
+  const { color } = useLook();
   return (
     <View aria-hidden>
       <Glyph size={size} color={color(tone)} />

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { formatNumber } from '~/lib/text/format';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 import type { ChoiceProps } from './choice';
 import { classes } from './classes';
 import { Text } from './text';
@@ -13,7 +13,7 @@ const EDGE_FADE = { position: 'absolute', top: 0, right: 0, bottom: 2, width: 24
 
 /** Underlined tabs that scroll sideways. The faded edge shows that there are more. */
 export function Tabs<Value extends string>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactElement {
-  const { color } = useTheme();
+  const { color } = useLook();
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { toast, Toaster } from 'sonner-native';
 import { Cancelled } from '~/lib/async/scope';
 import { messageOf } from '~/lib/errors';
-import { useTheme } from '../theme/use-theme';
+import { useLook } from '../theme/use-look';
 
 /** Clear of the tab bar. */
 const BOTTOM_OFFSET = 76;
 
 export function Toasts(): ReactElement {
-  const { scheme, color } = useTheme();
+  const { scheme, color } = useLook();
   const text = { fontFamily: 'Inter', color: color('foreground') };
   return (
     <Toaster

@@ -6,7 +6,7 @@ import {
   downloadImage,
   downloadSource,
   type DownloadedFile,
-  type DownloadOptions,
+  type FileDownloadOptions,
   type DownloadServices,
 } from './download-file';
 
@@ -20,7 +20,10 @@ export interface AssetChoice {
 export interface Asset {
   id: string;
   /** Resolves with the file, and the edit that records it. */
-  download(services: DownloadServices, options: DownloadOptions): Promise<DownloadedFile & { edit: ExtractionEdit }>;
+  download(
+    services: DownloadServices,
+    options: FileDownloadOptions,
+  ): Promise<DownloadedFile & { edit: ExtractionEdit }>;
   /** The edit that records why it was not downloaded. */
   failed(reason: string): ExtractionEdit;
 }

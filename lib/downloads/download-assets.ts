@@ -5,7 +5,7 @@ import { messageOf, PlainError } from '~/lib/errors';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
 import { FAVICON_ID, localBytes, missingAssets, offlineChoice, type Asset, type AssetChoice } from './assets';
-import type { DownloadOptions } from './download-file';
+import type { FileDownloadOptions } from './download-file';
 import { CONCURRENT_DOWNLOADS, downloadsOn, inJob, publishProgress, type Job } from './jobs';
 import { optionsFor } from './previews';
 
@@ -33,7 +33,7 @@ export interface DownloadAssetsOptions {
 interface Run {
   device: Device;
   job: Job;
-  options: DownloadOptions & { signal: AbortSignal };
+  options: FileDownloadOptions & { signal: AbortSignal };
   budgetBytes: number;
   usedBytes: number;
 }

@@ -18,7 +18,7 @@ const WEB_PAGE = /^\s*(<!--[^]*?-->\s*)?<(!doctype|html|head|body)\b/i;
 
 export type DownloadServices = Pick<Platform, 'fetch' | 'files' | 'randomId'>;
 
-export interface DownloadOptions extends TransferOptions {
+export interface FileDownloadOptions extends TransferOptions {
   folder: DownloadFolder;
   /** The path of a file that already holds what is at an address, to be copied in place of a request. */
   findCopy?(address: string): string | undefined;
@@ -51,7 +51,7 @@ async function receive(
   { fetch, files }: DownloadServices,
   address: string,
   path: string,
-  options: DownloadOptions,
+  options: FileDownloadOptions,
 ): Promise<Arrival> {
   const copy = options.findCopy?.(address);
   // A copy is temporary, and may be gone by now.
@@ -67,7 +67,7 @@ async function receive(
 async function download<Type extends { extension: string }>(
   services: DownloadServices,
   { address, stem }: { address: string; stem: string },
-  options: DownloadOptions,
+  options: FileDownloadOptions,
   inspect: (arrival: Arrival) => Promise<Type>,
 ): Promise<DownloadedFile & Type> {
   const { files, randomId } = services;
@@ -96,7 +96,7 @@ export async function identifyFile(files: Files, path: string): Promise<ImageIde
 export function downloadImage(
   services: DownloadServices,
   image: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt' | 'inlineData'>>,
-  options: DownloadOptions,
+  options: FileDownloadOptions,
   stem: string = imageStem(image),
 ): Promise<DownloadedImage> {
   const wanted = { address: image.inlineData ?? image.src, stem };
@@ -107,7 +107,7 @@ export function downloadImage(
 export function downloadSource(
   services: DownloadServices,
   { kind, url }: { kind: SourceFile['kind']; url: string },
-  options: DownloadOptions,
+  options: FileDownloadOptions,
 ): Promise<DownloadedFile> {
   const wanted = { address: url, stem: sourceStem(url, kind === 'css' ? 'style' : 'script') };
   return download(services, wanted, options, async ({ path, headers }) => {

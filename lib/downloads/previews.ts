@@ -8,7 +8,7 @@ import type { PictureInfo } from '~/lib/images/variants';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import type { ExtractionSummary } from '~/types/extraction';
 import { MEGABYTE } from '~/types/limits';
-import { downloadImage, type DownloadedImage, type DownloadOptions } from './download-file';
+import { downloadImage, type DownloadedImage, type FileDownloadOptions } from './download-file';
 import { downloadFolder, type DownloadFolder } from './folder';
 
 const CONCURRENT_PREVIEWS = 6;
@@ -80,7 +80,7 @@ export function findPreview(device: Device, extractionId: string, src: string): 
 }
 
 /** How to download an extraction's files: as its page, and with no second request for a picture that was shown. */
-export function optionsFor(device: Device, page: ExtractionSummary): Pick<DownloadOptions, 'access' | 'findCopy'> {
+export function optionsFor(device: Device, page: ExtractionSummary): Pick<FileDownloadOptions, 'access' | 'findCopy'> {
   return { access: accessFor(device, page), findCopy: (src) => findPreview(device, page.id, src)?.localPath };
 }
 

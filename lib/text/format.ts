@@ -16,7 +16,7 @@ export function formatKilobytes(bytes: number): string {
   return `${kilobytes < 100 ? Math.max(kilobytes, bytes ? 0.1 : 0).toFixed(1) : formatNumber(kilobytes)} KB`;
 }
 
-export function formatBytes(bytes: number): string {
+export function formatByteCount(bytes: number): string {
   const megabytes = bytes / 1024 ** 2;
   if (megabytes < 1) return formatKilobytes(bytes);
   return megabytes < 1024 ? `${megabytes.toFixed(1)} MB` : `${(megabytes / 1024).toFixed(1)} GB`;

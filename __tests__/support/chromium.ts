@@ -1,0 +1,14 @@
+import { chromium } from 'playwright-core';
+import { ensureChromium } from '~/desktop/chromium/find';
+import { QUIET_FLAGS } from '~/desktop/chromium/flags';
+import { isRoot } from '~/desktop/services/install';
+
+/** The host's Chromium, under Playwright. */
+export function launchChromium(extraFlags: string[] = []) {
+  return chromium.launch({
+    executablePath: ensureChromium(),
+    args: [...QUIET_FLAGS, ...extraFlags],
+    ignoreDefaultArgs: ['--disable-popup-blocking'],
+    chromiumSandbox: !isRoot,
+  });
+}

@@ -1,0 +1,4 @@
+/** A browser's Back button is left to the browser. */
+export function takeBackButton(): () => void {
+  return () => undefined;
+}
