@@ -1,6 +1,8 @@
 import { listDomains, listLibrary, PAGE_SIZE } from '~/lib/library/list';
 import { parseTags, setTags } from '~/lib/library/tags';
+import { insertExtraction } from '~/lib/storage/extraction-rows';
 import { BODY_FIELDS } from '~/types/extraction';
+import { makeExtraction } from '../factories/extraction';
 import { openDevice } from '../support/device';
 import { saveItem, titlesFound } from '../support/library';
 
@@ -64,6 +66,23 @@ test('pages hold each item once, though all have one address, title and time', a
     ]);
     expect(pages.flatMap(({ items }) => items.map(({ id }) => id)).sort()).toEqual(ids.sort());
   }
+});
+
+test('a search that finds hundreds is ordered, filtered and counted like one that finds few', async () => {
+  const device = openDevice();
+  await device.db.transaction(async (sql) => {
+    for (let index = 0; index < 540; index++) {
+      const title = `${String(index).padStart(3, '0')} ${index % 20 ? 'warden' : 'quince'}`;
+      const finalUrl = `https://${index % 2 ? 'odd' : 'even'}.example/`;
+      await insertExtraction(sql, makeExtraction({ title, finalUrl, saved: true }));
+    }
+  });
+  const find = async (search) => {
+    const { items, total } = await listLibrary(device, { search, sort: 'title', domain: 'even.example' });
+    return [total, items[0].title, items[1].title];
+  };
+  expect(await find('warden')).toEqual([243, '002 warden', '004 warden']);
+  expect(await find('quince')).toEqual([27, '000 quince', '020 quince']);
 });
 
 test.each(SORTS)('the first screen by %s is read from an index, with no sort of the whole library', async (sort) => {

@@ -7,6 +7,8 @@ import type { ExtractionSummary } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 
 export const PAGE_SIZE = 40;
+/** Up to so many found items are looked up and sorted. Past that, sifting the whole order is quicker. */
+const FEW_FOUND = 500;
 
 /** Each ends in `entry`, so that no two rows tie and pages never overlap. An index gives each order. */
 const ORDERS = {
@@ -56,18 +58,23 @@ async function selectLibraryItems(sql: Sql, entries: number[]): Promise<LibraryI
 /** One page of the Library, from the item at `offset`. No body is read. */
 export function listLibrary({ db }: Device, { search, sort, domain }: LibraryView, offset = 0): Promise<LibraryPage> {
   const phrases = phrasesOf(search);
-  const [rows, values] = domain === null ? ['library', []] : ['library WHERE domain = ?', [domain]];
-  const inOrder = `SELECT entry AS value FROM ${rows} ORDER BY ${ORDERS[sort]}`;
+  const [filter, values] = domain === null ? ['', []] : [' WHERE domain = ?', [domain]];
+  const inOrder = (rows = 'library'): string => `SELECT entry AS value FROM ${rows}${filter} ORDER BY ${ORDERS[sort]}`;
 
   return db.read(async (sql) => {
     if (!phrases.length) {
-      const [all] = await sql.query<{ total: number }>(`SELECT count(*) AS total FROM ${rows}`, values);
-      const page = await selectList<number>(sql, `${inOrder} LIMIT ${PAGE_SIZE} OFFSET ?`, [...values, offset]);
+      const [all] = await sql.query<{ total: number }>(`SELECT count(*) AS total FROM library${filter}`, values);
+      const page = await selectList<number>(sql, `${inOrder()} LIMIT ${PAGE_SIZE} OFFSET ?`, [...values, offset]);
       return { items: await selectLibraryItems(sql, page), total: all?.total ?? 0 };
     }
-    // Sifting the numbers here is quicker than having SQLite join and sort all that a common word finds.
-    let entries = await selectList<number>(sql, inOrder, values);
-    for (const phrase of phrases) if (entries.length) entries = await entriesHolding(sql, entries, phrase);
+    const found = await entriesHolding(sql, phrases);
+    const entries =
+      found.size <= FEW_FOUND
+        ? await selectList<number>(sql, inOrder('json_each(?) CROSS JOIN library ON entry = json_each.value'), [
+            JSON.stringify([...found]),
+            ...values,
+          ])
+        : (await selectList<number>(sql, inOrder(), values)).filter((entry) => found.has(entry));
     return { items: await selectLibraryItems(sql, entries.slice(offset, offset + PAGE_SIZE)), total: entries.length };
   });
 }

@@ -96,10 +96,16 @@ export async function removeFromIndex(sql: Sql, id: string): Promise<void> {
   await sql.query('DELETE FROM library WHERE extraction_id = ?', [id]);
 }
 
-/** Those of `entries` that hold the phrase, in their order. */
-export async function entriesHolding(sql: Sql, entries: number[], phrase: string): Promise<number[]> {
-  const found = new Set(
-    await selectList<number>(sql, `SELECT rowid / ${ROWS_PER_ENTRY} AS value FROM library_search(?)`, [phrase]),
-  );
-  return entries.filter((entry) => found.has(entry));
+/** The entries that hold every one of the phrases. */
+export async function entriesHolding(sql: Sql, phrases: string[]): Promise<Set<number>> {
+  let found: Set<number> | undefined;
+  for (const phrase of phrases) {
+    if (found?.size === 0) break;
+    const holders = await selectList<number>(sql, `SELECT rowid / ${ROWS_PER_ENTRY} AS value FROM library_search(?)`, [
+      phrase,
+    ]);
+    const earlier = found;
+    found = new Set(earlier ? holders.filter((entry) => earlier.has(entry)) : holders);
+  }
+  return found ?? new Set();
 }
