@@ -46,6 +46,12 @@ test('makes a credited caption in a long story the title of its picture', async 
   expect(articleMarkdown).toContain(`"${caption}")`);
 });
 
+test('a credited caption stays in the text if no picture can carry it', async () => {
+  const film =
+    '<figure><video src="wall.mp4"></video><figcaption>© Vale Pictures, the wall in May</figcaption></figure>';
+  expect((await collect(articlePage(film))).articleText).toContain('the wall in May');
+});
+
 test.each(PARSERS)('a picture’s title stays text in %s', async (_, render) => {
   const title = '© "Vale" \\ <b>`x`</b> $1 $2 &amp; (a)';
   const { articleMarkdown } = await collect(articlePage(figure(title.replace(/&/g, '&amp;').replace(/</g, '&lt;'))));

@@ -3,7 +3,7 @@ import type { Choice } from './choice';
 import type { Reading } from './reading';
 import { wholePage, type Selection } from './selection';
 import { commonRegion } from './survey';
-import type { Region } from './survey/types';
+import type { Passage, Region } from './survey/types';
 
 const SHOWN = 'img, svg, video, audio, iframe, embed, object';
 
@@ -32,7 +32,7 @@ function rootRegion({ body, passages, media }: Choice): Region {
   return root;
 }
 
-function keepsTest({ survey, live }: Reading, choice: Choice): Selection['keeps'] {
+function keepsTest({ survey, live }: Reading, choice: Choice, titled: Map<Passage, Element>): Selection['keeps'] {
   const kept = new Set<Node>();
   const dropped = new Set<Node>(live.boxes);
   const drop = (node: Node): unknown => dropped.add(node);
@@ -48,7 +48,7 @@ function keepsTest({ survey, live }: Reading, choice: Choice): Selection['keeps'
   const chosen = new Set(choice.passages);
   for (const passage of survey.passages) {
     const nodes = live.blocks[passage.index];
-    const onlyPictures = choice.photoCaptions.has(passage);
+    const onlyPictures = titled.has(passage);
     settle(nodes, passage.region, chosen.has(passage) && !onlyPictures);
     if (!onlyPictures) continue;
     within(nodes, SHOWN).forEach(keep);
@@ -59,16 +59,16 @@ function keepsTest({ survey, live }: Reading, choice: Choice): Selection['keeps'
   return (node) => kept.has(node) || !dropped.has(node);
 }
 
-/** Gives each photograph's caption to the last picture in it, or else to the one just before it. */
-function pictureTitles({ survey, live }: Reading, choice: Choice): Selection['pictureTitles'] {
-  const titles = new Map<Element, string>();
-  if (!choice.photoCaptions.size) return titles;
+/** The picture of each photograph's caption: the last one in it, or else the one just before it. */
+function picturesOfCaptions({ survey, live }: Reading, { photoCaptions }: Choice): Map<Passage, Element> {
+  const pictures = new Map<Passage, Element>();
+  if (!photoCaptions.size) return pictures;
   const before = new Map(survey.media.map(({ next }, index) => [next, live.media[index]]));
-  for (const { index, block } of choice.photoCaptions) {
-    const picture = within(live.blocks[index], 'img').pop() ?? within(before.get(index), 'img').pop();
-    if (picture) titles.set(picture, block.text);
+  for (const caption of photoCaptions) {
+    const picture = within(live.blocks[caption.index], 'img').pop() ?? within(before.get(caption.index), 'img').pop();
+    if (picture) pictures.set(caption, picture);
   }
-  return titles;
+  return pictures;
 }
 
 /** Turns a reading of the page into the live nodes to write out. */
@@ -76,12 +76,7 @@ export function selectArticle(reading: Reading | null, title: string): Selection
   const headline = reading && headlineElement(reading);
   if (!reading?.choice) return wholePage({ title, headline });
   const root = reading.live.boxes[rootRegion(reading.choice).index] as Element;
-  return {
-    found: true,
-    title,
-    headline,
-    root,
-    keeps: keepsTest(reading, reading.choice),
-    pictureTitles: pictureTitles(reading, reading.choice),
-  };
+  const pictures = picturesOfCaptions(reading, reading.choice);
+  const pictureTitles = new Map(Array.from(pictures, ([{ block }, picture]) => [picture, block.text]));
+  return { found: true, title, headline, root, keeps: keepsTest(reading, reading.choice, pictures), pictureTitles };
 }
