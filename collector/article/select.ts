@@ -1,4 +1,5 @@
-import { flatParent, isElement } from '../dom/flat-tree';
+import { flatParent } from '../dom/flat-tree';
+import { matchesIn } from '../dom/matching';
 import type { Choice } from './choice';
 import type { Reading } from './reading';
 import { wholePage, type Selection } from './selection';
@@ -6,10 +7,6 @@ import { commonRegion } from './survey';
 import type { Passage, Region } from './survey/types';
 
 const SHOWN = 'img, svg, video, audio, iframe, embed, object';
-
-function within(nodes: Node[] = [], selector: string): Element[] {
-  return nodes.filter(isElement).flatMap((one) => (one.matches(selector) ? one : [...one.querySelectorAll(selector)]));
-}
 
 /** The element that shows the headline and nothing else that has text. */
 function headlineElement({ headline, live }: Reading): Element | null {
@@ -51,8 +48,8 @@ function keepsTest({ survey, live }: Reading, choice: Choice, titled: Map<Passag
     const onlyPictures = titled.has(passage);
     settle(nodes, passage.region, chosen.has(passage) && !onlyPictures);
     if (!onlyPictures) continue;
-    within(nodes, SHOWN).forEach(keep);
-    within(nodes, 'figcaption').forEach(drop);
+    matchesIn(nodes, SHOWN).forEach(keep);
+    matchesIn(nodes, 'figcaption').forEach(drop);
   }
   survey.media.forEach((medium, index) => settle(live.media[index], medium.region, choice.media.has(medium)));
   // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
@@ -65,7 +62,8 @@ function picturesOfCaptions({ survey, live }: Reading, { photoCaptions }: Choice
   if (!photoCaptions.size) return pictures;
   const before = new Map(survey.media.map(({ next }, index) => [next, live.media[index]]));
   for (const caption of photoCaptions) {
-    const picture = within(live.blocks[caption.index], 'img').pop() ?? within(before.get(caption.index), 'img').pop();
+    const picture =
+      matchesIn(live.blocks[caption.index], 'img').pop() ?? matchesIn(before.get(caption.index), 'img').pop();
     if (picture) pictures.set(caption, picture);
   }
   return pictures;

@@ -5,13 +5,13 @@ import { hintSet } from '../survey/hints';
 import { wordsOf } from '../survey/text';
 import { isForum, openingPost } from '../survey/threads';
 import type { Passage, Region, Survey } from '../survey/types';
+import { LIKELY } from './gaps';
 
 const COVER = hintSet('overlay', 'consent');
 const ADVERT = hintSet('advert');
 const COMMENTS = hintSet('comment');
 const SIDEBAR = hintSet('sidebar');
 const NOTE = hintSet('note');
-const LIKELY = 0.5;
 const LEAST_PROSE = 15;
 const LARGEST_ADVERT = 200;
 const RIGHTS_RESERVED =

@@ -7,6 +7,8 @@ import type { Passage, Region } from '../survey/types';
 
 /** The chance that a passage needs when a rule speaks for it, strongly or weakly. */
 export const [WELL_VOUCHED, VOUCHED] = [0.03, 0.4];
+/** The chance from which the model takes a passage for content. */
+export const LIKELY = 0.5;
 const LONGEST_GAP = 8;
 /** How many levels below the kept text's container a passage may be, to count as part of its flow. */
 const NEAR = 3;

@@ -2,7 +2,7 @@
 import { commonRegion, isSmallPage } from '../survey';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
-import { isClutter } from './gaps';
+import { isClutter, LIKELY } from './gaps';
 
 const ASIDE = hintSet('sidebar');
 const CAPTION = hintSet('caption');
@@ -14,7 +14,6 @@ const PHOTO_CREDIT =
   /©|\b(f|ph)oto\w{0,6} ?(:|by\b|via\b|\/)|\b(bild|imagen?|cr[eé]dit)s? ?(:|by\b|via\b|copyright|courtesy)|фото|\b(getty|reuters|dpa|afp|imago|shutterstock|unsplash|pixabay)\b/i;
 /** The text refers to a numbered figure, so its caption is part of the text. */
 const NUMBERED = /^\S{3,10} ?\d+[.:]/;
-const LIKELY = 0.5;
 
 function isCaption(passage: Passage | undefined): boolean {
   return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0);

@@ -1,4 +1,4 @@
-import { isElement } from '../../dom/flat-tree';
+import { matchesIn } from '../../dom/matching';
 import type { Reading } from '../reading';
 import { commonRegion, holds } from '../survey';
 import { hintSet } from '../survey/hints';
@@ -19,8 +19,7 @@ const LONGEST_LINE = 200;
 const [LINES_BEFORE, LINES_AFTER, LINES_AT_END] = [6, 20, 8];
 
 function findAround({ live }: Reading, passage: Passage, selector: string): Element[] {
-  const elements = (live.blocks[passage.index] ?? []).filter(isElement);
-  const found = elements.flatMap((one) => [...(one.matches(selector) ? [one] : []), ...one.querySelectorAll(selector)]);
+  const found = matchesIn(live.blocks[passage.index], selector);
   const isOwn = ({ blocks, parent }: Region): boolean => !!parent && blocks === 1;
   for (let around = passage.region; !found.length && isOwn(around); around = around.parent as Region) {
     const element = live.boxes[around.index];
