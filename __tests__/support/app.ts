@@ -6,6 +6,7 @@ import { startHost } from '~/desktop/host/server';
 import { launchChromium } from './chromium';
 import type { Biometrics } from '~/types/biometrics';
 import { loopbackOnly, type MappedHosts } from './network';
+import { shake } from './shake';
 import { recordToasts } from './toasts';
 import { PATIENCE_MS } from './until';
 
@@ -34,6 +35,7 @@ export async function openApp(options: AppOptions = {}) {
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.message));
   const toast = await recordToasts(page);
+  await shake(page);
   await beforeLoad?.(page, dataFolder);
   await page.goto(host.appUrl);
   // Once it has kept the secret, the app can be reloaded.
