@@ -29,6 +29,7 @@ const toggle = (checked?) => app.page.getByRole('switch', { name: 'Biometric loc
 const refusal = () => app.text('could not confirm').waitFor();
 /** All the text that is drawn anywhere in the document. */
 const drawnText = () => app.page.evaluate('document.body.innerText');
+const focusedUnderCover = () => app.page.locator(':focus:not(#top-layer *)').count();
 
 async function unlock() {
   owner.answer = 'passed';
@@ -64,7 +65,12 @@ test('an open dialog is hidden and out of reach while locked, and is there again
   await leaveApp(app);
   await returnToApp(app, 61);
   await refusal();
-  for (const key of ['Escape', 'Escape', 'Tab', 'Tab', 'Enter']) await app.page.keyboard.press(key);
+  for (const key of ['Escape', 'Escape', 'Tab', 'Tab', 'Shift+Tab']) {
+    await app.page.keyboard.press(key);
+    expect(await focusedUnderCover()).toBe(0);
+  }
+  await app.page.locator('[aria-label="Delete everything"]').focus();
+  expect(await focusedUnderCover()).toBe(0);
   expect(await drawnText()).not.toMatch(/Delete|Settings/);
 
   await unlock();

@@ -6,6 +6,7 @@ import { stateLog, watchStates } from '../support/batch';
 import { openDevice } from '../support/device';
 import { loopbackOnly } from '../support/network';
 import { closedAddress, startSite } from '../support/site';
+import { until } from '../support/until';
 
 const article = (request) => {
   const title = `Page ${new URL(request.url, 'http://localhost').searchParams.get('n')}`;
@@ -62,10 +63,6 @@ function launch(folder?) {
       return runner.cancel();
     },
   });
-}
-
-async function until(condition) {
-  while (!(await condition())) await new Promise((resolve) => setTimeout(resolve, 20));
 }
 
 /** Waits until so many jobs have ended and a page is in a view. */

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type IncomingMessage, type ServerResponse } from 'node:http';
 import { createServer as createSecureServer, type ServerOptions } from 'node:https';
-import type { AddressInfo } from 'node:net';
+import { connect, createServer as createTcpServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { crc32, deflateSync } from 'node:zlib';
 
@@ -85,11 +85,14 @@ export async function startSite(routes: Record<string, Route> = {}, tls?: Server
   };
 }
 
-/** An address on loopback at which nothing listens. */
+/** An address on loopback at which nothing listens. Its port is a connection's near end, so no other test can take it. */
 export async function closedAddress() {
-  const site = await startSite();
-  await site.close();
-  return site.at('/');
+  const far = createTcpServer((socket) => socket.unref()).listen(0, '127.0.0.1');
+  await once(far, 'listening');
+  const near = connect({ ...(far.address() as AddressInfo), host: '127.0.0.1', localAddress: '127.0.0.1' }).unref();
+  await once(far, 'connection');
+  far.close();
+  return `http://localhost:${near.localPort}/`;
 }
 
 /** A route that answers only after `release`. */
