@@ -21,7 +21,6 @@ let phone;
 let tablet;
 beforeAll(async () => (service = await startService()));
 beforeEach(async () => ([phone, tablet] = await pairedPhones(service)));
-afterAll(() => service.stop());
 
 async function shared(overrides = {}) {
   const { id } = await phone.save(overrides);

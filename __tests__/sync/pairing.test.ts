@@ -21,7 +21,6 @@ const routesAsked = (phone) => phone.requests.splice(0).map(({ url }) => new URL
 beforeAll(async () => (service = await startService()));
 // Wrong guesses are counted by the minute.
 beforeEach(() => service.setClock((clockAhead = 2 * MINUTE * ++testsRun)));
-afterAll(() => service.stop());
 
 describe('the set-up key and codes', () => {
   test('only the set-up key creates a library', async () => {

@@ -8,9 +8,8 @@ let service;
 let ours;
 beforeAll(async () => (service = await startService()));
 beforeEach(async () => (ours = await service.newLibrary()));
-afterAll(() => service.stop());
 
-const at = (minute) => new Date(Date.UTC(2026, 9, 1, 0, minute)).toISOString();
+const at = (minute) => new Date(Date.UTC(2001, 9, 1, 0, minute)).toISOString();
 const item = (overrides = {}) => recordSchema.parse(makeExtraction(overrides));
 const tombstone = (id = randomUUID(), minute = 0) => ({ id, deleted: true, updatedAt: at(minute) });
 const post = (path, body, { token } = ours) => service.ask('POST', path, { token, body });

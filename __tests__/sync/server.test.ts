@@ -10,8 +10,11 @@ import { startServerProcess } from './support/server-process';
 import { administer, newDatabase, POSTGRES_URL, startService } from './support/service';
 
 let service;
-beforeAll(async () => (service = await startService()));
-afterAll(() => service.stop());
+let firstOutput;
+beforeAll(async () => {
+  service = await startService();
+  firstOutput = service.output();
+});
 
 test('it needs no settings, and listens on loopback unless told otherwise', () => {
   expect(readConfig({ HOST: ' ', PORT: '' }, [])).toMatchObject({
@@ -25,7 +28,7 @@ test('it needs no settings, and listens on loopback unless told otherwise', () =
 });
 
 test('at the first start, one instance prints the set-up key, and all are healthy', async () => {
-  expect(service.output().match(/Set-up key: (\w{4}-){4}\w{4}\n/g)).toHaveLength(1);
+  expect(firstOutput.match(/Set-up key: (\w{4}-){4}\w{4}\n/g)).toHaveLength(1);
   for (const { url } of service.instances) {
     expect(url).toMatch('http://127.0.0.1:');
     expect(await (await fetch(`${url}health`)).json()).toEqual({ status: 'ok' });
@@ -59,16 +62,15 @@ test('a stop lets a request finish, and the operator can get a new key and a way
   const unfinished = request(`${url}sync`, { method: 'POST', headers, agent: false });
   await once(unfinished, 'continue');
   const stopped = service.stop();
-  await until(async () => !(await fetch(`${url}health`).catch(() => false)));
+  await until(async () => !(await fetch(`${url}health`).catch(() => null))?.ok);
   expect((await once(unfinished.end(body), 'response'))[0].resume().statusCode).toBe(200);
   expect(new Set(await stopped)).toEqual(new Set([0]));
 
-  const instance = await startServerProcess(service.database, ['--new-setup-key', '--pairing-codes']);
-  service.instances = [instance];
+  const { setupKey } = service;
+  await service.start({ count: 1, args: ['--new-setup-key', '--pairing-codes'] });
   const replacement = openPhone(service);
-  await expect(replacement.pair({ setupKey: service.setupKey })).rejects.toThrow('set-up key');
-  service.setupKey = instance.setupKey;
-  await replacement.pair({ code: /(\S+) {2}1 item, library made/.exec(instance.output())[1] });
+  await expect(replacement.pair({ setupKey })).rejects.toThrow('set-up key');
+  await replacement.pair({ code: /(\S+) {2}1 item, library made/.exec(service.output())[1] });
   await replacement.sync();
   expect(await replacement.titles()).toEqual(['Backed up']);
 });
@@ -101,7 +103,8 @@ async function restartAfter(database, version, statement, args = []) {
   await service.stop();
   const command = ['--import', 'tsx', '__tests__/sync/support/prepare-database.ts', String(version), statement];
   await promisify(execFile)(process.execPath, command, { env: { ...process.env, DATABASE_URL: '', ...database } });
-  Object.assign(service, { database, instances: [await startServerProcess(database, args)] });
+  service.database = database;
+  await service.start({ count: 1, args });
 }
 
 test('a database of the first version is upgraded, and keeps its libraries', async () => {
@@ -117,4 +120,5 @@ test('a thousand wrong guesses in a minute stop all pairing, whatever addresses 
   await service.setClock(then - Date.now());
   const guess = async () => (await service.ask('POST', 'devices', { body: { code: 'ZZZZ-ZZZZ' } })).status;
   expect([await guess(), await guess()]).toEqual([403, 429]);
+  await service.setClock(0);
 });

@@ -31,7 +31,6 @@ const fateArbitrary = fc.constantFrom(...Array(8).fill('arrives'), 'request lost
 
 let service;
 beforeAll(async () => (service = await startService()));
-afterAll(() => service.stop());
 
 async function libraryOf(phone) {
   const rows = await phone.query('SELECT id FROM extractions ORDER BY id');

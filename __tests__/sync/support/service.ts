@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cpSync } from 'node:fs';
 import { Client } from 'pg';
-import { tempFolder } from '../../support/temp-folder';
+import { stopBeforeFoldersGo, tempFolder } from '../../support/temp-folder';
 import { startServerProcess } from './server-process';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -27,15 +27,15 @@ export async function newDatabase(original?) {
   return { DATABASE_URL: new URL(name, POSTGRES_URL).href };
 }
 
-/** The real server: two instances that take requests in turn on PostgreSQL, or else one on PGlite. */
+/** The real server, until the file ends: two instances that take requests in turn on PostgreSQL, or one on PGlite. */
 export async function startService() {
   let turn = 0;
   const service = {
     database: await newDatabase(),
     instances: [],
     setupKey: '',
-    async start() {
-      const starts = Array.from({ length: POSTGRES_URL ? 2 : 1 }, () => startServerProcess(service.database));
+    async start({ count = POSTGRES_URL ? 2 : 1, args = [] } = {}) {
+      const starts = Array.from({ length: count }, () => startServerProcess(service.database, args));
       service.instances = await Promise.all(starts);
       service.setupKey = service.instances.find(({ setupKey }) => setupKey)?.setupKey ?? service.setupKey;
     },
@@ -58,6 +58,7 @@ export async function startService() {
     join: async (member) =>
       (await service.ask('POST', 'devices', { body: { code: await service.newCode(member) } })).body,
   };
+  stopBeforeFoldersGo(service.stop);
   await service.start();
   return service;
 }
