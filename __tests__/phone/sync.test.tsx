@@ -64,6 +64,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   server.release();
   pull.mockClear();
+  clearPictureCaches.mockClear();
   fetch.mockReset().mockRejectedValue(new Error('The Internet connection appears to be offline.'));
   render(
     <QueryClientProvider client={queryClient}>

@@ -52,6 +52,7 @@ beforeEach(() => {
   clearCookies = jest.spyOn(Networking, 'clearCookies').mockReset();
   render(<HiddenWebViews />);
 });
+afterEach(() => jest.useRealTimers());
 
 /** Starts a job, and gives its view once that is mounted. */
 async function start(url, options = {}) {
@@ -104,13 +105,14 @@ test('a dead renderer fails the job', async () => {
 });
 
 test('a view that says nothing ends at the deadline, and one that is cancelled at once', async () => {
+  jest.useFakeTimers();
   const controller = new AbortController();
-  const [silent, cancelled] = [
-    await start(URL_A, { timeoutSec: 1 }),
-    await start(URL_B, { signal: controller.signal }),
-  ];
+  const [silent, cancelled] = [await start(URL_A), await start(URL_B, { signal: controller.signal })];
   controller.abort();
-  expect([await cancelled.outcome, await silent.outcome]).toEqual(['Cancelled.', expect.stringMatching(/^Timed out/)]);
+  expect(await cancelled.outcome).toBe('Cancelled.');
+  expect(mountedViews()).toBe(1);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await silent.outcome).toMatch(/^Timed out/);
   expect(mountedViews()).toBe(0);
 });
 

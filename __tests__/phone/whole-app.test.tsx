@@ -68,15 +68,15 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) })
 const ARTICLE =
   '# Notes from the orchard\n\nA `pear` and **a [link](https://a.example/)**.\n\n- One\n\n| a |\n| - |\n| b |';
 const complaints = [];
-let rules;
+const rules = loadNativeStyles();
+// Lists and queries update from timers of their own, outside `act`. NativeWind logs that it had to remount a view.
+for (const level of ['error', 'warn', 'log']) {
+  console[level] = (...parts) => /not wrapped in act/.test(parts[0]) || complaints.push(parts.join(' '));
+}
+// With a cold cache, compiling the app takes minutes. Here no time limit is running yet.
+const routes = getMockContext('./app');
+routes.keys().forEach((route) => routes(route));
 
-beforeAll(() => {
-  rules = loadNativeStyles();
-  // Lists and queries update from timers of their own, outside `act`. NativeWind logs that it had to remount a view.
-  for (const level of ['error', 'warn', 'log']) {
-    console[level] = (...parts) => /not wrapped in act/.test(parts[0]) || complaints.push(parts.join(' '));
-  }
-});
 afterAll(() => queryClient.clear());
 
 async function see(text) {
@@ -98,7 +98,7 @@ function layOut() {
 test('a share on a cold start waits behind the lock, and then every screen and export works', async () => {
   await preferences.setItem('settings', JSON.stringify({ lockEnabled: true }));
   await device.db.transaction((sql) => insertRecent(sql, makeExtraction({ articleMarkdown: ARTICLE })));
-  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+  render(<ExpoRoot context={routes} location="/" />);
 
   await see('Page Extractor is locked');
   expect(screen.getByText('Page Extractor is locked')).toHaveStyle({

@@ -4,9 +4,14 @@ import { configure } from '@testing-library/react-native';
 // A ceiling for a busy machine, where the default of one second runs out.
 configure({ asyncUtilTimeout: 60_000 });
 
-// Finished queries and toasts leave timers of up to minutes, which must not keep Jest's worker alive.
-const { setTimeout } = globalThis;
-globalThis.setTimeout = (...call) => setTimeout(...call).unref();
+// Finished queries and toasts leave timers of up to minutes. They must neither keep Jest's worker alive nor fire in
+// the next file that it runs, which would be blamed for what they throw.
+let isOver = false;
+afterAll(() => (isOver = true));
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (work, ...rest) => start((...values) => isOver || work(...values), ...rest).unref();
+}
 
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
