@@ -1,13 +1,15 @@
 // The engines that collector tests run in: Chromium, or with ENGINE=webkit the one behind iOS's web view.
+// Each has its 30-second limits lifted, which leaves the test's own.
 import { spawn } from 'node:child_process';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { launchChromium } from './chromium';
 import { loopbackOnly } from './network';
 import { closedAddress } from './site';
+import { eventually } from './until';
 
 async function startChromium() {
   const browser = await launchChromium(loopbackOnly().chromiumFlags);
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+  page.setDefaultTimeout(0);
   return {
     open: (url) => page.goto(url),
     run: (body) => page.evaluate(`(async () => { ${body} })()`),
@@ -33,8 +35,9 @@ async function startWebKit() {
     return value;
   }
 
-  for (let tries = 0; tries < 300 && !(await command('GET', '/status').catch(() => null)); tries++) await sleep(100);
+  await eventually(() => command('GET', '/status'));
   const session = `/session/${(await command('POST', '/session', { capabilities: {} })).sessionId}`;
+  await command('POST', `${session}/timeouts`, { script: 600_000 });
   return {
     open: (url) => command('POST', `${session}/url`, { url }),
     run: (body) =>

@@ -1,11 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { folderFiles } from '~/desktop/services/files';
 import { downloadImage, downloadSource } from '~/lib/downloads/download-file';
 import { downloadFolder } from '~/lib/downloads/folder';
+import { STALL_MS } from '~/lib/downloads/transfer';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
 import { MAX_FILE_BYTES, MEGABYTE } from '~/types/limits';
 import { jpegHead } from '../factories/picture';
@@ -31,7 +31,10 @@ beforeEach(async () => {
     folder: downloadFolder(services.files, 'out'),
   };
 });
-afterEach(() => site.close());
+afterEach(() => {
+  jest.useRealTimers();
+  return site.close();
+});
 
 const get = (src, more = {}) => downloadImage(services, { src }, { ...options, ...more });
 const contentOf = ({ localPath }) => readFileSync(join(root, localPath));
@@ -90,11 +93,14 @@ describe('what is kept', () => {
   });
 
   test('a slow file that keeps coming', async () => {
-    const address = serve(async (_request, response) => {
-      for (const byte of PICTURE.subarray(0, 25)) await sleep(100, response.write(Buffer.of(byte)));
-      response.end(PICTURE.subarray(25));
-    });
-    expect(contentOf(await get(address, { stallMs: 2000 }))).toEqual(PICTURE);
+    jest.useFakeTimers();
+    const pieces = [...[...PICTURE.subarray(0, 25)].map((byte) => Uint8Array.of(byte)), PICTURE.subarray(25)];
+    async function read() {
+      jest.advanceTimersByTime(STALL_MS - 1);
+      return pieces.shift() ?? null;
+    }
+    services.fetch = async () => ({ status: 200, headers: [], read });
+    expect(contentOf(await get(site.at('/slow.png')))).toEqual(PICTURE);
   });
 
   test('a source, even an empty one or one with the wrong type', async () => {

@@ -5,6 +5,7 @@ import { pauseAskedBy } from '~/lib/links/polite-fetch';
 import { readExtraction } from '~/lib/storage/extractions';
 import { openDevice, storeExtraction } from '../support/device';
 import { closedAddress, startSite } from '../support/site';
+import { PATIENCE_MS, until } from '../support/until';
 
 let site;
 beforeEach(async () => (site = await startSite()));
@@ -23,7 +24,7 @@ async function prepare(addresses, { finalUrl = site.at('/'), adapt = undefined }
     device,
     page,
     run: (options = {}) =>
-      checkLinks(device, page, page.links, { timeoutMs: 10_000, isOffline: async () => false, ...options }),
+      checkLinks(device, page, page.links, { timeoutMs: PATIENCE_MS, isOffline: async () => false, ...options }),
     stored: async () => (await readExtraction(device, page.id)).links.map(({ checkResult }) => checkResult),
   };
 }
@@ -105,6 +106,8 @@ test('makes at most two requests at a time to a host, also when redirects lead t
   site.routes['/away'] = redirect(site.at('/page'));
   site.routes['/page'] = async () => {
     most = Math.max(most, ++open);
+    await until(() => most > 1);
+    // Time for a third to show itself. No pass depends on it.
     await sleep(40);
     open--;
     return 'Page';
