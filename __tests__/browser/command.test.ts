@@ -1,6 +1,10 @@
 import { execFile } from 'node:child_process';
+import { copyFileSync, mkdirSync, symlinkSync } from 'node:fs';
+import { join, resolve as absolute } from 'node:path';
+import packing from '~/clean-package.config';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { startSite } from '../support/site';
+import { tempFolder } from '../support/temp-folder';
 import { until } from '../support/until';
 
 let site;
@@ -13,12 +17,12 @@ beforeAll(async () => {
 });
 afterAll(() => site.close());
 
-const extract = (...args) =>
+const COMMAND = 'desktop/dist/extract.mjs';
+const run = (...args) =>
   new Promise((resolve) =>
-    execFile('node', ['desktop/dist/extract.mjs', ...args], (error, stdout, stderr) =>
-      resolve({ status: error?.code ?? 0, stdout, stderr }),
-    ),
+    execFile('node', args, (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr })),
   );
+const extract = (...args) => run(COMMAND, ...args);
 
 test('prints one line for each address in the order given, and fails if any did', async () => {
   const { status, stdout } = await extract(site.at('/slow'), 'not a url', site.at('/quick'));
@@ -33,6 +37,16 @@ test('prints one line for each address in the order given, and fails if any did'
     expect.objectContaining({ title: 'Quick' }),
   ]);
   expect(status).toBe(1);
+});
+
+test('runs elsewhere with only the dependencies that its package lists', async () => {
+  const folder = tempFolder();
+  copyFileSync(COMMAND, join(folder, 'extract.mjs'));
+  mkdirSync(join(folder, 'node_modules'));
+  for (const name of Object.keys(packing.replace.dependencies))
+    symlinkSync(absolute('node_modules', name), join(folder, 'node_modules', name));
+  const { stdout } = await run(join(folder, 'extract.mjs'), site.at('/quick'));
+  expect(JSON.parse(stdout).title).toBe('Quick');
 });
 
 test('reads a page whose headers are large', async () => {
