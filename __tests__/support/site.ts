@@ -68,6 +68,8 @@ export async function startSite(routes: Record<string, Route> = {}, tls?: Server
   }
 
   const server = tls ? createSecureServer(tls, answer) : createServer(answer);
+  // After a stall, an overdue timer would close a connection that a client has just used again.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
   const scheme = tls ? 'https' : 'http';
@@ -85,14 +87,15 @@ export async function startSite(routes: Record<string, Route> = {}, tls?: Server
   };
 }
 
-/** An address on loopback at which nothing listens. Its port is a connection's near end, so no other test can take it. */
+/** An address on loopback at which nothing listens. An open connection keeps its port from being given to another. */
 export async function closedAddress() {
-  const far = createTcpServer((socket) => socket.unref()).listen(0, '127.0.0.1');
-  await once(far, 'listening');
-  const near = connect({ ...(far.address() as AddressInfo), host: '127.0.0.1', localAddress: '127.0.0.1' }).unref();
-  await once(far, 'connection');
-  far.close();
-  return `http://localhost:${near.localPort}/`;
+  const server = createTcpServer((socket) => socket.unref());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  connect(port, '127.0.0.1').unref();
+  await once(server, 'connection');
+  server.close();
+  return `http://localhost:${port}/`;
 }
 
 /** A route that answers only after `release`. */
