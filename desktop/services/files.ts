@@ -24,8 +24,18 @@ export function folderFiles(folder: string): Files {
     return full;
   }
 
+  // Writes may overlap each other but no removal, which fails if a file arrives between two of its steps.
+  let allChanges: Promise<void> = Promise.resolve();
+  let removals = allChanges;
+
+  function changeAfter(earlier: Promise<void>, change: () => Promise<void>): Promise<void> {
+    const done = earlier.then(change);
+    allChanges = Promise.allSettled([allChanges, done]).then(() => undefined);
+    return done;
+  }
+
   return {
-    append: async (path, bytes) => appendFile(await prepared(path), bytes),
+    append: (path, bytes) => changeAfter(removals, async () => appendFile(await prepared(path), bytes)),
     async read(path, offset = 0, length = Infinity) {
       const file = await open(locate(path));
       try {
@@ -36,8 +46,12 @@ export function folderFiles(folder: string): Files {
         await file.close();
       }
     },
-    move: async (from, to) => rename(locate(from), await prepared(to)),
-    remove: async (path) => rm(locate(path), { recursive: true, force: true }),
+    move: (from, to) => changeAfter(removals, async () => rename(locate(from), await prepared(to))),
+    remove(path) {
+      const done = changeAfter(allChanges, () => rm(locate(path), { recursive: true, force: true }));
+      removals = allChanges;
+      return done;
+    },
     list: async (path) => readdir(locate(path)).catch(nothingIfMissing),
     async size(path) {
       const names = await readdir(locate(path), { recursive: true }).catch(nothingIfMissing);
