@@ -52,6 +52,17 @@ export const BODY_FIELDS = {
 export const summarySchema = extractionFieldsSchema.omit(BODY_FIELDS);
 export type ExtractionSummary = z.infer<typeof summarySchema>;
 
+/** What a row of a list shows. */
+export const listedPageSchema = summarySchema.pick({
+  id: true,
+  title: true,
+  finalUrl: true,
+  faviconPath: true,
+  fetchedAt: true,
+  tags: true,
+});
+export type ListedPage = z.infer<typeof listedPageSchema>;
+
 export const extractionSchema = extractionFieldsSchema.extend({
   images: z.array(imageItemSchema),
   links: z.array(linkItemSchema),

@@ -68,21 +68,42 @@ test('pages hold each item once, though all have one address, title and time', a
   }
 });
 
-test('a search that finds hundreds is ordered, filtered and counted like one that finds few', async () => {
+describe('in a library of hundreds', () => {
   const device = openDevice();
-  await device.db.transaction(async (sql) => {
-    for (let index = 0; index < 540; index++) {
-      const title = `${String(index).padStart(3, '0')} ${index % 20 ? 'warden' : 'quince'}`;
-      const finalUrl = `https://${index % 2 ? 'odd' : 'even'}.example/`;
-      await insertExtraction(sql, makeExtraction({ title, finalUrl, saved: true }));
+  // The wardens come late by title and early by date.
+  const titles = Array.from(
+    { length: 800 },
+    (_, index) => `${String(index).padStart(3, '0')} pear ${index % 20 ? '' : 'quince'} ${index < 500 ? '' : 'warden'}`,
+  );
+  beforeAll(() =>
+    device.db.transaction(async (sql) => {
+      for (const [index, title] of titles.entries()) {
+        const finalUrl = `https://${index % 2 ? 'odd' : 'even'}.example/`;
+        await insertExtraction(sql, makeExtraction({ title, finalUrl, articleText: '', tags: ['pear'], saved: true }));
+      }
+    }),
+  );
+
+  async function everyPage(view) {
+    const found = [];
+    const { total } = await listLibrary(device, view);
+    for (let offset = 0; offset <= total; offset += PAGE_SIZE) {
+      found.push(...(await listLibrary(device, view, offset)).items.map(({ title }) => title));
     }
-  });
-  const find = async (search) => {
-    const { items, total } = await listLibrary(device, { search, sort: 'title', domain: 'even.example' });
-    return [total, items[0].title, items[1].title];
-  };
-  expect(await find('warden')).toEqual([243, '002 warden', '004 warden']);
-  expect(await find('quince')).toEqual([27, '000 quince', '020 quince']);
+    expect(total).toBe(found.length);
+    return found;
+  }
+
+  test.each(['pear', 'warden', 'quince'])(
+    '%s is ordered, filtered and counted as the whole list is',
+    async (search) => {
+      for (const view of SORTS.flatMap((sort) => [null, 'even.example'].map((domain) => ({ sort, domain })))) {
+        const expected = (await everyPage({ ...view, search: '' })).filter((title) => title.includes(search));
+        expect(expected.length).toBeGreaterThanOrEqual(PAGE_SIZE);
+        expect(await everyPage({ ...view, search })).toEqual(expected);
+      }
+    },
+  );
 });
 
 test.each(SORTS)('the first screen by %s is read from an index, with no sort of the whole library', async (sort) => {

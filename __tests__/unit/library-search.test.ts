@@ -3,6 +3,8 @@ import { hideItem, restoreItem } from '~/lib/library/delete';
 import { setTags } from '~/lib/library/tags';
 import { emptyLog } from '~/lib/storage/database';
 import { insertExtraction, updateExtraction } from '~/lib/storage/extraction-rows';
+import { tokensOf } from '~/lib/storage/search-tokens';
+import { linkTitle } from '~/lib/text/markdown-escape';
 import { makeExtraction } from '../factories/extraction';
 import { openDevice, storeExtraction } from '../support/device';
 import { databaseHolds, rowsOf, saveItem, titlesFound } from '../support/library';
@@ -138,6 +140,31 @@ test('any words copied from an article find it', async () => {
     }),
     { numRuns: 200 },
   );
+});
+
+test('leaving repeats out of the index changes no result', async () => {
+  const device = openDevice();
+  const textOf = (units, minLength, maxLength) => fc.string({ unit: fc.constantFrom(...units), minLength, maxLength });
+  const spaced = (text) => ` ${text.match(/[ab]+|\S/g)?.join(' ')}`;
+  const terms = fc.array(textOf('ab+猫', 1, 3), { minLength: 10 });
+  await fc.assert(
+    fc.asyncProperty(textOf(['a ', 'b ', 'a', 'b', '+', '猫', ' '], 20, 40), terms, async (articleText, typed) => {
+      const { id } = await saveItem(device, { title: 'it', articleText, requestedUrl: '', finalUrl: 'https://z.zz' });
+      for (const term of typed) {
+        expect(await titlesFound(device, term)).toEqual(spaced(articleText).includes(spaced(term)) ? ['it'] : []);
+      }
+      await hideItem(device, id);
+    }),
+  );
+  expect(tokensOf('to be or not to be, to be or')).toBe('to be or not be , to');
+});
+
+test('a caption that is its picture’s title is found, and nothing else of the Markdown', async () => {
+  const device = openDevice();
+  const articleMarkdown = `![Boats](https://z.zz/trawler.png ${linkTitle('The [harbour] at dawn. © Smith&Sons')})`;
+  await saveItem(device, { title: 'it', articleMarkdown });
+  expect(await titlesFound(device, '[harbour] dawn smith&sons')).toEqual(['it']);
+  expect(await titlesFound(device, 'trawler')).toEqual([]);
 });
 
 test.each([100_000, 2_000_000])(

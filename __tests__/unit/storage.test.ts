@@ -38,13 +38,13 @@ describe('the format', () => {
     expect(await rowsOf(device, 'SELECT id FROM tombstones')).toEqual([{ id: 'kept' }]);
   });
 
-  test('the items of version 4 are indexed anew, with their tags apart', async () => {
+  test.each([4, 5])('the items of version %i are indexed anew, with their tags apart', async (version) => {
     const older = openDevice();
     const { id } = await saveItem(older, { title: 'Kept', articleText: 'walrus', tags: ['arctic'] });
     await storeExtraction(older, { title: 'Hidden', articleText: 'walrus', saved: true, deleted: true });
     await storeExtraction(older, { title: 'Unsaved', articleText: 'walrus' });
     older.kill();
-    const folder = await folderWith(`${MIGRATIONS.slice(0, 4).join(';')}; PRAGMA user_version = 4;
+    const folder = await folderWith(`${MIGRATIONS.slice(0, version).join(';')}; PRAGMA user_version = ${version};
       ATTACH '${join(older.folder, 'library.db')}' AS older;
       ${['extractions', 'bodies', 'library'].map((table) => `INSERT INTO ${table} SELECT * FROM older.${table}`).join(';')};
       INSERT INTO library_search (rowid, tokens) SELECT entry, 'kept arctic walrus' FROM library`);

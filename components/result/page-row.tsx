@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 import { domainOf } from '~/lib/address/parse-url';
 import { formatDate } from '~/lib/text/format';
-import type { ExtractionSummary } from '~/types/extraction';
+import type { ListedPage } from '~/types/extraction';
 import { Favicon } from '../images/favicon';
 import { CardButton } from '../ui/card';
 import { classes } from '../ui/classes';
@@ -11,7 +11,7 @@ import { useIsCramped } from '../ui/use-text-room';
 import { showResult } from './navigation';
 
 export interface PageRowProps extends Omit<PressableProps, 'children'> {
-  page: ExtractionSummary;
+  page: ListedPage;
   trailing?: ReactNode;
   /** Further lines, under the domain and date. */
   children?: ReactNode;

@@ -15,10 +15,13 @@ function replaceMarkup(markdown: string, pattern: string, replace: (found: strin
 }
 
 /** Gives each picture the address that `addressFor` returns, which must need no escaping. With none, it stays as it is. */
-export function readdressPictures(markdown: string, addressFor: (src: string) => string | undefined): string {
+export function readdressPictures(
+  markdown: string,
+  addressFor: (src: string, caption?: string) => string | undefined,
+): string {
   return replaceMarkup(markdown, PICTURE, (found) => {
     const [span] = markdownInline(found).spans();
-    const address = span?.picture && addressFor(span.picture);
+    const address = span?.picture && addressFor(span.picture, span.caption);
     return address ? `${ALT.exec(found)?.[0]}(${address}${ENDING.exec(found)?.[0]}` : found;
   });
 }
@@ -28,6 +31,14 @@ export function picturesIn(markdown: string): string[] {
   const addresses: string[] = [];
   readdressPictures(markdown, (src) => void addresses.push(src));
   return addresses;
+}
+
+/** The captions that stand as the titles of an article's pictures, which its plain text leaves out. */
+export function captionsIn(markdown: string): string[] {
+  const captions: string[] = [];
+  // Most articles have none, and need no parsing.
+  if (markdown.includes('")')) readdressPictures(markdown, (_src, caption) => void (caption && captions.push(caption)));
+  return captions;
 }
 
 /** Renames the marks and definitions of footnotes. */

@@ -1,6 +1,7 @@
 // Keeps the `library` table and its search index true to the extractions. Deleting an extraction cascades to both.
 import { toUnicode } from 'tr46';
 import { domainOf } from '~/lib/address/parse-url';
+import { captionsIn } from '~/lib/article/rewrite';
 import { foldText } from '~/lib/text/fold';
 import type { ExtractionFields } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
@@ -23,6 +24,7 @@ export const INDEXED_FIELDS = {
   fetchedAt: true,
   tags: true,
   articleText: true,
+  articleMarkdown: true,
 } as const;
 export type IndexedFields = Pick<ExtractionFields, keyof typeof INDEXED_FIELDS>;
 
@@ -34,9 +36,10 @@ function readableAddress(address: string): string {
   }
 }
 
-function searchableText({ title, requestedUrl, finalUrl, articleText }: IndexedFields): string {
+function searchableText({ title, requestedUrl, finalUrl, articleText, articleMarkdown }: IndexedFields): string {
   const addresses = [requestedUrl, finalUrl].flatMap((address) => [address, readableAddress(address)]);
-  return [title, ...new Set(addresses), toUnicode(domainOf(finalUrl)).domain, articleText].join('\n');
+  const domain = toUnicode(domainOf(finalUrl)).domain;
+  return [title, ...new Set(addresses), domain, articleText, ...captionsIn(articleMarkdown)].join('\n');
 }
 
 /** The text cut after spaces and line ends, which no phrase spans, into fewer stretches than an entry has rows. */
@@ -96,16 +99,23 @@ export async function removeFromIndex(sql: Sql, id: string): Promise<void> {
   await sql.query('DELETE FROM library WHERE extraction_id = ?', [id]);
 }
 
-/** The entries that hold every one of the phrases. */
-export async function entriesHolding(sql: Sql, phrases: string[]): Promise<Set<number>> {
-  let found: Set<number> | undefined;
+/** Tells whether an entry is one of these, which are in ascending order. A `Set` takes many times as long to fill. */
+export function isAmong(entries: number[]): (entry: number) => boolean {
+  const marks = new Uint8Array((entries.at(-1) ?? 0) + 1);
+  for (const entry of entries) marks[entry] = 1;
+  return (entry) => marks[entry] === 1;
+}
+
+/** In ascending order, the entries that hold every one of the phrases, and are of the domain unless that is null. */
+export async function findEntries(sql: Sql, phrases: string[], domain: string | null): Promise<number[]> {
+  const ofDomain = 'SELECT entry AS value FROM library WHERE domain = ? ORDER BY entry';
+  const holding = `SELECT rowid / ${ROWS_PER_ENTRY} AS value FROM library_search(?)`;
+  let found = domain === null ? null : await selectList<number>(sql, ofDomain, [domain]);
   for (const phrase of phrases) {
-    if (found?.size === 0) break;
-    const holders = await selectList<number>(sql, `SELECT rowid / ${ROWS_PER_ENTRY} AS value FROM library_search(?)`, [
-      phrase,
-    ]);
-    const earlier = found;
-    found = new Set(earlier ? holders.filter((entry) => earlier.has(entry)) : holders);
+    if (found?.length === 0) break;
+    // FTS5 gives its rows in ascending order.
+    const holders = await selectList<number>(sql, holding, [phrase]);
+    found = found?.filter(isAmong(holders)) ?? holders.filter((entry, at) => entry !== holders[at - 1]);
   }
-  return found ?? new Set();
+  return found ?? [];
 }

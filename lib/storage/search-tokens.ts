@@ -8,6 +8,7 @@ const JOINING = '\\u05d0-\\u05f2\\u0620-\\u064a\\u066e-\\u06d3\\uac00-\\ud7a3';
 
 /** A letter of those scripts is a token by itself, and so is each sign: `C++` is three. */
 const LONE_TOKEN = new RegExp(`[${UNSPACED}${JOINING}]|[^\\p{L}\\p{N}\\p{M}\\0- ]`, 'gu');
+const STANDS_ALONE = new RegExp(`^(?:${LONE_TOKEN.source})`, 'u');
 const JOINING_WORD_END = new RegExp(`([${JOINING}])\\s`, 'gu');
 const WORD_AT_END = /[\p{L}\p{N}\p{M}]$/u;
 /** The quotes, brackets and stops that come along when a word is copied out of a sentence. */
@@ -20,9 +21,13 @@ function spaceTokens(folded: string): string {
   return folded.replace(JOINING_WORD_END, '$1_').replace(LONE_TOKEN, ' $& ');
 }
 
-/** The text as the index holds it. */
+/** The text as the index holds it. No phrase has two words in a row, so a repeat between two words is left out. */
 export function tokensOf(text: string): string {
-  return spaceTokens(foldText(text.replaceAll('\0', '')));
+  const tokens = spaceTokens(foldText(text.replaceAll('\0', ''))).match(/[^\0- ]+/g) ?? [];
+  const isLone = tokens.map((token) => STANDS_ALONE.test(token));
+  const seen = new Set<string>();
+  const isNew = (token: string): boolean => seen.size < seen.add(token).size;
+  return tokens.filter((token, at) => isNew(token) || isLone[at - 1] || isLone[at] || isLone[at + 1]).join(' ');
 }
 
 function phraseOf(term: string): string {
