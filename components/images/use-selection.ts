@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { takeBackButton } from '~/platform/back-button';
 import type { ImageItem } from '~/types/image';
+import { useIsInFront } from '../ui/use-is-in-front';
 
 export interface Selection {
   isActive: boolean;
@@ -23,7 +24,8 @@ export function useSelection(shown: ImageItem[]): Selection {
     });
   }, []);
   const isActive = ids !== null;
-  useEffect(() => (isActive ? takeBackButton(() => setIds(null)) : undefined), [isActive]);
+  const takesBack = useIsInFront() && isActive;
+  useEffect(() => (takesBack ? takeBackButton(() => setIds(null)) : undefined), [takesBack]);
   return {
     isActive,
     ids,

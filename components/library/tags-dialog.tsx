@@ -3,12 +3,18 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
 import { parseTags, setTags } from '~/lib/library/tags';
 import { device } from '~/platform/device';
-import type { ExtractionSummary } from '~/types/extraction';
+import type { ListedPage } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
-import { Input } from '../ui/input';
+import { Input, type InputProps } from '../ui/input';
 
-export function TagsDialog({ page, onClose }: { page: ExtractionSummary; onClose(): void }): ReactElement {
+/** It starts with what has been typed. Later props reach a dialog's content a render late, and would move the caret. */
+function TagsField({ typed, ...props }: InputProps & { typed: string }): ReactElement {
+  const [opening] = useState(typed);
+  return <Input defaultValue={opening} {...props} />;
+}
+
+export function TagsDialog({ page, onClose }: { page: ListedPage; onClose(): void }): ReactElement {
   const stored = page.tags.join(', ');
   const [typed, setTyped] = useState(stored);
   const [triedToLeave, setTriedToLeave] = useState(false);
@@ -20,12 +26,11 @@ export function TagsDialog({ page, onClose }: { page: ExtractionSummary; onClose
 
   return (
     <Dialog title="Tags" description={page.title} onClose={leave}>
-      <Input
+      <TagsField
         label="Tags, with commas between them"
         icon={Tag}
         placeholder="research, to read"
-        // A dialog's content gets new props one render late, which would move a controlled field's caret.
-        defaultValue={stored}
+        typed={typed}
         error={saving.error?.message ?? (triedToLeave ? 'These tags are not saved yet.' : null)}
         autoFocus
         returnKeyType="done"

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCountAsOpenDialog } from './behind-dialogs';
 import { Button } from './button';
 import { Text } from './text';
+import { useIsInFront } from './use-is-in-front';
 
 const MARGIN = 12;
 const MAX_WIDTH = 480;
@@ -21,8 +22,7 @@ export interface DialogProps {
   scrolls?: boolean;
 }
 
-/** Open for as long as it is mounted. It sits at the bottom of a phone, within a thumb's reach. */
-export function Dialog({ title, description, onClose, children, scrolls = true }: DialogProps): ReactElement {
+function ShownDialog({ title, description, onClose, children, scrolls = true }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const width = Math.min(MAX_WIDTH, window.width - 2 * MARGIN);
@@ -70,4 +70,12 @@ export function Dialog({ title, description, onClose, children, scrolls = true }
       </Portal>
     </Root>
   );
+}
+
+/**
+ * Open for as long as it is mounted, at the bottom of a phone, within a thumb's reach. While its screen is covered it
+ * waits unseen, and its content is then mounted anew: the caller keeps what was typed.
+ */
+export function Dialog(props: DialogProps): ReactNode {
+  return useIsInFront() ? <ShownDialog {...props} /> : null;
 }
