@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 import type { LinkGroup, LinkSelection } from '~/lib/links/select';
 import type { LinkItem } from '~/types/link';
 import { CardList, useCardColumns } from '../ui/list';
@@ -34,13 +34,15 @@ export function LinkList({ selection, pageUrl, header, empty, onPress, ref }: Li
     [selection, folded],
   );
 
-  function renderRow({ item }: { item: LinkListRow }): ReactElement {
-    if (!isGroup(item)) return <LinkRow link={item} pageUrl={pageUrl} onPress={onPress} />;
-    const isFolded = folded[item.name] === true;
-    return (
-      <GroupHeading group={item} folded={isFolded} onPress={() => setFolded({ ...folded, [item.name]: !isFolded })} />
-    );
-  }
+  const renderRow = useCallback(
+    ({ item }: { item: LinkListRow }): ReactElement => {
+      if (!isGroup(item)) return <LinkRow link={item} pageUrl={pageUrl} onPress={onPress} />;
+      const isFolded = folded[item.name] === true;
+      const toggle = (): void => setFolded({ ...folded, [item.name]: !isFolded });
+      return <GroupHeading group={item} folded={isFolded} onPress={toggle} />;
+    },
+    [pageUrl, onPress, folded],
+  );
 
   return (
     <CardList

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Token } from '../theme/palette';
 import { useLook } from '../theme/use-look';
@@ -8,14 +8,20 @@ export interface IconProps {
   as: LucideIcon;
   size?: number;
   tone?: Token;
+  className?: string;
 }
 
-/** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ as: Glyph, size = 18, tone = 'foreground' }: IconProps): ReactElement {
+/** Decoration only: the control or text beside it carries the meaning. Drawing one is costly, so it is memoised. */
+export const Icon = memo(function Icon({
+  as: Glyph,
+  size = 18,
+  tone = 'foreground',
+  className,
+}: IconProps): ReactElement {
   const { color } = useLook();
   return (
-    <View aria-hidden>
+    <View aria-hidden className={className}>
       <Glyph size={size} color={color(tone)} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 const EDGE = 16;
 
@@ -29,15 +29,20 @@ export function useCardColumns(): number {
   return width > height && width >= 700 ? 2 : 1;
 }
 
+/** The list's own view around a row, with the space between cards. */
+function Cell({ style, ...props }: ViewProps): ReactElement {
+  return <View style={[style, { padding: 4 }]} {...props} />;
+}
+
 /** A `List` whose rows are cards, evenly spaced in `numColumns` or else in `useCardColumns` columns. */
-export function CardList<Item>({ renderItem, numColumns, ...props }: ListProps<Item>): ReactElement {
+export function CardList<Item>({ numColumns, ...props }: ListProps<Item>): ReactElement {
   const usualColumns = useCardColumns();
   return (
     <List
       numColumns={numColumns ?? usualColumns}
       contentContainerStyle={{ padding: EDGE - 4 }}
       ListHeaderComponentStyle={{ padding: 4 }}
-      renderItem={(info) => <View className="grow p-1">{renderItem?.(info)}</View>}
+      CellRendererComponent={Cell}
       {...props}
     />
   );
