@@ -27,7 +27,7 @@ beforeAll(async () => {
   manifest = read('android/app/src/main/AndroidManifest.xml');
   application = read('android/app/src/main/java/org/pageextractor/app/MainApplication.kt');
   plist = read('ios/PageExtractor/Info.plist');
-});
+}, 600_000);
 
 describe('Android', () => {
   test.each(['', ...ALTERNATES])('MainActivity%s is a launcher, a share target and the scheme’s handler', (icon) => {

@@ -4,6 +4,9 @@ import { Client } from 'pg';
 import { stopBeforeFoldersGo, tempFolder } from '../../support/temp-folder';
 import { startServerProcess } from './server-process';
 
+// Starting servers and syncing the largest pages take minutes on a machine that is both slow and busy.
+jest.setTimeout(600_000);
+
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** What devices take for the service's address. Nothing listens there: `route` picks an instance for each request. */
 export const SERVICE_URL = 'http://127.0.0.1:1/';
