@@ -5,6 +5,7 @@ import { hideFromAppSwitcher } from '~/platform/app-switcher';
 import { notePresence, useCover } from '~/stores/lock';
 import { useSettings } from '~/stores/settings';
 import { useLook } from '../theme/use-look';
+import { IsSilenced } from '../ui/announcement';
 import { showFailure } from '../ui/toasts';
 import { LockScreen } from './lock-screen';
 import { TopLayer } from './top-layer';
@@ -36,7 +37,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <View collapsable={false} aria-hidden={isHidden} style={isHidden ? HIDDEN : SHOWN}>
-        {hasOpened ? children : null}
+        <IsSilenced value={isHidden}>{hasOpened ? children : null}</IsSilenced>
       </View>
       {cover === 'blur' ? <BlurView intensity={100} tint={scheme} style={StyleSheet.absoluteFill} /> : null}
       {isHidden ? <TopLayer>{cover === 'lock' ? <LockScreen /> : null}</TopLayer> : null}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Announcement } from './announcement';
 import { classes } from './classes';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -28,6 +29,7 @@ export function Alert({ icon, title, description, tone = 'neutral', children, cl
         {description ? <Text variant="detail">{description}</Text> : null}
         {children ? <View className="gap-2 pt-1">{children}</View> : null}
       </View>
+      <Announcement title={title} description={description} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ComponentProps, ReactElement } from 'react';
+import { Children, type ComponentProps, type ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
+import { Announcement } from './announcement';
 import { classes } from './classes';
 
 const textStyles = cva('font-sans text-foreground web:min-w-0', {
@@ -21,11 +22,18 @@ const textStyles = cva('font-sans text-foreground web:min-w-0', {
 export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof textStyles>;
 
 export function Text({ variant, className, ...props }: TextProps): ReactElement {
-  return (
+  const text = (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       className={classes(textStyles({ variant }), className)}
       {...props}
     />
+  );
+  if (!props['aria-live'] && props.role !== 'alert') return text;
+  return (
+    <>
+      {text}
+      <Announcement title={Children.toArray(props.children).join('')} />
+    </>
   );
 }

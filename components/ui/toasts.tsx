@@ -1,11 +1,23 @@
-import type { ReactElement } from 'react';
-import { toast, Toaster } from 'sonner-native';
+import type { ReactElement, ReactNode } from 'react';
+import { toast, Toaster, type ToastProps } from 'sonner-native';
 import { Cancelled } from '~/lib/async/scope';
 import { messageOf } from '~/lib/errors';
 import { useLook } from '../theme/use-look';
+import { Announcement } from './announcement';
 
 /** Clear of the tab bar. */
 const BOTTOM_OFFSET = 76;
+
+/** The library hands over each toast as an element, whose props hold its words. */
+function Announced({ children }: { children: ReactNode }): ReactElement {
+  const { title, description } = (children as ReactElement<ToastProps>).props;
+  return (
+    <>
+      {children}
+      <Announcement title={title} description={description} />
+    </>
+  );
+}
 
 export function Toasts(): ReactElement {
   const { scheme, color } = useLook();
@@ -16,6 +28,7 @@ export function Toasts(): ReactElement {
       position="bottom-center"
       offset={BOTTOM_OFFSET}
       visibleToasts={2}
+      ToastWrapper={Announced}
       toastOptions={{
         style: { backgroundColor: color('card'), borderColor: color('border'), borderWidth: 1 },
         titleStyle: text,
