@@ -170,15 +170,8 @@ test('a saved page draws its pictures with no request, and its SVG runs no scrip
   const head = '<link rel="icon" href="/icon-32x32.png">';
   site.routes['/kept'] = articlePage(middle, { headline: 'A page to keep', head });
   await openImages('/kept');
-  await app.button('Save to Library').click();
+  await app.save();
   await app.text('1 image not downloaded').waitFor();
-  // Its query waits its turn behind the last write of the save.
-  await app.back();
-  await app.openTab('Library');
-  await app
-    .button(/A page to keep.* assets/)
-    .first()
-    .waitFor();
 
   await app.page.goto('about:blank');
   site.requests.length = 0;

@@ -53,7 +53,7 @@ test('links that added pages bring are found by a search that was typed before t
 
 test('the offline files stay open when turning the phone takes the header away', async () => {
   await app.extract(site.at('/'));
-  await app.button('Save to Library').click();
+  await app.save();
   await app.text('2 assets').click();
   await turnPhone();
   await app.text(/^Fetched/).waitFor({ state: 'hidden' });

@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-import { openSqlite } from '~/desktop/services/sql';
 import { articlePage } from '../factories/page';
 import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
@@ -36,7 +34,7 @@ const downloads = () => filesIn(app.dataFolder).filter((path) => path.startsWith
 
 async function save(address, assets) {
   await app.extract(address);
-  await app.button('Save to Library').click();
+  await app.save();
   await app.text(assets).waitFor();
   await app.back();
 }
@@ -175,7 +173,7 @@ test('without swiping, an item is tagged, found by its tag, deleted, brought bac
 test('a file that fails is marked, with its reason, and can be retried', async () => {
   await app.extract(site.at('/orchard'));
   site.routes['/pear.png'] = { status: 503 };
-  await app.button('Save to Library').click();
+  await app.save();
   await app.text('1 not downloaded').click();
   await app.text(/status 503/).waitFor();
 
@@ -188,12 +186,14 @@ test('a file that fails is marked, with its reason, and can be retried', async (
 test('an item whose files are due fetches them when it is opened', async () => {
   await save(site.at('/orchard'), '2 assets');
   // As sync leaves it.
-  const sql = openSqlite(join(app.dataFolder, 'library.db'));
-  await sql.exec(
-    'UPDATE images SET local_path = NULL; UPDATE sources SET local_path = NULL; UPDATE extractions SET files_due = 1',
-  );
-  sql.close();
-  await app.page.reload();
+  await app.page.goto('about:blank');
+  for (const change of [
+    'images SET local_path = NULL',
+    'sources SET local_path = NULL',
+    'extractions SET files_due = 1',
+  ])
+    await eventually(() => app.query(`UPDATE ${change}`));
+  await app.restart();
   await openLibrary();
   await app.text('0 assets').click();
   await app.text('2 assets').waitFor();

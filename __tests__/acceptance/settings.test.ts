@@ -27,7 +27,7 @@ const pictures = () => storedFiles().filter((path) => path.endsWith('.png'));
 async function savePicturedPage(assets = '1 asset') {
   await app.openTab('Extract');
   await app.extract(site.at('/pictured'));
-  await app.button(/^Save/).click();
+  await app.save();
   await app.text(assets).waitFor();
   await app.back();
   await app.openTab('Settings');

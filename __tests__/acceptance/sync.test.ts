@@ -68,8 +68,8 @@ test('a second device joins with a code, and reads an item saved on the first', 
 
   await phone.openTab('Extract');
   await phone.extract(site.at('/story'));
-  await phone.button('Save to Library').click();
-  await phone.button('Back').click();
+  await phone.save();
+  await phone.back();
   // The phone sends it unasked, a moment after the save.
   await until(async () => {
     await syncNow(tablet);
@@ -81,7 +81,7 @@ test('a second device joins with a code, and reads an item saved on the first', 
   await storyRow(tablet).click();
   await tablet.text(PARAGRAPHS[0]).waitFor();
   await until(() => pictureRequests() > fetchedByPhone);
-  await tablet.button('Back').click();
+  await tablet.back();
 });
 
 test('with the server down, Settings says so and the library still opens', async () => {

@@ -3,12 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { startHost } from '~/desktop/host/server';
+import { openSqlite } from '~/desktop/services/sql';
 import { launchChromium } from './chromium';
 import type { Biometrics } from '~/types/biometrics';
 import { loopbackOnly, type MappedHosts } from './network';
 import { shake } from './shake';
 import { recordToasts } from './toasts';
-import { PATIENCE_MS } from './until';
+import { eventually, PATIENCE_MS } from './until';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
@@ -66,6 +67,20 @@ export async function openApp(options: AppOptions = {}) {
     async extract(address: string) {
       await app.submit(address);
       await byRole('tab')(/^Links \d/).waitFor();
+    },
+    /** Saves the open Result, and waits for the last of its downloads, which nothing on the screen marks. */
+    async save() {
+      await app.button('Save to Library').click();
+      await app.button('Saved ✓').waitFor();
+      await eventually(async () => {
+        const [due] = await app.query('SELECT id FROM extractions WHERE saved AND files_due');
+        if (due) throw new Error('Files are still due.');
+      });
+    },
+    /** Runs a statement on the app's database, behind its back. */
+    query(statement: string) {
+      const sql = openSqlite(join(dataFolder, 'library.db'));
+      return sql.query(statement).finally(sql.close);
     },
     /** Goes back a screen. The browser does so in its own time, and a reload before then would undo it. */
     async back() {

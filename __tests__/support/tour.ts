@@ -41,7 +41,7 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await app.openTab('Extract');
   await app.submit(`${sampleUrl}wave.svg`);
   await see('failure', 'not a web page');
-  await app.button('Back').click();
+  await app.back();
 
   await app.extract(sampleUrl);
   await see('article-plain', 'A tide table can name');
@@ -54,7 +54,7 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await seeDialog('image-sort', app.button(/^Sort/));
   await app.button(/The Moon over/).click();
   await see('image', 'Copy Address');
-  await app.button('Back').click();
+  await app.back();
   await app.openTab('Links');
   await see('links', 'Shore Almanac');
   await seeDialog('link-actions', app.button(/^Tides/));
@@ -71,10 +71,10 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   }
   await app.button(/almanac\.js/).click();
   await see('source', 'IntersectionObserver');
-  await app.button('Back').click();
-  await app.button('Save to Library').click();
+  await app.back();
+  await app.save();
   await seeDialog('offline-files', app.button(/\d assets/));
-  await app.button('Back').click();
+  await app.back();
   await see('extract', 'Recent');
 
   await app.openTab('Batch');
