@@ -1,6 +1,6 @@
 import { articlePage } from '../factories/page';
 import { openApp } from '../support/app';
-import { leaveApp, openLink, returnToApp, share } from '../support/app-life';
+import { leaveApp, openLink, returnToApp, share, turnLockOn } from '../support/app-life';
 import { startSite } from '../support/site';
 
 const TITLE = 'Notes from the orchard';
@@ -16,8 +16,7 @@ beforeEach(async () => {
   };
   app = await openApp({ biometrics });
   await app.openTab('Settings');
-  await toggle().click();
-  await toggle(true).waitFor();
+  await turnLockOn(app);
   owner.answer = 'failed';
 });
 afterEach(async () => {

@@ -14,6 +14,8 @@ import { eventually, PATIENCE_MS } from './until';
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 768 };
 
+export type App = Awaited<ReturnType<typeof openApp>>;
+
 interface AppOptions {
   viewport?: typeof PHONE;
   colorScheme?: 'light' | 'dark';

@@ -1,4 +1,5 @@
 // With SHAKE=1 the app, its host and the test each run at an uneven pace, which brings out races between them.
+import { randomInt } from 'node:crypto';
 import type { Page } from 'playwright-core';
 
 /** Holds up one message in ten on the line to the host, in each direction, and keeps their order. */
@@ -14,7 +15,7 @@ const UNEVEN_LINE = `{
 }`;
 
 const isShaken = Boolean(process.env.SHAKE);
-const oneOf = (...choices: number[]) => choices[Math.floor(Math.random() * choices.length)];
+const oneOf = (...choices: number[]) => choices[randomInt(choices.length)] as number;
 
 /** How long the test pauses after each action, in ms. */
 export const shakenPause = () => (isShaken ? oneOf(0, 0, 40, 300) : 0);

@@ -1,8 +1,7 @@
 import type { Locator } from 'playwright-core';
 import type { Biometrics } from '~/types/biometrics';
-import { openApp } from './app';
-
-type App = Awaited<ReturnType<typeof openApp>>;
+import { openApp, type App } from './app';
+import { share, turnLockOn } from './app-life';
 
 /** Its owner can turn the lock on, and is then not recognised. */
 const biometrics: Biometrics = {
@@ -22,8 +21,6 @@ export async function tour(
 async function walk(app: App, visit: (screen: string) => Promise<unknown>): Promise<void> {
   const { sampleUrl } = app.host;
   const toggle = (name: string): Locator => app.page.getByRole('switch', { name });
-  const share = (text: string): Promise<unknown> =>
-    app.page.goto(new URL(`/share?text=${encodeURIComponent(text)}`, sampleUrl).href);
   async function see(screen: string, text: string | RegExp): Promise<void> {
     await app.text(text).first().waitFor();
     await visit(screen);
@@ -98,14 +95,13 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await seeDialog('delete-all', app.button('Delete all data'));
   await seeDialog('pairing', toggle('Cloud sync'));
 
-  await share('Nothing to fetch');
+  await share(app, 'Nothing to fetch');
   await see('shared-nothing', 'No web address found');
-  await share('https://example.org/article');
+  await share(app, 'https://example.org/article');
   await see('shared-address', 'Extract now');
   await app.button('Close').click();
   await app.openTab('Settings');
-  await toggle('Biometric lock').click();
-  await toggle('Biometric lock').and(app.page.locator('[aria-checked=true]:not([aria-disabled=true])')).waitFor();
+  await turnLockOn(app);
   await app.restart();
   await see('lock', 'could not confirm');
 }
