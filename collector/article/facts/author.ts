@@ -4,17 +4,19 @@ import type { BylineLine } from './byline';
 
 const META_KEYS = ['author', 'article:author', 'parsely-author', 'dc.creator', 'dcterms.creator', 'byl'];
 const MARKED = `[rel~="author"], [itemprop~="author"], [itemprop~="author"] [itemprop="name"], [class*="author" i],
-  [class*="autor" i], [class*="byline" i], a[href*="/author"], a[href*="/autor"], .fn, .username`;
+  [class*="autor" i], [class*="byline" i], [class*="auteur" i], [class~="writer"], a[href*="/author"], a[href*="/autor"], .fn, .username`;
 const BY =
-  '(?:(?:written|authored|posted|published|started|words|story|geschrieben|verfasst|erstellt|écrit|publié|escrito) )?(?:by|von|par|por|door|av)';
-const LABEL = `(?:${BY}(?:: ?| )|(?:authors?|contributors?|autor(?:/?-?in|en|a|e)?|auteur|text|автор|作者|著者|文) ?[:：/] ?)`;
+  '(?:(?:written|authored|posted|published|started|words|story|geschrieben|verfasst|erstellt|écrit|publié|escrito|publicado|scritto|geschreven|skrevet|ditulis) )?(?:by|von|par|por|door|av|af|di|oleh|بقلم|מאת)';
+const HAN_LABEL = '作者|著者|撰文|執筆者?|[记記]者';
+const LABEL = `(?:${BY}(?:: ?| )|(?:authors?|contributors?|autor(?:/?-?in|en|a|e)?|auteure?|autor(?:ka|zy)|te(?:x|ks)to?|yazar|szerző|penulis|tác giả|автор|текст|الكاتب|${HAN_LABEL}|文) ?[:：/] ?)`;
 const LEADING_LABEL = new RegExp(`^(?:${LABEL}|author )`, 'i');
-const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d )${LABEL}(.+)`, 'i');
+const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d | (?=${HAN_LABEL}))${LABEL}(.+)|(?:^| )([가-힣]{2,4}) 기자`, 'i');
 /** What follows a name in a byline: its date, the author's post, a count of comments. */
 const TAIL =
-  /\s*(?:[|·•⋅»(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|published|posted|last|reviewed|quelle)\b|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?\d).*$/i;
+  /\s*(?:[|·•⋅»(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|publi(?:shed|cerad|sert|cado)|posted|last|reviewed|quelle|veröffentlicht|aktualisiert)\b|\s(?:[一-鿿]+[:：]|기자)|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?[\d٠-٩۰-۹]).*$/i;
 const NOT_A_NAME =
-  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow|posted|stand|veröffentlicht)$| from$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more (from|by)|read more|view|follow|written|updated|published|über)\b/i;
+  /^(admin(istrator)?|authors?|autor(in)?|by|von|unknown|anonymous|null|undefined|user|editor|share|follow|posted|stand|veröffentlicht)$| from$|www\.|[{}<>]|^\W*\d+\W*$|\b(about|posts|more (from|by)|read more|view|follow|written|updated|published|über|(photos?|images?) by)\b/i;
+const PARTICLE = /^(and|und|et|en|[ey]|d[aeiou]s?|de[lnr]|della|l[ae]|v[ao]n|te[nr]|zu|bin|[ae]l)$/;
 const MOST_WORDS = 6;
 const LONGEST_TEXT = 400;
 
@@ -47,27 +49,31 @@ function markedAuthor({ find }: BylineLine): string {
 }
 
 function labelledAuthor({ passage, leads }: BylineLine): string {
-  const name = shownName(LABELLED.exec(passage.block.text)?.[1] ?? '');
+  const [, afterLabel, beforeLabel] = LABELLED.exec(passage.block.text) ?? [];
+  const name = shownName(afterLabel ?? beforeLabel ?? '');
   // "By summer the crews had left" is a sentence.
-  const isProper = name
-    .split(' ')
-    .every((word) => word[0] === word[0]?.toUpperCase() || /^(and|und|et|de|van|von|der)$/.test(word));
+  const isProper = name.split(' ').every((word) => word[0] === word[0]?.toUpperCase() || PARTICLE.test(word));
   const isHandle =
     !name.includes(' ') && passage.block.text.endsWith(name) && leads && !passage.block.innerName.includes(' code ');
   return isProper || isHandle ? name : '';
 }
 
-/** A line that is only a name, in a box about the author. */
-function boxedAuthor({ passage: { region, block } }: BylineLine): string {
+/** A line that is only a name, under a label or in a box about the author. */
+function boxedAuthor({ passage: { region, block }, label, leads }: BylineLine): string {
   const isBoxed = [region, region.wider].some((box) => box && box.blocks <= 6 && /author|autor|byline/i.test(box.name));
+  const isLabelled = !!label && !`${label.replace(/[:：]$/, '')}:`.replace(LEADING_LABEL, '');
   const isName = /^\p{Lu}\S*( \p{Lu}\S*){1,3}$/u;
-  return isBoxed && block.text.length < 40 && isName.test(block.text) ? shownName(block.text) : '';
+  return (isBoxed || isLabelled || (leads && region.tag === 'address')) &&
+    block.text.length < 40 &&
+    isName.test(block.text)
+    ? shownName(block.text)
+    : '';
 }
 
-/** A paper has one tag for each author, often with the family name first. */
-function citedAuthors(): string[] {
-  const tags = document.querySelectorAll('meta[name="citation_author" i]');
-  return Array.from(tags, (tag) => (tag.getAttribute('content') ?? '').split(', ').reverse().join(' '));
+/** A work may have one tag for each author. */
+function taggedNames(tags: MetaTags, key: string): string[] {
+  const all = tags.has(key) ? document.querySelectorAll(`meta[name="${key}" i], meta[property="${key}" i]`) : [];
+  return Array.from(all, (tag) => tag.getAttribute('content') ?? '');
 }
 
 /** The author as the page states it: in structured data, in the byline, or in a meta tag. */
@@ -84,9 +90,13 @@ export function findAuthor(
     }
     return '';
   }
-  const named = joinNames(tags.has('citation_author') ? citedAuthors() : stated);
+  // Citations often put the family name first.
+  const cited = taggedNames(tags, 'citation_author').map((name) => name.split(', ').reverse().join(' '));
+  const named = joinNames(cited.length ? cited : stated);
   if (named && !isSiteName(named)) return named;
-  const tagged = META_KEYS.map((key) => cleanName(tags.get(key) ?? '')).find((name) => name && !isSiteName(name));
+  const tagged = META_KEYS.map((key) => joinNames(taggedNames(tags, key).filter((name) => !isSiteName(name)))).find(
+    Boolean,
+  );
   // Many sites name themselves in their metadata, and the writer only in the byline.
   return fromByline(true) || tagged || fromByline(false) || named || null;
 }

@@ -9,12 +9,21 @@ export interface BylineLine {
   passage: Passage;
   /** Whether it stands by the headline. */
   leads: boolean;
+  /** The line before it, if that is short enough to be its label, as "Written by" is. */
+  label: string;
   /** The elements in or around the line that match. */
   find(selector: string): Element[];
 }
 
 const OF_OTHERS = hintSet('comment', 'related', 'navigation', 'review', 'consent', 'overlay', 'caption');
 const ASIDE = hintSet('sidebar');
+/** Their names and dates are of what they show. */
+const QUOTED = /table|quote|code/;
+const OF_BYLINE = hintSet('author', 'meta');
+const LONGEST_LABEL = 20;
+/** The first of them may be a standfirst. */
+const PARAGRAPHS_BEFORE_BODY = 2;
+const SHORTEST_PARAGRAPH = 120;
 const LONGEST_LINE = 200;
 const [LINES_BEFORE, LINES_AFTER, LINES_AT_END] = [6, 20, 8];
 
@@ -42,7 +51,8 @@ export function bylineLines(reading: Reading): BylineLine[] {
     const { region, size, block, index } = passage;
     const isWithin = (index > top.index && index < first.index) || (story.tag === 'article' && holds(story, passage));
     if (region.hints & ~inherited & ASIDE && !isWithin) return false;
-    if (size > LONGEST_LINE || block.kind === 'table' || region.hints & ~inherited & OF_OTHERS) return false;
+    if (size > LONGEST_LINE || QUOTED.test(block.kind) || region.hints & ~inherited & OF_OTHERS) return false;
+    if (block.kind === 'figure' && !findAround(reading, passage, '[rel~="author"]').length) return false;
     // The card of another story has a linked heading or an `article` of its own.
     for (let around = region; around.parent && !holds(around, top) && !holds(around, first); around = around.parent) {
       const opening = passages[around.first];
@@ -53,13 +63,22 @@ export function bylineLines(reading: Reading): BylineLine[] {
   };
 
   const before = passages.slice(Math.max(0, top.index - LINES_BEFORE), top.index).reverse();
+  // Once the text is under way, its names and dates are those of its subject, unless the page says otherwise.
+  const paragraphs = choice.passages.filter(({ prose, block }) => block.kind === 'text' && prose > SHORTEST_PARAGRAPH);
+  const bodyAt = paragraphs[PARAGRAPHS_BEFORE_BODY - 1]?.index ?? Infinity;
+  const isOutsideText = (passage: Passage): boolean =>
+    passage.index < bodyAt || !!(passage.hints & ~inherited & OF_BYLINE) || !choice.passages.includes(passage);
   const leading = [
-    ...passages.slice(top.index + (headline ? 1 : 0), Math.min(top.index + LINES_AFTER, last.index + 1)),
+    ...passages
+      .slice(top.index + (headline ? 1 : 0), Math.min(top.index + LINES_AFTER, last.index + 1))
+      .filter(isOutsideText),
     ...before.filter((passage) => holds(story.depth > 1 ? (story.parent ?? story) : story, passage)),
   ];
   const closing = passages.slice(last.index, last.index + LINES_AT_END).filter((passage) => holds(story, passage));
   return [...leading, ...closing].flatMap((passage, index) => {
     const find = (selector: string): Element[] => findAround(reading, passage, selector);
-    return ofThisStory(passage) ? { passage, leads: index < leading.length, find } : [];
+    const previous = passages[passage.index - 1]?.block.text ?? '';
+    const label = previous.length > LONGEST_LABEL || /\d/.test(previous) ? '' : previous;
+    return ofThisStory(passage) ? { passage, label, leads: index < leading.length, find } : [];
   });
 }

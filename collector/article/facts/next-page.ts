@@ -3,11 +3,11 @@ import { collapseSpaces } from '~/lib/text/spaces';
 import { stepBetween } from './page-numbers';
 
 const NEXT =
-  /next|continue|weiter|nächste|suivant|siguiente|próxim|successiv|volgende|następn|далее|следующ|次|下一|다음|التالي|^[›»>→]+$/i;
-const PAGE = /\bpage\b|seite|página|pagina|страниц|ページ|页|頁|페이지/i;
+  /next|continue|weiter|nächste|suivant|siguiente|próxim|successiv|volgende|następn|nästa|næste|neste|další|sonraki|selanjutnya|далее|следующ|наступн|הבא|次|下一|다음|التالي|^[›»>→]+$/i;
+const PAGE = /\bpage\b|seite|página|pagina|strona|sida|sayfa|halaman|الصفحة|страниц|ページ|页|頁|페이지/i;
 const OTHER_WORK = /post|article|story|chapter|episode|lesson|beitrag|artikel|記事/i;
-const COMMENT_PAGER =
-  '#comments, .comments, .comments-area, [class*="comment" i][class*="nav" i], [class*="comment" i][class*="pag" i]';
+const OTHER_PAGER =
+  'aside, #comments, .comments, .comments-area, [class*="comment" i][class*="nav" i], [class*="comment" i][class*="pag" i]';
 const LONGEST_LABEL = 300;
 const LARGEST_PAGER = 40;
 /** Reading a pager takes time, and a page may be nothing but numbered links. */
@@ -37,7 +37,7 @@ function leadsToNextPage(link: HTMLAnchorElement, isOpen: typeof isOpenInPager):
   const saysNext = NEXT.test(label) || NEXT.test(names);
   if (!number && !saysNext) return false;
   const step = /^https?:/.test(link.href) && stepBetween(new URL(location.href), new URL(link.href));
-  if (!step || /comment/i.test(written.replace(location.pathname, '')) || link.closest(COMMENT_PAGER)) return false;
+  if (!step || /[ck]omm?ent/i.test(written.replace(location.pathname, '')) || link.closest(OTHER_PAGER)) return false;
   if (step === 'page' || (saysNext && PAGE.test(label))) return true;
   if (step === 'added') return number === 2 || (saysNext && !OTHER_WORK.test(label));
   return number ? isOpen(link, number - 1) : step === 'offset';

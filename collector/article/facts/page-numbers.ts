@@ -1,10 +1,11 @@
-const PAGE_WORD = '(?:pages?|paged|pagina|pagenum|page_?no|pg|seite|strona|sayfa)';
+const PAGE_WORD = '(?:pages?|paged|pagina|page_?n(?:o|r|um|umber)|pagen_\\d|page_?index|pg|seite|strona|sayfa)';
 const PAGE_KEY = new RegExp(`^${PAGE_WORD}$`, 'i');
 /** Forums count posts instead of pages. */
 const OFFSET_KEY = /^(start|offset|st)$/i;
 const TRACKING_KEY = /^(utm_|fbclid|gclid|sid$|ref$)/;
 const NAMED_NUMBER = new RegExp(`[/_,.-]${PAGE_WORD}[/_-]?(\\d{1,4})$`, 'i');
-const BARE_NUMBER = /[/_,-]p?(\d{1,2})$/;
+const BARE_NUMBER = /(?:\/index[_-]?|[/_,-]p?|(?<=[a-z]))(\d{1,2})$/;
+const BARE_KEY = /^(p|pn|cp|pag)$/;
 
 interface Numbered {
   /** The address without the number. */
@@ -30,7 +31,7 @@ function readings({ host, pathname, searchParams }: URL): Numbered[] {
     found.push({ work: work(path.slice(0, match.index)), number: Number(match[1]), kind: named ? 'page' : 'bare' });
   for (const [key, value] of query) {
     const kind = PAGE_KEY.test(key) ? 'page' : OFFSET_KEY.test(key) ? 'offset' : 'bare';
-    if (kind !== 'bare' || key === 'p') found.push({ work: work(path, key), number: Number(value), kind });
+    if (kind !== 'bare' || BARE_KEY.test(key)) found.push({ work: work(path, key), number: Number(value), kind });
   }
   return found;
 }
@@ -41,6 +42,8 @@ export function stepBetween(here: URL, there: URL): Step | null {
   for (const { work, number, kind } of readings(there)) {
     const from = current.findLast((reading) => reading.work === work);
     if (!from || kind === 'none') continue;
+    // Some sites count pages from zero, which only their pager can tell.
+    if (kind === 'page' && from.kind === 'none' && number === 1) return 'bare';
     if (kind === 'offset' ? number <= from.number : number !== from.number + 1) continue;
     return kind === 'bare' && from.kind === 'none' ? 'added' : kind;
   }

@@ -8,15 +8,19 @@ const META_KEYS = `article:published_time og:article:published_time og:published
   publication_date dc.date.issued dcterms.issued dcterms.created dc.date.created dc.date dcterms.date date`.split(
   /\s+/,
 );
-const MARKED = 'time[datetime], [itemprop~="datePublished"], abbr.published';
-const REVISED = /updat|modifi|edited|aktualis|geändert|mis à jour|actualiz|aggiorn|更新/i;
+const MARKED = `[datetime]:not(ins, del), [itemprop~="datePublished"], [property$="datePublished"],
+  [property~="dc:created"], abbr.published, .dt-published`;
+const PUBLISHED = /publi|posted|written|veröffentl|erstellt|pubblic|опубл|发布|公開|입력/i;
+const REVISED =
+  /updat|modifi|edited|aktualis|geändert|mis à jour|actualiz|atualiz|aggiorn|bijgewerkt|uppdat|обновл|更新|수정/i;
 const DATED_PATH = /\/(\d{4}\/\d\d\/\d\d|\d{4}-\d\d-\d\d)[/-]/;
 
 type Statement = string | null | undefined;
 
 function markedDate(element: Element): Statement {
   return (
-    ['datetime', 'content', 'title'].map((name) => element.getAttribute(name)).find(Boolean) ?? element.textContent
+    ['datetime', 'content', 'value', 'title'].map((name) => element.getAttribute(name)).find(Boolean) ??
+    element.textContent
   );
 }
 
@@ -26,11 +30,13 @@ function taggedDate(): Statement {
 }
 
 /** The texts of a byline that may give the date, the most trusted first. */
-function statementsIn({ passage, find }: BylineLine): Statement[] {
-  const { block, shape, size } = passage;
-  const isSentence = shape.ending === ENDINGS.stop && size > 60;
-  if (isSentence) return [];
+function statementsIn({ passage, label, find }: BylineLine): Statement[] {
+  const { block, shape, size, words } = passage;
+  const publishedAt = block.text.search(PUBLISHED);
+  const isSentence = shape.ending === ENDINGS.stop && (size > 60 || (words.length > 7 && publishedAt < 0));
+  if (isSentence || (REVISED.test(label) && publishedAt < 0)) return [];
   const revisedAt = block.text.search(REVISED);
+  if (revisedAt >= 0 && publishedAt > revisedAt) return [block.text.slice(publishedAt)];
   // "Updated on…" gives another date.
   const text = revisedAt < 0 ? block.text : block.text.slice(0, revisedAt);
   if (revisedAt >= 0 && !/\d/.test(text)) return [];
@@ -46,7 +52,7 @@ export function findPublished(stated: string | null, tags: MetaTags, lines: () =
   const language = document.documentElement.getAttribute('lang') ?? '';
   function firstDate(statements: Statement[]): string | null {
     for (const text of statements) {
-      const date = text && /\d{4}/.test(text) && parseDate(text, language);
+      const date = text && parseDate(text, language);
       if (date) return date;
     }
     return null;

@@ -1,3 +1,4 @@
+import { unescaped } from '../../dom/markup';
 import { overlap, wordsOf } from '../survey/text';
 
 type Entity = Record<string, unknown>;
@@ -12,17 +13,21 @@ const PAGE = /Page$/;
 
 const isEntity = (value: unknown): value is Entity => typeof value === 'object' && value !== null;
 const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value.flat() : [value]);
-const textOf = (value: unknown): string => (typeof value === 'string' ? value : '');
+const textOf = (value: unknown): string =>
+  typeof value === 'string' ? value : isEntity(value) ? textOf(value['@value']) : '';
 
-/** Blog software escapes names for HTML even here. */
-const unescaped = (name: string): string => name.replace(/&#0?39;|&#8217;/g, '’').replaceAll('&amp;', '&');
+/** Common slips are raw line breaks inside strings, and a comment or a semicolon around the data. */
+const repaired = (json: string): string =>
+  /^[^[{]*(.*[\]}])/s.exec(json.replace(/[\n\r\t]|<!\[CDATA\[|\]\]>/g, ' '))?.[1] ?? '';
+
+const fullName = ({ name, givenName, familyName }: Entity): string =>
+  textOf(listOf(name)[0]) || `${textOf(givenName)} ${textOf(familyName)}`.trim();
 
 function readEntities(): Entity[] {
   const withParts = (entity: Entity, key: string): Entity[] => [entity, ...listOf(entity[key]).filter(isEntity)];
   return Array.from(document.querySelectorAll('script[type="application/ld+json" i]'), ({ textContent }): Entity[] => {
     try {
-      // Raw line breaks inside strings are a common slip.
-      return listOf(JSON.parse((textContent ?? '').replace(/[\n\r\t]/g, ' '))).filter(isEntity);
+      return listOf(JSON.parse(repaired(textContent ?? ''))).filter(isEntity);
     } catch {
       return [];
     }
@@ -38,17 +43,17 @@ export function readStructuredData(title: string): StatedFacts {
   const ofType = (type: RegExp): Entity[] =>
     entities.filter((entity) => listOf(entity['@type']).some((name) => type.test(textOf(name))));
   const titleWords = new Set(wordsOf(title));
-  const works = ofType(WORK);
+  const works = [...new Set([...ofType(WORK), ...ofType(/Review$/).filter(({ headline }) => headline)])];
   const matching = works.filter((work) => overlap(wordsOf(textOf(work.headline ?? work.name)), titleWords) > 0.5);
   const subjects = [...(works.length > 2 || matching.length ? matching : works), ...ofType(PAGE)];
 
-  const named = new Map(entities.filter(({ name }) => name).map((entity) => [entity['@id'], entity.name]));
+  const named = new Map(entities.filter(fullName).map((entity) => [entity['@id'], fullName(entity)]));
+  // Blog software escapes names for HTML even here.
   const nameOf = (author: unknown): string =>
-    textOf(isEntity(author) ? listOf(author.name ?? (author['@id'] && named.get(author['@id'])))[0] : author);
+    unescaped(textOf(isEntity(author) ? fullName(author) || (author['@id'] && named.get(author['@id'])) : author));
   const authors = subjects.map((subject) =>
     listOf(subject.author ?? subject.creator)
       .map(nameOf)
-      .map(unescaped)
       .filter(Boolean),
   );
   return {
