@@ -10,7 +10,8 @@ export function listMeta(): CollectedMeta[] {
     if (key) items.push({ group: OPEN_GRAPH_KEY.test(key) ? 'openGraph' : 'meta', key, value });
   }
   const properties = {
-    title: document.title,
+    // A form or picture named "title" would take the place of `document.title`.
+    title: Reflect.get(Document.prototype, 'title', document),
     language: document.documentElement.lang,
     charset: document.characterSet,
     canonical: document.querySelector<HTMLLinkElement>('link[rel~="canonical" i][href]')?.href,

@@ -19,6 +19,28 @@ describe('the real picture', () => {
       'an unknown attribute behind a stand-in',
       '<img src="a-1x1.png" data-cmp-visual="real.jpg" data-thumb="small.jpg">',
     ],
+    ['a loader attribute without a prefix', '<img src="a-1x1.png" file="real.jpg">'],
+    ['a loader attribute that has "over" in a word', '<img src="a-1x1.png" data-cover-src="real.jpg">'],
+    ['a loader attribute behind an SVG file', '<img src="frame.svg" data-src="real.jpg">'],
+    ['the second of two files for two densities', '<img data-src="s.jpg|real.jpg">'],
+    ['an AMP picture', '<amp-img src="s.jpg" srcset="real.jpg 900w, s.jpg 300w"></amp-img>'],
+    ['beside a named preview', '<div><img class="lqip" src="s-30x20.png"><img data-src="real.jpg"></div>'],
+    ['beside a stretched preview', '<div><img src="s-30x20.png" width="300"><img data-src="real.jpg"></div>'],
+    [
+      'beside a blank box',
+      `<div><span><img aria-hidden="true" src="data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' width='900' height='600'/>"></span><img data-src="real.jpg"></div>`,
+    ],
+    ['over a preview in its background', `<img data-src="real.jpg" style="background: url(${PIXEL})">`],
+    [
+      'over a preview behind it',
+      `<div><i style="background: url(${PIXEL}) 0 / cover"></i><img data-src="real.jpg"></div>`,
+    ],
+    ['a lazy background', '<div data-original="real.jpg"></div>'],
+    ['a noscript beside its wrappers', '<b><i><img src="a-1x1.png"></i></b><noscript><img src="real.jpg"></noscript>'],
+    [
+      'a noscript after a preview',
+      '<img src="s-30x20.png" alt=""><noscript><img src="real.jpg" alt="Pears"></noscript>',
+    ],
     ['a lazy srcset', '<img src="a-1x1.png" data-srcset="s.jpg 300w,\n real.jpg 900w">'],
     ['a lazy source', '<picture><source data-srcset="real.jpg 2x, s.jpg 1x"><img src="a-1x1.png"></picture>'],
     ['a noscript after it', '<img src="a-1x1.png"><noscript><img src="real.jpg"></noscript>'],
@@ -31,6 +53,22 @@ describe('the real picture', () => {
       '<picture><source media="print" srcset="real.jpg 2000w"><img srcset="s.jpg 500w"></picture>',
     ],
   ])('comes from %s', async (_, markup) => expect(paths(await list(markup))).toEqual(['real.jpg']));
+
+  test('has the widest size on offer in a template', async () => {
+    expect(paths(await list('<img data-src="a_{width}x.jpg" data-widths="[180, 900]">'))).toEqual(['a_900x.jpg']);
+  });
+
+  test('comes from a noscript under Trusted Types', async () => {
+    const policy = `<meta http-equiv="content-security-policy" content="require-trusted-types-for 'script'">`;
+    const markup = `<img src="a-1x1.png"><noscript><img alt='Pears' src="real.jpg?a=1&amp;b=2"></noscript>`;
+    expect(await list(markup, policy)).toMatchObject([{ src: at('real.jpg?a=1&b=2'), alt: 'Pears' }]);
+  });
+
+  test('may be small, enlarged or beside a large one', async () => {
+    const markup = `<div><img src="a-16x16.png" width="160"><img src="b-16x16.png" width="160"></div>
+      <div><img src="c-16x16.png" alt="" aria-hidden="true"><img src="d-400x300.png"></div>`;
+    expect(paths(await list(markup))).toEqual(['a-16x16.png', 'b-16x16.png', 'c-16x16.png', 'd-400x300.png']);
+  });
 
   test('is not split at the commas of its address', async () => {
     expect(paths(await list('<img srcset="w_40,q_7/a.jpg 40w,w_900,q_7/a.jpg 900w">'))).toEqual(['w_900,q_7/a.jpg']);
@@ -67,12 +105,13 @@ test('gives the size of the file, and none where the browser’s figure is scale
 
 test('tells written, empty and missing alt text apart, and finds captions', async () => {
   const images = await list(
-    '<figure><img src="a.png" alt="A &amp; B"><figcaption> The  wall </figcaption></figure><img src="b.png" alt=""><img src="c.png" title="C">',
+    '<figure><img src="a.png" alt="A &amp; B"><figcaption> The  wall </figcaption></figure><img src="b.png" alt=""><img src="c.png" title="C"><img src="d.png" role="none">',
   );
   expect(images.map(({ alt, caption }) => [alt, caption])).toEqual([
     ['A & B', 'The wall'],
     ['', null],
     [null, null],
+    ['', null],
   ]);
 });
 
@@ -101,6 +140,10 @@ test.each([
   [
     'a shadow root',
     `<p></p><script>document.querySelector('p').attachShadow({ mode: 'open' }).innerHTML = '<style>b { background: url(a.png) }</style><b></b>'</script>`,
+  ],
+  [
+    'a shadow root’s rule for its host',
+    `<p></p><script>document.querySelector('p').attachShadow({ mode: 'open' }).innerHTML = '<style>:host { background: url(a.png) }</style>'</script>`,
   ],
 ])('finds a background that comes from %s', async (_, body) => expect(paths(await list(body))).toEqual(['a.png']));
 
@@ -133,6 +176,11 @@ describe('inline SVG', () => {
         `const probe = new Image(); probe.src = ${JSON.stringify(image.src)}; await probe.decode(); return probe.naturalWidth`,
       ),
     ).toBe(80);
+  });
+
+  test('may be named by another element', async () => {
+    const body = '<p id="name">Crop by year</p><svg aria-labelledby="name"><path d="M0 0L9 9"/></svg>';
+    expect(await list(body)).toMatchObject([{ alt: 'Crop by year' }]);
   });
 
   test('carries the symbols and gradients that it borrows, and the sprite sheet is not listed', async () => {
@@ -171,6 +219,16 @@ test('lists an address once under its base, with what each occurrence knows', as
   expect(await list(body, '<base href="v2/"><meta property="og:image" content="a.png">')).toMatchObject([
     { src: at('v2/a.png'), kind: 'img', alt: 'Gate' },
   ]);
+});
+
+test('reads a page whose pictures are named like parts of the document', async () => {
+  const { images, meta } = await collect(
+    htmlPage('<img name="title" src="a.png"><img name="images" src="b-300x200.png" data-src="c.png">', {
+      title: 'Pears',
+    }),
+  );
+  expect(paths(images)).toEqual(['a.png', 'b-300x200.png']);
+  expect(meta).toContainEqual({ group: 'property', key: 'title', value: 'Pears' });
 });
 
 test('marks the pictures of the article', async () => {

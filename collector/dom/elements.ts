@@ -4,7 +4,7 @@ import { OverLimit } from '../limits';
 export interface PageElements {
   /** Every element in document order, with open shadow roots and same-origin frames where their host stands. */
   elements: Element[];
-  /** Those of them that are inside a shadow root or a frame. */
+  /** Those of them that a shadow root or a frame may style: what is inside one, and a shadow root's host. */
   nested: Set<Element>;
   /** Frames that belong to another origin. */
   unreadFrames: number;
@@ -23,9 +23,9 @@ export function pageElements(): PageElements {
       found.elements.push(element);
       nodes++;
       if (depth > MAX_DEPTH) throw new OverLimit('depth');
-      if (isNested) found.nested.add(element);
       // Undefined for all but frames and objects, and null for those of another origin.
       const { shadowRoot, contentDocument } = element as HTMLIFrameElement;
+      if (isNested || shadowRoot) found.nested.add(element);
       const isFrame = contentDocument !== undefined && /^i?frame$/.test(element.localName);
       const inner = isFrame ? contentDocument : shadowRoot;
       if (inner) visit(inner, depth + 1, true);

@@ -11,6 +11,7 @@ import {
   type Candidate,
   type Sighting,
 } from './candidates';
+import { isPreviewBackground } from './previews';
 
 const PSEUDO_ELEMENTS = ['::before', '::after'];
 const LAZY_ATTRIBUTES = [
@@ -18,10 +19,14 @@ const LAZY_ATTRIBUTES = [
   'bgset',
   'bg-src',
   'bg-image',
+  'bg-multi',
+  'lazy-bg',
   'background',
   'background-image',
   'lazy-background',
   'src',
+  'image-src',
+  'original',
 ].map((name) => `data-${name}`);
 const HAS_LAZY_BACKGROUND = `:is(${LAZY_ATTRIBUTES.map((name) => `[${name}]`).join()}):not(img, source, video, audio, iframe, script)`;
 
@@ -56,7 +61,7 @@ function lazyPictures(element: Element): Sighting[] {
     if (value.includes('url(')) return picturesIn(value, element.baseURI);
     // `data-src` also names players and fragments of HTML.
     const isPicture =
-      PICTURE_EXTENSION.test(value.split(' ', 1)[0] ?? '') || (name !== 'data-src' && value.includes('/'));
+      PICTURE_EXTENSION.test(value.split(' ', 1)[0] ?? '') || (/bg|background/.test(name) && value.includes('/'));
     return isPicture && !value.includes('{') ? sightingOf(parseSrcset(value, element.baseURI)) : [];
   });
 }
@@ -68,7 +73,7 @@ function styledPictures(element: Element, withPseudo: boolean): Sighting[] {
     // Without content, a pseudo-element doesn't exist.
     if (style.content !== 'none') values.push(style.content, style.backgroundImage);
   }
-  return picturesIn(values.join(), element.baseURI);
+  return picturesIn(values.join(), element.baseURI).filter(({ src }) => !isPreviewBackground(element, src));
 }
 
 /** Makes a function that gives the pictures which CSS draws on an element and its pseudo-elements. */

@@ -57,7 +57,9 @@ export function listImages(
 
   function ownPictures(element: Element, name: string): Sighting[] | null {
     if (name === 'svg') return svgOf(element);
-    if (name === 'img') return [resolvePicture(element as HTMLImageElement).sighting ?? []].flat();
+    // Until its script has run, AMP's element stands for an `<img>`.
+    if (name === 'img' || (name === 'amp-img' && !element.querySelector('img')))
+      return [resolvePicture(element as HTMLImageElement).sighting ?? []].flat();
     if (name !== 'noscript') return namedPicture(element, name);
     const spares = fallbacks.has(element) ? [] : noscriptImages(element);
     return spares.flatMap((image) => resolvePicture(image, element.baseURI).sighting ?? []);

@@ -1,4 +1,5 @@
 import { collapseSpaces } from '~/lib/text/spaces';
+import { labelledBy } from '../links/name';
 import type { Sighting } from './candidates';
 import { hrefOf, referencedElement } from './sprites';
 import { svgFile } from './svg-file';
@@ -37,9 +38,9 @@ function sizeOf(svg: Element): Size {
   return drawn.width && drawn.height ? drawn : DEFAULT_SIZE;
 }
 
-function altOf(svg: Element): string | null {
+export function svgName(svg: Element): string | null {
   const title = svg.querySelector(':scope > title')?.textContent;
-  const name = collapseSpaces(svg.getAttribute('aria-label') || title || '');
+  const name = collapseSpaces(svg.getAttribute('aria-label') || title || labelledBy(svg));
   return name || (svg.matches('[aria-hidden="true"], [role="presentation"], [role="none"]') ? '' : null);
 }
 
@@ -53,7 +54,7 @@ function sight(svg: Element): Sighting[] {
   const size = { width: wholePixels(exact.width), height: wholePixels(exact.height) };
   // XML allows neither control characters nor, like `encodeURIComponent`, lone surrogates.
   const source = svgFile(svg, size).replace(/[\0-\x08\v\f\x0e-\x1f\p{Cs}]/gu, '');
-  return [{ src: `data:image/svg+xml,${encodeURIComponent(source)}`, kind: 'svg', alt: altOf(svg), ...size }];
+  return [{ src: `data:image/svg+xml,${encodeURIComponent(source)}`, kind: 'svg', alt: svgName(svg), ...size }];
 }
 
 /** Makes a function that gives an `<svg>` as a picture. An icon that a page repeats is only written once. */

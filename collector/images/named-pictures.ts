@@ -18,7 +18,6 @@ const IN_BODY = new Map<string, Naming>([
   ['image', { kind: 'img', attributes: ['href', 'xlink:href'] }],
   ['object', { kind: 'img', attributes: ['data'], accepts: embedsPicture }],
   ['embed', { kind: 'img', attributes: ['src'], accepts: embedsPicture }],
-  ['amp-img', { kind: 'img', attributes: ['src'], accepts: (holder) => !holder.querySelector('img') }],
   ['video', { kind: 'poster', attributes: ['data-poster', 'poster'] }],
 ]);
 

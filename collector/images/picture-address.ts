@@ -2,9 +2,8 @@
 import { absolute, distinct, largest, parseSrcset, unsized, type Candidate, type Sighting } from './candidates';
 import { isLoaded, isStandIn, lazyCandidates } from './lazy';
 import { noscriptBeside, noscriptImages } from './noscript';
+import { isPreviewImage, PREVIEW_SIDE } from './previews';
 
-/** A loaded picture no larger than this, with another named beside it, is probably a blurred preview. */
-const PREVIEW_SIDE = 100;
 const SVG_ADDRESS = /^data:image\/svg|\.svgz?(?:[?#]|$)/i;
 
 export interface Resolved {
@@ -29,7 +28,7 @@ function isSharedStandIn(src: string): boolean {
   if (!sharedStandIns) {
     sharedStandIns = new Set();
     const firstHidden = new Map<string, string>();
-    for (const image of document.images) {
+    for (const image of document.querySelectorAll('img')) {
       const hidden = lazyCandidates(image, image.baseURI, false)[0]?.src;
       if (!hidden || hidden === image.src || image.srcset) continue;
       if ((firstHidden.get(image.src) ?? hidden) !== hidden) sharedStandIns.add(image.src);
@@ -70,11 +69,19 @@ function resolve(image: HTMLImageElement, base: string): Resolved {
   const [spare, ...others] = noscript ? noscriptImages(noscript) : [];
   const hasSameAlt = Boolean(image.alt) && image.alt === spare?.alt;
   const isTrackingPixel = Number(spare?.getAttribute('width') ?? NaN) <= 1;
-  const isSpareOurs = spare && !others.length && !isTrackingPixel && (!real.length || hasSameAlt);
+  const isSpareOurs =
+    spare &&
+    !others.length &&
+    !isTrackingPixel &&
+    (!real.length || hasSameAlt || (isPreview && !image.alt && !!spare.alt));
   if (isSpareOurs) hidden.push(...ownCandidates(spare, base));
 
   const waiting = hidden.filter(({ src }) => !own.some((shown) => shown.src === src && !real.includes(shown)));
-  const shown = waiting.length ? real.filter(({ src }) => !isSharedStandIn(src)) : real.length ? real : own;
+  const shown = waiting.length
+    ? real.filter(({ src }) => !isSharedStandIn(src) && !SVG_ADDRESS.test(src))
+    : real.length
+      ? real
+      : own;
   const measured = shown.map((candidate) =>
     candidate.src === loaded?.src ? { ...candidate, width: loaded.width } : candidate,
   );
@@ -82,10 +89,16 @@ function resolve(image: HTMLImageElement, base: string): Resolved {
   const trustsLoader = waiting.length > 0 && (isPreview || shown.length === 1) && (isPreview || !loaded);
   const best = largest(trustsLoader ? distinct(waiting) : variants);
 
-  const alt = image.getAttribute('alt') ?? (isSpareOurs ? spare.getAttribute('alt') : null);
+  const isDecorative = /^(presentation|none)$/.test(image.getAttribute('role') ?? '');
+  const alt =
+    image.alt ||
+    ((isSpareOurs ? spare.getAttribute('alt') : null) ?? image.getAttribute('alt') ?? (isDecorative ? '' : null));
+  const isPicture = best && (waiting.length > 0 || variants.length > 1 || !isPreviewImage(image, best.src));
   const size = best?.src === loaded?.src ? loaded : null;
   return {
-    sighting: best ? { ...size, src: best.src, kind: 'img', alt, variants: variants.length > 1 ? variants : [] } : null,
+    sighting: isPicture
+      ? { ...size, src: best.src, kind: 'img', alt, variants: variants.length > 1 ? variants : [] }
+      : null,
     awaitsScript: !real.length && !waiting.length,
     fallback: isSpareOurs ? noscript : null,
   };

@@ -91,9 +91,9 @@ function labelOf(root: Element, isLeftOut: Test): string {
   );
 }
 
-function labelledBy(link: Element): string {
-  const ids = link.getAttribute('aria-labelledby')?.match(/\S+/g) ?? [];
-  const labels = ids.flatMap((id) => elementById(link, id) ?? []);
+export function labelledBy(element: Element): string {
+  const ids = element.getAttribute('aria-labelledby')?.match(/\S+/g) ?? [];
+  const labels = ids.flatMap((id) => elementById(element, id) ?? []);
   return tidy(labels.map((label) => textWithin(label, isUnseen) || labelOf(label, isHidden)).join(' '));
 }
 
