@@ -29,8 +29,11 @@ function tickOf(item: Element): boolean | undefined {
     if ((first as HTMLInputElement).type === 'checkbox') return (first as HTMLInputElement).checked;
     first = first.firstElementChild;
   }
-  const state = item.getAttribute('aria-checked') ?? item.getAttribute('data-checked');
-  return state === null ? undefined : state === 'true';
+  const state =
+    item.getAttribute('aria-checked') ??
+    item.getAttribute('data-checked') ??
+    item.firstElementChild?.getAttribute('aria-checked');
+  return state ? state === 'true' : undefined;
 }
 
 /** Word processors write nested lists flat, and give each part its level. */

@@ -1,8 +1,9 @@
 // Pictures, players and drawings.
 import { collapseSpaces } from '~/lib/text/spaces';
+import { svgName } from '../../images/inline-svg';
 import { noscriptImages } from '../../images/noscript';
 import { pictureAddress, resolvePicture } from '../../images/picture-address';
-import type { Inline } from '../tree';
+import { plainRun, type Inline } from '../tree';
 import type { Kind } from './kind';
 import { gapAround } from './layout';
 import type { Reader } from './reader';
@@ -10,6 +11,7 @@ import type { Reader } from './reader';
 /** Markdown parsers refuse other `data:` pictures, and would print the whole address as text. */
 const SHOWABLE_PICTURE = /^(https?:|blob:|data:image\/(png|gif|jpeg|webp);)/i;
 const EMOJI = /^[\u{1f000}-\u{1faff}\u2190-\u2bff™©®\u200d\ufe0f]+$/u;
+const LOWEST_FIGURE_PX = 100;
 const PLAYER_ADDRESSES = ['data-src', 'data-lazy-src', 'src', 'data'];
 const PLAYER_NAMES: Record<string, string> = { video: 'Video', audio: 'Audio' };
 
@@ -85,8 +87,18 @@ function readFallback(noscript: Element, reader: Reader): boolean {
   return true;
 }
 
+/** Markdown can't show a drawing, so its label stands for it. An icon or a logo is left out. */
+function readDrawing(svg: Element, reader: Reader): boolean {
+  const text = svgName(svg);
+  if (!text || svg.getBoundingClientRect().height < LOWEST_FIGURE_PX) return false;
+  reader.includeWhole(svg);
+  place(svg, plainRun(text, { ...reader.style, em: true }), reader);
+  return true;
+}
+
 export const MEDIA_KINDS: Kind[] = [
   { tags: ['img'], read: readPicture },
+  { tags: ['svg'], read: readDrawing },
   { tags: ['noscript'], evenIfHidden: true, read: readFallback },
   { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
 ];

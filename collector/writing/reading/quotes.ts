@@ -1,5 +1,6 @@
-// Quotations, and callouts, which Markdown sets off in the same way.
+// Quotations, callouts, which Markdown sets off in the same way, and stanzas.
 import type { Block } from '../tree';
+import { asLines } from './flatten';
 import { names, readAs, type Kind } from './kind';
 import { isInline } from './layout';
 import type { Reader } from './reader';
@@ -21,8 +22,20 @@ function withoutInnerBox(blocks: Block[]): Block[] {
   return blocks.length === 1 && first?.kind === 'quote' ? first.blocks : blocks;
 }
 
+/** A stanza with a block for each line is one paragraph. */
+function readStanza(element: Element, reader: Reader): boolean {
+  if (!reader.canNest || isInline(element)) return false;
+  const blocks = reader.blocksIn(element);
+  const isLine = (block: Block): boolean =>
+    block.kind === 'paragraph' && block.content.every(({ kind }) => kind !== 'break');
+  if (blocks.length && blocks.every(isLine)) reader.flow.addBlock({ kind: 'paragraph', content: asLines(blocks) });
+  else blocks.forEach((block) => reader.flow.addBlock(block));
+  return true;
+}
+
 export const QUOTE_KINDS: Kind[] = [
   { tags: ['blockquote'], read: (element, reader) => readQuote(element, reader, (blocks) => blocks) },
+  { classes: names('stanza strophe estrofa strofa linegroup line-group'), read: readStanza },
   {
     tags: ['aside'],
     roles: ['note', 'doc-tip', 'doc-notice'],

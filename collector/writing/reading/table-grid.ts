@@ -1,5 +1,5 @@
 // Markdown has no merged cells, so each value is put under the column where it begins.
-import type { Block, Inline, Table } from '../tree';
+import { plainRun, type Block, type Inline, type Table } from '../tree';
 import { asLines, withoutBold } from './flatten';
 
 export interface Cell {
@@ -11,12 +11,14 @@ export interface Cell {
 
 interface Placed {
   column: number;
+  width: number;
   content: Inline[];
 }
 
 /** HTML's own limit. */
 const WIDEST_SPAN = 1000;
 const LONGEST_REPEAT = 100;
+const TALLEST_HEADER = 3;
 /** Spans can make a few cells ask for millions of empty ones. */
 const MOST_SLOTS_PER_CELL = 50;
 
@@ -36,8 +38,29 @@ function isHeaderRow(cells: Cell[], next: Cell[] | undefined): boolean {
   return filled.every(({ isHeader }) => isHeader) || (filled.every(isBold) && !next.every(isBold));
 }
 
+/** A header row that has groups of columns is followed by one that names their members. */
+function headerHeight(rows: Cell[][]): number {
+  let height = 1;
+  const continues = (cells: Cell[] = []): boolean => cells.length > 1 && isHeaderRow(cells, rows[height + 1]);
+  while (height < TALLEST_HEADER && rows[height - 1]?.some(({ columns }) => columns > 1) && continues(rows[height]))
+    height++;
+  return height;
+}
+
+/** Markdown has one header row, so a column is named by all the cells that stand over it. */
+function joinedHeader(rows: Placed[][]): Placed[] {
+  const names = new Map<number, Inline[]>();
+  for (const { column, width, content } of new Map(rows.flat().map((cell) => [cell.content, cell])).values()) {
+    for (let under = column; under < column + (rows.length > 1 ? width : 1); under++) {
+      const above = names.get(under);
+      names.set(under, above ? [...above, plainRun(' '), ...content] : content);
+    }
+  }
+  return Array.from(names, ([column, content]) => ({ column, width: 1, content: withoutBold(content) }));
+}
+
 function placeCells(rows: Cell[][], mostSlots: number): Placed[][] | null {
-  let spanning: (Placed & { width: number; lastRow: number })[] = [];
+  let spanning: (Placed & { lastRow: number })[] = [];
   let slots = 0;
   const grid: Placed[][] = [];
   for (const [index, cells] of rows.entries()) {
@@ -54,7 +77,7 @@ function placeCells(rows: Cell[][], mostSlots: number): Placed[][] | null {
       }
       const content = asLines(blocks);
       const width = Math.min(Math.max(columns, 1), WIDEST_SPAN);
-      if (content.length) placed.push({ column, content });
+      if (content.length) placed.push({ column, width, content });
       if (height > 1) {
         spanning.push({
           column,
@@ -79,17 +102,13 @@ export function gridOf(rows: Cell[][]): Table | null {
   if (!grid || used.size * grid.length > mostSlots) return null;
 
   const positions = new Map([...used].sort((a, b) => a - b).map((column, position) => [column, position]));
-  const [first = [], second] = rows.filter((cells) => cells.some(({ blocks }) => blocks.length));
-  const hasHeader = isHeaderRow(first, second);
-  return {
-    kind: 'table',
-    hasHeader,
-    rows: grid.map((cells, index) => {
-      const row = new Array<Inline[]>(positions.size).fill([]);
-      for (const { column, content } of cells) {
-        row[positions.get(column) ?? 0] = hasHeader && !index ? withoutBold(content) : content;
-      }
-      return row;
-    }),
-  };
+  const filled = rows.filter((cells) => cells.some(({ blocks }) => blocks.length));
+  const hasHeader = isHeaderRow(filled[0] ?? [], filled[1]);
+  if (hasHeader) grid.unshift(joinedHeader(grid.splice(0, headerHeight(filled))));
+  const lines = grid.map((cells) => {
+    const row = new Array<Inline[]>(positions.size).fill([]);
+    for (const { column, content } of cells) if (used.has(column)) row[positions.get(column) ?? 0] = content;
+    return row;
+  });
+  return { kind: 'table', hasHeader, rows: lines };
 }

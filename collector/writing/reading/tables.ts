@@ -1,7 +1,8 @@
 import { forEachFlatChild, isElement } from '../../dom/flat-tree';
 import { isHidden } from '../../dom/visibility';
+import { nameOf } from '../../links/name';
 import { inlineText } from '../plain-text';
-import type { Block } from '../tree';
+import { plainRun, type Block } from '../tree';
 import { asLines } from './flatten';
 import type { Kind } from './kind';
 import type { Reader } from './reader';
@@ -24,6 +25,7 @@ const PARTS = new Map<string, Part>([
   ['gridcell', 'cell'],
 ]);
 const ANY_CELL = 'td, th, [role$="cell"], [role$="header"]';
+const CONTROL = 'a, button, [role="button"], input[type="checkbox"]:enabled';
 /** Without a header to say otherwise, a cell with this much text in several blocks is a column of the page. */
 const LONGEST_DATA_CELL = 600;
 const LONGEST_CELL_OF_LONE_ROW = 80;
@@ -31,6 +33,13 @@ const LONGEST_CELL_OF_LONE_ROW = 80;
 function partOf(element: Element): Part | null {
   const part = PARTS.get(element.localName) ?? PARTS.get(element.getAttribute('role') ?? '');
   return part ?? (!element.matches('caption, table') && element.querySelector(ANY_CELL) ? 'wrapper' : null);
+}
+
+/** A value that is only drawn, as the ticks and crosses of a comparison are. */
+function drawnValue(cell: Element): Block[] {
+  const box = cell.querySelector<HTMLInputElement>('input[type="checkbox"]');
+  const name = box ? (box.checked ? '☑' : '☐') : nameOf(cell);
+  return name ? [{ kind: 'paragraph', content: [plainRun(name)] }] : [];
 }
 
 function readCell(element: Element, isHeader: boolean, rowsLeft: number, reader: Reader): Cell {
@@ -55,6 +64,7 @@ function readRows(table: Element, reader: Reader): Cell[][] {
   let section = 'tbody';
   let row: Cell[] = [];
   let rowsLeft = Infinity;
+  let hasHeader = false;
 
   function visit(node: Node): void {
     const part = isElement(node) ? partOf(node) : null;
@@ -62,7 +72,11 @@ function readRows(table: Element, reader: Reader): Cell[][] {
     if (isHidden(node)) return;
     if (part === 'cell' || part === 'header') {
       if (!row.length) sections[section]?.push(row);
-      row.push(readCell(node, part === 'header' || section === 'thead', rowsLeft + 1, reader));
+      const cell = readCell(node, part === 'header' || section === 'thead', rowsLeft + 1, reader);
+      if (hasHeader && !cell.blocks.length && node.firstElementChild && !node.querySelector(CONTROL))
+        cell.blocks = drawnValue(node);
+      hasHeader ||= cell.isHeader;
+      row.push(cell);
       return;
     }
     if (part === 'section') [section, rowsLeft] = [node.localName, node.childElementCount];

@@ -1,6 +1,6 @@
 import { classOf } from '../kind';
 
-const GUTTER_NAME = /gutter|line-?n(o|um)|(^|\s)(lnt?|gl|blob-num|hljs-ln-n\w*|crayon-nums)(\s|$)/i;
+const GUTTER_NAME = /gutter|line-?n(o|r|um)|numbering|(^|\s)(lnt?|gl|blob-num|hljs-ln-n\w*|crayon-nums)(\s|$)/i;
 
 export function holdsOnlyNumbers(element: Element): boolean {
   return /^[\d\s.:|]*$/.test(element.textContent ?? '');

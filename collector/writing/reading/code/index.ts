@@ -56,15 +56,25 @@ export const CODE_KINDS: Kind[] = [
   { tags: ['table'], read: readNumberedTable },
   // Editors draw each line as a block of its own.
   { classes: ['CodeMirror-code', 'cm-content', 'ace_text-layer'], read: (element, reader) => addCode(element, reader) },
+  { classes: ['cm-gutters', 'ace_gutter'], read: () => true },
+  {
+    classes: ['fragment'],
+    read: (element, reader) => !!element.querySelector(':scope > div.line') && addCode(element, reader),
+  },
   { tags: ['code'], read: readLoneCode },
 ];
+
+/** Code pasted into a rich-text editor brings its typeface along, and is indented with no-break spaces. */
+function isPastedCode(element: Element): boolean {
+  return /mono|courier|consolas/i.test(element.getAttribute('style') ?? '') && /<br>\s*&nbsp;/.test(element.innerHTML);
+}
 
 /** A block that only its style marks as code. A page set wholly in such type is not code. */
 export const STYLED_CODE: Kind = {
   tags: ['div', 'p'],
   read: (element, reader) =>
     (element.hasAttribute('class') || element.hasAttribute('style')) &&
-    keepsLineBreaks(element) &&
+    (keepsLineBreaks(element) || isPastedCode(element)) &&
     isMonospaced(element) &&
     !isInline(element) &&
     !isMonospaced(document.body ?? element) &&

@@ -1,6 +1,14 @@
 import { classOf } from '../kind';
 
-const ATTRIBUTES = ['data-language', 'data-lang', 'data-code-language', 'data-tagsearch-lang', 'language', 'syntax'];
+const ATTRIBUTES = [
+  'data-language',
+  'data-lang',
+  'data-code-language',
+  'data-tagsearch-lang',
+  'data-enlighter-language',
+  'language',
+  'syntax',
+];
 /** Class names that say in so many words that they name a language. */
 const NAMING_CLASS =
   /(?:^|\s)(?:language-|lang[-:]|brush: ?|highlight-(?:source|text)-|mw-highlight-lang-|sourceCode |src src-)([\w+#]+(?:-[a-z]+)?)/;
@@ -20,7 +28,8 @@ const WRAPPERS_TO_ASK = 4;
 const MOST_CHILDREN_OF_WRAPPER = 4;
 
 function namedBy(element: Element): string | undefined {
-  const className = classOf(element).replace(/\b(numberSource|lang(uage)?-(auto|undefined)) ?/g, '');
+  const settings = `${classOf(element)} ${element.getAttribute('data-syntaxhighlighter-params') ?? ''}`;
+  const className = settings.replace(/\b(numberSource|lang(uage)?-(auto|undefined)) ?/g, '');
   const name =
     ATTRIBUTES.map((attribute) => element.getAttribute(attribute)).find(
       (value) => value && LANGUAGE_NAME.test(value),

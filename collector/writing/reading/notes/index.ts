@@ -68,7 +68,10 @@ export class Footnotes {
   }
 
   private add(label: string, nodes: Node[], hasLabel: boolean): Note {
-    const wanted = label.replace(/[.\s]+/g, '-');
+    const wanted = label
+      .normalize('NFKC')
+      .replace(/^[注註脚*※]+/, '')
+      .replace(/[.\s]+/g, '-');
     let key = /^[a-z\d-]+$/i.test(wanted) ? wanted : 'note';
     if (this.keys.has(key.toLowerCase())) key = `${key}_${this.pending.length + 1}`;
     this.keys.add(key.toLowerCase());

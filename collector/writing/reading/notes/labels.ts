@@ -4,7 +4,7 @@ import type { Block } from '../../tree';
 import { labelIn } from './marks';
 
 /** What is left when a link back is taken from the start of a note. */
-const REMAINS = /^(?:\^|[[(] ?[\])]|[\])]|[.:](?= |$))[.:]?\s*/;
+const REMAINS = /^(?:\^|[[(] ?[\])]|[\])]|[:：]|\.(?= |$))[.:]?\s*/;
 
 /** A list numbers its items itself, so a bare number at the start of one is the note's first word. */
 export function opensWithOwnNumber([item]: Node[]): boolean {
@@ -20,8 +20,12 @@ export function removeLabel(blocks: Block[], label: string | null): void {
   if (first?.kind !== 'paragraph') return;
   const { content } = first;
   if (label && content[0] && content[0].kind !== 'mark') {
-    const word = inlineText(content[0].kind === 'script' ? content[0].content : [content[0]]).split(' ', 1)[0] ?? '';
-    if (labelIn(word.replace(/:$/, '')) === label) {
+    const word =
+      inlineText(content[0].kind === 'script' ? content[0].content : [content[0]]).split(
+        / |[:：](?!\d)|(?<=[）】〕］])/,
+        1,
+      )[0] ?? '';
+    if (labelIn(word) === label) {
       if (content[0].kind === 'text') content[0].text = content[0].text.slice(word.length);
       else content.shift();
     }

@@ -8,7 +8,9 @@ export interface Mark {
 }
 
 const LABEL =
-  /^[[(（【]?\s*((?:[a-zà-ÿа-я注註]{1,10}\.? ?)?\d{1,4}[a-z]?|[a-zα-ωа-я]{1,2}|[ivx]{3,5}|[*†‡§¶‖◊※]{1,3})\s*[\])）】]?\.?$/i;
+  /^[[(（【〔［]?\s*((?:[a-zà-ÿа-я注註脚*※]{1,10}\.? ?)?\d{1,4}[a-z]?|[a-zα-ωа-я]{1,2}|[ivx]{3,5}|[*†‡§¶‖◊※①-⑳¹²³⁰⁴-⁹]{1,3})\s*[\])）】〕］]?\.?$/i;
+/** These stand out from the text without being raised or bracketed. */
+const SIGN = /^[*†‡※①-⑳¹²³⁰⁴-⁹]/;
 const NOTE_NAME = /foot|note|(^|[^a-z])_?(fn|ftn|edn)/i;
 const NEVER_A_NOTE = 'h1, h2, h3, h4, h5, h6, figure, figcaption, img, pre, main, article, body';
 
@@ -41,7 +43,8 @@ function isRaised(link: Element): boolean {
 function isBracketed(link: Element, text: string): boolean {
   const { previousSibling, nextSibling } = link;
   return (
-    /^\s*\[/.test(text) || !!(previousSibling?.nodeValue?.endsWith('[') && nextSibling?.nodeValue?.startsWith(']'))
+    /^\s*[[【〔［]/.test(text) ||
+    !!(previousSibling?.nodeValue?.endsWith('[') && nextSibling?.nodeValue?.startsWith(']'))
   );
 }
 
@@ -63,7 +66,8 @@ export function findMarks(root: Document | ShadowRoot): Map<Element, Mark> {
     // Notes pasted from a word processor often keep the address of the file that they came from.
     const isHere = isNamed || link.getAttribute('href')?.[0] === '#' || link.pathname === location.pathname;
     // A word such as "Note 3" in running text mentions a note without being its mark.
-    const isSetOff = isBracketed(link, text) || isRaised(link) || (isNamed && !/^\D{2,}\d/.test(label));
+    const isSetOff =
+      SIGN.test(label) || isBracketed(link, text) || isRaised(link) || (isNamed && !/^\D{2,}\d/.test(label));
     if (isHere && isSetOff && link.compareDocumentPosition(target) === Node.DOCUMENT_POSITION_FOLLOWING) {
       marks.set(link, { label, target });
     }
