@@ -1,4 +1,4 @@
-import { htmlPage } from '../factories/page';
+import { htmlPage, paragraphs } from '../factories/page';
 import { setUpCollector } from '../support/collector';
 
 const { collect } = setUpCollector();
@@ -40,6 +40,33 @@ test.each([
     'Before you go on',
     '<p>We use cookies and data to keep this site running, to count visits and to choose what to show you.</p><p>You can change your mind at any time in the settings.</p><form><button>Reject all</button><button>Accept all</button></form>',
   ],
+  [
+    'a sign-in by name, in a language we don’t know',
+    'Üdv újra',
+    '<p>Add meg a neved, és már olvashatod is tovább.</p><form><input autocomplete="username"><button>Tovább</button></form>',
+  ],
+  [
+    'a sign-in through another site',
+    'Members only',
+    '<p>This page is for the keepers of the orchard and their guests.</p><a href="/in">Log in</a> <a href="/join">Join</a>',
+  ],
+  [
+    'a sign-in form with a long text',
+    'Connexion',
+    `<form><input><input type="password"></form>${paragraphs()}${paragraphs(0, 1)}`,
+  ],
+  [
+    'a bot check known by its box',
+    'Ett ögonblick',
+    '<p>Bekräfta vem du är för att fortsätta till sidan.</p><label><input type="checkbox"> Jag är inte en robot</label>',
+  ],
+  ['a bot check in Chinese', '请稍候', '<p>我们检测到您的网络存在异常，请拖动滑块完成验证。</p>'],
+  ['a bot check with a long text', 'Making sure you’re not a bot', paragraphs().repeat(2)],
+  [
+    'a consent wall whose buttons are fields',
+    'Prima di continuare',
+    '<p>Noi e i nostri partner usiamo cookie per misurare il pubblico e mostrare annunci.</p><input type="submit" value="Accetta tutto">',
+  ],
   ['a missing page', 'Page not found', '<p>We looked everywhere, but there is nothing at this address.</p>'],
   [
     'a bare menu',
@@ -80,6 +107,20 @@ test.each([
   const { articleFound, articleText } = await collect(page(title, `<article><h1>${title}</h1>${body}</article>`));
   expect(articleFound).toBe(true);
   expect(articleText).not.toContain('Archive');
+});
+
+test.each([
+  [
+    'How to reset your password',
+    '<p>Choose Forgot password, and we send you a link.</p><p>Was this helpful? <button>Yes</button></p>',
+  ],
+  ['Why I dread a captcha', '<p>Yesterday one asked me to pick out every pear, and I failed three times.</p>'],
+  [
+    'Quince',
+    '<p>The first quince opened today. That is a week early.</p><form><input type="email"><textarea></textarea></form>',
+  ],
+])('finds “%s” in a frame that says nothing', async (title, body) => {
+  expect((await collect(page(title, `<div><h1>${title}</h1>${body}</div>`))).articleFound).toBe(true);
 });
 
 test('names an empty page after its host', async () => {

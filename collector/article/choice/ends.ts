@@ -1,25 +1,26 @@
 // What an author wrote first or last is often too short for the model to believe in.
-import { cuesIn } from '../survey/cues';
+import { hasNoCue } from '../survey/cues';
 import { ENDINGS } from '../survey/text';
 import type { Passage, Region } from '../survey/types';
 import type { ChanceOf } from './gaps';
 
 const BESIDE = 0.1;
-
-const hasNoCue = ({ words }: Passage): boolean => !cuesIn(words).some(Boolean);
+const CORRECTION = /^(corrections?|korrektur|berichtigung|rectificatif|corrección|correção|rettifica|訂正|更正)\W/i;
 
 function isPlainSentence(passage: Passage, edge: Region): boolean {
   const { region, block, shape } = passage;
   const isAlike = region.tag === 'p' && region.name === edge.name;
-  return isAlike && !block.linked && !block.italic && shape.ending >= ENDINGS.question && hasNoCue(passage);
+  // One link makes a plea or a teaser of it, and several a list of sources.
+  const isOwn = !block.linked || (block.links > 1 && block.beforeLink > 0);
+  return isAlike && isOwn && !block.italic && shape.ending >= ENDINGS.question && hasNoCue(passage.words);
 }
 
-/** Code, or a bare list or table. Links to other sites are its sources, and those to this site are suggestions. */
+/** Code, a correction, or a bare list or table. Links to other sites are its sources, and others are suggestions. */
 function isAppendix(passage: Passage): boolean {
   const { block, region, linkShare } = passage;
-  if (block.kind === 'code') return true;
+  if (block.kind === 'code' || CORRECTION.test(block.text)) return true;
   const isOwn = linkShare < 0.6 || block.outLinks === block.links;
-  return (block.kind === 'list' || block.kind === 'table') && !region.name && isOwn && hasNoCue(passage);
+  return (block.kind === 'list' || block.kind === 'table') && !region.name && isOwn && hasNoCue(passage.words);
 }
 
 /** Carries the text on over its plain siblings, until a plea, a credit or anything of another kind. */
@@ -34,7 +35,7 @@ export function extendEnds(passages: Passage[], chanceOf: ChanceOf, kept: Set<Pa
     for (let at = end + step, passage; edge && (passage = passages[at]); at += step) {
       if (passage.region.parent !== edge.parent) break;
       const next = passages[at + 1];
-      const part = passage.headings && hasNoCue(passage) && next?.region.parent === edge.parent ? next : passage;
+      const part = passage.headings && hasNoCue(passage.words) && next?.region.parent === edge.parent ? next : passage;
       const follows = step > 0 && isAppendix(part);
       if (!follows && !(isPlainSentence(passage, edge) && chanceOf(passage) >= BESIDE)) break;
       kept.add(passage);

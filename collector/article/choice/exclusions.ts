@@ -1,11 +1,12 @@
 // On a short page the model has little to compare, and any prose looks like content. Plain markup then decides.
 import { commonRegion, holds, isSmallPage } from '../survey';
-import { hasCue } from '../survey/cues';
 import { hintSet } from '../survey/hints';
-import { wordsOf } from '../survey/text';
 import { isForum, openingPost } from '../survey/threads';
+import { isStated, statedTitles } from '../survey/titles';
 import type { Passage, Region, Survey } from '../survey/types';
-import { LIKELY } from './gaps';
+import { isComments } from './comments';
+import { LIKELY, type ChanceOf } from './gaps';
+import { isNotice, isPlea, LARGEST_ADVERT } from './notices';
 
 const COVER = hintSet('overlay', 'consent');
 const ADVERT = hintSet('advert');
@@ -13,38 +14,18 @@ const COMMENTS = hintSet('comment');
 const SIDEBAR = hintSet('sidebar');
 const NOTE = hintSet('note');
 const LEAST_PROSE = 15;
-const LARGEST_ADVERT = 200;
-const RIGHTS_RESERVED =
-  /^(rights|rechten?|droits|derechos|direitos|diritti|prawa|права) (r[eéi]serv|voo?rbeh|zastrz|защищ)/;
 const ABOUT_THE_SITE =
-  /^(about( (this|me|us)\b|$)|à propos|über (uns|mich|diese)|sobre |acerca de|chi siamo|over (ons|mij))/i;
+  /^(about( (this|me|us)\b|$)|à propos|über (uns|mich|diese)|sobre |acerca de|chi siamo|over (ons|mij)|om oss|o nas|hakkımızda|о (нас|сайте)|من نحن|关于我)/i;
 
-/** "Advertisement", a copyright line, "Add to cart", or "Read also:" and a link. */
-function isNotice({ words, block, linkShare }: Passage): boolean {
-  if (words.length === 1) return hasCue(words, 'advert') && !block.level;
-  const isLegal = words[0] === '©' || (words.length < 12 && RIGHTS_RESERVED.test(words.slice(-2).join(' ')));
-  if (isLegal) return block.kind === 'text' && !block.pictures && block.text.length < LARGEST_ADVERT;
-  if (block.control === block.characters) return words.length < 5 && hasCue(words, 'price');
-  if (linkShare < 0.5 || block.lines > 1) return false;
-  const label = /^([^:]{3,28}):/.exec(block.text)?.[1];
-  return !!label && words[0] !== 'see' && hasCue(wordsOf(label), 'onward');
-}
-
-function opensComments(region: Region, passages: Passage[]): boolean {
-  const opening = passages[region.first];
-  if (!opening?.headings || opening.words.length > 5 || !hasCue(opening.words, 'comment')) return false;
-  // A section of a manual may be about comments. Real ones are counted, or come as a row of look-alikes.
-  if (/^\d+ |\(\d+\)$/.test(opening.block.text)) return true;
-  const entry = passages[region.end - 1]?.region.wider;
-  return !!entry && entry.depth > region.depth && entry.alike.members > 1 && !entry.headings;
-}
-
-/** Tells which regions are overlays, adverts, comments or sidebars of a story that is known by its beginning. */
+/** Tells which regions are overlays, adverts, pleas, comments or sidebars of a story that is known by its beginning. */
 function apartTest(survey: Survey, headline: Passage, opening: Passage): (region: Region) => boolean {
   const { passages } = survey;
   const story = commonRegion(headline.region, opening.region);
   const isThread = isForum(survey) || !!openingPost(survey, headline);
   const isSelfContained = !isThread && story.tag === 'article' && story.alike.members === 1 && isSmallPage(survey);
+  // Some sites append their next story. On a page of several, the title names none of them.
+  const mayBeFollowed =
+    !isThread && story.tag === 'article' && isStated(headline.block.text, statedTitles(survey.head));
   return (region) => {
     const {
       reading: { hints },
@@ -61,23 +42,25 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
     )
       return true;
     if (hints & ADVERT && region.size < LARGEST_ADVERT && !/promo|affiliate/i.test(name)) return true;
-    const mayBeComments = !isThread && first > opening.index && region.blocks > 1;
-    if (mayBeComments && (hints & COMMENTS || opensComments(region, passages))) return true;
+    if (isPlea(survey, region) || (!isThread && first > opening.index && isComments(survey, region, isOutside)))
+      return true;
     if (!isOutside || hints & NOTE) return false;
     const top = passages[first];
+    if (mayBeFollowed && tag === 'article' && top?.block.level === 1) return true;
     if (top?.headings && region.blocks > 1 && isSmallPage(survey) && ABOUT_THE_SITE.test(top.block.text)) return true;
     return isSelfContained || tag === 'aside' || /(^|\s)(sidebar|complementary)(\s|$)/.test(name);
   };
 }
 
 /** The passages that are not the article, however much they look like it. */
-export function excludedPassages(survey: Survey, headline: Passage | null, chances: Float32Array): Set<Passage> {
+export function excludedPassages(survey: Survey, headline: Passage | null, chanceOf: ChanceOf): Set<Passage> {
   const { regions, passages } = survey;
   const excluded = new Set(passages.filter(isNotice));
   if (!headline) return excluded;
-  const opening = passages.find(({ index, hints, prose }) => {
+  const opening = passages.find((passage) => {
+    const { index, hints, prose } = passage;
     const isApart = hints & ~headline.hints & (COVER | ADVERT | COMMENTS | SIDEBAR);
-    return index > headline.index && prose > LEAST_PROSE && (chances[index] ?? 0) > LIKELY && !isApart;
+    return index > headline.index && prose > LEAST_PROSE && chanceOf(passage) > LIKELY && !isApart;
   });
   if (!opening) return excluded;
   const isApart = apartTest(survey, headline, opening);

@@ -2,7 +2,7 @@
 import { hintSet } from '../survey/hints';
 import type { Passage } from '../survey/types';
 
-const PRICE = /[$€£¥₹₽₩] ?\d|\d ?([$€£₽円元]|zł|kr|CHF|EUR|USD)/;
+export const PRICE = /[$€£¥₹₽₩] ?\d|\d ?([$€£₽円元]|zł|kr|CHF|EUR|USD)/;
 const ELSEWHERE = hintSet('related', 'review', 'comment', 'navigation', 'footer', 'sidebar', 'overlay', 'advert');
 const LONGEST_PRICE = 50;
 /** How many passages may part the price from the headline, or the details from the text before them. */

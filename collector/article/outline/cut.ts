@@ -2,7 +2,7 @@ import { BLOCK_TAGS } from '../../dom/block-tags';
 import { forEachFlatChild, isElement, isText } from '../../dom/flat-tree';
 import { displayOf } from '../../dom/visibility';
 import { addMedium, joinRuns, startRun, type Place, type Run } from './runs';
-import { mediumKind, tagOfRole } from './tags';
+import { mediumKind, tagOfDiv } from './tags';
 import { emptyCensus, UNIT_TAGS, unitKind } from './units';
 
 const [LINKED, BOLD, ITALIC, CONTROL] = [1, 2, 4, 8];
@@ -140,9 +140,10 @@ export function cutIntoRuns(root: Element): Run[] {
       const run = extend(node);
       addMedium(run, medium);
       if (medium === 'picture') run.tally.pictures++;
+      if (medium === 'field') run.tally.fields++;
       if (medium === 'rule') close(tag);
     } else if (BLOCK_TAGS.has(tag) || (tag.includes('-') && !display.startsWith('inline'))) {
-      visitBlock(node, tag === 'div' ? tagOfRole(node) : tag);
+      visitBlock(node, tag === 'div' ? tagOfDiv(node) : tag);
     } else {
       visitInline(node, tag);
     }

@@ -36,6 +36,7 @@ export function startRun(place: Place, level: number): Run {
     outLinks: 0,
     beforeLink: 0,
     pictures: 0,
+    fields: 0,
     lines: 0,
   };
   return { place, kind: level ? 'heading' : 'text', level, medium: 'rule', text: '', nodes: [], inner: [], tally };
@@ -60,6 +61,7 @@ export function joinRuns(parts: Run[], place: Place, kind: BlockKind): Run {
     sum.homeLinks += tally.homeLinks;
     sum.outLinks += tally.outLinks;
     sum.pictures += tally.pictures;
+    sum.fields += tally.fields;
     sum.lines += tally.lines;
     whole.text += ` ${text}`;
     addMedium(whole, medium);

@@ -22,6 +22,8 @@ const LARGEST_ICON_PX = 48;
 
 export function mediumKind(element: Element, tag: string): MediumKind | undefined {
   const kind = MEDIA.get(tag);
+  // A tick belongs to a task or a toggle, and asks for nothing.
+  if (tag === 'input' && /^(checkbox|radio)$/i.test(element.getAttribute('type') ?? '')) return 'icon';
   if (kind !== 'picture') return kind;
   const stated = element.getAttribute('width') ?? element.getAttribute('viewBox')?.split(/[\s,]+/)[2];
   const isSmall = stated ? !stated.endsWith('%') && parseFloat(stated) <= LARGEST_ICON_PX : tag === 'svg';
@@ -34,12 +36,17 @@ const TAGS_BY_ROLE = new Map([
   ['grid', 'grid'],
   ['list', 'ul'],
   ['listitem', 'li'],
-  ['heading', 'h2'],
 ]);
 
+/** Editors and highlighters that replace a `<pre>` with lines of their own. */
+const CODE_WIDGET = /(^| )(cm-editor|CodeMirror|ace_editor|syntaxhighlighter|crayon-syntax|enlighter)( |$)/;
+
 /** The tag that a `div` stands in for. */
-export function tagOfRole(element: Element): string {
-  return TAGS_BY_ROLE.get(element.getAttribute('role') ?? '') ?? 'div';
+export function tagOfDiv(element: Element): string {
+  if (CODE_WIDGET.test(element.getAttribute('class') ?? '')) return 'pre';
+  const role = element.getAttribute('role') ?? '';
+  if (role === 'heading') return element.getAttribute('aria-level') === '1' ? 'h1' : 'h2';
+  return TAGS_BY_ROLE.get(role) ?? 'div';
 }
 
 const NAMING_ATTRIBUTES = ['class', 'id', 'role', 'itemprop', 'data-testid', 'data-component'];

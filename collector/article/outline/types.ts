@@ -30,6 +30,7 @@ export interface Tally {
   /** The characters before the first link. */
   beforeLink: number;
   pictures: number;
+  fields: number;
   lines: number;
 }
 

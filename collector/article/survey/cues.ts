@@ -4,7 +4,7 @@ import { indexWords } from './text';
 const WORDS = {
   onward: `read also related more recommended next previous lesen lies auch mehr weiterlesen thema lire lisez aussi également
     lea lee leer vea ver mira también más leia também veja leggi anche lees ook czytaj przeczytaj zobacz także też również więcej läs
-    lue читайте также 関 荐`,
+    lue читайте также 関 荐 阅`,
   signup: `subscribe subscription subscriber newsletter newsletters inbox signup donate membership abonnieren abo abonnement
     anmelden registrieren spenden unterstützen abonnez inscrivez suscríbete suscribirse regístrate assine iscriviti
     abbonati subskrybuj zapisz подпишитесь подписывайтесь`,
@@ -13,9 +13,10 @@ const WORDS = {
   credit: `© copyright photo photograph image credit credits getty shutterstock unsplash pixabay istock foto fotos bild
     bildquelle titelbild quelle dpa imago crédit crédits crédito imagen imagem fot źródło фото`,
   advert: `advertisement advertising sponsored affiliate commission anzeige werbung publicité publicidad publicidade
-    pubblicità advertentie reklama реклама`,
+    pubblicità advertentie reklama reklam reklame annons annonse mainos hirdetés iklan διαφήμιση реклама إعلان`,
   comment: `comment comments reply replies responses reactions kommentar kommentare leserkommentare antworten commentaire commentaires réactions répondre comentario
-    comentarios comentários commenti reacties komentarze комментарии`,
+    comentarios comentários responder commenti rispondi reacties komentarze odpowiedz kommentarer svara kommentit yorumlar
+    komentáře komentar hozzászólások σχόλια комментарии комментариев ответить коментарі تعليقات التعليقات תגובות`,
   legal: `cookie cookies privacy consent javascript browser reserved terms datenschutz datenschutzerklärung impressum
     vorbehalten confidentialité réservés privacidad reservados riservata prywatności zastrzeżone`,
   contact: `@ contact email phone tel fax kontakt telefon pressekontakt ansprechpartner contacto contatti`,
@@ -29,6 +30,10 @@ const KINDS = Object.keys(WORDS);
 
 export function hasCue(words: string[], kind: keyof typeof WORDS): boolean {
   return words.some((word) => KINDS[CUES.get(word) ?? -1] === kind);
+}
+
+export function hasNoCue(words: string[]): boolean {
+  return !words.some((word) => CUES.has(word));
 }
 
 /** For each kind of cue, how early its first word comes: higher is earlier, and 0 is never. */

@@ -20,6 +20,11 @@ function headingUnderBanner({ passages }: Survey, banner: Passage, titles: State
   });
 }
 
+/** Some documents head each of their sections with an `<h1>`. */
+function headsFirstSection({ passages }: Survey, { index, region }: Passage): boolean {
+  return passages.slice(index + 1).some((other) => other.block.level === 1 && other.region.parent === region.parent);
+}
+
 /** The passage that shows the page's title: a heading, as a rule, that agrees with the stated title and leads the prose. */
 export function findHeadline(survey: Survey): Passage | null {
   const { head, page, passages } = survey;
@@ -27,6 +32,7 @@ export function findHeadline(survey: Survey): Passage | null {
   const isSiteName = siteNameTest(head);
   let best: Passage | null = null;
   let bestScore = LEAST_SCORE;
+  let bestAgreement = 0;
   let proseBefore = 0;
   for (const passage of passages) {
     const { block, region, hints, linkShare } = passage;
@@ -35,7 +41,8 @@ export function findHeadline(survey: Survey): Passage | null {
     if (block.text.length > LONGEST_HEADLINE || (block.kind !== 'heading' && block.kind !== 'text')) continue;
     const name = `${region.name} ${region.parent?.name} ${block.innerName}`;
     const isNamed = TITLE_NAME.test(name);
-    if (!block.level && !isNamed && block.bold < block.characters) continue;
+    const opensTitle = !block.linked && block.text.length * 2 > head.title.length && head.title.startsWith(block.text);
+    if (!block.level && !isNamed && block.bold < block.characters && !opensTitle) continue;
     const words = wordsOf(block.text);
     let agreement = 0;
     for (const title of titles) {
@@ -49,7 +56,8 @@ export function findHeadline(survey: Survey): Passage | null {
     if (hints & AWAY) score -= 1.5;
     if (linkShare > 0.9) score -= 0.7;
     if (block.homeLinks || SITE_NAME.test(name) || (score > bestScore && isSiteName(block.text))) score -= 6;
-    if (score > bestScore && words.length) [best, bestScore] = [passage, score];
+    if (score > bestScore && words.length) [best, bestScore, bestAgreement] = [passage, score, agreement];
   }
-  return best && (headingUnderBanner(survey, best, titles) ?? best);
+  if (!best || (!bestAgreement && head.title && headsFirstSection(survey, best))) return null;
+  return headingUnderBanner(survey, best, titles) ?? best;
 }

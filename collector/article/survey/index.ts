@@ -43,7 +43,7 @@ function measure(block: Block, index: number, region: Region, inner: NameReading
     prose: size * (1 - linkShare) * fullness * fullness,
     headings: block.level && 1,
     pictures: block.pictures,
-    fields: 0,
+    fields: block.fields,
   };
 }
 
@@ -140,6 +140,10 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
 /** On a page of so few blocks the model has little to compare, and plain markup can be taken at its word. */
 export function isSmallPage({ passages }: Survey): boolean {
   return passages.length <= SMALL_PAGE;
+}
+
+export function passagesIn({ passages }: Survey, { first, end }: Region): Passage[] {
+  return passages.slice(first, end);
 }
 
 export function holds(region: Region, { index }: Passage): boolean {

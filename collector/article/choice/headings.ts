@@ -1,0 +1,34 @@
+import { commonRegion } from '../survey';
+import { hasCue } from '../survey/cues';
+import type { Passage } from '../survey/types';
+import { isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
+
+/** The size of an edit link or the like, which may stand between a heading and its section. */
+const TRIFLE = 20;
+const LARGEST_TEASER = 8;
+
+/** Whether a heading opens a small box of links, of which nothing is kept. */
+function headsLinks({ region: { wider: box }, index, linked }: Passage, nextKept: Passage): boolean {
+  return box?.first === index && box.linked > 0 && !linked && box.blocks < LARGEST_TEASER && nextKept.index >= box.end;
+}
+
+/** A heading comes with what follows it, and goes if nothing after it is kept. */
+export function settleHeadings(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>, start: number): void {
+  let next: Passage | undefined;
+  let skipped = 0;
+  for (let at = passages.length - 1; at >= 0; at--) {
+    const passage = passages[at] as Passage;
+    const { block, region, index, words, size } = passage;
+    if (block.level && (!next || (skipped > 0 && headsLinks(passage, next)))) kept.delete(passage);
+    else if (block.level && next && skipped < TRIFLE && index > start && (next.block.level || 7) > block.level) {
+      const holder = commonRegion(region, next.region);
+      const isLabel = !block.linked || block.jumps > 0;
+      const wrapper = region.wider && region.wider.size < size + TRIFLE ? region.wider : region;
+      const isInFlow = isLabel && wrapper.wider === holder && kept.has(passages[at - 1] as Passage);
+      const isPlausible = !isClutter(region, holder) && !hasCue(words, 'onward');
+      if (isInFlow || (isPlausible && chanceOf(passage) > (isLabel ? WELL_VOUCHED : VOUCHED))) kept.add(passage);
+    }
+    if (kept.has(passage)) [next, skipped] = [passage, 0];
+    else skipped += block.level ? TRIFLE : size;
+  }
+}
