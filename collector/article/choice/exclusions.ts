@@ -1,5 +1,5 @@
 // On a short page the model has little to compare, and any prose looks like content. Plain markup then decides.
-import { commonRegion, holds, isSmallPage } from '../survey';
+import { commonRegion, holds } from '../survey';
 import { hintSet } from '../survey/hints';
 import { isForum, openingPost } from '../survey/threads';
 import { isStated, statedTitles } from '../survey/titles';
@@ -22,7 +22,7 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
   const { passages } = survey;
   const story = commonRegion(headline.region, opening.region);
   const isThread = isForum(survey) || !!openingPost(survey, headline);
-  const isSelfContained = !isThread && story.tag === 'article' && story.alike.members === 1 && isSmallPage(survey);
+  const isSelfContained = !isThread && story.tag === 'article' && story.alike.members === 1 && survey.isSmall;
   // Some sites append their next story. On a page of several, the title names none of them.
   const mayBeFollowed =
     !isThread && story.tag === 'article' && isStated(headline.block.text, statedTitles(survey.head));
@@ -47,7 +47,7 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
     if (!isOutside || hints & NOTE) return false;
     const top = passages[first];
     if (mayBeFollowed && tag === 'article' && top?.block.level === 1) return true;
-    if (top?.headings && region.blocks > 1 && isSmallPage(survey) && ABOUT_THE_SITE.test(top.block.text)) return true;
+    if (top?.headings && region.blocks > 1 && survey.isSmall && ABOUT_THE_SITE.test(top.block.text)) return true;
     return isSelfContained || tag === 'aside' || /(^|\s)(sidebar|complementary)(\s|$)/.test(name);
   };
 }

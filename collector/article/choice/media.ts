@@ -1,5 +1,5 @@
 // Pictures, players, formulas and rules have no text to judge, so they go by the text around them.
-import { commonRegion, isSmallPage } from '../survey';
+import { commonRegion } from '../survey';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
 import { isClutter, LIKELY } from './gaps';
@@ -24,7 +24,7 @@ export function isPhotoCaption(survey: Survey, passage: Passage, chance: number)
   const { block, size } = passage;
   if (size > LONGEST_CREDITED || !isCaption(passage) || NUMBERED.test(block.text)) return false;
   const creditAt = block.text.search(PHOTO_CREDIT);
-  return creditAt === 0 || (creditAt > 0 && chance < LIKELY && !isSmallPage(survey));
+  return creditAt === 0 || (creditAt > 0 && chance < LIKELY && !survey.isSmall);
 }
 
 /** Chooses the media of the article, and adds the figures and captions that go with them to `kept`. */

@@ -1,6 +1,5 @@
 // The model judges blocks one at a time. These rules make a whole article of its verdicts.
 import { doubtOf } from '../model/doubt';
-import { isSmallPage } from '../survey';
 import { hasNoCue } from '../survey/cues';
 import { ENDINGS } from '../survey/text';
 import { openingPost } from '../survey/threads';
@@ -22,7 +21,7 @@ const LEDE_REACH = 3;
 /** On a small page, a plain sentence under the headline and in its box is the text, however short. */
 function ledeOf(survey: Survey, { index, region }: Passage): Passage | undefined {
   const box = region.wider;
-  if (!box?.parent || !isSmallPage(survey)) return undefined;
+  if (!box?.parent || !survey.isSmall) return undefined;
   return survey.passages.slice(index + 1, Math.min(index + 1 + LEDE_REACH, box.end)).find((passage) => {
     const { shape, linked, words, block } = passage;
     const isSentence = block.kind === 'text' && shape.ending === ENDINGS.stop;

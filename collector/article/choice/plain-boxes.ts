@@ -1,5 +1,5 @@
 // What a site adds to a story has something to follow, fill in or press. A box with only words in it is the author's.
-import { holds, isSmallPage, passagesIn } from '../survey';
+import { holds, passagesIn } from '../survey';
 import { hasNoCue } from '../survey/cues';
 import { hintSet } from '../survey/hints';
 import type { Passage, Region, Survey } from '../survey/types';
@@ -7,11 +7,11 @@ import { isClutter } from './gaps';
 
 const FILING = hintSet('meta');
 const LARGEST_BOX = 8;
-const TOLD_BY_TAG = /^(details|aside|ol|ul|dl|li)$/;
+const TOLD_BY_TAG = /^(details|aside|table|ol|ul|dl|li)$/;
 
 function isOnlyWriting(survey: Survey, box: Region, holder: Region): boolean {
   // On a small page, a bare paragraph of links is a source and no teaser.
-  const mayLink = box.tag === 'p' && !box.name;
+  const mayLink = survey.isSmall && box.tag === 'p' && !box.name;
   if (box.fields || (!mayLink && box.linked > box.size / 2) || /pull-?quote/.test(box.name)) return false;
   return passagesIn(survey, box).every((passage) => {
     const { block, region, linkShare, hints } = passage;
@@ -28,17 +28,18 @@ function isAttached({ tag, first, end }: Region, holder: Region, before?: Passag
   return mayEnd && ((!!follows && before?.index === first - 1) || (!!leads && after?.index === end));
 }
 
-/** Keeps warnings, folded sections and the rest of a list, however short. On a small page, any box amid the text. */
+/** Keeps warnings, folded sections and the rest of a list, however short. In an `<article>` or a small page, any box amid the text. */
 export function addPlainBoxes(survey: Survey, kept: Set<Passage>, excluded: Set<Passage>): void {
   const { passages, regions } = survey;
   const isKept = (passage: Passage): boolean => kept.has(passage);
   for (const box of regions) {
-    const { parent, tag, blocks, first, end } = box;
-    if (!parent || blocks > LARGEST_BOX || !(isSmallPage(survey) || TOLD_BY_TAG.test(tag))) continue;
+    const { wider, tag, blocks, first, end } = box;
+    if (!wider || blocks > LARGEST_BOX || !(survey.isSmall || wider.tag === 'article' || TOLD_BY_TAG.test(tag)))
+      continue;
     if (passagesIn(survey, box).every(isKept)) continue;
     const before = passages.slice(Math.max(0, first - LARGEST_BOX), first).findLast(isKept);
     const after = passages.slice(end, end + LARGEST_BOX).find(isKept);
-    if (!isAttached(box, parent, before, after) || !isOnlyWriting(survey, box, parent)) continue;
+    if (!isAttached(box, wider, before, after) || !isOnlyWriting(survey, box, wider)) continue;
     for (const passage of passagesIn(survey, box)) if (!excluded.has(passage)) kept.add(passage);
   }
 }

@@ -7,7 +7,8 @@ import type { Passage, Peers, Region, Survey, Totals } from './types';
 const FULL_LINE = 100;
 /** A region with more of the page's text than this is a wrapper, whatever it is called. */
 const WRAPPER_SHARE = 0.85;
-const SMALL_PAGE = 30;
+/** The most blocks of a small page: in all, or besides its links and headings. */
+const SMALL_PAGE = { blocks: 30, texts: 12 };
 /** Starts a sum of fractions. From a plain 0, V8 would rebuild every object at its first addition. */
 const ZERO = -0;
 
@@ -134,12 +135,9 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
     passage.hints = passage.region.hints | (passage.size < FULL_LINE ? passage.inner.hints : 0);
   }
   const placed = media.map(({ box, kind, next }) => ({ region: regionAt(box), kind, next }));
-  return { head, page, regions, passages, media: placed, peerCount: findPeers(regions, passages) };
-}
-
-/** On a page of so few blocks the model has little to compare, and plain markup can be taken at its word. */
-export function isSmallPage({ passages }: Survey): boolean {
-  return passages.length <= SMALL_PAGE;
+  const texts = passages.filter(({ linkShare, headings }) => linkShare < 0.9 && !headings).length;
+  const isSmall = passages.length <= SMALL_PAGE.blocks || texts <= SMALL_PAGE.texts;
+  return { head, page, regions, passages, isSmall, media: placed, peerCount: findPeers(regions, passages) };
 }
 
 export function passagesIn({ passages }: Survey, { first, end }: Region): Passage[] {

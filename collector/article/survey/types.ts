@@ -67,6 +67,8 @@ export interface Survey {
   page: Region;
   regions: Region[];
   passages: Passage[];
+  /** On a page that says so little the model has little to compare, and plain markup can be taken at its word. */
+  isSmall: boolean;
   media: SurveyedMedium[];
   /** How many groups of peers there are. */
   peerCount: number;
