@@ -35,6 +35,7 @@ describe('the real picture', () => {
       'over a preview behind it',
       `<div><i style="background: url(${PIXEL}) 0 / cover"></i><img data-src="real.jpg"></div>`,
     ],
+    ['inside a wrapper that names its original', '<span data-original="raw.jpg"><img src="real.jpg"></span>'],
     ['a lazy background', '<div data-original="real.jpg"></div>'],
     ['a noscript beside its wrappers', '<b><i><img src="a-1x1.png"></i></b><noscript><img src="real.jpg"></noscript>'],
     [

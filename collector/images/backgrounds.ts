@@ -59,9 +59,10 @@ function lazyPictures(element: Element): Sighting[] {
   return LAZY_ATTRIBUTES.flatMap((name) => {
     const value = element.getAttribute(name) ?? '';
     if (value.includes('url(')) return picturesIn(value, element.baseURI);
-    // `data-src` also names players and fragments of HTML.
-    const isPicture =
-      PICTURE_EXTENSION.test(value.split(' ', 1)[0] ?? '') || (/bg|background/.test(name) && value.includes('/'));
+    // The other names also stand for players, fragments of HTML, and another file of the `<img>` within.
+    const isBackground = /bg|background/.test(name);
+    if (!value || (!isBackground && element.querySelector('img'))) return [];
+    const isPicture = PICTURE_EXTENSION.test(value.split(' ', 1)[0] ?? '') || (isBackground && value.includes('/'));
     return isPicture && !value.includes('{') ? sightingOf(parseSrcset(value, element.baseURI)) : [];
   });
 }
