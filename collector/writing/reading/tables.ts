@@ -1,3 +1,4 @@
+import { collapseSpaces } from '~/lib/text/spaces';
 import { forEachFlatChild, isElement } from '../../dom/flat-tree';
 import { isHidden } from '../../dom/visibility';
 import { nameOf } from '../../links/name';
@@ -35,11 +36,24 @@ function partOf(element: Element): Part | null {
   return part ?? (!element.matches('caption, table') && element.querySelector(ANY_CELL) ? 'wrapper' : null);
 }
 
+function asBlocks(label: string): Block[] {
+  const text = collapseSpaces(label);
+  return text ? [{ kind: 'paragraph', content: [plainRun(text)] }] : [];
+}
+
 /** A value that is only drawn, as the ticks and crosses of a comparison are. */
 function drawnValue(cell: Element): Block[] {
   const box = cell.querySelector<HTMLInputElement>('input[type="checkbox"]');
-  const name = box ? (box.checked ? '☑' : '☐') : nameOf(cell);
-  return name ? [{ kind: 'paragraph', content: [plainRun(name)] }] : [];
+  return asBlocks(box ? (box.checked ? '☑' : '☐') : nameOf(cell));
+}
+
+/** On a narrow screen, many tables hide their header and have CSS put its words before each cell. */
+function headerFromLabels(table: Element): Cell[] {
+  const cells = table.querySelector('td:is([data-label], [data-th], [data-title])')?.parentElement?.children ?? [];
+  return Array.from(cells, (cell) => {
+    const { label, th, title } = (cell as HTMLElement).dataset;
+    return { blocks: asBlocks(label ?? th ?? title ?? ''), isHeader: true, columns: 1, rows: 1 };
+  });
 }
 
 function readCell(element: Element, isHeader: boolean, rowsLeft: number, reader: Reader): Cell {
@@ -85,6 +99,8 @@ function readRows(table: Element, reader: Reader): Cell[][] {
     else if (part === 'row') sections[section]?.push(row);
   }
   forEachFlatChild(table, visit);
+  const labels = hasHeader || table.querySelector('table') ? [] : headerFromLabels(table);
+  if (labels.length > 1) sections.thead = [labels];
   return Object.values(sections).flat();
 }
 
