@@ -102,6 +102,15 @@ test.each([
   expect(await story(middle)).toBe(['Notes from the orchard', ...PARAGRAPHS].join('\n\n'));
 });
 
+test('a short post under large menus is a small page too, and goes on after its teasers', async () => {
+  const teasers =
+    '<div><strong>Te puede interesar</strong><ul><li><a href="/1">Vuelven las abejas al huerto</a></li></ul></div>';
+  const menus = `<footer>${'<div><a href="/x">Section</a></div>'.repeat(40)}</footer>`;
+  const end = '<div><p>The gate opens in May.</p></div>';
+  const text = await textOf(`<div><h1>Pears</h1></div><div>${paragraphs(0, 2)}</div>${teasers}${end}${menus}`);
+  expect(text).toBe(['Pears', ...PARAGRAPHS.slice(0, 2), 'The gate opens in May.'].join('\n\n'));
+});
+
 test('leaves out the next story that a site has appended', async () => {
   const next = `<article><h1>Bees</h1>${paragraphs(2)}</article>`;
   const text = await textOf(`<article><h1>Notes from the orchard</h1>${paragraphs(0, 2)}</article>${next}`);

@@ -12,6 +12,7 @@ const COVER = hintSet('overlay', 'consent');
 const ADVERT = hintSet('advert');
 const COMMENTS = hintSet('comment');
 const SIDEBAR = hintSet('sidebar');
+const RELATED = hintSet('related');
 const NOTE = hintSet('note');
 const LEAST_PROSE = 15;
 const ABOUT_THE_SITE =
@@ -42,6 +43,7 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
     )
       return true;
     if (hints & ADVERT && region.size < LARGEST_ADVERT && !/promo|affiliate/i.test(name)) return true;
+    if (survey.isSmall && region.reading.hints & RELATED && region.linked > region.size / 3) return true;
     if (isPlea(survey, region) || (!isThread && first > opening.index && isComments(survey, region, isOutside)))
       return true;
     if (!isOutside || hints & NOTE) return false;

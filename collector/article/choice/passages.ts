@@ -1,33 +1,19 @@
 // The model judges blocks one at a time. These rules make a whole article of its verdicts.
 import { doubtOf } from '../model/doubt';
-import { hasNoCue } from '../survey/cues';
-import { ENDINGS } from '../survey/text';
 import { openingPost } from '../survey/threads';
 import type { Passage, Survey } from '../survey/types';
 import { extendEnds } from './ends';
 import { excludedPassages } from './exclusions';
-import { fillGaps, isClutter, type ChanceOf } from './gaps';
+import { fillGaps, type ChanceOf } from './gaps';
 import { settleHeadings } from './headings';
 import { addLookAlikes } from './look-alikes';
 import { addPlainBoxes } from './plain-boxes';
 import { completeRows } from './rows';
+import { addPlainParagraphs, ledeOf } from './sentences';
 import { addProductFacts } from './wares';
 
 /** The chance that a passage needs: the less sure the model is of a page, the more of it is kept. */
 const BAR = { whenSure: 0.55, perDoubt: 0.75, lowest: 0.22, ofBest: 0.8 };
-/** How far under the headline, past a byline and a date, the text may begin. */
-const LEDE_REACH = 3;
-
-/** On a small page, a plain sentence under the headline and in its box is the text, however short. */
-function ledeOf(survey: Survey, { index, region }: Passage): Passage | undefined {
-  const box = region.wider;
-  if (!box?.parent || !survey.isSmall) return undefined;
-  return survey.passages.slice(index + 1, Math.min(index + 1 + LEDE_REACH, box.end)).find((passage) => {
-    const { shape, linked, words, block } = passage;
-    const isSentence = block.kind === 'text' && shape.ending === ENDINGS.stop;
-    return isSentence && !linked && hasNoCue(words) && !isClutter(passage.region, box);
-  });
-}
 
 /** The passages that make the running text of the article, without the headline. */
 export function choosePassages(survey: Survey, headline: Passage | null, chances: Float32Array): Set<Passage> {
@@ -39,6 +25,7 @@ export function choosePassages(survey: Survey, headline: Passage | null, chances
   const byDoubt = Math.max(BAR.lowest, BAR.whenSure - BAR.perDoubt * doubtOf(passages, chances));
   const bar = Math.min(BAR.ofBest * best, byDoubt);
   const kept = new Set(passages.filter((passage) => chanceOf(passage) > bar));
+  if (headline && survey.isSmall) addPlainParagraphs(passages, headline, chanceOf, kept);
   addLookAlikes(passages, kept, headline && openingPost(survey, headline));
   if (headline) addProductFacts(passages, headline, kept);
   extendEnds(passages, chanceOf, kept);
