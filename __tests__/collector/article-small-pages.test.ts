@@ -62,6 +62,16 @@ test.each([
     '<p><a href="/a">Vale survey</a>, <a href="/b">minutes</a></p>',
     'Vale survey, minutes',
   ],
+  [
+    'a heading beside its edit links',
+    '<div><h2>Gel</h2><span class="mw-editsection">[<a href="?a">modifier</a> | <a href="?b">modifier le code</a>]</span></div>',
+    '\n\nGel\n\n',
+  ],
+  [
+    'a heading beside a link of no known kind',
+    '<div><h2>Frost</h2><div><a href="?a">ändern</a></div></div>',
+    '\n\nFrost\n\n',
+  ],
   ['tasks', '<p><input type="checkbox"> Prune</p><p><input type="checkbox"> Graft</p>', 'Graft'],
   [
     'code that a highlighter has redrawn',
@@ -97,7 +107,7 @@ test.each([
   ['an advert’s label', '<div>Annons</div><div>广告</div><div>Story continues below this ad</div>'],
   ['a poll', '<div>Was this page helpful? <button>Yes</button><button>No</button></div>'],
   ['a pager', '<p><a href="/1">« Plums</a> <a href="/3">Bees »</a></p>'],
-  ['the heading of some teasers', '<div><h4>こちらもどうぞ</h4><a href="/y">蜂が戻った</a></div>'],
+  ['the heading of some teasers', '<div><h4>こちらもどうぞ</h4><a href="/y">果樹園に蜂が戻ってきた</a></div>'],
 ])('leaves %s out of a story', async (_, middle) => {
   expect(await story(middle)).toBe(['Notes from the orchard', ...PARAGRAPHS].join('\n\n'));
 });

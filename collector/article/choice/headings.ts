@@ -1,15 +1,18 @@
 import { commonRegion } from '../survey';
 import { hasCue } from '../survey/cues';
+import { hintSet } from '../survey/hints';
 import type { Passage } from '../survey/types';
 import { isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
 
 /** The size of an edit link or the like, which may stand between a heading and its section. */
 const TRIFLE = 20;
 const LARGEST_TEASER = 8;
+const BUTTON = hintSet('button');
 
 /** Whether a heading opens a small box of links, of which nothing is kept. */
-function headsLinks({ region: { wider: box }, index, linked }: Passage, nextKept: Passage): boolean {
-  return box?.first === index && box.linked > 0 && !linked && box.blocks < LARGEST_TEASER && nextKept.index >= box.end;
+function headsLinks({ region: { wider: box }, index, linked }: Passage, after: Passage, nextKept: Passage): boolean {
+  if (box?.first !== index || linked || after.hints & BUTTON) return false;
+  return box.linked > TRIFLE && box.blocks < LARGEST_TEASER && nextKept.index >= box.end;
 }
 
 /** A heading comes with what follows it, and goes if nothing after it is kept. */
@@ -19,7 +22,7 @@ export function settleHeadings(passages: Passage[], chanceOf: ChanceOf, kept: Se
   for (let at = passages.length - 1; at >= 0; at--) {
     const passage = passages[at] as Passage;
     const { block, region, index, words, size } = passage;
-    if (block.level && (!next || (skipped > 0 && headsLinks(passage, next)))) kept.delete(passage);
+    if (block.level && (!next || headsLinks(passage, passages[at + 1] as Passage, next))) kept.delete(passage);
     else if (block.level && next && skipped < TRIFLE && index > start && (next.block.level || 7) > block.level) {
       const holder = commonRegion(region, next.region);
       const isLabel = !block.linked || block.jumps > 0;
