@@ -13,7 +13,8 @@ const IN_LINE = /^(inline|contents|ruby|math|none|$)/;
 const LIGATURE_ICON = /(^|\s)material-(icons|symbols)/;
 /** Soft hyphens, zero-width spaces, and the private characters of icon fonts. */
 const UNREADABLE = /[\u00ad\u200b\ue000-\uf8ff]/g;
-const READABLE = /[^\s\p{Cf}\p{Cc}]/u;
+/** Anything but spaces, controls, joiners and marks of direction. Unicode's own classes are slow to compile. */
+const READABLE = /[^\s\0-\x1f\x7f-\x9f\u061c\u200c-\u200f\u202a-\u202e\u2060-\u206f]/;
 
 type Test = (element: Element) => boolean;
 

@@ -6,7 +6,7 @@ import { isStated, statedTitles } from '../survey/titles';
 import type { Passage, Region, Survey } from '../survey/types';
 import { isComments } from './comments';
 import { LIKELY, type ChanceOf } from './gaps';
-import { isNotice, isPlea, LARGEST_ADVERT } from './notices';
+import { consentBoxes, isLoneForm, isNotice, LARGEST_ADVERT } from './notices';
 
 const COVER = hintSet('overlay', 'consent');
 const ADVERT = hintSet('advert');
@@ -18,7 +18,7 @@ const LEAST_PROSE = 15;
 const ABOUT_THE_SITE =
   /^(about( (this|me|us)\b|$)|à propos|über (uns|mich|diese)|sobre |acerca de|chi siamo|over (ons|mij)|om oss|o nas|hakkımızda|о (нас|сайте)|من نحن|关于我)/i;
 
-/** Tells which regions are overlays, adverts, pleas, comments or sidebars of a story that is known by its beginning. */
+/** Tells which regions are overlays, adverts, forms, comments or sidebars of a story that is known by its beginning. */
 function apartTest(survey: Survey, headline: Passage, opening: Passage): (region: Region) => boolean {
   const { passages } = survey;
   const story = commonRegion(headline.region, opening.region);
@@ -27,14 +27,10 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
   // Some sites append their next story. On a page of several, the title names none of them.
   const mayBeFollowed =
     !isThread && story.tag === 'article' && isStated(headline.block.text, statedTitles(survey.head));
+  const asksConsent = consentBoxes(survey);
   return (region) => {
-    const {
-      reading: { hints },
-      tag,
-      name,
-      first,
-      end,
-    } = region;
+    const { tag, name, first, end } = region;
+    const { hints } = region.reading;
     if (holds(region, headline) || holds(region, opening)) return false;
     const isOutside = end <= story.first || first >= story.end;
     if (
@@ -43,9 +39,9 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
     )
       return true;
     if (hints & ADVERT && region.size < LARGEST_ADVERT && !/promo|affiliate/i.test(name)) return true;
-    if (survey.isSmall && region.reading.hints & RELATED && region.linked > region.size / 3) return true;
-    if (isPlea(survey, region) || (!isThread && first > opening.index && isComments(survey, region, isOutside)))
-      return true;
+    if (survey.isSmall && hints & RELATED && region.linked > region.size / 3) return true;
+    if (asksConsent.has(region) || isLoneForm(survey, region)) return true;
+    if (!isThread && first > opening.index && isComments(survey, region, isOutside)) return true;
     if (!isOutside || hints & NOTE) return false;
     const top = passages[first];
     if (mayBeFollowed && tag === 'article' && top?.block.level === 1) return true;

@@ -37,13 +37,23 @@ export function isNotice(passage: Passage): boolean {
   return !!label && words[0] !== 'see' && hasCue(wordsOf(label), 'onward');
 }
 
-/** A small form, such as a newsletter's, or a request for consent to cookies. */
-export function isPlea(survey: Survey, region: Region): boolean {
+/** A small form, such as a newsletter's. Wares and exercises have fields too, but come in rows or with a price. */
+export function isLoneForm(survey: Survey, region: Region): boolean {
   const { blocks, fields, size, alike } = region;
-  if (blocks > LONGEST_CONSENT) return false;
-  const parts = passagesIn(survey, region).map(({ block }) => block);
-  // Wares and exercises have fields too, but come in rows or with a price.
-  const isLoneForm = fields > 0 && alike.fields <= 2 * fields && blocks <= LONGEST_FORM && size < LARGEST_ADVERT;
-  if (isLoneForm) return parts.every(({ kind, level, text }) => (kind === 'text' || level) && !PRICE.test(text));
-  return parts.some(({ control, text }) => control && AGREE.test(text)) && parts.some(({ text }) => COOKIES.test(text));
+  if (!fields || alike.fields > 2 * fields || blocks > LONGEST_FORM || size >= LARGEST_ADVERT) return false;
+  return passagesIn(survey, region).every(
+    ({ block }) => (block.kind === 'text' || block.level) && !PRICE.test(block.text),
+  );
+}
+
+/** The small boxes that speak of cookies and have a button to agree. */
+export function consentBoxes(survey: Survey): Set<Region> {
+  const boxes = new Set<Region>();
+  for (const { block, region } of survey.passages) {
+    if (!block.control || !AGREE.test(block.text)) continue;
+    for (let box: Region | null = region; box && box.blocks <= LONGEST_CONSENT; box = box.wider) {
+      if (passagesIn(survey, box).some((passage) => COOKIES.test(passage.block.text))) boxes.add(box);
+    }
+  }
+  return boxes;
 }

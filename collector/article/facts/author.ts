@@ -10,7 +10,9 @@ const BY =
 const HAN_LABEL = '作者|著者|撰文|執筆者?|[记記]者';
 const LABEL = `(?:${BY}(?:: ?| )|(?:authors?|contributors?|autor(?:/?-?in|en|a|e)?|auteure?|autor(?:ka|zy)|te(?:x|ks)to?|yazar|szerző|penulis|tác giả|автор|текст|الكاتب|${HAN_LABEL}|文) ?[:：/] ?)`;
 const LEADING_LABEL = new RegExp(`^(?:${LABEL}|author )`, 'i');
-const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d | (?=${HAN_LABEL}))${LABEL}(.+)|(?:^| )([가-힣]{2,4}) 기자`, 'i');
+const LABELLED = new RegExp(`(?:^|[|·•⋅,–—/-] ?|\\d | (?=${HAN_LABEL}))${LABEL}(.+)`, 'i');
+/** Apart, since so wide a range is slow to compile where case is ignored. */
+const BEFORE_KOREAN_LABEL = /(?:^| )([가-힣]{2,4}) 기자/;
 /** What follows a name in a byline: its date, the author's post, a count of comments. */
 const TAIL =
   /\s*(?:[|·•⋅»(/@]|\s[–—-]\s|\s(?:on|am|in|at|for|für|updated|publi(?:shed|cerad|sert|cado)|posted|last|reviewed|quelle|veröffentlicht|aktualisiert)\b|\s(?:[一-鿿]+[:：]|기자)|,?\s(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? |le )?[\d٠-٩۰-۹]).*$/i;
@@ -21,7 +23,7 @@ const MOST_WORDS = 6;
 const LONGEST_TEXT = 400;
 
 function cleanName(text: string): string {
-  if (/^\s*https?:/.test(text)) return '';
+  if (!text || /^\s*https?:/.test(text)) return '';
   const name = collapseSpaces(text.slice(0, LONGEST_TEXT))
     .replace(LEADING_LABEL, '')
     .replace(/[\s,;:]+$/, '');
@@ -31,7 +33,7 @@ function cleanName(text: string): string {
 
 /** A name as a byline shows it, which runs on into other things. */
 function shownName(text: string): string {
-  return cleanName(collapseSpaces(text.slice(0, LONGEST_TEXT)).replace(LEADING_LABEL, '').replace(TAIL, ''));
+  return text && cleanName(collapseSpaces(text.slice(0, LONGEST_TEXT)).replace(LEADING_LABEL, '').replace(TAIL, ''));
 }
 
 function joinNames(names: string[]): string {
@@ -49,8 +51,8 @@ function markedAuthor({ find }: BylineLine): string {
 }
 
 function labelledAuthor({ passage, leads }: BylineLine): string {
-  const [, afterLabel, beforeLabel] = LABELLED.exec(passage.block.text) ?? [];
-  const name = shownName(afterLabel ?? beforeLabel ?? '');
+  const [, labelled = ''] = LABELLED.exec(passage.block.text) ?? BEFORE_KOREAN_LABEL.exec(passage.block.text) ?? [];
+  const name = shownName(labelled);
   // "By summer the crews had left" is a sentence.
   const isProper = name.split(' ').every((word) => word[0] === word[0]?.toUpperCase() || PARTICLE.test(word));
   const isHandle =
