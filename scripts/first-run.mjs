@@ -7,7 +7,8 @@ import MagicString from 'magic-string';
 /** Modules that most pages need little of. */
 const SELDOM_RUN = new RegExp(
   `readability postcss formula notes/ code/ table phrases quotes controls flatten list-letters text/scripts blobs reveal
-  sprites svg-file withheld gates sentences markup previews second-opinion page-numbers`
+  sprites svg backgrounds noscript reading/media reading/emphasis facts/dates choice/notes withheld
+  gates sentences markup previews second-opinion page-numbers`
     .split(/\s+/)
     .join('|'),
 );

@@ -21,21 +21,30 @@ export type Forest = (rows: Rows, row: number) => number;
 const SETTLED = 4.6;
 
 export function unpackForest({ depth, leafStep, trees }: PackedForest): Forest {
-  const bytes = atob(trees);
+  const text = atob(trees);
+  // Copying them once costs less than reading the string at every fork.
+  const bytes = new Uint8Array(text.length);
+  for (let index = 0; index < text.length; index++) bytes[index] = text.charCodeAt(index);
   const forks = 2 ** depth - 1;
   const settled = Math.ceil(SETTLED / leafStep);
   return ({ values }, row) => 1 / (1 + Math.exp(-leafStep * sumLeaves(bytes, forks, settled, values, row * ROW_WIDTH)));
 }
 
-function sumLeaves(bytes: string, forks: number, settled: number, values: Uint8ClampedArray, start: number): number {
+function sumLeaves(
+  bytes: Uint8Array,
+  forks: number,
+  settled: number,
+  values: Uint8ClampedArray,
+  start: number,
+): number {
   let sum = 0;
   for (let tree = 0; tree < bytes.length && sum > -settled && sum < settled; tree += 3 * forks + 1) {
     let node = 0;
     while (node < forks) {
       const fork = tree + 2 * node;
-      node = 2 * node + ((values[start + bytes.charCodeAt(fork)] as number) > bytes.charCodeAt(fork + 1) ? 2 : 1);
+      node = 2 * node + ((values[start + (bytes[fork] as number)] as number) > (bytes[fork + 1] as number) ? 2 : 1);
     }
-    sum += bytes.charCodeAt(tree + forks + node) - LEAF_ZERO;
+    sum += (bytes[tree + forks + node] as number) - LEAF_ZERO;
   }
   return sum;
 }
