@@ -60,6 +60,12 @@ test.each([
     'Ett ögonblick',
     '<p>Bekräfta vem du är för att fortsätta till sidan.</p><label><input type="checkbox"> Jag är inte en robot</label>',
   ],
+  [
+    'a bot check known by its form',
+    'Ой',
+    '<p>Подтвердите, что запросы отправляли вы.</p><form action="/checkcaptcha"><input type="submit"></form>',
+  ],
+  ['a rate limit', 'Too many requests', '<p>Please wait for a minute, and then try again.</p>'],
   ['a bot check in Chinese', '请稍候', '<p>我们检测到您的网络存在异常，请拖动滑块完成验证。</p>'],
   ['a bot check with a long text', 'Making sure you’re not a bot', paragraphs().repeat(2)],
   [

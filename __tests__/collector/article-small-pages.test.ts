@@ -90,6 +90,7 @@ test.each([
 test.each([
   ['a warning', '<aside><p>The ladder is unsafe after rain.</p></aside>', 'after rain.'],
   ['a folded section', '<details><summary>Dates</summary>May to December</details>', 'May to December'],
+  ['a note', '<aside role="note">Figures are provisional</aside>', 'provisional'],
   ['a correction', '<p><em>Correction: we gave the wrong year.</em></p>', 'wrong year.'],
 ])('keeps %s at the end of a story', async (_, end, expected) => {
   expect((await story('', end)).slice(-expected.length)).toBe(expected);
@@ -164,6 +165,21 @@ test('takes a product’s price and details, and not its button', async () => {
     <div><p>Ein Klappmesser mit flachem Rücken, einseitig geschliffen.</p></div>
     <div class="daten"><dl><dt>Gewicht</dt><dd>240 g</dd></dl></div></div>`);
   expect(text).toMatch(/28,00 €\n\nEin Klappmesser.*\n\nGewicht\s+240 g$/);
+});
+
+test('leaves out what stands outside the main part of a short post', async () => {
+  const post = 'The orchard is shut on Monday. It opens again on Tuesday at nine.';
+  expect(await textOf(`<main><h1>Shut</h1><div>${post}</div></main><div>${paragraphs(0, 2)}</div>`)).toBe(
+    `Shut\n\n${post}`,
+  );
+});
+
+test('a menu above a footer in any language is no article', async () => {
+  const menu = '<nav><a href="/a">배나무</a> <a href="/b">연락처</a></nav>';
+  const html = htmlPage(
+    `<h1>과수원</h1>${menu}<footer><p>들판 일지, 모든 권리 보유. 무단 전재를 금지합니다.</p></footer>`,
+  );
+  expect((await collect(html)).articleFound).toBe(false);
 });
 
 test('a menu above a copyright line is no article', async () => {

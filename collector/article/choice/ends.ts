@@ -15,10 +15,10 @@ function isPlainSentence(passage: Passage, edge: Region): boolean {
   return isAlike && isOwn && !block.italic && shape.ending >= ENDINGS.question && hasNoCue(passage.words);
 }
 
-/** Code, a correction, or a bare list or table. Links to other sites are its sources, and others are suggestions. */
+/** Code, or a bare list or table. Links to other sites are its sources, and those to this site are suggestions. */
 function isAppendix(passage: Passage): boolean {
   const { block, region, linkShare } = passage;
-  if (block.kind === 'code' || CORRECTION.test(block.text)) return true;
+  if (block.kind === 'code') return true;
   const isOwn = linkShare < 0.6 || block.outLinks === block.links;
   return (block.kind === 'list' || block.kind === 'table') && !region.name && isOwn && hasNoCue(passage.words);
 }
@@ -33,6 +33,7 @@ export function extendEnds(passages: Passage[], chanceOf: ChanceOf, kept: Set<Pa
   for (const [end, step] of ends) {
     const edge = passages[end]?.region;
     for (let at = end + step, passage; edge && (passage = passages[at]); at += step) {
+      if (passage.region.wider === edge.wider && CORRECTION.test(passage.block.text)) kept.add(passage);
       if (passage.region.parent !== edge.parent) break;
       const next = passages[at + 1];
       const part = passage.headings && hasNoCue(passage.words) && next?.region.parent === edge.parent ? next : passage;

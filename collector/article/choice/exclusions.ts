@@ -14,6 +14,7 @@ const COMMENTS = hintSet('comment');
 const SIDEBAR = hintSet('sidebar');
 const RELATED = hintSet('related');
 const NOTE = hintSet('note');
+const STORY = hintSet('article', 'body');
 const LEAST_PROSE = 15;
 const ABOUT_THE_SITE =
   /^(about( (this|me|us)\b|$)|à propos|über (uns|mich|diese)|sobre |acerca de|chi siamo|over (ons|mij)|om oss|o nas|hakkımızda|о (нас|сайте)|من نحن|关于我)/i;
@@ -23,7 +24,8 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
   const { passages } = survey;
   const story = commonRegion(headline.region, opening.region);
   const isThread = isForum(survey) || !!openingPost(survey, headline);
-  const isSelfContained = !isThread && story.tag === 'article' && story.alike.members === 1 && survey.isSmall;
+  const isSelfContained =
+    !isThread && /^(article|main)$/.test(story.tag) && story.alike.members === 1 && survey.isSmall;
   // Some sites append their next story. On a page of several, the title names none of them.
   const mayBeFollowed =
     !isThread && story.tag === 'article' && isStated(headline.block.text, statedTitles(survey.head));
@@ -46,7 +48,11 @@ function apartTest(survey: Survey, headline: Passage, opening: Passage): (region
     const top = passages[first];
     if (mayBeFollowed && tag === 'article' && top?.block.level === 1) return true;
     if (top?.headings && region.blocks > 1 && survey.isSmall && ABOUT_THE_SITE.test(top.block.text)) return true;
-    return isSelfContained || tag === 'aside' || /(^|\s)(sidebar|complementary)(\s|$)/.test(name);
+    return (
+      (isSelfContained && !((hints | region.hints) & STORY)) ||
+      tag === 'aside' ||
+      /(^|\s)(sidebar|complementary)(\s|$)/.test(name)
+    );
   };
 }
 

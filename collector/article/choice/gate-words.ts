@@ -10,7 +10,7 @@ export const SIGN_IN = anyOf(String.raw`
 export const BOT_CHECK = anyOf(String.raw`
   (complete|solve|enter) (the|this) captcha; ^\W*captcha; (are|re) (you )?(a )?(human|robot|bot\b); not a (ro)?bot; ray id:;
   (unusual|suspicious|automated) (traffic|activity|requests); (checking|verifying) (your browser|if the site);
-  just a moment; security check; access (is )?denied; press (&|and) hold; enable (javascript|cookies);
+  just a moment; security check; access (is )?denied; press (&|and) hold; enable (javascript|js\b|cookies); too many requests;
   javascript (is|must be) (disabled|required|enabled); ein mensch; kein (ro)?bot; prüf\S* ihren? browser;
   un robot; um robô; (êtes|eres|es|sei|é) (bien )?(un |um )?(être |ser |essere )?h?uma[in]; v[eé]rifi\S* (de )?(votre|tu|su|seu) navi?e?ga;
   (geen|inte en|ikke en) robot; jeste\S* (robotem|człowiekiem); robot (değil|olmad); не робот; провер\S* (ваш\S* )?браузер;

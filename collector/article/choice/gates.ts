@@ -7,7 +7,7 @@ import type { Passage, Region, Survey } from '../survey/types';
 import { AGREE, BOT_CHECK, COOKIES, MISSING, SIGN_IN } from './gate-words';
 
 const CHALLENGE =
-  '[class*="captcha" i], [id*="captcha" i], [class*="turnstile"], [id^="challenge-"], iframe[src*="captcha"]';
+  '[class*="captcha" i], [id*="captcha" i], [class*="turnstile"], [id^="challenge-"], iframe[src*="captcha"], form[action*="captcha"]';
 const ACTIONS = 'a, button, label, [role="button"], input[type="submit"], input[type="button"]';
 const NAME_FIELD =
   'input[type="email"], input[autocomplete~="username"], input[name*="user" i], input[name*="login" i]';

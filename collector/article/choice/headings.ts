@@ -26,12 +26,15 @@ export function settleHeadings(passages: Passage[], chanceOf: ChanceOf, kept: Se
     else if (block.level && next && skipped < TRIFLE && index > start && (next.block.level || 7) > block.level) {
       const holder = commonRegion(region, next.region);
       const isLabel = !block.linked || block.jumps > 0;
-      const wrapper = region.wider && region.wider.size < size + TRIFLE ? region.wider : region;
+      const { wider } = region;
+      const wrapper =
+        wider && (wider.size < size + TRIFLE || (wider.blocks === 2 && wider.end === next.index)) ? wider : region;
       const isInFlow = isLabel && wrapper.wider === holder && kept.has(passages[at - 1] as Passage);
       const isPlausible = !isClutter(region, holder) && !hasCue(words, 'onward');
       if (isInFlow || (isPlausible && chanceOf(passage) > (isLabel ? WELL_VOUCHED : VOUCHED))) kept.add(passage);
     }
     if (kept.has(passage)) [next, skipped] = [passage, 0];
-    else skipped += block.level ? TRIFLE : size;
+    else if (block.level) skipped += TRIFLE;
+    else if (!(passage.hints & BUTTON)) skipped += size;
   }
 }

@@ -21,10 +21,10 @@ function isOnlyWriting(survey: Survey, box: Region, holder: Region): boolean {
 }
 
 /** Whether a box stands between kept passages or, if it is a folded section or an aside of the article, beside one. */
-function isAttached({ tag, first, end }: Region, holder: Region, before?: Passage, after?: Passage): boolean {
+function isAttached({ tag, name, first, end }: Region, holder: Region, before?: Passage, after?: Passage): boolean {
   const [follows, leads] = [before, after].map((passage) => !!passage && holds(holder, passage));
   if (before && after && (follows || leads)) return true;
-  const mayEnd = tag === 'details' || (tag === 'aside' && holder.tag === 'article');
+  const mayEnd = tag === 'details' || (tag === 'aside' && (holder.tag === 'article' || /\bnote\b/.test(name)));
   return mayEnd && ((!!follows && before?.index === first - 1) || (!!leads && after?.index === end));
 }
 

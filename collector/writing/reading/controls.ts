@@ -47,7 +47,10 @@ export const FORM_FIELDS: Kind = { tags: ['select', 'textarea', 'input', 'progre
 export const CONTROLS: Kind[] = [
   { tags: ['a'], read: isPermalink },
   // An icon font draws a word such as "info" as a picture.
-  { classes: names('mw-editsection material-icons material-icons-outlined material-symbols-outlined'), read: isBrief },
+  {
+    classes: names('mw-editsection editsection material-icons material-icons-outlined material-symbols-outlined'),
+    read: isBrief,
+  },
   {
     tags: ['button', 'clipboard-copy'],
     roles: ['button'],
