@@ -1,5 +1,5 @@
 // On a short page the model has little to compare, and any prose looks like content. Plain markup then decides.
-import { commonRegion, holds } from '../survey';
+import { commonRegion, holds, passagesIn } from '../survey';
 import { hintSet } from '../survey/hints';
 import { isForum, openingPost } from '../survey/threads';
 import { isStated, statedTitles } from '../survey/titles';
@@ -72,7 +72,7 @@ export function excludedPassages(survey: Survey, headline: Passage | null, chanc
   for (const region of regions) {
     if (region.end <= end || !isApart(region)) continue;
     end = region.end;
-    for (const passage of passages.slice(region.first, end)) excluded.add(passage);
+    for (const passage of passagesIn(survey, region)) excluded.add(passage);
   }
   return excluded;
 }

@@ -1,5 +1,6 @@
 import { flatParent } from '../../dom/flat-tree';
 import type { LiveNodes } from '../outline/types';
+import { passagesIn } from '../survey';
 import type { Passage, Region, Survey } from '../survey/types';
 
 const MARKS = 'sup a[href*="#"], a[href*="#"] sup, a[role="doc-noteref"], a[href^="#fn"], a[href*="#footnote"]';
@@ -7,10 +8,10 @@ const MARKS = 'sup a[href*="#"], a[href*="#"] sup, a[role="doc-noteref"], a[href
 const MOST_BLOCKS = 6;
 
 /** Adds the footnotes that kept passages point to, wherever in the page they stand. */
-export function addNotes({ regions, passages }: Survey, live: LiveNodes, body: Region, kept: Set<Passage>): void {
+export function addNotes(survey: Survey, live: LiveNodes, body: Region, kept: Set<Passage>): void {
   const marks = live.boxes[body.index]?.querySelectorAll(MARKS);
   if (!marks?.length) return;
-  const regionOf = new Map(live.boxes.map((element, index) => [element, regions[index]]));
+  const regionOf = new Map(live.boxes.map((element, index) => [element, survey.regions[index]]));
   const named = Array.from(live.boxes[0]?.querySelectorAll('[id], a[name]') ?? []);
   const targets = new Map(
     named.map((element) => [element.getAttribute('id') ?? element.getAttribute('name'), element]),
@@ -20,7 +21,7 @@ export function addNotes({ regions, passages }: Survey, live: LiveNodes, body: R
     let element = start;
     while (element && !regionOf.get(element)?.blocks) element = flatParent(element);
     const region = element && regionOf.get(element);
-    return region && region.blocks <= MOST_BLOCKS ? passages.slice(region.first, region.end) : [];
+    return region && region.blocks <= MOST_BLOCKS ? passagesIn(survey, region) : [];
   }
 
   for (const mark of marks) {
