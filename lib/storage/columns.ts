@@ -24,21 +24,23 @@ export function toSqlValue(value: unknown): SqlValue {
   return value === null || value === undefined ? null : JSON.stringify(value);
 }
 
+function typeOf(declared: z.ZodType): string {
+  const isWrapped = declared instanceof z.ZodNullable || declared instanceof z.ZodDefault;
+  return isWrapped ? typeOf(declared.unwrap() as z.ZodType) : declared.type;
+}
+
 export function columnsOf<Schema extends z.ZodObject>(schema: Schema): Columns<z.infer<Schema>> {
   const fields = Object.keys(schema.shape);
   const fieldsOfType = (...types: string[]): string[] =>
-    fields.filter((field) => {
-      const declared: z.ZodType = schema.shape[field];
-      return types.includes((declared instanceof z.ZodNullable ? (declared.unwrap() as z.ZodType) : declared).type);
-    });
+    fields.filter((field) => types.includes(typeOf(schema.shape[field])));
   const booleans = fieldsOfType('boolean');
-  const documents = fieldsOfType('array', 'object');
+  const documents = fieldsOfType('array', 'object', 'record');
 
   return {
     fields,
     selection: fields.map((field) => `${columnOf(field)} AS "${field}"`).join(', '),
     decode(row) {
-      for (const field of booleans) row[field] = row[field] === 1;
+      for (const field of booleans) row[field] = row[field] === null ? null : row[field] === 1;
       for (const field of documents) row[field] = JSON.parse((row[field] as string | null) ?? 'null');
       return row as z.infer<Schema>;
     },

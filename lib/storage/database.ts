@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { messageOf, PlainError } from '~/lib/errors';
 import type { Sql } from '~/types/platform';
 import { completeIndex } from './extraction-rows';
-import { MIGRATIONS } from './migrations';
+import { FORMAT_VERSION, MIGRATIONS } from './migrations';
 
 /** The one connection, behind one queue: phones' SQLite lets overlapping transactions roll each other back. */
 export interface Database {
@@ -37,15 +37,15 @@ async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promi
 async function migrate(sql: Sql): Promise<void> {
   const [stored] = await sql.query<{ user_version: number }>('PRAGMA user_version');
   const version = stored?.user_version ?? 0;
-  if (version > MIGRATIONS.length) {
+  if (version > FORMAT_VERSION) {
     throw new PlainError('Your library was saved by a newer version of Page Extractor. Update the app to open it.');
   }
   await sql.exec(`PRAGMA journal_mode = WAL; ${SAFEGUARDS}`);
-  for (const [index, script] of MIGRATIONS.entries()) {
-    if (index < version) continue;
+  for (const migration of MIGRATIONS) {
+    if (migration.version <= version) continue;
     await inTransaction(sql, async () => {
-      await sql.exec(`${script}; PRAGMA user_version = ${index + 1}`);
-      if (index === MIGRATIONS.length - 1) await completeIndex(sql);
+      await sql.exec(`${migration.script}; PRAGMA user_version = ${migration.version}`);
+      if (migration.version === FORMAT_VERSION) await completeIndex(sql);
     });
   }
 }
@@ -67,7 +67,9 @@ export async function resetDatabase(sql: Sql): Promise<void> {
     `SELECT name FROM pragma_table_list
      WHERE schema = 'main' AND type IN ('table', 'virtual') AND name NOT LIKE 'sqlite%'`,
   );
-  const script = [...tables.map(({ name }) => `DROP TABLE "${name}"`), ...MIGRATIONS].join(';');
+  const script = [...tables.map(({ name }) => `DROP TABLE "${name}"`), ...MIGRATIONS.map(({ script }) => script)].join(
+    ';',
+  );
   // Overwriting the old rows would take as much free space again as they fill.
   await sql.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
   try {

@@ -1,9 +1,10 @@
-import extractions from './001-extractions';
-import batch from './002-batch';
-import library from './003-library';
-import sync from './004-sync';
-import searchParts from './005-search-parts';
-import leanerSearch from './006-leaner-search';
+import baseline from './006-baseline';
+import version7 from './007';
 
-/** The database's format version is the number of these that have run. A released one is never changed. */
-export const MIGRATIONS = [extractions, batch, library, sync, searchParts, leanerSearch];
+/** Each script with the format version that it leaves, in order. A released one is never changed. */
+export const MIGRATIONS = [
+  { version: 6, script: baseline },
+  { version: 7, script: version7 },
+];
+
+export const FORMAT_VERSION = Math.max(...MIGRATIONS.map(({ version }) => version));
