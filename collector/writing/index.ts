@@ -1,7 +1,7 @@
 import type { Article } from '~/types/article';
 import { wholePage, type Selection } from '../article/selection';
 import { markdownOf } from './markdown';
-import { readArticleTree, readPageTree } from './reading';
+import { parseArticle, parseWholePage } from './parse';
 import { plainTextOf } from './plain-text';
 import { countWords } from './word-count';
 
@@ -12,12 +12,12 @@ export interface WrittenArticle extends Pick<Article, 'articleText' | 'articleMa
 
 /** Writes the selected parts of the page as plain text and Markdown, both from one cleaned tree. */
 export function writeArticle(selection: Selection): WrittenArticle {
-  const { tree, included, readWhole } = readArticleTree(selection);
+  const { tree, included, cache } = parseArticle(selection);
   const articleText = plainTextOf(tree);
   return {
     articleText,
     articleMarkdown: markdownOf(tree),
-    pageText: selection.found ? plainTextOf(readPageTree(wholePage(selection), readWhole)) : '',
+    pageText: selection.found ? plainTextOf(parseWholePage(wholePage(selection), cache)) : '',
     wordCount: countWords(articleText),
     includes: (element) => included.has(element),
   };

@@ -1,9 +1,9 @@
 import { formulaText } from '~/lib/text/formula-text';
 import { proseScript } from '~/lib/text/scripts';
 import { collapseSpaces } from '~/lib/text/spaces';
-import type { Block, Inline, ListItem, Tree } from './tree';
+import type { BlockNode, InlineNode, ListItem, Tree } from './tree';
 
-function textOf(inline: Inline, before: Inline | undefined): string {
+function textOf(inline: InlineNode, before: InlineNode | undefined): string {
   switch (inline.kind) {
     case 'text':
       return inline.text;
@@ -21,11 +21,11 @@ function textOf(inline: Inline, before: Inline | undefined): string {
   }
 }
 
-export function inlineText(content: Inline[]): string {
+export function inlineText(content: InlineNode[]): string {
   let text = '';
   let hasHoles = false;
   for (let index = 0; index < content.length; index++) {
-    const piece = textOf(content[index] as Inline, content[index - 1]);
+    const piece = textOf(content[index] as InlineNode, content[index - 1]);
     hasHoles ||= !piece;
     text += piece;
   }
@@ -42,7 +42,7 @@ function hanging(marker: string, text: string): string {
   return text && marker + text.replace(/\n(?!\n)/g, `\n${' '.repeat(marker.length)}`);
 }
 
-function blockText(block: Block): string {
+function blockText(block: BlockNode): string {
   switch (block.kind) {
     case 'paragraph':
     case 'heading':
@@ -75,7 +75,7 @@ function blockText(block: Block): string {
 
 const joinFilled = (texts: string[], separator: string): string => texts.filter(Boolean).join(separator);
 
-const blocksText = (blocks: Block[], separator: string): string => joinFilled(blocks.map(blockText), separator);
+const blocksText = (blocks: BlockNode[], separator: string): string => joinFilled(blocks.map(blockText), separator);
 
 export function plainTextOf({ title, blocks, notes }: Tree): string {
   const noteTexts = notes.map((note) => hanging(`[${note.label}] `, blocksText(note.blocks, '\n')));

@@ -1,4 +1,4 @@
-// The cleaned tree: what a page says, without how it said it. Plain text and Markdown are both written from it.
+// The article's syntax tree. Plain text and Markdown are both written from it.
 import type { ScriptTag } from '~/lib/text/scripts';
 
 export interface Style {
@@ -12,33 +12,33 @@ export interface Style {
 export const PLAIN: Style = { strong: false, em: false, strike: false, code: false, href: null };
 
 /** A paragraph is a flat row of these. Spaces are collapsed, and no style begins or ends with a space or a break. */
-export type Inline = { style: Style } & (
+export type InlineNode = { style: Style } & (
   | { kind: 'text'; text: string }
   | { kind: 'break' }
-  | { kind: 'script'; tag: ScriptTag; content: Inline[] }
+  | { kind: 'script'; tag: ScriptTag; content: InlineNode[] }
   | { kind: 'formula'; tex: string }
   | { kind: 'picture'; src: string; alt: string; title: string }
   | { kind: 'player'; href: string; name: string }
   | { kind: 'mark'; note: Note }
 );
 
-export type Block =
-  | { kind: 'paragraph'; content: Inline[] }
+export type BlockNode =
+  | { kind: 'paragraph'; content: InlineNode[] }
   | { kind: 'code'; code: string; language: string }
   | { kind: 'formula'; tex: string }
-  | { kind: 'quote'; blocks: Block[] }
+  | { kind: 'quote'; blocks: BlockNode[] }
   | { kind: 'rule' }
-  | Heading
-  | List
-  | Table;
+  | HeadingNode
+  | ListNode
+  | TableNode;
 
-export interface Heading {
+export interface HeadingNode {
   kind: 'heading';
   level: number;
-  content: Inline[];
+  content: InlineNode[];
 }
 
-export interface List {
+export interface ListNode {
   kind: 'list';
   items: ListItem[];
 }
@@ -50,14 +50,14 @@ export interface ListItem {
   letters?: string;
   /** Set for a task. */
   checked?: boolean;
-  blocks: Block[];
+  blocks: BlockNode[];
 }
 
 /** Every row has a cell for each column. */
-export interface Table {
+export interface TableNode {
   kind: 'table';
   hasHeader: boolean;
-  rows: Inline[][][];
+  rows: InlineNode[][][];
 }
 
 export interface Note {
@@ -65,16 +65,16 @@ export interface Note {
   label: string;
   /** Unique in the tree, and fit for `[^key]`. */
   key: string;
-  blocks: Block[];
+  blocks: BlockNode[];
 }
 
 export interface Tree {
   title: string;
-  blocks: Block[];
+  blocks: BlockNode[];
   /** In the order of their first marks. */
   notes: Note[];
 }
 
-export function plainRun(text: string, style: Style = PLAIN): Inline {
+export function plainRun(text: string, style: Style = PLAIN): InlineNode {
   return { kind: 'text', text, style };
 }

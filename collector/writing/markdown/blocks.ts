@@ -1,5 +1,5 @@
 import { escapeHeadingEnd, escapeLineStart, fencedCode } from '~/lib/text/markdown-escape';
-import type { Block, Note } from '../tree';
+import type { BlockNode, Note } from '../tree';
 import { displayedFormula } from './formulas';
 import { inlineMarkdown } from './inlines';
 import { listElements, spacingIn } from './lists';
@@ -8,7 +8,7 @@ import { tableElement } from './tables';
 
 const NOTE_INDENT = 4;
 
-function blockElement(block: Exclude<Block, { kind: 'list' | 'paragraph' }>): HTMLElement {
+function blockElement(block: Exclude<BlockNode, { kind: 'list' | 'paragraph' }>): HTMLElement {
   switch (block.kind) {
     case 'heading':
       return element(`h${Math.max(block.level, 2)}`, [written(inlineMarkdown(block.content))]);
@@ -25,7 +25,7 @@ function blockElement(block: Exclude<Block, { kind: 'list' | 'paragraph' }>): HT
   }
 }
 
-export function blockElements(blocks: Block[]): HTMLElement[] {
+export function blockElements(blocks: BlockNode[]): HTMLElement[] {
   const elements: HTMLElement[] = [];
   // Turndown's time goes by the element, so paragraphs in a row share one.
   const paragraphs: string[] = [];

@@ -1,7 +1,7 @@
 // One paragraph's Markdown. It is written whole, because its escapes and signs depend on their neighbours, which a
 // turndown rule can't see.
 import { escapeInline, inlineCode, linkDestination, linkTitle } from '~/lib/text/markdown-escape';
-import { PLAIN, type Inline, type Style } from '../tree';
+import { PLAIN, type InlineNode, type Style } from '../tree';
 import { emphasised, joinWithEmphasis, type Emphasis } from './emphasis';
 import { inlineFormula } from './formulas';
 
@@ -17,7 +17,7 @@ interface Paragraph {
   loneDollar: boolean;
 }
 
-function countDollars(content: Inline[]): number {
+function countDollars(content: InlineNode[]): number {
   let count = 0;
   for (const inline of content) {
     if (inline.kind === 'text' && inline.text.includes('$')) count += inline.text.split('$', 3).length - 1;
@@ -33,8 +33,8 @@ const opensNothing = (style: Style, open: Style): boolean =>
   style === PLAIN || WRAPPERS.every((name) => !style[name] || open[name]);
 
 /** The style, not yet open, that reaches furthest from `from`. It never ends inside a link. */
-function widestWrapper(content: Inline[], from: number, open: Style): { name: Wrapper; to: number } | null {
-  const { style } = content[from] as Inline;
+function widestWrapper(content: InlineNode[], from: number, open: Style): { name: Wrapper; to: number } | null {
+  const { style } = content[from] as InlineNode;
   let widest: { name: Wrapper; to: number } | null = null;
   for (const name of WRAPPERS) {
     if (!style[name] || open[name]) continue;
@@ -60,7 +60,7 @@ function codeMarkdown(code: string, { isInCell }: Paragraph): string {
   return pieces.map((piece) => piece && inlineCode(piece)).join('|');
 }
 
-function leafMarkdown(inline: Exclude<Inline, { kind: 'text' }>, open: Style, paragraph: Paragraph): string {
+function leafMarkdown(inline: Exclude<InlineNode, { kind: 'text' }>, open: Style, paragraph: Paragraph): string {
   switch (inline.kind) {
     case 'break':
       return paragraph.isInCell ? '<br>' : '  \n';
@@ -77,8 +77,8 @@ function leafMarkdown(inline: Exclude<Inline, { kind: 'text' }>, open: Style, pa
   }
 }
 
-function wrapped(name: Wrapper, content: Inline[], open: Style, paragraph: Paragraph): (string | Emphasis)[] {
-  const first = content[0] as Inline;
+function wrapped(name: Wrapper, content: InlineNode[], open: Style, paragraph: Paragraph): (string | Emphasis)[] {
+  const first = content[0] as InlineNode;
   const { href, code } = first.style;
   const showsAddress = content.length === 1 && first.kind === 'text' && first.text === href && !code;
   if (name === 'href' && showsAddress && PLAIN_ADDRESS.test(first.text)) return [`<${href}>`];
@@ -86,7 +86,13 @@ function wrapped(name: Wrapper, content: Inline[], open: Style, paragraph: Parag
   return name === 'href' ? [link(markdown, href ?? '')] : emphasised(name, markdown);
 }
 
-function textMarkdown(text: string, content: Inline[], from: number, to: number, { loneDollar }: Paragraph): string {
+function textMarkdown(
+  text: string,
+  content: InlineNode[],
+  from: number,
+  to: number,
+  { loneDollar }: Paragraph,
+): string {
   const escaped = escapeInline(text, { isLast: (content[to]?.kind ?? 'break') === 'break', loneDollar });
   if (content[from - 1]?.kind !== 'mark') return escaped;
   // After a mark, these would make a link or a definition of it.
@@ -94,10 +100,10 @@ function textMarkdown(text: string, content: Inline[], from: number, to: number,
   return text[0] === '(' || (text[0] === ':' && opensLine) ? `\\${escaped}` : escaped;
 }
 
-function nest(content: Inline[], open: Style, paragraph: Paragraph): string {
+function nest(content: InlineNode[], open: Style, paragraph: Paragraph): string {
   const pieces: (string | Emphasis)[] = [];
   for (let from = 0, to = 1; from < content.length; from = to++) {
-    const inline = content[from] as Inline;
+    const inline = content[from] as InlineNode;
     const widest = opensNothing(inline.style, open) ? null : widestWrapper(content, from, open);
     if (widest) {
       to = widest.to;
@@ -119,6 +125,6 @@ function nest(content: Inline[], open: Style, paragraph: Paragraph): string {
   return joinWithEmphasis(pieces, open);
 }
 
-export function inlineMarkdown(content: Inline[], isInCell = false): string {
+export function inlineMarkdown(content: InlineNode[], isInCell = false): string {
   return nest(content, PLAIN, { isInCell, loneDollar: countDollars(content) < 2 });
 }

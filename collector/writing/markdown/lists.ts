@@ -1,4 +1,4 @@
-import type { Block, List, ListItem } from '../tree';
+import type { BlockNode, ListNode, ListItem } from '../tree';
 import { dataOf, element, indented, type Rules } from './nodes';
 
 /** Markdown runs neighbouring lists together unless their signs differ. */
@@ -25,9 +25,9 @@ function isCompact({ blocks }: ListItem): boolean {
 }
 
 export function listElements(
-  list: List,
+  list: ListNode,
   previous: HTMLElement | undefined,
-  blockElements: (blocks: Block[]) => HTMLElement[],
+  blockElements: (blocks: BlockNode[]) => HTMLElement[],
 ): HTMLElement[] {
   let lastSign = previous ? dataOf(previous, 'sign') : '';
   return countingRuns(list.items).map((items) => {

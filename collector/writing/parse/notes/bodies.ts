@@ -1,20 +1,20 @@
-// From a mark's target, which may be only an anchor or a number, to all of its note.
+// Finds the whole text of a footnote. The element that its mark links to may be only an anchor or a number.
 import { isElement } from '../../../dom/flat-tree';
 import { isInline } from '../layout';
 import { labelIn, type Mark } from './marks';
 
 const HEADING_OR_RULE = 'h1, h2, h3, h4, h5, h6, hr';
 
-const saysNothing = (node: Node): boolean =>
+const isBlank = (node: Node): boolean =>
   node.nodeType === Node.COMMENT_NODE || /^[\s[\]().:^↑↩\ufe0e]*$/.test(node.textContent ?? '');
 
 function isOnlyLabel(element: Element, label: string): boolean {
-  return saysNothing(element) || labelIn(element.textContent ?? '') === label;
+  return isBlank(element) || labelIn(element.textContent ?? '') === label;
 }
 
 function opensParent(node: Node, label: string): boolean {
   for (let before = node.previousSibling; before; before = before.previousSibling) {
-    if (!saysNothing(before) && labelIn(before.textContent ?? '') !== label) return false;
+    if (!isBlank(before) && labelIn(before.textContent ?? '') !== label) return false;
   }
   return true;
 }
@@ -44,7 +44,7 @@ export class NoteBodies {
     const isSection =
       nodes.some((node) => isElement(node) && node.querySelector('h1, h2, h3, h4')) ||
       this.targetsWithin.get(holder) !== 1;
-    const hasWords = nodes.some((node) => !saysNothing(node) && (node !== holder || nodes.length === 1));
+    const hasWords = nodes.some((node) => !isBlank(node) && (node !== holder || nodes.length === 1));
     return isSection || !hasWords || (nodes.length === 1 && isOnlyLabel(holder, label)) ? [] : nodes;
   }
 
@@ -62,7 +62,7 @@ export class NoteBodies {
       if (node.nodeValue?.trim() === '[' && node.nextSibling && this.targetsWithin.has(node.nextSibling)) break;
       nodes.push(node);
       if (node.nodeName === 'BR') breaks++;
-      else if (!saysNothing(node)) [hasWords, breaks] = [true, 0];
+      else if (!isBlank(node)) [hasWords, breaks] = [true, 0];
       if (hasWords && isBlock) break;
     }
     return nodes;

@@ -1,7 +1,7 @@
 // Code blocks, however a highlighter drew them.
+import { classOf, names } from '../../../dom/attributes';
 import { isInline, isMonospaced, keepsLineBreaks } from '../layout';
-import { classOf, names, type Kind } from '../kind';
-import type { Reader } from '../reader';
+import type { ElementRule, Parser } from '../parser';
 import { holdsOnlyNumbers, isGutter } from './gutters';
 import { languageOf } from './language';
 import { sourceIn } from './source';
@@ -9,16 +9,16 @@ import { sourceIn } from './source';
 /** A `<pre>` with these in it only keeps the spacing of prose. */
 const PROSE_PARTS = 'img, h1, h2, h3, h4, h5, h6, blockquote';
 
-function addCode(element: Element, reader: Reader, parts: Element[] = [element]): true {
-  reader.includeWhole(element);
+function addCode(element: Element, parser: Parser, parts: Element[] = [element]): true {
+  parser.includeWhole(element);
   const code = sourceIn(parts);
-  if (code) reader.flow.addBlock({ kind: 'code', code, language: languageOf(parts[0] ?? element, element) });
-  else reader.flow.finish();
+  if (code) parser.flow.addBlock({ kind: 'code', code, language: languageOf(parts[0] ?? element, element) });
+  else parser.flow.finish();
   return true;
 }
 
 /** A table of line numbers beside code, in one row or in a row for each line. */
-function readNumberedTable(table: Element, reader: Reader): boolean {
+function readNumberedTable(table: Element, parser: Parser): boolean {
   const parts: Element[] = [];
   for (const { cells } of (table as HTMLTableElement).rows ?? []) {
     const [numbers, code] = [cells[0], cells[cells.length - 1]];
@@ -29,7 +29,7 @@ function readNumberedTable(table: Element, reader: Reader): boolean {
   const [first] = parts;
   const isCode =
     first && (first.querySelector('pre, code') || /code|line/i.test(first.className) || isMonospaced(first));
-  return !!isCode && addCode(table, reader, parts);
+  return !!isCode && addCode(table, parser, parts);
 }
 
 function isGutterBesideCode(element: Element): boolean {
@@ -38,28 +38,28 @@ function isGutterBesideCode(element: Element): boolean {
   );
 }
 
-function readPreformatted(element: Element, reader: Reader): boolean {
-  return !/verse|poem/.test(classOf(element)) && !element.querySelector(PROSE_PARTS) && addCode(element, reader);
+function readPreformatted(element: Element, parser: Parser): boolean {
+  return !/verse|poem/.test(classOf(element)) && !element.querySelector(PROSE_PARTS) && addCode(element, parser);
 }
 
 /** A `<code>` outside a `<pre>` is a block if it has lines, or is styled as one. */
-function readLoneCode(element: Element, reader: Reader): boolean {
+function readLoneCode(element: Element, parser: Parser): boolean {
   const hasLines = /\S\s*\n\s*\S/.test(element.textContent ?? '');
   const standsAlone = !isInline(element) && !element.previousSibling?.nodeValue?.trim();
   const isBlock = !!element.querySelector('br, div') || ((hasLines || standsAlone) && keepsLineBreaks(element));
-  return isBlock && addCode(element, reader);
+  return isBlock && addCode(element, parser);
 }
 
-export const CODE_KINDS: Kind[] = [
+export const CODE_RULES: ElementRule[] = [
   { classes: names('line-numbers-wrapper line-numbers linenos linenodiv gutter'), read: isGutterBesideCode },
   { tags: ['pre', 'xmp', 'listing'], read: readPreformatted },
   { tags: ['table'], read: readNumberedTable },
   // Editors draw each line as a block of its own.
-  { classes: ['CodeMirror-code', 'cm-content', 'ace_text-layer'], read: (element, reader) => addCode(element, reader) },
+  { classes: ['CodeMirror-code', 'cm-content', 'ace_text-layer'], read: (element, parser) => addCode(element, parser) },
   { classes: ['cm-gutters', 'ace_gutter'], read: () => true },
   {
     classes: ['fragment'],
-    read: (element, reader) => !!element.querySelector(':scope > div.line') && addCode(element, reader),
+    read: (element, parser) => !!element.querySelector(':scope > div.line') && addCode(element, parser),
   },
   { tags: ['code'], read: readLoneCode },
 ];
@@ -70,14 +70,14 @@ function isPastedCode(element: Element): boolean {
 }
 
 /** A block that only its style marks as code. A page set wholly in such type is not code. */
-export const STYLED_CODE: Kind = {
+export const STYLED_CODE: ElementRule = {
   tags: ['div', 'p'],
-  read: (element, reader) =>
+  read: (element, parser) =>
     (element.hasAttribute('class') || element.hasAttribute('style')) &&
     (keepsLineBreaks(element) || isPastedCode(element)) &&
     isMonospaced(element) &&
     !isInline(element) &&
     !isMonospaced(document.body ?? element) &&
     !element.querySelector(`pre, p, ${PROSE_PARTS}`) &&
-    addCode(element, reader),
+    addCode(element, parser),
 };

@@ -1,8 +1,8 @@
 import { collapseSpaces } from '~/lib/text/spaces';
 import { inlineText } from '../plain-text';
-import type { Block, Heading, Inline } from '../tree';
+import type { BlockNode, HeadingNode, InlineNode } from '../tree';
 import { asOneLine, withoutBold } from './flatten';
-import type { Kind } from './kind';
+import type { ElementRule } from './parser';
 
 /** A longer one is body text in a heading's tag, or a tag that was never closed. */
 const LONGEST_HEADING = 300;
@@ -13,7 +13,7 @@ function levelOf(element: Element): number {
   return level >= 1 ? Math.min(level, DEEPEST_LEVEL) : 2;
 }
 
-function withoutSelfLinks(content: Inline[]): Inline[] {
+function withoutSelfLinks(content: InlineNode[]): InlineNode[] {
   if (!content.some(({ style }) => style.href?.includes('#'))) return content;
   const here = `${location.href.replace(/#.*/, '')}#`;
   return content.map((inline) =>
@@ -21,32 +21,32 @@ function withoutSelfLinks(content: Inline[]): Inline[] {
   );
 }
 
-export const HEADINGS: Kind = {
+export const HEADINGS: ElementRule = {
   tags: ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'],
   roles: ['heading'],
-  read(element, reader) {
-    if (!reader.canNest) return false;
-    const blocks = reader.blocksIn(element);
-    const fits = (part: Block[]): boolean =>
+  read(element, parser) {
+    if (!parser.canNest) return false;
+    const blocks = parser.blocksIn(element);
+    const fits = (part: BlockNode[]): boolean =>
       part.every(({ kind }) => kind === 'paragraph' || kind === 'heading') &&
       inlineText(asOneLine(part)).length <= LONGEST_HEADING;
     const named = [blocks, blocks.slice(0, 1)].find(fits) ?? [];
     const content = withoutSelfLinks(withoutBold(asOneLine(named)));
     if (inlineText(content)) {
-      reader.lastHeading = { kind: 'heading', level: levelOf(element), content };
-      reader.flow.addBlock(reader.lastHeading);
+      parser.lastHeading = { kind: 'heading', level: levelOf(element), content };
+      parser.flow.addBlock(parser.lastHeading);
       blocks.splice(0, named.length);
     }
-    reader.flow.finish();
-    for (const block of blocks) reader.flow.addBlock(block);
+    parser.flow.finish();
+    for (const block of blocks) parser.flow.addBlock(block);
     return true;
   },
 };
 
 /** Fits a body under its headline: the title isn't repeated, and no other heading is at the top level. */
-export function underHeadline(title: string, blocks: Block[]): Block[] {
+export function underHeadline(title: string, blocks: BlockNode[]): BlockNode[] {
   const name = collapseSpaces(title);
-  const repeatsTitle = (block: Block, index: number): boolean =>
+  const repeatsTitle = (block: BlockNode, index: number): boolean =>
     (block.kind === 'heading' ? index < 3 : block.kind === 'paragraph' && index === 0) &&
     'content' in block &&
     block.content.every(({ kind }) => kind === 'text') &&
@@ -54,7 +54,7 @@ export function underHeadline(title: string, blocks: Block[]): Block[] {
   const body = blocks.filter((block, index) => !repeatsTitle(block, index));
   while (body[0]?.kind === 'rule') body.shift();
   while (body.at(-1)?.kind === 'rule') body.pop();
-  const headings = body.filter((block): block is Heading => block.kind === 'heading');
+  const headings = body.filter((block): block is HeadingNode => block.kind === 'heading');
   if (headings.some(({ level }) => level === 1)) {
     for (const heading of headings) heading.level = Math.min(heading.level + 1, DEEPEST_LEVEL);
   }

@@ -1,20 +1,19 @@
 // Breaks, rules, scripts, ruby and quotation marks.
 import type { ScriptTag } from '~/lib/text/scripts';
-import type { Inline } from '../tree';
+import type { InlineNode } from '../tree';
 import { asOneLine } from './flatten';
-import type { Kind } from './kind';
-import type { Reader } from './reader';
+import type { ElementRule, Parser } from './parser';
 
 /** Longer text is small print, not an exponent or an index. */
 const LONGEST_SCRIPT = 60;
 
-const isSeparator = (inline: Inline): boolean => inline.kind === 'text' && /^[\s,;[\]()]*$/.test(inline.text);
+const isSeparator = (inline: InlineNode): boolean => inline.kind === 'text' && /^[\s,;[\]()]*$/.test(inline.text);
 
-export function readScript(element: Element, tag: ScriptTag, reader: Reader): boolean {
-  const { flow, style, canNest } = reader;
+export function readScript(element: Element, tag: ScriptTag, parser: Parser): boolean {
+  const { flow, style, canNest } = parser;
   const text = canNest ? (element.textContent ?? '') : '';
   if (!canNest || (text.trim().length > LONGEST_SCRIPT && !element.querySelector('a'))) return false;
-  const content = asOneLine(reader.blocksIn(element));
+  const content = asOneLine(parser.blocksIn(element));
   if (/^\s/.test(text)) flow.addSpace(style);
   if (
     content.some(({ kind }) => kind === 'mark') ||
@@ -29,32 +28,32 @@ export function readScript(element: Element, tag: ScriptTag, reader: Reader): bo
   return true;
 }
 
-function readBreak(_element: Element, { flow, style }: Reader): boolean {
+function readBreak(_element: Element, { flow, style }: Parser): boolean {
   flow.addBreak(style);
   return true;
 }
 
 /** A rule under a heading only underlines it. */
-function readRule(_element: Element, { flow }: Reader): boolean {
+function readRule(_element: Element, { flow }: Parser): boolean {
   const last = flow.finish().at(-1);
   if (last && last.kind !== 'rule' && last.kind !== 'heading') flow.addBlock({ kind: 'rule' });
   return true;
 }
 
 /** The browser draws the quotation marks, unless the page turned that off and typed its own. */
-function readQuotation(element: Element, reader: Reader): boolean {
+function readQuotation(element: Element, parser: Parser): boolean {
   if (!getComputedStyle(element, '::before').content.includes('open-quote')) return false;
-  reader.flow.addText('“', reader.style);
-  reader.readContent(element);
-  reader.flow.addText('”', reader.style);
+  parser.flow.addText('“', parser.style);
+  parser.readContent(element);
+  parser.flow.addText('”', parser.style);
   return true;
 }
 
-export const PHRASE_KINDS: Kind[] = [
+export const PHRASE_RULES: ElementRule[] = [
   { tags: ['br'], read: readBreak },
   { tags: ['hr'], read: readRule },
-  { tags: ['sup', 'sub'], read: (element, reader) => readScript(element, element.localName as ScriptTag, reader) },
-  // A reading would split the word that it stands over.
+  { tags: ['sup', 'sub'], read: (element, parser) => readScript(element, element.localName as ScriptTag, parser) },
+  // The pronunciation in a `<ruby>` would split its word.
   { tags: ['rt', 'rp', 'rtc'], read: () => true },
   { tags: ['q'], read: readQuotation },
 ];

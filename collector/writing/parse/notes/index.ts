@@ -1,8 +1,8 @@
 // Footnotes: marks are read where they stand, and their notes after the body, wherever the page keeps them.
+import { classOf, names } from '../../../dom/attributes';
 import { forEachFlatChild, isElement } from '../../../dom/flat-tree';
-import { PLAIN, type Block, type Heading, type Note } from '../../tree';
-import { classOf, names, type Kind } from '../kind';
-import type { Reader } from '../reader';
+import { PLAIN, type BlockNode, type HeadingNode, type Note } from '../../tree';
+import type { ElementRule, Parser } from '../parser';
 import { NoteBodies } from './bodies';
 import { opensWithOwnNumber, removeLabel } from './labels';
 import { findMarks, fragmentOf, labelIn, type Mark } from './marks';
@@ -24,13 +24,13 @@ export class Footnotes {
   private readonly keys = new Set<string>();
   private readonly roots = new Map<Node, { marks: Map<Element, Mark>; bodies: NoteBodies }>();
   /** Headings that had notes under them. */
-  private readonly headings = new Set<Heading | null>();
+  private readonly headings = new Set<HeadingNode | null>();
   private current: Pending | null = null;
 
-  readonly kinds: Kind[] = [
+  readonly rules: ElementRule[] = [
     {
       tags: ['a'],
-      read: (link, reader) => !!fragmentOf(link) && (this.readMark(link, reader) || this.isBacklink(link)),
+      read: (link, parser) => !!fragmentOf(link) && (this.readMark(link, parser) || this.isBacklink(link)),
     },
     {
       classes: names('mw-cite-backlink backrefs ltx_note_mark ltx_note_type ltx_tag_note'),
@@ -40,13 +40,13 @@ export class Footnotes {
     {
       classes: ['ltx_note', 'sidenote', 'marginnote'],
       evenIfHidden: true,
-      read: (element, reader) => this.readInPlace(element, reader),
+      read: (element, parser) => this.readInPlace(element, parser),
     },
     { classes: ['margin-toggle'], read: () => true },
   ];
 
   /** Reads the notes that were cited, and gives the body without the headings that they leave empty. */
-  complete(body: Block[], reader: Reader): { blocks: Block[]; notes: Note[] } {
+  complete(body: BlockNode[], parser: Parser): { blocks: BlockNode[]; notes: Note[] } {
     const emptied = new Set(
       body.filter((block, index) => {
         const next = body[index + 1];
@@ -54,12 +54,12 @@ export class Footnotes {
         return isEmpty && this.headings.has(block);
       }),
     );
-    reader.keeps = () => true;
-    reader.style = PLAIN;
+    parser.keeps = () => true;
+    parser.style = PLAIN;
     // A note may cite another, which then joins the list.
     for (const entry of this.pending) {
       this.current = entry;
-      entry.note.blocks = reader.gather(() => readNodes(entry.nodes, reader));
+      entry.note.blocks = parser.gather(() => readNodes(entry.nodes, parser));
       removeLabel(entry.note.blocks, entry.hasLabel ? entry.note.label : null);
     }
     // The last of those headings moves along with the notes.
@@ -80,7 +80,7 @@ export class Footnotes {
     return note;
   }
 
-  private noteFor(link: Element, reader: Reader): Note | null {
+  private noteFor(link: Element, parser: Parser): Note | null {
     const root = link.getRootNode() as Document | ShadowRoot;
     let found = this.roots.get(root);
     if (!found) {
@@ -92,24 +92,24 @@ export class Footnotes {
     let note = this.noteOfTarget.get(mark.target);
     if (note === undefined) {
       const nodes = found.bodies.nodesOf(mark, link);
-      for (const node of nodes) reader.taken.set(node, () => this.current ?? this.headings.add(reader.lastHeading));
+      for (const node of nodes) parser.consumed.set(node, () => this.current ?? this.headings.add(parser.lastHeading));
       note = nodes.length ? this.add(mark.label, nodes, !opensWithOwnNumber(nodes)) : null;
       this.noteOfTarget.set(mark.target, note);
     }
     return note;
   }
 
-  private readMark(link: Element, reader: Reader): boolean {
-    const note = labelIn(link.textContent ?? '') && this.noteFor(link, reader);
+  private readMark(link: Element, parser: Parser): boolean {
+    const note = labelIn(link.textContent ?? '') && this.noteFor(link, parser);
     if (!note) return false;
-    reader.includeWhole(link);
-    const { flow, style } = reader;
+    parser.includeWhole(link);
+    const { flow, style } = parser;
     const { previousSibling: before, nextSibling: after } = link;
     const isBracketed = flow.touchesText && before?.nodeValue?.endsWith('[') && after?.nodeValue?.startsWith(']');
     if (isBracketed) flow.retract();
     flow.add({ kind: 'mark', note, style: { ...style, href: null, code: false } });
     if (isBracketed && after) {
-      reader.taken.set(after, () => flow.addText(after.nodeValue?.slice(1) ?? '', style));
+      parser.consumed.set(after, () => flow.addText(after.nodeValue?.slice(1) ?? '', style));
     }
     return true;
   }
@@ -129,21 +129,21 @@ export class Footnotes {
     );
   }
 
-  private readInPlace(element: Element, reader: Reader): boolean {
+  private readInPlace(element: Element, parser: Parser): boolean {
     if (!/^(span|small)$/.test(element.localName) || !element.textContent?.trim()) return false;
     const body = element.querySelector('.ltx_note_content') ?? element;
     const label = labelIn(element.querySelector('.ltx_note_mark')?.textContent ?? '') ?? `${this.pending.length + 1}`;
     const note = this.add(label, [body], false);
-    reader.flow.add({ kind: 'mark', note, style: { ...reader.style, href: null, code: false } });
+    parser.flow.add({ kind: 'mark', note, style: { ...parser.style, href: null, code: false } });
     return true;
   }
 }
 
 /** A note's own box is read even if it is folded away. */
-function readNodes(nodes: Node[], reader: Reader): void {
-  for (const node of nodes) reader.taken.delete(node);
+function readNodes(nodes: Node[], parser: Parser): void {
+  for (const node of nodes) parser.consumed.delete(node);
   const [box] = nodes;
-  if (nodes.length > 1 || !box || !isElement(box)) return nodes.forEach(reader.read);
-  reader.include(box);
-  forEachFlatChild(box, reader.read);
+  if (nodes.length > 1 || !box || !isElement(box)) return nodes.forEach(parser.read);
+  parser.include(box);
+  forEachFlatChild(box, parser.read);
 }

@@ -1,34 +1,47 @@
 import type { Selection } from '../../article/selection';
 import { flatParent, forEachFlatChild, isElement, isText } from '../../dom/flat-tree';
 import { displayOf, isHidden } from '../../dom/visibility';
-import { PLAIN, type Block, type Heading, type Style } from '../tree';
+import { PLAIN, type BlockNode, type HeadingNode, type Style } from '../tree';
 import { Flow } from './flow';
-import type { Kind, KindsOf } from './kind';
-import { gapAround, keepsLineBreaks, standsApart } from './layout';
+import { gapAround, keepsLineBreaks, hasSpaceBefore } from './layout';
 
 /** Markdown parsers drop what is nested much deeper, and each level lengthens every line within it. */
 const MAX_NESTING = 16;
 
-/** Where in a row of blocks are those that came of an element. */
-export type ReadWhole = Map<Element, { blocks: Block[]; from: number; to: number }>;
+/** How to parse one kind of element. The rule is tried on any element that has one of its tags, classes or roles. */
+export interface ElementRule {
+  tags?: readonly string[];
+  classes?: readonly string[];
+  roles?: readonly string[];
+  /** Also tried on hidden elements, such as the `<script>` that holds a formula's TeX. */
+  evenIfHidden?: boolean;
+  /** Reads the element, or returns false to leave it to the next rule. */
+  read(element: Element, parser: Parser): boolean;
+}
 
-/** Walks the live page once, without changing it, and hands each element to its kind. */
-export class Reader {
+/** The rules to try on an element, in order. */
+export type RuleLookup = (element: Element) => ElementRule[];
+
+/** For each element that was parsed with nothing left out, the slice of blocks that it gave. */
+export type BlockCache = Map<Element, { blocks: BlockNode[]; from: number; to: number }>;
+
+/** Walks the live page once, without changing it, and hands each element to its rule. */
+export class Parser {
   flow = new Flow();
   style = PLAIN;
   keeps: Selection['keeps'];
-  lastHeading: Heading | null = null;
-  /** Nodes that are read as part of something else, with what to do on passing them. */
-  readonly taken = new Map<Node, (() => void) | null>();
+  lastHeading: HeadingNode | null = null;
+  /** Nodes to skip, since a rule has read them, each with an optional callback for when the walk reaches it. */
+  readonly consumed = new Map<Node, (() => void) | null>();
   private nesting = 0;
   private nodesLeftOut = 0;
   private lastParent?: { element: Element; keepsLines: boolean };
 
-  /** A reader that lists what it has `included` fills `readWhole`, and a later one that doesn't draws on it. */
+  /** The article's parser, which is given `included`, fills the cache. The whole page's parser reads from it. */
   constructor(
     readonly selection: Selection,
-    private readonly kindsOf: KindsOf,
-    private readonly readWhole: ReadWhole,
+    private readonly rulesFor: RuleLookup,
+    private readonly cache: BlockCache,
     private readonly included?: Set<Element>,
   ) {
     this.keeps = selection.keeps;
@@ -39,7 +52,7 @@ export class Reader {
     return this.nesting < MAX_NESTING;
   }
 
-  readRoot(): Block[] {
+  readRoot(): BlockNode[] {
     this.readElement(this.selection.root);
     return this.flow.finish();
   }
@@ -53,7 +66,7 @@ export class Reader {
   readContent(element: Element, changes?: Partial<Style>): void {
     const { flow, style } = this;
     const gap = gapAround(element);
-    flow.separate(gap === 'none' && flow.touchesText && standsApart(element) ? 'word' : gap, style);
+    flow.separate(gap === 'none' && flow.touchesText && hasSpaceBefore(element) ? 'word' : gap, style);
     if (changes) this.style = { ...style, ...changes };
     forEachFlatChild(element, this.read);
     this.style = style;
@@ -61,7 +74,7 @@ export class Reader {
   }
 
   /** The blocks that `fill` reads, apart from the flow around them. */
-  gather(fill: () => void): Block[] {
+  gather(fill: () => void): BlockNode[] {
     const outer = this.flow;
     this.flow = new Flow();
     this.nesting++;
@@ -72,11 +85,11 @@ export class Reader {
     return blocks;
   }
 
-  blocksIn(element: Element): Block[] {
+  blocksIn(element: Element): BlockNode[] {
     return this.gather(() => forEachFlatChild(element, this.read));
   }
 
-  /** For kinds that walk their own parts: whether to go into one, which then counts as included. */
+  /** For rules that walk their own parts: whether to go into one, which then counts as included. */
   enters(element: Element): boolean {
     if (!this.accepts(element) || isHidden(element)) return false;
     this.include(element);
@@ -87,7 +100,7 @@ export class Reader {
     this.included?.add(element);
   }
 
-  /** For kinds that are read in one piece. */
+  /** For rules that read an element in one piece. */
   includeWhole(element: Element): void {
     if (!this.included) return;
     this.included.add(element);
@@ -95,7 +108,7 @@ export class Reader {
   }
 
   private accepts(node: Node): boolean {
-    const onPassing = this.taken.size ? this.taken.get(node) : undefined;
+    const onPassing = this.consumed.size ? this.consumed.get(node) : undefined;
     onPassing?.();
     const isAccepted = onPassing === undefined && node !== this.selection.headline && this.keeps(node);
     if (!isAccepted) this.nodesLeftOut++;
@@ -104,7 +117,7 @@ export class Reader {
 
   private readElement(element: Element): void {
     const { flow, included, nodesLeftOut } = this;
-    const earlier = included ? undefined : this.readWhole.get(element);
+    const earlier = included ? undefined : this.cache.get(element);
     if (earlier) return earlier.blocks.slice(earlier.from, earlier.to).forEach((block) => flow.addBlock(block));
 
     const display = displayOf(element);
@@ -112,16 +125,16 @@ export class Reader {
     const from =
       included && !hidden && !this.nesting && !flow.lastInline && display !== 'inline' ? flow.finish().length : null;
     if (!hidden) included?.add(element);
-    const kinds = this.kindsOf(element);
+    const rules = this.rulesFor(element);
     let isRead = false;
-    for (let index = 0; index < kinds.length && !isRead; index++) {
-      const kind = kinds[index] as Kind;
-      isRead = (!hidden || !!kind.evenIfHidden) && kind.read(element, this);
+    for (let index = 0; index < rules.length && !isRead; index++) {
+      const rule = rules[index] as ElementRule;
+      isRead = (!hidden || !!rule.evenIfHidden) && rule.read(element, this);
     }
     if (!isRead && !hidden) this.readContent(element);
     if (from === null || flow.lastInline || nodesLeftOut !== this.nodesLeftOut) return;
     const blocks = flow.finish();
-    this.readWhole.set(element, { blocks, from, to: blocks.length });
+    this.cache.set(element, { blocks, from, to: blocks.length });
   }
 
   private keepsLines(parent: Element): boolean {

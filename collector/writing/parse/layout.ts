@@ -1,8 +1,8 @@
 // What the page's CSS, rather than its tags, says about blocks, spaces and lines.
+import { names } from '../../dom/attributes';
 import { flatParent, isElement } from '../../dom/flat-tree';
 import { displayOf } from '../../dom/visibility';
 import type { Gap } from './flow';
-import { names } from './kind';
 
 const PHRASE_TAGS = new Set(
   names('span a b strong i em u s del ins code kbd small font time label abbr mark img svg button'),
@@ -40,7 +40,7 @@ export function gapAround(element: Element): Gap {
 }
 
 /** Whether an element stands apart from the one that it touches in the source, as the tags in a row of tags do. */
-export function standsApart(element: Element): boolean {
+export function hasSpaceBefore(element: Element): boolean {
   const previous = element.previousSibling;
   if (!previous || !isElement(previous) || !BOX_TAGS.has(element.localName) || !BOX_TAGS.has(previous.localName)) {
     return false;

@@ -1,4 +1,4 @@
-import { classOf } from '../kind';
+import { classOf } from '../../../dom/attributes';
 
 const ATTRIBUTES = [
   'data-language',

@@ -3,10 +3,9 @@ import { collapseSpaces } from '~/lib/text/spaces';
 import { svgName } from '../../images/inline-svg';
 import { noscriptImages } from '../../images/noscript';
 import { pictureAddress, resolvePicture } from '../../images/picture-address';
-import { plainRun, type Inline } from '../tree';
-import type { Kind } from './kind';
+import { plainRun, type InlineNode } from '../tree';
 import { gapAround } from './layout';
-import type { Reader } from './reader';
+import type { ElementRule, Parser } from './parser';
 
 /** Markdown parsers refuse other `data:` pictures, and would print the whole address as text. */
 const SHOWABLE_PICTURE = /^(https?:|blob:|data:image\/(png|gif|jpeg|webp);)/i;
@@ -15,7 +14,7 @@ const LOWEST_FIGURE_PX = 100;
 const PLAYER_ADDRESSES = ['data-src', 'data-lazy-src', 'src', 'data'];
 const PLAYER_NAMES: Record<string, string> = { video: 'Video', audio: 'Audio' };
 
-function place(element: Element, inline: Inline, { flow, style }: Reader): void {
+function place(element: Element, inline: InlineNode, { flow, style }: Parser): void {
   const gap = gapAround(element);
   flow.separate(gap, style);
   flow.add(inline);
@@ -23,30 +22,30 @@ function place(element: Element, inline: Inline, { flow, style }: Reader): void 
 }
 
 /** Trackers and spacers say that they are a pixel or two across. */
-function isSpeck(element: Element): boolean {
+function isTrackingPixel(element: Element): boolean {
   return ['width', 'height'].every((side) => /^[012](px)?$/.test(element.getAttribute(side) ?? ''));
 }
 
-function addPicture(element: Element, src: string, alt: string, reader: Reader): void {
-  // A preview and the picture that fades in over it stand for one file.
-  const previous = reader.flow.lastInline;
-  const title = reader.selection.pictureTitles.get(element) ?? '';
+function addPicture(element: Element, src: string, alt: string, parser: Parser): void {
+  // A blurred placeholder and the picture over it resolve to the same file.
+  const previous = parser.flow.lastInline;
+  const title = parser.selection.pictureTitles.get(element) ?? '';
   if (previous?.kind === 'picture' && previous.src === src) {
     previous.alt ||= alt;
     previous.title ||= title;
   } else if (SHOWABLE_PICTURE.test(src)) {
-    place(element, { kind: 'picture', src, alt, title, style: reader.style }, reader);
+    place(element, { kind: 'picture', src, alt, title, style: parser.style }, parser);
   }
 }
 
-function readPicture(element: Element, reader: Reader): boolean {
+function readPicture(element: Element, parser: Parser): boolean {
   const image = element as HTMLImageElement;
   const alt = collapseSpaces(image.getAttribute('alt') ?? '');
   const src = pictureAddress(image);
   const isBlank =
-    src === image.src && (isSpeck(image) || (src.startsWith('data:') && resolvePicture(image).awaitsScript));
-  if (EMOJI.test(alt)) reader.flow.addText(alt, reader.style);
-  else if (src && !isBlank) addPicture(image, src, alt, reader);
+    src === image.src && (isTrackingPixel(image) || (src.startsWith('data:') && resolvePicture(image).awaitsScript));
+  if (EMOJI.test(alt)) parser.flow.addText(alt, parser.style);
+  else if (src && !isBlank) addPicture(image, src, alt, parser);
   return true;
 }
 
@@ -65,49 +64,50 @@ function playerAddress(player: Element): URL | null {
   return null;
 }
 
-function readPlayer(player: Element, reader: Reader): boolean {
-  reader.includeWhole(player);
+function readPlayer(player: Element, parser: Parser): boolean {
+  parser.includeWhole(player);
   const address = playerAddress(player);
-  if (!address || isSpeck(player)) return true;
+  if (!address || isTrackingPixel(player)) return true;
   const title = collapseSpaces(player.getAttribute('title') || player.getAttribute('aria-label') || '');
   const name = title || PLAYER_NAMES[player.localName] || address.hostname;
-  place(player, { kind: 'player', href: address.href, name, style: { ...reader.style, href: null } }, reader);
+  place(player, { kind: 'player', href: address.href, name, style: { ...parser.style, href: null } }, parser);
   return true;
 }
 
-/** A picture that only a script would have added. One beside an `<img>` is read with that. */
-function readFallback(noscript: Element, reader: Reader): boolean {
+/** A `<noscript>` picture. One beside an `<img>` is read with that. */
+function readNoscript(noscript: Element, parser: Parser): boolean {
   const neighbours = [noscript.previousElementSibling, noscript.nextElementSibling];
   if (neighbours.some((other) => other?.localName === 'img' || other?.querySelector('img'))) return true;
-  reader.include(noscript);
+  parser.include(noscript);
   for (const image of noscriptImages(noscript)) {
     const src = resolvePicture(image, noscript.baseURI).sighting?.src;
-    if (src && !isSpeck(image)) addPicture(noscript.parentElement ?? noscript, src, collapseSpaces(image.alt), reader);
+    if (src && !isTrackingPixel(image))
+      addPicture(noscript.parentElement ?? noscript, src, collapseSpaces(image.alt), parser);
   }
   return true;
 }
 
-/** Markdown can't show a drawing, so its label stands for it. An icon or a logo is left out. */
-function readDrawing(svg: Element, reader: Reader): boolean {
+/** Markdown can't show inline SVG, so its label is written instead. An icon or a logo is left out. */
+function readSvg(svg: Element, parser: Parser): boolean {
   const text = svgName(svg);
   if (!text || svg.getBoundingClientRect().height < LOWEST_FIGURE_PX) return false;
-  reader.includeWhole(svg);
-  place(svg, plainRun(text, { ...reader.style, em: true }), reader);
+  parser.includeWhole(svg);
+  place(svg, plainRun(text, { ...parser.style, em: true }), parser);
   return true;
 }
 
-export const MEDIA_KINDS: Kind[] = [
+export const MEDIA_RULES: ElementRule[] = [
   { tags: ['img'], read: readPicture },
-  { tags: ['svg'], read: readDrawing },
-  { tags: ['noscript'], evenIfHidden: true, read: readFallback },
+  { tags: ['svg'], read: readSvg },
+  { tags: ['noscript'], evenIfHidden: true, read: readNoscript },
   { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
 ];
 
 /** Text within these is a drawing's labels, or a message for browsers that can't show them. */
-export const UNREAD_CONTENT: Kind = {
+export const FALLBACK_CONTENT: ElementRule = {
   tags: ['svg', 'canvas', 'map', 'iframe', 'video', 'audio', 'object', 'noembed', 'noframes'],
-  read(element, reader) {
-    reader.includeWhole(element);
+  read(element, parser) {
+    parser.includeWhole(element);
     return true;
   },
 };

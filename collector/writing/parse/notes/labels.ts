@@ -1,9 +1,9 @@
-// A note's number and brackets belong to the Markdown, so the page's own are taken out.
+// A note's number and brackets belong to the Markdown, so the page's own are removed.
 import { inlineText } from '../../plain-text';
-import type { Block } from '../../tree';
+import type { BlockNode } from '../../tree';
 import { labelIn } from './marks';
 
-/** What is left when a link back is taken from the start of a note. */
+/** What is left when a link back is removed from the start of a note. */
 const REMAINS = /^(?:\^|[[(] ?[\])]|[\])]|[:：]|\.(?= |$))[.:]?\s*/;
 
 /** A list numbers its items itself, so a bare number at the start of one is the note's first word. */
@@ -15,7 +15,7 @@ export function opensWithOwnNumber([item]: Node[]): boolean {
 }
 
 /** Takes the label, if the note still has it, and its punctuation from the start of a note. */
-export function removeLabel(blocks: Block[], label: string | null): void {
+export function removeLabel(blocks: BlockNode[], label: string | null): void {
   const [first] = blocks;
   if (first?.kind !== 'paragraph') return;
   const { content } = first;

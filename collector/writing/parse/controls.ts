@@ -1,6 +1,7 @@
 // Parts of kept content that are there to be pressed, not read.
 import { collapseSpaces } from '~/lib/text/spaces';
-import { classOf, names, type Kind } from './kind';
+import { classOf, names } from '../../dom/attributes';
+import type { ElementRule } from './parser';
 
 const COPY_NAME = /(^|[^a-z])copy(?![a-z])|copy-?(btn|button|code)|clipboard/i;
 const PERMALINK_SIGN = /^[¶§#🔗⚓∞\u200b\ufe0f]*$/u;
@@ -42,9 +43,12 @@ function isPermalink(link: Element): boolean {
   return isNamedSo && labelOf(link.parentElement ?? link) !== label;
 }
 
-export const FORM_FIELDS: Kind = { tags: ['select', 'textarea', 'input', 'progress', 'meter'], read: () => true };
+export const FORM_FIELDS: ElementRule = {
+  tags: ['select', 'textarea', 'input', 'progress', 'meter'],
+  read: () => true,
+};
 
-export const CONTROLS: Kind[] = [
+export const CONTROLS: ElementRule[] = [
   { tags: ['a'], read: isPermalink },
   // An icon font draws a word such as "info" as a picture.
   {

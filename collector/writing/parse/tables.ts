@@ -3,10 +3,9 @@ import { forEachFlatChild, isElement } from '../../dom/flat-tree';
 import { isHidden } from '../../dom/visibility';
 import { nameOf } from '../../links/name';
 import { inlineText } from '../plain-text';
-import { plainRun, type Block } from '../tree';
+import { plainRun, type BlockNode } from '../tree';
 import { asLines } from './flatten';
-import type { Kind } from './kind';
-import type { Reader } from './reader';
+import type { ElementRule, Parser } from './parser';
 import { gridOf, type Cell } from './table-grid';
 
 type Part = 'section' | 'row' | 'header' | 'cell' | 'wrapper';
@@ -36,13 +35,13 @@ function partOf(element: Element): Part | null {
   return part ?? (!element.matches('caption, table') && element.querySelector(ANY_CELL) ? 'wrapper' : null);
 }
 
-function asBlocks(label: string): Block[] {
+function asBlocks(label: string): BlockNode[] {
   const text = collapseSpaces(label);
   return text ? [{ kind: 'paragraph', content: [plainRun(text)] }] : [];
 }
 
-/** A value that is only drawn, as the ticks and crosses of a comparison are. */
-function drawnValue(cell: Element): Block[] {
+/** The value of a cell that has only a checkbox or an icon. */
+function iconValue(cell: Element): BlockNode[] {
   const box = cell.querySelector<HTMLInputElement>('input[type="checkbox"]');
   return asBlocks(box ? (box.checked ? '☑' : '☐') : nameOf(cell));
 }
@@ -56,7 +55,7 @@ function headerFromLabels(table: Element): Cell[] {
   });
 }
 
-function readCell(element: Element, isHeader: boolean, rowsLeft: number, reader: Reader): Cell {
+function readCell(element: Element, isHeader: boolean, rowsLeft: number, parser: Parser): Cell {
   const span = (name: string): number =>
     element.hasAttributes()
       ? parseInt(element.getAttribute(name) ?? element.getAttribute(`aria-${name}`) ?? '', 10)
@@ -64,7 +63,7 @@ function readCell(element: Element, isHeader: boolean, rowsLeft: number, reader:
   const rows = span('rowspan');
   return {
     // A cell that the selection leaves out, as it does an empty one, still holds its place.
-    blocks: reader.enters(element) ? reader.blocksIn(element) : [],
+    blocks: parser.enters(element) ? parser.blocksIn(element) : [],
     isHeader,
     columns: span('colspan') || 1,
     // A span of 0 reaches to the end of the section.
@@ -73,7 +72,7 @@ function readCell(element: Element, isHeader: boolean, rowsLeft: number, reader:
 }
 
 /** Reads the rows. Captions and anything else that isn't in a cell go before the table. */
-function readRows(table: Element, reader: Reader): Cell[][] {
+function readRows(table: Element, parser: Parser): Cell[][] {
   const sections: Record<string, Cell[][]> = { thead: [], tbody: [], tfoot: [] };
   let section = 'tbody';
   let row: Cell[] = [];
@@ -82,20 +81,20 @@ function readRows(table: Element, reader: Reader): Cell[][] {
 
   function visit(node: Node): void {
     const part = isElement(node) ? partOf(node) : null;
-    if (!isElement(node) || !part) return reader.read(node);
+    if (!isElement(node) || !part) return parser.read(node);
     if (isHidden(node)) return;
     if (part === 'cell' || part === 'header') {
       if (!row.length) sections[section]?.push(row);
-      const cell = readCell(node, part === 'header' || section === 'thead', rowsLeft + 1, reader);
+      const cell = readCell(node, part === 'header' || section === 'thead', rowsLeft + 1, parser);
       if (hasHeader && !cell.blocks.length && node.firstElementChild && !node.querySelector(CONTROL))
-        cell.blocks = drawnValue(node);
+        cell.blocks = iconValue(node);
       hasHeader ||= cell.isHeader;
       row.push(cell);
       return;
     }
     if (part === 'section') [section, rowsLeft] = [node.localName, node.childElementCount];
     if (part === 'row') [row, rowsLeft] = [[], rowsLeft - 1];
-    if (reader.enters(node)) forEachFlatChild(node, visit);
+    if (parser.enters(node)) forEachFlatChild(node, visit);
     else if (part === 'row') sections[section]?.push(row);
   }
   forEachFlatChild(table, visit);
@@ -104,7 +103,7 @@ function readRows(table: Element, reader: Reader): Cell[][] {
   return Object.values(sections).flat();
 }
 
-const lengthOf = (blocks: Block[]): number => inlineText(asLines(blocks)).length;
+const lengthOf = (blocks: BlockNode[]): number => inlineText(asLines(blocks)).length;
 
 /** Even under a header, no value has headings and this much text. */
 function holdsSections({ blocks }: Cell): boolean {
@@ -114,7 +113,7 @@ function holdsSections({ blocks }: Cell): boolean {
 function holdsPageContent({ blocks }: Cell): boolean {
   const [first] = blocks;
   if (blocks.length < 2 && first?.kind !== 'code' && first?.kind !== 'formula') return false;
-  const isPageBlock = (block: Block): boolean =>
+  const isPageBlock = (block: BlockNode): boolean =>
     block.kind === 'code' ? block.code.includes('\n') : block.kind === 'formula' || block.kind === 'heading';
   return blocks.some(isPageBlock) || lengthOf(blocks) > LONGEST_DATA_CELL;
 }
@@ -134,14 +133,14 @@ function isLayout(table: Element, rows: Cell[][]): boolean {
   return !second && !first.every(({ blocks }) => blocks.length === 1 && isBrief(lengthOf(blocks)));
 }
 
-export const TABLES: Kind = {
+export const TABLES: ElementRule = {
   tags: ['table'],
   roles: ['table', 'grid', 'treegrid'],
-  read(element, reader) {
-    if (!reader.canNest) return false;
-    const { flow } = reader;
+  read(element, parser) {
+    if (!parser.canNest) return false;
+    const { flow } = parser;
     flow.finish();
-    const rows = readRows(element, reader);
+    const rows = readRows(element, parser);
     const table = isLayout(element, rows) ? null : gridOf(rows);
     if (table) flow.addBlock(table);
     else for (const { blocks } of rows.flat()) for (const block of blocks) flow.addBlock(block);

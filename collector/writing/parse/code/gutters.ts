@@ -1,4 +1,4 @@
-import { classOf } from '../kind';
+import { classOf } from '../../../dom/attributes';
 
 const GUTTER_NAME = /gutter|line-?n(o|r|um)|numbering|(^|\s)(lnt?|gl|blob-num|hljs-ln-n\w*|crayon-nums)(\s|$)/i;
 

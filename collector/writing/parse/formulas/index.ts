@@ -1,7 +1,8 @@
 // Formulas as TeX, from the source that each renderer leaves in the page, or else from what it drew.
 import { collapseSpaces } from '~/lib/text/spaces';
-import { classOf, names, readAs, type Kind } from '../kind';
-import type { Reader } from '../reader';
+import { classOf, names } from '../../../dom/attributes';
+import { readAs } from '../element-rules';
+import type { ElementRule, Parser } from '../parser';
 import { texOfMathml } from './mathml';
 
 const TEX_ANNOTATION = 'annotation[encoding$="tex" i]';
@@ -38,15 +39,15 @@ function addFormula(
   element: Element,
   source: string | null | undefined,
   isDisplayed: boolean,
-  reader: Reader,
+  parser: Parser,
 ): boolean {
   const tex = tidy(source ?? '');
   if (!tex) return false;
-  reader.includeWhole(element);
+  parser.includeWhole(element);
   // The dollar signs of two formulas must not meet.
-  if (reader.flow.lastInline?.kind === 'formula') reader.flow.addSpace(reader.style);
-  if (isDisplayed) reader.flow.addBlock({ kind: 'formula', tex });
-  else reader.flow.add({ kind: 'formula', tex, style: reader.style });
+  if (parser.flow.lastInline?.kind === 'formula') parser.flow.addSpace(parser.style);
+  if (isDisplayed) parser.flow.addBlock({ kind: 'formula', tex });
+  else parser.flow.add({ kind: 'formula', tex, style: parser.style });
   return true;
 }
 
@@ -60,18 +61,18 @@ const isDisplayed = (element: Element | null): boolean =>
   !!element && (element.matches(DISPLAYED) || DISPLAY_CLASS.test(classOf(element)));
 
 /** A renderer's wrapper, which holds the formula twice or more: as drawn, as MathML and perhaps as a picture. */
-function readRendered(element: Element, reader: Reader): boolean {
+function readRendered(element: Element, parser: Parser): boolean {
   const math = element.localName === 'math' ? element : element.querySelector('math');
   const drawn = math ?? element.querySelector('mjx-math, [data-mml-node="math"]');
   const tex =
     (element.localName === 'mjx-container' && sourceInMathJax(element)) ||
     texAttribute(element) ||
     (drawn ? texOf(drawn) : texAttribute(element.parentElement) || element.querySelector('img')?.alt);
-  return addFormula(element, tex, isDisplayed(element) || isDisplayed(math), reader);
+  return addFormula(element, tex, isDisplayed(element) || isDisplayed(math), parser);
 }
 
 /** MathJax 2 puts a preview and a frame before the script that holds their source. */
-function readMathJax2(element: Element, reader: Reader): boolean {
+function readMathJax2(element: Element, parser: Parser): boolean {
   const parts = [element];
   let script: Element | null = element;
   while (script && script.localName !== 'script' && parts.length < 4 && /MathJax|MJXc/.test(classOf(script))) {
@@ -79,47 +80,47 @@ function readMathJax2(element: Element, reader: Reader): boolean {
     if (script) parts.push(script);
   }
   if (!script?.matches('script[type^="math/tex"]'))
-    return element.localName !== 'script' && readRendered(element, reader);
-  for (const part of parts) reader.taken.set(part, null);
+    return element.localName !== 'script' && readRendered(element, parser);
+  for (const part of parts) parser.consumed.set(part, null);
   return addFormula(
     element,
     script.textContent?.replace(/%? ?<!\[CDATA\[|%? ?\]\]>/g, ''),
     isDisplayed(script),
-    reader,
+    parser,
   );
 }
 
-function addDelimited(element: Element, text: string, reader: Reader): boolean {
+function addDelimited(element: Element, text: string, parser: Parser): boolean {
   const [, inline, bracketed, doubled, single, environment] = DELIMITED.exec(text.trim()) ?? [];
   const displayed = bracketed ?? doubled ?? environment;
   // Text that only begins and ends with formulas is not one formula.
   if (inline?.includes('\\)') || single?.includes('$')) return false;
-  return addFormula(element, displayed ?? inline ?? single, displayed !== undefined, reader);
+  return addFormula(element, displayed ?? inline ?? single, displayed !== undefined, parser);
 }
 
 /** TeX that waits for a renderer which has not run. */
-function readUnrendered(element: Element, reader: Reader): boolean {
+function readUnrendered(element: Element, parser: Parser): boolean {
   if (element.localName === 'img') {
     const alt = element.getAttribute('alt') ?? '';
-    return addDelimited(element, alt, reader) || addFormula(element, alt, isDisplayed(element), reader);
+    return addDelimited(element, alt, parser) || addFormula(element, alt, isDisplayed(element), parser);
   }
   if (element.querySelector('math, mjx-container, script, .katex')) return false;
   const number = element.querySelector('.eqno');
   const text = Array.from(element.childNodes, (node) => (node === number ? '' : node.textContent)).join('');
   return (
-    addDelimited(element, text, reader) ||
-    addFormula(element, texAttribute(element), isDisplayed(element) || element.localName === 'div', reader)
+    addDelimited(element, text, parser) ||
+    addFormula(element, texAttribute(element), isDisplayed(element) || element.localName === 'div', parser)
   );
 }
 
 /** LaTeXML aligns an equation's sides and number in the cells of a table. */
-function readEquationRow(row: Element, reader: Reader): boolean {
+function readEquationRow(row: Element, parser: Parser): boolean {
   const tex = Array.from(row.querySelectorAll('math'), (math) => tidy(texOf(math)).replace(/^\\displaystyle ?/, ''));
   const number = row.querySelector('.ltx_tag')?.textContent?.replace(/[()\s]/g, '');
-  return tex.length > 0 && addFormula(row, tex.join(' ') + (number ? ` \\tag{${number}}` : ''), true, reader);
+  return tex.length > 0 && addFormula(row, tex.join(' ') + (number ? ` \\tag{${number}}` : ''), true, parser);
 }
 
-export const FORMULA_KINDS: Kind[] = [
+export const FORMULA_RULES: ElementRule[] = [
   { tags: ['math', 'mjx-container'], classes: ['katex', 'katex-display', 'mwe-math-element'], read: readRendered },
   { tags: ['script'], classes: MATHJAX_2_CLASSES, evenIfHidden: true, read: readMathJax2 },
   {

@@ -1,18 +1,18 @@
-import { PLAIN, type Block, type Inline, type Style } from '../tree';
+import { PLAIN, type BlockNode, type InlineNode, type Style } from '../tree';
 
 /** What sets an element off from its neighbours: nothing, a space where words would run together, or a new block. */
 export type Gap = 'none' | 'word' | 'block';
 
 /** Soft hyphens, control characters and the like, which would only break a search. */
-const UNSEEN = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u2060\ufeff]/g;
 /** An ideographic space is part of the writing, as between the halves of a name. */
 const SPACES_TO_COLLAPSE = /[^\S\u3000]{2,}|[^\S \u3000]/g;
 /** Zero-width spaces hold empty paragraphs open, and private characters are the glyphs of icon fonts. */
-const SAYS_NOTHING = /^[\s\u200b\u200e\u200f\ue000-\uf8ff]*$/;
+const BLANK = /^[\s\u200b\u200e\u200f\ue000-\uf8ff]*$/;
 /** Anything that one of the three above may act on. */
-const UNUSUAL = /  |[\0-\x1f\x7f-\xa0\xad\u1680\u2000-\u200f\u2028-\u202f\u205f\u2060\ue000-\uf8ff\ufeff]/;
-const CLINGS_TO_PREVIOUS = '.,:;!?%)]';
-const CLINGS_TO_NEXT = '([$£€¥₹';
+const NEEDS_CLEANING = /  |[\0-\x1f\x7f-\xa0\xad\u1680\u2000-\u200f\u2028-\u202f\u205f\u2060\ue000-\uf8ff\ufeff]/;
+const NO_SPACE_BEFORE = '.,:;!?%)]';
+const NO_SPACE_AFTER = '([$£€¥₹';
 
 /** French keeps its punctuation on the line of its word with a no-break space. */
 function collapsed(spaces: string, at: number, text: string): string {
@@ -40,8 +40,8 @@ function isSameStyle(a: Style, b: Style): boolean {
 
 /** Gathers text and blocks as a browser lays them out. Spaces and breaks wait until something follows them. */
 export class Flow {
-  private readonly blocks: Block[] = [];
-  private line: Inline[] = [];
+  private readonly blocks: BlockNode[] = [];
+  private line: InlineNode[] = [];
   private waiting: 'none' | 'word' | 'space' | 'break' = 'none';
   private waitingStyle = PLAIN;
   /** Kept apart because reading the end of a string that is still growing would copy all of it. */
@@ -52,19 +52,19 @@ export class Flow {
     return this.waiting === 'none' && this.lastCharacter !== '';
   }
 
-  get lastInline(): Inline | undefined {
+  get lastInline(): InlineNode | undefined {
     return this.line[this.line.length - 1];
   }
 
   addText(raw: string, style: Style): void {
-    const isOrdinary = !UNUSUAL.test(raw);
-    const text = isOrdinary ? raw : raw.replace(UNSEEN, '');
+    const isOrdinary = !NEEDS_CLEANING.test(raw);
+    const text = isOrdinary ? raw : raw.replace(INVISIBLE_CHARACTERS, '');
     const words = text.trim();
-    if (!words || (!isOrdinary && SAYS_NOTHING.test(words))) return words === text ? undefined : this.addSpace(style);
+    if (!words || (!isOrdinary && BLANK.test(words))) return words === text ? undefined : this.addSpace(style);
     if (text[0] !== words[0]) this.addSpace(style);
     if (
       this.waiting === 'word' &&
-      (CLINGS_TO_PREVIOUS.includes(words.charAt(0)) || CLINGS_TO_NEXT.includes(this.lastCharacter || ' '))
+      (NO_SPACE_BEFORE.includes(words.charAt(0)) || NO_SPACE_AFTER.includes(this.lastCharacter || ' '))
     ) {
       this.waiting = 'none';
     }
@@ -86,7 +86,7 @@ export class Flow {
     this.waitingStyle = { ...style, code: false };
   }
 
-  add(inline: Inline): void {
+  add(inline: InlineNode): void {
     const previous = this.lastInline;
     if (previous && this.waiting !== 'none') {
       const style = sharedStyle(sharedStyle(previous.style, this.waitingStyle), inline.style);
@@ -97,7 +97,7 @@ export class Flow {
     this.lastCharacter = '';
   }
 
-  /** Takes back the character just added. */
+  /** Removes the last character. */
   retract(): void {
     const previous = this.lastInline;
     if (previous?.kind !== 'text') return;
@@ -114,18 +114,18 @@ export class Flow {
     this.waitingStyle = style;
   }
 
-  addBlock(block: Block): void {
+  addBlock(block: BlockNode): void {
     this.endParagraph();
     this.blocks.push(block);
   }
 
   /** Ends the open paragraph, and gives the blocks so far. */
-  finish(): Block[] {
+  finish(): BlockNode[] {
     this.endParagraph();
     return this.blocks;
   }
 
-  private append(inline: Inline): void {
+  private append(inline: InlineNode): void {
     const previous = this.lastInline;
     if (inline.kind === 'text' && previous?.kind === 'text' && isSameStyle(previous.style, inline.style)) {
       previous.text += inline.text;

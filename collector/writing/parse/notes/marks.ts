@@ -1,6 +1,6 @@
 // Which links are footnote marks, and what they point at.
 import { collapseSpaces } from '~/lib/text/spaces';
-import { classOf } from '../kind';
+import { classOf } from '../../../dom/attributes';
 
 export interface Mark {
   label: string;

@@ -1,6 +1,6 @@
+import { classOf } from '../../../dom/attributes';
 import { forEachFlatChild, isElement, isText } from '../../../dom/flat-tree';
 import { displayOf } from '../../../dom/visibility';
-import { classOf } from '../kind';
 import { isInline, keepsLineBreaks } from '../layout';
 import { isGutter } from './gutters';
 

@@ -1,9 +1,9 @@
 // Markdown has no merged cells, so each value is put under the column where it begins.
-import { plainRun, type Block, type Inline, type Table } from '../tree';
+import { plainRun, type BlockNode, type InlineNode, type TableNode } from '../tree';
 import { asLines, withoutBold } from './flatten';
 
 export interface Cell {
-  blocks: Block[];
+  blocks: BlockNode[];
   isHeader: boolean;
   columns: number;
   rows: number;
@@ -12,7 +12,7 @@ export interface Cell {
 interface Placed {
   column: number;
   width: number;
-  content: Inline[];
+  content: InlineNode[];
 }
 
 /** HTML's own limit. */
@@ -23,7 +23,7 @@ const TALLEST_HEADER = 3;
 const MOST_SLOTS_PER_CELL = 50;
 
 /** A short label that spans rows is repeated in each, where an empty cell would look like a missing value. */
-function isRepeatable(content: Inline[]): boolean {
+function isRepeatable(content: InlineNode[]): boolean {
   const length = content.reduce((sum, inline) => sum + (inline.kind === 'text' ? inline.text.length : 0), 0);
   return length <= LONGEST_REPEAT && content.every(({ kind }) => kind !== 'picture' && kind !== 'player');
 }
@@ -49,7 +49,7 @@ function headerHeight(rows: Cell[][]): number {
 
 /** Markdown has one header row, so a column is named by all the cells that stand over it. */
 function joinedHeader(rows: Placed[][]): Placed[] {
-  const names = new Map<number, Inline[]>();
+  const names = new Map<number, InlineNode[]>();
   for (const { column, width, content } of new Map(rows.flat().map((cell) => [cell.content, cell])).values()) {
     for (let under = column; under < column + (rows.length > 1 ? width : 1); under++) {
       const above = names.get(under);
@@ -94,7 +94,7 @@ function placeCells(rows: Cell[][], mostSlots: number): Placed[][] | null {
 }
 
 /** The table without its empty rows and columns, or null if nearly all of it would be empty. */
-export function gridOf(rows: Cell[][]): Table | null {
+export function gridOf(rows: Cell[][]): TableNode | null {
   const mostSlots = rows.reduce((sum, cells) => sum + cells.length, 0) * MOST_SLOTS_PER_CELL;
   const grid = placeCells(rows, mostSlots);
   const used = new Set<number>();
@@ -106,7 +106,7 @@ export function gridOf(rows: Cell[][]): Table | null {
   const hasHeader = isHeaderRow(filled[0] ?? [], filled[1]);
   if (hasHeader) grid.unshift(joinedHeader(grid.splice(0, headerHeight(filled))));
   const lines = grid.map((cells) => {
-    const row = new Array<Inline[]>(positions.size).fill([]);
+    const row = new Array<InlineNode[]>(positions.size).fill([]);
     for (const { column, content } of cells) if (used.has(column)) row[positions.get(column) ?? 0] = content;
     return row;
   });

@@ -1,14 +1,14 @@
 import { isLinkable } from '~/lib/text/markdown-escape';
-import type { Kind } from './kind';
+import type { ElementRule } from './parser';
 
 /** A link is a style, so one that wraps blocks becomes a link in each of them. */
-export const LINKS: Kind = {
+export const LINKS: ElementRule = {
   tags: ['a'],
-  read(link, reader) {
+  read(link, parser) {
     const { href } = link as HTMLAnchorElement;
     // A bare # is a button for a script.
     if (typeof href !== 'string' || !isLinkable(href) || link.getAttribute('href') === '#') return false;
-    reader.readContent(link, { href });
+    parser.readContent(link, { href });
     return true;
   },
 };
