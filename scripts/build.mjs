@@ -4,13 +4,7 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
-const SETTINGS = [
-  'scripts/build.mjs',
-  'scripts/page-script.mjs',
-  'scripts/first-run.mjs',
-  'tsconfig.json',
-  'package-lock.json',
-];
+const SETTINGS = ['scripts/build.mjs', 'scripts/page-script.mjs', 'tsconfig.json', 'package-lock.json'];
 
 /** Several commands may build at once, so a file is replaced whole, and only if it changed. */
 function publish(path, text) {
