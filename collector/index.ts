@@ -17,10 +17,11 @@ function collect(): CollectedPage {
   const html = readHtml();
   requireHtmlWithinLimit(html);
   forgetPictures();
-  const { article, includes } = readArticle();
+  const { article, wall, includes } = readArticle();
   const rules = pageRules();
   return {
     ...article,
+    wall,
     url: location.href,
     contentType: document.contentType,
     html,

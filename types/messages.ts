@@ -5,6 +5,7 @@ import { collectedMetaSchema, collectedSourceSchema, fontFaceSchema } from './de
 import { collectedImageSchema } from './image';
 import { PAGE_LIMITS } from './limits';
 import { collectedLinkSchema } from './link';
+import { wallSchema } from './wall';
 
 export const pageStatusSchema = z.object({
   /** Differs for each document that a view loads. */
@@ -38,6 +39,7 @@ const styleTextSchema = z.object({ css: z.string(), baseUrl: z.string() });
 export type StyleText = z.infer<typeof styleTextSchema>;
 
 export const collectedPageSchema = articleSchema.extend({
+  wall: wallSchema.nullable(),
   url: z.string(),
   contentType: z.string(),
   html: z.string(),

@@ -7,6 +7,11 @@ const page = (title, body) =>
   htmlPage(`<nav><a href="/">Home</a> <a href="/archive">Archive</a></nav>${body}<footer>© Field Journal</footer>`, {
     title,
   });
+const WALLS = [
+  [/sign-in/, 'sign-in'],
+  [/consent/, 'consent'],
+  [/bot check|rate limit/, 'bot-check'],
+];
 const links = (names) => names.map((name, index) => `<li><a href="/${index}">${name}</a></li>`).join('');
 
 test.each([
@@ -73,6 +78,8 @@ test.each([
     'Prima di continuare',
     '<p>Noi e i nostri partner usiamo cookie per misurare il pubblico e mostrare annunci.</p><input type="submit" value="Accetta tutto">',
   ],
+  ['a sign-in form with no text', 'Tag', '<form><input name="user"><input type="password"></form>'],
+  ['a menu that has a link to log in', 'Field Journal', `<ul>${links(['Pears', 'Plums', 'Log in'])}</ul>`],
   ['a missing page', 'Page not found', '<p>We looked everywhere, but there is nothing at this address.</p>'],
   [
     'a bare menu',
@@ -84,9 +91,10 @@ test.each([
     'Site map',
     `<h2>Fruit</h2><ul>${links(['Pears', 'Plums'])}</ul><h2>Visits</h2><ul>${links(['Opening hours', 'How to find us'])}</ul>`,
   ],
-])('finds no article on %s, and gives the whole body', async (_, title, body) => {
-  const { articleFound, articleText } = await collect(page(title, `<main><h1>${title}</h1>${body}</main>`));
+])('finds no article on %s, names the wall and gives the whole body', async (name, title, body) => {
+  const { articleFound, articleText, wall } = await collect(page(title, `<main><h1>${title}</h1>${body}</main>`));
   expect(articleFound).toBe(false);
+  expect(wall).toBe(WALLS.find(([pattern]) => pattern.test(name))?.[1] ?? null);
   expect(articleText).toMatch(/Archive[^]*© Field Journal/);
 });
 
@@ -127,6 +135,10 @@ test.each([
   ],
 ])('finds “%s” in a frame that says nothing', async (title, body) => {
   expect((await collect(page(title, `<div><h1>${title}</h1>${body}</div>`))).articleFound).toBe(true);
+});
+
+test('knows a bot check that is only a frame', async () => {
+  expect((await collect('<iframe src="captcha"></iframe>')).wall).toBe('bot-check');
 });
 
 test('names an empty page after its host', async () => {

@@ -51,6 +51,7 @@ export function cannedDocument(fetchPage, url, post) {
     meta: [],
     fontRules: [],
     unreadStylesheets: [],
+    wall: null,
     documentFonts: [],
   };
   const rest = { direction: 'ltr', contentType: 'text/html', userAgent: 'Test', unreadFrames: 0 };

@@ -1,19 +1,19 @@
 import { statSync } from 'node:fs';
 import fc from 'fast-check';
-import { packForest } from '~/bench/article/boost';
+import { packTrees } from '~/bench/article/boost';
 import { foldOf } from '~/bench/article/folds';
 import { matchPage, scoreCorpus } from '~/bench/article/metrics';
-import { unpackForest } from '~/collector/article/model/forest';
+import { unpackTrees } from '~/collector/article/model/boosted-trees';
 import { ROW_WIDTH } from '~/collector/article/model/rows';
 
-test('a packed tree gives the chance that the saved one does, early leaves included', () => {
+test('a packed tree gives the probability that the saved one does, early leaves included', () => {
   const tree = {
     left_children: [1, -1, 3, -1, -1],
     right_children: [2, -1, 4, -1, -1],
     split_indices: [7, 0, 200, 0, 0],
     split_conditions: [10, -1, 99.5, 0.25, 1],
   };
-  const forest = unpackForest(packForest([tree, tree], 3));
+  const predict = unpackTrees(packTrees([tree, tree], 3));
   const nearForks = fc.constantFrom(0, 9, 10, 99, 100, 255);
   fc.assert(
     fc.property(nearForks, nearForks, (first, second) => {
@@ -21,7 +21,7 @@ test('a packed tree gives the chance that the saved one does, early leaves inclu
       values[ROW_WIDTH + 7] = first;
       values[ROW_WIDTH + 200] = second;
       const leaf = first < 10 ? -1 : second < 99.5 ? 0.25 : 1;
-      expect(forest({ width: ROW_WIDTH, values }, 1)).toBeCloseTo(1 / (1 + Math.exp(-2 * leaf)), 2);
+      expect(predict({ width: ROW_WIDTH, values }, 1)).toBeCloseTo(1 / (1 + Math.exp(-2 * leaf)), 2);
     }),
   );
 });

@@ -1,15 +1,15 @@
 import { flatParent } from '../dom/flat-tree';
 import { matchesIn } from '../dom/matching';
 import type { Choice } from './choice';
-import type { Reading } from './reading';
+import type { PageAnalysis } from './analysis';
 import { wholePage, type Selection } from './selection';
-import { commonRegion } from './survey';
-import type { Passage, Region } from './survey/types';
+import { commonRegion } from './features';
+import type { Passage, Region } from './features/types';
 
 const SHOWN = 'img, svg, video, audio, iframe, embed, object';
 
 /** The element that shows the headline and nothing else that has text. */
-function headlineElement({ headline, live }: Reading): Element | null {
+function headlineElement({ headline, live }: PageAnalysis): Element | null {
   if (!headline || headline.region.blocks > 1) return null;
   let { region } = headline;
   while (headline.block.level && !/^h\d$/.test(region.tag) && region.parent?.blocks === 1) region = region.parent;
@@ -29,7 +29,11 @@ function rootRegion({ body, passages, media }: Choice): Region {
   return root;
 }
 
-function keepsTest({ survey, live }: Reading, choice: Choice, titled: Map<Passage, Element>): Selection['keeps'] {
+function keepsTest(
+  { features, live }: PageAnalysis,
+  choice: Choice,
+  titled: Map<Passage, Element>,
+): Selection['keeps'] {
   const kept = new Set<Node>();
   const dropped = new Set<Node>(live.boxes);
   const drop = (node: Node): unknown => dropped.add(node);
@@ -43,7 +47,7 @@ function keepsTest({ survey, live }: Reading, choice: Choice, titled: Map<Passag
   }
 
   const chosen = new Set(choice.passages);
-  for (const passage of survey.passages) {
+  for (const passage of features.passages) {
     const nodes = live.blocks[passage.index];
     const onlyPictures = titled.has(passage);
     settle(nodes, passage.region, chosen.has(passage) && !onlyPictures);
@@ -51,16 +55,16 @@ function keepsTest({ survey, live }: Reading, choice: Choice, titled: Map<Passag
     matchesIn(nodes, SHOWN).forEach(keep);
     matchesIn(nodes, 'figcaption').forEach(drop);
   }
-  survey.media.forEach((medium, index) => settle(live.media[index], medium.region, choice.media.has(medium)));
+  features.media.forEach((medium, index) => settle(live.media[index], medium.region, choice.media.has(medium)));
   // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
   return (node) => kept.has(node) || !dropped.has(node);
 }
 
 /** The picture of each photograph's caption: the last one in it, or else the one just before it. */
-function picturesOfCaptions({ survey, live }: Reading, { photoCaptions }: Choice): Map<Passage, Element> {
+function picturesOfCaptions({ features, live }: PageAnalysis, { photoCaptions }: Choice): Map<Passage, Element> {
   const pictures = new Map<Passage, Element>();
   if (!photoCaptions.size) return pictures;
-  const before = new Map(survey.media.map(({ next }, index) => [next, live.media[index]]));
+  const before = new Map(features.media.map(({ next }, index) => [next, live.media[index]]));
   for (const caption of photoCaptions) {
     const picture =
       matchesIn(live.blocks[caption.index], 'img').pop() ?? matchesIn(before.get(caption.index), 'img').pop();
@@ -69,12 +73,12 @@ function picturesOfCaptions({ survey, live }: Reading, { photoCaptions }: Choice
   return pictures;
 }
 
-/** Turns a reading of the page into the live nodes to write out. */
-export function selectArticle(reading: Reading | null, title: string): Selection {
-  const headline = reading && headlineElement(reading);
-  if (!reading?.choice) return wholePage({ title, headline });
-  const root = reading.live.boxes[rootRegion(reading.choice).index] as Element;
-  const pictures = picturesOfCaptions(reading, reading.choice);
+/** Turns an analysis of the page into the live nodes to write out. */
+export function selectArticle(analysis: PageAnalysis | null, title: string): Selection {
+  const headline = analysis && headlineElement(analysis);
+  if (!analysis?.choice) return wholePage({ title, headline });
+  const root = analysis.live.boxes[rootRegion(analysis.choice).index] as Element;
+  const pictures = picturesOfCaptions(analysis, analysis.choice);
   const pictureTitles = new Map(Array.from(pictures, ([{ block }, picture]) => [picture, block.text]));
-  return { found: true, title, headline, root, keeps: keepsTest(reading, reading.choice, pictures), pictureTitles };
+  return { found: true, title, headline, root, keeps: keepsTest(analysis, analysis.choice, pictures), pictureTitles };
 }

@@ -1,8 +1,8 @@
 import { collapseSpaces } from '~/lib/text/spaces';
 import type { Head } from './outline/types';
-import type { Reading } from './reading';
-import { SOFT_HYPHEN, wordsOf } from './survey/text';
-import { documentTitle, isStated, siteNameTest, statedTitles, withoutSite } from './survey/titles';
+import type { PageAnalysis } from './analysis';
+import { SOFT_HYPHEN, wordsOf } from './features/text';
+import { documentTitle, isStated, siteNameTest, statedTitles, withoutSite } from './features/titles';
 
 /** A heading may also hold a kicker, a date or a button. The part that is exactly a stated title is the headline. */
 function statedPart(nodes: Node[], whole: string, head: Head): string | undefined {
@@ -17,10 +17,10 @@ function statedPart(nodes: Node[], whole: string, head: Head): string | undefine
 }
 
 /** The headline; with none, the document's title; with neither, the host. */
-export function findTitle(reading: Reading | null, head: Head): string {
-  if (!reading?.headline) return documentTitle(head) || location.hostname;
-  const { block, index } = reading.headline;
-  const nodes = reading.live.blocks[index] ?? [];
+export function findTitle(analysis: PageAnalysis | null, head: Head): string {
+  if (!analysis?.headline) return documentTitle(head) || location.hostname;
+  const { block, index } = analysis.headline;
+  const nodes = analysis.live.blocks[index] ?? [];
   const last = nodes[nodes.length - 1];
   // A permalink or a button often ends a heading.
   const label = nodes.length > 1 && /^(A|BUTTON)$/.test(last?.nodeName ?? '') ? (last?.textContent?.trim() ?? '') : '';

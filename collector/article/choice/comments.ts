@@ -1,9 +1,9 @@
 // Readers' comments look like prose, and many sites call them by no name that we know.
-import { passagesIn } from '../survey';
-import { hasCue } from '../survey/cues';
-import { hintSet } from '../survey/hints';
-import { wordsOf } from '../survey/text';
-import type { Passage, Region, Survey } from '../survey/types';
+import { passagesIn } from '../features';
+import { hasCue } from '../features/cues';
+import { hintSet } from '../features/hints';
+import { wordsOf } from '../features/text';
+import type { Passage, Region, PageFeatures } from '../features/types';
 
 const COMMENTS = hintSet('comment');
 const LONGEST_LABEL = 40;
@@ -31,18 +31,18 @@ function lastEntry(region: Region, passages: Passage[]): Region | undefined {
 }
 
 /** Whether a region that follows the opening of a story holds comments on it. */
-export function isComments(survey: Survey, region: Region, isOutsideStory: boolean): boolean {
-  if (region.reading.hints & COMMENTS) return region.alike.blocks > 1;
-  const label = survey.passages[region.first];
+export function isComments(features: PageFeatures, region: Region, isOutsideStory: boolean): boolean {
+  if (region.naming.hints & COMMENTS) return region.alike.blocks > 1;
+  const label = features.passages[region.first];
   if (!label || region.blocks < 2) return false;
   const isAnnounced = speaksOfComments(label);
   // A section of a manual may be about comments or responses. Real ones are counted, dated or outside the story.
   if (isAnnounced && label.headings && COUNTED.test(label.block.text)) return true;
   if (!isAnnounced && (!isOutsideStory || region.blocks > MOST_UNANNOUNCED)) return false;
-  const passages = passagesIn(survey, region);
+  const passages = passagesIn(features, region);
   const entry = lastEntry(region, passages);
   if (!entry) return isAnnounced && passages.some(isListOfReplies);
-  const lines = passagesIn(survey, entry).filter(({ size }) => size < LONGEST_LABEL);
+  const lines = passagesIn(features, entry).filter(({ size }) => size < LONGEST_LABEL);
   const isDated = lines.some(({ block }) => DATE.test(block.text));
   if (isAnnounced) return isDated || isOutsideStory;
   const endsInForm = passages.some(({ index, fields }) => fields && index >= entry.end);

@@ -1,8 +1,8 @@
 // What an author wrote first or last is often too short for the model to believe in.
-import { hasNoCue } from '../survey/cues';
-import { ENDINGS } from '../survey/text';
-import type { Passage, Region } from '../survey/types';
-import type { ChanceOf } from './gaps';
+import { hasNoCue } from '../features/cues';
+import { ENDINGS } from '../features/text';
+import type { Passage, Region } from '../features/types';
+import type { ProbabilityOf } from './gaps';
 
 const BESIDE = 0.1;
 const CORRECTION = /^(corrections?|korrektur|berichtigung|rectificatif|corrección|correção|rettifica|訂正|更正)\W/i;
@@ -24,7 +24,7 @@ function isAppendix(passage: Passage): boolean {
 }
 
 /** Carries the text on over its plain siblings, until a plea, a credit or anything of another kind. */
-export function extendEnds(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>): void {
+export function extendEnds(passages: Passage[], probabilityOf: ProbabilityOf, kept: Set<Passage>): void {
   const isKept = (passage: Passage): boolean => kept.has(passage);
   const ends = [
     [passages.findIndex(isKept), -1],
@@ -38,7 +38,7 @@ export function extendEnds(passages: Passage[], chanceOf: ChanceOf, kept: Set<Pa
       const next = passages[at + 1];
       const part = passage.headings && hasNoCue(passage.words) && next?.region.parent === edge.parent ? next : passage;
       const follows = step > 0 && isAppendix(part);
-      if (!follows && !(isPlainSentence(passage, edge) && chanceOf(passage) >= BESIDE)) break;
+      if (!follows && !(isPlainSentence(passage, edge) && probabilityOf(passage) >= BESIDE)) break;
       kept.add(passage);
     }
   }

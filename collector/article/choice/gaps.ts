@@ -1,13 +1,13 @@
 // Nothing should go missing from the middle of an article, unless it is plainly something else.
-import { commonRegion } from '../survey';
-import { hasCue } from '../survey/cues';
-import { hintSet } from '../survey/hints';
-import { ENDINGS } from '../survey/text';
-import type { Passage, Region } from '../survey/types';
+import { commonRegion } from '../features';
+import { hasCue } from '../features/cues';
+import { hintSet } from '../features/hints';
+import { ENDINGS } from '../features/text';
+import type { Passage, Region } from '../features/types';
 
-/** The chance that a passage needs when a rule speaks for it, strongly or weakly. */
-export const [WELL_VOUCHED, VOUCHED] = [0.03, 0.4];
-/** The chance from which the model takes a passage for content. */
+/** The probability that a passage needs when a rule speaks for it, strongly or weakly. */
+export const [WITH_STRONG_EVIDENCE, WITH_WEAK_EVIDENCE] = [0.03, 0.4];
+/** The probability from which the model takes a passage for content. */
 export const LIKELY = 0.5;
 const LONGEST_GAP = 8;
 /** How many levels below the kept text's container a passage may be, to count as part of its flow. */
@@ -16,27 +16,27 @@ const NOTE = hintSet('note');
 const ASIDE = hintSet('sidebar');
 const FORMULA = hintSet('formula');
 const ELSEWHERE = hintSet('comment', 'hidden');
-const CLUTTER =
+const BOILERPLATE =
   hintSet('navigation', 'footer', 'comment', 'related', 'share', 'advert', 'signup') |
   hintSet('consent', 'overlay', 'hidden', 'author', 'form', 'button', 'contents');
 const QUOTED_POST = /tweet|instagram|tiktok|bluesky|mastodon/;
 
-export type ChanceOf = (passage: Passage) => number;
+export type ProbabilityOf = (passage: Passage) => number;
 
-/** Whether a region is named as clutter by itself or an ancestor below `holder`. */
-export function isClutter({ hints }: Region, holder: Region): boolean {
-  return (hints & ~holder.hints & CLUTTER) !== 0;
+/** Whether a region is named as boilerplate by itself or an ancestor below `holder`. */
+export function isBoilerplate({ hints }: Region, holder: Region): boolean {
+  return (hints & ~holder.hints & BOILERPLATE) !== 0n;
 }
 
-/** Whether a doubtful passage with content on both sides of it reads as part of that content. */
-function belongsBetween(passage: Passage, before: Passage, holder: Region, chance: number): boolean {
+/** Whether a uncertain passage with content on both sides of it reads as part of that content. */
+function belongsBetween(passage: Passage, before: Passage, holder: Region, probability: number): boolean {
   const { block, region, shape, linkShare } = passage;
   const { kind } = block;
   const own = region.hints & ~holder.hints;
   // Code comes wrapped with its toolbar, and a quoted post in names that speak of sharing.
   const isEmbedded = kind === 'code' || (kind === 'quote' && QUOTED_POST.test(region.name));
   if (own & FORMULA || (isEmbedded && !(own & ELSEWHERE))) return true;
-  if (block.control === block.characters || isClutter(region, holder)) return false;
+  if (block.control === block.characters || isBoilerplate(region, holder)) return false;
   if (own & NOTE && linkShare < 0.5) return true;
   const isSentence = shape.ending >= ENDINGS.colon;
   if (own & ASIDE && (!isSentence || linkShare > 0.5)) return false;
@@ -50,10 +50,12 @@ function belongsBetween(passage: Passage, before: Passage, holder: Region, chanc
   if (isWriting && region.parent === holder && !region.name) return true;
   if (wrapper.tag === 'a' && wrapper.blocks > 1 && !wrapper.name) return true;
   const isNear = region.depth - holder.depth <= NEAR;
-  return chance > (kind === 'table' || ((isUnit || isSentence) && isNear) ? WELL_VOUCHED : VOUCHED);
+  return (
+    probability > (kind === 'table' || ((isUnit || isSentence) && isNear) ? WITH_STRONG_EVIDENCE : WITH_WEAK_EVIDENCE)
+  );
 }
 
-export function fillGaps(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>): void {
+export function fillGaps(passages: Passage[], probabilityOf: ProbabilityOf, kept: Set<Passage>): void {
   let last = -1;
   passages.forEach((passage, at) => {
     if (!kept.has(passage)) return;
@@ -61,7 +63,7 @@ export function fillGaps(passages: Passage[], chanceOf: ChanceOf, kept: Set<Pass
     if (before && at - last > 1 && at - last <= LONGEST_GAP + 1) {
       const holder = commonRegion(before.region, passage.region);
       for (const between of passages.slice(last + 1, at)) {
-        if (belongsBetween(between, before, holder, chanceOf(between))) kept.add(between);
+        if (belongsBetween(between, before, holder, probabilityOf(between))) kept.add(between);
       }
     }
     last = at;

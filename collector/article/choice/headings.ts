@@ -1,40 +1,54 @@
-import { commonRegion } from '../survey';
-import { hasCue } from '../survey/cues';
-import { hintSet } from '../survey/hints';
-import type { Passage } from '../survey/types';
-import { isClutter, VOUCHED, WELL_VOUCHED, type ChanceOf } from './gaps';
+import { commonRegion } from '../features';
+import { hasCue } from '../features/cues';
+import { hintSet } from '../features/hints';
+import type { Passage } from '../features/types';
+import { isBoilerplate, WITH_WEAK_EVIDENCE, WITH_STRONG_EVIDENCE, type ProbabilityOf } from './gaps';
 
 /** The size of an edit link or the like, which may stand between a heading and its section. */
-const TRIFLE = 20;
+const LARGEST_CONTROL = 20;
 const LARGEST_TEASER = 8;
 const BUTTON = hintSet('button');
 
 /** Whether a heading opens a small box of links, of which nothing is kept. */
 function headsLinks({ region: { wider: box }, index, linked }: Passage, after: Passage, nextKept: Passage): boolean {
   if (box?.first !== index || linked || after.hints & BUTTON) return false;
-  return box.linked > TRIFLE && box.blocks < LARGEST_TEASER && nextKept.index >= box.end;
+  return box.linked > LARGEST_CONTROL && box.blocks < LARGEST_TEASER && nextKept.index >= box.end;
 }
 
 /** A heading comes with what follows it, and goes if nothing after it is kept. */
-export function settleHeadings(passages: Passage[], chanceOf: ChanceOf, kept: Set<Passage>, start: number): void {
+export function settleHeadings(
+  passages: Passage[],
+  probabilityOf: ProbabilityOf,
+  kept: Set<Passage>,
+  start: number,
+): void {
   let next: Passage | undefined;
   let skipped = 0;
   for (let at = passages.length - 1; at >= 0; at--) {
     const passage = passages[at] as Passage;
     const { block, region, index, words, size } = passage;
     if (block.level && (!next || headsLinks(passage, passages[at + 1] as Passage, next))) kept.delete(passage);
-    else if (block.level && next && skipped < TRIFLE && index > start && (next.block.level || 7) > block.level) {
+    else if (
+      block.level &&
+      next &&
+      skipped < LARGEST_CONTROL &&
+      index > start &&
+      (next.block.level || 7) > block.level
+    ) {
       const holder = commonRegion(region, next.region);
       const isLabel = !block.linked || block.jumps > 0;
       const { wider } = region;
       const wrapper =
-        wider && (wider.size < size + TRIFLE || (wider.blocks === 2 && wider.end === next.index)) ? wider : region;
+        wider && (wider.size < size + LARGEST_CONTROL || (wider.blocks === 2 && wider.end === next.index))
+          ? wider
+          : region;
       const isInFlow = isLabel && wrapper.wider === holder && kept.has(passages[at - 1] as Passage);
-      const isPlausible = !isClutter(region, holder) && !hasCue(words, 'onward');
-      if (isInFlow || (isPlausible && chanceOf(passage) > (isLabel ? WELL_VOUCHED : VOUCHED))) kept.add(passage);
+      const isPlausible = !isBoilerplate(region, holder) && !hasCue(words, 'onward');
+      if (isInFlow || (isPlausible && probabilityOf(passage) > (isLabel ? WITH_STRONG_EVIDENCE : WITH_WEAK_EVIDENCE)))
+        kept.add(passage);
     }
     if (kept.has(passage)) [next, skipped] = [passage, 0];
-    else if (block.level) skipped += TRIFLE;
+    else if (block.level) skipped += LARGEST_CONTROL;
     else if (!(passage.hints & BUTTON)) skipped += size;
   }
 }

@@ -1,43 +1,46 @@
+import type { Wall } from '~/types/wall';
 import type { LiveNodes } from '../outline/types';
-import { commonRegion } from '../survey';
-import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
+import { commonRegion } from '../features';
+import type { Passage, Region, PageFeatures, PlacedMedium } from '../features/types';
 import { chooseMedia, isPhotoCaption } from './media';
 import { addNotes } from './notes';
 import { choosePassages } from './passages';
-import { isMainContent } from './presence';
+import { hasContent } from './presence';
+import { findWall } from './walls';
 
 export interface Choice {
   /** In the order of the page, without the headline. */
   passages: Passage[];
   /** Those of them that go with a photograph, and stay out of the running text. */
   photoCaptions: Set<Passage>;
-  media: Set<SurveyedMedium>;
+  media: Set<PlacedMedium>;
   /** The innermost region that holds the running text. */
   body: Region;
 }
 
-/** Settles what the article is, from the chance of each passage. Null if the page has no main content. */
+/** Settles what the article is, from the probability of each passage. There is none behind a wall or on a bare menu. */
 export function chooseArticle(
-  survey: Survey,
+  features: PageFeatures,
   live: LiveNodes,
   headline: Passage | null,
-  chances: Float32Array,
-): Choice | null {
-  const kept = choosePassages(survey, headline, chances);
-  const inOrder = (): Passage[] => survey.passages.filter((passage) => kept.has(passage) && passage !== headline);
+  probabilities: Float32Array,
+): { choice: Choice | null; wall: Wall | null } {
+  const kept = choosePassages(features, headline, probabilities);
+  const inOrder = (): Passage[] => features.passages.filter((passage) => kept.has(passage) && passage !== headline);
   const text = inOrder();
   const [first, last] = [text[0], text[text.length - 1]];
-  if (!first || !last) return null;
-  let body = commonRegion(first.region, last.region);
+  let body = first && last ? commonRegion(first.region, last.region) : features.page;
   // Around a lone paragraph, the body is its container.
   while (body.blocks === 1 && body.parent && !/^(div|article|section|main)$/.test(body.tag)) body = body.parent;
-  if (!isMainContent({ survey, live, headline, kept: text, body })) return null;
+  const chosen = { features, live, headline, kept: text, body };
+  const wall = findWall(chosen);
+  if (wall || !hasContent(chosen)) return { choice: null, wall: wall === 'missing' ? null : wall };
 
-  const media = chooseMedia(survey, headline, kept, body);
-  addNotes(survey, live, body, kept);
+  const media = chooseMedia(features, headline, kept, body);
+  addNotes(features, live, body, kept);
   const passages = inOrder();
   const photoCaptions = new Set(
-    passages.filter((passage) => isPhotoCaption(survey, passage, chances[passage.index] ?? 0)),
+    passages.filter((passage) => isPhotoCaption(features, passage, probabilities[passage.index] ?? 0)),
   );
-  return { passages, photoCaptions, media, body };
+  return { choice: { passages, photoCaptions, media, body }, wall: null };
 }

@@ -1,8 +1,8 @@
 // A short post of a thread, or a short part of a split story, is marked up just as the long ones are.
-import { commonRegion } from '../survey';
-import { ENDINGS } from '../survey/text';
-import type { Passage, Region } from '../survey/types';
-import { isClutter } from './gaps';
+import { commonRegion } from '../features';
+import { ENDINGS } from '../features/text';
+import type { Passage, Region } from '../features/types';
+import { isBoilerplate } from './gaps';
 
 /** The share of some look-alikes that must be kept for the other sentences to follow, and for all the rest. */
 const [MOST_ALIKE, NEARLY_ALL] = [0.7, 0.9];
@@ -38,6 +38,6 @@ export function addLookAlikes(passages: Passage[], kept: Set<Passage>, firstPost
     const isPost = passage.region.name && look.containers.size > 1 && look.kept > NEARLY_ALL * look.all;
     if (!isPost && (passage.shape.ending < ENDINGS.question || look.kept <= MOST_ALIKE * look.all)) continue;
     const near = passages.slice(Math.max(0, at - REACH), at + REACH + 1).find((other) => kept.has(other));
-    if (near && !isClutter(passage.region, commonRegion(passage.region, near.region))) kept.add(passage);
+    if (near && !isBoilerplate(passage.region, commonRegion(passage.region, near.region))) kept.add(passage);
   }
 }

@@ -1,8 +1,8 @@
 // Pictures, players, formulas and rules have no text to judge, so they go by the text around them.
-import { commonRegion } from '../survey';
-import { hintSet } from '../survey/hints';
-import type { Passage, Region, Survey, SurveyedMedium } from '../survey/types';
-import { isClutter, LIKELY } from './gaps';
+import { commonRegion } from '../features';
+import { hintSet } from '../features/hints';
+import type { Passage, Region, PageFeatures, PlacedMedium } from '../features/types';
+import { isBoilerplate, LIKELY } from './gaps';
 
 const ASIDE = hintSet('sidebar');
 const CAPTION = hintSet('caption');
@@ -16,24 +16,24 @@ const PHOTO_CREDIT =
 const NUMBERED = /^\S{3,10} ?\d+[.:]/;
 
 function isCaption(passage: Passage | undefined): boolean {
-  return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0);
+  return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0n);
 }
 
 /** A credited caption comes with the photograph and not from the author. Without its picture it only breaks the text. */
-export function isPhotoCaption(survey: Survey, passage: Passage, chance: number): boolean {
+export function isPhotoCaption(features: PageFeatures, passage: Passage, probability: number): boolean {
   const { block, size } = passage;
   if (size > LONGEST_CREDITED || !isCaption(passage) || NUMBERED.test(block.text)) return false;
   const creditAt = block.text.search(PHOTO_CREDIT);
-  return creditAt === 0 || (creditAt > 0 && chance < LIKELY && !survey.isSmall);
+  return creditAt === 0 || (creditAt > 0 && probability < LIKELY && !features.isSmall);
 }
 
 /** Chooses the media of the article, and adds the figures and captions that go with them to `kept`. */
 export function chooseMedia(
-  { passages, media }: Survey,
+  { passages, media }: PageFeatures,
   headline: Passage | null,
   kept: Set<Passage>,
   body: Region,
-): Set<SurveyedMedium> {
+): Set<PlacedMedium> {
   const keptBefore = new Int32Array(passages.length + 1);
   for (const passage of passages) {
     keptBefore[passage.index + 1] =
@@ -58,7 +58,7 @@ export function chooseMedia(
     const near = before ?? after;
     if (!near || (needsBothSides && !(before && after && before !== headline))) return false;
     const holder = commonRegion(region, before && after ? commonRegion(before.region, after.region) : near.region);
-    if (isClutter(region, holder) || region.hints & ~holder.hints & ASIDE) return false;
+    if (isBoilerplate(region, holder) || region.hints & ~holder.hints & ASIDE) return false;
     if (!(before && after)) {
       // At either end of the text, a medium must be right beside it, and inside the same part of the page.
       const isAdjacent = before ? before.index === next - 1 : near.index <= next + region.blocks;
@@ -68,7 +68,7 @@ export function chooseMedia(
     return standsWithKept(region, holder);
   }
 
-  const chosen = new Set<SurveyedMedium>();
+  const chosen = new Set<PlacedMedium>();
   for (const medium of media) {
     const { region, kind, next } = medium;
     if (!SHOWN.has(kind) || !belongs(region, next, kind === 'rule')) continue;

@@ -1,10 +1,10 @@
 // Lines and boxes in which the site speaks, and not the author.
-import { passagesIn } from '../survey';
-import { hasCue } from '../survey/cues';
-import { wordsOf } from '../survey/text';
-import type { Passage, Region, Survey } from '../survey/types';
-import { AGREE, COOKIES } from './gate-words';
-import { PRICE } from './wares';
+import { passagesIn } from '../features';
+import { hasCue } from '../features/cues';
+import { wordsOf } from '../features/text';
+import type { Passage, Region, PageFeatures } from '../features/types';
+import { AGREE, COOKIES } from './wall-words';
+import { PRICE } from './products';
 
 export const LARGEST_ADVERT = 200;
 const LONGEST_LABEL = 60;
@@ -37,22 +37,22 @@ export function isNotice(passage: Passage): boolean {
   return !!label && words[0] !== 'see' && hasCue(wordsOf(label), 'onward');
 }
 
-/** A small form, such as a newsletter's. Wares and exercises have fields too, but come in rows or with a price. */
-export function isLoneForm(survey: Survey, region: Region): boolean {
+/** A small form, such as a newsletter's. Products and exercises have fields too, but come in rows or with a price. */
+export function isLoneForm(features: PageFeatures, region: Region): boolean {
   const { blocks, fields, size, alike } = region;
   if (!fields || alike.fields > 2 * fields || blocks > LONGEST_FORM || size >= LARGEST_ADVERT) return false;
-  return passagesIn(survey, region).every(
+  return passagesIn(features, region).every(
     ({ block }) => (block.kind === 'text' || block.level) && !PRICE.test(block.text),
   );
 }
 
 /** The small boxes that speak of cookies and have a button to agree. */
-export function consentBoxes(survey: Survey): Set<Region> {
+export function consentBoxes(features: PageFeatures): Set<Region> {
   const boxes = new Set<Region>();
-  for (const { block, region } of survey.passages) {
+  for (const { block, region } of features.passages) {
     if (!block.control || !AGREE.test(block.text)) continue;
     for (let box: Region | null = region; box && box.blocks <= LONGEST_CONSENT; box = box.wider) {
-      if (passagesIn(survey, box).some((passage) => COOKIES.test(passage.block.text))) boxes.add(box);
+      if (passagesIn(features, box).some((passage) => COOKIES.test(passage.block.text))) boxes.add(box);
     }
   }
   return boxes;

@@ -1,22 +1,22 @@
 // What a site adds to a story has something to follow, fill in or press. A box with only words in it is the author's.
-import { holds, passagesIn } from '../survey';
-import { hasNoCue } from '../survey/cues';
-import { hintSet } from '../survey/hints';
-import type { Passage, Region, Survey } from '../survey/types';
-import { isClutter } from './gaps';
+import { holds, passagesIn } from '../features';
+import { hasNoCue } from '../features/cues';
+import { hintSet } from '../features/hints';
+import type { Passage, Region, PageFeatures } from '../features/types';
+import { isBoilerplate } from './gaps';
 
 const FILING = hintSet('meta');
 const LARGEST_BOX = 8;
 const TOLD_BY_TAG = /^(details|aside|table|ol|ul|dl|li)$/;
 
-function isOnlyWriting(survey: Survey, box: Region, holder: Region): boolean {
+function isOnlyWriting(features: PageFeatures, box: Region, holder: Region): boolean {
   // On a small page, a bare paragraph of links is a source and no teaser.
-  const mayLink = survey.isSmall && box.tag === 'p' && !box.name;
+  const mayLink = features.isSmall && box.tag === 'p' && !box.name;
   if (box.fields || (!mayLink && box.linked > box.size / 2) || /pull-?quote/.test(box.name)) return false;
-  return passagesIn(survey, box).every((passage) => {
+  return passagesIn(features, box).every((passage) => {
     const { block, region, linkShare, hints } = passage;
     const isActive = (!mayLink && linkShare > 0.9) || (block.control && !block.level);
-    return !isActive && !isClutter(region, holder) && !(hints & ~holder.hints & FILING) && hasNoCue(passage.words);
+    return !isActive && !isBoilerplate(region, holder) && !(hints & ~holder.hints & FILING) && hasNoCue(passage.words);
   });
 }
 
@@ -29,17 +29,17 @@ function isAttached({ tag, name, first, end }: Region, holder: Region, before?: 
 }
 
 /** Keeps warnings, folded sections and the rest of a list, however short. In an `<article>` or a small page, any box amid the text. */
-export function addPlainBoxes(survey: Survey, kept: Set<Passage>, excluded: Set<Passage>): void {
-  const { passages, regions } = survey;
+export function addPlainBoxes(features: PageFeatures, kept: Set<Passage>, excluded: Set<Passage>): void {
+  const { passages, regions } = features;
   const isKept = (passage: Passage): boolean => kept.has(passage);
   for (const box of regions) {
     const { wider, tag, blocks, first, end } = box;
-    if (!wider || blocks > LARGEST_BOX || !(survey.isSmall || wider.tag === 'article' || TOLD_BY_TAG.test(tag)))
+    if (!wider || blocks > LARGEST_BOX || !(features.isSmall || wider.tag === 'article' || TOLD_BY_TAG.test(tag)))
       continue;
-    if (passagesIn(survey, box).every(isKept)) continue;
+    if (passagesIn(features, box).every(isKept)) continue;
     const before = passages.slice(Math.max(0, first - LARGEST_BOX), first).findLast(isKept);
     const after = passages.slice(end, end + LARGEST_BOX).find(isKept);
-    if (!isAttached(box, wider, before, after) || !isOnlyWriting(survey, box, wider)) continue;
-    for (const passage of passagesIn(survey, box)) if (!excluded.has(passage)) kept.add(passage);
+    if (!isAttached(box, wider, before, after) || !isOnlyWriting(features, box, wider)) continue;
+    for (const passage of passagesIn(features, box)) if (!excluded.has(passage)) kept.add(passage);
   }
 }

@@ -1,11 +1,10 @@
-import { hintSet } from '../survey/hints';
-import type { Region } from '../survey/types';
-import { isGate, LONGEST_GATE, sizeOf, type Chosen } from './gates';
+import { hintSet } from '../features/hints';
+import type { Region } from '../features/types';
+import { LONGEST_WALL, sizeOf, SURELY_CONTENT, type Chosen } from './walls';
 
 const FURNITURE = hintSet('footer', 'navigation', 'consent');
-/** Sizes of kept text: the least for any article, and the most that any gate has. */
-const [LEAST_TEXT, SURELY_CONTENT] = [25, 2500];
-/** Links with this many pictures are a grid of wares or stories, and no bare menu. */
+const LEAST_TEXT = 25;
+/** Links with this many pictures are a grid of products or stories, and no bare menu. */
 const LEAST_CARDS = 6;
 
 /** Under a bare menu the footer has all the prose, and so passes for a wrapper of the page. */
@@ -13,16 +12,14 @@ function isInFooter({ tag, parent }: Region): boolean {
   return tag === 'footer' || (!!parent && isInFooter(parent));
 }
 
-/** Whether what was chosen is main content, and not a menu or a gate. */
-export function isMainContent(chosen: Chosen): boolean {
-  const { kept, body } = chosen;
+/** Whether what was chosen has text of its own, as a bare menu or form has not. */
+export function hasContent({ kept, body }: Chosen): boolean {
   const size = sizeOf(kept);
   if (size > SURELY_CONTENT) return true;
-  const isLong = size > LONGEST_GATE;
+  const isLong = size > LONGEST_WALL;
   const running = kept.filter(({ headings, block, hints, region }) => {
     return !headings && block.control < block.characters && (isLong || !(hints & FURNITURE || isInFooter(region)));
   });
   const isGrid = kept.length >= LEAST_CARDS && body.pictures >= LEAST_CARDS;
-  if (!isGrid && running.reduce((sum, passage) => sum + passage.size - passage.linked, 0) < LEAST_TEXT) return false;
-  return !isGate(chosen);
+  return isGrid || running.reduce((sum, passage) => sum + passage.size - passage.linked, 0) >= LEAST_TEXT;
 }

@@ -1,5 +1,5 @@
 // Ingredients, specifications and the like are often rows of `div`s. As a list, they are kept whole.
-import type { Passage, Peers, Region } from '../survey/types';
+import type { Passage, Peers, Region } from '../features/types';
 
 const LEAST_ROWS = 3;
 const MOST_CELLS = 4;

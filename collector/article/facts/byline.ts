@@ -1,8 +1,8 @@
 import { matchesIn } from '../../dom/matching';
-import type { Reading } from '../reading';
-import { commonRegion, holds } from '../survey';
-import { hintSet } from '../survey/hints';
-import type { Passage, Region } from '../survey/types';
+import type { PageAnalysis } from '../analysis';
+import { commonRegion, holds } from '../features';
+import { hintSet } from '../features/hints';
+import type { Passage, Region } from '../features/types';
 
 /** A short line by the headline or at the end of the article, where its author and date are given. */
 export interface BylineLine {
@@ -27,7 +27,7 @@ const SHORTEST_PARAGRAPH = 120;
 const LONGEST_LINE = 200;
 const [LINES_BEFORE, LINES_AFTER, LINES_AT_END] = [6, 20, 8];
 
-function findAround({ live }: Reading, passage: Passage, selector: string): Element[] {
+function findAround({ live }: PageAnalysis, passage: Passage, selector: string): Element[] {
   const found = matchesIn(live.blocks[passage.index], selector);
   const isOwn = ({ blocks, parent }: Region): boolean => !!parent && blocks === 1;
   for (let around = passage.region; !found.length && isOwn(around); around = around.parent as Region) {
@@ -38,9 +38,9 @@ function findAround({ live }: Reading, passage: Passage, selector: string): Elem
 }
 
 /** The lines that may speak of the article itself, the likeliest first. */
-export function bylineLines(reading: Reading): BylineLine[] {
-  const { survey, headline, choice } = reading;
-  const { passages } = survey;
+export function bylineLines(analysis: PageAnalysis): BylineLine[] {
+  const { features, headline, choice } = analysis;
+  const { passages } = features;
   const [first, last] = [choice?.passages[0], choice?.passages[choice.passages.length - 1]];
   if (!choice || !first || !last) return [];
   const top = headline ?? first;
@@ -52,7 +52,7 @@ export function bylineLines(reading: Reading): BylineLine[] {
     const isWithin = (index > top.index && index < first.index) || (story.tag === 'article' && holds(story, passage));
     if (region.hints & ~inherited & ASIDE && !isWithin) return false;
     if (size > LONGEST_LINE || QUOTED.test(block.kind) || region.hints & ~inherited & OF_OTHERS) return false;
-    if (block.kind === 'figure' && !findAround(reading, passage, '[rel~="author"]').length) return false;
+    if (block.kind === 'figure' && !findAround(analysis, passage, '[rel~="author"]').length) return false;
     // The card of another story has a linked heading or an `article` of its own.
     for (let around = region; around.parent && !holds(around, top) && !holds(around, first); around = around.parent) {
       const opening = passages[around.first];
@@ -76,7 +76,7 @@ export function bylineLines(reading: Reading): BylineLine[] {
   ];
   const closing = passages.slice(last.index, last.index + LINES_AT_END).filter((passage) => holds(story, passage));
   return [...leading, ...closing].flatMap((passage, index) => {
-    const find = (selector: string): Element[] => findAround(reading, passage, selector);
+    const find = (selector: string): Element[] => findAround(analysis, passage, selector);
     const previous = passages[passage.index - 1]?.block.text ?? '';
     const label = previous.length > LONGEST_LABEL || /\d/.test(previous) ? '' : previous;
     return ofThisStory(passage) ? { passage, label, leads: index < leading.length, find } : [];

@@ -1,5 +1,5 @@
 import type { Article } from '~/types/article';
-import type { Passage } from '../survey/types';
+import type { Passage } from '../features/types';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 const LEFT_TO_RIGHT = /[A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]/g;

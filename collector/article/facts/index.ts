@@ -1,9 +1,9 @@
 import type { Article } from '~/types/article';
 import type { MetaTags } from '../outline/head';
 import type { Head } from '../outline/types';
-import type { Reading } from '../reading';
+import type { PageAnalysis } from '../analysis';
 import type { Selection } from '../selection';
-import { siteNameTest } from '../survey/titles';
+import { siteNameTest } from '../features/titles';
 import { findAuthor } from './author';
 import { bylineLines, type BylineLine } from './byline';
 import { findDirection } from './direction';
@@ -14,18 +14,18 @@ import { readStructuredData } from './structured-data';
 export type Facts = Pick<Article, 'author' | 'publishedAt' | 'direction' | 'nextPageUrl'>;
 
 export function readFacts(
-  reading: Reading | null,
+  analysis: PageAnalysis | null,
   { title, root, found }: Selection,
   tags: MetaTags,
   head: Head,
 ): Facts {
   const stated = readStructuredData(title);
   let byline: BylineLine[] | undefined;
-  const lines = (): BylineLine[] => (byline ??= reading ? bylineLines(reading) : []);
+  const lines = (): BylineLine[] => (byline ??= analysis ? bylineLines(analysis) : []);
   return {
     author: findAuthor(stated.authors, tags, siteNameTest(head), lines),
     publishedAt: findPublished(stated.published, tags, lines),
-    direction: findDirection(reading?.choice?.passages ?? reading?.survey.passages ?? [], root),
+    direction: findDirection(analysis?.choice?.passages ?? analysis?.features.passages ?? [], root),
     nextPageUrl: found ? findNextPage() : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { MetaTags } from '../outline/head';
-import { ENDINGS } from '../survey/text';
+import { ENDINGS } from '../features/text';
 import type { BylineLine } from './byline';
 import { parseDate } from './dates';
 

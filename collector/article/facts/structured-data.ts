@@ -1,5 +1,5 @@
 import { unescaped } from '../../dom/markup';
-import { overlap, wordsOf } from '../survey/text';
+import { overlap, wordsOf } from '../features/text';
 
 type Entity = Record<string, unknown>;
 

@@ -1,22 +1,22 @@
-// What the second forest learns from the first one's view of the rest of the page.
-import { distanceFrom } from '../survey';
-import type { Passage, Region, Survey } from '../survey/types';
-import { doubtOf } from './doubt';
+// What the second stage learns from the first one's view of the rest of the page.
+import { distanceFrom } from '../features';
+import type { Passage, Region, PageFeatures } from '../features/types';
+import { uncertaintyOf } from './uncertainty';
 import { amount, offset, ROW_WIDTH, share, type Rows } from './rows';
 
-/** Outside these, the first forest's word is final, as it is for most of a page's passages. */
+/** Outside these, the first stage's word is final, as it is for most of a page's passages. */
 const HOPELESS = 0.01;
 const CERTAIN = 0.98;
 
-export const isOpen = (chance: number): boolean => chance >= HOPELESS && chance <= CERTAIN;
+export const isUncertain = (probability: number): boolean => probability >= HOPELESS && probability <= CERTAIN;
 
-/** A running mean of the chances that come before each passage, fading over about `reach` characters. */
-function fadingMeans(passages: Passage[], chances: Float32Array, reach: number): Float32Array {
+/** A running mean of the probabilities that come before each passage, fading over about `reach` characters. */
+function fadingMeans(passages: Passage[], probabilities: Float32Array, reach: number): Float32Array {
   const means = new Float32Array(passages.length);
   let mean = 0;
   for (const { index, size } of passages) {
     means[index] = mean;
-    mean += ((chances[index] ?? 0) - mean) * (1 - Math.exp(-(size + 20) / reach));
+    mean += ((probabilities[index] ?? 0) - mean) * (1 - Math.exp(-(size + 20) / reach));
   }
   return means;
 }
@@ -33,22 +33,22 @@ function sectionEnds(passages: Passage[]): Int32Array {
   return ends;
 }
 
-/** Adds to each open row how likely its neighbours, containers and look-alikes are to be content. */
-export function addContext(rows: Rows, survey: Survey, chances: Float32Array): Rows {
-  const { page, regions, passages, peerCount } = survey;
-  const chanceAt = (index: number): number => chances[index] ?? 0;
+/** Adds to each uncertain row how likely its neighbours, containers and look-alikes are to be content. */
+export function addContext(rows: Rows, features: PageFeatures, probabilities: Float32Array): Rows {
+  const { page, regions, passages, peerCount } = features;
+  const probabilityAt = (index: number): number => probabilities[index] ?? 0;
   // Sums before each passage: of size, and of the size expected to be content.
   const sizes = new Float64Array(passages.length + 1);
   const masses = new Float64Array(passages.length + 1);
   const pathMasses = new Float64Array(peerCount);
-  const doubt = doubtOf(passages, chances);
+  const uncertainty = uncertaintyOf(passages, probabilities);
   let best = 0;
   for (const { index, size, region } of passages) {
-    const chance = chanceAt(index);
+    const probability = probabilityAt(index);
     sizes[index + 1] = (sizes[index] ?? 0) + size;
-    masses[index + 1] = (masses[index] ?? 0) + size * chance;
-    pathMasses[region.path.id] = (pathMasses[region.path.id] ?? 0) + size * chance;
-    best = Math.max(best, chance);
+    masses[index + 1] = (masses[index] ?? 0) + size * probability;
+    pathMasses[region.path.id] = (pathMasses[region.path.id] ?? 0) + size * probability;
+    best = Math.max(best, probability);
   }
   const between = (sums: Float64Array, first: number, end: number): number => (sums[end] ?? 0) - (sums[first] ?? 0);
   const meanOver = (first: number, end: number): number =>
@@ -59,7 +59,7 @@ export function addContext(rows: Rows, survey: Survey, chances: Float32Array): R
   const bodies = [innermostWith(0.6), innermostWith(0.9)];
   const backwards = [...passages].reverse();
   const fading = [150, 1000].flatMap((reach) =>
-    [passages, backwards].map((order) => fadingMeans(order, chances, reach)),
+    [passages, backwards].map((order) => fadingMeans(order, probabilities, reach)),
   );
   const ends = sectionEnds(passages);
 
@@ -67,18 +67,18 @@ export function addContext(rows: Rows, survey: Survey, chances: Float32Array): R
   let heading = 0;
   for (const passage of passages) {
     const { index, size, region } = passage;
-    const chance = chanceAt(index);
+    const probability = probabilityAt(index);
     if (passage.headings) heading = index;
-    if (!isOpen(chance)) continue;
-    const mass = size * chance;
+    if (!isUncertain(probability)) continue;
+    const mass = size * probability;
     const row = [
-      share(chance, 0.4),
-      share(chance, best),
-      share(chanceAt(index - 1)),
-      share(chanceAt(index + 1)),
-      share(chanceAt(index - 2)),
-      share(chanceAt(index + 2)),
-      share(chanceAt(heading)),
+      share(probability, 0.4),
+      share(probability, best),
+      share(probabilityAt(index - 1)),
+      share(probabilityAt(index + 1)),
+      share(probabilityAt(index - 2)),
+      share(probabilityAt(index + 2)),
+      share(probabilityAt(heading)),
       meanOver(heading, ends[index] ?? 0),
       meanOver(index + 1, ends[index] ?? 0),
       share(between(masses, 0, index), total),
@@ -87,7 +87,7 @@ export function addContext(rows: Rows, survey: Survey, chances: Float32Array): R
       amount(between(masses, index + 1, passages.length)),
       share(mass, total),
       amount(total),
-      share(doubt),
+      share(uncertainty),
       region.path.blocks > 1 ? 1 + share((pathMasses[region.path.id] ?? 0) - mass, region.path.size - size) : 0,
       share(pathMasses[region.path.id] ?? 0, total),
     ];

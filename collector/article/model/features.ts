@@ -1,11 +1,11 @@
-// What the first forest knows of a passage. Any change here needs `npm run train:article`.
+// What the first stage knows of a passage. Any change here needs `npm run train:article`.
 import type { BlockKind } from '../outline/types';
-import { commonRegion } from '../survey';
-import { cuesIn } from '../survey/cues';
-import { hintSet } from '../survey/hints';
-import { isForum } from '../survey/threads';
-import type { Passage, Region, Survey, Totals } from '../survey/types';
-import { Course } from './course';
+import { commonRegion } from '../features';
+import { cuesIn } from '../features/cues';
+import { hintSet } from '../features/hints';
+import { isForum } from '../features/threads';
+import type { Passage, Region, PageFeatures, Totals } from '../features/types';
+import { PositionFeatures } from './position';
 import { findCore, traceLineages, type Lineage } from './landmarks';
 import { amount, flag, offset, ROW_WIDTH, SCORE_SCALE, share, type Rows } from './rows';
 
@@ -58,14 +58,14 @@ function totalsFeatures(totals: Totals, page: Region): number[] {
   ];
 }
 
-function lineageFeatures(lineage: Lineage, passage: Passage, { page, passages }: Survey): number[] {
+function lineageFeatures(lineage: Lineage, passage: Passage, { page, passages }: PageFeatures): number[] {
   const { named, outerNamed, withHeadline, withCore, branch, repeated, article } = lineage;
   const { region } = passage;
   return [
-    (named?.reading.mean ?? 0) * SCORE_SCALE,
-    named?.reading.least ?? 0,
-    named?.reading.most ?? 0,
-    (outerNamed?.reading.mean ?? 0) * SCORE_SCALE,
+    (named?.naming.mean ?? 0) * SCORE_SCALE,
+    named?.naming.least ?? 0,
+    named?.naming.most ?? 0,
+    (outerNamed?.naming.mean ?? 0) * SCORE_SCALE,
     lineage.leastScore,
     lineage.leastMeanScore * SCORE_SCALE,
     lineage.bestMeanScore * SCORE_SCALE,
@@ -75,7 +75,7 @@ function lineageFeatures(lineage: Lineage, passage: Passage, { page, passages }:
     share(withCore.size, page.size),
     region.depth - withCore.depth,
     offset(withHeadline.depth - withCore.depth),
-    branch.reading.mean * SCORE_SCALE,
+    branch.naming.mean * SCORE_SCALE,
     amount(branch.fields),
     amount(branch.alike.members),
     (passages[branch.first]?.wording.mean ?? 0) * SCORE_SCALE,
@@ -96,9 +96,9 @@ function neighbourFeatures(passage: Passage, other: Passage | undefined): number
   return [amount(other.size), share(other.linkShare), other.block.level, other.wording.mean * SCORE_SCALE, distance];
 }
 
-function pageFeatures(survey: Survey, headline: Passage | null, core: Region): number[] {
-  const { head, page, passages } = survey;
-  const proseUnder = (hints: number): number =>
+function wholePageFeatures(features: PageFeatures, headline: Passage | null, core: Region): number[] {
+  const { head, page, passages } = features;
+  const proseUnder = (hints: bigint): number =>
     share(
       passages.reduce((sum, passage) => sum + (passage.hints & hints ? passage.prose : 0), 0),
       page.prose,
@@ -110,7 +110,7 @@ function pageFeatures(survey: Survey, headline: Passage | null, core: Region): n
     amount(core.prose),
     flag(headline),
     flag(head.type === 'article'),
-    flag(isForum(survey)),
+    flag(isForum(features)),
     proseUnder(hintSet('thread')),
     proseUnder(hintSet('product')),
     proseUnder(hintSet('comment')),
@@ -119,16 +119,16 @@ function pageFeatures(survey: Survey, headline: Passage | null, core: Region): n
 
 /** Nothing but links, in a menu or footer. These are a third of a page, and need no judging. */
 export function isMenuItem({ linkShare, region }: Passage): boolean {
-  return linkShare > 0.95 && (region.hints & MENU) !== 0;
+  return linkShare > 0.95 && (region.hints & MENU) !== 0n;
 }
 
 /** Describes every passage by itself, its ancestors, its neighbours and its place in the page. */
-export function describePassages(survey: Survey, headline: Passage | null): Rows {
-  const { page, passages } = survey;
-  const core = findCore(survey);
-  const lineages = traceLineages(survey, headline, core);
-  const ofPage = pageFeatures(survey, headline, core);
-  const course = new Course(survey, headline, core);
+export function describePassages(features: PageFeatures, headline: Passage | null): Rows {
+  const { page, passages } = features;
+  const core = findCore(features);
+  const lineages = traceLineages(features, headline, core);
+  const ofPage = wholePageFeatures(features, headline, core);
+  const position = new PositionFeatures(features, headline, core);
   const values = new Uint8ClampedArray(passages.length * ROW_WIDTH);
   const known = new Map<Totals, number[]>();
   function sharedFeatures(totals: Totals): number[] {
@@ -148,7 +148,7 @@ export function describePassages(survey: Survey, headline: Passage | null): Rows
         ownFeatures(passage),
         cuesIn(passage.words),
         lineage.hints,
-        lineageFeatures(lineage, passage, survey),
+        lineageFeatures(lineage, passage, features),
         sharedFeatures(near),
         sharedFeatures(middle),
         sharedFeatures(middle.wider ?? page),
@@ -157,7 +157,7 @@ export function describePassages(survey: Survey, headline: Passage | null): Rows
         neighbourFeatures(passage, passages[index - 1]),
         neighbourFeatures(passage, passages[index + 1]),
         [core.depth - lineage.withCore.depth, share(index - near.first, near.blocks - 1), amount(near.fields)],
-        course.features(passage),
+        position.describe(passage),
         ofPage,
       ];
       width = 0;
@@ -166,7 +166,7 @@ export function describePassages(survey: Survey, headline: Passage | null): Rows
         width += group.length;
       }
     }
-    course.pass(passage);
+    position.pass(passage);
   }
   return { width, values };
 }

@@ -1,12 +1,12 @@
-import { holds } from '../survey';
-import { HINTS, hintSet } from '../survey/hints';
-import type { Passage, Region, Survey } from '../survey/types';
+import { holds } from '../features';
+import { HINTS, hintSet } from '../features/hints';
+import type { Passage, Region, PageFeatures } from '../features/types';
 import { share } from './rows';
 
 const ASIDE = hintSet('comment', 'footer', 'sidebar', 'consent', 'overlay', 'related', 'navigation', 'review');
 
 /** The region that most directly holds the most prose, outside parts named as something else. */
-export function findCore({ page, regions, passages }: Survey): Region {
+export function findCore({ page, regions, passages }: PageFeatures): Region {
   const weights = new Float64Array(regions.length);
   let core = page;
   let most = 0;
@@ -42,7 +42,7 @@ export interface Lineage {
   article: Region | null;
 }
 
-export function traceLineages({ page, regions }: Survey, headline: Passage | null, core: Region): Lineage[] {
+export function traceLineages({ page, regions }: PageFeatures, headline: Passage | null, core: Region): Lineage[] {
   const top: Lineage = {
     hints: new Uint8ClampedArray(HINTS.length),
     named: null,
@@ -59,12 +59,12 @@ export function traceLineages({ page, regions }: Survey, headline: Passage | nul
   const lineages: Lineage[] = [];
   for (const region of regions) {
     const outer = (region.parent && lineages[region.parent.index]) ?? top;
-    const { hints: own, mean, least } = region.reading;
+    const { hints: own, mean, least } = region.naming;
     let { hints } = outer;
     if (own) {
       hints = hints.slice();
       const trust = 110 - share(region.prose, page.prose);
-      for (let bit = 0; bit < hints.length; bit++) if (own & (1 << bit)) hints[bit] = trust;
+      for (let bit = 0; bit < hints.length; bit++) if (own & (1n << BigInt(bit))) hints[bit] = trust;
     }
     const isNamed = mean > 0 && region.name !== '';
     const holdsCore = region.first <= core.first && region.end >= core.end;

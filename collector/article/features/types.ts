@@ -1,5 +1,5 @@
 import type { Block, Head, MediumKind } from '../outline/types';
-import type { NameReading, Scores } from './lexicon';
+import type { NameFeatures, Scores } from './lexicon';
 import type { TextShape } from './text';
 
 /** Sums over some blocks. */
@@ -19,9 +19,9 @@ export interface Region extends Totals {
   index: number;
   tag: string;
   name: string;
-  reading: NameReading;
+  naming: NameFeatures;
   /** Its own hints and those of its ancestors, as far as they are not wrappers of the whole page. */
-  hints: number;
+  hints: bigint;
   parent: Region | null;
   depth: number;
   /** It holds the passages from `first` up to `end`. */
@@ -50,26 +50,26 @@ export interface Passage extends Totals {
   shape: TextShape;
   words: string[];
   wording: Scores;
-  inner: NameReading;
+  inner: NameFeatures;
   linkShare: number;
   /** The hints of its region, with those of the elements inside it if it is short. */
-  hints: number;
+  hints: bigint;
 }
 
-export interface SurveyedMedium {
+export interface PlacedMedium {
   region: Region;
   kind: MediumKind;
   next: number;
 }
 
-export interface Survey {
+export interface PageFeatures {
   head: Head;
   page: Region;
   regions: Region[];
   passages: Passage[];
   /** On a page that says so little the model has little to compare, and plain markup can be taken at its word. */
   isSmall: boolean;
-  media: SurveyedMedium[];
+  media: PlacedMedium[];
   /** How many groups of peers there are. */
   peerCount: number;
 }

@@ -20,8 +20,8 @@ export interface Scores {
   most: number;
 }
 
-export interface NameReading extends Scores {
-  hints: number;
+export interface NameFeatures extends Scores {
+  hints: bigint;
 }
 
 export function fileScores(scored: [word: string, score: number][]): WordScores {
@@ -58,21 +58,21 @@ export function scoreWords(words: string[], scores: WordScores): Scores {
 }
 
 /** Reads names, each distinct name and word only once. */
-export function nameReader({ names }: Lexicon): (name: string) => NameReading {
-  const readings = new Map<string, NameReading>();
-  const wordHints = new Map<string, number>();
+export function nameReader({ names }: Lexicon): (name: string) => NameFeatures {
+  const namings = new Map<string, NameFeatures>();
+  const wordHints = new Map<string, bigint>();
   return (name) => {
-    let reading = readings.get(name);
-    if (reading) return reading;
+    let naming = namings.get(name);
+    if (naming) return naming;
     const words = nameWords(name);
-    let hints = 0;
+    let hints = 0n;
     for (const word of words) {
       let own = wordHints.get(word);
       if (own === undefined) wordHints.set(word, (own = hintsOfWord(word)));
       hints |= own;
     }
     const { mean, least, most } = scoreWords(words, names);
-    readings.set(name, (reading = { mean, least, most, hints }));
-    return reading;
+    namings.set(name, (naming = { mean, least, most, hints }));
+    return naming;
   };
 }

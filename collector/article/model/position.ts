@@ -1,7 +1,7 @@
-import { distanceFrom, holds } from '../survey';
-import { hintSet } from '../survey/hints';
-import { overlap, wordsOf } from '../survey/text';
-import type { Passage, Region, Survey } from '../survey/types';
+import { distanceFrom, holds } from '../features';
+import { hintSet } from '../features/hints';
+import { overlap, wordsOf } from '../features/text';
+import type { Passage, Region, PageFeatures } from '../features/types';
 import { amount, flag, offset, SCORE_SCALE, share } from './rows';
 
 /** Parts after which the main content seldom goes on. */
@@ -10,7 +10,7 @@ const CLOSERS = (['comment', 'related', 'share', 'footer', 'author'] as const).m
 const COPY_LENGTH = 80;
 
 /** Follows a page from top to bottom, to describe each passage by what came before it and what it repeats. */
-export class Course {
+export class PositionFeatures {
   private readonly titleWords: Set<string>;
   private readonly descriptionWords: Set<string>;
   private readonly coreWords = new Set<string>();
@@ -21,16 +21,16 @@ export class Course {
   private proseAtStart = 0;
   private proseBefore = 0;
   private heading: Passage | undefined;
-  private lastHints = 0;
+  private lastHints = 0n;
   /** For each closer, the share of the prose that lay between the headline and its latest opening. */
   private readonly closedAt = CLOSERS.map(() => 0);
 
   constructor(
-    private readonly survey: Survey,
+    private readonly features: PageFeatures,
     headline: Passage | null,
     private readonly core: Region,
   ) {
-    const { head, passages, media } = survey;
+    const { head, passages, media } = features;
     this.titleWords = new Set(wordsOf(`${head.title} ${headline?.block.text ?? ''}`));
     this.descriptionWords = new Set(wordsOf(head.description));
     this.start = headline?.index ?? core.first;
@@ -47,12 +47,12 @@ export class Course {
     });
   }
 
-  features(passage: Passage): number[] {
-    const { survey, core, heading, proseBefore } = this;
+  describe(passage: Passage): number[] {
+    const { features, core, heading, proseBefore } = this;
     const { index, words } = passage;
     return [
-      share(index, survey.passages.length),
-      share(proseBefore, survey.page.prose),
+      share(index, features.passages.length),
+      share(proseBefore, features.page.prose),
       offset(index - this.start),
       offset((proseBefore - this.proseAtStart) / 20),
       offset(distanceFrom(core, passage)),
@@ -73,12 +73,12 @@ export class Course {
   pass(passage: Passage): void {
     this.proseBefore += passage.prose;
     if (passage.headings) this.heading = passage;
-    const opened = passage.index > this.start ? passage.hints & ~this.lastHints : 0;
+    const opened = passage.index > this.start ? passage.hints & ~this.lastHints : 0n;
     this.lastHints = passage.hints;
     if (!opened) return;
     CLOSERS.forEach((hints, closer) => {
       if (opened & hints)
-        this.closedAt[closer] = 1 + share(this.proseBefore - this.proseAtStart, this.survey.page.prose);
+        this.closedAt[closer] = 1 + share(this.proseBefore - this.proseAtStart, this.features.page.prose);
     });
   }
 }

@@ -4,7 +4,7 @@ import { ROW_WIDTH, type Rows } from './rows';
  * Boosted trees, all complete and of one depth. A tree is a feature and a threshold for each fork, level by level,
  * and then its leaves, one byte each.
  */
-export interface PackedForest {
+export interface PackedTrees {
   depth: number;
   /** What one step of a leaf adds to the log-odds. A leaf of `LEAF_ZERO` adds nothing. */
   leafStep: number;
@@ -14,13 +14,13 @@ export interface PackedForest {
 
 export const LEAF_ZERO = 128;
 
-/** Gives the chance that a row is main content. */
-export type Forest = (rows: Rows, row: number) => number;
+/** Gives the probability that a row is main content. */
+export type BoostedTrees = (rows: Rows, row: number) => number;
 
 /** Log-odds so far from even that later trees would not change the verdict. Most of a page soon gets there. */
 const SETTLED = 4.6;
 
-export function unpackForest({ depth, leafStep, trees }: PackedForest): Forest {
+export function unpackTrees({ depth, leafStep, trees }: PackedTrees): BoostedTrees {
   const text = atob(trees);
   // Copying them once costs less than reading the string at every fork.
   const bytes = new Uint8Array(text.length);

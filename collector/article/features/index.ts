@@ -1,7 +1,7 @@
 import type { Block, Outline } from '../outline/types';
-import { nameReader, scoreWords, type Lexicon, type NameReading } from './lexicon';
+import { nameReader, scoreWords, type Lexicon, type NameFeatures } from './lexicon';
 import { ENDINGS, openingWords, shapeOf } from './text';
-import type { Passage, Peers, Region, Survey, Totals } from './types';
+import type { Passage, Peers, Region, PageFeatures, Totals } from './types';
 
 /** Lines of this size and over count wholly as prose. */
 const FULL_LINE = 100;
@@ -22,7 +22,7 @@ function addTo(sum: Totals, part: Totals): void {
   sum.fields += part.fields;
 }
 
-function measure(block: Block, index: number, region: Region, inner: NameReading, lexicon: Lexicon): Passage {
+function measure(block: Block, index: number, region: Region, inner: NameFeatures, lexicon: Lexicon): Passage {
   const shape = shapeOf(block.text);
   const { size } = shape;
   const words = openingWords(block.text);
@@ -37,7 +37,7 @@ function measure(block: Block, index: number, region: Region, inner: NameReading
     wording: scoreWords(words, lexicon.words),
     inner,
     linkShare,
-    hints: 0,
+    hints: 0n,
     blocks: 1,
     size,
     linked: size * linkShare,
@@ -73,7 +73,7 @@ function findPeers(regions: Region[], passages: Passage[]): number {
 }
 
 /** Measures every block of an outline, and every box by what it holds. The outline must have a block. */
-export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: Lexicon): Survey {
+export function measurePage({ head, boxes, blocks, media }: Outline, lexicon: Lexicon): PageFeatures {
   const readName = nameReader(lexicon);
   const unknown = newPeers(0);
   const regions: Region[] = [];
@@ -84,8 +84,8 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
       tag,
       name,
       // The body's classes describe the whole page.
-      reading: readName(parent ? `${tag} ${name}` : ''),
-      hints: 0,
+      naming: readName(parent ? `${tag} ${name}` : ''),
+      hints: 0n,
       parent,
       depth: parent ? parent.depth + 1 : 0,
       first: blocks.length,
@@ -126,13 +126,13 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
     parent.end = Math.max(parent.end, region.end);
   }
   for (const region of regions) {
-    const { parent, reading, prose } = region;
+    const { parent, naming, prose } = region;
     if (!parent) continue;
     region.wider = parent.blocks > region.blocks ? parent : parent.wider;
-    region.hints = parent.hints | (prose > WRAPPER_SHARE * page.prose ? 0 : reading.hints);
+    region.hints = parent.hints | (prose > WRAPPER_SHARE * page.prose ? 0n : naming.hints);
   }
   for (const passage of passages) {
-    passage.hints = passage.region.hints | (passage.size < FULL_LINE ? passage.inner.hints : 0);
+    passage.hints = passage.region.hints | (passage.size < FULL_LINE ? passage.inner.hints : 0n);
   }
   const placed = media.map(({ box, kind, next }) => ({ region: regionAt(box), kind, next }));
   const texts = passages.filter(({ linkShare, headings }) => linkShare < 0.9 && !headings).length;
@@ -140,7 +140,7 @@ export function surveyOutline({ head, boxes, blocks, media }: Outline, lexicon: 
   return { head, page, regions, passages, isSmall, media: placed, peerCount: findPeers(regions, passages) };
 }
 
-export function passagesIn({ passages }: Survey, { first, end }: Region): Passage[] {
+export function passagesIn({ passages }: PageFeatures, { first, end }: Region): Passage[] {
   return passages.slice(first, end);
 }
 

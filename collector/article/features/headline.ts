@@ -1,7 +1,7 @@
 import { hintSet } from './hints';
 import { overlap, wordsOf } from './text';
 import { isStated, LONGEST_HEADLINE, siteNameTest, statedTitles, type StatedTitle } from './titles';
-import type { Passage, Survey } from './types';
+import type { Passage, PageFeatures } from './types';
 
 const TITLE_NAME = /title|headline|heading|titel|subject|p-name/i;
 const SITE_NAME = /logo|brand|(site|blog)[-_]?(title|name|header)/i;
@@ -11,7 +11,7 @@ const IN_STORY = hintSet('article', 'main');
 const LEAST_SCORE = 2.5;
 
 /** The title may have two parts that are both headings. The one in the page's banner is then the name of the site. */
-function headingUnderBanner({ passages }: Survey, banner: Passage, titles: StatedTitle[]): Passage | undefined {
+function headingUnderBanner({ passages }: PageFeatures, banner: Passage, titles: StatedTitle[]): Passage | undefined {
   if (!(banner.hints & BANNER) || banner.hints & IN_STORY || !isStated(banner.block.text, titles)) return undefined;
   const end = passages.findIndex(({ index, prose, hints }) => index > banner.index && prose > 80 && !(hints & AWAY));
   return passages.slice(Math.max(banner.index + 1, end - 5), Math.max(end, 0)).find(({ block, hints, words }) => {
@@ -21,13 +21,13 @@ function headingUnderBanner({ passages }: Survey, banner: Passage, titles: State
 }
 
 /** Some documents head each of their sections with an `<h1>`. */
-function headsFirstSection({ passages }: Survey, { index, region }: Passage): boolean {
+function headsFirstSection({ passages }: PageFeatures, { index, region }: Passage): boolean {
   return passages.slice(index + 1).some((other) => other.block.level === 1 && other.region.parent === region.parent);
 }
 
 /** The passage that shows the page's title: a heading, as a rule, that agrees with the stated title and leads the prose. */
-export function findHeadline(survey: Survey): Passage | null {
-  const { head, page, passages } = survey;
+export function findHeadline(features: PageFeatures): Passage | null {
+  const { head, page, passages } = features;
   const titles = statedTitles(head);
   const isSiteName = siteNameTest(head);
   let best: Passage | null = null;
@@ -58,6 +58,6 @@ export function findHeadline(survey: Survey): Passage | null {
     if (block.homeLinks || SITE_NAME.test(name) || (score > bestScore && isSiteName(block.text))) score -= 6;
     if (score > bestScore && words.length) [best, bestScore, bestAgreement] = [passage, score, agreement];
   }
-  if (!best || (!bestAgreement && head.title && headsFirstSection(survey, best))) return null;
-  return headingUnderBanner(survey, best, titles) ?? best;
+  if (!best || (!bestAgreement && head.title && headsFirstSection(features, best))) return null;
+  return headingUnderBanner(features, best, titles) ?? best;
 }

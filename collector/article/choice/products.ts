@@ -1,6 +1,6 @@
 // A price or a table of sizes reads like nothing else that is content, so the model is unsure of them.
-import { hintSet } from '../survey/hints';
-import type { Passage } from '../survey/types';
+import { hintSet } from '../features/hints';
+import type { Passage } from '../features/types';
 
 export const PRICE = /[$€£¥₹₽₩] ?\d|\d ?([$€£₽円元]|zł|kr|CHF|EUR|USD)/;
 const ELSEWHERE = hintSet('related', 'review', 'comment', 'navigation', 'footer', 'sidebar', 'overlay', 'advert');

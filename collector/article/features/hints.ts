@@ -48,19 +48,19 @@ const INNER_WORDS = new RegExp(
   'g',
 );
 
-function hintOf(word: string): number {
+function hintOf(word: string): bigint {
   const bit = KIND_OF.get(word);
-  return bit === undefined ? 0 : 1 << bit;
+  return bit === undefined ? 0n : 1n << BigInt(bit);
 }
 
 /** A set of hints, one bit each. */
-export function hintSet(...hints: Hint[]): number {
-  return hints.reduce((set, hint) => set | (1 << HINTS.indexOf(hint)), 0);
+export function hintSet(...hints: Hint[]): bigint {
+  return hints.reduce((set, hint) => set | (1n << BigInt(HINTS.indexOf(hint))), 0n);
 }
 
-export function hintsOfWord(word: string): number {
+export function hintsOfWord(word: string): bigint {
   // A commentary is an opinion piece.
-  if (/^commentar(y|ies)$/.test(word)) return 0;
+  if (/^commentar(y|ies)$/.test(word)) return 0n;
   let set = hintOf(word);
   for (const part of word.match(INNER_WORDS) ?? []) set |= hintOf(`*${part}`);
   return set;
@@ -70,7 +70,7 @@ export function hintsOfWord(word: string): number {
 const MISLEADING_CLASS =
   /(^|\s)((tag|category|has|no|with|is|not|format|overflow|product_cat|product_tag)-|[^\s:[]*[:[])\S*/g;
 
-/** A generated id, such as `58ad1d2`, spells words by chance. */
+/** A generated id, such as `58ad1d2`, spells words by accident. */
 const HASH = /\b(?:\d[a-z\d]{4,}|(?=[a-f]*\d)[a-f\d]{6,}|css-\w+)\b/g;
 
 /** The words of a class, id or tag, lower-cased. */

@@ -1,10 +1,10 @@
-// Readability takes longer than all the rest, so it is asked only where the model is in doubt about running text.
+// Readability takes longer than all the rest, so it is asked only where the model is uncertain about running text.
 import type * as Mozilla from '@mozilla/readability';
-import { doubtOf } from './model/doubt';
+import { uncertaintyOf } from './model/uncertainty';
 import type { LiveNodes } from './outline/types';
-import type { Survey } from './survey/types';
+import type { PageFeatures } from './features/types';
 
-const LEAST_DOUBT = 0.2;
+const LEAST_UNCERTAINTY = 0.2;
 /** On listings and grids, which have less prose than this, Readability is no guide. */
 const LEAST_PROSE_SHARE = 0.5;
 /** What its verdict multiplies a passage's odds by. It takes only one container, so leaving out means less. */
@@ -43,20 +43,21 @@ function keptByReadability(page: Document): Set<Node> {
   return kept;
 }
 
-/** The chances of the passages, moved towards Readability's choice if they leave the article in doubt. */
-export function withSecondOpinion(
-  { page, regions, passages }: Survey,
+/** The probabilities of the passages, moved towards Readability's choice if they leave the article uncertain. */
+export function withReadabilityVote(
+  { page, regions, passages }: PageFeatures,
   live: LiveNodes,
-  chances: Float32Array,
+  probabilities: Float32Array,
 ): Float32Array {
-  if (page.prose < LEAST_PROSE_SHARE * page.size || doubtOf(passages, chances) < LEAST_DOUBT) return chances;
+  if (page.prose < LEAST_PROSE_SHARE * page.size || uncertaintyOf(passages, probabilities) < LEAST_UNCERTAINTY)
+    return probabilities;
   const owner = live.boxes[0]?.ownerDocument;
   if (!owner || owner.getElementsByTagName('*').length > MOST_ELEMENTS || regions.some(({ depth }) => depth > DEEPEST))
-    return chances;
+    return probabilities;
   const kept = keptByReadability(owner);
-  if (!kept.size) return chances;
-  return chances.map((chance, index) => {
+  if (!kept.size) return probabilities;
+  return probabilities.map((probability, index) => {
     const odds = live.blocks[index]?.some((node) => kept.has(node)) ? ODDS.kept : ODDS.leftOut;
-    return (chance * odds) / (chance * odds + 1 - chance);
+    return (probability * odds) / (probability * odds + 1 - probability);
   });
 }
