@@ -1,5 +1,4 @@
 // The downloads that are running, by extraction, whoever started them.
-import { create } from 'zustand';
 import type { AssetChoice } from '~/lib/downloads/assets';
 import { downloadAssets, type DownloadAssetsOptions, type DownloadSummary } from '~/lib/downloads/download-assets';
 import { cancelDownloads, onDownloadProgress, type DownloadProgress } from '~/lib/downloads/jobs';
@@ -7,15 +6,11 @@ import { saveToLibrary } from '~/lib/library/save';
 import { device } from '~/platform/device';
 import type { ExtractionSummary } from '~/types/extraction';
 import { whenStored } from './runs';
+import { defineTask } from './tasks';
 
-export const useDownloadProgress = create<Record<string, DownloadProgress | undefined>>(() => ({}));
+export const downloadTask = defineTask<DownloadProgress>();
 
-onDownloadProgress(device, (id, progress) =>
-  useDownloadProgress.setState(
-    ({ [id]: _before, ...others }) => (progress ? { ...others, [id]: progress } : others),
-    true,
-  ),
-);
+onDownloadProgress(device, (id, progress) => downloadTask.track(id, progress, () => stopDownloads(id)));
 
 /** Downloads files of a result, which is saved first if it isn't yet. Rejects with `Cancelled` if it is stopped. */
 export async function startDownloads(

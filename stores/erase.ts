@@ -7,6 +7,7 @@ import { batch } from './batch';
 import { stopDownloads } from './downloads';
 import { changeSettings, useSettings } from './settings';
 import { unpairThisDevice } from './sync';
+import { cancelAllTasks } from './tasks';
 
 export async function eraseDownloads(): Promise<void> {
   await stopDownloads();
@@ -17,6 +18,7 @@ export async function eraseDownloads(): Promise<void> {
 export async function eraseEverything(): Promise<void> {
   await unpairThisDevice();
   await batch.cancel();
+  await cancelAllTasks();
   await stopDownloads();
   await deleteAllData(device);
   await clearPictureCaches();

@@ -2,12 +2,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { storageUsed } from '~/lib/library/space';
 import { device } from '~/platform/device';
-import { useDownloadProgress } from './downloads';
+import { downloadTask } from './downloads';
 
 /** Counting walks every folder, so it happens only when the screen comes into view or downloads end. */
 export function useStorageUsed(): UseQueryResult<number> {
   const isFocused = useIsFocused();
-  const isDownloading = useDownloadProgress((downloads) => Object.keys(downloads).length > 0);
+  const isDownloading = downloadTask.useIsRunning();
   return useQuery({
     queryKey: ['storage-used', isDownloading],
     queryFn: () => storageUsed(device),

@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 import { nextPageOf } from '~/lib/article/append-pages';
 import { formatCount } from '~/lib/text/format';
 import { useIsOffline } from '~/platform/network';
-import { addRemainingPages, useAppending } from '~/stores/appending';
+import { addRemainingPages, appendTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import { useLook } from '../theme/use-look';
 import { Button } from '../ui/button';
@@ -20,7 +20,7 @@ async function addPages(id: string): Promise<void> {
 /** The bar under an article that is split over pages. */
 export function RemainingPages({ extraction }: { extraction: ExtractionSummary }): ReactElement | null {
   const { id } = extraction;
-  const appending = useAppending((all) => all[id]);
+  const appending = appendTask.useProgress(id);
   const offline = useIsOffline();
   const { color } = useLook();
   if (!appending && !nextPageOf(extraction)) return null;
@@ -33,7 +33,7 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
         {appending ? `${progress}Fetching the next page…` : 'This article has more pages.'}
       </Text>
       {appending ? (
-        <Button label="Cancel" variant="outline" size="small" onPress={appending.cancel} />
+        <Button label="Cancel" variant="outline" size="small" onPress={() => appendTask.cancel(id)} />
       ) : (
         <Button
           label="Add the rest"

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '~/lib/text/format';
-import { useDownloadProgress } from '~/stores/downloads';
+import { downloadTask } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { classes } from '../ui/classes';
@@ -11,7 +11,7 @@ import { TONES } from '../ui/tones';
 import { downloadImages } from './image-actions';
 
 export function FailedDownloads({ extraction }: { extraction: Extraction }): ReactElement | null {
-  const isRunning = useDownloadProgress((all) => extraction.id in all);
+  const isRunning = downloadTask.useIsRunning((id) => id === extraction.id);
   const failed = extraction.images.filter((image) => image.downloadError && !image.localPath);
   // It would push the grid down under the user's thumb while more are failing.
   if (!failed.length || isRunning) return null;

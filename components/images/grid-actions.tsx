@@ -8,8 +8,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatNumber } from '~/lib/text/format';
-import { stopDownloads, useDownloadProgress } from '~/stores/downloads';
-import { useImageArchives } from '~/stores/image-archives';
+import { downloadTask, stopDownloads } from '~/stores/downloads';
+import { archiveTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import { Button } from '../ui/button';
@@ -70,8 +70,8 @@ interface BarProps extends GridActionsProps {
 
 /** Progress takes the place of the buttons while their work runs. */
 function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport }: BarProps): ReactElement {
-  const downloads = useDownloadProgress((all) => all[page.id]);
-  const archive = useImageArchives((all) => all[page.id]);
+  const downloads = downloadTask.useProgress(page.id);
+  const archive = archiveTask.useProgress(page.id);
   const missing = targets.filter((image) => !image.localPath);
   const isComplete = targets.length > 0 && !missing.length;
   const isPart = selection.isActive || isFiltered;
@@ -81,7 +81,14 @@ function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport
 
   if (archive) {
     const label = archive.stage === 'collecting' ? 'Collecting images' : 'Making the ZIP file';
-    return <ProgressRow label={label} done={archive.done} total={archive.total} onCancel={archive.cancel} />;
+    return (
+      <ProgressRow
+        label={label}
+        done={archive.done}
+        total={archive.total}
+        onCancel={() => void archiveTask.cancel(page.id)}
+      />
+    );
   }
   if (downloads?.total && !selection.isActive) {
     const { done, total } = downloads;

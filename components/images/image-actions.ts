@@ -8,7 +8,7 @@ import { confirmByTouch } from '~/platform/haptics';
 import { addToPhotos } from '~/platform/photos';
 import { shareFile } from '~/platform/share-file';
 import { startDownloads } from '~/stores/downloads';
-import { startArchive } from '~/stores/image-archives';
+import { makeArchive } from '~/stores/result-tasks';
 import { pictureFile } from '~/stores/use-picture-file';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -35,7 +35,7 @@ export const downloadImages = reporting(async (page, images: ImageItem[]) => {
 });
 
 export const shareZip = reporting(async (page, images: ImageItem[]) => {
-  const { path, leftOut } = await startArchive(page, images);
+  const { path, leftOut } = await makeArchive(page, images);
   if (leftOut) toast.warning(`${formatCount(leftOut, 'image')} left out`, { description: 'The ZIP file says why.' });
   await shareFile(path, 'application/zip');
 });

@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { parseView, viewImages } from '~/lib/images/view';
 import { formatNumber } from '~/lib/text/format';
-import { stopDownloads, useDownloadProgress } from '~/stores/downloads';
+import { downloadTask, stopDownloads } from '~/stores/downloads';
 import { useExtraction } from '~/stores/use-extraction';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -44,7 +44,7 @@ function FileButton({
 
 function MainButtons({ page, image }: Subject): ReactElement {
   const { mutate, isPending } = useMutation({ mutationFn: () => downloadImages(page, [image]) });
-  const pending = useDownloadProgress((all) => all[page.id]?.pending);
+  const pending = downloadTask.useProgress(page.id)?.pending;
   const isQueued = pending?.has(image.id) ?? false;
   const hasIcons = useTextRoom() >= LEAST_WIDTH_FOR_ICONS;
   const [label, icon] = image.localPath

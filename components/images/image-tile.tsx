@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Size } from '~/lib/images/fit';
 import { altLabel, altState, KIND_NAMES, sizeLabel } from '~/lib/images/traits';
-import { useDownloadProgress } from '~/stores/downloads';
+import { downloadTask } from '~/stores/downloads';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import { Badge } from '../ui/badge';
@@ -42,7 +42,7 @@ function SelectionMark({ selected }: { selected: boolean }): ReactElement {
 
 export const ImageTile = memo(function ImageTile(props: ImageTileProps): ReactElement {
   const { page, image, frame, selected, onOpen, onToggle } = props;
-  const isPending = useDownloadProgress((all) => all[page.id]?.pending.has(image.id) ?? false);
+  const isPending = downloadTask.useIsRunning((id, { pending }) => id === page.id && pending.has(image.id));
   const isSelecting = selected !== undefined;
   const alt = altLabel(image).slice(0, ALT_LETTERS);
   const unfinished = image.localPath ? null : isPending ? 'Downloading' : image.downloadError && 'not downloaded';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LibraryItem } from '~/lib/library/list';
 import { formatCount } from '~/lib/text/format';
-import { useDownloadProgress } from '~/stores/downloads';
+import { downloadTask } from '~/stores/downloads';
 import { showResult } from '../result/navigation';
 import { PageRow } from '../result/page-row';
 import { Button } from '../ui/button';
@@ -27,7 +27,7 @@ export interface LibraryRowProps {
 const SWIPE_BUTTON = 'flex-1 flex-col gap-1 rounded-xl px-1';
 
 export function LibraryRow({ item, swiped, onSwipe, onMenu, onTag, onDelete }: LibraryRowProps): ReactElement {
-  const progress = useDownloadProgress((downloads) => downloads[item.id]);
+  const progress = downloadTask.useProgress(item.id);
   const actions = (
     <>
       <Button label="Tag" icon={Tag} variant="secondary" size="small" className={SWIPE_BUTTON} onPress={onTag} />

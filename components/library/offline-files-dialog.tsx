@@ -7,7 +7,7 @@ import { countFiles, settleFiles, type FileCounts } from '~/lib/library/offline-
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { useIsOffline } from '~/platform/network';
-import { startDownloads, stopDownloads, useDownloadProgress } from '~/stores/downloads';
+import { startDownloads, downloadTask, stopDownloads } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
@@ -32,7 +32,7 @@ async function stopForGood(id: string): Promise<void> {
 }
 
 export function OfflineFilesDialog({ page, onClose }: { page: Extraction; onClose(): void }): ReactElement {
-  const progress = useDownloadProgress((downloads) => downloads[page.id]);
+  const progress = downloadTask.useProgress(page.id);
   const counts = useMemo(() => countFiles(page), [page]);
   const offline = useIsOffline();
   const failed = counts.failures.size > 0;

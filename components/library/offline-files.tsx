@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { countFiles } from '~/lib/library/offline-files';
 import { formatCount, formatNumber } from '~/lib/text/format';
-import { useDownloadProgress } from '~/stores/downloads';
+import { downloadTask } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
 import { Badge } from '../ui/badge';
 import { Icon } from '../ui/icon';
@@ -18,7 +18,7 @@ export function OfflineFiles({
   extraction: Extraction;
   onPress(): void;
 }): ReactElement | null {
-  const progress = useDownloadProgress((downloads) => downloads[extraction.id]);
+  const progress = downloadTask.useProgress(extraction.id);
   const counts = useMemo(() => countFiles(extraction), [extraction]);
   if (!extraction.saved) return null;
 

@@ -3,7 +3,7 @@ import { toast } from 'sonner-native';
 import { enqueueLinks } from '~/lib/links/actions';
 import { summariseCheck, summariseEnqueued, type Summary } from '~/lib/links/summaries';
 import { device } from '~/platform/device';
-import { runLinkCheck } from '~/stores/link-checks';
+import { runLinkCheck } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { LinkItem } from '~/types/link';
 

@@ -10,7 +10,7 @@ import { linksAsCsv, linksAsLines, linksAsMarkdown } from '~/lib/links/export';
 import type { LinkSelection } from '~/lib/links/select';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { useIsOffline } from '~/platform/network';
-import { useLinkChecks } from '~/stores/link-checks';
+import { linkCheckTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import { copyText } from '../share/copy-text';
 import { shareText } from '../share/share-text';
@@ -29,7 +29,7 @@ export interface ListDialogProps {
 export function ListDialog({ selection, page, onClose }: ListDialogProps): ReactElement {
   const { links } = selection;
   const isOffline = useIsOffline();
-  const isRunning = useLinkChecks((checks) => page.id in checks);
+  const isRunning = linkCheckTask.useIsRunning((id) => id === page.id);
   const webLinks = links.filter(isCheckable);
   const undecided = webLinks.filter(({ checkResult }) => !checkResult || checkResult.outcome === 'unchecked');
   const noWebLinks = !webLinks.length && 'No web links';

@@ -1,8 +1,15 @@
+import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { toast } from 'sonner-native';
+import { Cancelled } from '~/lib/async/scope';
+import { messageOf } from '~/lib/errors';
 import type { ReportContent } from '~/lib/export/report';
+import { formatCount } from '~/lib/text/format';
+import { shareFile } from '~/platform/share-file';
+import { exportTask, makeDocument, type ExportProgress } from '~/stores/result-tasks';
 import { useSettings } from '~/stores/settings';
 import { SettingRow } from '../settings/setting-row';
 import { Alert } from '../ui/alert';
@@ -12,7 +19,8 @@ import { Progress } from '../ui/progress';
 import { Segmented } from '../ui/segmented';
 import { Switch } from '../ui/switch';
 import { Text } from '../ui/text';
-import { useSharing } from './use-sharing';
+import { showFailure } from '../ui/toasts';
+import { MIME_TYPES } from './share-text';
 
 const FORMATS = [
   { value: 'txt', label: '.txt' },
@@ -36,21 +44,40 @@ const ABOUT_PICTURES: Record<Format, string> = {
   pdf: 'A PDF always has them.',
 };
 
+function describeStep(progress: ExportProgress): { text: string; fraction: number } {
+  if (progress.stage === 'loading') return { text: 'Waiting for the page to finish loading…', fraction: 0.05 };
+  if (progress.stage !== 'pictures') return { text: 'Preparing…', fraction: 0.1 };
+  const { done, total } = progress;
+  const text = done < total ? `Fetching pictures: ${done} of ${total}` : 'Writing the file…';
+  return { text, fraction: 0.1 + (0.8 * done) / total };
+}
+
+/** Closing it cancels the file that it is making. */
 export function ShareDialog({ extractionId, onClose }: { extractionId: string; onClose(): void }): ReactElement {
   const [format, setFormat] = useState<Format>(useSettings.getState().defaultFormat === 'markdown' ? 'md' : 'txt');
   const [content, setContent] = useState<ReportContent>('article');
   const [withPictures, setWithPictures] = useState(false);
-  const { step, failure, start, cancel } = useSharing(extractionId, onClose);
   const file = format === 'md' && withPictures ? 'zip' : format;
+  const progress = exportTask.useProgress(extractionId);
+  const { mutate: share, error } = useMutation({
+    mutationFn: () => makeDocument(extractionId, { format: file, content }),
+    onSuccess({ path, missingPictures }) {
+      onClose();
+      if (missingPictures) toast.warning(`${formatCount(missingPictures, 'picture')} could not be included.`);
+      shareFile(path, MIME_TYPES[file]).catch(showFailure);
+    },
+  });
+  useEffect(() => () => void exportTask.cancel(extractionId), [extractionId]);
 
-  if (step) {
+  if (progress) {
+    const step = describeStep(progress);
     return (
       <Dialog title="Share" onClose={onClose}>
         <Text variant="detail" aria-live="polite">
           {step.text}
         </Text>
         <Progress label="Making the file" fraction={step.fraction} />
-        <Button label="Cancel" variant="outline" className="mt-2" onPress={cancel} />
+        <Button label="Cancel" variant="outline" className="mt-2" onPress={() => exportTask.cancel(extractionId)} />
       </Dialog>
     );
   }
@@ -79,14 +106,10 @@ export function ShareDialog({ extractionId, onClose }: { extractionId: string; o
           />
         }
       />
-      {failure ? (
-        <Alert icon={CircleAlert} tone="destructive" title="Nothing was shared" description={failure} />
+      {error && !(error instanceof Cancelled) ? (
+        <Alert icon={CircleAlert} tone="destructive" title="Nothing was shared" description={messageOf(error)} />
       ) : null}
-      <Button
-        label={`Share ${file === 'pdf' ? 'PDF' : `.${file}`}`}
-        icon={Share}
-        onPress={() => start({ format: file, content })}
-      />
+      <Button label={`Share ${file === 'pdf' ? 'PDF' : `.${file}`}`} icon={Share} onPress={() => share()} />
     </Dialog>
   );
 }
