@@ -3,6 +3,7 @@ import { articleSchema } from './article';
 import { fontItemSchema, headerSchema, metaItemSchema, sourceFileSchema } from './details';
 import { imageItemSchema } from './image';
 import { linkItemSchema } from './link';
+import { wallSchema } from './wall';
 
 /** The child rows of an extraction, by the field that lists them. */
 export const partSchemas = {
@@ -16,11 +17,19 @@ export type Part = keyof typeof partSchemas;
 export type PartItem<P extends Part> = z.infer<(typeof partSchemas)[P]>;
 export const PARTS = Object.keys(partSchemas) as Part[];
 
+/** An address that sent the view on. `status` is null for a refresh, a script, or a hop that our requests didn't see. */
+const redirectSchema = z.object({ url: z.string(), status: z.int().nullable() });
+export type Redirect = z.infer<typeof redirectSchema>;
+
 export const extractionFieldsSchema = articleSchema.extend({
   id: z.string(),
   requestedUrl: z.string(),
   finalUrl: z.string(),
   statusCode: z.int(),
+  /** The status of the answer that `headers` come from, if it differs from the page's own. */
+  headersStatus: z.int().nullable().default(null),
+  redirects: z.array(redirectSchema).default([]),
+  wall: wallSchema.nullable().default(null),
   faviconUrl: z.string().nullable(),
   /** The downloaded favicon, relative to the files folder. */
   faviconPath: z.string().nullable(),

@@ -1,1 +1,5 @@
-export default ``;
+export default `
+  ALTER TABLE extractions ADD COLUMN headers_status INTEGER;
+  ALTER TABLE extractions ADD COLUMN redirects TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE extractions ADD COLUMN wall TEXT;
+`;
