@@ -1,12 +1,20 @@
 import { fetch as expoFetch } from 'expo/fetch';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
+import type { Fetch } from '~/types/platform';
+import { headerRows } from './header-rows';
 
-/** `response.headers` throws on any other name, though browsers load the page. */
+/** Browsers ignore a header with any other name. */
 const HEADER_NAME = /^[\w!#$%&'*+.^`|~-]+$/;
 
-export const fetch = adaptFetch(async (url, init) => {
+const send = adaptFetch(async (url, init) => {
   // Otherwise Android keeps replies on disk, cookies included, and may answer from them. For iOS, see plugins/.
   const headers = { ...init.headers, 'cache-control': 'no-store' };
+  // `response.headers` would join repeats, and throw on a malformed name.
   const { status, body, _rawHeaders } = await expoFetch(url, { ...init, headers });
-  return { status, body, headers: new Headers(_rawHeaders.filter(([name]) => HEADER_NAME.test(name))) } as Response;
+  return { status, body, headers: _rawHeaders.filter(([name]) => HEADER_NAME.test(name)) };
 });
+
+export const fetch: Fetch = async (request, signal) => {
+  const response = await send(request, signal);
+  return { ...response, headers: headerRows(response.headers) };
+};

@@ -1,4 +1,5 @@
 // Expo's own fetch, over a stand-in for its native module.
+import { Platform } from 'react-native';
 import { readBody } from '~/lib/http/body';
 import { fetch } from '~/platform/fetch';
 
@@ -42,6 +43,13 @@ test('a request follows no redirect, takes no stored cookie and leaves nothing i
 test('a header with a malformed name is left out, and does not fail the page', async () => {
   const { response } = await get(Object.entries({ 'Expires ': '0', 'Content-Type': 'text/html' }));
   expect(response.headers).toEqual([{ name: 'content-type', value: 'text/html' }]);
+});
+
+test('each cookie has one row, with the commas of its value', async () => {
+  const cookies = ['id=a,b=c; Expires=Wed, 01 Jan 2070 00:00:00 GMT; Secure', 'theme=dark'];
+  const fromSystem = Platform.OS === 'ios' ? [cookies.join(', ')] : cookies;
+  const { response } = await get(fromSystem.map((value) => ['Set-Cookie', value]));
+  expect(response.headers).toEqual(cookies.map((value) => ({ name: 'set-cookie', value })));
 });
 
 test.each([

@@ -117,7 +117,7 @@ test('it asks as the page would, with cookies chosen again at each redirect', as
   expect(site.requests.map(({ headers }) => [headers['user-agent'], headers.referer, headers.cookie])).toEqual([
     ['Phone/1', site.at('/story?p=2'), 'visit=tide'],
     ['Phone/1', site.at('/'), undefined],
-    ['Phone/1', site.at('/story?p=2'), 'visit=tide'],
+    ['Phone/1', site.at('/'), 'visit=tide'],
   ]);
 });
 

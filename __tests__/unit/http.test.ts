@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { withScope } from '~/lib/async/scope';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
 import { readBody } from '~/lib/http/body';
-import { cookieHeader, maskCookies, pageCookies, receiveCookies, splitCookieHeaders } from '~/lib/http/cookies';
+import { cookieHeader, pageCookies, receiveCookies, splitJoinedCookies } from '~/lib/http/cookies';
 import { networkError } from '~/lib/http/failure';
 import { referrerFor, referrerPolicyOf } from '~/lib/http/referrer';
-import { request } from '~/lib/http/request';
+import { accessForFile, request } from '~/lib/http/request';
+import { maskCookies, maskSplitCookies } from '~/lib/text/cookie-mask';
 import { cannedFetch } from '../support/canned-page';
 import { startSite } from '../support/site';
 
@@ -23,13 +24,39 @@ const get = (url, access, send = adaptFetch(fetch)) =>
 
 describe('cookies', () => {
   test('go only to their host and path, and secure ones only over https', () => {
-    const jar = receiveCookies(
-      [],
-      PAGE,
-      setCookies('a=1; Path=/; Domain=example', 'b=2', 'c=3; Path=/; Secure', 'd=4; Max-Age=0'),
-    );
+    const jar = receiveCookies([], PAGE, setCookies('a=1; Path=/', 'b=2', 'c=3; Path=/; Secure', 'd=4; Max-Age=0'));
     const sent = ['https://journal.example/notes/x', 'http://journal.example/notesy', 'https://cdn.journal.example/'];
     expect(sent.map((url) => cookieHeader(jar, new URL(url)))).toEqual(['a=1; b=2; c=3', 'a=1', '']);
+  });
+
+  test('with a Domain reach its hosts, if it is the sender’s own, but a page’s files only on its host', () => {
+    const from = new URL('https://login.journal.example/');
+    const domains = ['.Journal.example', 'example', 'other.example', 'nal.example'];
+    const jar = receiveCookies([], from, setCookies(...domains.map((domain, n) => `c${n}=1; Domain=${domain}`)));
+    const sent = (cookies) =>
+      ['www.journal.example', 'journal.example', 'other.example', 'myjournal.example'].map((host) =>
+        cookieHeader(cookies, new URL(`https://${host}`)),
+      );
+    expect(sent(jar)).toEqual(['c0=1', 'c0=1', '', '']);
+    expect(sent(pageCookies(jar, PAGE, ''))).toEqual(['', 'c0=1', '', '']);
+  });
+
+  test('keep no part of a value with commas, and keep their attributes, whether the engine joins or not', () => {
+    const values = fc.array(fc.constantFrom('secret', ',', ', ', '=', '"', ':'), { maxLength: 12 });
+    fc.assert(
+      fc.property(values, (parts) => {
+        const cookie = `id=${parts.join('')}; Secure`;
+        expect(maskCookies(setCookies(cookie))).toEqual(setCookies('id=•••; Secure'));
+        const joined = maskCookies(splitJoinedCookies(setCookies(`${cookie}, theme=secret`)));
+        expect(joined.map(({ value }) => value).join('|')).toMatch(/^id=•••(\|•••)*; Secure\|theme=•••$/);
+      }),
+    );
+  });
+
+  test('that 1.0.0 split inside a value lose that part, and others keep their names', () => {
+    expect(maskSplitCookies(setCookies('id=•••', 'secret=•••; Secure', 'theme=•••'))).toEqual(
+      setCookies('id=•••', '•••; Secure', 'theme=•••'),
+    );
   });
 
   test('of a page are its own host’s, as its scripts last saw them', () => {
@@ -47,7 +74,7 @@ describe('cookies', () => {
         const joined = values
           .map((value, index) => `c${index}=${value}; Expires=Wed, 01 Jan 2070 00:00:00 GMT`)
           .join(', ');
-        const masked = maskCookies(splitCookieHeaders(setCookies(joined)));
+        const masked = maskCookies(splitJoinedCookies(setCookies(joined)));
         expect(masked.map(({ value }) => value.split(';')[0])).toEqual(values.map((_, index) => `c${index}=•••`));
       }),
     );
@@ -65,6 +92,18 @@ test.each([
 });
 
 test.each([
+  [null, 'never', null, 'no-referrer'],
+  ['no-referrer', 'Always', null, 'unsafe-url'],
+  ['same-origin, always', null, null, 'same-origin'],
+  [null, 'never,misspelt', '', 'no-referrer'],
+  ['unsafe-url', 'origin', 'no-referrer', 'no-referrer'],
+])('header %j, tags %j and attribute %j give the policy %s', (header, tags, referrerPolicy, policy) => {
+  const access = { referrerPolicy: referrerPolicyOf(header, tags) };
+  expect(accessForFile(access, { referrerPolicy }).referrerPolicy).toBe(policy);
+});
+
+test.each([
+  ['EAI_AGAIN getaddrinfo EAI_AGAIN ssl.example', 'dns-unavailable'],
   ['java.net.UnknownHostException: Unable to resolve host "ssl.example"', 'dns'],
   ['java.net.ConnectException: Failed to connect to ssl.example/203.0.113.1:443', 'refused'],
   ['javax.net.ssl.SSLHandshakeException: Trust anchor for certification path not found.', 'tls'],
@@ -92,6 +131,39 @@ describe('a request', () => {
       ['visit=1', site.at('/page')],
       [undefined, site.at('/')],
     ]);
+  });
+
+  test('obeys a redirect’s Referrer-Policy, and never tells a later hop more', async () => {
+    site.routes['/a'] = { status: 302, headers: { location: '/b', 'referrer-policy': 'no-referrer' } };
+    site.routes['/b'] = { status: 302, headers: { location: '/c', 'referrer-policy': 'unsafe-url' } };
+    await get(site.at('/a'), { pageUrl: site.at('/page') });
+    expect(site.requests.map(({ headers }) => headers.referer)).toEqual([site.at('/page'), undefined, undefined]);
+  });
+
+  test.each([
+    [['ok', 'ok'], '/ok'],
+    [['/ok', '/other'], '/ok'],
+    [['/Smith, John'], '/Smith,%20John'],
+  ])('follows the Location headers %j to %s', async (location, path) => {
+    site.routes['/hop'] = { status: 302, headers: { location } };
+    await get(site.at('/hop'), { pageUrl: site.at('/') });
+    expect(site.requests[1].path).toBe(path);
+  });
+
+  test('gives header values in UTF-8 or Latin-1 as text, and a cookie with commas whole', async () => {
+    const headers = {
+      'x-a': Buffer.from('café 港 100%').toString('latin1'),
+      'x-b': 'café',
+      'set-cookie': 'a=1, b=2; Secure',
+    };
+    site.routes['/'] = { headers };
+    const response = await adaptFetch(fetch)(
+      { url: site.at('/'), method: 'HEAD', headers: {} },
+      new AbortController().signal,
+    );
+    expect(response.headers.map(({ value }) => value)).toEqual(
+      expect.arrayContaining(['café 港 100%', 'café', 'a=1, b=2; Secure']),
+    );
   });
 
   test('for a public page is not redirected to a private address or a file', async () => {

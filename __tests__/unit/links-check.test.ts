@@ -90,13 +90,13 @@ test.each([405, 501, 403, 404, 'cut'])('asks with GET where HEAD gets %s, and re
   expect(asked()).toEqual(['HEAD /film', 'GET /film']);
 });
 
-test('sends no cookies, Referer or password', async () => {
+test('sends none of the page’s cookies, and no Referer or password', async () => {
   Object.assign(site.routes, { '/in': redirect('/on', { 'set-cookie': 'id=2' }), '/on': 'On' });
   const { device, page, run, stored } = await prepare(['/in', site.at('/desk').replace('//', '//me:secret@')]);
   device.live.set(page.id, { cookies: [{ name: 'id', value: '1', host: 'localhost', path: '/', secure: false }] });
   await run();
   expect(site.requests.map(({ headers }) => [headers.cookie, headers.referer, headers['user-agent']])).toEqual(
-    Array(2).fill([undefined, undefined, page.userAgent]),
+    [undefined, 'id=2'].map((cookie) => [cookie, undefined, page.userAgent]),
   );
   expect((await stored())[1]).toMatchObject({ outcome: 'unchecked', reason: expect.stringContaining('password') });
 });

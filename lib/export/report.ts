@@ -1,6 +1,6 @@
 // What a shared document says. Each format only decides how that looks.
 import { withoutHeadline } from '~/lib/article/facts';
-import { maskCookies } from '~/lib/http/cookies';
+import { maskCookies } from '~/lib/text/cookie-mask';
 import { altLabel, shortAddress, sizeLabel } from '~/lib/images/traits';
 import { sourceName } from '~/lib/sources/source-name';
 import { formatKilobytes } from '~/lib/text/format';

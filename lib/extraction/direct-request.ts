@@ -16,7 +16,7 @@ interface Limit {
 }
 
 function requestPage(fetch: Fetch, url: string, access: PageAccess, scope: Scope): Promise<PageResponse> {
-  return request(fetch, url, { access, scope, headers: { accept: ACCEPT_PAGE }, keepCookies: true });
+  return request(fetch, url, { access, scope, headers: { accept: ACCEPT_PAGE } });
 }
 
 /** Requests a page and stops after its headers. */

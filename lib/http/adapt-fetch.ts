@@ -1,4 +1,3 @@
-import type { Header } from '~/types/details';
 import type { Fetch } from '~/types/platform';
 
 /** Node puts the reason in `cause`, under a message that only says "fetch failed". */
@@ -7,14 +6,27 @@ function withCause(error: unknown): never {
   throw cause?.code || cause?.message ? new Error(`${cause.code ?? ''} ${cause.message ?? ''}`.trim()) : error;
 }
 
+/** Servers put bare UTF-8 in headers, and most engines hand it over as Latin-1. */
+function decodeValue(value: string): string {
+  try {
+    return decodeURIComponent(escape(value));
+  } catch {
+    return value;
+  }
+}
+
+type EngineResponse = Pick<Response, 'status' | 'body'> & { headers: Iterable<[string, string]> };
+
 /** The Platform's `fetch` over a standard one, which phones and Node both have. */
-export function adaptFetch(standardFetch: (url: string, init: RequestInit) => Promise<Response>): Fetch {
+export function adaptFetch(standardFetch: (url: string, init: RequestInit) => Promise<EngineResponse>): Fetch {
   return async ({ url, ...init }, signal) => {
     const response = await standardFetch(url, { ...init, signal, redirect: 'manual', credentials: 'omit' }).catch(
       withCause,
     );
-    const headers: Header[] = [];
-    response.headers.forEach((value, name) => headers.push({ name, value }));
+    const headers = Array.from(response.headers, ([name, value]) => ({
+      name: name.toLowerCase(),
+      value: decodeValue(value),
+    }));
 
     // Android reports a cut connection only once reading has begun, so the first read starts at once.
     const reader = response.body?.getReader();

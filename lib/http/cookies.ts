@@ -1,31 +1,32 @@
-import { parseString, splitCookiesString } from 'set-cookie-parser';
+import { parseString } from 'set-cookie-parser';
+import { markUncertainSplits } from '~/lib/text/cookie-mask';
 import type { Header } from '~/types/details';
 
-/** A cookie goes back only to the very host that set it, whatever its Domain says. */
 export interface Cookie {
   name: string;
   value: string;
   host: string;
+  /** Whether it also goes to the subdomains of `host`, as one with a Domain does. */
+  subdomains: boolean;
   path: string;
   secure: boolean;
 }
 
-const MASK = '•••';
+/** An engine joins with a comma and a space. The comma of an Expires date has no `name=` after it. */
+const JOINT = /, (?=[^\s=;,"]+=)/;
 
-/** The headers with one row for each cookie, as engines that join repeats don't give them. */
-export function splitCookieHeaders(headers: Header[]): Header[] {
-  return headers.flatMap((header) =>
-    header.name === 'set-cookie' ? splitCookiesString(header.value).map((value) => ({ ...header, value })) : header,
+/** One row for each cookie. Only for an engine that joins repeated headers, since a value may hold commas too. */
+export function splitJoinedCookies(headers: Header[]): Header[] {
+  return headers.flatMap(({ name, value }) =>
+    name === 'set-cookie'
+      ? markUncertainSplits(value.split(JOINT).map((part) => ({ name, value: part })))
+      : { name, value },
   );
 }
 
-/** The headers as they may be stored, exported or synced. */
-export function maskCookies(headers: Header[]): Header[] {
-  return headers.map((header) =>
-    /^set-cookie2?$/.test(header.name)
-      ? { ...header, value: header.value.replace(/^([^=;]*=)?[^;]*/, `$1${MASK}`) }
-      : header,
-  );
+/** A top-level domain, or the end of an IP address, has no subdomains to share with. */
+function reaches({ host, subdomains }: Pick<Cookie, 'host' | 'subdomains'>, { hostname }: URL): boolean {
+  return hostname === host || (subdomains && hostname.endsWith(`.${host}`) && /\.\D/.test(host));
 }
 
 /** The jar after a response from `url`. */
@@ -36,20 +37,24 @@ export function receiveCookies(jar: Cookie[], url: URL, headers: Header[]): Cook
     const parsed = parseString(header.value, { decodeValues: false });
     if (!parsed?.name) continue;
     const { name, value, maxAge, expires, secure = false } = parsed;
+    const domain = parsed.domain?.trim().toLowerCase().replace(/^\./, '');
+    const reach = { host: domain || url.hostname, subdomains: Boolean(domain) };
+    if (!reaches(reach, url)) continue;
     const path = parsed.path?.startsWith('/') ? parsed.path : url.pathname.replace(/\/[^/]*$/, '') || '/';
     const expired = maxAge === undefined ? expires !== undefined && expires.getTime() <= Date.now() : maxAge <= 0;
-    cookies = cookies.filter((old) => old.name !== name || old.host !== url.hostname || old.path !== path);
-    if (!expired) cookies.push({ name, value, host: url.hostname, path, secure });
+    cookies = cookies.filter((old) => old.name !== name || old.host !== reach.host || old.path !== path);
+    if (!expired) cookies.push({ name, value, ...reach, path, secure });
   }
   return cookies;
 }
 
 /** The jar cut down to the page's own host, with the values that the page's scripts see taking precedence. */
 export function pageCookies(jar: Cookie[], page: URL, documentCookie: string): Cookie[] {
-  const own = jar.filter((cookie) => cookie.host === page.hostname);
+  const hostOnly = { host: page.hostname, subdomains: false };
+  const own = jar.filter((cookie) => reaches(cookie, page)).map((cookie) => ({ ...cookie, ...hostOnly }));
   const visible = [...documentCookie.matchAll(/([^=;\s]+)=([^;]*)/g)].map(([, name = '', value = '']): Cookie => {
     const known = own.find((cookie) => cookie.name === name);
-    return { host: page.hostname, path: '/', secure: page.protocol === 'https:', ...known, name, value };
+    return { ...hostOnly, path: '/', secure: page.protocol === 'https:', ...known, name, value };
   });
   return [...own.filter((cookie) => !visible.some(({ name }) => name === cookie.name)), ...visible];
 }
@@ -57,7 +62,7 @@ export function pageCookies(jar: Cookie[], page: URL, documentCookie: string): C
 /** The Cookie header for a request to `url`, or "" for none. */
 export function cookieHeader(jar: Cookie[], url: URL): string {
   return jar
-    .filter(({ host, secure }) => host === url.hostname && (!secure || url.protocol === 'https:'))
+    .filter((cookie) => reaches(cookie, url) && (!cookie.secure || url.protocol === 'https:'))
     .filter(({ path }) => `${url.pathname}/`.startsWith(path.endsWith('/') ? path : `${path}/`))
     .map(({ name, value }) => `${name}=${value}`)
     .filter((pair) => /^[\x20-\x7e]+$/.test(pair))

@@ -1,6 +1,7 @@
 import { messageOf, PlainError } from '~/lib/errors';
 
-export type FailureCause = 'offline' | 'dns' | 'refused' | 'tls' | 'timeout' | 'redirects' | 'cut' | 'other';
+export type FailureCause =
+  'offline' | 'dns' | 'dns-unavailable' | 'proxy' | 'refused' | 'tls' | 'timeout' | 'redirects' | 'cut' | 'other';
 
 export class NetworkError extends PlainError {
   constructor(
@@ -13,14 +14,20 @@ export class NetworkError extends PlainError {
 
 /** How Node, Chromium, Android and iOS (by text and by NSURLError code) each word a failure. */
 const CAUSES: [FailureCause, RegExp, (host: string) => string][] = [
+  ['proxy', /ERR_(PROXY|TUNNEL|SOCKS)_/, (host) => `Could not reach ${host} through the proxy.`],
   [
     'offline',
     /INTERNET_DISCONNECTED|ENETUNREACH|appears to be offline|-1009\b/i,
     () => 'This device is not connected to the internet.',
   ],
   [
+    'dns-unavailable',
+    /EAI_AGAIN|EAI_FAIL|NAME_RESOLUTION_FAILED|DNS_TIMED_OUT|DNS_SERVER_FAILED|-1006\b/i,
+    (host) => `Could not look up ${host} just now. Check the connection and try again.`,
+  ],
+  [
     'dns',
-    /ENOTFOUND|EAI_AGAIN|NAME_NOT_RESOLVED|UnknownHost|resolve host|hostname could not be found|-100[36]\b/i,
+    /ENOTFOUND|NAME_NOT_RESOLVED|UnknownHost|resolve host|hostname could not be found|-1003\b/i,
     (host) => `Could not find the server ${host}. Check the address for typing mistakes.`,
   ],
   [

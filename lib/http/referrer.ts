@@ -14,10 +14,28 @@ const POLICIES = new Map<string, Disclosures>([
   ['unsafe-url', ['full', 'full', 'full']],
 ]);
 
-/** The last known policy among those that a page declares, as browsers choose it. */
-export function referrerPolicyOf(...declared: (string | null)[]): string {
-  const words = declared.flatMap((list) => list?.toLowerCase().split(/[\s,]+/) ?? []);
-  return words.filter((word) => POLICIES.has(word)).pop() ?? DEFAULT_POLICY;
+/** Older words, which only `<meta name="referrer">` may use. */
+const LEGACY_POLICIES = new Map([
+  ['never', 'no-referrer'],
+  ['none', 'no-referrer'],
+  ['default', DEFAULT_POLICY],
+  ['always', 'unsafe-url'],
+  ['origin-when-crossorigin', 'origin-when-cross-origin'],
+]);
+
+const wordsOf = (list?: string | null): string[] => list?.toLowerCase().split(/[\s,]+/) ?? [];
+
+/** The last known policy in a header or attribute, as browsers choose it. With none, `current` stays. */
+export function overridePolicy(current: string, declared?: string | null): string {
+  return wordsOf(declared).findLast((word) => POLICIES.has(word)) ?? current;
+}
+
+/** A page's policy, from its header and then its meta tags. */
+export function referrerPolicyOf(header?: string | null, tags?: string | null): string {
+  return wordsOf(tags).reduce(
+    (policy, word) => overridePolicy(policy, LEGACY_POLICIES.get(word) ?? word),
+    overridePolicy(DEFAULT_POLICY, header),
+  );
 }
 
 /** The Referer that a browser on `page` sends to `target`, or "" for none. */

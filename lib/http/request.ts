@@ -3,16 +3,14 @@ import { mayRequest } from '~/lib/address/reach';
 import type { Scope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import type { Fetch, HttpResponse } from '~/types/platform';
-import { cookieHeader, receiveCookies, splitCookieHeaders, type Cookie } from './cookies';
+import { cookieHeader, receiveCookies, type Cookie } from './cookies';
 import { dataUrlResponse, isDataUrl } from './data-url';
 import { networkError } from './failure';
 import { headerValue } from './headers';
-import { referrerFor } from './referrer';
+import { overridePolicy, referrerFor } from './referrer';
 
 const MAX_REDIRECTS = 20;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
-/** Servers put bare UTF-8 in a Location header, and most engines hand it over byte by byte. */
-const UTF8_AS_LATIN1 = /[\xc2-\xf4][\x80-\xbf]+/g;
 
 /** What it takes to ask for something as a page would. */
 export interface PageAccess {
@@ -28,8 +26,6 @@ export interface RequestOptions {
   scope: Scope;
   method?: 'GET' | 'HEAD';
   headers?: Record<string, string>;
-  /** Whether a cookie that a redirect sets goes along to later hops on its host, as sites' cookie checks expect. */
-  keepCookies?: boolean;
 }
 
 export interface PageResponse extends HttpResponse {
@@ -41,11 +37,17 @@ export interface PageResponse extends HttpResponse {
 /** An address that we don't request for this page. */
 export class RefusedAddress extends PlainError {}
 
-/** The headers that tell a server at `url` who is asking. */
-export function accessHeaders(access: PageAccess, url: URL): Record<string, string> {
-  const cookie = cookieHeader(access.cookies, url);
-  const referer = referrerFor(new URL(access.pageUrl), url, access.referrerPolicy);
-  return { 'user-agent': access.userAgent, ...(cookie && { cookie }), ...(referer && { referer }) };
+/** How to ask for a picture, script or stylesheet, whose element may have a `referrerpolicy` of its own. */
+export function accessForFile(access: PageAccess, file: { referrerPolicy?: string | null }): PageAccess {
+  return { ...access, referrerPolicy: overridePolicy(access.referrerPolicy, file.referrerPolicy) };
+}
+
+/** The address, as written, to which a response redirects. Null if it is no redirect. */
+export function locationOf({ status, headers }: Omit<HttpResponse, 'read'>): string | null {
+  const location = REDIRECT_STATUSES.includes(status) ? headerValue(headers, 'location') : null;
+  // A server and its proxy may each send the header, but one address can hold a comma too.
+  const [first = '', second = ''] = location?.split(', ') ?? [];
+  return (second === first || /^(\/|https?:)/i.test(second) ? first : location) || null;
 }
 
 function permitted(pageUrl: string, address: string, base?: string): URL {
@@ -57,10 +59,13 @@ function permitted(pageUrl: string, address: string, base?: string): URL {
   return url;
 }
 
-/** Requests an address for a page. Redirects are followed here, so that each hop is checked and gets its own cookies. */
+/**
+ * Requests an address for a page. Redirects are followed here, so that each hop is checked, and gets the cookies and
+ * the Referer that the hops before it leave.
+ */
 export async function request(fetch: Fetch, address: string, options: RequestOptions): Promise<PageResponse> {
   const { access, scope, method = 'GET' } = options;
-  let { cookies } = access;
+  let { cookies, referrerPolicy, pageUrl: referer } = access;
   if (isDataUrl(address)) return { ...dataUrlResponse(address), url: address, cookies };
   let url = permitted(access.pageUrl, address);
 
@@ -68,15 +73,23 @@ export async function request(fetch: Fetch, address: string, options: RequestOpt
     const current = url;
     const guard = <T>(work: Promise<T>): Promise<T> =>
       scope.race(work).catch((failure: unknown) => Promise.reject(networkError(failure, current)));
-    const sent = { ...accessHeaders({ ...access, cookies }, url), ...options.headers };
+    const cookie = cookieHeader(cookies, url);
+    // What one hop was not told, no later one is.
+    referer &&= referrerFor(new URL(referer), url, referrerPolicy);
+    const sent = {
+      'user-agent': access.userAgent,
+      ...(cookie && { cookie }),
+      ...(referer && { referer }),
+      ...options.headers,
+    };
     const response = await guard(fetch({ url: withoutFragment(url.href), method, headers: sent }, scope.signal));
-    const headers = splitCookieHeaders(response.headers);
-    if (options.keepCookies) cookies = receiveCookies(cookies, url, headers);
+    const { status, headers } = response;
+    cookies = receiveCookies(cookies, url, headers);
 
-    const location = REDIRECT_STATUSES.includes(response.status) && headerValue(headers, 'location');
-    if (!location)
-      return { url: url.href, status: response.status, headers, cookies, read: () => guard(response.read()) };
-    url = permitted(access.pageUrl, location.replace(UTF8_AS_LATIN1, escape), url.href);
+    const location = locationOf(response);
+    if (!location) return { url: url.href, status, headers, cookies, read: () => guard(response.read()) };
+    referrerPolicy = overridePolicy(referrerPolicy, headerValue(headers, 'referrer-policy'));
+    url = permitted(access.pageUrl, location, url.href);
   }
   throw networkError('too many redirects', url);
 }

@@ -1,5 +1,5 @@
 // An extraction as rows. Each function takes the `sql` of a transaction or read that the caller holds.
-import { maskCookies } from '~/lib/http/cookies';
+import { maskCookies } from '~/lib/text/cookie-mask';
 import {
   BODY_FIELDS,
   extractionFieldsSchema,

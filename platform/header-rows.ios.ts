@@ -1,0 +1,2 @@
+// iOS joins the repeats of a header, Set-Cookie included.
+export { splitJoinedCookies as headerRows } from '~/lib/http/cookies';
