@@ -34,7 +34,7 @@ export function assemble(
     statusCode: head.status,
     headersStatus: null,
     redirects: [],
-    wall: null,
+    wall: page.wall,
     ...articleSchema.parse(page),
     faviconUrl: page.faviconUrl,
     faviconPath: null,
