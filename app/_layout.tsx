@@ -12,6 +12,7 @@ import { SharedAddressSheet } from '~/components/shared-address/shared-address-s
 import { SyncLoop } from '~/components/sync/sync-loop';
 import { ThemeRoot } from '~/components/theme/theme-root';
 import { BehindDialogs } from '~/components/ui/behind-dialogs';
+import { PressShield } from '~/components/ui/press-guard';
 import { Toasts } from '~/components/ui/toasts';
 import { useIncomingShares } from '~/platform/incoming-shares';
 import { HiddenWebViews } from '~/platform/web-views/hidden-web-views';
@@ -40,6 +41,7 @@ export default function RootLayout(): ReactElement {
                   <SharedAddressSheet />
                   <Toasts />
                 </WhileUncovered>
+                <PressShield />
               </LockGate>
             </StartUp>
           </View>

@@ -18,6 +18,11 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => false,
   clamp: (value, least, most) => Math.min(most, Math.max(least, value)),
 }));
+// `fireEvent` presses have no place and no time between them, so any two would be a double tap.
+jest.mock('~/components/ui/press-guard', () => ({
+  GuardedPressable: jest.requireActual('react-native').Pressable,
+  PressShield: () => null,
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

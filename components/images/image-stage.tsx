@@ -67,7 +67,7 @@ function Pager({ stage, ...props }: ImageStageProps & { stage: Size }): ReactEle
   useEffect(() => position.set(withTiming(index, GLIDE)), [index, position]);
   useEffect(() => resetZoom(), [current.id, stage.width, stage.height]);
   const first = Math.max(0, index - 1);
-  const control = { variant: 'ghost', size: 'icon' } as const;
+  const control = { repeats: true, variant: 'ghost', size: 'icon' } as const;
 
   return (
     <>

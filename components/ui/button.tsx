@@ -6,6 +6,7 @@ import type { Token } from '../theme/palette';
 import { useLook } from '../theme/use-look';
 import { classes } from './classes';
 import { Icon } from './icon';
+import { GuardedPressable } from './press-guard';
 import { Text } from './text';
 
 const buttonStyles = cva('flex-row items-center justify-center gap-2 rounded-md', {
@@ -37,14 +38,17 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
   size?: 'regular' | 'small' | 'icon';
   /** Shows a spinner, and takes no presses. */
   busy?: boolean;
+  /** Takes every tap of a quick series, as a stepper or a toggle must. Otherwise a double tap is one press. */
+  repeats?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, icon, variant = 'primary', size = 'regular', busy, disabled, className, ...rest } = props;
+  const { label, icon, variant = 'primary', size = 'regular', busy, repeats, disabled, className, ...rest } = props;
   const tone = TONES[variant];
   const color = useLook().color(tone);
+  const Control = repeats ? Pressable : GuardedPressable;
   return (
-    <Pressable
+    <Control
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -59,6 +63,6 @@ export function Button(props: ButtonProps): ReactElement {
           {label}
         </Text>
       )}
-    </Pressable>
+    </Control>
   );
 }

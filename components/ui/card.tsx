@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { View, type PressableProps, type ViewProps } from 'react-native';
 import { classes } from './classes';
+import { GuardedPressable } from './press-guard';
 
 const SURFACE = 'rounded-xl border border-border bg-card p-4 shadow-sm shadow-black/5';
 
@@ -10,5 +11,11 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
 
 /** A card that is one button, as the rows of a list are. */
 export function CardButton({ className, ...props }: PressableProps): ReactElement {
-  return <Pressable role="button" className={classes(SURFACE, 'min-h-11 p-3 active:bg-muted', className)} {...props} />;
+  return (
+    <GuardedPressable
+      role="button"
+      className={classes(SURFACE, 'min-h-11 p-3 active:bg-muted', className)}
+      {...props}
+    />
+  );
 }

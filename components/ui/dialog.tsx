@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCountAsOpenDialog } from './behind-dialogs';
 import { Button } from './button';
+import { PressShield } from './press-guard';
 import { Text } from './text';
 import { useIsInFront } from './use-is-in-front';
 
@@ -40,13 +41,20 @@ function ShownDialog({ title, description, onClose, children, scrolls = true }: 
           style={{ paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }}
         >
           {/* Beside the content, which claims no touch either: a phone scrolls nothing inside a view that does. */}
-          <Overlay tabIndex={-1} className="absolute inset-0 bg-black/70 web:cursor-default" />
+          <Overlay
+            tabIndex={-1}
+            closeOnPress={false}
+            onPress={onClose}
+            className="absolute inset-0 bg-black/70 web:cursor-default"
+          />
           <KeyboardAvoidingView behavior="padding" style={{ flexShrink: 1 }}>
             <Animated.View entering={FadeIn.duration(150)} style={{ flexShrink: 1 }}>
               <Content
                 className="shrink rounded-2xl border border-border bg-card"
                 style={{ width, maxHeight }}
                 onStartShouldSetResponder={undefined}
+                // In a browser, a tap on the shield would count as one outside.
+                onInteractOutside={(event) => event.preventDefault()}
               >
                 <View className="flex-row items-start gap-2 pb-2 pl-4 pr-1.5 pt-1.5">
                   <View className="flex-1 gap-1 pt-2">
@@ -66,6 +74,7 @@ function ShownDialog({ title, description, onClose, children, scrolls = true }: 
               </Content>
             </Animated.View>
           </KeyboardAvoidingView>
+          <PressShield />
         </View>
       </Portal>
     </Root>

@@ -20,6 +20,7 @@ export function ToggleChip({ label, count, checked, onChange }: ToggleChipProps)
       icon={checked ? Check : undefined}
       variant={checked ? 'primary' : 'outline'}
       size="small"
+      repeats
       onPress={() => onChange(!checked)}
     />
   );
