@@ -19,12 +19,18 @@ export function extractionKey(id: string): string[] {
 /** A query whose key opens with this is read again after every change to what is stored. */
 export const LISTS_KEY = 'lists';
 
+/** A read that is under way may have missed the change, and would pass for fresh when it ended. */
+function readAgain(queryKey: string[]): void {
+  void queryClient.cancelQueries({ queryKey, predicate: (query) => !query.isStatic() });
+  void queryClient.invalidateQueries({ queryKey });
+}
+
 function onChange(change: Change): void {
-  if (change.type === 'all') return void queryClient.invalidateQueries();
-  void queryClient.invalidateQueries({ queryKey: [LISTS_KEY] });
+  if (change.type === 'all') return readAgain([]);
+  readAgain([LISTS_KEY]);
   if (change.type === 'batch') return;
   const queryKey = extractionKey(change.id);
-  if (change.type !== 'edited') return void queryClient.invalidateQueries({ queryKey });
+  if (change.type !== 'edited') return readAgain(queryKey);
   // An extraction can be megabytes, so the edit is repeated in memory and nothing is read again.
   queryClient.setQueryData<Extraction | null>(queryKey, (cached) => cached && applyEdit(cached, change.edit));
 }

@@ -2,16 +2,19 @@ import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from 
 import { useIsFocused } from 'expo-router';
 import { listLibrary, PAGE_SIZE, type LibraryPage, type LibraryView } from '~/lib/library/list';
 import { device } from '~/platform/device';
-import { LISTS_KEY } from './query-client';
+import { LISTS_KEY, queryClient } from './query-client';
 
 function joinPages({ pages }: { pages: LibraryPage[] }): LibraryPage {
   return { items: pages.flatMap(({ items }) => items), total: pages[0]?.total ?? 0 };
 }
 
+export type Library = Pick<UseInfiniteQueryResult<LibraryPage>, 'data' | 'error' | 'refetch'> & { loadMore(): void };
+
 /** The Library's items as far as they have been scrolled to. Behind another screen, it is not kept up to date. */
-export function useLibrary(view: LibraryView): UseInfiniteQueryResult<LibraryPage> {
-  return useInfiniteQuery({
-    queryKey: [LISTS_KEY, 'library', view],
+export function useLibrary(view: LibraryView): Library {
+  const queryKey = [LISTS_KEY, 'library', view];
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
     queryFn: ({ pageParam }) => listLibrary(device, view, pageParam),
     initialPageParam: 0,
     getNextPageParam: ({ total }, _pages, offset) => (offset + PAGE_SIZE < total ? offset + PAGE_SIZE : null),
@@ -19,4 +22,12 @@ export function useLibrary(view: LibraryView): UseInfiniteQueryResult<LibraryPag
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
+
+  /** Adding a page marks the whole list as fresh, so a stale one must first be read again. The list then asks anew. */
+  function loadMore(): void {
+    if (hasNextPage && !queryClient.getQueryState(queryKey)?.isInvalidated)
+      void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data, error, refetch, loadMore };
 }

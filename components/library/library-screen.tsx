@@ -58,12 +58,7 @@ function LibraryBody({ onOpen }: { onOpen(opened: OpenedItem): void }): ReactEle
     <>
       <LibraryControls view={typed} onChange={change} domains={domains.data} total={list.data.total} />
       {list.data.total ? (
-        <LibraryList
-          items={list.data.items}
-          view={view}
-          onOpen={onOpen}
-          onEndReached={() => list.fetchNextPage({ cancelRefetch: false })}
-        />
+        <LibraryList items={list.data.items} view={view} onOpen={onOpen} onEndReached={list.loadMore} />
       ) : search ? (
         <ScreenScroll>
           <EmptyState icon={SearchX} title="No pages match" description="Try fewer words, or the start of a word.">
