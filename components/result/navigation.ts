@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
+import { openUrl } from '~/platform/open-url';
 import { startRun } from '~/stores/runs';
 import { showFailure } from '../ui/toasts';
 
@@ -14,5 +14,5 @@ export function extractAndShow(url: string): void {
 
 /** Hands an address to the device's browser, or to the app for its scheme. The caller vouches for the scheme. */
 export function openOutside(url: string): void {
-  openURL(url).catch(showFailure);
+  openUrl(url).catch(showFailure);
 }
