@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '~/components/theme/use-look';
+import { useCountAsBottomBar } from '~/components/ui/bottom-bar';
 import { Icon } from '~/components/ui/icon';
 
 const TABS = [
@@ -19,14 +20,15 @@ const TABS = [
 export default function TabsLayout(): ReactElement {
   const { color } = useLook();
   const { bottom } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const barHeight = 42 + 16 * useWindowDimensions().fontScale;
+  useCountAsBottomBar(barHeight);
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: color('muted-foreground'),
         tabBarLabelStyle: { fontFamily: 'Inter', fontSize: 12, lineHeight: 16, fontWeight: '500' },
-        tabBarStyle: { height: 42 + 16 * fontScale + bottom },
+        tabBarStyle: { height: barHeight + bottom },
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { idsByState } from '~/lib/batch/describe';
 import { batch, useBatch } from '~/stores/batch';
 import type { BatchJob } from '~/types/batch';
+import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
@@ -18,7 +19,7 @@ export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }
   const notes = [`${done.length} of ${jobs.length} done`, failed.length && `${failed.length} failed`];
 
   return (
-    <View className="gap-2 border-t border-border px-4 py-3">
+    <BottomBar className="gap-2 py-3">
       {failure ? (
         <Text role="alert" className="text-sm text-destructive">
           The run stopped. {failure}
@@ -43,6 +44,6 @@ export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }
           />
         )}
       </View>
-    </View>
+    </BottomBar>
   );
 }

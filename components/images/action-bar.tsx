@@ -1,19 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { classes } from '../ui/classes';
-import { useIsCramped } from '../ui/use-text-room';
+import { BottomBar } from '../ui/bottom-bar';
 
-/** The row of buttons at the foot of the grid and of the detail. */
+/** The row of buttons at the foot of the grid and of the detail. A button wraps whole before its words would break. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
-  const wraps = useIsCramped();
-  return (
-    <View
-      className={classes(
-        'flex-row items-center gap-2 border-t border-border bg-background px-4 py-2',
-        wraps && 'flex-wrap',
-      )}
-    >
-      {children}
-    </View>
-  );
+  return <BottomBar className="flex-row flex-wrap items-center gap-2 py-2">{children}</BottomBar>;
 }

@@ -27,6 +27,7 @@ export function TimeoutRow(): ReactElement {
       icon={icon}
       variant="ghost"
       size="icon"
+      repeats
       onPress={() => saveSetting({ timeoutSec: Math.min(max, Math.max(min, seconds + by)) })}
     />
   );

@@ -11,9 +11,13 @@ export function useCountAsOpenDialog(): void {
   }, []);
 }
 
+export function useHasOpenDialog(): boolean {
+  return useOpenDialogs((count) => count > 0);
+}
+
 /** Keeps screen readers off the screens while a dialog is open. `aria-modal` hides only siblings, and only on iOS. */
 export function BehindDialogs({ children }: PropsWithChildren): ReactElement {
-  const isCovered = useOpenDialogs((count) => count > 0);
+  const isCovered = useHasOpenDialog();
   return (
     <View collapsable={false} aria-hidden={isCovered} className="flex-1">
       {children}

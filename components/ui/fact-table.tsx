@@ -23,7 +23,7 @@ export function FactTable({ facts }: { facts: Fact[] }): ReactElement {
       {facts.map(({ name, value, isKey }) =>
         value ? (
           <View key={name} className={isCramped ? undefined : 'flex-row gap-3'}>
-            <Text variant="detail" style={NAME_COLUMN}>
+            <Text variant="detail" className="shrink-0" style={NAME_COLUMN}>
               {name}
             </Text>
             <Text

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '~/lib/text/format';
+import { useFontScale } from '~/platform/font-scale';
 import { Button } from './button';
 import type { Choice, ChoiceProps } from './choice';
 import { Dialog } from './dialog';
@@ -17,7 +18,8 @@ const ROW_HEIGHT = 48;
 export function SelectButton<Value extends string>(props: ChoiceProps<Value> & { icon: LucideIcon }): ReactElement {
   const { label, choices, value, onChange, icon } = props;
   const [open, setOpen] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const current = choices.find((choice) => choice.value === value)?.label ?? label;
 
   const renderChoice = ({ item }: { item: Choice<Value> }): ReactElement => (

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster, type ToastProps } from 'sonner-native';
 import { Cancelled } from '~/lib/async/scope';
 import { messageOf } from '~/lib/errors';
 import { useLook } from '../theme/use-look';
 import { Announcement } from './announcement';
+import { useHasOpenDialog } from './behind-dialogs';
+import { useBottomBarsHeight } from './bottom-bar';
 
-/** Clear of the tab bar. */
-const BOTTOM_OFFSET = 76;
+const MARGIN = 12;
 
 /** The library hands over each toast as an element, whose props hold its words. */
 function Announced({ children }: { children: ReactNode }): ReactElement {
@@ -21,12 +23,16 @@ function Announced({ children }: { children: ReactNode }): ReactElement {
 
 export function Toasts(): ReactElement {
   const { scheme, color } = useLook();
+  const { top, bottom } = useSafeAreaInsets();
+  const barsHeight = useBottomBarsHeight();
+  // A dialog's buttons are at the bottom.
+  const hasDialog = useHasOpenDialog();
   const text = { fontFamily: 'Inter', color: color('foreground') };
   return (
     <Toaster
       theme={scheme}
-      position="bottom-center"
-      offset={BOTTOM_OFFSET}
+      position={hasDialog ? 'top-center' : 'bottom-center'}
+      offset={MARGIN + (hasDialog ? top : bottom + barsHeight)}
       visibleToasts={2}
       ToastWrapper={Announced}
       toastOptions={{

@@ -1,0 +1,29 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { create } from 'zustand';
+import { classes } from './classes';
+import { useIsInFront } from './use-is-in-front';
+
+/** The height of all the bars at the foot of the screen in front. Toasts show above them. */
+export const useBottomBarsHeight = create(() => 0);
+
+export function useCountAsBottomBar(height: number): void {
+  const shown = useIsInFront() ? height : 0;
+  useEffect(() => {
+    useBottomBarsHeight.setState((total) => total + shown);
+    return () => useBottomBarsHeight.setState((total) => total - shown);
+  }, [shown]);
+}
+
+/** A bar of controls at the foot of a screen, which no toast covers. */
+export function BottomBar({ className, ...props }: ViewProps): ReactElement {
+  const [height, setHeight] = useState(0);
+  useCountAsBottomBar(height);
+  return (
+    <View
+      className={classes('border-t border-border bg-background px-4', className)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      {...props}
+    />
+  );
+}
