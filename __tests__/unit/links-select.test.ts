@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { addressParts, fileTypeOf, readableHost, readablePath } from '~/lib/links/address';
+import { readableHost, readablePath } from '~/lib/address/readable';
+import { addressParts, fileTypeOf } from '~/lib/links/address';
 import { catalogueOf } from '~/lib/links/catalogue';
 import { EVERY_LINK, selectLinks } from '~/lib/links/select';
 import { tagsOf } from '~/lib/links/tags';

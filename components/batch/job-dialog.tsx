@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { readableAddress } from '~/lib/address/readable';
 import { retryJobs } from '~/lib/batch/queue';
 import { device } from '~/platform/device';
 import { batch } from '~/stores/batch';
@@ -13,7 +14,7 @@ const UNSAVED = 'Its result is not saved, and may go with it.';
 export function JobDialog({ job, onClose }: { job: ListedJob; onClose(): void }): ReactElement {
   return (
     <Dialog
-      title={job.url}
+      title={readableAddress(job.url)}
       description={job.error ?? (job.extractionId && !job.saved ? UNSAVED : undefined)}
       onClose={onClose}
     >

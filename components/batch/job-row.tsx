@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { readableAddress } from '~/lib/address/readable';
 import { STAGES } from '~/lib/extraction/extract-page';
 import { isSuccess } from '~/lib/http/request';
 import { useBatch } from '~/stores/batch';
@@ -52,7 +53,7 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
         <Icon as={icon} tone={TONES[tone].token} />
         {/* Two lines, since addresses from one site differ at their ends. */}
         <Text variant="label" className="flex-1" numberOfLines={2}>
-          {job.url.replace(/^https:\/\//, '')}
+          {readableAddress(job.url).replace(/^https:\/\//, '')}
         </Text>
         <Badge label={label} tone={tone} />
       </View>

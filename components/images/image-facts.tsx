@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { readableAddress } from '~/lib/address/readable';
 import { altLabel, altState, KIND_NAMES, shortAddress, sizeLabel } from '~/lib/images/traits';
 import { otherSizes, type OtherSize } from '~/lib/images/variants';
 import { formatByteCount } from '~/lib/text/format';
@@ -82,7 +83,7 @@ export function ImageFacts({ page, image }: { page: ExtractionSummary; image: Im
       <Fact name="Kind">{`${KIND_NAMES[image.kind]}, ${image.inArticle ? 'in' : 'outside'} the article`}</Fact>
       <Fact name="Address">
         <Text variant="code" selectable>
-          {shortAddress(image.src)}
+          {readableAddress(shortAddress(image.src))}
         </Text>
       </Fact>
       {others.length ? (

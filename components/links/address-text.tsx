@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { addressParts, readableHost, readablePath, type LinkAddress } from '~/lib/links/address';
+import { readableHost, readablePath } from '~/lib/address/readable';
+import { addressParts, type LinkAddress } from '~/lib/links/address';
 import { Text } from '../ui/text';
 
 /** A `data:` address can be megabytes, and two lines show far less than this. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { addressParts, readableHost } from '~/lib/links/address';
+import { readableHost } from '~/lib/address/readable';
+import { addressParts } from '~/lib/links/address';
 import { redirectOf } from '~/lib/links/tags';
 import { formatDateTime } from '~/lib/text/format';
 import type { LinkItem } from '~/types/link';

@@ -1,6 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { domainOf } from '~/lib/address/parse-url';
+import { readableAddress } from '~/lib/address/readable';
 import { formatDateTime } from '~/lib/text/format';
 import { copyText } from '../share/copy-text';
 import { ActionMenu } from '../ui/action-menu';
@@ -11,13 +13,16 @@ import { ResultBadges, type ResultBadgesProps } from './result-badges';
 /** What the header cuts short or has no room for. */
 export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClose(): void }): ReactElement {
   const { title, finalUrl, requestedUrl, fetchedAt, tags } = props.extraction;
+  const domain = domainOf(finalUrl);
   return (
     <Dialog title="Page details" onClose={onClose}>
       <FactTable
         facts={[
           { name: 'Title', value: title, isKey: true },
-          { name: 'Address', value: finalUrl },
-          { name: 'Asked for', value: requestedUrl === finalUrl ? null : requestedUrl },
+          { name: 'Address', value: readableAddress(finalUrl) },
+          // Letters of other scripts can imitate a known name.
+          { name: 'Punycode', value: domain.includes('xn--') ? domain : null },
+          { name: 'Asked for', value: requestedUrl === finalUrl ? null : readableAddress(requestedUrl) },
           { name: 'Fetched', value: formatDateTime(fetchedAt) },
           { name: 'Tags', value: tags.join(', ') },
         ]}

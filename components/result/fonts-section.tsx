@@ -1,6 +1,7 @@
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { readableAddress } from '~/lib/address/readable';
 import type { FontItem } from '~/types/details';
 import { copyText } from '../share/copy-text';
 import { Badge } from '../ui/badge';
@@ -11,7 +12,9 @@ import { Text } from '../ui/text';
 import type { SectionProps } from './section';
 
 function renderFont({ item: { family, weight, style, sourceUrl, format } }: { item: FontItem }): ReactElement {
-  const origin = sourceUrl?.startsWith('data:') ? 'Embedded in its stylesheet' : sourceUrl;
+  const origin = sourceUrl?.startsWith('data:')
+    ? 'Embedded in its stylesheet'
+    : sourceUrl && readableAddress(sourceUrl);
   return (
     <CardButton
       accessibilityHint={sourceUrl ? 'Copies the address of the font file' : 'Copies the family name'}

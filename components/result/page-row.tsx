@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
-import { domainOf } from '~/lib/address/parse-url';
+import { readableDomain } from '~/lib/address/readable';
 import { formatDate } from '~/lib/text/format';
 import type { ListedPage } from '~/types/extraction';
 import { Favicon } from '../images/favicon';
@@ -34,7 +34,7 @@ export function PageRow({ page, trailing, children, className, ...props }: PageR
         </Text>
         <View className={isCramped ? undefined : 'flex-row'}>
           <Text variant="detail" numberOfLines={1} className="shrink">
-            {domainOf(page.finalUrl)}
+            {readableDomain(page.finalUrl)}
           </Text>
           <Text
             variant="detail"

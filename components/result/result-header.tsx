@@ -1,10 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { readableAddress } from '~/lib/address/readable';
 import { formatDateTime } from '~/lib/text/format';
 import { Favicon } from '../images/favicon';
 import { Icon } from '../ui/icon';
+import { GuardedPressable } from '../ui/press-guard';
 import { Text } from '../ui/text';
 import { ResultBadges, warningsOf, type ResultBadgesProps } from './result-badges';
 
@@ -20,7 +22,7 @@ export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactE
     <View className="flex-row gap-3 px-4 py-1">
       <Favicon page={props.extraction} />
       <View className="flex-1 gap-0.5">
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label={`Details of ${title}`}
           accessibilityHint={DETAILS_HINT}
@@ -31,9 +33,9 @@ export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactE
             {title}
           </Text>
           <Text variant="detail" numberOfLines={1}>
-            {finalUrl}
+            {readableAddress(finalUrl)}
           </Text>
-        </Pressable>
+        </GuardedPressable>
         {/* As high as a badge, so that the article doesn't move when one comes or goes. */}
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption">Fetched {formatDateTime(fetchedAt)}</Text>
@@ -48,7 +50,7 @@ export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactE
 export function ResultTitle({ extraction, onDetails }: ResultHeaderProps): ReactElement {
   const warnings = warningsOf(extraction);
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={[`Details of ${extraction.title}`, ...warnings].join('. ')}
       accessibilityHint={DETAILS_HINT}
@@ -60,6 +62,6 @@ export function ResultTitle({ extraction, onDetails }: ResultHeaderProps): React
         {extraction.title}
       </Text>
       <Icon as={ChevronDown} size={16} tone="muted-foreground" />
-    </Pressable>
+    </GuardedPressable>
   );
 }

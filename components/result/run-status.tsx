@@ -2,6 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { readableAddress } from '~/lib/address/readable';
 import { startRun, type Run } from '~/stores/runs';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
@@ -19,7 +20,7 @@ export function RunStatus({ id, run: { url, stage, error } }: { id: string; run:
       <ScreenScroll>
         <Card className="gap-4">
           <Text className="font-medium" numberOfLines={3} selectable>
-            {url}
+            {readableAddress(url)}
           </Text>
           {error ? (
             <>

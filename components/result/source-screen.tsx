@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { readableAddress } from '~/lib/address/readable';
 import { sourceName } from '~/lib/sources/source-name';
 import { formatKilobytes } from '~/lib/text/format';
 import { useExtraction } from '~/stores/use-extraction';
@@ -23,7 +24,7 @@ function SourceView({ extraction, source }: { extraction: Extraction; source: So
     <StackScreen title={sourceName(source)}>
       {source.url?.startsWith('http') ? (
         <Text variant="caption" className="px-4" numberOfLines={2} selectable>
-          {source.url}
+          {readableAddress(source.url)}
         </Text>
       ) : null}
       {data ? (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Braces from 'lucide-react-native/icons/braces';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { readableAddress } from '~/lib/address/readable';
 import { sourceName } from '~/lib/sources/source-name';
 import { formatKilobytes } from '~/lib/text/format';
 import type { SourceFile } from '~/types/details';
@@ -30,7 +31,7 @@ function renderSource({ item: source }: { item: SourceFile }): ReactElement {
         <Text variant="detail">{sizeBytes === null ? 'Size unknown' : formatKilobytes(sizeBytes)}</Text>
       </View>
       <Text variant="caption" numberOfLines={2}>
-        {(url ?? content ?? '').slice(0, PREVIEW_LETTERS).replace(/\s+/g, ' ').trim()}
+        {(url ? readableAddress(url) : (content ?? '')).slice(0, PREVIEW_LETTERS).replace(/\s+/g, ' ').trim()}
       </Text>
       {localPath ? <Badge label="Downloaded" tone="success" className="self-start" /> : null}
       {downloadError ? <Badge label="not downloaded" tone="warning" className="self-start" /> : null}

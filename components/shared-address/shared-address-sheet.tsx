@@ -6,6 +6,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
 import { findAddresses } from '~/lib/address/find';
+import { readableAddress } from '~/lib/address/readable';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
 import { PlainError } from '~/lib/errors';
@@ -30,8 +31,7 @@ async function addToQueue(urls: string[]): Promise<void> {
   close();
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/batch');
-  // At the bottom it would lie over Start.
-  toast(describeEnqueued(enqueued), { position: 'top-center' });
+  toast(describeEnqueued(enqueued));
 }
 
 function AddressSheet({ first, others }: { first: string; others: string[] }): ReactElement {
@@ -48,7 +48,7 @@ function AddressSheet({ first, others }: { first: string; others: string[] }): R
     <Dialog title="Shared address" description={others.length ? description : undefined} onClose={close}>
       <View className="rounded-md bg-muted p-3">
         <Text variant="code" numberOfLines={4} selectable>
-          {first}
+          {readableAddress(first)}
         </Text>
       </View>
       {offline ? <OfflineBanner /> : null}

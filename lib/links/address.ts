@@ -1,11 +1,7 @@
 // The browser has already spelled each web address one way, so a pattern takes it apart. The phone's `URL` is slow.
-import { toUnicode } from 'tr46';
 import type { CollectedLink } from '~/types/link';
 
 const WEB_ADDRESS = /^(https?:\/\/)([^/]*@)?(\[[^\]]*\]|[^/:]*)(.*)$/;
-const ENCODED_NON_ASCII = /(?:%[89a-f][\da-f])+/gi;
-/** These would hide or reorder part of an address. */
-const DECEPTIVE = /[\p{C}\p{Z}]/u;
 const FILE_EXTENSION =
   /\/[^/:]*\.(pdf|epub|docx?|xlsx?|pptx?|od[tsp]|rtf|txt|[ct]sv|json|xml|rss|ics|vcf|zip|[7gx]z|tgz|bz2|tar|rar|dmg|exe|msi|apk|deb|rpm|pkg|iso|jpe?g|png|gif|webp|avif|svg|tiff?|mp[34]|m4[av]|wav|flac|og[gv]|mov|avi|mkv|webm)$/i;
 
@@ -27,28 +23,6 @@ export function addressParts({ href, type }: LinkAddress): AddressParts | null {
   if (!match) return null;
   const [, scheme = '', credentials = '', host = '', rest = ''] = match;
   return { scheme, credentials, host, rest };
-}
-
-/** An international host in its own letters. */
-export function readableHost(host: string): string {
-  if (!host.includes('xn--')) return host;
-  const { domain, error } = toUnicode(host, { checkBidi: true, checkJoiners: true });
-  return error ? host : domain;
-}
-
-function decodeLetters(encoded: string): string {
-  try {
-    const letters = decodeURIComponent(encoded);
-    return DECEPTIVE.test(letters) ? encoded : letters;
-  } catch {
-    // The bytes are not UTF-8.
-    return encoded;
-  }
-}
-
-/** Percent-encoded letters as letters. Encoded punctuation stays, since it means something else when decoded. */
-export function readablePath(path: string): string {
-  return path.includes('%') ? path.replace(ENCODED_NON_ASCII, decodeLetters) : path;
 }
 
 /** The type of file that a link's path names, in capitals. A wiki's `File:` pages are not files. */

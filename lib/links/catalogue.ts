@@ -1,7 +1,8 @@
+import { readableHost, readablePath } from '~/lib/address/readable';
 import { foldText } from '~/lib/text/fold';
 import { siteOf } from '~/lib/text/site';
 import type { CollectedLink } from '~/types/link';
-import { addressParts, readableHost, readablePath } from './address';
+import { addressParts } from './address';
 
 const NUMBER_WIDTH = 12;
 const LEADING_SIGNS = /^[^\p{L}\p{N}]+/u;

@@ -1,8 +1,7 @@
 // Keeps the `library` table and its search index true to the extractions. Deleting an extraction cascades to both.
-import { toUnicode } from 'tr46';
-import { domainOf } from '~/lib/address/parse-url';
+import { readableDomain } from '~/lib/address/readable';
 import { captionsIn } from '~/lib/article/rewrite';
-import { foldText } from '~/lib/text/fold';
+import { sortKey } from '~/lib/text/sort-key';
 import type { ExtractionFields } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { insertRow, selectList } from './rows';
@@ -38,7 +37,7 @@ function readableAddress(address: string): string {
 
 function searchableText({ title, requestedUrl, finalUrl, articleText, articleMarkdown }: IndexedFields): string {
   const addresses = [requestedUrl, finalUrl].flatMap((address) => [address, readableAddress(address)]);
-  const domain = toUnicode(domainOf(finalUrl)).domain;
+  const domain = readableDomain(finalUrl);
   return [title, ...new Set(addresses), domain, articleText, ...captionsIn(articleMarkdown)].join('\n');
 }
 
@@ -64,19 +63,14 @@ async function insertTokens(sql: Sql, id: string, part: number, text: string): P
   );
 }
 
-/** Sorts "Émile" among the Es, and “Quoted” among the Qs. */
-function titleKey(title: string): string {
-  return foldText(title).replace(/^[^\p{L}\p{N}]+/u, '');
-}
-
 /** Enters an extraction that has no entry yet, if it is one that the Library shows. */
 export async function addToIndex(sql: Sql, fields: IndexedFields): Promise<void> {
   const { id, saved, deleted, title, finalUrl, fetchedAt } = fields;
   if (!saved || deleted) return;
   await insertRow(sql, 'library', {
     extractionId: id,
-    titleKey: titleKey(title),
-    domain: domainOf(finalUrl),
+    titleKey: sortKey(title),
+    domain: readableDomain(finalUrl),
     fetchedAt,
   });
   await insertTokens(sql, id, 0, fields.tags.join('\n'));
