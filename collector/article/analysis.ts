@@ -8,7 +8,7 @@ import { withReadabilityVote } from './readability-vote';
 import { measurePage } from './features';
 import { findHeadline } from './features/headline';
 import type { Passage, PageFeatures } from './features/types';
-import { uncoverContent } from './withheld';
+import { revealHiddenContent } from './hidden-content';
 
 /** The most prose that a page has before its script has drawn it. */
 const LARGEST_SHELL = 150;
@@ -32,14 +32,14 @@ function analyseUnder(root: Element, head: Head, model: Model): PageAnalysis | n
   return { features, live, headline, ...chooseArticle(features, live, headline, probabilities) };
 }
 
-/** Reads what the page shows or, if it is an empty shell, what it has withheld. */
+/** Reads what the page shows or, if it is an empty shell, its hidden content. */
 export function analysePage(head: Head, model: Model): PageAnalysis | null {
   const body = document.body ?? document.documentElement;
   const shown = analyseUnder(body, head, model);
   if (shown && (shown.headline || shown.features.page.prose > LARGEST_SHELL)) return shown;
-  const root = uncoverContent(body);
-  const uncovered = root && analyseUnder(root, head, model);
-  if (uncovered?.choice && uncovered.features.page.prose > LARGEST_SHELL) return uncovered;
+  const root = revealHiddenContent(body);
+  const revealed = root && analyseUnder(root, head, model);
+  if (revealed?.choice && revealed.features.page.prose > LARGEST_SHELL) return revealed;
   forgetVisibility();
   return shown;
 }

@@ -7,3 +7,12 @@ export function classOf(element: Element): string {
 export function names(list: string): string[] {
   return list.trim().split(/\s+/);
 }
+
+/** Whether two elements have one tag and a class in common, numbers aside, or differ by one class such as `active`. */
+export function looksAlike(one: Element, other: Element): boolean {
+  if (one.localName !== other.localName) return false;
+  if (classOf(one) === classOf(other)) return true;
+  const classesOf = (element: Element): string[] => classOf(element).replace(/\d/g, '').match(/\S+/g) ?? [];
+  const [own, others] = [classesOf(one), classesOf(other)];
+  return own.length + others.length < 2 || own.some((name) => others.includes(name));
+}

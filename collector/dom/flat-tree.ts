@@ -1,4 +1,5 @@
-// The page as it is drawn: a shadow root stands in for its host's children, and slots for what is assigned to them.
+// The page as it is drawn: with shadow roots in their hosts, assigned nodes in their slots, and same-origin frames.
+import { frameBody } from './frames';
 
 export function isElement(node: Node): node is Element {
   return node.nodeType === 1;
@@ -10,14 +11,22 @@ export function isText(node: Node): node is Text {
 
 /** Calls `visit` with each child that the node has when drawn. */
 export function forEachFlatChild(parent: Node, visit: (child: Node) => void): void {
-  if (parent instanceof HTMLSlotElement) {
-    const assigned = parent.assignedNodes();
+  const tag = (parent as Element).localName;
+  if (tag === 'slot') {
+    const assigned = (parent as HTMLSlotElement).assignedNodes();
     if (assigned.length) return assigned.forEach((node) => visit(node));
+  } else if (tag === 'iframe' || tag === 'frame') {
+    const body = frameBody(parent as Element);
+    return body ? visit(body) : undefined;
   }
   const source = (parent as Element).shadowRoot ?? parent;
   for (let child = source.firstChild; child; child = child.nextSibling) visit(child);
 }
 
 export function flatParent(node: Node): Element | null {
+  if (node.nodeName === 'BODY' || node.nodeName === 'FRAMESET') {
+    const frame = node === node.ownerDocument?.body && node.ownerDocument.defaultView?.frameElement;
+    if (frame) return frame;
+  }
   return (node as Element).assignedSlot ?? node.parentElement ?? (node.parentNode as ShadowRoot | null)?.host ?? null;
 }

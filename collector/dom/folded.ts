@@ -1,8 +1,9 @@
-// Accordions and tabs hide text that belongs to the page as much as a closed <details> does.
+// Accordions, tabs and slide shows hide text that belongs to the page as much as a closed <details> does.
+import { panelGroupOf } from './panels';
 
 const PANEL_NAME = /accordion|collaps|tab-?(pane|content)|tabs?[-_]+panel|faq|toggle-content|spoiler/i;
 const NOT_A_PANEL_NAME = /menu|nav|modal|dialog|drop-?down|search|pop-?(up|over)|tooltip|drawer|cart|filter|share/i;
-const FURNITURE = 'nav, header, footer, dialog, [role="navigation"], [role="banner"], [role="dialog"], [role="menu"]';
+const BOILERPLATE = 'nav, header, footer, dialog, [role="navigation"], [role="banner"], [role="dialog"], [role="menu"]';
 /** React streams late parts of a page in hidden, and they stay so if its script doesn't get to place them. */
 const STREAMED_PART_ID = /^S:[\da-f]+$/;
 const OPENER = '[aria-expanded="false"]';
@@ -11,6 +12,9 @@ function hasOpener(element: Element): boolean {
   const before = element.previousElementSibling;
   const opener = before?.matches(OPENER) ? before : before?.querySelector(`:scope > ${OPENER}`);
   if (!opener || opener.matches('[aria-haspopup]:not([aria-haspopup="false"])')) return false;
+  // A button within a sentence opens a tooltip.
+  if ([opener, opener.parentElement].some((box) => box?.previousSibling?.nodeValue?.trim() && box.closest('p, li')))
+    return false;
   return (opener.getAttribute('aria-controls') ?? element.id) === element.id;
 }
 
@@ -19,11 +23,11 @@ export function isFolded(element: Element): boolean {
   if (element.getAttribute('hidden')?.toLowerCase() === 'until-found') return true;
   if (STREAMED_PART_ID.test(element.getAttribute('id') ?? '')) return true;
   const name = `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`;
-  if (NOT_A_PANEL_NAME.test(name)) return false;
+  if (NOT_A_PANEL_NAME.test(name) || isResponsiveCopy(name) || element.closest(BOILERPLATE)) return false;
   const isPanel = element.getAttribute('role') === 'tabpanel' || PANEL_NAME.test(name) || hasOpener(element);
-  return isPanel && !element.closest(FURNITURE) && !isNarrowOrWideCopy(name);
+  return isPanel || !!panelGroupOf(element);
 }
 
-function isNarrowOrWideCopy(name: string): boolean {
+function isResponsiveCopy(name: string): boolean {
   return /mobile|desktop|tablet|(^|\s)((sm|md|lg|xl):|d-(none|sm|md|lg)|hidden-|visible-)/i.test(name);
 }

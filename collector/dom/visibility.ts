@@ -1,13 +1,27 @@
 import { BLOCK_TAGS } from './block-tags';
 import { flatParent } from './flat-tree';
 import { isFolded } from './folded';
+import { forgetPanels } from './panels';
 
-const NEVER_READ = new Set(['script', 'style', 'noscript', 'template', 'head', 'title', 'meta', 'link', 'datalist']);
+const NEVER_READ = new Set([
+  'script',
+  'style',
+  'noscript',
+  'template',
+  'head',
+  'title',
+  'meta',
+  'link',
+  'datalist',
+  'noframes',
+]);
 /** Known by name too, for when the stylesheet that hides them did not load. */
 const SCREEN_READER_CLASS =
   /(^|\s)(sr-only|(u-)?visually-?hidden|screen-reader-text|show-for-sr|element-invisible)(\s|$)/i;
 /** Animation libraries hide content until it is scrolled to. */
 const AWAITS_SCROLL_CLASS = /(^|\s)(wow|elementor-invisible)(\s|$)|animat|reveal|fade-?(in|up)/i;
+/** A looping slide show repeats its first and last slides at the other end. */
+const CLONE_CLASS = /(^|\s)(cloned|\S+-cloned|(\S*slide\S*|bx)-(clone|duplicate))(\s|$)/;
 const FAR_OFF_SCREEN_PX = -900;
 
 /** The computed display of each element asked about, or `none` for one that is hidden in any way. */
@@ -18,6 +32,7 @@ const fixed = new Set<Element>();
 export function forgetVisibility(): void {
   displays.clear();
   fixed.clear();
+  forgetPanels();
 }
 
 /** Counts a hidden element as shown, until the page is next read. */
@@ -31,6 +46,16 @@ function isClippedAway(style: CSSStyleDeclaration): boolean {
   return style.overflow === 'hidden' && parseFloat(style.width) <= 1 && parseFloat(style.height) <= 1;
 }
 
+/** Whether a positioned element waits, transparent or shrunk to nothing, for the pointer to reach a word. */
+function isTooltip(element: Element, style: CSSStyleDeclaration): boolean {
+  if (element.getAttribute('role') === 'tooltip') return true;
+  const isUnseen =
+    style.opacity === '0' || style.maxHeight === '0px' || style.transform.startsWith('matrix(0, 0, 0, 0');
+  const parent = isUnseen && flatParent(element);
+  if (!parent || !element.textContent?.trim()) return false;
+  return !BLOCK_TAGS.has(element.localName) || getComputedStyle(parent).display.startsWith('inline');
+}
+
 /** Visibility is inherited, so only the element that turns it off counts. */
 function turnsInvisible(element: Element, className: string): boolean {
   const parent = flatParent(element);
@@ -41,19 +66,20 @@ function readDisplay(element: Element): string {
   const tag = element.localName;
   if (NEVER_READ.has(tag)) return 'none';
   // Pages hide their whole body until a script is ready, and that script may never come.
-  if (tag === 'body' || tag === 'html') return 'block';
+  if (tag === 'body' || tag === 'html' || tag === 'frame') return 'block';
   const style = getComputedStyle(element);
   const { display } = style;
   // An element parsed apart from the page has no styles.
   if (!display) return element.hasAttribute('hidden') ? 'none' : BLOCK_TAGS.has(tag) ? 'block' : 'inline';
   if (display === 'none') return isFolded(element) ? 'block' : 'none';
   const className = element.getAttribute('class') ?? '';
-  if (className && SCREEN_READER_CLASS.test(className)) return 'none';
+  if (className && (SCREEN_READER_CLASS.test(className) || CLONE_CLASS.test(className))) return 'none';
   if (style.visibility !== 'visible' && turnsInvisible(element, className) && !isFolded(element)) return 'none';
   // A positioned element is never inline, which saves a question to the browser.
   const position = display === 'inline' ? 'static' : style.position;
   if (position === 'fixed') fixed.add(element);
-  return position === 'absolute' && isClippedAway(style) ? 'none' : display;
+  else if (position !== 'absolute') return display;
+  return isTooltip(element, style) || (position === 'absolute' && isClippedAway(style)) ? 'none' : display;
 }
 
 /** The element's computed `display`, remembered: `none` if it is hidden, and `block` for a folded section. */

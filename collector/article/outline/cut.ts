@@ -2,7 +2,7 @@ import { BLOCK_TAGS } from '../../dom/block-tags';
 import { forEachFlatChild, isElement, isText } from '../../dom/flat-tree';
 import { displayOf } from '../../dom/visibility';
 import { addMedium, joinRuns, startRun, type Place, type Run } from './runs';
-import { mediumKind, tagOfDiv } from './tags';
+import { effectiveTag, mediumKind } from './tags';
 import { emptyCensus, UNIT_TAGS, unitKind } from './units';
 
 const [LINKED, BOLD, ITALIC, CONTROL] = [1, 2, 4, 8];
@@ -20,8 +20,9 @@ const HOME_ADDRESS = /^((https?:)?\/\/[^/]+\/?|\/)(index\.\w+)?$/;
 const INNER_ELEMENTS = 3;
 
 /** Cuts what is visible under `root` into runs. It goes by tags, so a page is cut alike without its stylesheets. */
-export function cutIntoRuns(root: Element): Run[] {
+export function cutIntoRuns(root: Element): { runs: Run[]; texts: Text[] } {
   const runs: Run[] = [];
+  const texts: Text[] = [];
   const census = emptyCensus();
   const site = location.hostname.replace(/^www\./, '');
   let open: Run | null = null;
@@ -51,6 +52,7 @@ export function cutIntoRuns(root: Element): Run[] {
       if (open) open.text += ' ';
       return;
     }
+    texts.push(node);
     const run = extend(node);
     const { tally } = run;
     if (lineBreaks || !tally.characters) tally.lines++;
@@ -70,20 +72,18 @@ export function cutIntoRuns(root: Element): Run[] {
     if (++lineBreaks > 1 && !level) close('br');
   }
 
-  function countLink(href: string): void {
+  function countLink(link: Element, href: string): void {
     const run = open ?? runs[runs.length - 1];
     if (!run) return;
     run.tally.links++;
     if (href.startsWith('#')) run.tally.jumps++;
     else if (HOME_ADDRESS.test(href)) run.tally.homeLinks++;
     if (href.startsWith('http') && !href.includes(site)) run.tally.outLinks++;
+    if (/sponsored|nofollow/.test(link.getAttribute('rel') ?? '')) run.tally.sponsored++;
   }
 
   function countTag(tag: string): void {
     if (tag === 'li' || tag === 'dt' || tag === 'dd') census.items++;
-    else if (tag === 'td') census.cells++;
-    else if (tag === 'th') census.headerCells++;
-    else if (tag === 'table') census.tables++;
     else if (HEADING_LEVELS.has(tag)) census.headings++;
   }
 
@@ -98,7 +98,7 @@ export function cutIntoRuns(root: Element): Run[] {
     style = outerStyle;
     const isEmpty = runs.length === runCount && (outerRun?.nodes.length ?? 0) === nodeCount;
     if (href !== null && isEmpty) addMedium(extend(element), 'icon');
-    if (href !== null) countLink(href);
+    if (href !== null) countLink(element, href);
     if (!open || isEmpty || runs.length > runCount + (outerRun ? 0 : 1)) return;
     // The element lies within one run, so it stands for the nodes inside it.
     open.nodes.length = nodeCount;
@@ -117,7 +117,7 @@ export function cutIntoRuns(root: Element): Run[] {
     close(tag);
     level = outerLevel;
     if (!before || runs.length === first) return;
-    const kind = unitKind(tag, () => runs.slice(first), before, census);
+    const kind = unitKind(element, tag, () => runs.slice(first), before, census);
     if (!kind) return;
     runs.push(joinRuns(runs.splice(first), place, kind));
     census.looseBlocks = before.looseBlocks;
@@ -130,7 +130,7 @@ export function cutIntoRuns(root: Element): Run[] {
     if (display === 'none') return;
     const tag = node.localName;
     if (tag === 'br') return addLineBreak();
-    // A reading would split the word that it stands over.
+    // The pronunciation in a `<ruby>` would split its word.
     if (tag === 'rt' || tag === 'rp') return;
     const parent = place;
     place = { element: node, tag, parent, depth: parent.depth + 1, box: -1 };
@@ -143,7 +143,7 @@ export function cutIntoRuns(root: Element): Run[] {
       if (medium === 'field') run.tally.fields++;
       if (medium === 'rule') close(tag);
     } else if (BLOCK_TAGS.has(tag) || (tag.includes('-') && !display.startsWith('inline'))) {
-      visitBlock(node, tag === 'div' ? tagOfDiv(node) : tag);
+      visitBlock(node, effectiveTag(node, tag));
     } else {
       visitInline(node, tag);
     }
@@ -152,5 +152,5 @@ export function cutIntoRuns(root: Element): Run[] {
   }
 
   forEachFlatChild(root, visit);
-  return runs;
+  return { runs, texts };
 }

@@ -7,7 +7,8 @@ import type { Head, LiveNodes, Outline } from './types';
 /** Reads what is visible under `root` as an outline, and tells which live nodes stand behind it. */
 export function readOutline(root: Element, head: Head): { outline: Outline; live: LiveNodes } {
   const outline: Outline = { head, boxes: [], blocks: [], media: [] };
-  const live: LiveNodes = { boxes: [], blocks: [], media: [] };
+  const { runs, texts } = cutIntoRuns(root);
+  const live: LiveNodes = { boxes: [], blocks: [], media: [], texts };
 
   function boxOf(place: Place): number {
     if (place.box < 0) {
@@ -18,7 +19,7 @@ export function readOutline(root: Element, head: Head): { outline: Outline; live
     return place.box;
   }
 
-  for (const { place, kind, level, medium, text, nodes, inner, tally } of cutIntoRuns(root)) {
+  for (const { place, kind, level, medium, text, nodes, inner, tally } of runs) {
     const box = boxOf(place);
     if (tally.characters) {
       let innerName = '';

@@ -10,7 +10,7 @@ export interface Place {
   box: number;
 }
 
-/** A block in the making. One that ends with no text is a medium. */
+/** A block that is still being collected. If it ends up with no text, it becomes a medium. */
 export interface Run {
   /** The innermost element that holds all of it. */
   place: Place;
@@ -34,6 +34,7 @@ export function startRun(place: Place, level: number): Run {
     jumps: 0,
     homeLinks: 0,
     outLinks: 0,
+    sponsored: 0,
     beforeLink: 0,
     pictures: 0,
     fields: 0,
@@ -60,6 +61,7 @@ export function joinRuns(parts: Run[], place: Place, kind: BlockKind): Run {
     sum.jumps += tally.jumps;
     sum.homeLinks += tally.homeLinks;
     sum.outLinks += tally.outLinks;
+    sum.sponsored += tally.sponsored;
     sum.pictures += tally.pictures;
     sum.fields += tally.fields;
     sum.lines += tally.lines;

@@ -1,3 +1,6 @@
+import { codeWidgetParts } from '../../dom/code-widgets';
+import { frameBody } from '../../dom/frames';
+import { PLACEHOLDER_TAGS, placeholderVideo } from '../../dom/video-placeholders';
 import { isFixed } from '../../dom/visibility';
 import type { MediumKind } from './types';
 
@@ -21,8 +24,10 @@ const MEDIA = new Map<string, MediumKind>([
 const LARGEST_ICON_PX = 48;
 
 export function mediumKind(element: Element, tag: string): MediumKind | undefined {
+  if (PLACEHOLDER_TAGS.includes(tag) && placeholderVideo(element)) return 'player';
+  if (tag === 'iframe' && frameBody(element)) return undefined;
   const kind = MEDIA.get(tag);
-  // A tick belongs to a task or a toggle, and asks for nothing.
+  // These mark a task or switch a tab more often than they make a form.
   if (tag === 'input' && /^(checkbox|radio)$/i.test(element.getAttribute('type') ?? '')) return 'icon';
   if (kind !== 'picture') return kind;
   const stated = element.getAttribute('width') ?? element.getAttribute('viewBox')?.split(/[\s,]+/)[2];
@@ -38,12 +43,10 @@ const TAGS_BY_ROLE = new Map([
   ['listitem', 'li'],
 ]);
 
-/** Editors and highlighters that replace a `<pre>` with lines of their own. */
-const CODE_WIDGET = /(^| )(cm-editor|CodeMirror|ace_editor|syntaxhighlighter|crayon-syntax|enlighter)( |$)/;
-
-/** The tag that a `div` stands in for. */
-export function tagOfDiv(element: Element): string {
-  if (CODE_WIDGET.test(element.getAttribute('class') ?? '')) return 'pre';
+/** The tag that a block acts as: a code widget is a `pre`, and a `div` is what its role says. */
+export function effectiveTag(element: Element, tag: string): string {
+  if ((tag === 'div' || tag === 'table') && codeWidgetParts(element).length) return 'pre';
+  if (tag !== 'div') return tag;
   const role = element.getAttribute('role') ?? '';
   if (role === 'heading') return element.getAttribute('aria-level') === '1' ? 'h1' : 'h2';
   return TAGS_BY_ROLE.get(role) ?? 'div';

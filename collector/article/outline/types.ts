@@ -27,6 +27,8 @@ export interface Tally {
   homeLinks: number;
   /** Links to other sites. */
   outLinks: number;
+  /** Links with `rel="sponsored"` or `nofollow`. */
+  sponsored: number;
   /** The characters before the first link. */
   beforeLink: number;
   pictures: number;
@@ -81,4 +83,6 @@ export interface LiveNodes {
   boxes: Element[];
   blocks: Node[][];
   media: Node[][];
+  /** Every visible text node that isn't blank, in order. */
+  texts: Text[];
 }

@@ -8,7 +8,7 @@ import { HEADINGS, underHeadline } from './headings';
 import { indexByTag, indexRules } from './element-rules';
 import { LINKS } from './links';
 import { LISTS, WORD_LIST_ITEMS } from './lists';
-import { MEDIA_RULES, FALLBACK_CONTENT } from './media';
+import { FALLBACK_CONTENT, FRAMES, MEDIA_RULES } from './media';
 import { Footnotes } from './notes';
 import { PHRASE_RULES } from './phrases';
 import { QUOTE_RULES } from './quotes';
@@ -16,7 +16,16 @@ import { Parser, type BlockCache } from './parser';
 import { TABLES } from './tables';
 
 /** The rules without which plain text would be wrong. */
-const TEXT_RULES = [FORM_FIELDS, ...FORMULA_RULES, ...CODE_RULES, TABLES, LISTS, WORD_LIST_ITEMS, ...PHRASE_RULES];
+const TEXT_RULES = [
+  FORM_FIELDS,
+  FRAMES,
+  ...FORMULA_RULES,
+  ...CODE_RULES,
+  TABLES,
+  LISTS,
+  WORD_LIST_ITEMS,
+  ...PHRASE_RULES,
+];
 const MARKUP_RULES = [
   HEADINGS,
   ...MEDIA_RULES,

@@ -55,7 +55,3 @@ export function hasSpaceBefore(element: Element): boolean {
 export function keepsLineBreaks(element: Element): boolean {
   return /^(pre|break-spaces)/.test(getComputedStyle(element).whiteSpace);
 }
-
-export function isMonospaced(element: Element): boolean {
-  return /mono|courier|consolas|menlo/i.test(getComputedStyle(element).fontFamily);
-}

@@ -1,5 +1,7 @@
 // Pictures, players and drawings.
 import { collapseSpaces } from '~/lib/text/spaces';
+import { frameBody } from '../../dom/frames';
+import { PLACEHOLDER_TAGS, placeholderVideo } from '../../dom/video-placeholders';
 import { svgName } from '../../images/inline-svg';
 import { noscriptImages } from '../../images/noscript';
 import { pictureAddress, resolvePicture } from '../../images/picture-address';
@@ -12,6 +14,7 @@ const SHOWABLE_PICTURE = /^(https?:|blob:|data:image\/(png|gif|jpeg|webp);)/i;
 const EMOJI = /^[\u{1f000}-\u{1faff}\u2190-\u2bff™©®\u200d\ufe0f]+$/u;
 const LOWEST_FIGURE_PX = 100;
 const PLAYER_ADDRESSES = ['data-src', 'data-lazy-src', 'src', 'data'];
+const PLAYER_TITLES = ['title', 'data-title', 'videotitle', 'aria-label', 'playlabel'];
 const PLAYER_NAMES: Record<string, string> = { video: 'Video', audio: 'Audio' };
 
 function place(element: Element, inline: InlineNode, { flow, style }: Parser): void {
@@ -21,9 +24,16 @@ function place(element: Element, inline: InlineNode, { flow, style }: Parser): v
   flow.separate(gap === 'block' ? gap : 'word', style);
 }
 
-/** Trackers and spacers say that they are a pixel or two across. */
-function isTrackingPixel(element: Element): boolean {
-  return ['width', 'height'].every((side) => /^[012](px)?$/.test(element.getAttribute(side) ?? ''));
+/** Tracking pixels and spacers state a width or a height of a pixel or two. Responsive pictures may state one of 0. */
+function isSpacer(element: Element): boolean {
+  const sides = ['width', 'height'].map((side) => /^([012])(px)?$/.exec(element.getAttribute(side) ?? '')?.[1]);
+  return sides.every(Boolean) || sides.some(Number);
+}
+
+/** A spacer may also be a one-pixel file that is stretched to size. */
+function isBlank(image: HTMLImageElement): boolean {
+  const isOnePixel = image.naturalWidth === 1 && image.naturalHeight === 1;
+  return isSpacer(image) || isOnePixel || (image.src.startsWith('data:') && resolvePicture(image).awaitsScript);
 }
 
 function addPicture(element: Element, src: string, alt: string, parser: Parser): void {
@@ -42,36 +52,54 @@ function readPicture(element: Element, parser: Parser): boolean {
   const image = element as HTMLImageElement;
   const alt = collapseSpaces(image.getAttribute('alt') ?? '');
   const src = pictureAddress(image);
-  const isBlank =
-    src === image.src && (isTrackingPixel(image) || (src.startsWith('data:') && resolvePicture(image).awaitsScript));
   if (EMOJI.test(alt)) parser.flow.addText(alt, parser.style);
-  else if (src && !isBlank) addPicture(image, src, alt, parser);
+  else if (src && !(src === image.src && isBlank(image))) addPicture(image, src, alt, parser);
   return true;
 }
 
-function playerAddress(player: Element): URL | null {
-  for (const source of [player, ...player.querySelectorAll('source, embed')]) {
-    for (const name of PLAYER_ADDRESSES) {
-      const written = source.getAttribute(name)?.trim();
-      try {
-        const address = written ? new URL(written, source.baseURI) : null;
-        if (address?.protocol.startsWith('http')) return address;
-      } catch {
-        // Another attribute may hold an address.
-      }
-    }
+function webAddress(written: string | null | undefined, element: Element): URL | null {
+  try {
+    const address = written?.trim() ? new URL(written, element.baseURI) : null;
+    return address?.protocol.startsWith('http') ? address : null;
+  } catch {
+    return null;
   }
-  return null;
 }
+
+function addPlayer(player: Element, address: URL, title: string | null | undefined, parser: Parser): void {
+  const name = collapseSpaces(title ?? '') || PLAYER_NAMES[player.localName] || address.hostname;
+  place(player, { kind: 'player', href: address.href, name, style: { ...parser.style, href: null } }, parser);
+}
+
+const titleOf = (player: Element): string | null | undefined =>
+  PLAYER_TITLES.map((name) => player.getAttribute(name)).find(Boolean);
 
 function readPlayer(player: Element, parser: Parser): boolean {
   parser.includeWhole(player);
-  const address = playerAddress(player);
-  if (!address || isTrackingPixel(player)) return true;
-  const title = collapseSpaces(player.getAttribute('title') || player.getAttribute('aria-label') || '');
-  const name = title || PLAYER_NAMES[player.localName] || address.hostname;
-  place(player, { kind: 'player', href: address.href, name, style: { ...parser.style, href: null } }, parser);
+  const address = [player, ...player.querySelectorAll('source, embed')]
+    .flatMap((source) => PLAYER_ADDRESSES.map((name) => webAddress(source.getAttribute(name), source)))
+    .find(Boolean);
+  if (address && !isSpacer(player)) addPlayer(player, address, titleOf(player), parser);
   return true;
+}
+
+/** A click-to-load video gives its still, a link and its caption. Its play button and consent note are left out. */
+function readVideoPlaceholder(element: Element, parser: Parser): boolean {
+  const address = webAddress(placeholderVideo(element), element);
+  if (!address) return false;
+  const [still, caption] = [element.querySelector('img'), element.querySelector('figcaption')];
+  parser.flow.finish();
+  if (still) parser.read(still);
+  parser.flow.finish();
+  addPlayer(element, address, titleOf(element) || still?.alt, parser);
+  if (caption) parser.read(caption);
+  return true;
+}
+
+function readFrame(frame: Element, parser: Parser): boolean {
+  const body = frameBody(frame);
+  if (body) parser.read(body);
+  return !!body;
 }
 
 /** A `<noscript>` picture. One beside an `<img>` is read with that. */
@@ -81,8 +109,7 @@ function readNoscript(noscript: Element, parser: Parser): boolean {
   parser.include(noscript);
   for (const image of noscriptImages(noscript)) {
     const src = resolvePicture(image, noscript.baseURI).sighting?.src;
-    if (src && !isTrackingPixel(image))
-      addPicture(noscript.parentElement ?? noscript, src, collapseSpaces(image.alt), parser);
+    if (src && !isSpacer(image)) addPicture(noscript.parentElement ?? noscript, src, collapseSpaces(image.alt), parser);
   }
   return true;
 }
@@ -101,7 +128,10 @@ export const MEDIA_RULES: ElementRule[] = [
   { tags: ['svg'], read: readSvg },
   { tags: ['noscript'], evenIfHidden: true, read: readNoscript },
   { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
+  { tags: PLACEHOLDER_TAGS, read: readVideoPlaceholder },
 ];
+
+export const FRAMES: ElementRule = { tags: ['iframe'], read: readFrame };
 
 /** Text within these is a drawing's labels, or a message for browsers that can't show them. */
 export const FALLBACK_CONTENT: ElementRule = {

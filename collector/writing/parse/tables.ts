@@ -1,10 +1,9 @@
 import { collapseSpaces } from '~/lib/text/spaces';
 import { forEachFlatChild, isElement } from '../../dom/flat-tree';
+import { isLayoutTable } from '../../dom/tables';
 import { isHidden } from '../../dom/visibility';
 import { nameOf } from '../../links/name';
-import { inlineText } from '../plain-text';
 import { plainRun, type BlockNode } from '../tree';
-import { asLines } from './flatten';
 import type { ElementRule, Parser } from './parser';
 import { gridOf, type Cell } from './table-grid';
 
@@ -26,9 +25,6 @@ const PARTS = new Map<string, Part>([
 ]);
 const ANY_CELL = 'td, th, [role$="cell"], [role$="header"]';
 const CONTROL = 'a, button, [role="button"], input[type="checkbox"]:enabled';
-/** Without a header to say otherwise, a cell with this much text in several blocks is a column of the page. */
-const LONGEST_DATA_CELL = 600;
-const LONGEST_CELL_OF_LONE_ROW = 80;
 
 function partOf(element: Element): Part | null {
   const part = PARTS.get(element.localName) ?? PARTS.get(element.getAttribute('role') ?? '');
@@ -103,36 +99,6 @@ function readRows(table: Element, parser: Parser): Cell[][] {
   return Object.values(sections).flat();
 }
 
-const lengthOf = (blocks: BlockNode[]): number => inlineText(asLines(blocks)).length;
-
-/** Even under a header, no value has headings and this much text. */
-function holdsSections({ blocks }: Cell): boolean {
-  return blocks.some(({ kind }) => kind === 'heading') && lengthOf(blocks) > LONGEST_DATA_CELL;
-}
-
-function holdsPageContent({ blocks }: Cell): boolean {
-  const [first] = blocks;
-  if (blocks.length < 2 && first?.kind !== 'code' && first?.kind !== 'formula') return false;
-  const isPageBlock = (block: BlockNode): boolean =>
-    block.kind === 'code' ? block.code.includes('\n') : block.kind === 'formula' || block.kind === 'heading';
-  return blocks.some(isPageBlock) || lengthOf(blocks) > LONGEST_DATA_CELL;
-}
-
-function isLayout(table: Element, rows: Cell[][]): boolean {
-  if (/^(presentation|none)$/.test(table.getAttribute('role') ?? '')) return true;
-  const filled = rows.map((cells) => cells.filter(({ blocks }) => blocks.length)).filter((cells) => cells.length);
-  const [first = [], second] = filled;
-  if (filled.some((cells) => cells.some(holdsSections))) return true;
-  if (second && filled.some((cells) => cells.some(({ isHeader }) => isHeader))) {
-    // A table of one column needs a header of its own to be one.
-    return filled.every((cells) => cells.length < 2) && !(first[0]?.isHeader && !second[0]?.isHeader);
-  }
-  if (filled.every((cells) => cells.length < 2) || table.querySelector('table')) return true;
-  if (filled.some((cells) => cells.some(holdsPageContent))) return true;
-  const isBrief = (length: number): boolean => length > 0 && length <= LONGEST_CELL_OF_LONE_ROW;
-  return !second && !first.every(({ blocks }) => blocks.length === 1 && isBrief(lengthOf(blocks)));
-}
-
 export const TABLES: ElementRule = {
   tags: ['table'],
   roles: ['table', 'grid', 'treegrid'],
@@ -141,8 +107,8 @@ export const TABLES: ElementRule = {
     const { flow } = parser;
     flow.finish();
     const rows = readRows(element, parser);
-    const table = isLayout(element, rows) ? null : gridOf(rows);
-    if (table) flow.addBlock(table);
+    const table = isLayoutTable(element) ? null : gridOf(rows);
+    if (table?.rows.length) flow.addBlock(table);
     else for (const { blocks } of rows.flat()) for (const block of blocks) flow.addBlock(block);
     return true;
   },

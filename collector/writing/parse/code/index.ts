@@ -1,8 +1,8 @@
 // Code blocks, however a highlighter drew them.
 import { classOf, names } from '../../../dom/attributes';
-import { isInline, isMonospaced, keepsLineBreaks } from '../layout';
+import { CODE_WIDGET_CLASSES, codeWidgetParts, isGutter, isMonospaced } from '../../../dom/code-widgets';
+import { isInline, keepsLineBreaks } from '../layout';
 import type { ElementRule, Parser } from '../parser';
-import { holdsOnlyNumbers, isGutter } from './gutters';
 import { languageOf } from './language';
 import { sourceIn } from './source';
 
@@ -17,19 +17,9 @@ function addCode(element: Element, parser: Parser, parts: Element[] = [element])
   return true;
 }
 
-/** A table of line numbers beside code, in one row or in a row for each line. */
-function readNumberedTable(table: Element, parser: Parser): boolean {
-  const parts: Element[] = [];
-  for (const { cells } of (table as HTMLTableElement).rows ?? []) {
-    const [numbers, code] = [cells[0], cells[cells.length - 1]];
-    if (!numbers || !code || cells.length !== 2 || !holdsOnlyNumbers(numbers)) return false;
-    if (!isGutter(numbers) && !(numbers.querySelector('pre') && code.querySelector('pre'))) return false;
-    parts.push(code);
-  }
-  const [first] = parts;
-  const isCode =
-    first && (first.querySelector('pre, code') || /code|line/i.test(first.className) || isMonospaced(first));
-  return !!isCode && addCode(table, parser, parts);
+function readWidget(element: Element, parser: Parser): boolean {
+  const parts = codeWidgetParts(element);
+  return parts.length > 0 && addCode(element, parser, parts);
 }
 
 function isGutterBesideCode(element: Element): boolean {
@@ -53,14 +43,7 @@ function readLoneCode(element: Element, parser: Parser): boolean {
 export const CODE_RULES: ElementRule[] = [
   { classes: names('line-numbers-wrapper line-numbers linenos linenodiv gutter'), read: isGutterBesideCode },
   { tags: ['pre', 'xmp', 'listing'], read: readPreformatted },
-  { tags: ['table'], read: readNumberedTable },
-  // Editors draw each line as a block of its own.
-  { classes: ['CodeMirror-code', 'cm-content', 'ace_text-layer'], read: (element, parser) => addCode(element, parser) },
-  { classes: ['cm-gutters', 'ace_gutter'], read: () => true },
-  {
-    classes: ['fragment'],
-    read: (element, parser) => !!element.querySelector(':scope > div.line') && addCode(element, parser),
-  },
+  { tags: ['table'], classes: CODE_WIDGET_CLASSES, read: readWidget },
   { tags: ['code'], read: readLoneCode },
 ];
 

@@ -41,7 +41,7 @@ function namedBy(element: Element): string | undefined {
 
 /** The language that a block's own elements or its wrappers name, or `''`. */
 export function languageOf(firstPart: Element, block: Element): string {
-  const candidates = [firstPart.querySelector('code'), firstPart.querySelector('pre'), block];
+  const candidates = [firstPart.querySelector('code'), firstPart.querySelector('pre'), firstPart, block];
   let wrapper = block.parentElement;
   for (let level = 0; level < WRAPPERS_TO_ASK && wrapper; level++, wrapper = wrapper.parentElement) {
     if (!/^(div|figure|code|pre|td|\w+-[\w-]+)$/.test(wrapper.localName)) break;

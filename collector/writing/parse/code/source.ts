@@ -1,8 +1,8 @@
 import { classOf } from '../../../dom/attributes';
+import { isGutter } from '../../../dom/code-widgets';
 import { forEachFlatChild, isElement, isText } from '../../../dom/flat-tree';
 import { displayOf } from '../../../dom/visibility';
 import { isInline, keepsLineBreaks } from '../layout';
-import { isGutter } from './gutters';
 
 /** Known by name too, for when the stylesheet that makes them blocks did not load. */
 const LINE_CLASS = /(^|\s)((code-|token-|cm-|ec-|crayon-)?line|blob-code)(\s|$)/;

@@ -1,4 +1,5 @@
 // When a page's script fails, as it may in an older web view, the content is often still in the page.
+import { parseInert } from '../dom/markup';
 import { countAsShown, isHidden } from '../dom/visibility';
 
 const LEAST_LENGTH = 500;
@@ -10,16 +11,11 @@ function parseNoscript(body: Element): Element | null {
     .filter(isLong)
     .map(({ textContent }) => textContent)
     .join('');
-  try {
-    return markup ? new DOMParser().parseFromString(markup, 'text/html').body : null;
-  } catch {
-    // Trusted Types forbid parsing text.
-    return null;
-  }
+  return (markup && parseInert(markup)?.body) || null;
 }
 
 /** Where to read instead: the body with its hidden main part counted as shown, or its `<noscript>` version. */
-export function uncoverContent(body: Element): Element | null {
+export function revealHiddenContent(body: Element): Element | null {
   let wasHidden = false;
   for (
     let around = body.querySelector<HTMLElement>('h1') ?? body.querySelector('main, article');

@@ -1,0 +1,52 @@
+// Click-to-load videos: a still or a consent note, which a script swaps for the player when it is pressed.
+import { classOf } from './attributes';
+
+const SOURCE_ATTRIBUTE = /^videoid$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo))/;
+const VIDEO_NAME = /video|player|embed|youtube|vimeo|(^|[^a-z])yt/i;
+const VIDEO_ADDRESS = /[/.](embed|player|videos?|youtu\.?be|vimeo)[/.-]|\.(mp4|webm|m3u8)(\?|$)/i;
+const OTHER_FILE = /\.(jpe?g|png|gif|webp|avif|svg|js|json|css)(\?|$)/i;
+const FRAME_SOURCE = /<iframe[^>]*\ssrc=["']([^"']+)/i;
+const HOSTS = [
+  { name: /youtube|ytimg|(^|[^a-z])yt/i, id: /^[\w-]{11}$/, address: 'https://www.youtube.com/watch?v=' },
+  { name: /vimeo/i, id: /^\d{5,12}$/, address: 'https://vimeo.com/' },
+  { name: /dailymotion/i, id: /^x\w{4,8}$/, address: 'https://www.dailymotion.com/video/' },
+];
+/** Room for a consent note. */
+const LONGEST_TEXT = 500;
+
+function addressIn(value: string, element: Element, name: string): string | undefined {
+  const framed = FRAME_SOURCE.exec(value)?.[1]?.replaceAll('&amp;', '&');
+  if (framed) return framed;
+  if (/^(https?:)?\/\S+$/.test(value))
+    return !OTHER_FILE.test(value) && (VIDEO_ADDRESS.test(value) || VIDEO_NAME.test(name)) ? value : undefined;
+  const host = HOSTS.find(
+    (one) => one.id.test(value) && one.name.test(`${name} ${element.querySelector('img')?.getAttribute('src')}`),
+  );
+  return host && host.address + value;
+}
+
+function statedAddress(element: Element): string | undefined {
+  const last = element.lastElementChild;
+  const inert = last && /^(template|noscript)$/.test(last.localName) && addressIn(last.innerHTML, element, '');
+  // Tag managers keep a frame in a `<noscript>` too.
+  if (inert && VIDEO_ADDRESS.test(inert)) return inert;
+  for (const attribute of element.getAttributeNames()) {
+    if (!SOURCE_ATTRIBUTE.test(attribute)) continue;
+    const name = `${element.localName} ${classOf(element)} ${attribute} ${element.getAttribute('data-provider')}`;
+    const address = addressIn(element.getAttribute(attribute)?.trim() ?? '', element, name);
+    if (address) return address;
+  }
+  return undefined;
+}
+
+export const PLACEHOLDER_TAGS = ['div', 'figure', 'button', 'lite-youtube', 'lite-vimeo', 'amp-youtube', 'amp-vimeo'];
+
+/** The address of the video that this element is a placeholder for. */
+export function placeholderVideo(element: Element): string | undefined {
+  const address = statedAddress(element);
+  if (!address || element.querySelector('iframe, video, blockquote, pre')) return undefined;
+  const isSmall =
+    (element as HTMLElement).innerText.length < LONGEST_TEXT && element.querySelectorAll('img').length < 4;
+  // A share button holds the address of this page.
+  return isSmall && address !== location.href && address !== location.pathname ? address : undefined;
+}
