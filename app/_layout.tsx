@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BatchLoop } from '~/components/batch/batch-loop';
 import { LockGate, WhileUncovered } from '~/components/lock/lock-gate';
+import { PendingWorkLoop } from '~/components/root/pending-work-loop';
 import { StartUp } from '~/components/root/start-up';
 import { SharedAddressSheet } from '~/components/shared-address/shared-address-sheet';
 import { SyncLoop } from '~/components/sync/sync-loop';
@@ -31,6 +32,7 @@ export default function RootLayout(): ReactElement {
           <View className="flex-1 bg-background">
             <StartUp>
               <BatchLoop />
+              <PendingWorkLoop />
               <SyncLoop />
               <LockGate>
                 <BehindDialogs>

@@ -16,7 +16,7 @@ export function imageDownloader({ fetch, randomId }: Browser, root: string, stal
   process.on('exit', folder.tidy);
 
   return async ({ extraction, access }, onEdit) => {
-    const assets = extraction.images.map((image) => imageAsset(image, true));
+    const assets = extraction.images.map((image) => imageAsset(image));
     await pLimit(CONCURRENT_DOWNLOADS).map(assets, (asset) =>
       asset.download(services, { access, folder, stallMs }).then(
         ({ edit }) => onEdit(edit),

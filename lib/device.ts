@@ -1,5 +1,6 @@
 import type { Header } from '~/types/details';
 import type { ExtractionEdit } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
 import type { Platform } from '~/types/platform';
 import type { Cookie } from './http/cookies';
 import { openDatabase, type Database } from './storage/database';
@@ -8,18 +9,25 @@ import { openDatabase, type Database } from './storage/database';
 export type Change =
   | { type: 'stored' | 'removed'; id: string }
   | { type: 'edited'; id: string; edit: ExtractionEdit }
+  /** Work on an extraction's sizes or files began or ended. */
+  | { type: 'work'; id: string }
   /** The batch queue changed. */
   | { type: 'batch' }
   /** Anything may have changed. */
   | { type: 'all' };
 
-/** What a result made in this run of the app has only in memory. */
+/** What a result has only in memory, in the run of the app that made or measured it. */
 export interface LiveResult {
   /** With cookie values. */
   headers: Header[];
   cookies: Cookie[];
-  /** Resolves once the slow details are in. It never rejects. */
-  details: Promise<void>;
+  /** Set while its slow details are being fetched. */
+  details?: {
+    /** It never rejects. */
+    done: Promise<void>;
+    /** The picture with its final address and size. It is measured out of turn if need be. */
+    measure(image: ImageItem): Promise<ImageItem>;
+  };
   stopDetails(): void;
 }
 

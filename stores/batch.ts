@@ -1,20 +1,20 @@
 import { create } from 'zustand';
 import { createBatchRunner, type BatchProgress, type BatchRunner } from '~/lib/batch/runner';
-import { extractAndStore } from '~/lib/extraction/extract-and-store';
+import { extractPage } from '~/lib/extraction/extract-page';
 import { device } from '~/platform/device';
-import { saveResult } from './library-actions';
+import { saveOptions } from './library-actions';
 import { useSettings } from './settings';
 import { defineTask } from './tasks';
 
-export const useBatch = create<BatchProgress>(() => ({ status: 'idle', stages: {}, failure: null }));
+export const useBatch = create<BatchProgress>(() => ({ status: 'idle', stages: {}, waiting: [], failure: null }));
 
 const batchTask = defineTask<BatchProgress>();
 
 /** Settings are read for each job, so a change applies to the rest of a run. */
 export const batch: BatchRunner = createBatchRunner(device, {
   extract: (url, options) =>
-    extractAndStore(device, url, { ...options, timeoutSec: useSettings.getState().timeoutSec }),
-  autoSave: async (id) => (useSettings.getState().batchAutoSave ? saveResult(id) : undefined),
+    extractPage(device.platform, url, { ...options, timeoutSec: useSettings.getState().timeoutSec }),
+  autoSave: () => (useSettings.getState().batchAutoSave ? saveOptions() : null),
   onProgress(progress) {
     useBatch.setState(progress);
     batchTask.track('queue', progress.status === 'running' ? progress : null, batch.cancel);

@@ -1,31 +1,40 @@
-// The downloads that are running, by extraction, whoever started them.
-import type { AssetChoice } from '~/lib/downloads/assets';
-import { downloadAssets, type DownloadAssetsOptions, type DownloadSummary } from '~/lib/downloads/download-assets';
-import { cancelDownloads, onDownloadProgress, type DownloadProgress } from '~/lib/downloads/jobs';
-import { saveToLibrary } from '~/lib/library/save';
+// The downloads and the measuring that are running, by extraction, whoever started them.
+import { useQuery } from '@tanstack/react-query';
+import { onDownloadProgress, type DownloadProgress } from '~/lib/downloads/jobs';
+import { listPendingWork, type PendingWork } from '~/lib/pending/record';
+import { stopFiles } from '~/lib/pending/run';
 import { device } from '~/platform/device';
-import type { ExtractionSummary } from '~/types/extraction';
-import { whenStored } from './runs';
+import { LISTS_KEY } from './query-client';
 import { defineTask } from './tasks';
 
 export const downloadTask = defineTask<DownloadProgress>();
+const detailsTask = defineTask<true>();
 
-onDownloadProgress(device, (id, progress) => downloadTask.track(id, progress, () => stopDownloads(id)));
+onDownloadProgress(device, (id, progress) => downloadTask.track(id, progress, () => stopFiles(device, id)));
 
-/** Downloads files of a result, which is saved first if it isn't yet. Rejects with `Cancelled` if it is stopped. */
-export async function startDownloads(
-  { id, saved }: Pick<ExtractionSummary, 'id' | 'saved'>,
-  which: AssetChoice | 'offline',
-  options?: DownloadAssetsOptions,
-): Promise<DownloadSummary> {
-  if (!saved) {
-    await whenStored(id);
-    await saveToLibrary(device, id, { downloadFiles: false });
-  }
-  return downloadAssets(device, id, which, options);
+device.onChange((change) => {
+  if (change.type !== 'work') return;
+  const live = device.live.get(change.id);
+  detailsTask.track(change.id, live?.details ? true : null, async () => {
+    live?.stopDetails();
+    await live?.details?.done;
+  });
+});
+
+function useHasPendingWork(test: (work: PendingWork) => boolean): boolean {
+  const queryFn = (): Promise<PendingWork[]> => listPendingWork(device);
+  return useQuery({ queryKey: [LISTS_KEY, 'pending'], queryFn, select: (all) => all.some(test) }).data ?? false;
 }
 
-/** Stops one extraction's downloads, or all. Resolves once they write no more. */
-export function stopDownloads(id?: string): Promise<void> {
-  return cancelDownloads(device, id);
+/** Whether sizes that are unknown now are being measured, or will be once there is a network. */
+export function useAreSizesComing(id: string): boolean {
+  const isRunning = detailsTask.useIsRunning((subject) => subject === id);
+  return (
+    useHasPendingWork((work) => work.extractionId === id && work.kind === 'details' && !work.failures) || isRunning
+  );
+}
+
+/** Whether files will be fetched without the user asking again. */
+export function useAreFilesComing(id: string): boolean {
+  return useHasPendingWork((work) => work.extractionId === id && work.kind === 'files' && !work.isFavicon);
 }

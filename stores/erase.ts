@@ -4,13 +4,11 @@ import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
 import { FIRST_RUN_SETTINGS } from '~/types/settings';
 import { batch } from './batch';
-import { stopDownloads } from './downloads';
 import { changeSettings, useSettings } from './settings';
 import { unpairThisDevice } from './sync';
 import { cancelAllTasks } from './tasks';
 
 export async function eraseDownloads(): Promise<void> {
-  await stopDownloads();
   await clearDownloadedFiles(device);
   await clearPictureCaches();
 }
@@ -19,7 +17,6 @@ export async function eraseEverything(): Promise<void> {
   await unpairThisDevice();
   await batch.cancel();
   await cancelAllTasks();
-  await stopDownloads();
   await deleteAllData(device);
   await clearPictureCaches();
   // Last, so that the lock holds if anything is left. The icon stays, since Android closes the app to change it.

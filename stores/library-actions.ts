@@ -1,22 +1,22 @@
-import { downloadAssets } from '~/lib/downloads/download-assets';
-import { fetchDueFiles } from '~/lib/library/offline-files';
-import { saveToLibrary } from '~/lib/library/save';
+import { recordSyncedFiles, saveToLibrary, type SaveOptions } from '~/lib/library/save';
+import { startWork } from '~/lib/pending/run';
 import { device } from '~/platform/device';
 import { whenStored } from './runs';
 import { useSettings } from './settings';
 
-/** Starts the downloads that a saved item is due, if the settings allow any. */
-export function startDueDownloads(id: string): void {
-  // The item shows what is missing, and tries again when it is next opened.
-  if (useSettings.getState().autoDownloadImages) fetchDueFiles(device, id).catch(() => undefined);
+export function saveOptions(): SaveOptions {
+  return { downloadFiles: useSettings.getState().autoDownloadImages };
 }
 
-/** Saves a result and starts its downloads, if the settings ask for them. Resolves once its text is safe. */
-export async function saveResult(id: string): Promise<void> {
+/** Saves a result and starts its downloads. Resolves once its text is safe. */
+export async function saveResult(id: string, options: SaveOptions = saveOptions()): Promise<void> {
   await whenStored(id);
-  const downloadFiles = useSettings.getState().autoDownloadImages;
-  await saveToLibrary(device, id, { downloadFiles });
-  if (downloadFiles) startDueDownloads(id);
-  // A saved item shows only a favicon that is on the device.
-  else downloadAssets(device, id, { favicon: true }).catch(() => undefined);
+  await saveToLibrary(device, id, options);
+  void startWork(device, id);
+}
+
+/** An item that is opened gets what it still lacks ahead of the others. For one that came by sync, that is its files. */
+export async function completeItem(id: string): Promise<void> {
+  if (saveOptions().downloadFiles) await recordSyncedFiles(device, id);
+  await startWork(device, id);
 }

@@ -1,55 +1,58 @@
 // The tasks that a Result's sections start. The subject of each is the extraction's id.
 import { appendPages } from '~/lib/article/append-pages';
 import { Cancelled } from '~/lib/async/scope';
-import { offlineChoice } from '~/lib/downloads/assets';
-import { downloadAssets, SAVE_BUDGET_BYTES } from '~/lib/downloads/download-assets';
+import { unlessAborted } from '~/lib/async/unless-aborted';
 import { exportDocument, type ExportOptions } from '~/lib/export/export-document';
-import { archiveImages, type ArchiveProgress } from '~/lib/images/archive';
+import type { ArchiveProgress } from '~/lib/images/archive';
+import { measuredImages } from '~/lib/images/measured';
+import { recordArticlePictures } from '~/lib/library/save';
 import { checkLinks, type CheckTally } from '~/lib/links/check-links';
-import { readExtraction } from '~/lib/storage/extractions';
+import { startWork } from '~/lib/pending/run';
 import { device } from '~/platform/device';
 import { isOffline } from '~/platform/network';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import type { LinkItem } from '~/types/link';
+import { saveOptions } from './library-actions';
 import { whenStored } from './runs';
 import { useSettings } from './settings';
-import { defineTask } from './tasks';
+import { defineTask, type TaskContext } from './tasks';
 
-export type ExportProgress = { stage: 'loading' | 'preparing' } | { stage: 'pictures'; done: number; total: number };
+export type ExportProgress =
+  { stage: 'loading' | 'measuring' | 'preparing' } | { stage: 'pictures'; done: number; total: number };
 
 export const appendTask = defineTask<{ added: number }>();
-export const archiveTask = defineTask<ArchiveProgress>();
+export const imageExportTask = defineTask<ArchiveProgress>();
 export const exportTask = defineTask<ExportProgress>();
 export const linkCheckTask = defineTask<{ done: number; total: number }>();
 
-/** A saved item gets the pictures of its new pages, as it got those of its first. */
-async function downloadNewPictures(id: string): Promise<void> {
-  const extraction = await readExtraction(device, id);
-  if (!extraction?.saved || !useSettings.getState().autoDownloadImages) return;
-  const untried = extraction.images.filter((image) => image.inArticle && !image.downloadError);
-  const { images } = offlineChoice({ ...extraction, images: untried });
-  await downloadAssets(device, id, { images }, { budgetBytes: SAVE_BUDGET_BYTES });
-}
-
-/** Resolves to how many pages were added. */
+/** Resolves to how many pages were added. A saved item gets their pictures, as it got those of its first. */
 export function addRemainingPages(id: string): Promise<number> {
   return appendTask.run(id, { added: 0 }, async ({ signal, onProgress }) => {
-    await whenStored(id);
+    await unlessAborted(whenStored(id), signal);
     const { timeoutSec } = useSettings.getState();
+    // Before, in case the app ends midway, and after, in case the item is saved meanwhile.
+    await recordArticlePictures(device, id, saveOptions());
     try {
       return await appendPages(device, id, { timeoutSec, signal, onProgress: (added) => onProgress({ added }) });
     } finally {
-      // The item shows what is missing, and offers to try again.
-      downloadNewPictures(id).catch(() => undefined);
+      await recordArticlePictures(device, id, saveOptions());
+      void startWork(device, id);
     }
   });
 }
 
-export function makeArchive(page: ExtractionSummary, images: ImageItem[]): ReturnType<typeof archiveImages> {
-  return archiveTask.run(page.id, { stage: 'collecting', done: 0, total: images.length }, (task) =>
-    archiveImages(device, page, images, task),
-  );
+/** Runs an export of pictures once they have their final addresses and sizes. */
+export function exportImages<Result>(
+  { id }: ExtractionSummary,
+  images: ImageItem[],
+  write: (measured: ImageItem[], task: TaskContext<ArchiveProgress>) => Promise<Result>,
+): Promise<Result> {
+  const measuring = (done: number): ArchiveProgress => ({ stage: 'measuring', done, total: images.length });
+  return imageExportTask.run(id, measuring(0), async (task) => {
+    const onProgress = (done: number): void => task.onProgress(measuring(done));
+    return write(await measuredImages(device, id, images, { signal: task.signal, onProgress }), task);
+  });
 }
 
 /** Makes a file of an extraction's final result. */
@@ -58,8 +61,8 @@ export function makeDocument(
   choice: Pick<ExportOptions, 'format' | 'content'>,
 ): ReturnType<typeof exportDocument> {
   return exportTask.run(id, { stage: 'loading' }, async ({ signal, onProgress }) => {
-    await whenStored(id);
-    onProgress({ stage: 'preparing' });
+    await unlessAborted(whenStored(id), signal);
+    onProgress({ stage: choice.content === 'full' && device.live.get(id)?.details ? 'measuring' : 'preparing' });
     const file = await exportDocument(device, id, {
       ...choice,
       signal,

@@ -17,7 +17,7 @@ export interface Run {
 
 interface RunControl {
   controller: AbortController;
-  finished: Promise<unknown>;
+  finished: Promise<Extraction>;
   /** The user has asked to save or share the result, so leaving no longer cancels. */
   wanted: boolean;
 }
@@ -47,11 +47,17 @@ export function startRun(url: string, id: string = device.platform.randomId()): 
   return id;
 }
 
+/** The final result of a run that is still loading, which from now on goes on when it is left. Undefined otherwise. */
+export function finalResult(id: string): Promise<Extraction> | undefined {
+  const control = controls.get(id);
+  if (!control || useRuns.getState()[id]?.stage === 'done') return undefined;
+  control.wanted = true;
+  return control.finished;
+}
+
 /** Resolves once the final result is stored, at once if it already is. Rejects if the run fails. */
 export async function whenStored(id: string): Promise<void> {
-  const control = controls.get(id);
-  if (control) control.wanted = true;
-  await control?.finished;
+  await finalResult(id);
 }
 
 export function leaveRun(id: string): void {

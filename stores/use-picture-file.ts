@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import type { DownloadedImage } from '~/lib/downloads/download-file';
 import { fetchPreview, findPreview } from '~/lib/downloads/previews';
+import { measuredImages } from '~/lib/images/measured';
 import { isTrackingPixel } from '~/lib/images/traits';
 import { adequateAddress, type PictureInfo } from '~/lib/images/variants';
 import { device } from '~/platform/device';
 import type { ExtractionSummary } from '~/types/extraction';
+import type { ImageItem } from '~/types/image';
 import { MAX_ADDRESS_LENGTH } from '~/types/limits';
 import { useRuns } from './runs';
 
@@ -68,6 +70,8 @@ export function usePictureFile(page: ExtractionSummary, image: PictureInfo, pixe
 }
 
 /** The path of a picture's own file, fetched if need be, without saving anything to the library. */
-export async function pictureFile(page: ExtractionSummary, image: PictureInfo): Promise<string> {
-  return image.localPath ?? (await fetchPreview(device, page, image)).localPath;
+export async function pictureFile(page: ExtractionSummary, image: ImageItem): Promise<string> {
+  if (image.localPath) return image.localPath;
+  const [measured = image] = await measuredImages(device, page.id, [image]);
+  return (await fetchPreview(device, page, measured)).localPath;
 }

@@ -11,5 +11,7 @@ export function useSourceText(
   return useQuery({
     queryKey: ['source', page.id, source.id],
     queryFn: ({ signal }) => readSource(device, page, source, signal),
+    // A file that failed or was cleared is asked for again only by Download.
+    enabled: !source.downloadError,
   });
 }

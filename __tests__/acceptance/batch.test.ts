@@ -49,7 +49,7 @@ test('a messy list is added, and what was refused or did not fit is said and kep
   await app
     .text('Added 100 addresses. Merged 1 duplicate. 1 did not fit: the queue holds 100. Refused 1 line.')
     .waitFor();
-  await app.text('Line 1, “My reading list”: Enter a valid web address.').waitFor();
+  await app.text('“My reading list”: Enter a valid web address.').waitFor();
   expect(await app.field(/^Web addresses/).inputValue()).toBe('My reading list\nhttps://a.example/100');
 
   await share(app, 'https://b.example/');

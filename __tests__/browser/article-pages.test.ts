@@ -20,7 +20,7 @@ async function firstPageOf(routes) {
   site = await startSite(routes);
   const device = openDevice();
   const { id } = await extractAndStore(device, site.at('/story'), OPTIONS);
-  await device.live.get(id).details;
+  await device.live.get(id).details?.done;
   const read = () => readExtraction(device, id);
   return {
     read,

@@ -1,7 +1,7 @@
 import { createDesktopBrowser } from '~/desktop/services/browser';
 import { enqueue, listJobs } from '~/lib/batch/queue';
 import { createBatchRunner } from '~/lib/batch/runner';
-import { extractAndStore } from '~/lib/extraction/extract-and-store';
+import { extractPage } from '~/lib/extraction/extract-page';
 import { stateLog, watchStates } from '../support/batch';
 import { openDevice } from '../support/device';
 import { loopbackOnly } from '../support/network';
@@ -53,8 +53,8 @@ function launch(folder?) {
   const app = { device, status: 'idle' };
   const runner = createBatchRunner(device, {
     extract: (url, options) =>
-      extractAndStore(device, url, { ...options, timeoutSec: url.includes('hanging') ? 1 : 60 }),
-    autoSave: async () => undefined,
+      extractPage(device.platform, url, { ...options, timeoutSec: url.includes('hanging') ? 1 : 60 }),
+    autoSave: () => null,
     onProgress: ({ status }) => (app.status = status),
   });
   return Object.assign(app, runner, {
@@ -105,7 +105,7 @@ test('100 mixed addresses, cancelled, backgrounded and restarted midway, each en
     KINDS.map((kind, index) =>
       ERRORS[kind]
         ? { state: 'failed', error: expect.stringMatching(ERRORS[kind]), extractionId: null }
-        : { state: 'done', error: null, title: `Page ${index}` },
+        : { state: 'done', error: null, result: { title: `Page ${index}` } },
     ),
   );
   const log = await stateLog(app.device);

@@ -75,7 +75,7 @@ export async function openApp(options: AppOptions = {}) {
       await app.button('Save to Library').click();
       await app.button('Saved ✓').waitFor();
       await eventually(async () => {
-        const [due] = await app.query('SELECT id FROM extractions WHERE saved AND files_due');
+        const [due] = await app.query('SELECT 1 FROM pending_work WHERE NOT failures');
         if (due) throw new Error('Files are still due.');
       });
     },

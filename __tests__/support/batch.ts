@@ -1,5 +1,4 @@
 import { createBatchRunner } from '~/lib/batch/runner';
-import { insertRecent } from '~/lib/storage/recent';
 import { makeExtraction } from '../factories/extraction';
 
 /** Has the database itself note every change of a job's state, and how many jobs were running after it. */
@@ -27,23 +26,31 @@ export async function settle(device) {
 }
 
 /** A runner whose pages finish when the test says so, and don't stop when cancelled: the worst that one could do. */
-export function scriptedRunner(device, { autoSave = async (_id) => undefined } = {}) {
-  const script = { pages: [], progress: { status: 'idle', stages: {}, failure: null } };
+export function scriptedRunner(device, { autoSave = null } = {}) {
+  const script = { pages: [], progress: { status: 'idle', stages: {}, waiting: [], failure: null } };
   const runner = createBatchRunner(device, {
-    autoSave,
+    autoSave: () => autoSave,
     onProgress: (progress) => (script.progress = progress),
-    async extract(url, { id, signal, onStore }) {
+    async extract(url, { id, signal }) {
       const page = { url, signal };
       const ended = new Promise((succeed, reject) => {
         Object.assign(page, { succeed, fail: (message) => reject(new Error(message)) });
       });
       script.pages.push(page);
-      await ended.finally(() => script.pages.splice(script.pages.indexOf(page), 1));
-      const extraction = makeExtraction({ id, requestedUrl: url, title: `Title of ${url}`, saved: false });
-      await device.db.transaction(async (sql) => {
-        await insertRecent(sql, extraction);
-        await onStore(sql, extraction);
+      const overrides = await ended.finally(() => script.pages.splice(script.pages.indexOf(page), 1));
+      const extraction = makeExtraction({
+        id,
+        requestedUrl: url,
+        finalUrl: url,
+        title: `Title of ${url}`,
+        fetchedAt: new Date().toISOString(),
+        saved: false,
+        faviconUrl: null,
+        images: [],
+        sources: [],
+        ...overrides,
       });
+      return { extraction, access: { cookies: [] }, unreadFonts: { stylesheets: [], faces: [] } };
     },
   });
   return Object.assign(script, runner);

@@ -1,4 +1,4 @@
-import { fetchDueFiles } from '~/lib/library/offline-files';
+import { startWork } from '~/lib/pending/run';
 import { readExtraction } from '~/lib/storage/extractions';
 import { openDevice } from './device';
 import { pageWithFiles, saveItem, STYLESHEET } from './library';
@@ -17,6 +17,6 @@ export function beforeEachWithLibrary(receive) {
 /** Saves a `pageWithFiles`, downloads them, and returns it as stored. */
 export async function saveWithFiles(device, site, overrides = {}) {
   const { id } = await saveItem(device, pageWithFiles(site, overrides));
-  await fetchDueFiles(device, id);
+  await startWork(device, id);
   return readExtraction(device, id);
 }

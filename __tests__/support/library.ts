@@ -1,7 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listLibrary } from '~/lib/library/list';
-import { saveToLibrary } from '~/lib/library/save';
+import { recordSyncedFiles, saveToLibrary } from '~/lib/library/save';
+import { startWork } from '~/lib/pending/run';
 import { storeExtraction } from './device';
 import { filesUnder } from './files-under';
 
@@ -12,6 +13,12 @@ export async function saveItem(device, overrides = {}) {
   const extraction = await storeExtraction(device, overrides);
   await saveToLibrary(device, extraction.id, { downloadFiles: true });
   return extraction;
+}
+
+/** Fetches what the app does when an item is opened. */
+export async function openItem(device, id) {
+  await recordSyncedFiles(device, id);
+  await startWork(device, id);
 }
 
 export async function titlesFound(device, search = '', view = {}) {

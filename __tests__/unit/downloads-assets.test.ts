@@ -39,14 +39,19 @@ test('saving records each file or its failure, skips tracking pixels, and is no 
   const page = await store([], {
     faviconUrl: site.at('/icon-16x16.png'),
     images: [
-      { src: site.at('/a-40x30.png'), width: null, height: null },
+      { src: site.at('/a-40x30.png'), width: 40, height: 30 },
       { src: site.at('/gone') },
       { src: site.at('/t'), width: 1, height: 1 },
     ],
     sources: [{ url: site.at('/site.css') }, { url: null, content: 'b{}' }],
   });
   const summary = await downloadAssets(device, page.id, 'offline');
-  expect(summary).toEqual({ total: 3, downloaded: 2, failures: ['The server answered with status 404.'] });
+  expect(summary).toEqual({
+    total: 3,
+    downloaded: 2,
+    failures: ['The server answered with status 404.'],
+    answered: true,
+  });
   const folder = `items/${page.id}`;
   expect(await readExtraction(device, page.id)).toMatchObject({
     updatedAt: page.updatedAt,
@@ -66,7 +71,12 @@ test('a repeat asks only for what failed, and clears its reason', async () => {
   const page = await store(['/a-9x9.png', '/late']);
   await downloadAssets(device, page.id, 'offline');
   site.routes['/late'] = { body: png(8, 8) };
-  expect(await downloadAssets(device, page.id, 'offline')).toEqual({ total: 1, downloaded: 1, failures: [] });
+  expect(await downloadAssets(device, page.id, 'offline')).toEqual({
+    total: 1,
+    downloaded: 1,
+    failures: [],
+    answered: true,
+  });
   expect(requested().sort()).toEqual(['/a-9x9.png', '/late', '/late']);
   expect((await rowsOf(page)).map((row) => row.downloadError)).toEqual([null, null]);
 });

@@ -2,7 +2,8 @@ import { cpSync } from 'node:fs';
 import pLimit from 'p-limit';
 import { downloadAssets } from '~/lib/downloads/download-assets';
 import { finishDelete, hideItem } from '~/lib/library/delete';
-import { countFiles, fetchDueFiles } from '~/lib/library/offline-files';
+import { countFiles } from '~/lib/library/file-counts';
+import { startWork } from '~/lib/pending/run';
 import { recoverStorage } from '~/lib/library/recover';
 import { saveToLibrary } from '~/lib/library/save';
 import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
@@ -88,11 +89,11 @@ describe('killed at any point of', () => {
   test('a save, the item is absent, unsaved or whole, and gets the rest of its files when opened', async () => {
     const copies = await killedAtEachStep(tempFolder(), async (device) => {
       const { id } = await saveItem(device, pageWithFiles(site));
-      await fetchDueFiles(device, id);
+      await startWork(device, id);
     });
     const outcomes = await outcomesOf(copies, async (device, [item]) => {
       if (!item?.saved) return item ? 'unsaved' : 'absent';
-      await fetchDueFiles(device, item.id);
+      await startWork(device, item.id);
       return `${filesIn(device.folder).length} files`;
     });
     expect(outcomes).toEqual(['absent', 'unsaved', '4 files']);
@@ -104,7 +105,7 @@ describe('killed at any point of', () => {
     await downloadAssets(device, id, { favicon: true });
     await recoverStorage(device);
     device.kill();
-    const copies = await killedAtEachStep(device.folder, (next) => fetchDueFiles(next, id));
+    const copies = await killedAtEachStep(device.folder, (next) => startWork(next, id));
     expect(await outcomesOf(copies, stateOf)).toEqual(expect.arrayContaining(['1 files', '4 files']));
   });
 
@@ -173,7 +174,7 @@ describe('a full disk', () => {
     });
     const device = openDevice({ adapt });
     const { id, title } = await saveItem(device, pageWithFiles(site));
-    await fetchDueFiles(device, id);
+    await startWork(device, id);
     expect(countFiles(await readExtraction(device, id))).toEqual({
       downloaded: 0,
       missing: 3,

@@ -1,14 +1,15 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { downloadAssets } from '~/lib/downloads/download-assets';
-import { countFiles, fetchDueFiles, settleFiles } from '~/lib/library/offline-files';
+import { countFiles } from '~/lib/library/file-counts';
+import { startWork, stopFiles } from '~/lib/pending/run';
 import { saveToLibrary } from '~/lib/library/save';
 import { clearDownloadedFiles, storageUsed } from '~/lib/library/space';
 import { insertExtraction } from '~/lib/storage/extraction-rows';
 import { readExtraction } from '~/lib/storage/extractions';
 import { makeExtraction } from '../factories/extraction';
 import { storeExtraction } from '../support/device';
-import { filesIn, pageWithFiles, pathsOf, saveItem, titlesFound } from '../support/library';
+import { filesIn, openItem, pageWithFiles, pathsOf, saveItem, titlesFound } from '../support/library';
 import { beforeEachWithLibrary } from '../support/library-set-up';
 import { png } from '../support/site';
 
@@ -19,7 +20,7 @@ const countsOf = async (id) => countFiles(await readExtraction(device, id));
 
 async function requestsOnOpening(id) {
   site.requests.length = 0;
-  await fetchDueFiles(device, id);
+  await openItem(device, id);
   return site.requests.length;
 }
 
@@ -51,7 +52,7 @@ test('two saves at once, of one address, both land with their own files', async 
   const saved = await Promise.all(
     results.map(async ({ id }) => {
       await saveToLibrary(device, id, { downloadFiles: true });
-      await fetchDueFiles(device, id);
+      await startWork(device, id);
       return readExtraction(device, id);
     }),
   );
@@ -69,7 +70,7 @@ test('a tracking pixel is neither fetched nor counted as missing', async () => {
 
 test('a failure keeps its address and reason, and waits for the user to retry', async () => {
   const { id } = await saveItem(device, pageWithFiles(site, { images: [{ src: site.at('/late.png') }] }));
-  await fetchDueFiles(device, id);
+  await startWork(device, id);
   expect((await readExtraction(device, id)).images).toMatchObject([{ src: site.at('/late.png'), localPath: null }]);
   expect(await countsOf(id)).toEqual({
     downloaded: 1,
@@ -86,7 +87,7 @@ test('a failure keeps its address and reason, and waits for the user to retry', 
 test('saving stops at its budget, and the user can fetch the rest', async () => {
   const images = Array.from({ length: 12 }, (_, index) => ({ src: site.at(`/${index}-50x50.png`) }));
   const { id } = await saveItem(device, { finalUrl: site.at(), images, sources: [] });
-  await fetchDueFiles(device, id, png(50, 50).length * 2.5);
+  await downloadAssets(device, id, 'offline', { budgetBytes: png(50, 50).length * 2.5 });
   expect(await countsOf(id)).toEqual({
     downloaded: 2,
     missing: 10,
@@ -108,22 +109,26 @@ test('no request is made for a result that is unsaved, was saved without files, 
   const { id } = await storeExtraction(device, pageWithFiles(site));
   expect(await requestsOnOpening(id)).toBe(0);
   await saveToLibrary(device, id, { downloadFiles: false });
+  await startWork(device, id);
+  expect(site.requests.map(({ path }) => path)).toEqual(['/icon-16x16.png']);
   expect(await requestsOnOpening(id)).toBe(0);
 
   const stopped = await saveItem(device, pageWithFiles(site));
-  await settleFiles(device, stopped.id);
+  await stopFiles(device, stopped.id);
   expect(await requestsOnOpening(stopped.id)).toBe(0);
 });
 
 test('clearing frees the storage used, keeps the items, and nothing comes back by itself', async () => {
   expect(await storageUsed(device)).toBe(0);
   const { id } = await saveItem(device, pageWithFiles(site));
-  await fetchDueFiles(device, id);
+  await startWork(device, id);
   const { updatedAt } = await readExtraction(device, id);
   const sizes = filesIn(device.folder).map((path) => statSync(join(device.folder, 'files', path)).size);
   expect(await storageUsed(device)).toBe(sizes.reduce((sum, size) => sum + size));
 
-  const neverOpened = await saveItem(device, pageWithFiles(site));
+  const waiting = await saveItem(device, pageWithFiles(site));
+  const neverOpened = makeExtraction(pageWithFiles(site, { saved: true }));
+  await device.db.transaction((sql) => insertExtraction(sql, neverOpened));
   await clearDownloadedFiles(device);
   expect(await storageUsed(device)).toBe(0);
   const cleared = await readExtraction(device, id);
@@ -131,13 +136,14 @@ test('clearing frees the storage used, keeps the items, and nothing comes back b
   expect(pathsOf(cleared)).toEqual([]);
   expect(countFiles(cleared).failures).toEqual(new Map([[expect.stringContaining('cleared'), 3]]));
   expect(await requestsOnOpening(id)).toBe(0);
+  expect(await requestsOnOpening(waiting.id)).toBe(0);
   expect(await requestsOnOpening(neverOpened.id)).toBe(4);
 });
 
 test('clearing stops the downloads that are running', async () => {
   const asked = new Promise((resolve) => (site.routes['/site.css'] = () => void resolve()));
   const { id } = await saveItem(device, pageWithFiles(site));
-  const stopped = expect(fetchDueFiles(device, id)).rejects.toThrow('Cancelled');
+  const stopped = startWork(device, id);
   await asked;
   await clearDownloadedFiles(device);
   await stopped;

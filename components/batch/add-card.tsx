@@ -37,7 +37,7 @@ function OutcomeNote({ summary, isComplete, refused }: Outcome): ReactElement {
     <Alert icon={TriangleAlert} tone="warning" title={title} description="What was left out is still in the box.">
       {refused.slice(0, REFUSALS_SHOWN).map(({ number, text, reason }) => (
         <Text key={number} className="text-sm">
-          Line {number}, “{text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”: {reason}
+          “{text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”: {reason}
         </Text>
       ))}
       {unlisted > 0 ? <Text variant="detail">And {formatNumber(unlisted)} more.</Text> : null}

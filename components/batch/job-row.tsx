@@ -2,20 +2,26 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
+import { enqueue } from '~/lib/batch/queue';
+import { warningsOf } from '~/lib/extraction/condition';
 import { STAGES } from '~/lib/extraction/extract-page';
-import { isSuccess } from '~/lib/http/request';
+import { device } from '~/platform/device';
 import { useBatch } from '~/stores/batch';
 import type { JobState, ListedJob } from '~/types/batch';
 import { showResult } from '../result/navigation';
 import { Badge } from '../ui/badge';
+import { Button } from '../ui/button';
 import { CardButton } from '../ui/card';
+import { classes } from '../ui/classes';
 import { Icon } from '../ui/icon';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
+import { showFailure } from '../ui/toasts';
 import { TONES, type Tone } from '../ui/tones';
 
 const LOOKS: Record<JobState, { label: string; icon: LucideIcon; tone: Tone }> = {
@@ -25,9 +31,9 @@ const LOOKS: Record<JobState, { label: string; icon: LucideIcon; tone: Tone }> =
   failed: { label: 'Failed', icon: CircleAlert, tone: 'destructive' },
 };
 
-function resultLine({ title, statusCode, saved }: ListedJob): string {
-  if (statusCode === null) return 'Its result was deleted.';
-  return [!isSuccess(statusCode) && `Status ${statusCode}`, saved && 'Saved', title].filter(Boolean).join(' · ');
+function resultLine({ result }: ListedJob): string {
+  if (!result) return 'Its result was deleted.';
+  return [...warningsOf(result), result.saved && 'Saved', result.title].filter(Boolean).join(' · ');
 }
 
 function StageBar({ jobId }: { jobId: string }): ReactElement {
@@ -42,32 +48,49 @@ export interface JobRowProps {
 
 export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): ReactElement {
   const { label, icon, tone } = LOOKS[job.state];
+  const isWaiting = useBatch(({ waiting }) => job.state === 'queued' && waiting.includes(job.id));
+  const result = job.state === 'done' ? job.result : null;
+  const fellShort = !!result && warningsOf(result).length > 0;
   return (
-    <CardButton
-      className="grow justify-center gap-1"
-      accessibilityHint={job.extractionId ? 'Opens the result. Hold for options.' : 'Shows options'}
-      onPress={() => (job.extractionId ? showResult(job.extractionId) : onOptions(job.id))}
-      onLongPress={() => onOptions(job.id)}
-    >
-      <View className="flex-row items-center gap-2">
-        <Icon as={icon} tone={TONES[tone].token} />
-        {/* Two lines, since addresses from one site differ at their ends. */}
-        <Text variant="label" className="flex-1" numberOfLines={2}>
-          {readableAddress(job.url).replace(/^https:\/\//, '')}
-        </Text>
-        <Badge label={label} tone={tone} />
-      </View>
-      {job.state === 'running' ? <StageBar jobId={job.id} /> : null}
-      {job.state === 'done' ? (
-        <Text variant="detail" numberOfLines={1}>
-          {resultLine(job)}
-        </Text>
+    <View className="grow">
+      <CardButton
+        className={classes('grow justify-center gap-1', fellShort && 'rounded-b-none border-b-0')}
+        accessibilityHint={result ? 'Opens the result. Hold for options.' : 'Shows options'}
+        onPress={() => (result ? showResult(result.id) : onOptions(job.id))}
+        onLongPress={() => onOptions(job.id)}
+      >
+        <View className="flex-row items-center gap-2">
+          <Icon as={icon} tone={TONES[tone].token} />
+          {/* Two lines, since addresses from one site differ at their ends. */}
+          <Text variant="label" className="flex-1" numberOfLines={2}>
+            {readableAddress(job.url).replace(/^https:\/\//, '')}
+          </Text>
+          <Badge label={label} tone={tone} />
+        </View>
+        {job.state === 'running' ? <StageBar jobId={job.id} /> : null}
+        {job.state === 'done' ? (
+          <Text variant="detail" numberOfLines={1}>
+            {resultLine(job)}
+          </Text>
+        ) : null}
+        {isWaiting ? <Text variant="detail">The site asked for a pause.</Text> : null}
+        {job.error ? (
+          <Text className="text-sm text-destructive" numberOfLines={3}>
+            {job.error}
+          </Text>
+        ) : null}
+      </CardButton>
+      {/* Under the row and not in it, since a screen reader can't reach a button inside a button. */}
+      {fellShort ? (
+        <Button
+          label="Extract again"
+          icon={RotateCw}
+          variant="outline"
+          size="small"
+          className="rounded-none rounded-b-xl"
+          onPress={() => enqueue(device, [job.url]).catch(showFailure)}
+        />
       ) : null}
-      {job.error ? (
-        <Text className="text-sm text-destructive" numberOfLines={3}>
-          {job.error}
-        </Text>
-      ) : null}
-    </CardButton>
+    </View>
   );
 });

@@ -17,8 +17,8 @@ import { Dialog } from '../ui/dialog';
 export function QueueMenu({ jobs }: { jobs: ListedJob[] }): ReactElement {
   const [open, setOpen] = useState(false);
   const { done, failed } = idsByState(jobs);
-  const unsaved = jobs.filter((job) => job.extractionId && !job.saved).length;
-  const warning = `${formatCount(unsaved, 'result is', 'results are')} not saved, and may go with the rows that you remove.`;
+  const unsaved = jobs.filter(({ result }) => result && !result.saved).length;
+  const warning = `${formatCount(unsaved, 'result is', 'results are')} not saved, and will go with the rows that you remove.`;
   const close = (): void => setOpen(false);
 
   return (

@@ -14,6 +14,8 @@ import { Text } from '../ui/text';
 export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }): ReactElement {
   const isActive = useBatch(({ status }) => status !== 'idle');
   const failure = useBatch((progress) => progress.failure);
+  const isPausedBySites = useBatch(({ waiting, stages }) => waiting.length > 0 && !Object.keys(stages).length);
+  const waitingFor = isActive && (offline ? 'waiting for a connection' : isPausedBySites && 'waiting for a site');
   const { done, failed } = idsByState(jobs);
   const finished = done.length + failed.length;
   const notes = [`${done.length} of ${jobs.length} done`, failed.length && `${failed.length} failed`];
@@ -28,7 +30,7 @@ export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }
       <View className="flex-row items-center gap-4">
         <View className="flex-1 gap-2">
           <Text variant="label" aria-live="polite">
-            {[...notes, isActive && offline && 'waiting for a connection'].filter(Boolean).join(' · ')}
+            {[...notes, waitingFor].filter(Boolean).join(' · ')}
           </Text>
           <Progress label="Overall progress" fraction={finished / jobs.length} />
         </View>

@@ -8,10 +8,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatNumber } from '~/lib/text/format';
-import { downloadTask, stopDownloads } from '~/stores/downloads';
-import { archiveTask } from '~/stores/result-tasks';
+import { downloadTask } from '~/stores/downloads';
+import { imageExportTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
+import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { classes } from '../ui/classes';
 import { Dialog } from '../ui/dialog';
@@ -21,6 +22,12 @@ import { Text } from '../ui/text';
 import { ActionBar } from './action-bar';
 import { downloadImages, shareCsv, shareZip } from './image-actions';
 import type { Selection } from './use-selection';
+
+const EXPORT_STAGES = {
+  measuring: 'Measuring images',
+  collecting: 'Collecting images',
+  packing: 'Making the ZIP file',
+};
 
 function ProgressRow(props: { label: string; done: number; total: number; onCancel(): void }): ReactElement {
   const { label, done, total, onCancel } = props;
@@ -42,7 +49,7 @@ function SelectionRow({ selection, shown }: { selection: Selection; shown: Image
   const count = selection.images.length;
   const hasAll = count === shown.length;
   return (
-    <View className="flex-row items-center gap-2 border-t border-border bg-background pl-4 pr-1.5">
+    <BottomBar className="flex-row items-center gap-2 pr-1.5">
       <Text variant="label" aria-live="polite" className="flex-1">{`${formatNumber(count)} selected`}</Text>
       <Button
         label={hasAll ? 'Select none' : 'Select all'}
@@ -51,7 +58,7 @@ function SelectionRow({ selection, shown }: { selection: Selection; shown: Image
         onPress={() => selection.set(hasAll ? [] : shown)}
       />
       <Button label="Stop selecting" icon={X} variant="ghost" size="icon" onPress={selection.stop} />
-    </View>
+    </BottomBar>
   );
 }
 
@@ -71,7 +78,7 @@ interface BarProps extends GridActionsProps {
 /** Progress takes the place of the buttons while their work runs. */
 function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport }: BarProps): ReactElement {
   const downloads = downloadTask.useProgress(page.id);
-  const archive = archiveTask.useProgress(page.id);
+  const archive = imageExportTask.useProgress(page.id);
   const missing = targets.filter((image) => !image.localPath);
   const isComplete = targets.length > 0 && !missing.length;
   const isPart = selection.isActive || isFiltered;
@@ -80,19 +87,21 @@ function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport
     : 'Download all';
 
   if (archive) {
-    const label = archive.stage === 'collecting' ? 'Collecting images' : 'Making the ZIP file';
+    const label = EXPORT_STAGES[archive.stage];
     return (
       <ProgressRow
         label={label}
         done={archive.done}
         total={archive.total}
-        onCancel={() => void archiveTask.cancel(page.id)}
+        onCancel={() => void imageExportTask.cancel(page.id)}
       />
     );
   }
   if (downloads?.total && !selection.isActive) {
     const { done, total } = downloads;
-    return <ProgressRow label="Downloading" done={done} total={total} onCancel={() => void stopDownloads(page.id)} />;
+    return (
+      <ProgressRow label="Downloading" done={done} total={total} onCancel={() => void downloadTask.cancel(page.id)} />
+    );
   }
   return (
     <>

@@ -1,17 +1,19 @@
 // What the grid and the detail do with pictures. Each tells the user how it went, and none rejects.
 import { toast } from 'sonner-native';
 import { identifyFile } from '~/lib/downloads/download-file';
+import { markIfPartial } from '~/lib/extraction/condition';
+import { archiveImages } from '~/lib/images/archive';
 import { imagesCsv } from '~/lib/images/csv';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { confirmByTouch } from '~/platform/haptics';
 import { addToPhotos } from '~/platform/photos';
 import { shareFile } from '~/platform/share-file';
-import { startDownloads } from '~/stores/downloads';
-import { makeArchive } from '~/stores/result-tasks';
+import { exportImages } from '~/stores/result-tasks';
 import { pictureFile } from '~/stores/use-picture-file';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
+import { downloadFiles } from '../library/save-first';
 import { shareText } from '../share/share-text';
 import { showFailure } from '../ui/toasts';
 
@@ -22,27 +24,30 @@ function reporting<Subject>(
 }
 
 export const downloadImages = reporting(async (page, images: ImageItem[]) => {
-  const { total, downloaded, failures } = await startDownloads(page, { images: images.map(({ id }) => id) });
+  const { total, downloaded, failures } = await downloadFiles(page, { images: images.map(({ id }) => id) });
   if (failures.length) {
     const count = total === 1 ? 'Image' : `${formatNumber(failures.length)} of ${formatCount(total, 'image')}`;
     toast.error(`${count} not downloaded`, { description: new Set(failures).size === 1 ? failures[0] : undefined });
   } else if (downloaded) {
     confirmByTouch();
-    toast.success(`${total === 1 ? 'Image' : formatCount(total, 'image')} downloaded`, {
-      description: page.saved ? undefined : 'The page is now in your library.',
-    });
+    toast.success(`${total === 1 ? 'Image' : formatCount(total, 'image')} downloaded`);
   }
 });
 
 export const shareZip = reporting(async (page, images: ImageItem[]) => {
-  const { path, leftOut } = await makeArchive(page, images);
+  const { path, leftOut } = await exportImages(page, images, (measured, task) =>
+    archiveImages(device, page, measured, task),
+  );
   if (leftOut) toast.warning(`${formatCount(leftOut, 'image')} left out`, { description: 'The ZIP file says why.' });
   await shareFile(path, 'application/zip');
 });
 
-export const shareCsv = reporting((page, images: ImageItem[]) =>
-  shareText(`${page.title} images`, 'csv', imagesCsv(images)),
-);
+export const shareCsv = reporting(async (page, images: ImageItem[]) => {
+  const measured = await exportImages(page, images, async (final) => final);
+  const unsized = measured.filter(({ width }) => width === null).length;
+  if (unsized) toast.warning(`The CSV has no size for ${formatCount(unsized, 'image')}.`);
+  await shareText(markIfPartial(page, `${page.title} images`), 'csv', imagesCsv(measured));
+});
 
 export const shareImage = reporting(async (page, image: ImageItem) => {
   const path = await pictureFile(page, image);

@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { parseView, viewImages } from '~/lib/images/view';
 import { formatNumber } from '~/lib/text/format';
-import { downloadTask, stopDownloads } from '~/stores/downloads';
+import { downloadTask } from '~/stores/downloads';
 import { useExtraction } from '~/stores/use-extraction';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -56,7 +56,12 @@ function MainButtons({ page, image }: Subject): ReactElement {
     <ActionBar>
       {/* Not in Download's place, where a double tap would hit it. */}
       {isQueued && pending?.size === 1 ? (
-        <Button label="Cancel" variant="outline" className="shrink grow px-3" onPress={() => stopDownloads(page.id)} />
+        <Button
+          label="Cancel"
+          variant="outline"
+          className="shrink grow px-3"
+          onPress={() => downloadTask.cancel(page.id)}
+        />
       ) : (
         <Button
           label="Copy Address"

@@ -17,6 +17,7 @@ import { FailedDownloads } from './failed-downloads';
 import { GridActions } from './grid-actions';
 import { ImageFilters } from './image-filters';
 import { ImageTile } from './image-tile';
+import { MeasuringNote } from './measuring-note';
 import { useSelection } from './use-selection';
 
 const USUAL_TILE_WIDTH = 180;
@@ -81,6 +82,7 @@ function ImageGrid({ extraction, width }: { extraction: Extraction; width: numbe
           ) : null
         }
       />
+      <MeasuringNote extraction={extraction} />
       <GridActions page={extraction} shown={shown} isFiltered={shown.length < images.length} selection={selection} />
     </>
   );

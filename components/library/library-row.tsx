@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Tag from 'lucide-react-native/icons/tag';
@@ -6,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LibraryItem } from '~/lib/library/list';
 import { formatCount } from '~/lib/text/format';
-import { downloadTask } from '~/stores/downloads';
+import { downloadTask, useAreFilesComing } from '~/stores/downloads';
 import { showResult } from '../result/navigation';
 import { PageRow } from '../result/page-row';
 import { Button } from '../ui/button';
@@ -25,6 +26,18 @@ export interface LibraryRowProps {
 }
 
 const SWIPE_BUTTON = 'flex-1 flex-col gap-1 rounded-xl px-1';
+
+function IncompleteNote({ id }: { id: string }): ReactElement {
+  const areComing = useAreFilesComing(id);
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon as={CloudOff} size={12} tone="warning" />
+      <Text variant="caption" className="flex-1 text-warning">
+        {areComing ? 'Offline copy incomplete: files to follow' : 'Offline copy incomplete'}
+      </Text>
+    </View>
+  );
+}
 
 export function LibraryRow({ item, swiped, onSwipe, onMenu, onTag, onDelete }: LibraryRowProps): ReactElement {
   const progress = downloadTask.useProgress(item.id);
@@ -61,6 +74,7 @@ export function LibraryRow({ item, swiped, onSwipe, onMenu, onTag, onDelete }: L
           ) : null}
         </View>
         {progress ? <Progress label="Downloads" fraction={progress.done / progress.total} className="mt-1" /> : null}
+        {!progress && item.assetCount < item.fileCount ? <IncompleteNote id={item.id} /> : null}
       </PageRow>
       {/* Over the row and not in it, since a screen reader can't reach a button inside a button. */}
       <View pointerEvents="box-none" className="absolute bottom-0 right-1 top-0 justify-center">

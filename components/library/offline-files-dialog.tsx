@@ -3,11 +3,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import type { DownloadProgress } from '~/lib/downloads/jobs';
-import { countFiles, settleFiles, type FileCounts } from '~/lib/library/offline-files';
+import { countFiles, type FileCounts } from '~/lib/library/file-counts';
 import { formatCount, formatNumber } from '~/lib/text/format';
-import { device } from '~/platform/device';
 import { useIsOffline } from '~/platform/network';
-import { startDownloads, downloadTask, stopDownloads } from '~/stores/downloads';
+import { downloadTask, useAreFilesComing } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
@@ -15,6 +14,7 @@ import { Dialog } from '../ui/dialog';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
+import { downloadFiles } from './save-first';
 
 export function describeProgress({ done, total }: DownloadProgress): string {
   return `${formatNumber(done)} of ${formatNumber(total)}`;
@@ -26,15 +26,11 @@ function describeCounts({ downloaded, missing }: FileCounts): string {
   return `On this device: ${formatNumber(downloaded)} of ${formatCount(downloaded + missing, 'file')}.`;
 }
 
-async function stopForGood(id: string): Promise<void> {
-  await stopDownloads(id);
-  await settleFiles(device, id);
-}
-
 export function OfflineFilesDialog({ page, onClose }: { page: Extraction; onClose(): void }): ReactElement {
   const progress = downloadTask.useProgress(page.id);
   const counts = useMemo(() => countFiles(page), [page]);
   const offline = useIsOffline();
+  const areComing = useAreFilesComing(page.id);
   const failed = counts.failures.size > 0;
   return (
     <Dialog title="Offline files" description={describeCounts(counts)} onClose={onClose}>
@@ -42,7 +38,7 @@ export function OfflineFilesDialog({ page, onClose }: { page: Extraction; onClos
         <>
           <Text variant="label">{progress.total ? `Downloading: ${describeProgress(progress)}` : 'Preparing'}</Text>
           <Progress label="Downloads" fraction={progress.done / progress.total} />
-          <Button label="Stop" variant="outline" onPress={() => stopForGood(page.id).catch(showFailure)} />
+          <Button label="Stop" variant="outline" onPress={() => downloadTask.cancel(page.id)} />
         </>
       ) : counts.missing ? (
         <>
@@ -59,11 +55,11 @@ export function OfflineFilesDialog({ page, onClose }: { page: Extraction; onClos
             label={failed ? 'Retry' : `Download ${formatCount(counts.missing, 'file')}`}
             icon={failed ? RotateCw : Download}
             disabled={offline}
-            onPress={() => startDownloads(page, 'offline').catch(showFailure)}
+            onPress={() => downloadFiles(page, 'offline').catch(showFailure)}
           />
           {offline ? (
             <Text variant="detail" className="text-center">
-              Downloading needs a network.
+              {areComing ? 'Downloading goes on when the network returns.' : 'Downloading needs a network.'}
             </Text>
           ) : null}
         </>

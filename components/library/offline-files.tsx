@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { countFiles } from '~/lib/library/offline-files';
+import { countFiles } from '~/lib/library/file-counts';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { downloadTask } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';

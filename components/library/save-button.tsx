@@ -10,7 +10,7 @@ import { showFailure } from '../ui/toasts';
 import { useIsCramped } from '../ui/use-text-room';
 
 export function SaveButton({ extraction: { id, saved } }: { extraction: Extraction }): ReactElement {
-  const saving = useMutation({ mutationFn: saveResult, onSuccess: confirmByTouch, onError: showFailure });
+  const saving = useMutation({ mutationFn: () => saveResult(id), onSuccess: confirmByTouch, onError: showFailure });
   const size = useIsCramped() ? 'icon' : 'small';
   if (saved) {
     const icon = size === 'icon' ? BookmarkCheck : undefined;
@@ -22,7 +22,7 @@ export function SaveButton({ extraction: { id, saved } }: { extraction: Extracti
       icon={Bookmark}
       size={size}
       busy={saving.isPending}
-      onPress={() => saving.mutate(id)}
+      onPress={() => saving.mutate()}
     />
   );
 }

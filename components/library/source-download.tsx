@@ -9,11 +9,11 @@ import { sourceName } from '~/lib/sources/source-name';
 import { device } from '~/platform/device';
 import { confirmByTouch } from '~/platform/haptics';
 import { shareFile } from '~/platform/share-file';
-import { startDownloads } from '~/stores/downloads';
 import type { SourceFile } from '~/types/details';
 import type { ExtractionSummary } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { showFailure } from '../ui/toasts';
+import { downloadFiles } from './save-first';
 
 const MIME_TYPES = { css: 'text/css', js: 'text/javascript' };
 
@@ -24,10 +24,10 @@ async function takeSource(page: ExtractionSummary, source: SourceFile): Promise<
     const path = localPath ?? (await exportText(device.platform, sourceName(source), kind, content ?? ''));
     return shareFile(path, MIME_TYPES[kind]);
   }
-  const [failure] = (await startDownloads(page, { sources: [id] })).failures;
+  const [failure] = (await downloadFiles(page, { sources: [id] })).failures;
   if (failure) throw new PlainError(failure);
   confirmByTouch();
-  toast.success('Downloaded to the library');
+  toast.success('File downloaded');
 }
 
 export function SourceDownload({ page, source }: { page: ExtractionSummary; source: SourceFile }): ReactElement {

@@ -12,6 +12,11 @@ export function extractAndShow(url: string): void {
   showResult(startRun(url));
 }
 
+/** Extracts an address again, in place of the Result that is open. */
+export function extractAgain(url: string): void {
+  router.replace({ pathname: '/result/[id]', params: { id: startRun(url) } });
+}
+
 /** Hands an address to the device's browser, or to the app for its scheme. The caller vouches for the scheme. */
 export function openOutside(url: string): void {
   openUrl(url).catch(showFailure);

@@ -1,25 +1,38 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { isSuccess } from '~/lib/http/request';
+import { warningsOf } from '~/lib/extraction/condition';
+import { useIsOffline } from '~/platform/network';
 import { OfflineFiles } from '../library/offline-files';
 import { Badge } from '../ui/badge';
+import { Button } from '../ui/button';
+import { extractAgain } from './navigation';
 import type { SectionProps } from './section';
 
 export interface ResultBadgesProps extends SectionProps {
   onOfflineFiles(): void;
 }
 
-export function warningsOf({ statusCode, partial }: SectionProps['extraction']): string[] {
-  return [...(isSuccess(statusCode) ? [] : [`Status ${statusCode}`]), ...(partial ? ['Partly loaded'] : [])];
-}
-
 export function ResultBadges({ extraction, provisional, onOfflineFiles }: ResultBadgesProps): ReactElement {
+  const warnings = warningsOf(extraction);
+  const offline = useIsOffline();
   return (
     <>
       {provisional ? <Badge label="Still loading" tone="primary" /> : null}
-      {warningsOf(extraction).map((warning) => (
+      {warnings.map((warning) => (
         <Badge key={warning} label={warning} tone="warning" icon={TriangleAlert} />
       ))}
+      {warnings.length && !provisional ? (
+        <Button
+          label="Retry"
+          icon={RotateCw}
+          variant="ghost"
+          size="small"
+          className="-my-2.5 gap-1 px-1"
+          disabled={offline}
+          onPress={() => extractAgain(extraction.requestedUrl)}
+        />
+      ) : null}
       {provisional ? null : <OfflineFiles extraction={extraction} onPress={onOfflineFiles} />}
     </>
   );

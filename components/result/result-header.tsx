@@ -3,12 +3,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
+import { warningsOf } from '~/lib/extraction/condition';
 import { formatDateTime } from '~/lib/text/format';
 import { Favicon } from '../images/favicon';
 import { Icon } from '../ui/icon';
 import { GuardedPressable } from '../ui/press-guard';
 import { Text } from '../ui/text';
-import { ResultBadges, warningsOf, type ResultBadgesProps } from './result-badges';
+import { ResultBadges, type ResultBadgesProps } from './result-badges';
 
 const DETAILS_HINT = 'Shows the whole title and address';
 

@@ -11,10 +11,12 @@ export interface SourcePanelProps {
   name: string;
   code: string;
   detail: string;
+  /** Said when it is copied. */
+  warning?: string;
   actions?: ReactNode;
 }
 
-export function SourcePanel({ name, code, detail, actions }: SourcePanelProps): ReactElement {
+export function SourcePanel({ name, code, detail, warning, actions }: SourcePanelProps): ReactElement {
   return (
     <>
       <View className="flex-row items-center gap-2 border-b border-border px-4 py-2">
@@ -22,7 +24,13 @@ export function SourcePanel({ name, code, detail, actions }: SourcePanelProps): 
           {detail}
         </Text>
         {actions}
-        <Button label="Copy" icon={Copy} variant="outline" size="small" onPress={() => copyText(name, code)} />
+        <Button
+          label="Copy"
+          icon={Copy}
+          variant="outline"
+          size="small"
+          onPress={() => copyText(name, code, 'txt', warning)}
+        />
       </View>
       <CodeViewer label={name} code={code} />
     </>

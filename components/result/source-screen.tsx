@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -36,7 +37,11 @@ function SourceView({ extraction, source }: { extraction: Extraction; source: So
         />
       ) : (
         <ScreenScroll>
-          {error ? (
+          {source.downloadError ? (
+            <EmptyState icon={CloudOff} title="This file is not on the device" description={source.downloadError}>
+              <SourceDownload page={extraction} source={source} />
+            </EmptyState>
+          ) : error ? (
             <EmptyState icon={TriangleAlert} title="This file could not be loaded" description={error.message}>
               <Button label="Retry" icon={RotateCw} onPress={() => refetch()} />
             </EmptyState>

@@ -5,11 +5,17 @@ import { showFailure } from '../ui/toasts';
 import { shareText, type TextExtension } from './share-text';
 
 /** Copies text and confirms it as "`what` copied". Text that the clipboard refuses is offered as a file. */
-export async function copyText(what: string, text: string, extension: TextExtension = 'txt'): Promise<void> {
+export async function copyText(
+  what: string,
+  text: string,
+  extension: TextExtension = 'txt',
+  warning?: string,
+): Promise<void> {
   // Android throws on very large text.
   if (await setStringAsync(text).catch(() => false)) {
     confirmByTouch();
-    toast.success(`${what} copied`);
+    if (warning) toast.warning(`${what} copied`, { description: warning });
+    else toast.success(`${what} copied`);
     return;
   }
   toast.warning('The clipboard could not take this much text.', {

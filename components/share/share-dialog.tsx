@@ -46,6 +46,7 @@ const ABOUT_PICTURES: Record<Format, string> = {
 
 function describeStep(progress: ExportProgress): { text: string; fraction: number } {
   if (progress.stage === 'loading') return { text: 'Waiting for the page to finish loading…', fraction: 0.05 };
+  if (progress.stage === 'measuring') return { text: 'Measuring images and sources…', fraction: 0.1 };
   if (progress.stage !== 'pictures') return { text: 'Preparing…', fraction: 0.1 };
   const { done, total } = progress;
   const text = done < total ? `Fetching pictures: ${done} of ${total}` : 'Writing the file…';

@@ -11,38 +11,47 @@ export interface Attempt {
   url: string;
 }
 
-/** Moves the first queued job to running. */
-export async function claimNextJob(device: Device): Promise<Attempt | undefined> {
-  const [attempt] = await device.db.transaction((sql) =>
-    sql.query<Attempt>(
-      `UPDATE batch_jobs SET state = 'running', attempt_id = ?
-       WHERE id = (SELECT id FROM batch_jobs WHERE state = 'queued' ORDER BY position LIMIT 1)
-       RETURNING attempt_id AS id, id AS jobId, url`,
-      [device.platform.randomId()],
-    ),
-  );
-  if (attempt) device.announce({ type: 'batch' });
-  return attempt;
+export interface Claim {
+  attempt?: Attempt;
+  /** The ids of the queued jobs that have to wait, each with how many milliseconds. */
+  waiting: Map<string, number>;
+}
+
+/** Moves the first queued job that need not wait to running. */
+export async function claimNextJob(device: Device, waitFor: (url: string) => number): Promise<Claim> {
+  const claim = await device.db.transaction(async (sql): Promise<Claim> => {
+    const queued = await sql.query<{ id: string; url: string }>(
+      `SELECT id, url FROM batch_jobs WHERE state = 'queued' ORDER BY position`,
+    );
+    const waiting = new Map(queued.map(({ id, url }) => [id, waitFor(url)] as const).filter(([, wait]) => wait));
+    const job = queued.find(({ id }) => !waiting.has(id));
+    if (!job) return { waiting };
+    const attempt = { id: device.platform.randomId(), jobId: job.id, url: job.url };
+    await sql.query(`UPDATE batch_jobs SET state = 'running', attempt_id = ? WHERE id = ?`, [attempt.id, job.id]);
+    return { attempt, waiting };
+  });
+  if (claim.attempt) device.announce({ type: 'batch' });
+  return claim;
 }
 
 /** For the transaction that stores the result. It throws if the attempt has lost its job, so that nothing is stored. */
-export async function markDone(sql: Sql, attempt: Attempt): Promise<void> {
+export async function markDone(sql: Sql, attempt: Attempt, resultId: string): Promise<void> {
   const done = await sql.query(
-    `UPDATE batch_jobs SET state = 'done', extraction_id = attempt_id
+    `UPDATE batch_jobs SET state = 'done', extraction_id = ?
      WHERE state = 'running' AND attempt_id = ? RETURNING id`,
-    [attempt.id],
+    [resultId, attempt.id],
   );
   if (!done.length) throw new Cancelled();
 }
 
-/** Fails the job if it is still running. A job that is done by now keeps its state and shows the message. */
-export async function recordError(device: Device, attempt: Attempt, message: string): Promise<void> {
+/** Fails the job with an error, or with none returns it to Queued, if the attempt still holds it. */
+export async function endAttempt(device: Device, attempt: Attempt, error: string | null): Promise<void> {
   await changeQueue(device, (sql) =>
-    sql.query(
-      `UPDATE batch_jobs SET state = iif(state = 'running', 'failed', state), error = ?
-       WHERE state IN ('running', 'done') AND attempt_id = ?`,
-      [message, attempt.id],
-    ),
+    sql.query(`UPDATE batch_jobs SET state = ?, error = ? WHERE state = 'running' AND attempt_id = ?`, [
+      error === null ? 'queued' : 'failed',
+      error,
+      attempt.id,
+    ]),
   );
 }
 

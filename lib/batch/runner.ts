@@ -1,8 +1,10 @@
 import type { Device } from '~/lib/device';
 import { messageOf } from '~/lib/errors';
-import type { StoreOptions } from '~/lib/extraction/extract-and-store';
-import type { Stage } from '~/lib/extraction/extract-page';
-import { claimNextJob, markDone, recordError, releaseJobs, type Attempt } from './attempts';
+import type { ExtractOptions, PageResult, Stage } from '~/lib/extraction/extract-page';
+import type { SaveOptions } from '~/lib/library/save';
+import { claimNextJob, endAttempt, releaseJobs, type Attempt } from './attempts';
+import { finishJob } from './finish';
+import { createHostPauses } from './host-pauses';
 import { removeJobs } from './queue';
 
 const JOBS_AT_ONCE = 2;
@@ -13,14 +15,16 @@ export interface BatchProgress {
   status: BatchStatus;
   /** The stage of each running job, by its id. */
   stages: Record<string, Stage | undefined>;
+  /** The ids of the queued jobs whose host has asked for a pause. */
+  waiting: string[];
   /** Why the run stopped by itself: its progress could not be stored. */
   failure: string | null;
 }
 
 export interface RunnerOptions {
-  extract(url: string, options: Omit<StoreOptions, 'timeoutSec'>): Promise<unknown>;
-  /** Runs once a job's result is stored. */
-  autoSave(extractionId: string): Promise<void>;
+  extract(url: string, options: Omit<ExtractOptions, 'timeoutSec'>): Promise<PageResult>;
+  /** How to save a result that has just arrived, or null not to. */
+  autoSave(): SaveOptions | null;
   onProgress(progress: BatchProgress): void;
 }
 
@@ -51,14 +55,18 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
   let online = true;
   /** False from a look at the queue that found nothing until its next change. */
   let mayHaveJobs = false;
+  let pauses = createHostPauses();
+  let waiting: string[] = [];
+  let wakeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function report(): void {
     const stages = Object.fromEntries([...slots].flatMap(({ jobId, stage }) => (jobId ? [[jobId, stage]] : [])));
-    onProgress({ status, stages, failure });
+    onProgress({ status, stages, waiting, failure });
   }
 
   function halt(next: BatchStatus): void {
     status = next;
+    setWaiting(new Map());
     slots.forEach(({ controller }) => controller.abort());
   }
 
@@ -77,21 +85,33 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
       report();
     }
     try {
-      await extract(attempt.url, { id: attempt.id, signal, onStage, onStore: (sql) => markDone(sql, attempt) });
+      pauses.requireWilling(attempt.url);
+      const result = await extract(attempt.url, { id: attempt.id, signal, onStage });
+      const { statusCode: status, headers } = result.extraction;
+      if (pauses.noteAnswer(attempt.url, { status, headers })) await endAttempt(device, attempt, null);
+      else await finishJob(device, attempt, result, autoSave());
     } catch (error) {
-      if (!signal.aborted) await recordError(device, attempt, messageOf(error));
-      return;
+      if (!signal.aborted) await endAttempt(device, attempt, messageOf(error));
     }
-    await autoSave(attempt.id).catch((error: unknown) =>
-      recordError(device, attempt, `Not saved to the library. ${messageOf(error)}`),
-    );
+  }
+
+  function lookAgain(): void {
+    mayHaveJobs = true;
+    advance();
+  }
+
+  function setWaiting(jobs: Map<string, number>): void {
+    clearTimeout(wakeTimer);
+    waiting = [...jobs.keys()];
+    if (jobs.size) wakeTimer = setTimeout(lookAgain, Math.min(...jobs.values()));
   }
 
   async function fill(slot: Slot): Promise<void> {
-    const attempt = await claimNextJob(device);
+    const claim = await claimNextJob(device, pauses.waitFor);
     if (slot.controller.signal.aborted) return;
-    slot.jobId = attempt?.jobId;
-    if (attempt) await runJob(slot, attempt);
+    setWaiting(claim.waiting);
+    slot.jobId = claim.attempt?.jobId;
+    if (claim.attempt) await runJob(slot, claim.attempt);
   }
 
   function advance(): void {
@@ -107,7 +127,7 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
           advance();
         });
     }
-    if (status === 'running' && !mayHaveJobs && !slots.size) status = 'idle';
+    if (status === 'running' && !mayHaveJobs && !slots.size && !waiting.length) status = 'idle';
     report();
   }
 
@@ -121,17 +141,17 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
     await released.catch(giveUp);
   }
 
-  device.onChange(({ type }) => {
-    if (type !== 'batch') return;
-    mayHaveJobs = true;
-    advance();
-  });
+  device.onChange(({ type }) => type === 'batch' && lookAgain());
 
   return {
     async recover() {
       if (await releaseJobs(device, { paused: false }).catch(giveUp)) await enter('running');
     },
-    start: async () => (status === 'idle' ? enter('running') : undefined),
+    async start() {
+      if (status !== 'idle') return;
+      pauses = createHostPauses();
+      await enter('running');
+    },
     cancel: () => enter('idle'),
     pause: async () => (status === 'running' ? enter('paused') : undefined),
     resume: async () => (status === 'paused' ? enter('running') : undefined),

@@ -1,5 +1,7 @@
 // An extraction's pictures, sources and favicon, as the one kind of thing that a download job handles.
-import { isTrackingPixel } from '~/lib/images/traits';
+import { unlessAborted } from '~/lib/async/unless-aborted';
+import type { Measure } from '~/lib/images/measure';
+import { offlineFiles } from '~/lib/library/file-counts';
 import type { Extraction, ExtractionEdit } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import {
@@ -17,6 +19,9 @@ export interface AssetChoice {
   favicon?: boolean;
 }
 
+/** `offline` is all that an offline copy needs, and `article` the article's pictures that have not been tried. */
+export type AssetSelection = AssetChoice | 'offline' | 'article';
+
 export interface Asset {
   id: string;
   /** Resolves with the file, and the edit that records it. */
@@ -30,25 +35,27 @@ export interface Asset {
 
 export const FAVICON_ID = 'favicon';
 
-/** All that an item needs offline: everything but tracking pixels. */
-export function offlineChoice({ images, sources }: Extraction): AssetChoice {
-  return {
-    images: images.filter((image) => !isTrackingPixel(image)).map(({ id }) => id),
-    sources: sources.map(({ id }) => id),
-    favicon: true,
-  };
+function choiceOf(extraction: Extraction, which: AssetSelection): AssetChoice {
+  if (typeof which === 'object') return which;
+  const { images, sources } = offlineFiles(extraction);
+  const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
+  return which === 'offline'
+    ? { images: idsOf(images), sources: idsOf(sources), favicon: true }
+    : { images: idsOf(images.filter((image) => image.inArticle && !image.downloadError)) };
 }
 
-/** With `fillsSize`, a picture that could not be measured gets the size of its download. */
-export function imageAsset(image: ImageItem, fillsSize: boolean): Asset {
-  const { id } = image;
-  // Measuring may yet replace a picture that has other sizes on offer.
-  const lacksSize = fillsSize && image.width === null && image.variants.length < 2;
+/** While a picture is being measured it may yet get a larger file's address, so its download waits for `measure`. */
+export function imageAsset(listed: ImageItem, measure?: Measure): Asset {
+  const { id } = listed;
   return {
     id,
     async download(services, options) {
-      const { localPath, bytes, format, width, height } = await downloadImage(services, image, options);
-      const row = { id, localPath, bytes, format, downloadError: null, ...(lacksSize && { width, height }) };
+      const image = measure ? await unlessAborted(measure(listed), options.signal) : listed;
+      const { localPath, bytes, format, ...file } = await downloadImage(services, image, options);
+      // A new address is stored with its file, so that no kill can come between the two.
+      const identity = { src: image.src, width: image.width ?? file.width, height: image.height ?? file.height };
+      const isNew = identity.src !== listed.src || identity.width !== listed.width;
+      const row = { id, localPath, bytes, format, downloadError: null, ...(isNew && identity) };
       return { localPath, bytes, edit: { patch: { images: [row] } } };
     },
     failed: (downloadError) => ({ patch: { images: [{ id, downloadError }] } }),
@@ -79,15 +86,16 @@ function faviconAsset(src: string): Asset {
 }
 
 /** The chosen assets that are not on the device, those that matter most to a reader first. */
-export function missingAssets(extraction: Extraction, choice: AssetChoice, fillsSizes = false): Asset[] {
+export function missingAssets(extraction: Extraction, which: AssetSelection, measure?: Measure): Asset[] {
+  const choice = choiceOf(extraction, which);
   const chosen = new Set([...(choice.images ?? []), ...(choice.sources ?? [])]);
   const isMissing = (item: { id: string; localPath: string | null }): boolean => chosen.has(item.id) && !item.localPath;
   const { faviconUrl, faviconPath } = extraction;
   const images = extraction.images.filter(isMissing);
   return [
     ...(choice.favicon && faviconUrl && !faviconPath ? [faviconAsset(faviconUrl)] : []),
-    ...images.filter((image) => image.inArticle).map((image) => imageAsset(image, fillsSizes)),
-    ...images.filter((image) => !image.inArticle).map((image) => imageAsset(image, fillsSizes)),
+    ...images.filter((image) => image.inArticle).map((image) => imageAsset(image, measure)),
+    ...images.filter((image) => !image.inArticle).map((image) => imageAsset(image, measure)),
     ...extraction.sources.filter(isMissing).flatMap(({ id, kind, url }) => (url ? sourceAsset(id, { kind, url }) : [])),
   ];
 }

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
-import { Cancelled, withScope } from '~/lib/async/scope';
+import { Cancelled, TimedOut, withScope } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { messageOf, PlainError } from '~/lib/errors';
+import { NetworkError } from '~/lib/http/failure';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
-import { FAVICON_ID, localBytes, missingAssets, offlineChoice, type Asset, type AssetChoice } from './assets';
+import { FAVICON_ID, localBytes, missingAssets, type Asset, type AssetSelection } from './assets';
 import type { FileDownloadOptions } from './download-file';
 import { CONCURRENT_DOWNLOADS, downloadsOn, inJob, publishProgress, type Job } from './jobs';
 import { optionsFor } from './previews';
@@ -20,6 +21,8 @@ export interface DownloadSummary {
   downloaded: number;
   /** Why each of the failed was not downloaded. */
   failures: string[];
+  /** False if a file failed for want of an answer, so that it may come another time. */
+  answered: boolean;
 }
 
 export interface DownloadAssetsOptions {
@@ -78,10 +81,11 @@ async function obtain(run: Run, asset: Asset): Promise<Error | null> {
 async function obtainAll(run: Run, assets: Asset[], { onProgress }: DownloadAssetsOptions): Promise<DownloadSummary> {
   const { states } = run.job;
   const total = assets.filter(({ id }) => id !== FAVICON_ID).length;
-  const summary: DownloadSummary = { total, downloaded: 0, failures: [] };
+  const summary: DownloadSummary = { total, downloaded: 0, failures: [], answered: true };
   // Only a few wait for the device's slots, so that a later, smaller request is not held up behind all the rest.
   await pLimit(CONCURRENT_DOWNLOADS).map(assets, async (asset) => {
     const failure = await obtain(run, asset);
+    if (failure instanceof NetworkError || failure instanceof TimedOut) summary.answered = false;
     if (asset.id === FAVICON_ID) return;
     if (failure instanceof Cancelled) return void states.delete(asset.id);
     states.set(asset.id, failure ? 'failed' : 'downloaded');
@@ -94,16 +98,16 @@ async function obtainAll(run: Run, assets: Asset[], { onProgress }: DownloadAsse
 
 /**
  * Downloads files of a stored extraction into its folder, and records on each row its path or why it failed.
- * `'offline'` chooses all that saving takes. Rejects with `Cancelled` if it is cancelled or the item is deleted.
+ * Rejects with `Cancelled` if it is cancelled or the item is deleted.
  */
 export function downloadAssets(
   device: Device,
   extractionId: string,
-  which: AssetChoice | 'offline',
+  which: AssetSelection,
   options: DownloadAssetsOptions = {},
 ): Promise<DownloadSummary> {
   const { budgetBytes = Infinity } = options;
-  const isWatched = which === 'offline' || !!(which.images ?? which.sources);
+  const isWatched = typeof which === 'string' || !!(which.images ?? which.sources);
   return inJob(device, extractionId, isWatched, async (job) => {
     const controller = new AbortController();
     const { signal } = controller;
@@ -112,13 +116,13 @@ export function downloadAssets(
       if (parent?.aborted) controller.abort();
     }
 
-    const details = which === 'offline' && device.live.get(extractionId)?.details;
-    if (details) await withScope(MEASURING_WAIT_MS, signal, (scope) => scope.race(details)).catch(() => undefined);
+    const details = device.live.get(extractionId)?.details;
+    if (details && which === 'offline') {
+      await withScope(MEASURING_WAIT_MS, signal, (scope) => scope.race(details.done)).catch(() => undefined);
+    }
     const extraction = await readExtraction(device, extractionId);
     if (!extraction) throw new Cancelled();
-    // A size is a change that syncs. From an older copy of the item, it would win over edits made elsewhere.
-    const isFresh = device.live.has(extractionId);
-    const assets = missingAssets(extraction, which === 'offline' ? offlineChoice(extraction) : which, isFresh);
+    const assets = missingAssets(extraction, which, details?.measure);
     for (const { id } of assets) if (id !== FAVICON_ID) job.states.set(id, 'pending');
     publishProgress(device, extractionId);
 

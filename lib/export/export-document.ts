@@ -1,4 +1,5 @@
-import { Cancelled, withScope } from '~/lib/async/scope';
+import { Cancelled } from '~/lib/async/scope';
+import { unlessAborted } from '~/lib/async/unless-aborted';
 import type { Device } from '~/lib/device';
 import { PlainError } from '~/lib/errors';
 import { explainFullDisk } from '~/lib/storage/database';
@@ -11,9 +12,6 @@ import { exportPdf } from './export-pdf';
 import { describeReport, type Report, type ReportContent } from './report';
 import { reportAsMarkdown } from './report-markdown';
 import { reportAsText } from './report-text';
-
-/** How long a full report waits for the sizes of pictures and sources. */
-const DETAILS_WAIT_MS = 10_000;
 
 function asText(extension: string, write: (report: Report) => string): (job: ExportJob) => Promise<ExportedFile> {
   return async ({ device, extraction, content }) => ({
@@ -39,8 +37,8 @@ export interface ExportOptions extends Omit<ExportJob['gathering'], 'folder'> {
 /** Writes a stored extraction to a file for sharing. */
 export async function exportDocument(device: Device, id: string, options: ExportOptions): Promise<ExportedFile> {
   const { format, content, signal, onProgress } = options;
-  const details = content === 'full' && device.live.get(id)?.details;
-  if (details) await withScope(DETAILS_WAIT_MS, signal, (scope) => scope.race(details)).catch(() => undefined);
+  const details = content === 'full' && device.live.get(id)?.details?.done;
+  if (details) await unlessAborted(details, signal);
   const extraction = await readExtraction(device, id);
   if (!extraction) throw new PlainError('This result is no longer on the device. Extract the page again.');
 

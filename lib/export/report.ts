@@ -1,6 +1,8 @@
 // What a shared document says. Each format only decides how that looks.
 import { withoutHeadline } from '~/lib/article/facts';
 import { maskCookies } from '~/lib/text/cookie-mask';
+import { PARTIAL_NOTICE } from '~/lib/extraction/condition';
+import { isSuccess } from '~/lib/http/request';
 import { altLabel, shortAddress, sizeLabel } from '~/lib/images/traits';
 import { sourceName } from '~/lib/sources/source-name';
 import { formatKilobytes } from '~/lib/text/format';
@@ -75,8 +77,11 @@ function sourceEntry(source: SourceFile): Entry {
   return { name: sourceName(source), details: detailsOf(kind.toUpperCase(), size), address: url && shortAddress(url) };
 }
 
-function articlePassages({ articleFound, articleText, articleMarkdown, nextPageUrl }: Extraction): Passage[] {
+function articlePassages(extraction: Extraction): Passage[] {
+  const { partial, statusCode, articleFound, articleText, articleMarkdown, nextPageUrl } = extraction;
   return [
+    ...(partial ? [remark(PARTIAL_NOTICE)] : []),
+    ...(isSuccess(statusCode) ? [] : [remark(`The server answered with status ${statusCode}.`)]),
     ...(articleFound ? [] : [remark('No main article found. This is all the text on the page.')]),
     { type: 'article', text: withoutHeadline(articleText), markdown: withoutHeadline(articleMarkdown) },
     ...(nextPageUrl ? [remark(`The article continues at ${nextPageUrl}`)] : []),

@@ -1,5 +1,11 @@
 import { PARTS, type Extraction, type ExtractionEdit, type Part } from '~/types/extraction';
 
+/** For work that reports what it finds as edits. */
+export interface DetailOptions {
+  signal?: AbortSignal;
+  onEdit(edit: ExtractionEdit): void;
+}
+
 /** A copy of the extraction with the edit made. Untouched lists and rows keep their identity, so views can skip them. */
 export function applyEdit(extraction: Extraction, { fields, patch, append }: ExtractionEdit): Extraction {
   const edited = { ...extraction, ...fields };

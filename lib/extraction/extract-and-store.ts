@@ -1,42 +1,40 @@
 import type { Device } from '~/lib/device';
-import { downloadAssets } from '~/lib/downloads/download-assets';
-import { editExtraction } from '~/lib/storage/extractions';
+import { insertWork } from '~/lib/pending/record';
+import { runDetails } from '~/lib/pending/run';
 import { insertRecent, pruneUnsaved } from '~/lib/storage/recent';
 import type { Extraction } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { bufferEdits } from './edit';
 import { extractPage, type ExtractOptions, type PageResult } from './extract-page';
-import { fillDetails } from './fill-details';
 
-export interface StoreOptions extends ExtractOptions {
-  /** Runs in the transaction that stores the result. If it throws, nothing is stored. */
-  onStore?(sql: Sql, extraction: Extraction): Promise<void>;
-}
-
-function startDetails(device: Device, result: PageResult): void {
-  const { id, headers } = result.extraction;
-  const controller = new AbortController();
-  const edits = bufferEdits(async (edit) => void (await editExtraction(device, id, edit)));
-  const details = fillDetails(device.platform.fetch, result, { signal: controller.signal, onEdit: edits.add })
-    .then(edits.flush)
-    // The result stands without them, and shows them as unknown.
-    .catch(() => undefined);
-  device.live.set(id, { headers, cookies: result.access.cookies, details, stopDetails: () => controller.abort() });
-  // Once, now, so that no list ever has to ask the site for it.
-  downloadAssets(device, id, { favicon: true }, { signal: controller.signal }).catch(() => undefined);
-}
-
-/** Extracts a page and stores it as an unsaved result. Its slow details arrive afterwards, as edits. */
-export async function extractAndStore(device: Device, address: string, options: StoreOptions): Promise<Extraction> {
-  const result = await extractPage(device.platform, address, options);
-  const { extraction } = result;
-  await device.db.transaction(async (sql) => {
-    await insertRecent(sql, extraction);
-    await options.onStore?.(sql, extraction);
+/**
+ * Stores a result, whose slow details then arrive as edits. `insert` writes it, and may resolve to false if there is
+ * no need to. If that throws, nothing is stored.
+ */
+export async function storeResult(
+  device: Device,
+  { extraction, access, unreadFonts }: PageResult,
+  insert: (sql: Sql, extraction: Extraction) => Promise<boolean | void>,
+): Promise<void> {
+  const { id, headers } = extraction;
+  const details = { extractionId: id, kind: 'details', data: unreadFonts } as const;
+  const isStored = await device.db.transaction(async (sql) => {
+    if ((await insert(sql, extraction)) === false) return false;
+    await insertWork(sql, details);
+    return true;
   });
-  startDetails(device, result);
-  device.announce({ type: 'stored', id: extraction.id });
+  if (isStored) {
+    device.live.set(id, { headers, cookies: access.cookies, stopDetails: () => undefined });
+    // The result stands without them, and the next start tries again.
+    runDetails(device, details, extraction).catch(() => undefined);
+    device.announce({ type: 'stored', id });
+  }
   // What can't be pruned now is pruned after the next extraction.
   pruneUnsaved(device).catch(() => undefined);
-  return extraction;
+}
+
+/** Extracts a page and stores it as the most recent unsaved result. */
+export async function extractAndStore(device: Device, address: string, options: ExtractOptions): Promise<Extraction> {
+  const result = await extractPage(device.platform, address, options);
+  await storeResult(device, result, insertRecent);
+  return result.extraction;
 }

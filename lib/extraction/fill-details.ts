@@ -1,18 +1,21 @@
-import { measureImages } from '~/lib/images/measure';
+import pLimit from 'p-limit';
+import { CONCURRENT_MEASUREMENTS, imageMeasurer, type Measure } from '~/lib/images/measure';
 import { fillSourceDetails } from '~/lib/sources/source-details';
-import type { ExtractionEdit } from '~/types/extraction';
 import type { Fetch } from '~/types/platform';
+import type { DetailOptions } from './edit';
 import type { PageResult } from './extract-page';
 
-export interface DetailOptions {
-  signal?: AbortSignal;
-  onEdit(edit: ExtractionEdit): void;
-}
+export type { DetailOptions };
 
 /** Finds what takes further requests: picture sizes, source sizes and cross-origin fonts. What fails stays unknown. */
-export async function fillDetails(fetch: Fetch, result: PageResult, options: DetailOptions): Promise<void> {
+export async function fillDetails(
+  fetch: Fetch,
+  result: PageResult,
+  options: DetailOptions,
+  measure: Measure = imageMeasurer(fetch, result.extraction.images, result.access, options),
+): Promise<void> {
   await Promise.all([
-    measureImages(fetch, result.extraction.images, result.access, options),
+    pLimit(CONCURRENT_MEASUREMENTS).map(result.extraction.images, measure),
     fillSourceDetails(fetch, result, options),
   ]);
 }

@@ -4,13 +4,14 @@ import { PlainError } from '~/lib/errors';
 import { exportPath } from '~/lib/export/export-file';
 import { gatherFiles } from '~/lib/export/gather-pictures';
 import { writeZip, type ZipEntry } from '~/lib/export/zip';
+import { markIfPartial } from '~/lib/extraction/condition';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import { shortAddress } from './traits';
 
 export interface ArchiveProgress {
-  stage: 'collecting' | 'packing';
+  stage: 'measuring' | 'collecting' | 'packing';
   done: number;
   total: number;
 }
@@ -53,7 +54,7 @@ export async function archiveImages(
     const text = missing.map(({ image, reason }) => `${shortAddress(image.src)}\n${reason}\n`).join('\n');
     if (text) entries.push({ name: 'not downloaded.txt', text });
 
-    const path = exportPath(platform, `${page.title} images`, 'zip');
+    const path = exportPath(platform, markIfPartial(page, `${page.title} images`), 'zip');
     await writeZip(platform.files, path, entries, {
       signal,
       onProgress: (written) => onProgress?.({ stage: 'packing', done: written, total: entries.length }),

@@ -29,6 +29,8 @@ export interface LibraryView {
 export interface LibraryItem extends ListedPage {
   /** How many of its images and sources are on the device. */
   assetCount: number;
+  /** How many a whole offline copy has. */
+  fileCount: number;
 }
 
 export interface LibraryPage {
@@ -49,7 +51,8 @@ const downloadedIn = (table: string): string =>
 
 async function selectLibraryItems(sql: Sql, entries: number[]): Promise<LibraryItem[]> {
   const rows = await sql.query<Record<string, unknown>>(
-    `SELECT ${listedColumns.selection}, ${downloadedIn('images')} + ${downloadedIn('sources')} AS assetCount
+    `SELECT ${listedColumns.selection}, ${downloadedIn('images')} + ${downloadedIn('sources')} AS assetCount,
+            file_count AS fileCount
      FROM (SELECT key AS place, value AS wanted FROM json_each(?))
      CROSS JOIN extractions ON id = (SELECT extraction_id FROM library WHERE entry = wanted) ORDER BY place`,
     [JSON.stringify(entries)],

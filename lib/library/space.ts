@@ -19,6 +19,7 @@ export async function clearDownloadedFiles(device: Device): Promise<void> {
     await sql.exec(
       `UPDATE extractions SET favicon_path = NULL, files_due = 0 WHERE EXISTS (${recordedPaths('extractions.id')})`,
     );
+    await sql.exec(`DELETE FROM pending_work WHERE kind = 'files'`);
     // With a reason on its row, a picture is not fetched to be shown either.
     for (const table of ['images', 'sources']) {
       await sql.query(`UPDATE ${table} SET local_path = NULL, download_error = ? WHERE local_path IS NOT NULL`, [

@@ -6,7 +6,7 @@ import { forgetExtraction } from './extractions';
 
 const RECENT = 'FROM extractions WHERE local_order IS NOT NULL AND deleted = 0 ORDER BY local_order DESC LIMIT 5';
 
-/** Stores an extraction made on this device, as the most recent. */
+/** Stores a result that the user asked for by itself, as the most recent. A batch's results are not among them. */
 export async function insertRecent(sql: Sql, extraction: Extraction): Promise<void> {
   await insertExtraction(sql, extraction);
   await sql.query(

@@ -1,0 +1,34 @@
+import { isTrackingPixel } from '~/lib/images/traits';
+import type { Extraction } from '~/types/extraction';
+
+type Files = Pick<Extraction, 'images' | 'sources'>;
+
+export interface FileCounts {
+  downloaded: number;
+  /** Those that an offline copy needs and lacks, whether they failed or were never tried. */
+  missing: number;
+  /** How many failed, by reason. */
+  failures: Map<string, number>;
+}
+
+/** What an offline copy needs: the linked sources, and all pictures but tracking pixels. */
+export function offlineFiles({ images, sources }: Files): Files {
+  return { images: images.filter((image) => !isTrackingPixel(image)), sources: sources.filter(({ url }) => url) };
+}
+
+export function countFiles(extraction: Files): FileCounts {
+  const { images, sources } = offlineFiles(extraction);
+  const missing = [...images, ...sources].filter(({ localPath }) => !localPath);
+  const failures = new Map<string, number>();
+  for (const { downloadError } of missing) {
+    if (downloadError) failures.set(downloadError, (failures.get(downloadError) ?? 0) + 1);
+  }
+  const downloaded = [...extraction.images, ...extraction.sources].filter(({ localPath }) => localPath);
+  return { downloaded: downloaded.length, missing: missing.length, failures };
+}
+
+/** How many files the item has once its offline copy is whole. */
+export function totalFiles(extraction: Files): number {
+  const { downloaded, missing } = countFiles(extraction);
+  return downloaded + missing;
+}
