@@ -1,6 +1,7 @@
 // The script that reads a page. It waits for nothing, requests nothing and leaves the page as it was.
 import type { CollectedPage } from '~/types/messages';
 import { readArticle } from './article';
+import { fetchSource, parseWithoutScripts } from './blocked-parser';
 import { pageElements } from './dom/elements';
 import { pageRules } from './dom/style-rules';
 import { readFonts } from './fonts';
@@ -11,6 +12,8 @@ import { requireHtmlWithinLimit } from './limits';
 import { listLinks } from './links';
 import { faviconUrl, listMeta, referrerPolicy } from './meta';
 import { listSources } from './sources';
+import { withBuiltins } from './unshadow/builtins';
+import { withoutShadowingNames } from './unshadow/named-elements';
 
 function collect(): CollectedPage {
   const page = pageElements();
@@ -37,4 +40,10 @@ function collect(): CollectedPage {
   };
 }
 
-Object.assign(window, { pageCollector: { collect, ...imageCalls } });
+/** Up to its first `await`, a call sees the engine's own DOM and built-ins, whatever the page has named. */
+function guarded(call: (...parameters: never[]) => unknown): typeof call {
+  return (...parameters) => withBuiltins(() => withoutShadowingNames(() => call(...parameters)));
+}
+
+const calls = Object.entries({ collect, fetchSource, parseWithoutScripts, ...imageCalls });
+Object.assign(window, { pageCollector: Object.fromEntries(calls.map(([name, call]) => [name, guarded(call)])) });

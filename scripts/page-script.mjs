@@ -5,8 +5,6 @@ export const PAGE_SCRIPT = {
   format: 'iife',
   platform: 'browser',
   target: ['ios16.4', 'chrome100'],
-  // Old pages keep a variable of their own in `URL`. Both engines have the same constructor under this name.
-  define: { URL: 'webkitURL' },
   minify: true,
   // As literals, these would be built at every start, if only to check them.
   supported: { 'regexp-unicode-property-escapes': false },

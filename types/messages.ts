@@ -11,6 +11,11 @@ export const pageStatusSchema = z.object({
   /** Differs for each document that a view loads. */
   documentId: z.string(),
   url: z.string(),
+  /** The address that the document came from, whatever `history` has made of it since. */
+  loadedUrl: z.string(),
+  /** WebKit doesn't tell a page its status. */
+  responseStatus: z.int().min(100).max(999).nullable(),
+  contentType: z.string(),
   documentCookie: z.string(),
   phase: z.enum(['loading', 'interactive', 'complete']),
   /** Whether the body has more text than an app shell or a notice does. */

@@ -3,7 +3,11 @@ import type { Header } from './details';
 
 export type WebViewEvent =
   | { type: 'message'; data: string }
-  /** The main frame began to load this address, or changed its history to it. */
+  /** The main frame is about to request this address, which may be where a redirect leads. */
+  | { type: 'request'; url: string }
+  /** That request was answered with a status of 400 or more. Phones name no other status. */
+  | { type: 'http-error'; url: string; status: number }
+  /** The main frame has taken this address, with a new document or by a change of history. */
   | { type: 'navigation'; url: string }
   /** A navigation turned out to be a download, which was refused. */
   | { type: 'download' }
@@ -31,7 +35,7 @@ export interface HttpRequest {
 
 export interface HttpResponse {
   status: number;
-  /** Names are lower-case. Repeats may be joined by commas. */
+  /** Names are lower-case. Repeats may be joined by commas, but each cookie has its own row. */
   headers: Header[];
   /** The next piece of the decoded body, or null at its end. Rejects if the connection is cut. */
   read(): Promise<Uint8Array | null>;

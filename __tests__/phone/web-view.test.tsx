@@ -77,9 +77,21 @@ test('gets a result in several messages, with no load event at all, and unmounts
   expect(mountedViews()).toBe(0);
 });
 
+test('takes the status and the redirects from the view, whatever our own request is told', async () => {
+  const { view, outcome, load } = await start(URL_A);
+  for (const url of isIos ? [URL_A, URL_B] : [URL_B]) view.props.onShouldStartLoadWithRequest({ url });
+  view.props.onHttpError({ nativeEvent: { url: URL_B, statusCode: 429 } });
+  load(URL_B);
+  expect(await outcome).toMatchObject({
+    statusCode: 429,
+    headersStatus: 200,
+    redirects: [{ url: URL_A, status: null }],
+  });
+});
+
 test('a load event followed by an error is a failure', async () => {
   const { view, outcome } = await start(URL_A);
-  view.props.onNavigationStateChange({ url: URL_A, loading: false });
+  view.props.onLoad({ nativeEvent: { url: URL_A } });
   view.props.onError({
     nativeEvent: isIos
       ? { code: -1003, description: 'Serveur introuvable.' }
@@ -127,7 +139,7 @@ test('a job takes no answer that was meant for another', async () => {
 test('a page can’t claim an origin that the view has not been to', async () => {
   const [liar, moved] = [await start(URL_A), await start(URL_B)];
   liar.load('https://bank.example/');
-  moved.view.props.onNavigationStateChange({ url: 'https://mirror.example/' });
+  moved.view.props.onLoad({ nativeEvent: { url: 'https://mirror.example/' } });
   moved.load('https://mirror.example/');
   expect(await liar.outcome).toMatch(/false address/);
   expect(await moved.outcome).toMatchObject({ finalUrl: 'https://mirror.example/' });

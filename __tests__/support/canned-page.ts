@@ -16,6 +16,9 @@ export function makeStatus(overrides = {}) {
   return {
     documentId: 'first',
     url: 'https://journal.example/',
+    loadedUrl: 'https://journal.example/',
+    responseStatus: null,
+    contentType: 'text/html',
     documentCookie: '',
     phase: 'complete',
     hasContent: true,
@@ -59,8 +62,8 @@ export function cannedDocument(fetchPage, url, post) {
   const send = (token, callId, body) =>
     encodeFrames(token, callId, JSON.stringify(body)).forEach((frame) => post(frame));
   const watcher = {
-    report: (token) => send(token, STATUS_CALL, makeStatus({ url, documentId: url })),
+    report: (token) => send(token, STATUS_CALL, { value: makeStatus({ url, loadedUrl: url, documentId: url }) }),
     answer: (token, callId, produce) => send(token, callId, { value: produce() }),
   };
-  return (script) => new Function('__pageWatcher', 'pageCollector', script)(watcher, collector);
+  return (script) => new Function('window', '__pageWatcher', 'pageCollector', script)({}, watcher, collector);
 }

@@ -1,7 +1,11 @@
+import { renameShadowing } from '../unshadow/named-elements';
+
 /** Parses HTML into a document that loads and runs nothing. Null where Trusted Types forbid parsing text. */
 export function parseInert(markup: string): Document | null {
   try {
-    return new DOMParser().parseFromString(markup, 'text/html');
+    const parsed = new DOMParser().parseFromString(markup, 'text/html');
+    renameShadowing(parsed);
+    return parsed;
   } catch {
     return null;
   }

@@ -1,8 +1,10 @@
 // The small script that runs before a page's own: it silences dialogs, watches for pending work, and talks to the app.
-import { encodeFrames, STATUS_CALL } from '~/lib/text/frames';
+// It runs while the page does, so it takes globals from `nativeGlobals()` and reads nodes through `unshadowed()`.
+import { ARRIVED, encodeFrames, STATUS_CALL } from '~/lib/text/frames';
 import type { Reply } from '~/types/messages';
 import type { OverLimit } from '../limits';
-import { guardBuiltins } from './builtins';
+import { nativeGlobals, withBuiltins } from '../unshadow/builtins';
+import { unshadowed } from '../unshadow/named-elements';
 import { keepBlobs } from './pictures';
 import { watchStatus } from './status';
 
@@ -30,21 +32,22 @@ function silenceDialogs(): void {
 function replyToError(error: unknown): Reply {
   // The collector is another bundle with its own copy of the class, so `instanceof` can't tell.
   const { limit } = (error ?? {}) as Partial<OverLimit>;
-  return limit ? { overLimit: limit } : { error: String(error) };
+  return limit ? { overLimit: limit } : { error: `${error}` };
 }
 
 function createWatcher(): PageWatcher {
-  const late = document.scripts.length > 0;
-  const withNatives = guardBuiltins(late);
+  const { JSON, Math, setTimeout } = nativeGlobals();
+  const page = unshadowed(document);
+  const late = page.scripts.length > 0;
   // Taken before timers are watched, so that ours don't count as the page's work.
-  const later = window.setTimeout.bind(window);
-  const documentId = String(Math.random());
+  const later = setTimeout.bind(window);
+  const documentId = `${Math.random()}`;
   const readStatus = watchStatus(documentId, late);
   let listener: string | undefined;
 
-  function post(token: string, callId: number, read: () => unknown): void {
-    withNatives(() => {
-      for (const frame of encodeFrames(token, callId, JSON.stringify(read()))) {
+  function post(token: string, callId: number, reply: Reply): void {
+    withBuiltins(() => {
+      for (const frame of encodeFrames(token, callId, JSON.stringify(reply))) {
         window.ReactNativeWebView?.postMessage(frame);
       }
     });
@@ -52,10 +55,15 @@ function createWatcher(): PageWatcher {
 
   function report(token: string): void {
     listener = token;
-    post(token, STATUS_CALL, readStatus);
+    try {
+      post(token, STATUS_CALL, { value: withBuiltins(readStatus) });
+    } catch (error) {
+      post(token, STATUS_CALL, replyToError(error));
+    }
   }
 
-  document.addEventListener('readystatechange', () => later(() => listener && report(listener)));
+  if (location.protocol.startsWith('http')) window.ReactNativeWebView?.postMessage(ARRIVED);
+  page.addEventListener('readystatechange', () => later(() => listener && report(listener)));
 
   return {
     blobs: keepBlobs(),
@@ -64,16 +72,16 @@ function createWatcher(): PageWatcher {
       if (meantFor !== documentId) return report(token);
       let reply: Reply;
       try {
-        reply = { value: (await withNatives(produce)) ?? null };
+        reply = { value: (await withBuiltins(produce)) ?? null };
       } catch (error) {
         reply = replyToError(error);
       }
-      post(token, callId, () => reply);
+      post(token, callId, reply);
     },
   };
 }
 
 if (!window.__pageWatcher?.report) {
   silenceDialogs();
-  if (window === window.top) Object.defineProperty(window, '__pageWatcher', { value: createWatcher() });
+  if (window === window.top) nativeGlobals().Object.defineProperty(window, '__pageWatcher', { value: createWatcher() });
 }

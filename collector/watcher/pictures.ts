@@ -1,8 +1,11 @@
 // What only a script that runs first can learn about a page's pictures.
+import { nativeGlobals } from '../unshadow/builtins';
+import { unshadowed } from '../unshadow/named-elements';
 import { intercept } from './intercept';
 
 /** Makes a function that says whether any script reacts to scrolling. Other pages need not be scrolled. */
 export function watchScrollInterest(): () => boolean {
+  const { EventTarget, IntersectionObserver } = nativeGlobals();
   let interested = false;
   intercept(IntersectionObserver.prototype, 'observe', (observe, observer, parameters) => {
     interested = true;
@@ -12,11 +15,12 @@ export function watchScrollInterest(): () => boolean {
     interested ||= parameters[0] === 'scroll' || parameters[0] === 'scrollend';
     return add.apply(target, parameters);
   });
-  return () => interested || Boolean(window.onscroll ?? document.onscroll);
+  return () => interested || typeof (window.onscroll ?? unshadowed(document).onscroll) === 'function';
 }
 
 /** The blobs that the page gives addresses to, by address. */
 export function keepBlobs(): Record<string, Blob | undefined> {
+  const { Blob, URL } = nativeGlobals();
   const blobs: Record<string, Blob | undefined> = {};
   intercept(URL, 'createObjectURL', (create, self, [source]) => {
     const address = create.call(self, source) as string;

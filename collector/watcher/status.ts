@@ -1,6 +1,9 @@
 import { isRunnableType } from '~/lib/text/script-type';
 import { MAX_DEPTH, MAX_HTML_BYTES, MAX_NODES } from '~/types/limits';
 import type { PageStatus } from '~/types/messages';
+import { isElement, isText } from '../dom/flat-tree';
+import { nativeGlobals } from '../unshadow/builtins';
+import { unshadowed } from '../unshadow/named-elements';
 import { watchScrollInterest } from './pictures';
 import { watchWork, type WorkWatch } from './work';
 
@@ -16,11 +19,12 @@ function hasLetters(root: Node | null, wanted: number, skipped: string): boolean
   let letters = 0;
   function visit(parent: Node, depth: number): boolean {
     if (depth > MAX_DEPTH) return false;
-    for (let node = parent.firstChild; node && letters < wanted; node = node.nextSibling) {
-      if (node.nodeType === Node.TEXT_NODE) letters += (node as Text).data.trim().length;
-      if (node.nodeType !== Node.ELEMENT_NODE || (node as Element).matches(skipped)) continue;
-      const { shadowRoot } = node as Element;
-      if (!shadowRoot || !visit(shadowRoot, depth + 1)) visit(node, depth + 1);
+    for (let child = parent.firstChild; child && letters < wanted;) {
+      const node = unshadowed(child);
+      child = node.nextSibling;
+      if (isText(node)) letters += node.data.trim().length;
+      if (!isElement(node) || node.matches(skipped)) continue;
+      if (!node.shadowRoot || !visit(node.shadowRoot, depth + 1)) visit(node, depth + 1);
     }
     return letters >= wanted;
   }
@@ -29,7 +33,7 @@ function hasLetters(root: Node | null, wanted: number, skipped: string): boolean
 
 function documentCookie(): string {
   try {
-    return document.cookie;
+    return unshadowed(document).cookie;
   } catch {
     // A sandboxed document may not read its cookies.
     return '';
@@ -37,9 +41,11 @@ function documentCookie(): string {
 }
 
 function refreshSeconds(): number | null {
-  const content = document.querySelector<HTMLMetaElement>('meta[http-equiv="refresh" i]:not(noscript *)')?.content;
+  const content = unshadowed(document).querySelector<HTMLMetaElement>(
+    'meta[http-equiv="refresh" i]:not(noscript *)',
+  )?.content;
   const seconds = /^\s*(\d+)[\d.]*\s*[;,\s]\s*\S/.exec(content ?? '')?.[1];
-  return seconds === undefined ? null : Number(seconds);
+  return seconds === undefined ? null : +seconds;
 }
 
 /** Scripts that a page adds after it has loaded hold up no load event, so they count as work. */
@@ -65,24 +71,27 @@ interface Survey extends Pick<
 }
 
 function survey(): Survey {
-  const { body, documentElement, images, scripts } = document;
+  const page = unshadowed(document);
+  const { body, documentElement, images, scripts } = page;
   const hasContent = hasLetters(body, CONTENT_LETTERS, PAGE_FRAME);
   return {
     hasContent,
     isBlank: !hasContent && images.length === 0 && !hasLetters(body, 1, NEVER_SHOWN),
     hasScripts:
-      Boolean(body?.hasAttribute('onload')) ||
-      Array.prototype.some.call(scripts, (script: HTMLScriptElement) => isRunnableType(script.type)),
-    usesSpriteFiles: document.querySelector('use[*|href]:not([*|href^="#"])') !== null,
+      body?.hasAttribute('onload') || [].some.call(scripts, (script: HTMLScriptElement) => isRunnableType(script.type)),
+    usesSpriteFiles: page.querySelector('use[*|href]:not([*|href^="#"])') !== null,
     refreshSeconds: refreshSeconds(),
     textLength: documentElement?.textContent?.length ?? 0,
     // The engine counts these without making an object for each.
-    nodes: document.evaluate('count(descendant::node())', document).numberValue,
+    nodes: page.evaluate('count(descendant::node())', document).numberValue,
   };
 }
 
 /** Starts watching the document, and makes a function that says how it stands. */
 export function watchStatus(documentId: string, watchedLate: boolean): () => PageStatus {
+  const { Math, MutationObserver, performance } = nativeGlobals();
+  const page = unshadowed(document);
+  const firstUrl = location.href;
   const work = watchWork();
   const watchesScroll = watchScrollInterest();
   let surveyed = survey();
@@ -98,7 +107,7 @@ export function watchStatus(documentId: string, watchedLate: boolean): () => Pag
     surveyed = survey();
     // On a huge page, surveys at every report would leave the parser no time.
     surveyDue = start + (performance.now() - start) * SURVEY_PAUSE;
-    changed = document.readyState === 'loading';
+    changed = page.readyState === 'loading';
     if (surveyed.textLength > largestText) growths++;
     largestText = Math.max(largestText, surveyed.textLength);
   }
@@ -109,26 +118,30 @@ export function watchStatus(documentId: string, watchedLate: boolean): () => Pag
     // Not before, or the parser would make a record for every node.
     new MutationObserver((records) => {
       changed = true;
-      if (document.readyState === 'complete') watchAddedScripts(records, work);
+      if (page.readyState === 'complete') watchAddedScripts(records, work);
     }).observe(document, { childList: true, characterData: true, subtree: true });
   }
 
-  if (document.readyState === 'loading') document.addEventListener('readystatechange', onParsed, { once: true });
+  if (page.readyState === 'loading') page.addEventListener('readystatechange', onParsed, { once: true });
   else onParsed();
   // The old document keeps answering until the next one arrives.
-  window.addEventListener('beforeunload', () => void work.begin());
+  nativeGlobals().EventTarget.prototype.addEventListener.call(window, 'beforeunload', () => void work.begin());
 
   return () => {
     // A shell may be filled inside a shadow root, whose changes are not observed.
     const isStale = changed || !surveyed.hasContent;
-    if (isStale && (performance.now() >= surveyDue || document.readyState === 'complete')) refresh();
+    if (isStale && (performance.now() >= surveyDue || page.readyState === 'complete')) refresh();
     const { textLength, nodes, ...found } = surveyed;
+    const [timing] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
     return {
       ...found,
       documentId,
       url: location.href,
+      loadedUrl: (watchedLate && timing?.name) || firstUrl,
+      responseStatus: timing?.responseStatus || null,
+      contentType: page.contentType,
       documentCookie: documentCookie(),
-      phase: document.readyState,
+      phase: page.readyState,
       // A script may have removed its own element.
       hasScripts: found.hasScripts || watchedLate || work.pending + work.finished > 0,
       watchedLate,

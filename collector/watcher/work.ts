@@ -1,4 +1,5 @@
 // Counts the work that a page has begun and that may still add content.
+import { nativeGlobals } from '../unshadow/builtins';
 import { intercept, type Callback } from './intercept';
 
 /** A later timer would fire after the app has stopped waiting. */
@@ -16,6 +17,7 @@ export interface WorkWatch {
 }
 
 export function watchWork(): WorkWatch {
+  const { Number, ReadableStreamDefaultReader, Response, setTimeout, XMLHttpRequest } = nativeGlobals();
   const timers: Record<number, (() => void) | undefined> = {};
   let chain = 0;
 
@@ -89,7 +91,7 @@ export function watchWork(): WorkWatch {
     return promise;
   }
 
-  const nativeTimeout = window.setTimeout.bind(window);
+  const nativeTimeout = setTimeout.bind(window);
   intercept(window, 'setTimeout', watchTimer);
   intercept(window, 'setInterval', watchTimer);
   intercept(window, 'clearTimeout', watchClearing);

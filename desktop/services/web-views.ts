@@ -10,7 +10,7 @@ const BRIDGE = `window.ReactNativeWebView = { postMessage: window.${BINDING} };`
 /** With no display, Chromium finds idle time only between frames, so a page's idle callbacks need some. */
 const HEARTBEAT = `if (window === top) (function (next) { (function beat() { next(beat) })() })(requestAnimationFrame);`;
 /** Phones report neither cancelled loads nor error statuses as failures. */
-const NO_FAILURE = /ERR_ABORTED|ERR_HTTP_RESPONSE_CODE_FAILURE/;
+const NO_FAILURE = /ERR_ABORTED|ERR_HTTP_RESPONSE_CODE_FAILURE|ERR_INVALID_RESPONSE/;
 
 const ignore = (): void => undefined;
 
@@ -70,7 +70,7 @@ function listen(page: BlankPage, pageUrl: string, emit: (event: WebViewEvent) =>
     }
     if (frameId === mainFrameId) {
       mainRequestId = networkId;
-      emit({ type: 'navigation', url: request.url });
+      emit({ type: 'request', url: request.url });
     }
     session.send('Fetch.continueRequest', { requestId }).catch(ignore);
   });
@@ -85,6 +85,9 @@ function listen(page: BlankPage, pageUrl: string, emit: (event: WebViewEvent) =>
   });
   session.on('Page.navigatedWithinDocument', ({ frameId, url }) => {
     if (frameId === mainFrameId) emit({ type: 'navigation', url });
+  });
+  session.on('Network.responseReceived', ({ requestId, response: { url, status } }) => {
+    if (requestId === mainRequestId && status >= 400) emit({ type: 'http-error', url, status });
   });
   session.on('Network.loadingFailed', ({ requestId, errorText }) => {
     if (requestId === mainRequestId && !NO_FAILURE.test(errorText)) emit({ type: 'error', description: errorText });

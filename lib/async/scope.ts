@@ -74,3 +74,10 @@ export async function withScope<T>(
     scope.close();
   }
 }
+
+/** What `work` gives, or null if it takes too long. */
+export function within<T>(milliseconds: number, work: Promise<T>, parent?: AbortSignal): Promise<T | null> {
+  return withScope(milliseconds, parent, (scope) => scope.race(work)).catch((error: unknown) =>
+    error instanceof TimedOut ? null : Promise.reject(error),
+  );
+}

@@ -4,8 +4,8 @@ import { fontsOfPage } from '~/lib/sources/font-faces';
 import { articleSchema } from '~/types/article';
 import type { CollectedMeta } from '~/types/details';
 import type { Extraction, Part } from '~/types/extraction';
-import type { PageHead } from './direct-request';
 import { itemKeysFor } from './item-ids';
+import type { PageHead } from './page-head';
 import type { RenderedPage } from './render';
 
 export interface ExtractionOrigin {
@@ -26,21 +26,18 @@ export function assemble(
     // Objects made by spreading several others are many times slower to read.
     return items.map((item, position) => Object.assign({}, itemKeysFor(origin.id, part, position), item, extra));
   }
-  const status: CollectedMeta = { group: 'property', key: 'status', value: String(head.status) };
+  const status: CollectedMeta = { group: 'property', key: 'status', value: String(head.statusCode) };
 
   return {
     ...origin,
     finalUrl: page.url,
-    statusCode: head.status,
-    headersStatus: null,
-    redirects: [],
+    ...head,
     wall: page.wall,
     ...articleSchema.parse(page),
     faviconUrl: page.faviconUrl,
     faviconPath: null,
     partial,
     html: page.html,
-    headers: head.headers,
     userAgent: page.userAgent,
     referrerPolicy: referrerPolicyOf(headerValue(head.headers, 'referrer-policy'), page.referrerPolicy),
     unreadFrames: page.unreadFrames,

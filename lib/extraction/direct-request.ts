@@ -1,51 +1,143 @@
-import { withScope, type Scope } from '~/lib/async/scope';
+// A web view tells nothing of headers or redirect statuses, so the app asks too. The view makes the first GET, since
+// a link may work only once, and no failure here fails a page that the view can load.
+import { Cancelled, withScope, type Scope } from '~/lib/async/scope';
+import { joinBytes } from '~/lib/http/body';
+import { pageCookies, type Cookie } from '~/lib/http/cookies';
 import { contentTypeOf, declaredSize, headerValue } from '~/lib/http/headers';
-import { isSuccess, request, type PageAccess, type PageResponse } from '~/lib/http/request';
+import { isSuccess, RefusedAddress, request, type PageResponse } from '~/lib/http/request';
 import { MAX_HTML_BYTES } from '~/types/limits';
 import type { Fetch } from '~/types/platform';
-import { notAPage, overLimit, requirePageType } from './refusals';
+import { isNoContent, pageHead, type Answer, type PageHead } from './page-head';
+import { isPageType, NotAPage, overLimit } from './refusals';
+import { isSameAddress, type LoadedDocument } from './view-history';
 
-const ACCEPT_PAGE = 'text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8';
-const NO_CONTENT_STATUSES = [204, 205];
+/** How long a request of ours may hold up a page. Some sites leave all but browsers waiting. */
+export const PATIENCE_MS = 3000;
 
-export type PageHead = Omit<PageResponse, 'read'>;
+const ACCEPT_PAGE = { accept: 'text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8' };
+/** What servers with no real HEAD answer it with. A view shows these types and saves nothing, so it may look. */
+const STOCK_REPLY = { types: ['text/plain', 'application/json'], maxBytes: 256 };
 
-interface Limit {
+export interface DirectRequests {
+  /**
+   * Sends the HEAD, and rejects for what must not reach the view, since Android's saves anything but a page to public
+   * Downloads. Resolves to whether the address is known to be a page.
+   */
+  precheck(patienceMs: number): Promise<boolean>;
+  /** Repeats the requests that brought this document, once, and stops each after its headers. Never rejects. */
+  repeat(document: LoadedDocument): Promise<void>;
+  /** What is known so far. */
+  headOf(document: LoadedDocument): PageHead;
+  cookiesOf(document: LoadedDocument): Cookie[];
+  /** Resolves to why the address can't be extracted, if a GET shows that it is no page or may not be requested. */
+  findRefusal(document: LoadedDocument): Promise<Error | null>;
+  /** The page's bytes, or null if they can't be had. Rejects if they are over the limit. */
+  readSource(document: LoadedDocument, signal: AbortSignal): Promise<Uint8Array | null>;
+}
+
+export interface DirectOptions {
+  userAgent: string;
   timeoutMs: number;
-  signal?: AbortSignal;
+  signal: AbortSignal;
 }
 
-function requestPage(fetch: Fetch, url: string, access: PageAccess, scope: Scope): Promise<PageResponse> {
-  return request(fetch, url, { access, scope, headers: { accept: ACCEPT_PAGE } });
+function isAttachment({ headers }: Answer): boolean {
+  return /^\s*attachment/i.test(headerValue(headers, 'content-disposition') ?? '');
 }
 
-/** Requests a page and stops after its headers. */
-export function requestHead(fetch: Fetch, url: string, access: PageAccess, limit: Limit): Promise<PageHead> {
-  return withScope(limit.timeoutMs, limit.signal, (scope) => requestPage(fetch, url, access, scope));
+function isStockReply(answer: Answer): boolean {
+  const isShort = (declaredSize(answer.headers) ?? 0) <= STOCK_REPLY.maxBytes;
+  const type = contentTypeOf(answer.headers)?.essence ?? '';
+  return isNoContent(answer) || (isShort && STOCK_REPLY.types.includes(type) && !isAttachment(answer));
 }
 
-/** Whether a page's body, which is counted and not kept, is over the limit. False if that can't be found out. */
-export function isOverLimit(fetch: Fetch, url: string, access: PageAccess, limit: Limit): Promise<boolean> {
-  return withScope(limit.timeoutMs, limit.signal, async (scope) => {
-    const response = await requestPage(fetch, url, access, scope);
-    let size = 0;
-    for (let piece = await response.read(); piece; piece = await response.read()) {
-      size += piece.length;
-      if (size > MAX_HTML_BYTES) return true;
-    }
-    return false;
-  }).catch(() => false);
+/** An error status proves nothing, since sites may refuse our request and still serve the view. */
+function refusalOf(answer: Answer): Error | null {
+  if (!isSuccess(answer.status)) return null;
+  if (isNoContent(answer)) return new NotAPage('no content');
+  const type = contentTypeOf(answer.headers)?.essence;
+  if (type && !isPageType(type)) return new NotAPage(type);
+  if (isAttachment(answer)) return new NotAPage(`${type ?? 'unknown'}, sent as a download`);
+  return (declaredSize(answer.headers) ?? 0) > MAX_HTML_BYTES ? overLimit('html') : null;
 }
 
-/** Throws for what must not reach the web view, since Android's saves anything but a page to public Downloads. */
-export function requirePage({ status, headers }: PageHead): void {
-  // Sites may refuse this request and still serve the view.
-  if (!isSuccess(status)) return;
-  if (NO_CONTENT_STATUSES.includes(status)) throw notAPage('no content');
-  const type = contentTypeOf(headers)?.essence;
-  if (type) requirePageType(type);
-  if (/^\s*attachment/i.test(headerValue(headers, 'content-disposition') ?? '')) {
-    throw notAPage(`${type ?? 'unknown'}, sent as a download`);
+export function createDirectRequests(fetch: Fetch, url: string, options: DirectOptions): DirectRequests {
+  const answers: (Answer & { method: string })[] = [];
+  const repeats = new Map<string, Promise<void>>();
+  let jar: Cookie[] = [];
+
+  const recordedFetch: Fetch = async (hop, signal) => {
+    const response = await fetch(hop, signal);
+    answers.push({ url: hop.url, method: hop.method, status: response.status, headers: response.headers });
+    return response;
+  };
+
+  function send(scope: Scope, method: 'GET' | 'HEAD', address: string, cookies: Cookie[]): Promise<PageResponse> {
+    const access = { pageUrl: url, userAgent: options.userAgent, referrerPolicy: 'no-referrer', cookies };
+    return request(recordedFetch, address, { access, scope, method, headers: ACCEPT_PAGE });
   }
-  if ((declaredSize(headers) ?? 0) > MAX_HTML_BYTES) throw overLimit('html');
+
+  async function getHeaders(address: string, cookies: Cookie[]): Promise<Answer> {
+    const response = await withScope(options.timeoutMs, options.signal, (scope) =>
+      send(scope, 'GET', address, cookies),
+    );
+    jar = response.cookies;
+    return response;
+  }
+
+  const headOf = (document: LoadedDocument): PageHead => pageHead(document, answers);
+  const cookiesOf = (document: LoadedDocument): Cookie[] =>
+    pageCookies(jar, new URL(document.url), document.documentCookie);
+
+  async function repeat(document: LoadedDocument): Promise<void> {
+    await Promise.all(repeats.values());
+    for (const [index, address] of document.trail.entries()) {
+      if (answers.some((answer) => answer.method === 'GET' && isSameAddress(answer.url, address))) continue;
+      // The view began with no cookies. With them, the server would leave out its Set-Cookie headers.
+      await getHeaders(address, index === 0 ? [] : cookiesOf(document)).catch(() => null);
+    }
+    // A check that sets a cookie by script, and then loads the same address again.
+    if (headOf(document).headersStatus !== null && document.documentCookie) {
+      await getHeaders(document.url, cookiesOf(document)).catch(() => null);
+    }
+  }
+
+  return {
+    headOf,
+    cookiesOf,
+    async precheck(patienceMs) {
+      const head = await withScope(patienceMs, options.signal, (scope) => send(scope, 'HEAD', url, [])).catch(
+        (error: unknown) =>
+          error instanceof RefusedAddress || error instanceof Cancelled ? Promise.reject(error) : null,
+      );
+      if (!head || isStockReply(head)) return false;
+      jar = head.cookies;
+      const refusal = refusalOf(head);
+      if (refusal) throw refusal;
+      return isSuccess(head.status);
+    },
+    async repeat(document) {
+      if (!repeats.has(document.id)) repeats.set(document.id, repeat(document));
+      return repeats.get(document.id);
+    },
+    findRefusal: (document) =>
+      getHeaders(document.url, jar).then(refusalOf, (error: unknown) =>
+        error instanceof RefusedAddress ? error : null,
+      ),
+    async readSource(document, signal) {
+      let size = 0;
+      const source = await withScope(options.timeoutMs, signal, async (scope) => {
+        const response = await send(scope, 'GET', document.url, cookiesOf(document));
+        if (response.status !== headOf(document).statusCode || !isSameAddress(response.url, document.url)) return null;
+        const pieces: Uint8Array[] = [];
+        for (let piece = await response.read(); piece; piece = await response.read()) {
+          if ((size += piece.length) > MAX_HTML_BYTES) return null;
+          pieces.push(piece);
+        }
+        return joinBytes(pieces);
+      }).catch(() => null);
+      if (size > MAX_HTML_BYTES) throw overLimit('html');
+      return source;
+    },
+  };
 }

@@ -1,19 +1,21 @@
-import { withoutFragment } from '~/lib/address/parse-url';
 import { validateAddress } from '~/lib/address/validate';
-import { TimedOut } from '~/lib/async/scope';
+import { openScope, TimedOut } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
-import { pageCookies, type Cookie } from '~/lib/http/cookies';
+import type { Cookie } from '~/lib/http/cookies';
 import type { PageAccess } from '~/lib/http/request';
 import { fontsAwaitingStylesheets } from '~/lib/sources/font-faces';
 import type { FontFace } from '~/types/details';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Browser } from '~/types/platform';
 import { assemble } from './assemble';
-import { isOverLimit, requestHead, requirePage } from './direct-request';
-import { renderPage } from './render';
+import { createDirectRequests, PATIENCE_MS } from './direct-request';
+import { renderPage, type RenderedPage } from './render';
 
 export const STAGES = ['fetching', 'rendering', 'parsing'] as const;
 export type Stage = (typeof STAGES)[number];
+
+/** Each step has a shorter limit of its own. */
+const LONGEST_JOB_MS = 3_600_000;
 
 export interface ExtractOptions {
   timeoutSec: number;
@@ -40,7 +42,7 @@ export function accessOf(extraction: ExtractionSummary, cookies: Cookie[]): Page
 
 /** Takes an address as typed to one extraction. Rejects with a message for the user. */
 export async function extractPage(browser: Browser, address: string, options: ExtractOptions): Promise<PageResult> {
-  const { signal, onStage, onProvisional } = options;
+  const { onStage, onProvisional } = options;
   const { url, error } = validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
   const origin = { id: options.id ?? browser.randomId(), requestedUrl: url, fetchedAt: new Date().toISOString() };
@@ -50,37 +52,34 @@ export async function extractPage(browser: Browser, address: string, options: Ex
   const userAgent = await browser.userAgent();
   // The engine may have had to start, which is not the page's time.
   const deadline = Date.now() + timeoutMs;
-  const visitor: PageAccess = { pageUrl: url, userAgent, referrerPolicy: 'no-referrer', cookies: [] };
-  const first = await requestHead(browser.fetch, url, visitor, { timeoutMs, signal });
-  requirePage(first);
+  // Ends the requests that are still under way when the job does.
+  const job = openScope(LONGEST_JOB_MS, options.signal);
+  const { signal } = job;
+  const direct = createDirectRequests(browser.fetch, url, { userAgent, timeoutMs, signal });
+  const extractionOf = (rendered: RenderedPage): Extraction =>
+    assemble(origin, rendered, direct.headOf(rendered.document));
 
-  onStage?.('rendering');
-  const rendered = await renderPage(browser, url, {
-    head: first,
-    timeoutMs: deadline - Date.now(),
-    signal,
-    weigh: (stop) =>
-      isOverLimit(browser.fetch, first.url, { ...visitor, cookies: first.cookies }, { timeoutMs, signal: stop }),
-    onParsing: () => onStage?.('parsing'),
-    onPreview: onProvisional && ((page) => onProvisional(assemble(origin, { page, partial: false }, first))),
-  }).catch((failure: unknown) => Promise.reject(failure instanceof TimedOut ? new TimedOut(timeoutMs) : failure));
-
-  const { page, documentCookie } = rendered;
-  const cookiesAfter = (jar: Cookie[]): Cookie[] => pageCookies(jar, new URL(page.url), documentCookie);
-  const head =
-    withoutFragment(page.url) === withoutFragment(first.url)
-      ? first
-      : await requestHead(
-          browser.fetch,
-          page.url,
-          { ...visitor, cookies: cookiesAfter(first.cookies) },
-          { timeoutMs, signal },
-        );
-
-  const extraction = assemble(origin, rendered, head);
-  return {
-    extraction,
-    access: accessOf(extraction, cookiesAfter(head.cookies)),
-    unreadFonts: { stylesheets: page.unreadStylesheets, faces: fontsAwaitingStylesheets(page) },
-  };
+  try {
+    const isKnownPage = await direct.precheck(Math.min(PATIENCE_MS, timeoutMs / 4));
+    onStage?.('rendering');
+    const rendered = await renderPage(browser, url, {
+      direct,
+      isKnownPage,
+      timeoutMs: deadline - Date.now(),
+      signal,
+      onParsing: () => onStage?.('parsing'),
+      onPreview: onProvisional && ((early) => onProvisional(extractionOf(early))),
+    });
+    const { page, document } = rendered;
+    const extraction = extractionOf(rendered);
+    return {
+      extraction,
+      access: accessOf(extraction, direct.cookiesOf(document)),
+      unreadFonts: { stylesheets: page.unreadStylesheets, faces: fontsAwaitingStylesheets(page) },
+    };
+  } catch (failure) {
+    throw failure instanceof TimedOut ? new TimedOut(timeoutMs) : failure;
+  } finally {
+    job.close();
+  }
 }

@@ -1,4 +1,6 @@
 import { PlainError } from '~/lib/errors';
+import { isSuccess } from '~/lib/http/request';
+import type { Header } from '~/types/details';
 import { MAX_DEPTH, MAX_HTML_BYTES, MAX_NODES, MEGABYTE, type PageLimit } from '~/types/limits';
 
 const PAGE_TYPES = ['text/html', 'application/xhtml+xml'];
@@ -13,10 +15,23 @@ export function overLimit(limit: PageLimit): PlainError {
   return new PlainError(`This page is too large to extract: it has more than ${LIMITS[limit]}.`);
 }
 
-export function notAPage(type: string): PlainError {
-  return new PlainError(`This address is not a web page (type: ${type}).`);
+function describeNonPage(type: string | null, status: number): string {
+  if (isSuccess(status)) return `This address is not a web page (type: ${type ?? 'a download'}).`;
+  const answered = `The server answered with status ${status}`;
+  return type ? `${answered}. This address is not a web page (type: ${type}).` : `${answered} and no page.`;
 }
 
-export function requirePageType(type: string): void {
-  if (!PAGE_TYPES.includes(type)) throw notAPage(type);
+/** An answer that can't be extracted. `type` is null if it is unknown. */
+export class NotAPage extends PlainError {
+  constructor(
+    readonly type: string | null,
+    readonly status = 200,
+    readonly headers: Header[] = [],
+  ) {
+    super(describeNonPage(type, status));
+  }
+}
+
+export function isPageType(type: string): boolean {
+  return PAGE_TYPES.includes(type);
 }

@@ -1,76 +1,103 @@
-import { openScope, TimedOut, withScope } from '~/lib/async/scope';
+import { openScope, TimedOut, within, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
-import { declaredSize } from '~/lib/http/headers';
+import { declaredSize, headerValue } from '~/lib/http/headers';
 import { collectWithPictures } from '~/lib/images/capture';
 import { MAX_HTML_BYTES } from '~/types/limits';
 import { collectedPageSchema, type CollectedPage, type PageStatus } from '~/types/messages';
 import type { Browser } from '~/types/platform';
-import type { PageHead } from './direct-request';
-import { overLimit, requirePageType } from './refusals';
+import { PATIENCE_MS, type DirectRequests } from './direct-request';
+import type { PageHead } from './page-head';
+import { NotAPage } from './refusals';
 import { createSettling } from './settling';
-import { Navigated, openViewSession, type ViewSession } from './view-session';
+import { unblockParser } from './unblock';
+import type { LoadedDocument } from './view-history';
+import { Navigated, openViewSession } from './view-session';
 
 /** Reading a page has its own allowance, so that one that loaded just in time is not lost. */
 const PARSE_ALLOWANCE_MS = 20_000;
-const WEIGH_AFTER_MS = 1000;
+const SIZE_CHECK_AFTER_MS = 1000;
+/** How long a finished article waits for its headers before it shows as provisional. */
+const PREVIEW_AFTER_MS = 60;
+
+const TOO_BUSY = 'Timed out: the page is too large, or its own scripts kept it too busy, to be read.';
+const STILL_BLANK = 'Timed out: the page arrived but stayed blank. A script or file that it needs did not load.';
 
 export interface RenderOptions {
-  head: PageHead;
+  direct: DirectRequests;
+  /** Whether the HEAD showed that the address is a page. */
+  isKnownPage: boolean;
   timeoutMs: number;
-  signal?: AbortSignal;
-  /** Says, by a request of its own, whether the page is over the limit on HTML. */
-  weigh(signal: AbortSignal): Promise<boolean>;
+  signal: AbortSignal;
   onParsing(): void;
-  onPreview?(page: CollectedPage): void;
+  onPreview?(rendered: RenderedPage): void;
 }
 
 export interface RenderedPage {
   page: CollectedPage;
   partial: boolean;
-  documentCookie: string;
-}
-
-function checked(view: ViewSession, page: CollectedPage): CollectedPage {
-  if (!view.hasVisited(page.url)) throw new PlainError('This page could not be read: it gave a false address.');
-  requirePageType(page.contentType);
-  return page;
+  document: LoadedDocument;
 }
 
 /** A Refresh header redirects as the tag does, but the page can't see it. */
-function withRefreshHeader(status: PageStatus, head: PageHead): PageStatus {
-  const header = head.url === status.url && head.headers.find(({ name }) => name === 'refresh');
-  const seconds = header && /^\s*(\d+)[\d.]*\s*[;,]\s*\S/.exec(header.value)?.[1];
-  return seconds ? { ...status, refreshSeconds: Number(seconds) } : status;
+function withRefreshHeader(status: PageStatus, { headers, headersStatus }: PageHead): PageStatus {
+  const seconds = /^\s*(\d+)[\d.]*\s*[;,]\s*\S/.exec(headerValue(headers, 'refresh') ?? '')?.[1];
+  return seconds && headersStatus === null ? { ...status, refreshSeconds: Number(seconds) } : status;
 }
 
-/**
- * A page can't see how much it has received, and an endless one may never answer at all. So one of unknown size
- * that is slow to parse is weighed from outside. Returns the function that calls this off.
- */
-function weighIfSlow(view: ViewSession, { head, weigh }: RenderOptions): () => void {
-  const controller = new AbortController();
-  const timer = setTimeout(async () => {
-    const mayBeOver = (declaredSize(head.headers) ?? Infinity) > MAX_HTML_BYTES;
-    if (mayBeOver && (await weigh(controller.signal))) view.fail(overLimit('html'));
-  }, WEIGH_AFTER_MS);
-  return () => {
-    clearTimeout(timer);
-    controller.abort();
-  };
+/** Adds the status and the headers, and the type if the view could not tell it. */
+async function explain(
+  { type }: NotAPage,
+  document: LoadedDocument,
+  { direct, signal }: RenderOptions,
+): Promise<Error> {
+  const refusal = await within(PATIENCE_MS, direct.findRefusal(document), signal);
+  const { statusCode, headersStatus, headers } = direct.headOf(document);
+  if (type || document.status) return new NotAPage(type, statusCode, headers);
+  return refusal ?? new NotAPage(null, headersStatus ?? statusCode, headers);
 }
 
 /** Loads `url` in a hidden web view, waits until it settles, and collects it. */
 export async function renderPage(browser: Browser, url: string, options: RenderOptions): Promise<RenderedPage> {
-  const { head, signal, onPreview } = options;
+  const { direct, signal, onPreview } = options;
   const loading = openScope(options.timeoutMs, signal);
-  const view = openViewSession(browser, url, head);
-  const stopWeighing = weighIfSlow(view, options);
+  const sizeCheck = new AbortController();
   const judge = createSettling();
-  let preview: CollectedPage | undefined;
+  const openedAt = Date.now();
+  const headerWaits: Record<string, Promise<unknown>> = {};
+  let sizeTimer: ReturnType<typeof setTimeout> | undefined;
+  let responseMs: number | undefined;
+  let preview: RenderedPage | undefined;
+
+  // A view says nothing of a 204, of a redirect that it refused, or on Android of a download.
+  const refusalTimer = options.isKnownPage ? undefined : setTimeout(checkForRefusal, PATIENCE_MS);
+  const view = openViewSession(browser, url, () => {
+    responseMs = Date.now() - openedAt;
+    sizeTimer = setTimeout(checkSize, SIZE_CHECK_AFTER_MS);
+  });
+
+  async function checkForRefusal(): Promise<void> {
+    const refusal = !view.document().id && (await direct.findRefusal(view.document()));
+    if (refusal && !view.document().id) view.fail(refusal);
+  }
+
+  /** A page can't see how much it has received, and an endless one may never report. So it is counted from outside. */
+  function checkSize(): void {
+    const mayBeOver = (declaredSize(direct.headOf(view.document()).headers) ?? Infinity) > MAX_HTML_BYTES;
+    if (mayBeOver && !sizeCheck.signal.aborted) direct.readSource(view.document(), sizeCheck.signal).catch(view.fail);
+  }
+
+  /** A server gets as long to answer us as it took for the view, and a little more. */
+  const awaitHeaders = (document: LoadedDocument): Promise<unknown> =>
+    (headerWaits[document.id] ??= within(PATIENCE_MS + (responseMs ?? 0), direct.repeat(document), signal));
+
+  function resultOf(page: CollectedPage, partial: boolean): RenderedPage {
+    view.requireVisited(page.url);
+    return { page, partial, document: view.document() };
+  }
 
   function showEarly(page: CollectedPage): void {
-    preview = checked(view, page);
-    if (preview.articleFound) onPreview?.(preview);
+    preview = resultOf(page, false);
+    if (page.articleFound) onPreview?.(preview);
   }
 
   /** The status with which the page settled, or its last one if time ran out after it had something to show. */
@@ -78,8 +105,16 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
     let status: PageStatus | undefined;
     try {
       for (;;) {
-        status = withRefreshHeader(await loading.race(view.nextStatus()), head);
-        if (status.phase !== 'loading') stopWeighing();
+        status = await loading.race(view.nextStatus());
+        const document = view.document();
+        if (!view.isLeaving()) void direct.repeat(document);
+        // A bare notice may be all that a Refresh header leaves to see.
+        if (status.phase === 'complete' && !status.hasContent && !status.hasScripts && status.refreshSeconds === null) {
+          await loading.race(awaitHeaders(document));
+          if (view.document().id !== document.id) continue;
+        }
+        status = withRefreshHeader(status, direct.headOf(document));
+        if (status.phase !== 'loading') sizeCheck.abort();
         const verdict = judge({ status, now: Date.now(), isLeaving: view.isLeaving() });
         if (verdict === 'settled') return status;
         if (status.hasContent && !view.isLeaving()) view.loadCollector();
@@ -87,37 +122,46 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
           showEarly(await loading.race(view.call('collect', collectedPageSchema)));
       }
     } catch (error) {
-      if (error instanceof TimedOut && status && !status.isBlank) return status;
-      throw error;
+      if (!(error instanceof TimedOut) || responseMs === undefined) throw error;
+      if (status?.phase === 'loading') status = (await unblockParser(view, direct, signal)) ?? status;
+      if (status && !status.isBlank) return status;
+      const isResponsive = await within(PATIENCE_MS, view.nextStatus(), signal);
+      throw new PlainError(isResponsive ? STILL_BLANK : TOO_BUSY);
     }
   }
 
   async function collect(status: PageStatus): Promise<RenderedPage> {
     options.onParsing();
-    const { documentCookie, phase } = status;
     try {
       const page = await withScope(PARSE_ALLOWANCE_MS, signal, (scope) =>
         scope.race(collectWithPictures(view, status, showEarly)),
       );
-      return { page: checked(view, page), partial: phase !== 'complete', documentCookie };
+      return resultOf(page, status.phase !== 'complete');
     } catch (error) {
       if (!(error instanceof TimedOut)) throw error;
-      if (preview) return { page: preview, partial: true, documentCookie };
-      throw new PlainError('Timed out: the page is too large, or its own scripts kept it too busy, to be read.');
+      if (preview) return { ...preview, partial: true };
+      throw new PlainError(TOO_BUSY);
     }
   }
 
   try {
     for (;;) {
       try {
-        return await collect(await settle());
+        const rendered = await collect(await settle());
+        const headers = awaitHeaders(rendered.document).then(() => true);
+        if (!(await within(PREVIEW_AFTER_MS, headers)) && rendered.page.articleFound) onPreview?.(rendered);
+        await headers;
+        return rendered;
       } catch (error) {
+        if (error instanceof NotAPage) throw await explain(error, view.document(), options);
         if (!(error instanceof Navigated)) throw error;
         preview = undefined;
       }
     }
   } finally {
-    stopWeighing();
+    clearTimeout(refusalTimer);
+    clearTimeout(sizeTimer);
+    sizeCheck.abort();
     loading.close();
     view.close();
   }

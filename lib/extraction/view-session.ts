@@ -2,13 +2,13 @@ import type { ZodType } from 'zod';
 import { parseWebUrl, withoutFragment } from '~/lib/address/parse-url';
 import { PlainError } from '~/lib/errors';
 import { networkError } from '~/lib/http/failure';
-import { isSuccess } from '~/lib/http/request';
-import { STATUS_CALL } from '~/lib/text/frames';
+import { ARRIVED, STATUS_CALL } from '~/lib/text/frames';
 import { pageStatusSchema, replySchema, type PageStatus } from '~/types/messages';
+import { PAGE_GLOBALS } from '~/types/page-globals';
 import type { Browser, WebViewEvent } from '~/types/platform';
-import type { PageHead } from './direct-request';
 import { createInbox } from './inbox';
-import { overLimit } from './refusals';
+import { isPageType, NotAPage, overLimit } from './refusals';
+import { createViewHistory, type LoadedDocument } from './view-history';
 
 /** The app does the timing, since a hidden page's own timers may stall. */
 const PROBE_INTERVAL_MS = 25;
@@ -16,6 +16,9 @@ const PROBE_INTERVAL_MS = 25;
 const PROBE_RETRY_MS = { first: 50, last: 1000 };
 /** How long the engine gets to say why it shows an error page of its own. */
 const ERROR_PAGE_GRACE_MS = 1000;
+
+/** In the collector's scope, these stand in front of a page's `class Map {}` or `const URL`. */
+const DECLARE_GLOBALS = `const {${PAGE_GLOBALS.join()}}=window`;
 
 /** The document was replaced before it answered. */
 export class Navigated extends Error {}
@@ -26,8 +29,10 @@ export interface ViewSession {
   nextStatus(options?: { now: boolean }): Promise<PageStatus>;
   /** Whether the view has begun to load another address than that of the last report. */
   isLeaving(): boolean;
-  /** Whether the view itself, and not only the page's word, has been at this address's origin. */
-  hasVisited(url: string): boolean;
+  /** Throws unless the view itself, and not only the page's word, has been at this address's origin. */
+  requireVisited(url: string): void;
+  /** The document of the last report. */
+  document(): LoadedDocument;
   /** Has the current document compile the collector now, which `call` would otherwise wait for. */
   loadCollector(): void;
   /** Calls a function of `pageCollector` in the current document and checks what it returns. */
@@ -51,17 +56,19 @@ function unwrap<T>(body: unknown, schema: ZodType<T>): T {
   return checked.data;
 }
 
-/** Opens `url`, for which the direct request was answered with `head`. */
-export function openViewSession(browser: Browser, url: string, head: PageHead): ViewSession {
+/** Opens `url`. `onArrival` hears when the first response has begun to load, even if the page is too busy to report. */
+export function openViewSession(browser: Browser, url: string, onArrival: () => void): ViewSession {
   const { watcher, collector } = browser.scripts;
   const token = browser.randomId();
   const receive = createInbox(token);
   // The early script can be late or missing on Android, so each probe carries the watcher too.
   const probeScript = `${watcher};__pageWatcher.report(${JSON.stringify(token)});true;`;
-  const origins = new Set([new URL(url).origin, new URL(head.url).origin]);
+  const origins = new Set([new URL(url).origin]);
+  const history = createViewHistory(url);
   const calls = new Map<number, Waiter<unknown>>();
   let statusWaiters: Waiter<PageStatus>[] = [];
   let latest: PageStatus | null = null;
+  let hasArrived = false;
   let destination: URL | null = null;
   let collectorIsIn: string | undefined;
   let lastCallId = STATUS_CALL;
@@ -89,23 +96,35 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
     statusWaiters.forEach((waiter) => waiter.reject(failure));
   }
 
+  function arrive(): void {
+    if (!hasArrived) onArrival();
+    hasArrived = true;
+  }
+
+  function requireVisited(address: string): void {
+    if (!origins.has(parseWebUrl(address)?.origin ?? '')) {
+      throw new PlainError('This page could not be read: it gave a false address.');
+    }
+  }
+
   function onStatus(body: unknown): void {
     scheduleProbe(PROBE_INTERVAL_MS);
-    const status = pageStatusSchema.safeParse(body).data;
-    // Chromium shows such a page, with no error event, for an error status that comes with no body.
-    if (status?.url.startsWith('chrome-error:') && Date.now() - (errorPageSince ??= Date.now()) > ERROR_PAGE_GRACE_MS) {
-      throw new PlainError(
-        `The server answered with ${isSuccess(head.status) ? 'an error' : `status ${head.status}`} and no page.`,
-      );
+    const status = unwrap(body, pageStatusSchema);
+    // Chromium shows such a page, with no error event, for an error status whose body it can't show.
+    if (status.url.startsWith('chrome-error:') && Date.now() - (errorPageSince ??= Date.now()) > ERROR_PAGE_GRACE_MS) {
+      latest = null;
+      throw new NotAPage(null);
     }
-    // The view's blank first document answers too.
-    if (!status || !parseWebUrl(status.url)) return;
-    if (status.overLimit) throw overLimit(status.overLimit);
+    // The view's blank first document answers too, and a report can overtake the view's own word of a new origin.
+    if (!parseWebUrl(status.url) || !origins.has(parseWebUrl(status.loadedUrl)?.origin ?? '')) return;
     if (latest?.documentId !== status.documentId) {
       rejectCalls(new Navigated());
       destination = null;
     }
     latest = status;
+    if (!isPageType(status.contentType)) throw new NotAPage(status.contentType);
+    if (status.overLimit) throw overLimit(status.overLimit);
+    arrive();
     const waiters = statusWaiters;
     statusWaiters = [];
     waiters.forEach((waiter) => waiter.resolve(status));
@@ -114,6 +133,7 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
   function handle(event: WebViewEvent): void {
     switch (event.type) {
       case 'message': {
+        if (event.data === ARRIVED) return arrive();
         const delivery = receive(event.data);
         if (!delivery) return;
         if (delivery.callId === STATUS_CALL) return onStatus(delivery.body);
@@ -121,14 +141,19 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
         calls.delete(delivery.callId);
         return;
       }
+      case 'http-error':
+        return history.onHttpError(event.url, event.status);
+      case 'request':
       case 'navigation':
         destination = parseWebUrl(event.url);
         if (destination) origins.add(destination.origin);
+        if (event.type === 'request') history.onRequest(event.url);
+        else if (destination) arrive();
         return scheduleProbe(PROBE_INTERVAL_MS);
       case 'download':
         destination = null;
-        if (!latest) throw new PlainError('This address is not a web page (type: a download).');
-        return;
+        if (!latest) throw new NotAPage(null);
+        return history.onDownload();
       case 'error':
         throw networkError(event.description, destination ?? new URL(url));
       case 'crash':
@@ -147,7 +172,7 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
 
   /** Has the document of the last report answer with `expression`, loading the collector first if it has not. */
   function ask(callId: number, expression: string): void {
-    const load = collectorIsIn === latest?.documentId ? '' : collector;
+    const load = collectorIsIn === latest?.documentId ? '' : `${DECLARE_GLOBALS};(function(){${collector}})()`;
     collectorIsIn = latest?.documentId;
     // In brackets, a function is compiled at once, and not skimmed first and read again later.
     const produce = `(function(){${load};return ${expression}})`;
@@ -166,7 +191,8 @@ export function openViewSession(browser: Browser, url: string, head: PageHead): 
       return new Promise((resolve, reject) => statusWaiters.push({ resolve, reject }));
     },
     isLeaving: () => destination !== null && withoutFragment(destination.href) !== withoutFragment(latest?.url ?? ''),
-    hasVisited: (address) => origins.has(parseWebUrl(address)?.origin ?? ''),
+    requireVisited,
+    document: () => history.documentOf(latest),
     async call(method, schema, ...parameters) {
       if (failure) throw failure;
       const callId = ++lastCallId;

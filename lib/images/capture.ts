@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TimedOut, withScope } from '~/lib/async/scope';
+import { within } from '~/lib/async/scope';
 import type { ViewSession } from '~/lib/extraction/view-session';
 import { collectedPageSchema, type CollectedPage, type PageStatus } from '~/types/messages';
 
@@ -7,14 +7,8 @@ const SCROLL_BUDGET_MS = 4000;
 /** A hidden view may draw no frames, and a page's work may never end. */
 const FRAME_WAIT_MS = 250;
 const WORK_WAIT_MS = 600;
+/** Pictures are worth a short wait, never the whole result. */
 const FILE_WAIT_MS = 3000;
-
-/** Null if it takes too long. Pictures are worth a short wait, never the whole result. */
-function within<T>(milliseconds: number, work: Promise<T>): Promise<T | null> {
-  return withScope(milliseconds, undefined, (scope) => scope.race(work)).catch((error: unknown) =>
-    error instanceof TimedOut ? null : Promise.reject(error),
-  );
-}
 
 /** Scrolls from stop to stop, and at each waits for the timers and requests that it sets off. */
 async function scrollThrough(view: ViewSession): Promise<void> {

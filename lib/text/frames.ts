@@ -3,6 +3,8 @@ import { cutPoint } from './cut-point';
 
 /** The call id under which a page reports its status. */
 export const STATUS_CALL = 0;
+/** The one message that is no frame: the watcher's word, before it has a token, that a page has begun to load. */
+export const ARRIVED = 'arrived';
 const FRAME_LENGTH = 512 * 1024;
 
 export interface Frame {

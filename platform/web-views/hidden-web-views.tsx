@@ -16,9 +16,9 @@ const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }):
   const { url, earlyScript, onEvent, attach } = view;
   const mainUrl = useRef(url);
 
-  function onNavigation(target: string): void {
+  function onAddress(type: 'request' | 'navigation', target: string): void {
     mainUrl.current = target;
-    onEvent({ type: 'navigation', url: target });
+    onEvent({ type, url: target });
   }
 
   function onError({ nativeEvent: { description, code } }: WebViewErrorEvent): void {
@@ -38,10 +38,15 @@ const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }):
       onShouldStartLoadWithRequest={(request) => {
         const allowed = mayNavigate(url, request.url);
         // Android doesn't say which frame asks, and asks for http(s) only in the main one.
-        if (allowed && request.isTopFrame !== false && /^https?:/i.test(request.url)) onNavigation(request.url);
+        if (allowed && request.isTopFrame !== false && /^https?:/i.test(request.url)) onAddress('request', request.url);
         return allowed;
       }}
-      onNavigationStateChange={(state) => onNavigation(state.url)}
+      // Android calls this once it has taken an address. iOS calls it before the request, with a `navigationType`.
+      onLoadStart={({ nativeEvent }) => nativeEvent.navigationType || onAddress('navigation', nativeEvent.url)}
+      onLoad={({ nativeEvent }) => onAddress('navigation', nativeEvent.url)}
+      onHttpError={({ nativeEvent }) =>
+        onEvent({ type: 'http-error', url: nativeEvent.url, status: nativeEvent.statusCode })
+      }
       onMessage={({ nativeEvent }) => onEvent({ type: 'message', data: nativeEvent.data })}
       onError={onError}
       // Android reports the page's own TLS failure here when the view has not yet taken its address.

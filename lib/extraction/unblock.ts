@@ -1,0 +1,38 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { z } from 'zod';
+import { within } from '~/lib/async/scope';
+import type { PageStatus } from '~/types/messages';
+import type { DirectRequests } from './direct-request';
+import type { ViewSession } from './view-session';
+
+const SOURCE_WAIT_MS = 3000;
+/** For the stylesheets and pictures of the new document, unless one of those is what hangs. */
+const LOAD_WAIT_MS = 1500;
+
+/** Has the view parse the rest of a page that waits for a script. Resolves to its status then, or null if it can't. */
+export async function unblockParser(
+  view: ViewSession,
+  direct: DirectRequests,
+  signal: AbortSignal,
+): Promise<PageStatus | null> {
+  const document = view.document();
+  const { statusCode } = direct.headOf(document);
+  const isFetched = await within(
+    SOURCE_WAIT_MS,
+    view.call('fetchSource', z.boolean(), document.url, statusCode),
+    signal,
+  );
+  // False if the page's own policy forbids the request, and null if the HTML itself never ends.
+  const source = isFetched === false && (await within(SOURCE_WAIT_MS, direct.readSource(document, signal), signal));
+  if (!isFetched && !source) return null;
+
+  async function parse(): Promise<PageStatus> {
+    await view.call('parseWithoutScripts', z.null(), source ? toBase64(source) : null);
+    const end = Date.now() + LOAD_WAIT_MS;
+    let status = await view.nextStatus();
+    while (status.phase !== 'complete' && Date.now() < end) status = await view.nextStatus();
+    // Without its scripts, the page never finished loading.
+    return { ...status, phase: 'loading' };
+  }
+  return within(SOURCE_WAIT_MS + LOAD_WAIT_MS, parse(), signal);
+}

@@ -1,0 +1,15 @@
+/**
+ * The globals that the collector may use by their bare names. It gets the engine's own, whatever the page declares.
+ * A test fails if the bundle names any other.
+ */
+export const PAGE_GLOBALS = `Array BigInt Boolean Date Error Function Intl JSON Map Math Number Object Promise Proxy
+  RangeError Reflect RegExp Set String Symbol TypeError WeakMap WeakSet
+  ArrayBuffer DataView Float32Array Float64Array Int8Array Int16Array Int32Array Uint8Array Uint8ClampedArray
+  Uint16Array Uint32Array
+  atob btoa decodeURI decodeURIComponent encodeURI encodeURIComponent isFinite isNaN parseFloat parseInt
+  Blob CSS CSSFontFaceRule CSSImportRule CSSMediaRule CSSStyleRule DOMParser Document Element EventTarget FileReader
+  HTMLElement HTMLFormElement HTMLSlotElement IntersectionObserver MutationObserver Node NodeFilter
+  ReadableStreamDefaultReader Response ShadowRoot Text TextDecoder TextEncoder URL XMLHttpRequest XMLSerializer
+  console fetch getComputedStyle matchMedia navigator performance requestAnimationFrame scrollTo setTimeout`.split(
+  /\s+/,
+);
