@@ -2,11 +2,14 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 const LAYERS = ['app', 'components', 'stores', 'platform', 'lib', 'types'];
-const FOLDERS = [...LAYERS, 'collector', 'desktop', 'server', 'bench', '__tests__'];
+const FOLDERS = [...LAYERS, 'collector', 'viewer', 'desktop', 'server', 'bench', '__tests__'];
 
 /** What each folder may import from the others. In the app, imports only run down the list of layers. */
 const ALLOWED = {
   ...Object.fromEntries(LAYERS.map((layer, index) => [layer, LAYERS.slice(index + 1)])),
+  components: ['stores', 'platform', 'lib', 'types', 'viewer/dist'],
+  lib: ['types', 'viewer/dist'],
+  viewer: ['lib', 'types'],
   platform: ['lib', 'types', 'collector/dist'],
   collector: ['types', 'lib/text'],
   server: ['types', 'lib/text'],
@@ -52,5 +55,5 @@ module.exports = defineConfig([
     },
   },
   restrict(['{app,components,stores,platform}/**'], NO_NODE, NO_ROOTS),
-  restrict(['{lib,types,collector}/**'], NO_NODE, NO_ROOTS, NO_REACT),
+  restrict(['{lib,types,collector,viewer}/**'], NO_NODE, NO_ROOTS, NO_REACT),
 ]);

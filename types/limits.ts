@@ -9,3 +9,6 @@ export const MAX_FILE_BYTES = 20 * MEGABYTE;
 /** The limits on a page. The collector names the one that a page is over, and the app words the refusal. */
 export const PAGE_LIMITS = ['html', 'nodes', 'depth'] as const;
 export type PageLimit = (typeof PAGE_LIMITS)[number];
+
+/** The most characters in one highlight. */
+export const MAX_QUOTE_LENGTH = 10_000;

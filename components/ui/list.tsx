@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ListScrollContext } from './header-fold';
 
 const EDGE = 16;
 
@@ -10,6 +11,7 @@ export interface ListProps<Item> extends FlashListProps<Item> {
 
 /** Every long list is one of these, so that its rows are recycled. */
 export function List<Item>({ contentContainerStyle, ...props }: ListProps<Item>): ReactElement {
+  const reportScroll = useContext(ListScrollContext);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -19,6 +21,11 @@ export function List<Item>({ contentContainerStyle, ...props }: ListProps<Item>)
       contentContainerStyle={[{ padding: EDGE }, contentContainerStyle]}
       tabIndex={0}
       {...props}
+      onScroll={(event) => {
+        const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
+        reportScroll?.(contentOffset.y, contentSize.height - layoutMeasurement.height);
+        props.onScroll?.(event);
+      }}
     />
   );
 }

@@ -17,7 +17,13 @@ export interface ScreenProps<Title = string> {
   children: ReactNode;
 }
 
-function Frame({ children, clearsHomeBar }: { children: ReactNode; clearsHomeBar: boolean }): ReactElement {
+export function ScreenFrame({
+  children,
+  clearsHomeBar,
+}: {
+  children: ReactNode;
+  clearsHomeBar: boolean;
+}): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingRight: right, paddingLeft: left, paddingBottom: clearsHomeBar ? bottom : 0 };
   return (
@@ -32,7 +38,7 @@ function Frame({ children, clearsHomeBar }: { children: ReactNode; clearsHomeBar
 /** One of the four tabs. The tab bar keeps it clear of the home bar. A form's title lines up with its `ScreenScroll`. */
 export function TabScreen({ title, actions, children, isForm }: ScreenProps & { isForm?: boolean }): ReactElement {
   return (
-    <Frame clearsHomeBar={false}>
+    <ScreenFrame clearsHomeBar={false}>
       <View className={classes('min-h-14 flex-row items-center gap-2 px-4 pt-2', isForm && FORM_COLUMN)}>
         <Text variant="title" className="flex-1">
           {title}
@@ -40,7 +46,7 @@ export function TabScreen({ title, actions, children, isForm }: ScreenProps & { 
         {actions}
       </View>
       {children}
-    </Frame>
+    </ScreenFrame>
   );
 }
 
@@ -49,25 +55,31 @@ function goBack(): void {
   else router.replace('/');
 }
 
-/** A screen that slides in over the tabs. */
-export function StackScreen({ title, actions, children }: ScreenProps<string | ReactElement>): ReactElement {
+export function TopBar({ title, actions }: Omit<ScreenProps<string | ReactElement>, 'children'>): ReactElement {
   return (
-    <Frame clearsHomeBar>
-      <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
-        <Button label="Back" icon={ArrowLeft} variant="ghost" size="icon" onPress={goBack} />
-        <View className="flex-1">
-          {typeof title === 'string' ? (
-            <Text variant="heading" numberOfLines={1}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-        </View>
-        {actions}
+    <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
+      <Button label="Back" icon={ArrowLeft} variant="ghost" size="icon" onPress={goBack} />
+      <View className="flex-1">
+        {typeof title === 'string' ? (
+          <Text variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
       </View>
+      {actions}
+    </View>
+  );
+}
+
+/** A screen that slides in over the tabs. */
+export function StackScreen({ children, ...bar }: ScreenProps<string | ReactElement>): ReactElement {
+  return (
+    <ScreenFrame clearsHomeBar>
+      <TopBar {...bar} />
       {children}
-    </Frame>
+    </ScreenFrame>
   );
 }
 
