@@ -1,27 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { Agent, fetch } from 'undici';
 import scripts from '~/collector/dist/scripts.json';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
 import type { Browser } from '~/types/platform';
 import { startEngine, type BlankPage, type Engine } from '../chromium/engine';
+import { networkFrom, type Network } from './network';
 import { printPdf } from './print';
 import { blankViews, openWebView, phoneUserAgent } from './web-views';
 
 /** Where requests go. Tests use it to keep everything on loopback. */
-export interface NetworkOptions {
-  chromiumFlags?: string[];
-  fetch?: Parameters<typeof adaptFetch>[0];
-}
+export type NetworkOptions = Partial<Network>;
 
 export interface DesktopBrowser extends Browser {
   printPdf(html: string): Promise<Uint8Array>;
   close(): Promise<void>;
 }
-
-/** Node's own limit of 16 KB is less than some sites' content policies. This is Chromium's. */
-const dispatcher = new Agent({ maxHeaderSize: 256 * 1024 });
-const roomyFetch: NonNullable<NetworkOptions['fetch']> = async (url, init) =>
-  (await fetch(url, { ...(init as object), dispatcher })) as unknown as Response;
 
 interface Running {
   engine: Engine;
@@ -29,7 +21,8 @@ interface Running {
 }
 
 /** Chromium starts when it is first needed, and again if it has died. No more than `expectedViews` are made ahead. */
-export function createDesktopBrowser(network: NetworkOptions = {}, expectedViews = Infinity): DesktopBrowser {
+export function createDesktopBrowser(options: NetworkOptions = {}, expectedViews = Infinity): DesktopBrowser {
+  const network = { ...networkFrom(process.env), ...options };
   let running: Promise<Running> | undefined;
 
   async function start(): Promise<Running> {
@@ -45,7 +38,7 @@ export function createDesktopBrowser(network: NetworkOptions = {}, expectedViews
     scripts,
     openWebView: (options, onEvent) => openWebView(blankView(), options, onEvent),
     userAgent: async () => phoneUserAgent((await chromium()).engine),
-    fetch: adaptFetch(network.fetch ?? roomyFetch),
+    fetch: adaptFetch(network.fetch),
     randomId: randomUUID,
     printPdf: async (html) => printPdf((await chromium()).engine, html),
     close: async () => (await running?.catch(() => undefined))?.engine.close(),
