@@ -172,7 +172,7 @@ describe.each([
 
 test('reads a page that is sandboxed by its own policy', async () => {
   const result = await extract({
-    body: articlePage('<script></script>'),
+    body: articlePage('<script></script><style>@font-face { font-family: Quay; src: local(Arial) }</style>'),
     headers: { 'content-security-policy': 'sandbox' },
   });
   expect(result.articleText).toContain(LAST);

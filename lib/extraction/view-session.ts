@@ -14,8 +14,9 @@ import { createViewHistory, type LoadedDocument } from './view-history';
 const PROBE_INTERVAL_MS = 25;
 /** A probe is lost between two documents, so an unanswered one is sent again, ever later in case the page is only busy. */
 const PROBE_RETRY_MS = { first: 50, last: 1000 };
-/** How long the engine gets to say why it shows an error page of its own. */
-const ERROR_PAGE_GRACE_MS = 1000;
+/** How long the engine gets to name a new address, or to say why it shows an error page of its own. */
+const STRAY_GRACE_MS = 1000;
+const FALSE_ADDRESS = 'This page could not be read: it gave a false address.';
 
 /** In the collector's scope, these stand in front of a page's `class Map {}` or `const URL`. */
 const DECLARE_GLOBALS = `const {${PAGE_GLOBALS.join()}}=window`;
@@ -72,7 +73,7 @@ export function openViewSession(browser: Browser, url: string, onArrival: () => 
   let destination: URL | null = null;
   let collectorIsIn: string | undefined;
   let lastCallId = STATUS_CALL;
-  let errorPageSince: number | undefined;
+  let strayAt: number | undefined;
   let failure: unknown = null;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -101,22 +102,24 @@ export function openViewSession(browser: Browser, url: string, onArrival: () => 
     hasArrived = true;
   }
 
-  function requireVisited(address: string): void {
-    if (!origins.has(parseWebUrl(address)?.origin ?? '')) {
-      throw new PlainError('This page could not be read: it gave a false address.');
-    }
+  const hasVisited = (address: string): boolean => origins.has(parseWebUrl(address)?.origin ?? '');
+
+  /** A report from an address that the view has not named, or not yet. */
+  function onStrayStatus({ url: address }: PageStatus): void {
+    // Chromium shows such a page, with no error event, for an error status whose body it can't show.
+    const isErrorPage = address.startsWith('chrome-error:');
+    // The view's blank first document answers too.
+    if (!isErrorPage && !parseWebUrl(address)) return;
+    if (Date.now() - (strayAt ??= Date.now()) < STRAY_GRACE_MS) return;
+    latest = null;
+    throw isErrorPage ? new NotAPage(null) : new PlainError(FALSE_ADDRESS);
   }
 
   function onStatus(body: unknown): void {
     scheduleProbe(PROBE_INTERVAL_MS);
     const status = unwrap(body, pageStatusSchema);
-    // Chromium shows such a page, with no error event, for an error status whose body it can't show.
-    if (status.url.startsWith('chrome-error:') && Date.now() - (errorPageSince ??= Date.now()) > ERROR_PAGE_GRACE_MS) {
-      latest = null;
-      throw new NotAPage(null);
-    }
-    // The view's blank first document answers too, and a report can overtake the view's own word of a new origin.
-    if (!parseWebUrl(status.url) || !origins.has(parseWebUrl(status.loadedUrl)?.origin ?? '')) return;
+    if (!hasVisited(status.url) || !hasVisited(status.loadedUrl)) return onStrayStatus(status);
+    strayAt = undefined;
     if (latest?.documentId !== status.documentId) {
       rejectCalls(new Navigated());
       destination = null;
@@ -191,7 +194,9 @@ export function openViewSession(browser: Browser, url: string, onArrival: () => 
       return new Promise((resolve, reject) => statusWaiters.push({ resolve, reject }));
     },
     isLeaving: () => destination !== null && withoutFragment(destination.href) !== withoutFragment(latest?.url ?? ''),
-    requireVisited,
+    requireVisited(address) {
+      if (!hasVisited(address)) throw new PlainError(FALSE_ADDRESS);
+    },
     document: () => history.documentOf(latest),
     async call(method, schema, ...parameters) {
       if (failure) throw failure;
