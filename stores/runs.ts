@@ -1,18 +1,24 @@
 // The extractions that the user is watching. A run has the id that its result will be stored under.
 import { create } from 'zustand';
+import { validateAddress } from '~/lib/address/validate';
 import { messageOf } from '~/lib/errors';
 import { extractAndStore } from '~/lib/extraction/extract-and-store';
 import type { Stage } from '~/lib/extraction/extract-page';
+import { httpFallback } from '~/lib/extraction/http-fallback';
 import { device } from '~/platform/device';
 import type { Extraction } from '~/types/extraction';
 import { useSettings } from './settings';
 
 export interface Run {
+  /** As the user gave it. */
+  address: string;
   url: string;
   stage: Stage | 'done';
   /** The provisional result, and then the final one as it was when stored. */
   extraction: Extraction | null;
   error: string | null;
+  /** The address to offer beside Retry, where only https:// may be at fault. */
+  httpUrl: string | null;
 }
 
 interface RunControl {
@@ -25,12 +31,13 @@ interface RunControl {
 export const useRuns = create<Record<string, Run | undefined>>(() => ({}));
 const controls = new Map<string, RunControl>();
 
-/** Starts extracting a validated address and returns the run's id. Giving an id starts that run again. */
-export function startRun(url: string, id: string = device.platform.randomId()): string {
+/** Starts extracting a valid address and returns the run's id. Giving an id starts that run again. */
+export function startRun(address: string, id: string = device.platform.randomId()): string {
+  const url = validateAddress(address).url ?? address;
   const update = (change: Partial<Run>): void =>
     useRuns.setState((runs) => (runs[id] ? { [id]: { ...runs[id], ...change } } : runs));
   const controller = new AbortController();
-  useRuns.setState({ [id]: { url, stage: 'fetching', extraction: null, error: null } });
+  useRuns.setState({ [id]: { address, url, stage: 'fetching', extraction: null, error: null, httpUrl: null } });
 
   const finished = extractAndStore(device, url, {
     id,
@@ -42,7 +49,7 @@ export function startRun(url: string, id: string = device.platform.randomId()): 
   controls.set(id, { controller, finished, wanted: false });
   finished.then(
     (extraction) => update({ stage: 'done', extraction }),
-    (error: unknown) => update({ error: messageOf(error), extraction: null }),
+    (error: unknown) => update({ error: messageOf(error), httpUrl: httpFallback(address, error), extraction: null }),
   );
   return id;
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { withScope } from '~/lib/async/scope';
+import { TimedOut, withScope } from '~/lib/async/scope';
+import { httpFallback } from '~/lib/extraction/http-fallback';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
 import { readBody } from '~/lib/http/body';
 import { cookieHeader, pageCookies, receiveCookies, splitJoinedCookies } from '~/lib/http/cookies';
@@ -115,6 +116,15 @@ test.each([
 ])('%s is a failure of kind %s', (wording, kind) =>
   expect(networkError(new Error(wording), new URL('https://ssl.example/')).kind).toBe(kind),
 );
+
+test('http:// is offered only where the user typed no scheme, and that very server could not be connected to', () => {
+  const failure = (wording, at = 'https://old.example/') => networkError(new Error(wording), new URL(at));
+  const failures = [failure('ECONNREFUSED'), failure('ERR_SSL_PROTOCOL_ERROR'), new TimedOut(1)];
+  expect(failures.map((error) => httpFallback(' old.example/a', error))).toEqual(Array(3).fill('http://old.example/a'));
+  expect(httpFallback('"HTTPS://old.example/a"', failures[0])).toBeNull();
+  expect(httpFallback('old.example', failure('ENOTFOUND'))).toBeNull();
+  expect(httpFallback('old.example', failure('ECONNREFUSED', 'https://next.example/'))).toBeNull();
+});
 
 describe('a request', () => {
   let site;

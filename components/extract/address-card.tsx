@@ -36,7 +36,7 @@ export function AddressCard({ disabled }: { disabled: boolean }): ReactElement {
     const checked = validateAddress(address);
     if (checked.error !== undefined) return setError(checked.error);
     Keyboard.dismiss();
-    extractAndShow(checked.url);
+    extractAndShow(address);
   }
 
   return (

@@ -8,11 +8,14 @@ import { copyText } from '../share/copy-text';
 import { ActionMenu } from '../ui/action-menu';
 import { Dialog } from '../ui/dialog';
 import { FactTable } from '../ui/fact-table';
+import { Text } from '../ui/text';
 import { ResultBadges, type ResultBadgesProps } from './result-badges';
+
+const OTHER_REDIRECT = 'Other: a refresh, a script, or a redirect whose status is unknown.';
 
 /** What the header cuts short or has no room for. */
 export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClose(): void }): ReactElement {
-  const { title, finalUrl, requestedUrl, fetchedAt, tags } = props.extraction;
+  const { title, finalUrl, requestedUrl, redirects, statusCode, fetchedAt, tags } = props.extraction;
   const domain = domainOf(finalUrl);
   return (
     <Dialog title="Page details" onClose={onClose}>
@@ -22,11 +25,26 @@ export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClo
           { name: 'Address', value: readableAddress(finalUrl) },
           // Letters of other scripts can imitate a known name.
           { name: 'Punycode', value: domain.includes('xn--') ? domain : null },
-          { name: 'Asked for', value: requestedUrl === finalUrl ? null : readableAddress(requestedUrl) },
+          {
+            name: 'Asked for',
+            value: requestedUrl === finalUrl || redirects.length ? null : readableAddress(requestedUrl),
+          },
           { name: 'Fetched', value: formatDateTime(fetchedAt) },
           { name: 'Tags', value: tags.join(', ') },
         ]}
       />
+      {redirects.length ? (
+        <View className="gap-2">
+          <Text variant="label">Redirects</Text>
+          <FactTable
+            facts={[...redirects, { url: finalUrl, status: statusCode }].map(({ url, status }, index) => ({
+              name: `${index + 1}. ${status ?? 'Other'}`,
+              value: readableAddress(url),
+            }))}
+          />
+          {redirects.some(({ status }) => status === null) ? <Text variant="caption">{OTHER_REDIRECT}</Text> : null}
+        </View>
+      ) : null}
       <View className="flex-row flex-wrap items-center gap-2">
         <ResultBadges {...props} />
       </View>

@@ -40,10 +40,11 @@ function renderRow({ item }: { item: KeyValueRow }): ReactElement {
   );
 }
 
-export function KeyValueList({ rows }: { rows: KeyValueRow[] }): ReactElement {
+export function KeyValueList({ rows, header }: { rows: KeyValueRow[]; header?: ReactElement | null }): ReactElement {
   return (
     <List
       data={rows}
+      ListHeaderComponent={header}
       renderItem={renderRow}
       getItemType={(row) => typeof row}
       contentContainerStyle={{ padding: 0, paddingBottom: 16 }}

@@ -7,9 +7,9 @@ export function showResult(id: string): void {
   router.push({ pathname: '/result/[id]', params: { id } });
 }
 
-/** Starts extracting a validated address. The route holds only an id, so no link from outside can start a request. */
-export function extractAndShow(url: string): void {
-  showResult(startRun(url));
+/** Starts extracting a valid address. The route holds only an id, so no link from outside can start a request. */
+export function extractAndShow(address: string): void {
+  showResult(startRun(address));
 }
 
 /** Extracts an address again, in place of the Result that is open. */

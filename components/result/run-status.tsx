@@ -1,7 +1,9 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
 import { startRun, type Run } from '~/stores/runs';
 import { Alert } from '../ui/alert';
@@ -14,7 +16,8 @@ import { openOutside } from './navigation';
 import { StageLine } from './stage-line';
 
 /** The Result screen before there is a result: its progress, or why it failed. */
-export function RunStatus({ id, run: { url, stage, error } }: { id: string; run: Run }): ReactElement {
+export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
+  const { address, url, stage, error, httpUrl } = run;
   return (
     <StackScreen title={error ? 'Could not extract' : 'Extracting'}>
       <ScreenScroll>
@@ -25,7 +28,19 @@ export function RunStatus({ id, run: { url, stage, error } }: { id: string; run:
           {error ? (
             <>
               <Alert icon={TriangleAlert} tone="destructive" title={error} />
-              <Button label="Retry" icon={RotateCw} onPress={() => startRun(url, id)} />
+              <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+                <Button label="Retry" icon={RotateCw} className="grow" onPress={() => startRun(address, id)} />
+                {httpUrl ? (
+                  <Button
+                    label="Try http://"
+                    accessibilityHint="Loads the page without encryption"
+                    icon={LockOpen}
+                    variant="outline"
+                    className="grow"
+                    onPress={() => startRun(httpUrl, id)}
+                  />
+                ) : null}
+              </View>
               <Button label="Open in Browser" icon={ExternalLink} variant="outline" onPress={() => openOutside(url)} />
             </>
           ) : (

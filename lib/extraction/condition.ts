@@ -1,6 +1,6 @@
 // The ways in which a result can fall short of the page that was asked for.
 import { isSuccess } from '~/lib/http/request';
-import type { ExtractionSummary } from '~/types/extraction';
+import type { Extraction, ExtractionSummary } from '~/types/extraction';
 
 const WALL_NAMES = { 'sign-in': 'Sign-in wall', consent: 'Consent wall', 'bot-check': 'Bot check' };
 
@@ -16,6 +16,22 @@ export function warningsOf({ statusCode, wall, partial }: ExtractionSummary): st
     ...(wall ? [WALL_NAMES[wall]] : []),
     ...(partial ? ['Partly loaded'] : []),
   ];
+}
+
+/** What to say where the headers are not those of the page that was read. */
+export function headersNotice({
+  headers,
+  headersStatus,
+  statusCode,
+}: Extraction): { title: string; description: string } | null {
+  const reason = 'Headers take a request of their own, which the server';
+  if (headersStatus !== null) {
+    return {
+      title: 'These headers come from another answer',
+      description: `The page came with status ${statusCode}. ${reason} answered with ${headersStatus}.`,
+    };
+  }
+  return headers.length ? null : { title: 'The headers are unknown', description: `${reason} did not answer.` };
 }
 
 export const PARTIAL_NOTICE = 'The page was only partly loaded, so some of it may be missing.';

@@ -6,6 +6,8 @@ export type FailureCause =
 export class NetworkError extends PlainError {
   constructor(
     readonly kind: FailureCause,
+    /** The server that failed, which after a redirect is not the one that was asked. */
+    readonly origin: string,
     message: string,
   ) {
     super(message);
@@ -56,5 +58,9 @@ export function networkError(failure: unknown, url: URL): PlainError {
   // A host such as "ssl.example.org" in the engine's text must not pass for a cause.
   const wording = detail.replaceAll(url.hostname, '');
   const [kind, , describe] = CAUSES.find(([, pattern]) => pattern.test(wording)) ?? [];
-  return new NetworkError(kind ?? 'other', describe?.(url.host) ?? `Could not load ${url.host} (${detail}).`);
+  return new NetworkError(
+    kind ?? 'other',
+    url.origin,
+    describe?.(url.host) ?? `Could not load ${url.host} (${detail}).`,
+  );
 }
