@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findAddresses } from '~/lib/address/find';
+import { findAddresses, findSharedAddresses } from '~/lib/address/find';
 import { textOfShareLink } from '~/lib/address/find-in-link';
 import { INVALID_ADDRESS, validateAddress } from '~/lib/address/validate';
 
@@ -165,6 +165,30 @@ test('says which lines were refused and why, counting blank ones', () => {
   ]);
 });
 
+test.each([
+  'report.pdf',
+  'see README.md first',
+  'README.md',
+  'IMG_0042.JPG',
+  'backup.tar.7z',
+  'a.docx, b.mp3',
+  '“photos.zip”',
+])('a share of %s has no address', (text) => expect(findSharedAddresses(text)).toEqual([]));
+
+test.each([
+  'Example.ORG',
+  'https://obsidian.md',
+  'www.point.md',
+  'obsidian.md/help',
+  'wiki.corp:8080',
+  '10.0.0.7',
+  'пример.рф',
+])('a share of %s is that address', (text) => expect(findSharedAddresses(text)).toEqual([normal(text)]));
+
+test('a line of a list is an address whatever its ending', () => {
+  expect(findAddresses('obsidian.md\nwiki.corp').urls).toEqual(['https://obsidian.md/', 'https://wiki.corp/']);
+});
+
 test('whatever the text, what is found is valid', () => {
   const piece = fc.oneof(
     fc.constantFrom('https://', 'a.org', '/', '](', ...'[]()<>"\', .\n'),
@@ -182,6 +206,9 @@ test.each([
   ['pageextractor://share?url=https%3A%2F%2Fa.org%2F%3Fx%3D1%26y%3D%2520', 'https://a.org/?x=1&y=%20'],
   ['pageextractor:///share?text=See+a.org', 'See a.org'],
   ['/share?text=a.org', 'a.org'],
+  ['/share?url=&text=https://a.org/x', 'https://a.org/x'],
+  ['/share?url=undefined&text=a.org', 'a.org'],
+  ['/share?text=From+b.org&url=a.org', 'a.org'],
   ['pageextractor://share', ''],
   ['pageextractor://shared?text=a.org', null],
   ['pageextractor://library', null],

@@ -5,7 +5,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
-import { findAddresses } from '~/lib/address/find';
+import { findSharedAddresses } from '~/lib/address/find';
 import { readableAddress } from '~/lib/address/readable';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
@@ -72,7 +72,7 @@ function AddressSheet({ first, others }: { first: string; others: string[] }): R
 /** Shows what another app has shared. Nothing is fetched until the user chooses. */
 export function SharedAddressSheet(): ReactNode {
   const text = useSharedText();
-  const [first, ...others] = useMemo(() => [...new Set(findAddresses(text ?? '').urls)], [text]);
+  const [first, ...others] = useMemo(() => findSharedAddresses(text ?? ''), [text]);
   if (text === null) return null;
   if (first) return <AddressSheet key={text} first={first} others={others} />;
   return (

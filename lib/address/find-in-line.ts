@@ -5,7 +5,10 @@ import { validateAddress } from './validate';
 
 export const HAS_WORDS = /[\p{L}\p{N}]/u;
 
+/** Top-level domains that more often end a file's name, as in "README.md". */
+const FILE_ENDINGS = new Set(['java', 'md', 'mov', 'ps', 'py', 'sh', 'zip']);
 const KNOWN_ENDINGS = new Set(tlds);
+const BARE_NAME = /^(?!www\.)[^/:?#]*\.(\d?[a-z][a-z\d]*)$/i;
 
 const BULLET = /[\s\p{Cf}\p{So}\p{Co}\ufe0f+>#•‣⁃◦·→–—-]|\*(?=\s)|\[[ xX]?\]/u;
 /** Without a space after it, "9.example.org" is a host and not the ninth of a list. */
@@ -43,12 +46,18 @@ function withoutMarkup(line: string): string {
     .replace(XML_TEXT, (_, target: string) => `>${enclosed(target)}`);
 }
 
+/** "report.pdf" or "README.md": no scheme, port, path or `www.` shows it to be a host. */
+export function isFileName(word: string): boolean {
+  const ending = BARE_NAME.exec(word)?.[1]?.toLowerCase();
+  return ending !== undefined && (FILE_ENDINGS.has(ending) || !KNOWN_ENDINGS.has(ending));
+}
+
 function certaintyOf(word: string): number {
   const [, host = '', rest] = /^([^/:?#]*)(.?)/.exec(word) ?? [];
   const isNamed = host.includes('.') && KNOWN_ENDINGS.has(host.slice(host.lastIndexOf('.') + 1));
   const isLocal = Boolean(rest) && /^(localhost|(\d+\.){3}\d+)$/.test(host);
   const hasWww = /^www\./i.test(host);
-  if (!(isNamed || isLocal || hasWww) || !validateAddress(word).url) return CERTAINTY.none;
+  if (!(isNamed || isLocal || hasWww) || isFileName(word) || !validateAddress(word).url) return CERTAINTY.none;
   return rest || hasWww ? CERTAINTY.likely : CERTAINTY.hostOnly;
 }
 

@@ -1,7 +1,7 @@
 // Finds the web addresses in a pasted list or in text shared from another app.
 import Papa from 'papaparse';
 import { MAX_ADDRESS_LENGTH } from '~/types/limits';
-import { candidatesIn, HAS_WORDS } from './find-in-line';
+import { candidatesIn, HAS_WORDS, isFileName } from './find-in-line';
 import { INVALID_ADDRESS, validateAddress } from './validate';
 
 export interface RefusedLine {
@@ -42,17 +42,24 @@ function telltaleRow(lines: string[]): string | undefined {
   return telltale && rows.length > 1 && rows.every((row) => cellsLike(telltale, row)) ? telltale : undefined;
 }
 
-export function findAddresses(text: string): FoundAddresses {
+export function findAddresses(text: string, isWanted: (candidate: string) => boolean = () => true): FoundAddresses {
   const found: FoundAddresses = { urls: [], refused: [] };
   const lines = text.split(LINE_END);
   let header = telltaleRow(lines) ?? '';
   lines.forEach((line, index) => {
     if (!HAS_WORDS.test(line)) return;
-    const checks = candidatesIn(cellsLike(header, line)?.join('\t') ?? line).map(validateAddress);
+    const checks = candidatesIn(cellsLike(header, line)?.join('\t') ?? line)
+      .filter(isWanted)
+      .map(validateAddress);
     for (const { url } of checks) if (url) found.urls.push(url);
     if (!found.urls.length && line.length <= MAX_ADDRESS_LENGTH) header = line;
     const reason = checks.length ? checks.find(({ error }) => error)?.error : INVALID_ADDRESS;
     if (reason) found.refused.push({ number: index + 1, text: line.trim(), reason });
   });
   return found;
+}
+
+/** Once each. A line of a list is meant as an address, whatever its ending, but what is shared may be a file's name. */
+export function findSharedAddresses(text: string): string[] {
+  return [...new Set(findAddresses(text, (candidate) => !isFileName(candidate)).urls)];
 }
