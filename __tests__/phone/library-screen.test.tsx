@@ -16,7 +16,7 @@ jest.mock('~/platform/services', () => ({
 }));
 jest.mock('~/platform/picture-cache', () => ({ clearPictureCaches: jest.fn() }));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
-jest.mock('sonner-native', () => ({ toast: { success: jest.fn(), dismiss: jest.fn(), error: jest.fn() } }));
+jest.mock('sonner-native', () => ({ toast: { custom: jest.fn(), dismiss: jest.fn(), error: jest.fn() } }));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -66,6 +66,8 @@ test('tags that are refused stay in the field, and good ones show in the row', a
   await press('Save tags');
   await screen.findByText(/up to 40 characters/);
   fireEvent.changeText(screen.getByDisplayValue('x'.repeat(41)), 'fruit ,autumn');
+  await press('Close');
+  await screen.findByText('These tags are not saved yet.');
   await press('Save tags');
   expect(await screen.findByText('fruit, autumn')).toBeOnTheScreen();
 });
@@ -91,7 +93,7 @@ test('a delete drops the cached pictures, and Undo brings the row back', async (
   await press('Delete');
   await gone('Pears');
   expect(clearPictureCaches).toHaveBeenCalled();
-  await act(async () => toast.success.mock.lastCall[1].action.onClick());
+  await act(async () => toast.custom.mock.lastCall[0].props.onUndo());
   expect(await screen.findByText('Pears')).toBeOnTheScreen();
   expect(toast.error).not.toHaveBeenCalled();
 });

@@ -1,26 +1,18 @@
-import { toast } from 'sonner-native';
 import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
 import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
+import type { ListedPage } from '~/types/extraction';
 import { showFailure } from '../ui/toasts';
+import { offerUndo } from '../ui/undo-toast';
 
-const UNDO_MS = 5000;
-
-/** The wait is timed here and not by the toast, which a swipe or a newer toast can end early. */
-export async function deleteWithUndo(id: string): Promise<void> {
+export async function deleteWithUndo({ id, title }: ListedPage): Promise<void> {
   await hideItem(device, id);
-  const timer = setTimeout(() => {
-    toast.dismiss(toastId);
-    finishDelete(device, id).catch(showFailure);
-  }, UNDO_MS);
-
-  function undo(): void {
-    clearTimeout(timer);
-    toast.dismiss(toastId);
-    restoreItem(device, id).catch(showFailure);
-  }
-
-  const toastId = toast.success('Page deleted', { duration: UNDO_MS, action: { label: 'Undo', onClick: undo } });
+  offerUndo({
+    title: 'Page deleted',
+    description: title,
+    onUndo: () => restoreItem(device, id).catch(showFailure),
+    onExpire: () => finishDelete(device, id).catch(showFailure),
+  });
   // At once, since the app may not live until the delete is final.
   await clearPictureCaches();
 }

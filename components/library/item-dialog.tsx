@@ -26,7 +26,7 @@ export function ItemDialog({ dialog, item, onChange }: ItemDialogProps): ReactEl
         onClose={close}
         actions={[
           { label: 'Tag', icon: Tag, run: () => onChange({ dialog: 'tags', item }) },
-          { label: 'Delete', icon: Trash, destructive: true, run: () => deleteWithUndo(item.id) },
+          { label: 'Delete', icon: Trash, destructive: true, run: () => deleteWithUndo(item) },
         ]}
       />
     </Dialog>

@@ -24,9 +24,9 @@ export function LibraryList({ items, view, onOpen, onEndReached }: LibraryListPr
     onOpen(opened);
   }
 
-  function remove({ id }: LibraryItem): void {
+  function remove(item: LibraryItem): void {
     setSwipedId(null);
-    deleteWithUndo(id).catch(showFailure);
+    deleteWithUndo(item).catch(showFailure);
   }
 
   const renderRow = ({ item }: { item: LibraryItem }): ReactElement => (

@@ -7,6 +7,7 @@ import { useLook } from '../theme/use-look';
 import { Announcement } from './announcement';
 import { useHasOpenDialog } from './behind-dialogs';
 import { useBottomBarsHeight } from './bottom-bar';
+import { useUndoCount } from './undo-toast';
 
 const MARGIN = 12;
 
@@ -27,13 +28,15 @@ export function Toasts(): ReactElement {
   const barsHeight = useBottomBarsHeight();
   // A dialog's buttons are at the bottom.
   const hasDialog = useHasOpenDialog();
+  const hasUndo = useUndoCount(Boolean);
   const text = { fontFamily: 'Inter', color: color('foreground') };
   return (
     <Toaster
       theme={scheme}
       position={hasDialog ? 'top-center' : 'bottom-center'}
       offset={MARGIN + (hasDialog ? top : bottom + barsHeight)}
-      visibleToasts={2}
+      // No toast pushes out an Undo.
+      visibleToasts={hasUndo ? Infinity : 2}
       ToastWrapper={Announced}
       toastOptions={{
         style: { backgroundColor: color('card'), borderColor: color('border'), borderWidth: 1 },
