@@ -1,6 +1,10 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useFontScale } from '~/platform/font-scale';
+
+/** Its labels fit up to 1.3 times the usual size of text. */
+const ACTIONS_WIDTH = 176;
 
 export interface SwipeActionsProps {
   /** Changes when a list recycles the row for another item. */
@@ -13,6 +17,7 @@ export interface SwipeActionsProps {
 }
 
 export function SwipeActions({ itemId, open, onOpenChange, actions, children }: SwipeActionsProps): ReactElement {
+  const width = ACTIONS_WIDTH * Math.max(1, useFontScale() / 1.3);
   const swipeable = useRef<SwipeableMethods>(null);
   useEffect(() => swipeable.current?.reset(), [itemId]);
   useEffect(() => {
@@ -26,7 +31,11 @@ export function SwipeActions({ itemId, open, onOpenChange, actions, children }: 
       onSwipeableOpenStartDrag={() => onOpenChange(true)}
       onSwipeableClose={() => onOpenChange(false)}
       // While they are covered, the buttons are left out, so that no keyboard or screen reader lands on them.
-      renderRightActions={() => <View className="w-44 flex-row gap-2 pl-2">{open ? actions : null}</View>}
+      renderRightActions={() => (
+        <View className="flex-row gap-2 pl-2" style={{ width }}>
+          {open ? actions : null}
+        </View>
+      )}
     >
       {children}
     </Swipeable>

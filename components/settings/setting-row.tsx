@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../ui/text';
+import { useIsCramped } from '../ui/use-text-room';
 
 export interface SettingRowProps {
   label: string;
@@ -12,10 +13,11 @@ export interface SettingRowProps {
 }
 
 export function SettingRow({ label, description, control, children }: SettingRowProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1 gap-0.5">
+      <View className={isCramped ? 'items-start gap-1' : 'flex-row items-center gap-4'}>
+        <View className={isCramped ? 'gap-0.5 self-stretch' : 'flex-1 gap-0.5'}>
           <Text className="font-medium">{label}</Text>
           {description ? <Text variant="detail">{description}</Text> : null}
         </View>
