@@ -1,12 +1,17 @@
 // Settings' two destructive actions. Each first stops whatever could write again.
+import { create } from 'zustand';
 import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
 import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
 import { FIRST_RUN_SETTINGS } from '~/types/settings';
 import { batch } from './batch';
+import { LISTS_KEY, queryClient } from './query-client';
 import { changeSettings, useSettings } from './settings';
 import { unpairThisDevice } from './sync';
 import { cancelAllTasks } from './tasks';
+
+/** How often everything was erased. The tabs are mounted anew each time, so that nothing typed in them stays. */
+export const useEraseCount = create(() => 0);
 
 export async function eraseDownloads(): Promise<void> {
   await clearDownloadedFiles(device);
@@ -19,6 +24,9 @@ export async function eraseEverything(): Promise<void> {
   await cancelAllTasks();
   await deleteAllData(device);
   await clearPictureCaches();
+  // A list that is out of sight would keep its titles until it is next shown.
+  await queryClient.resetQueries({ queryKey: [LISTS_KEY] });
   // Last, so that the lock holds if anything is left. The icon stays, since Android closes the app to change it.
   await changeSettings({ ...FIRST_RUN_SETTINGS, iconName: useSettings.getState().iconName });
+  useEraseCount.setState((count) => count + 1);
 }

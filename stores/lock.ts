@@ -32,11 +32,17 @@ export async function unlock(): Promise<OwnerCheck | 'impossible'> {
   return noteCheck(await biometrics.checkOwner('Unlock Page Extractor'));
 }
 
-/** Asks the owner first. A device with no passcode can't, but only its owner could have removed that. */
+/** Asks the owner, if the lock is on. A device with no passcode can't, but only its owner could have removed that. */
+export async function confirmOwner(reason: string): Promise<OwnerCheck> {
+  const needsCheck = useSettings.getState().lockEnabled && (await biometrics.enrolment()) !== 'none';
+  return noteCheck(needsCheck ? await biometrics.checkOwner(reason) : 'passed');
+}
+
+/** Asks the owner first. */
 export async function setLockEnabled(lockEnabled: boolean): Promise<OwnerCheck> {
-  const needsNoCheck = !lockEnabled && (await biometrics.enrolment()) === 'none';
-  const reason = lockEnabled ? 'Turn on the lock' : 'Turn off the lock';
-  const check = noteCheck(needsNoCheck ? 'passed' : await biometrics.checkOwner(reason));
+  const check = lockEnabled
+    ? noteCheck(await biometrics.checkOwner('Turn on the lock'))
+    : await confirmOwner('Turn off the lock');
   if (check === 'passed') await changeSettings({ lockEnabled });
   return check;
 }

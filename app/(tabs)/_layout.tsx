@@ -3,12 +3,13 @@ import Library from 'lucide-react-native/icons/library';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '~/components/theme/use-look';
 import { useCountAsBottomBar } from '~/components/ui/bottom-bar';
 import { Icon } from '~/components/ui/icon';
+import { useEraseCount } from '~/stores/erase';
 
 const TABS = [
   { name: 'index', title: 'Extract', icon: ScanText },
@@ -22,8 +23,10 @@ export default function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const barHeight = 42 + 16 * useWindowDimensions().fontScale;
   useCountAsBottomBar(barHeight);
+  const eraseCount = useEraseCount();
   return (
     <Tabs
+      screenLayout={({ children }) => <Fragment key={eraseCount}>{children}</Fragment>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: color('muted-foreground'),

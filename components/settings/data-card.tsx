@@ -1,9 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { toast } from 'sonner-native';
+import { PlainError } from '~/lib/errors';
 import { formatByteCount } from '~/lib/text/format';
 import { eraseDownloads, eraseEverything } from '~/stores/erase';
+import { confirmOwner } from '~/stores/lock';
 import { useStorageUsed } from '~/stores/use-storage-used';
+import { NOT_CONFIRMED } from '../lock/lock-screen';
 import { Button } from '../ui/button';
 import { ConfirmDialog } from './confirm-dialog';
 import { SettingRow } from './setting-row';
@@ -43,6 +46,16 @@ function DownloadsRow(): ReactElement {
   );
 }
 
+async function deleteEverything(): Promise<void> {
+  const check = await confirmOwner('Delete all data');
+  if (check === 'cancelled') return;
+  if (check === 'failed') throw new PlainError(NOT_CONFIRMED);
+  await eraseEverything();
+  // An Undo names its page.
+  toast.dismiss();
+  toast.success('All data deleted');
+}
+
 function DeleteAllRow(): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
@@ -62,7 +75,7 @@ function DeleteAllRow(): ReactElement {
           description="This deletes every saved page, downloaded file and batch job on this device, resets the settings and stops syncing. Your other devices keep their libraries. It can’t be undone."
           action="Delete everything"
           destructive
-          onConfirm={() => eraseEverything().then(() => void toast.success('All data deleted'))}
+          onConfirm={deleteEverything}
           onClose={() => setAsking(false)}
         />
       ) : null}
