@@ -1,17 +1,26 @@
-// Gets the programs that the tests call, once, before Jest's workers would each try to.
+// Gets the programs and fonts that the tests use, once, before Jest's workers would each try to.
 import which from 'which';
+import { hasFontFor } from '~/__tests__/support/fonts';
 import { ensureChromium } from '~/desktop/chromium/find';
 import { canInstallPackages, installPackages } from '~/desktop/services/install';
 
-/** By command. The PDF tests also print scripts that few systems have fonts for. */
-const PACKAGES = { openssl: ['openssl'], pdftotext: ['poppler-utils', 'fonts-noto-cjk', 'fonts-noto-core'] };
+/** Debian's packages, by command. */
+const PROGRAMS = { openssl: 'openssl', pdftotext: 'poppler-utils' };
+const FONTS = ['fontconfig', 'fonts-noto-cjk'];
 
 ensureChromium();
-for (const [command, packages] of Object.entries(PACKAGES)) {
-  if (which.sync(command, { nothrow: true })) continue;
-  console.error(
-    `The tests need ${command}. ${canInstallPackages ? 'Installing' : 'On Debian, install'} ${packages.join(', ')}.`,
-  );
-  if (canInstallPackages) installPackages(...packages);
-  else process.exitCode = 1;
+const programs = Object.entries(PROGRAMS).flatMap(([command, name]) =>
+  which.sync(command, { nothrow: true }) ? [] : name,
+);
+const fonts = ['ja', 'ko'].every(hasFontFor) ? [] : FONTS;
+const missing = [...programs, ...fonts];
+
+if (missing.length && canInstallPackages) {
+  console.error(`Installing ${missing.join(', ')} for the tests.`);
+  installPackages(...missing);
+} else if (programs.length) {
+  console.error(`The tests need more programs. On Debian, install ${programs.join(', ')}.`);
+  process.exitCode = 1;
+} else if (fonts.length) {
+  console.error('With no Japanese or Korean font here, the PDF test leaves those scripts out.');
 }
