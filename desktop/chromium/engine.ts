@@ -1,17 +1,12 @@
-import { spawn } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import type { Readable, Writable } from 'node:stream';
 import { PlainError } from '~/lib/errors';
 import { isRoot } from '../services/install';
 import { connect, type Session } from './devtools';
 import { ensureChromium } from './find';
 import { WEB_VIEW_FLAGS } from './flags';
+import { spawnChromium } from './process';
 
 const START_TIMEOUT_MS = 120_000;
 const CLOSE_AGAIN_MS = 1500;
-const KEPT_LOG_LENGTH = 500;
 
 const ignore = (): void => undefined;
 
@@ -40,32 +35,15 @@ async function spendAppLaunch({ session }: BlankPage): Promise<void> {
 
 export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   const program = ensureChromium();
-  const profile = mkdtempSync(join(tmpdir(), 'page-extractor-engine-'));
   // It loads strangers' pages, but its sandbox won't start as root.
   const flags = [...WEB_VIEW_FLAGS, ...(isRoot ? ['--no-sandbox'] : []), ...extraFlags];
-  const child = spawn(program, [...flags, '--remote-debugging-pipe', `--user-data-dir=${profile}`], {
-    stdio: ['ignore', 'ignore', 'pipe', 'pipe', 'pipe'],
-    // A crash report holds a page's memory, so it goes with the profile.
-    env: { ...process.env, BREAKPAD_DUMP_LOCATION: profile },
-  });
-  let log = '';
-  child.stderr?.on('data', (text) => (log = `${log}${text}`.slice(-KEPT_LOG_LENGTH)));
-  child.on('error', ({ message }) => (log = message));
+  const { toBrowser, fromBrowser, gone, kill } = spawnChromium(program, flags);
 
-  /** Its other processes follow by themselves. */
-  function destroy(): void {
-    process.off('exit', destroy);
-    child.kill('SIGKILL');
-    rmSync(profile, { recursive: true, force: true, maxRetries: 5 });
-  }
-  process.on('exit', destroy);
-  const gone = new Promise((resolve) => child.on('close', resolve)).then(destroy);
-
-  const { browser, attach } = connect(child.stdio[3] as Writable, child.stdio[4] as Readable);
-  const deadline = setTimeout(destroy, START_TIMEOUT_MS);
-  const version = await browser.send('Browser.getVersion').catch(() => gone);
+  const { browser, attach } = connect(toBrowser, fromBrowser);
+  const deadline = setTimeout(kill, START_TIMEOUT_MS);
+  const version = await browser.send('Browser.getVersion').catch(ignore);
   clearTimeout(deadline);
-  if (!version) throw new PlainError(`${program} did not start. ${log}`.trim());
+  if (!version) throw new PlainError(`${program} did not start. ${await gone}`.trim());
 
   const pages = new Map<string, BlankPage>();
   browser.on('Browser.downloadWillBegin', ({ frameId }) => pages.get(frameId)?.onDownload?.());

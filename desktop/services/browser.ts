@@ -24,10 +24,11 @@ interface Running {
 export function createDesktopBrowser(options: NetworkOptions = {}, expectedViews = Infinity): DesktopBrowser {
   const network = { ...networkFrom(process.env), ...options };
   let running: Promise<Running> | undefined;
+  let isClosed = false;
 
   async function start(): Promise<Running> {
     const engine = await startEngine(network.chromiumFlags);
-    void engine.ended.then(() => (running = undefined));
+    void engine.ended.then(() => isClosed || (running = undefined));
     return { engine, takeView: blankViews(engine, expectedViews) };
   }
 
@@ -41,6 +42,9 @@ export function createDesktopBrowser(options: NetworkOptions = {}, expectedViews
     fetch: adaptFetch(network.fetch),
     randomId: randomUUID,
     printPdf: async (html) => printPdf((await chromium()).engine, html),
-    close: async () => (await running?.catch(() => undefined))?.engine.close(),
+    async close() {
+      isClosed = true;
+      await (await running?.catch(() => undefined))?.engine.close();
+    },
   };
 }
