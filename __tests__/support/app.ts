@@ -6,6 +6,7 @@ import { startHost } from '~/desktop/host/server';
 import { openSqlite } from '~/desktop/services/sql';
 import { launchChromium } from './chromium';
 import type { Biometrics } from '~/types/biometrics';
+import { spawnHost } from './host-process';
 import { loopbackOnly, type MappedHosts } from './network';
 import { shake } from './shake';
 import { recordToasts } from './toasts';
@@ -19,7 +20,10 @@ export type App = Awaited<ReturnType<typeof openApp>>;
 interface AppOptions {
   viewport?: typeof PHONE;
   colorScheme?: 'light' | 'dark';
+  deviceScaleFactor?: number;
   hosts?: MappedHosts;
+  /** Runs the host in a process of its own, which `restartHost` kills. It then has no biometrics. */
+  isKillable?: boolean;
   biometrics?: Biometrics;
   /** Gets the page before the app starts in it, and the folder in which the app will look for its library. */
   beforeLoad?(page: Page, dataFolder: string): unknown;
@@ -27,13 +31,17 @@ interface AppOptions {
 
 /** A fresh install of the app: the desktop host with an empty data folder, and its web build open in a browser. */
 export async function openApp(options: AppOptions = {}) {
-  const { viewport = PHONE, colorScheme = 'light', hosts, beforeLoad, biometrics } = options;
+  const { viewport = PHONE, colorScheme = 'light', deviceScaleFactor = 2, hosts, beforeLoad, biometrics } = options;
   const dataFolder = mkdtempSync(join(tmpdir(), 'page-extractor-'));
   const network = loopbackOnly(hosts);
-  const host = await startHost({ projectFolder: process.cwd(), dataFolder, network, biometrics });
+  const runHost = () =>
+    options.isKillable
+      ? spawnHost(dataFolder, hosts)
+      : startHost({ projectFolder: process.cwd(), dataFolder, network, biometrics });
+  const host = await runHost();
   const browser = await launchChromium(network.chromiumFlags);
   const permissions = ['clipboard-read', 'clipboard-write'];
-  const page = await browser.newPage({ viewport, colorScheme, permissions, deviceScaleFactor: 2 });
+  const page = await browser.newPage({ viewport, colorScheme, permissions, deviceScaleFactor });
   page.setDefaultTimeout(PATIENCE_MS);
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.message));
@@ -93,7 +101,13 @@ export async function openApp(options: AppOptions = {}) {
     /** Starts the app anew, on its first screen. */
     async restart() {
       await page.goto('about:blank');
-      await page.goto(host.appUrl);
+      await page.goto(app.host.appUrl);
+    },
+    /** Takes the host away from under the app, and starts both anew on the same data. */
+    async restartHost() {
+      await app.host.close();
+      app.host = await runHost();
+      await app.restart();
     },
     /** What the browser says of the network. Playwright's own switch would also cut the line to the host. */
     setOffline: (offline: boolean) =>
@@ -101,7 +115,7 @@ export async function openApp(options: AppOptions = {}) {
         dispatchEvent(new Event('${offline ? 'offline' : 'online'}'))`),
     async close() {
       await browser.close();
-      await host.close();
+      await app.host.close();
       rmSync(dataFolder, { recursive: true, force: true });
     },
   };
