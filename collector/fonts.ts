@@ -11,15 +11,12 @@ export function readFonts({ rules, unread }: PageRules): PageFonts {
     if (rule instanceof CSSFontFaceRule) fontRules.push({ css: rule.cssText, baseUrl });
   }
 
-  const documentFonts: FontFace[] = [];
-  document.fonts.forEach(({ family, weight, style }) => {
-    documentFonts.push({
-      family: family.replace(/^(["'])(.*)\1$/, '$2'),
-      weight,
-      style,
-      sourceUrl: null,
-      format: null,
-    });
-  });
+  const documentFonts = Array.from(document.fonts, ({ family, weight, style }): FontFace => ({
+    family: family.replace(/^(["'])(.*)\1$/, '$2'),
+    weight,
+    style,
+    sourceUrl: null,
+    format: null,
+  }));
   return { fontRules, unreadStylesheets: unread, documentFonts };
 }

@@ -1,13 +1,15 @@
 import type { CollectedMeta } from '~/types/details';
 
+const KEY_ATTRIBUTES = ['property', 'name', 'http-equiv', 'itemprop'];
 const OPEN_GRAPH_KEY = /^(og|article|book|profile|music|video):/i;
 
 export function listMeta(): CollectedMeta[] {
   const items: CollectedMeta[] = [];
   for (const tag of document.querySelectorAll('meta[content]')) {
-    const key = ['property', 'name', 'http-equiv', 'itemprop'].map((name) => tag.getAttribute(name)).find(Boolean);
     const value = tag.getAttribute('content') ?? '';
-    if (key) items.push({ group: OPEN_GRAPH_KEY.test(key) ? 'openGraph' : 'meta', key, value });
+    for (const key of new Set(KEY_ATTRIBUTES.map((name) => tag.getAttribute(name)))) {
+      if (key) items.push({ group: OPEN_GRAPH_KEY.test(key) ? 'openGraph' : 'meta', key, value });
+    }
   }
   const properties = {
     // A form or picture named "title" would take the place of `document.title`.
@@ -30,5 +32,6 @@ export function faviconUrl(): string | null {
 }
 
 export function referrerPolicy(): string | null {
-  return [...document.querySelectorAll<HTMLMetaElement>('meta[name="referrer" i]')].pop()?.content ?? null;
+  const tags = document.querySelectorAll<HTMLMetaElement>('meta[name="referrer" i]');
+  return Array.from(tags, ({ content }) => content).join() || null;
 }

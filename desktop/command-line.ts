@@ -1,26 +1,30 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { PlainError } from '~/lib/errors';
+import { version } from '~/package.json';
 import { TIMEOUT_SECONDS } from '~/types/settings';
 
 const FORMATS = ['json', 'markdown', 'text'] as const;
 const MAX_TIMEOUT_SECONDS = 3600;
 
-export const USAGE = `Usage: extract [--timeout SECONDS] [--download DIR] [--format json|markdown|text] ADDRESS...
+export const USAGE = `Usage: extract [--timeout SECONDS] [--download DIR] [--check-links] [--format json|markdown|text] ADDRESS...
 
   --timeout SECONDS  how long each page may take to load (default ${TIMEOUT_SECONDS.default})
   --download DIR     download every listed image into DIR
-  --format FORMAT    json (one line per address, the default), or the article as markdown or text`;
+  --check-links      check each page's links, and give each its checkResult
+  --format FORMAT    json (one line per address, the default), or the article as markdown or text
+  --version          print the version`;
 
 export interface CommandLine {
   addresses: string[];
   timeoutSec: number;
   format: (typeof FORMATS)[number];
   downloadFolder: string | null;
+  checkLinks: boolean;
 }
 
-/** Null when help was asked for. */
-export function readCommandLine(args: string[]): CommandLine | null {
+/** For `--help` and `--version`, the text to print. */
+export function readCommandLine(args: string[]): CommandLine | string {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
@@ -28,10 +32,13 @@ export function readCommandLine(args: string[]): CommandLine | null {
       timeout: { type: 'string', default: String(TIMEOUT_SECONDS.default) },
       download: { type: 'string' },
       format: { type: 'string', default: 'json' },
+      'check-links': { type: 'boolean', default: false },
+      version: { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
     },
   });
-  if (values.help) return null;
+  if (values.help) return USAGE;
+  if (values.version) return version;
 
   const timeoutSec = Number(values.timeout);
   if (!(timeoutSec >= 1 && timeoutSec <= MAX_TIMEOUT_SECONDS)) {
@@ -45,5 +52,5 @@ export function readCommandLine(args: string[]): CommandLine | null {
   if (!positionals.length) throw new PlainError('Give at least one address.');
   // `npm run` moves to the project's root, and names the user's own folder in INIT_CWD.
   const downloadFolder = values.download ? resolve(process.env.INIT_CWD ?? '.', values.download) : null;
-  return { addresses: positionals, timeoutSec, format, downloadFolder };
+  return { addresses: positionals, timeoutSec, format, downloadFolder, checkLinks: values['check-links'] };
 }

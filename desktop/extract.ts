@@ -8,9 +8,13 @@ import { messageOf } from '~/lib/errors';
 import { applyEdit, bufferEdits } from '~/lib/extraction/edit';
 import { extractPage } from '~/lib/extraction/extract-page';
 import { fillDetails } from '~/lib/extraction/fill-details';
+import { checkPageLinks } from '~/lib/links/check-page';
+import { politeFetch } from '~/lib/links/polite-fetch';
+import { summariseCheck } from '~/lib/links/summaries';
 import { formatCount } from '~/lib/text/format';
 import type { Extraction } from '~/types/extraction';
-import type { Browser } from '~/types/platform';
+import type { LinkItem } from '~/types/link';
+import type { Browser, Fetch } from '~/types/platform';
 import { readCommandLine, USAGE, type CommandLine } from './command-line';
 import { imageDownloader, type ImageDownloader } from './download-images';
 import { createDesktopBrowser } from './services/browser';
@@ -24,12 +28,15 @@ type Outcome = Extraction | { requestedUrl: string; error: string };
 interface Run extends CommandLine {
   browser: Browser;
   download?: ImageDownloader;
+  /** Shared by all pages, so that its limits for each host hold across them. */
+  linkFetch?: Fetch;
 }
 
 const viewSlots = pLimit(CONCURRENT_VIEWS);
 const jobSlots = pLimit(CONCURRENT_JOBS);
 
-async function extractOne(address: string, { browser, timeoutSec, format, download }: Run): Promise<Outcome> {
+async function extractOne(address: string, run: Run): Promise<Outcome> {
+  const { browser, timeoutSec, format, download, linkFetch } = run;
   try {
     const result = await viewSlots(extractPage, browser, address, { timeoutSec });
     let { extraction } = result;
@@ -38,6 +45,11 @@ async function extractOne(address: string, { browser, timeoutSec, format, downlo
     // Measuring may have found a picture's larger file, which is then the one to download.
     await edits.flush();
     await download?.({ ...result, extraction }, edits.add);
+    if (linkFetch) {
+      await checkPageLinks(linkFetch, extraction, extraction.links, {
+        onResults: (links) => edits.add({ patch: { links } }),
+      });
+    }
     await edits.flush();
     return extraction;
   } catch (error) {
@@ -52,11 +64,23 @@ function print(outcome: Outcome, { format }: CommandLine): void {
   }
 }
 
-function report(outcome: Outcome, { downloadFolder }: CommandLine): string {
+function reportDownloads({ images }: Extraction): string {
+  const saved = images.filter((image) => image.localPath).length;
+  return `, ${saved} of ${formatCount(images.length, 'image')} downloaded`;
+}
+
+function reportLinks({ links }: Extraction): string {
+  const having = (outcome: string): LinkItem[] => links.filter(({ checkResult }) => checkResult?.outcome === outcome);
+  const broken = having('broken');
+  const tally = { ok: having('ok').length, broken: broken.length, unchecked: having('unchecked').length };
+  const { title, description } = summariseCheck(tally);
+  const lines = broken.map(({ href, checkResult }) => `\n  ${href} (${checkResult?.status ?? checkResult?.reason})`);
+  return `. ${title}; ${description}${lines.join('')}`;
+}
+
+function report(outcome: Outcome, { downloadFolder, checkLinks }: CommandLine): string {
   if ('error' in outcome) return outcome.error;
-  if (!downloadFolder) return 'done';
-  const saved = outcome.images.filter((image) => image.localPath).length;
-  return `done, ${saved} of ${formatCount(outcome.images.length, 'image')} downloaded`;
+  return `done${downloadFolder ? reportDownloads(outcome) : ''}${checkLinks ? reportLinks(outcome) : ''}`;
 }
 
 async function extractAll(run: Run): Promise<void> {
@@ -74,12 +98,13 @@ async function extractAll(run: Run): Promise<void> {
 function main(): Promise<void> | undefined {
   try {
     const commandLine = readCommandLine(process.argv.slice(2));
-    if (!commandLine) return void console.log(USAGE);
-    const { addresses, downloadFolder, timeoutSec } = commandLine;
+    if (typeof commandLine === 'string') return void console.log(commandLine);
+    const { addresses, downloadFolder, timeoutSec, checkLinks } = commandLine;
     const browser = createDesktopBrowser({}, addresses.length);
     const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
     const download = downloadFolder ? imageDownloader(browser, downloadFolder, stallMs) : undefined;
-    return extractAll({ ...commandLine, browser, download }).finally(browser.close);
+    const linkFetch = checkLinks ? politeFetch(browser.fetch, timeoutSec * 1000) : undefined;
+    return extractAll({ ...commandLine, browser, download, linkFetch }).finally(browser.close);
   } catch (error) {
     console.error(`${messageOf(error)}\n\n${USAGE}`);
     process.exitCode = 2;

@@ -6,7 +6,8 @@ import { exportDocument, type ExportOptions } from '~/lib/export/export-document
 import type { ArchiveProgress } from '~/lib/images/archive';
 import { measuredImages } from '~/lib/images/measured';
 import { recordArticlePictures } from '~/lib/library/save';
-import { checkLinks, type CheckTally } from '~/lib/links/check-links';
+import { checkLinks } from '~/lib/links/check-links';
+import type { CheckTally } from '~/lib/links/check-page';
 import { startWork } from '~/lib/pending/run';
 import { device } from '~/platform/device';
 import { isOffline } from '~/platform/network';

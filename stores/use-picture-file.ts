@@ -41,7 +41,10 @@ function runEnded(id: string): Promise<void> {
 /** Fetches the variant at `src`, or else the picture's own file. */
 function load(page: ExtractionSummary, image: PictureInfo, src: string, signal: AbortSignal): Promise<DownloadedImage> {
   const original = (): Promise<DownloadedImage> => fetchPreview(device, page, image, signal);
-  const attempt = src === image.src ? original() : fetchPreview(device, page, { src }, signal).catch(original);
+  const attempt =
+    src === image.src
+      ? original()
+      : fetchPreview(device, page, { src, referrerPolicy: image.referrerPolicy }, signal).catch(original);
   // The page's cookies come only with the final result.
   return isProvisional(page.id) ? attempt.catch(() => runEnded(page.id).then(original)) : attempt;
 }

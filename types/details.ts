@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { downloadFields, itemKeys } from './item';
+import { downloadFields, errorStatusSchema, itemKeys, referrerPolicySchema } from './item';
 
 export const fontFaceSchema = z.object({
   family: z.string(),
@@ -19,6 +19,12 @@ export const collectedSourceSchema = z.object({
   sizeBytes: z.int().nullable(),
   /** The text of an inline block. */
   content: z.string().nullable(),
+  errorStatus: errorStatusSchema,
+  /** The encoding that its Content-Type header named, when it was measured. */
+  charset: z.string().nullable().default(null),
+  /** The encoding if the file declares none: that of its tag, else of the page or stylesheet that names it. */
+  fallbackCharset: z.string().default('UTF-8'),
+  referrerPolicy: referrerPolicySchema,
 });
 export type CollectedSource = z.infer<typeof collectedSourceSchema>;
 

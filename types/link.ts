@@ -4,6 +4,12 @@ import { itemKeys } from './item';
 export const collectedLinkSchema = z.object({
   href: z.string(),
   text: z.string(),
+  /** Every different name among its occurrences, in order. */
+  texts: z.array(z.string()).default([]),
+  /** The most telling of them, if there are several. */
+  displayText: z.string().nullable().default(null),
+  /** Some occurrence that screen readers meet has no name. */
+  nameMissing: z.boolean().default(false),
   internal: z.boolean(),
   type: z.enum(['web', 'fragment', 'mailto', 'tel', 'javascript', 'other']),
   rel: z.string().nullable(),

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { copyFileSync, mkdirSync, symlinkSync } from 'node:fs';
 import { join, resolve as absolute } from 'node:path';
 import packing from '~/clean-package.config';
+import { version } from '~/package.json';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { startSite } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
@@ -48,6 +49,15 @@ test('runs elsewhere with only the dependencies that its package lists', async (
   const { stdout } = await run(join(folder, 'extract.mjs'), site.at('/quick'));
   expect(JSON.parse(stdout).title).toBe('Quick');
 });
+
+test('checks links when asked to, and names the broken ones', async () => {
+  site.routes['/links'] = '<a href="/quick">Quick</a><a href="/gone">Gone</a><a href="#nowhere">Nowhere</a>';
+  const { status, stdout, stderr } = await extract('--check-links', site.at('/links'));
+  expect(JSON.parse(stdout).links.map(({ checkResult }) => checkResult.outcome)).toEqual(['ok', 'broken', 'broken']);
+  expect([status, stderr]).toEqual([0, expect.stringContaining(`${site.at('/gone')} (404)`)]);
+});
+
+test('prints its version', async () => expect((await extract('--version')).stdout).toBe(`${version}\n`));
 
 test('reads a page whose headers are large', async () => {
   const { headers } = JSON.parse((await extract(site.at('/policy'))).stdout);

@@ -28,7 +28,7 @@ test('finds fonts in cross-origin stylesheets, through imports that loop, and th
   ]);
 });
 
-test('sizes sources uncompressed, and leaves a missing one unknown', async () => {
+test('sizes sources uncompressed, and gives a missing one’s status', async () => {
   const script = `// ${'é'.repeat(5000)}`;
   const routes = {
     '/a.css': css('p {}'),
@@ -37,6 +37,26 @@ test('sizes sources uncompressed, and leaves a missing one unknown', async () =>
   const head = '<link rel="stylesheet" href="/a.css"><script src="/b.js"></script><script src="/gone.js"></script>';
   const { sources } = await extract(articlePage('', { head }), { routes });
   expect(sources.map(({ sizeBytes }) => sizeBytes)).toEqual([4, 10_003, null]);
+  expect(sources.map(({ errorStatus }) => errorStatus)).toEqual([null, null, 404]);
+});
+
+test('lists each imported stylesheet once, and reads it in the encoding of the sheet that imports it', async () => {
+  const { at, elsewhere } = pipeline.site;
+  const routes = {
+    '/a.css': css(
+      `@charset "windows-1251"; /* {} */ @layer a; @import "${elsewhere('/b.css')}" layer(a); @import "gone.css";`,
+    ),
+    '/b.css': css(Buffer.from('@font-face { font-family: "\xcf\xee\xf0\xf2"; src: url(f.woff2) }', 'latin1')),
+  };
+  const head = '<style>@import url(/a.css); @import "/a.css" print;</style>';
+  const { sources, fonts } = await extract(articlePage('', { head }), { routes });
+  expect(sources).toMatchObject([
+    { url: null },
+    { url: at('/a.css') },
+    { url: elsewhere('/b.css'), sizeBytes: 53 },
+    { url: at('/gone.css'), errorStatus: 404 },
+  ]);
+  expect(fonts).toMatchObject([{ family: 'Порт', sourceUrl: elsewhere('/f.woff2') }]);
 });
 
 test.each([

@@ -14,9 +14,9 @@ describe('the real picture', () => {
     ['data-src behind a pixel', `<img src="${PIXEL}" data-src="real.jpg">`],
     ['a loader attribute behind a blurred preview', '<img src="soft-24x16.png" data-lazy-src="real.jpg">'],
     ['a loader attribute with no src', '<img data-echo="real.jpg">'],
-    ['a loader attribute behind a named stand-in', '<img src="placeholder-600x400.png" data-original="real.jpg">'],
+    ['a loader attribute behind a named placeholder', '<img src="placeholder-600x400.png" data-original="real.jpg">'],
     [
-      'an unknown attribute behind a stand-in',
+      'an unknown attribute behind a placeholder',
       '<img src="a-1x1.png" data-cmp-visual="real.jpg" data-thumb="small.jpg">',
     ],
     ['a loader attribute without a prefix', '<img src="a-1x1.png" file="real.jpg">'],
@@ -81,7 +81,7 @@ describe('the real picture', () => {
     expect(paths(image.variants)).toEqual(['big-900x600.png', 'little.jpg']);
   });
 
-  test('is never a large stand-in that several pictures share', async () => {
+  test('is never a large placeholder that several pictures share', async () => {
     const markup = '<img src="logo-600x400.png" data-src="a.jpg"><img src="logo-600x400.png" data-src="b.jpg">';
     expect(paths(await list(markup))).toEqual(['a.jpg', 'b.jpg']);
   });
@@ -177,6 +177,36 @@ describe('inline SVG', () => {
         `const probe = new Image(); probe.src = ${JSON.stringify(image.src)}; await probe.decode(); return probe.naturalWidth`,
       ),
     ).toBe(80);
+  });
+
+  test.each([
+    ['.top { display: none }', [0, 0, 255, 255]],
+    ['.top { visibility: hidden }', [0, 0, 255, 255]],
+    ['.top { opacity: 0.2 }', [51, 0, 204, 255]],
+    ['.top { fill-opacity: 0.2 }', [51, 0, 204, 255]],
+    ['.top { transform: translateX(100%) }', [0, 0, 255, 255]],
+    ['svg { opacity: 0.2 }', [255, 0, 0, 51]],
+    ['nav { visibility: hidden }', [255, 0, 0, 255]],
+    ['svg { display: none; opacity: 0 }', [255, 0, 0, 255]],
+  ])('is drawn as under %s', async (css, colour) => {
+    const square = (fill) => `<rect width="9" height="9" fill="${fill}"/>`;
+    const body = `<nav><svg width="9" height="9">${square('blue')}<g class="top">${square('red')}</g></svg></nav>`;
+    const [{ src }] = await list(body, `<style>${css}</style>`);
+    const drawn = await run(`const probe = new Image(); probe.src = ${JSON.stringify(src)}; await probe.decode();
+      const canvas = document.createElement('canvas').getContext('2d');
+      canvas.drawImage(probe, 0, 0);
+      return [...canvas.getImageData(4, 4, 1, 1).data];`);
+    expect(drawn).toEqual(colour.map((value) => expect.closeTo(value, -1)));
+  });
+
+  test.each([
+    ['width="24" height="24" viewBox="0 0 24 24" style="width: 4em; height: 4em; font-size: 20px"', 80, 80],
+    ['viewBox="0 0 40 20" style="width: 50%; rotate: 90deg"', 150, 75],
+    ['viewBox="0 0 40 20" style="height: 60px; display: none"', 120, 60],
+    ['width="900" height="200" style="max-width: 100%"', 900, 200],
+  ])('with %s measures %d×%d', async (attributes, width, height) => {
+    const body = `<div style="width: 300px"><svg ${attributes}><path d="M0 0L9 9"/></svg></div>`;
+    expect(await list(body)).toMatchObject([{ width, height }]);
   });
 
   test('may be named by another element', async () => {

@@ -16,6 +16,8 @@ const ITEM_DEFAULTS = {
     caption: null,
     variants: [],
     inlineData: null,
+    referrerPolicy: null,
+    errorStatus: null,
     format: null,
     bytes: null,
     ...NOT_DOWNLOADED,
@@ -23,6 +25,8 @@ const ITEM_DEFAULTS = {
   links: {
     href: 'https://journal.example/archive',
     text: 'Archive',
+    displayText: null,
+    nameMissing: false,
     internal: true,
     type: 'web',
     rel: null,
@@ -31,8 +35,24 @@ const ITEM_DEFAULTS = {
     checkResult: null,
   },
   fonts: { family: 'Field Serif', weight: '400', style: 'normal', sourceUrl: null, format: null },
-  sources: { kind: 'css', url: 'https://journal.example/site.css', sizeBytes: 120, content: null, ...NOT_DOWNLOADED },
+  sources: {
+    kind: 'css',
+    url: 'https://journal.example/site.css',
+    sizeBytes: 120,
+    content: null,
+    fallbackCharset: 'UTF-8',
+    charset: null,
+    referrerPolicy: null,
+    errorStatus: null,
+    ...NOT_DOWNLOADED,
+  },
   meta: { group: 'property', key: 'language', value: 'en' },
+};
+
+/** Defaults that follow from a row's other fields. */
+const DERIVED = {
+  images: ({ kind, alt }) => ({ altMissing: kind === 'img' && alt === null }),
+  links: ({ text }) => ({ texts: text ? [text] : [] }),
 };
 
 /** A whole extraction. Each list in `overrides` needs only the fields of its rows that matter to the test. */
@@ -42,6 +62,7 @@ export function makeExtraction(overrides = {}) {
   const rowsOf = (part) =>
     (overrides[part] ?? [{}]).map((item, index) => ({
       ...ITEM_DEFAULTS[part],
+      ...DERIVED[part]?.({ ...ITEM_DEFAULTS[part], ...item }),
       ...item,
       ...itemKeysFor(id, part, index),
     }));

@@ -19,7 +19,7 @@ const { images } = makeExtraction({
 test.each([
   [{}, 'broken rule photo icon banner'],
   [{ inArticle: true }, 'broken rule photo'],
-  [{ missingAlt: true }, 'broken icon banner'],
+  [{ missingAlt: true }, 'broken'],
   [{ hideTiny: true }, 'broken photo banner'],
   [{ kind: 'img', missingAlt: true }, 'broken'],
   [{ sort: 'largest' }, 'photo banner rule icon broken'],
@@ -35,9 +35,9 @@ test('a damaged view shows everything', () => {
 test('counts take the other filters into account', () => {
   expect(filterCounts(images, { ...EVERY_IMAGE, missingAlt: true })).toEqual({
     inArticle: 1,
-    missingAlt: 3,
-    hideTiny: 1,
-    kinds: { all: 3, img: 1, background: 1, icon: 1, svg: 0, poster: 0, social: 0 },
+    missingAlt: 1,
+    hideTiny: 0,
+    kinds: { all: 1, img: 1, background: 0, icon: 0, svg: 0, poster: 0, social: 0 },
   });
 });
 

@@ -41,6 +41,11 @@ test('Add to Batch takes pages in order, and accounts for every link', async () 
   expect(jobs.slice(2).map(({ url }) => url)).toEqual(pages.slice(1, 99));
 });
 
+test('Add to Batch skips links to files', async () => {
+  const links = linksOf([`${PAGE}a.PDF?v=2`, `${PAGE}b.zip`, `${PAGE}wiki/File:c.png`].map(web));
+  expect(await enqueueLinks(openDevice(), links, PAGE)).toMatchObject({ added: 1, unusable: 2 });
+});
+
 test('Copy all gives one address a line', () => {
   expect(linksAsLines(linksOf([web(PAGE), { href: 'http://[a\nb]' }]))).toBe(`${PAGE}\nhttp://[a b]`);
 });
@@ -58,9 +63,15 @@ describe('CSV', () => {
         Rel: 'ugc',
         Count: '2',
         'In article': 'no',
+        'Other texts': '',
       },
       expect.objectContaining({ Text: 'Pears, "late"', Rel: '' }),
     ]);
+  });
+
+  test('leads with the most telling name', () => {
+    const card = { text: '12 Jan', texts: ['12 Jan', 'Pears', 'More'], displayText: 'Pears' };
+    expect(rowsOf([card])).toMatchObject([{ Text: 'Pears', 'Other texts': '12 Jan | More' }]);
   });
 
   test('has the results of a check', () => {

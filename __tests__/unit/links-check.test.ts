@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Cancelled } from '~/lib/async/scope';
 import { checkLinks } from '~/lib/links/check-links';
 import { pauseAskedBy } from '~/lib/links/polite-fetch';
+import { summariseCheck } from '~/lib/links/summaries';
 import { readExtraction } from '~/lib/storage/extractions';
 import { openDevice, storeExtraction } from '../support/device';
 import { closedAddress, startSite } from '../support/site';
@@ -16,10 +17,10 @@ const numbered = (count, prefix) => Array.from({ length: count }, (_, index) => 
 const asked = () => site.requests.map(({ method, path }) => `${method} ${path}`);
 const never = () => undefined;
 
-async function prepare(addresses, { finalUrl = site.at('/'), adapt = undefined } = {}) {
+async function prepare(addresses, { finalUrl = site.at('/'), html = '', adapt = undefined } = {}) {
   const device = openDevice({ adapt });
   const links = addresses.map((link) => (typeof link === 'string' ? { href: site.at(link) } : link));
-  const page = await storeExtraction(device, { finalUrl, links });
+  const page = await storeExtraction(device, { finalUrl, html, links });
   return {
     device,
     page,
@@ -43,17 +44,17 @@ test('stores the status and final address of each web link, and asks once for ea
   ];
   const { run, stored } = await prepare(['/a#one', '/a#two', '/old', '/gone', ...others]);
   const onProgress = jest.fn();
-  expect(await run({ onProgress })).toEqual({ ok: 3, broken: 1, unchecked: 0 });
+  expect(await run({ onProgress })).toEqual({ ok: 4, broken: 1, unchecked: 0 });
   expect(await stored()).toMatchObject([
     { outcome: 'ok', status: 200, finalUrl: site.at('/a'), checkedAt: expect.any(String) },
     { outcome: 'ok' },
     { outcome: 'ok', status: 200, finalUrl: site.at('/new') },
     { outcome: 'broken', status: 404 },
     null,
-    null,
+    { outcome: 'ok', status: null },
   ]);
-  expect(onProgress).toHaveBeenLastCalledWith(4);
-  expect(asked().sort()).toEqual(['GET /gone', 'HEAD /a', 'HEAD /gone', 'HEAD /new', 'HEAD /old']);
+  expect(onProgress).toHaveBeenLastCalledWith(5);
+  expect(asked().sort()).toEqual(['GET /a', 'GET /gone', 'GET /new', 'GET /old']);
 });
 
 test('tells broken links from those that could not be checked', async () => {
@@ -63,13 +64,13 @@ test('tells broken links from those that could not be checked', async () => {
   expect(Object.fromEntries(results.map(({ status, outcome }) => [status, outcome]))).toEqual(outcomes);
 });
 
-test('a missing server and a loop are broken, but a loop that sets cookies may work in a browser', async () => {
+test('a missing server and a loop are broken, also one that sets cookies', async () => {
   Object.assign(site.routes, { '/loop': redirect('/loop'), '/wall': redirect('/wall', { 'set-cookie': 'seen=1' }) });
   expect(await check([await closedAddress(), 'http://nowhere.invalid/', '/loop', '/wall'])).toMatchObject([
     { outcome: 'broken', status: null, reason: expect.stringContaining('refused') },
     { outcome: 'broken', reason: expect.stringContaining('Could not find') },
     { outcome: 'broken', reason: expect.stringContaining('loop') },
-    { outcome: 'unchecked' },
+    { outcome: 'broken' },
   ]);
 });
 
@@ -78,27 +79,46 @@ test('a server that never answers could not be checked', async () => {
   expect(await check(['/slow'], { timeoutMs: 50 })).toMatchObject([{ outcome: 'unchecked', status: null }]);
 });
 
-test.each([405, 501, 403, 404, 'cut'])('asks with GET where HEAD gets %s, and reads no body', async (refusal) => {
+test('GET decides, and its body is not read', async () => {
   let transferEnded;
-  site.routes['/film'] = (request, response) => {
-    if (request.method === 'HEAD') return refusal === 'cut' ? void request.socket.destroy() : { status: refusal };
+  site.routes['/film'] = (_, response) => {
     transferEnded = new Promise((resolve) => response.on('close', resolve));
     response.write('A body without end');
   };
   expect(await check(['/film'])).toMatchObject([{ outcome: 'ok', status: 200 }]);
   await transferEnded;
-  expect(asked()).toEqual(['HEAD /film', 'GET /film']);
+  expect(asked()).toEqual(['GET /film']);
 });
 
-test('sends none of the page’s cookies, and no Referer or password', async () => {
+test('sends no Referer or password, and only the cookies that a link’s own redirects set', async () => {
   Object.assign(site.routes, { '/in': redirect('/on', { 'set-cookie': 'id=2' }), '/on': 'On' });
   const { device, page, run, stored } = await prepare(['/in', site.at('/desk').replace('//', '//me:secret@')]);
   device.live.set(page.id, { cookies: [{ name: 'id', value: '1', host: 'localhost', path: '/', secure: false }] });
   await run();
-  expect(site.requests.map(({ headers }) => [headers.cookie, headers.referer, headers['user-agent']])).toEqual(
-    [undefined, 'id=2'].map((cookie) => [cookie, undefined, page.userAgent]),
-  );
+  await run();
+  const sent = [undefined, 'id=2', undefined, 'id=2'].map((cookie) => [cookie, undefined, page.userAgent]);
+  expect(site.requests.map(({ headers }) => [headers.cookie, headers.referer, headers['user-agent']])).toEqual(sent);
   expect((await stored())[1]).toMatchObject({ outcome: 'unchecked', reason: expect.stringContaining('password') });
+});
+
+test('looks for a fragment among the ids of the page, without a request', async () => {
+  const html = `<h2 title="a > b" id="梨">Pears</h2><a name="old"></a><p id="q&amp;a" data-id="data"></p><input name="field">
+    <h2 id="user-content-use"></h2><code>&lt;p id="code"&gt;</code><!-- <p id="comment"> --><script>'<p id="script">'</script>`;
+  const outcomes = {
+    ok: ['%E6%A2%A8', 'old', 'q&a', 'use', '', 'Top', ':~:text=Pears', 'old:~:text=a'],
+    broken: ['OLD', 'data', 'field', 'code', 'comment', 'script', '100%'],
+    unchecked: ['/inbox', '!inbox', 'page=2'],
+  };
+  for (const [outcome, names] of Object.entries(outcomes)) {
+    const links = names.map((name) => ({ href: site.at(`/#${name}`), type: 'fragment' }));
+    expect(await check(links, { html })).toMatchObject(names.map(() => ({ outcome })));
+  }
+  expect(site.requests).toEqual([]);
+});
+
+test('the summary calls a check clean only if every link was checked', () => {
+  expect(summariseCheck({ ok: 1, broken: 0, unchecked: 9 }).title).toBe('9 links could not be checked');
+  expect(summariseCheck({ ok: 9, broken: 0, unchecked: 0 }).title).toBe('No broken links found');
 });
 
 test('makes at most two requests at a time to a host, also when redirects lead there', async () => {
@@ -129,7 +149,7 @@ test("a public page's links are not followed to a private address", async () => 
     adapt,
   });
   expect(results).toMatchObject(Array(3).fill({ outcome: 'unchecked', reason: expect.stringContaining('private') }));
-  expect(asked()).toEqual(['HEAD /out']);
+  expect(asked()).toEqual(['GET /out']);
 });
 
 describe('Retry-After', () => {
@@ -142,8 +162,16 @@ describe('Retry-After', () => {
     expect(times[1] - times[0]).toBeGreaterThanOrEqual(1000);
   });
 
-  test.each([429, 503])('of an hour with %d ends the requests to that host alone', async (status) => {
-    Object.assign(site.routes, { '/busy': busy('3600', status), '/fine': 'Fine' });
+  test('with 503 concerns only its own link, which is asked for again if the wait is short', async () => {
+    let tries = 0;
+    const once = () => (tries++ ? 'Back' : busy('0', 503));
+    Object.assign(site.routes, { '/once': once, '/hour': busy('3600', 503), '/minute': busy('59', 503) });
+    const results = await check(['/once', '/minute', ...numbered(10, '/hour?'), '/gone']);
+    expect(results.map(({ status }) => status)).toEqual([200, ...Array(11).fill(503), 404]);
+  });
+
+  test('of an hour with 429 ends the requests to that host alone', async () => {
+    Object.assign(site.routes, { '/busy': busy('3600'), '/fine': 'Fine' });
     const results = await check([...numbered(10, '/busy?'), site.elsewhere('/fine')]);
     expect(results.map(({ outcome }) => outcome)).toEqual([...Array(10).fill('unchecked'), 'ok']);
     expect(site.requests.length).toBeLessThanOrEqual(3);

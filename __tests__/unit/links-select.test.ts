@@ -22,7 +22,12 @@ const LINKS = linksOf([
     rel: 'nofollow',
     ...checked('broken'),
   },
-  { text: 'Archive', href: 'http://journal.example:8080/old', ...checked('ok') },
+  {
+    text: 'Archive',
+    texts: ['Archive', 'Back numbers'],
+    href: 'http://journal.example:8080/old',
+    ...checked('ok', { finalUrl: 'https://journal.example/new' }),
+  },
 ]);
 
 test('a catalogue gives the same lists however far it has been made ready', () => {
@@ -46,6 +51,8 @@ describe('filters', () => {
     [{ search: '  NOTES cafe ' }, ['Café notes']],
     [{ search: 'https://äpfel.example/梨' }, ['Pears']],
     [{ search: 'xn--pfel %E6%A2' }, ['Pears']],
+    [{ search: 'numbers' }, ['Archive']],
+    [{ outcome: 'redirected' }, ['Archive']],
     [{ search: 'nofollow' }, ['Pears']],
     [{ search: '.* (' }, []],
   ])('%j', (view, expected) => expect(names(select(LINKS, view).links)).toEqual(expected));

@@ -1,7 +1,10 @@
 import { adaptFetch } from '~/lib/http/adapt-fetch';
+import { withFormats } from '~/lib/images/formats';
 import { measureImages } from '~/lib/images/measure';
+import { sizeLabel } from '~/lib/images/traits';
 import { makeExtraction } from '../factories/extraction';
 import { jpegHead } from '../factories/picture';
+import { openDevice } from '../support/device';
 import { png, rangedFile, startSite } from '../support/site';
 
 let site;
@@ -54,6 +57,7 @@ test('leaves the size unknown for a missing file, a page, and a file: address', 
   site.routes['/page'] = '<p>Sign in</p>';
   const images = await measure([{ src: site.at('/gone') }, { src: site.at('/page') }, { src: 'file:///drafts/a.png' }]);
   expect(images.map(({ width, height }) => width ?? height)).toEqual([null, null, null]);
+  expect(images.map(sizeLabel)).toEqual(['Status 404', 'Size unknown', 'Size unknown']);
 });
 
 test('does not go to a private address for a public page', async () => {
@@ -74,4 +78,40 @@ test('settles on the largest file where the page gives no sizes, and never on a 
     },
   ]);
   expect(images.map(({ src }) => src)).toEqual(['/a-90x60.png', '/b-50x50.png', '/c-80x80.png'].map(site.at));
+});
+
+test('takes the file that a thumbnail links to, unless it is smaller, missing or too large to download', async () => {
+  site.routes['/huge'] = rangedFile(Buffer.concat([png(900, 600), Buffer.alloc(21 * 1024 * 1024)]));
+  const thumbnails = ['/a-90x60.png', '/a-3x2.png', '/gone', '/huge'].map((path, index) => {
+    const src = site.at(`/${index}-30x20.png`);
+    return {
+      src,
+      variants: [
+        { src, width: null, density: 2 },
+        { src: site.at(path), width: null, density: null, linked: true },
+      ],
+    };
+  });
+  expect((await measure(thumbnails)).map(({ width }) => width)).toEqual([90, 30, 30, 30]);
+});
+
+test('obeys a picture’s own referrer policy', async () => {
+  await measure([{ src: site.at('/a-9x9.png'), referrerPolicy: 'no-referrer' }]);
+  expect(site.requests.map(({ headers }) => headers.referer)).toEqual([undefined]);
+});
+
+test('finds a loaded picture’s format in its bytes, else in its address, and never requests a tracking pixel', async () => {
+  site.routes['/a.jpg'] = { body: png(640, 480) };
+  const images = [
+    { src: site.at('/a.jpg') },
+    { src: site.at('/gone.JPEG?a.png') },
+    { src: site.at('/count.gif'), width: 1, height: 1 },
+  ];
+  const page = makeExtraction({ finalUrl: site.at('/'), images });
+  expect((await withFormats(openDevice(), page, page.images)).map(({ format }) => format)).toEqual([
+    'PNG',
+    'JPEG',
+    'GIF',
+  ]);
+  expect(site.requests).toHaveLength(2);
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { toCsv } from '~/lib/export/csv';
 import { createInbox } from '~/lib/extraction/inbox';
-import { readStylesheet } from '~/lib/sources/font-faces';
+import { declaredFaces, importedSheets } from '~/lib/sources/font-faces';
 import { blockAt, cutIntoBlocks } from '~/lib/text/code-blocks';
 import { fileStem } from '~/lib/text/file-name';
 import { encodeFrames } from '~/lib/text/frames';
@@ -63,16 +63,15 @@ test('any text stays one CSV cell, and never opens as a formula', () => {
 test('font rules are read from a damaged, minified sheet, past comments and Internet Explorer’s file', () => {
   const css = `/* @font-face{font-family:No} */@import url(b.css) screen;p{color:;;}}a{}
     @supports (top:0){@FONT-FACE{font-family:"A;}";font-weight:100 900;src:url(a.eot?#iefix) format("embedded-opentype"),local(A),url('a b.woff2')format("woff2")}}`;
-  expect(readStylesheet({ css, baseUrl: 'https://journal.example/css/' })).toEqual({
-    imports: ['https://journal.example/css/b.css'],
-    faces: [
-      {
-        family: 'A;}',
-        weight: '100 900',
-        style: 'normal',
-        sourceUrl: 'https://journal.example/css/a%20b.woff2',
-        format: 'woff2',
-      },
-    ],
-  });
+  const sheet = { css, baseUrl: 'https://journal.example/css/' };
+  expect(importedSheets(sheet)).toEqual(['https://journal.example/css/b.css']);
+  expect(declaredFaces(sheet)).toEqual([
+    {
+      family: 'A;}',
+      weight: '100 900',
+      style: 'normal',
+      sourceUrl: 'https://journal.example/css/a%20b.woff2',
+      format: 'woff2',
+    },
+  ]);
 });

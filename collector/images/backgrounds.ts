@@ -4,12 +4,12 @@ import type { PageRules } from '../dom/style-rules';
 import { backgroundHosts } from './background-hosts';
 import {
   absolute,
-  largest,
+  occurrenceOf,
   parseSrcset,
   PICTURE_EXTENSION,
   unsized,
   type Candidate,
-  type Sighting,
+  type Occurrence,
 } from './candidates';
 import { isPreviewBackground } from './previews';
 
@@ -30,11 +30,6 @@ const LAZY_ATTRIBUTES = [
 ].map((name) => `data-${name}`);
 const HAS_LAZY_BACKGROUND = `:is(${LAZY_ATTRIBUTES.map((name) => `[${name}]`).join()}):not(img, source, video, audio, iframe, script)`;
 
-function sightingOf(candidates: Candidate[]): Sighting[] {
-  const best = largest(candidates);
-  return best ? [{ src: best.src, kind: 'background', variants: candidates.length > 1 ? candidates : [] }] : [];
-}
-
 function candidatesIn(nodes: ValueNode[], base: string): Candidate[] {
   const candidates: Candidate[] = [];
   for (const node of nodes) {
@@ -48,14 +43,17 @@ function candidatesIn(nodes: ValueNode[], base: string): Candidate[] {
 }
 
 /** One picture for each layer of a CSS value, an `image-set()` being one layer. */
-function picturesIn(value: string, base: string): Sighting[] {
+function picturesIn(value: string, base: string): Occurrence[] {
   if (!value.includes('url(')) return [];
   return parseValue(value).nodes.flatMap((node) =>
-    sightingOf(candidatesIn(node.type === 'function' && node.value.endsWith('image-set') ? node.nodes : [node], base)),
+    occurrenceOf(
+      'background',
+      candidatesIn(node.type === 'function' && node.value.endsWith('image-set') ? node.nodes : [node], base),
+    ),
   );
 }
 
-function lazyPictures(element: Element): Sighting[] {
+function lazyPictures(element: Element): Occurrence[] {
   return LAZY_ATTRIBUTES.flatMap((name) => {
     const value = element.getAttribute(name) ?? '';
     if (value.includes('url(')) return picturesIn(value, element.baseURI);
@@ -63,11 +61,11 @@ function lazyPictures(element: Element): Sighting[] {
     const isBackground = /bg|background/.test(name);
     if (!value || (!isBackground && element.querySelector('img'))) return [];
     const isPicture = PICTURE_EXTENSION.test(value.split(' ', 1)[0] ?? '') || (isBackground && value.includes('/'));
-    return isPicture && !value.includes('{') ? sightingOf(parseSrcset(value, element.baseURI)) : [];
+    return isPicture && !value.includes('{') ? occurrenceOf('background', parseSrcset(value, element.baseURI)) : [];
   });
 }
 
-function styledPictures(element: Element, withPseudo: boolean): Sighting[] {
+function styledPictures(element: Element, withPseudo: boolean): Occurrence[] {
   const values = [getComputedStyle(element).backgroundImage];
   for (const pseudo of withPseudo ? PSEUDO_ELEMENTS : []) {
     const style = getComputedStyle(element, pseudo);
@@ -78,7 +76,10 @@ function styledPictures(element: Element, withPseudo: boolean): Sighting[] {
 }
 
 /** Makes a function that gives the pictures which CSS draws on an element and its pseudo-elements. */
-export function backgroundFinder(rules: PageRules, { nested }: PageElements): (element: Element) => Sighting[] | null {
+export function backgroundFinder(
+  rules: PageRules,
+  { nested }: PageElements,
+): (element: Element) => Occurrence[] | null {
   const { own, pseudo } = backgroundHosts(rules);
   const lazy = new Set(document.querySelectorAll(HAS_LAZY_BACKGROUND));
 

@@ -3,12 +3,20 @@ import type { CollectedImage } from '~/types/image';
 export type Candidate = CollectedImage['variants'][number];
 
 /** A picture as one element shows it. */
-export type Sighting = Pick<CollectedImage, 'src' | 'kind'> & Partial<CollectedImage>;
+export type Occurrence = Pick<CollectedImage, 'src' | 'kind'> &
+  Partial<CollectedImage> & {
+    /** The picture file that a link around the element opens. */
+    linksTo?: string | null;
+  };
 
 /** An address runs to the next space, so commas inside it don't split it. */
 const SRCSET_CANDIDATE = /[\s,]*(\S*[^\s,])(?:,+(?=\s|$)|\s+([^,]*))?/g;
 /** Sizes as servers put them in addresses: `-800x600.jpg`, `?width=800`, `/w_800,`. */
 const WIDTH_IN_ADDRESS = /\b(?:w|width)[=_](\d{2,5})\b|(?:\b|_)(\d{2,5})x\d{2,5}(?:\b|_)/i;
+
+/** What file names gain at their end for a size: `-800x600`, `_800w`, `@2x`, `-thumb`. */
+const SIZE_SUFFIX =
+  /([-_.@](\d+x\d*|\d{3,4}(w|px)|w\d{3,4}|thumb(nail)?|small|medium|large|big|full|orig(inal)?|scaled|zoom)){1,3}$/;
 
 export const PICTURE_EXTENSION = /\.(a?png|jpe?g|jfif|gif|webp|avif|svg|bmp|ico|tiff?|heic|jxl)(?:[?#&/]|$)/i;
 
@@ -21,6 +29,17 @@ export function absolute(address: string | null | undefined, base: string): stri
   } catch {
     return null;
   }
+}
+
+function pictureName(src: string): string {
+  const file = /^[^?#]*\/([^?#]*)/.exec(src)?.[1] ?? src;
+  const name = file.toLowerCase().replace(/(\.[a-z]{3,4}){1,2}$/, '');
+  return name.replace(SIZE_SUFFIX, '');
+}
+
+/** Whether two files have one name, but for folder, size, format and query. */
+export function isSameName(first: string, second: string): boolean {
+  return first === second || pictureName(first) === pictureName(second);
 }
 
 export function unsized(src: string): Candidate {
@@ -53,12 +72,19 @@ export function largest(candidates: Candidate[]): Candidate | undefined {
   return candidates.reduce((best, next) => (best && lead(next, best) <= 0 ? best : next), candidates[0]);
 }
 
+/** The picture that these files are sizes of. Empty if there are none. */
+export function occurrenceOf(kind: Occurrence['kind'], candidates: Candidate[]): Occurrence[] {
+  const best = largest(candidates);
+  return best ? [{ src: best.src, kind, variants: candidates.length > 1 ? candidates : [] }] : [];
+}
+
 /** Each address once, with all that is known of it. */
 export function distinct(candidates: Candidate[]): Candidate[] {
   const bySrc = new Map<string, Candidate>();
-  for (const { src, width, density } of candidates) {
+  for (const candidate of candidates) {
+    const { src, width, density } = candidate;
     const known = bySrc.get(src);
-    bySrc.set(src, { src, width: known?.width ?? width, density: known?.density ?? density });
+    bySrc.set(src, { ...known, ...candidate, width: known?.width ?? width, density: known?.density ?? density });
   }
   return [...bySrc.values()];
 }

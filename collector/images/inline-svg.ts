@@ -1,6 +1,6 @@
 import { collapseSpaces } from '~/lib/text/spaces';
 import { labelledBy } from '../links/name';
-import type { Sighting } from './candidates';
+import type { Occurrence } from './candidates';
 import { hrefOf, referencedElement } from './sprites';
 import { svgFile } from './svg-file';
 
@@ -20,22 +20,24 @@ function drawsSomething(svg: Element): boolean {
   );
 }
 
-function sizeOf(svg: Element): Size {
-  const pixels = (name: string): number => Number(svg.getAttribute(name)?.replace(/px$/, '')) || 0;
-  const [width, height] = [pixels('width'), pixels('height')];
-  if (width > 0 && height > 0) return { width, height };
-  const [, , boxWidth = 0, boxHeight = 0] =
-    svg
-      .getAttribute('viewBox')
-      ?.trim()
-      .split(/[\s,]+/)
-      .map(Number) ?? [];
-  if (boxWidth > 0 && boxHeight > 0) {
-    const scale = width / boxWidth || height / boxHeight || 1;
-    return { width: boxWidth * scale, height: boxHeight * scale };
+/** The size that CSS gives it. Where it is not drawn, its attributes and the proportions of its `viewBox` fill in. */
+function sizeOf(svg: Element, style: CSSStyleDeclaration): Size {
+  const [, , boxWidth = 0, boxHeight = 0] = (svg.getAttribute('viewBox') ?? '')
+    .trim()
+    .split(/[\s,]+/)
+    .map(Number);
+  const hasBox = boxWidth > 0 && boxHeight > 0;
+  const pixels = (length: string | null): number => Math.max(0, Number(length?.replace(/px$/, '')) || 0);
+  function side(name: keyof Size): number {
+    const [styled, written] = [pixels(style[name]), pixels(svg.getAttribute(name))];
+    // Without a `viewBox`, a narrow screen crops the drawing, and the file should hold all of it.
+    return hasBox ? styled || written : Math.max(styled, written);
   }
-  const drawn = svg.getBoundingClientRect();
-  return drawn.width && drawn.height ? drawn : DEFAULT_SIZE;
+  const [width, height] = [side('width'), side('height')];
+  if (width && height) return { width, height };
+  if (!hasBox) return DEFAULT_SIZE;
+  const scale = width / boxWidth || height / boxHeight || 1;
+  return { width: boxWidth * scale, height: boxHeight * scale };
 }
 
 export function svgName(svg: Element): string | null {
@@ -48,9 +50,9 @@ function wholePixels(length: number): number {
   return Math.min(Math.max(1, Math.round(length)), 2 ** 31);
 }
 
-function sight(svg: Element): Sighting[] {
+function asPicture(svg: Element, style: CSSStyleDeclaration): Occurrence[] {
   if (!drawsSomething(svg)) return [];
-  const exact = sizeOf(svg);
+  const exact = sizeOf(svg, style);
   const size = { width: wholePixels(exact.width), height: wholePixels(exact.height) };
   // XML allows neither control characters nor, like `encodeURIComponent`, lone surrogates.
   const source = svgFile(svg, size).replace(/[\0-\x08\v\f\x0e-\x1f\p{Cs}]/gu, '');
@@ -58,14 +60,16 @@ function sight(svg: Element): Sighting[] {
 }
 
 /** Makes a function that gives an `<svg>` as a picture. An icon that a page repeats is only written once. */
-export function inlineSvgFinder(): (svg: Element) => Sighting[] {
-  const written = new Map<string, Sighting[]>();
+export function inlineSvgFinder(): (svg: Element) => Occurrence[] {
+  const written = new Map<string, Occurrence[]>();
   return (svg) => {
     if ((svg as SVGElement).ownerSVGElement) return [];
-    const { color, fill } = getComputedStyle(svg);
-    const key = color + fill + svg.outerHTML;
-    const sightings = written.get(key) ?? sight(svg);
-    written.set(key, sightings);
-    return sightings;
+    const style = getComputedStyle(svg);
+    // A class on the parent, such as `open`, often decides which of an icon's shapes show.
+    const context = [style.color, style.fill, style.stroke, style.width, svg.parentElement?.getAttribute('class')];
+    const key = context.join() + svg.outerHTML;
+    const occurrences = written.get(key) ?? asPicture(svg, style);
+    written.set(key, occurrences);
+    return occurrences;
   };
 }

@@ -13,20 +13,20 @@ let pass = { at: 0, stride: 0, limit: 0 };
 let stragglers: Element[] = [];
 
 function scrollableHeight(): number {
-  return document.documentElement.scrollHeight - innerHeight;
+  return document.documentElement.scrollHeight - window.innerHeight;
 }
 
 function needsVisit(image: Element): boolean {
   if (!resolvePicture(image as HTMLImageElement).awaitsScript || !image.getClientRects().length) return false;
   const { top, right, bottom, left } = image.getBoundingClientRect();
-  return bottom < 0 || top > innerHeight || right < 0 || left > innerWidth;
+  return bottom < 0 || top > window.innerHeight || right < 0 || left > window.innerWidth;
 }
 
 /** Plans the scroll, and says whether there is anywhere to go. */
 export function planScroll(pageWatchesScroll: boolean): boolean {
   const height = pageWatchesScroll ? scrollableHeight() : 0;
-  origin = scrollY;
-  pass = { at: 0, stride: Math.max(innerHeight, height / MAX_SCREENS), limit: height * ALLOWED_GROWTH };
+  origin = window.scrollY;
+  pass = { at: 0, stride: Math.max(window.innerHeight, height / MAX_SCREENS), limit: height * ALLOWED_GROWTH };
   stragglers = pageElements().elements.filter((element) => element.localName === 'img' && needsVisit(element));
   return height > 0 || stragglers.length > 0;
 }

@@ -10,13 +10,24 @@ const INITIAL_PAINT = {
   'stroke-width': '1px',
   'stroke-linecap': 'butt',
   'stroke-linejoin': 'miter',
+  'stroke-dasharray': 'none',
+  'stroke-dashoffset': '0px',
+  'stroke-opacity': '1',
+  'fill-opacity': '1',
+  'fill-rule': 'nonzero',
+  visibility: 'visible',
 };
-const INHERITED = Object.keys(INITIAL_PAINT);
+/** The same for what is not inherited. */
+const INITIAL_EFFECTS: Paint = { display: 'inline', opacity: '1' };
+const PROPERTIES = Object.keys({ ...INITIAL_PAINT, ...INITIAL_EFFECTS });
+const TEXT_PROPERTIES = ['font-family', 'font-size', 'font-style', 'font-weight', 'text-anchor', 'dominant-baseline'];
 /** What it paints on one kind of element only. */
 const PAINT_BY_ELEMENT: Record<string, string[] | undefined> = {
-  text: ['font-family', 'font-size', 'font-weight', 'text-anchor'],
-  stop: ['stop-color'],
+  text: TEXT_PROPERTIES,
+  tspan: TEXT_PROPERTIES,
+  stop: ['stop-color', 'stop-opacity'],
 };
+const TRANSFORM_PROPERTIES = ['transform', 'transform-origin', 'transform-box'];
 /** Frameworks leave names such as `@click` that XML refuses, and handlers must never run. */
 const KEPT_ATTRIBUTE = /^(?!on|xmlns|data-)(?:xlink:)?[a-z_][\w.-]*$/i;
 const KEPT_ELEMENT = /^(?!script$)[a-z][\w.-]*$/i;
@@ -30,9 +41,11 @@ function paintOf(live: Element): Paint {
   const paint: Paint = {};
   if (!live.ownerDocument.defaultView) return paint;
   const style = getComputedStyle(live);
-  for (const property of [...INHERITED, ...(PAINT_BY_ELEMENT[live.localName] ?? [])]) {
+  for (const property of [...PROPERTIES, ...(PAINT_BY_ELEMENT[live.localName] ?? [])]) {
     paint[property] = style.getPropertyValue(property);
   }
+  // In SVG, every other value of `display` draws the same.
+  if (paint.display !== 'none') paint.display = 'inline';
   return paint;
 }
 
@@ -40,9 +53,19 @@ function writePaint(copy: Element, paint: Paint, inherited: Paint): void {
   for (const [property, value] of Object.entries(paint)) {
     const written = copy.getAttribute(property);
     // In a symbol, `currentColor` must keep following whatever uses the symbol.
-    const isNeeded = written === null ? value !== inherited[property] : !/currentcolor/i.test(written);
+    const isNeeded =
+      written === null ? value !== (INITIAL_EFFECTS[property] ?? inherited[property]) : !/currentcolor/i.test(written);
     if (value && isNeeded) copy.setAttribute(property, value);
   }
+}
+
+/** A transform that comes from CSS has its own syntax, so it can't be written as the attribute. */
+function writeTransform(live: Element, copy: Element): void {
+  if (live.hasAttribute('transform') || !live.ownerDocument.defaultView) return;
+  const style = getComputedStyle(live);
+  if (!style.transform.startsWith('matrix')) return;
+  const declarations = TRANSFORM_PROPERTIES.map((property) => `${property}:${style.getPropertyValue(property)}`);
+  copy.setAttribute('style', [copy.getAttribute('style') ?? [], declarations].flat().join(';'));
 }
 
 export function svgFile(svg: Element, size: { width: number; height: number }): string {
@@ -70,6 +93,7 @@ export function svgFile(svg: Element, size: { width: number; height: number }): 
     copyAttributes(live, copy);
     const paint = paintOf(live);
     writePaint(copy, paint, inherited);
+    if (live !== svg) writeTransform(live, copy);
     for (const { value } of copy.attributes) {
       for (const [, fragment = ''] of value.includes('url(') ? value.matchAll(REFERENCE) : []) {
         wanted.push(referencedElement(live, fragment) ?? live);
@@ -93,8 +117,8 @@ export function svgFile(svg: Element, size: { width: number; height: number }): 
   }
   if (borrowed.firstChild) root.prepend(borrowed);
   // These place or hide it in the page.
-  root.removeAttribute('style');
-  root.removeAttribute('display');
+  for (const name of ['style', 'display', 'visibility']) root.removeAttribute(name);
+  if (root.getAttribute('opacity') === '0') root.removeAttribute('opacity');
   root.setAttribute('width', String(size.width));
   root.setAttribute('height', String(size.height));
   return new XMLSerializer().serializeToString(root);

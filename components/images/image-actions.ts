@@ -4,6 +4,7 @@ import { identifyFile } from '~/lib/downloads/download-file';
 import { markIfPartial } from '~/lib/extraction/condition';
 import { archiveImages } from '~/lib/images/archive';
 import { imagesCsv } from '~/lib/images/csv';
+import { withFormats } from '~/lib/images/formats';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { confirmByTouch } from '~/platform/haptics';
@@ -43,7 +44,7 @@ export const shareZip = reporting(async (page, images: ImageItem[]) => {
 });
 
 export const shareCsv = reporting(async (page, images: ImageItem[]) => {
-  const measured = await exportImages(page, images, async (final) => final);
+  const measured = await exportImages(page, images, (final, { signal }) => withFormats(device, page, final, signal));
   const unsized = measured.filter(({ width }) => width === null).length;
   if (unsized) toast.warning(`The CSV has no size for ${formatCount(unsized, 'image')}.`);
   await shareText(markIfPartial(page, `${page.title} images`), 'csv', imagesCsv(measured));

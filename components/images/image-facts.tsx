@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
-import { altLabel, altState, KIND_NAMES, shortAddress, sizeLabel } from '~/lib/images/traits';
+import { altState, KIND_NAMES, shortAddress, sizeLabel } from '~/lib/images/traits';
 import { otherSizes, type OtherSize } from '~/lib/images/variants';
 import { formatByteCount } from '~/lib/text/format';
 import { usePictureFile } from '~/stores/use-picture-file';
@@ -17,7 +17,8 @@ import { Text } from '../ui/text';
 
 const ALT_NOTES = {
   decorative: 'The page gives it empty alt text, so screen readers skip it.',
-  missing: 'The page gives it no alt text.',
+  missing: 'The page shows it without alt text, so screen readers can’t describe it.',
+  'not needed': 'It needs none: screen readers skip it, or the page names it another way.',
 };
 
 function Fact({ name, children, className }: { name: string; children: ReactNode; className?: string }): ReactElement {
@@ -31,8 +32,8 @@ function Fact({ name, children, className }: { name: string; children: ReactNode
   );
 }
 
-function OtherSizeRow({ src, width, density }: OtherSize): ReactElement {
-  const size = width ? `${width} wide` : density ? `${density}×` : 'Fallback';
+function OtherSizeRow({ src, width, density, linked }: OtherSize): ReactElement {
+  const size = width ? `${width} wide` : density ? `${density}×` : linked ? 'Linked file' : 'Fallback';
   return (
     <Pressable
       role="button"
@@ -63,18 +64,18 @@ export function ImageFacts({ page, image }: { page: ExtractionSummary; image: Im
         <Alert icon={TriangleAlert} tone="warning" title="not downloaded" description={image.downloadError} />
       ) : null}
       <View className="flex-row flex-wrap gap-x-8 gap-y-3">
-        <Fact name="Dimensions">{sizeLabel(image.width ? image : known)}</Fact>
+        <Fact name="Dimensions">{sizeLabel({ ...(image.width ? image : known), errorStatus: null })}</Fact>
+        {image.errorStatus && !known.bytes ? <Fact name="Status">{String(image.errorStatus)}</Fact> : null}
         {known.format ? <Fact name="Format">{known.format}</Fact> : null}
         {known.bytes ? <Fact name="File size">{formatByteCount(known.bytes)}</Fact> : null}
       </View>
       <Fact name="Alt text">
-        {alt === 'written' ? (
-          altLabel(image)
-        ) : (
+        {image.alt?.trim() ? <Text selectable>{image.alt}</Text> : null}
+        {alt === 'written' ? null : (
           <View className="flex-row items-center gap-2 pt-0.5">
-            <Badge label={altLabel(image)} tone={alt === 'missing' ? 'warning' : 'neutral'} />
+            <Badge label={alt === 'decorative' ? alt : 'no alt'} tone={alt === 'missing' ? 'warning' : 'neutral'} />
             <Text variant="detail" className="flex-1">
-              {ALT_NOTES[alt]}
+              {image.altMissing && image.alt !== null ? 'The page also shows it without alt text.' : ALT_NOTES[alt]}
             </Text>
           </View>
         )}

@@ -16,6 +16,7 @@ import { FramedPicture } from './framed-picture';
 
 /** More than two lines hold. Alt text can be pages long. */
 const ALT_LETTERS = 200;
+const ALT_CLASSES = { written: '', decorative: 'italic', 'not needed': 'italic', missing: 'font-medium text-warning' };
 
 export interface ImageTileProps {
   page: ExtractionSummary;
@@ -71,16 +72,17 @@ export const ImageTile = memo(function ImageTile(props: ImageTileProps): ReactEl
       </View>
       <View className="gap-0.5 px-2.5 pb-2.5 pt-2">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="label" className="flex-1" numberOfLines={1}>
+          <Text
+            variant="label"
+            className={classes('flex-1', !image.width && !!image.errorStatus && 'text-destructive')}
+            numberOfLines={1}
+          >
             {sizeLabel(image)}
           </Text>
           {image.localPath ? <Icon as={CircleCheck} size={16} tone="success" /> : null}
         </View>
         <Text variant="caption" numberOfLines={2}>
-          <Text
-            variant="caption"
-            className={{ written: '', decorative: 'italic', missing: 'font-medium text-warning' }[altState(image)]}
-          >
+          <Text variant="caption" className={ALT_CLASSES[altState(image)]}>
             {alt}
           </Text>
           {kind ? ` · ${kind}` : null}

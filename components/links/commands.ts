@@ -6,6 +6,7 @@ import { device } from '~/platform/device';
 import { runLinkCheck } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { LinkItem } from '~/types/link';
+import { saveFirst } from '../library/save-first';
 
 function announce({ title, description, isClean }: Summary): void {
   (isClean ? toast.success : toast.warning)(title, { description });
@@ -16,5 +17,6 @@ export async function addToBatch(page: ExtractionSummary, links: LinkItem[]): Pr
 }
 
 export async function check(page: ExtractionSummary, links: LinkItem[]): Promise<void> {
+  await saveFirst(page);
   announce(summariseCheck(await runLinkCheck(page, links)));
 }

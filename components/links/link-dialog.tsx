@@ -6,6 +6,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 import { mayOpen, mayPreview, pageAddressOf } from '~/lib/links/actions';
+import { fileTypeOf } from '~/lib/links/address';
 import { linkAsMarkdown } from '~/lib/links/export';
 import { shownName } from '~/lib/links/tags';
 import { useIsOffline } from '~/platform/network';
@@ -52,7 +53,8 @@ export function LinkDialog({ link, page, onClose }: LinkDialogProps): ReactEleme
           { label: 'Copy address', icon: Copy, run: () => copyText('Address', href) },
           { label: 'Copy as Markdown', icon: Brackets, run: () => copyText('Markdown', linkAsMarkdown(link), 'md') },
           url !== null && { label: 'Extract this page', icon: ScanText, obstacle, run: () => extractAndShow(url) },
-          url !== null && { label: 'Add to Batch', icon: ListPlus, run: () => addToBatch(page, [link]) },
+          url !== null &&
+            !fileTypeOf(link) && { label: 'Add to Batch', icon: ListPlus, run: () => addToBatch(page, [link]) },
         ]}
       />
       {note ? <Text variant="detail">{note}</Text> : null}

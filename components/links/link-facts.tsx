@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { readableHost } from '~/lib/address/readable';
 import { addressParts } from '~/lib/links/address';
-import { redirectOf } from '~/lib/links/tags';
+import { otherNames, redirectOf } from '~/lib/links/tags';
 import { formatDateTime } from '~/lib/text/format';
 import type { LinkItem } from '~/types/link';
 import { FactTable } from '../ui/fact-table';
@@ -18,6 +18,7 @@ export function LinkFacts({ link }: { link: LinkItem }): ReactElement {
         { name: 'Host', value: shownHost, isKey: true },
         { name: 'Punycode', value: shownHost === host ? null : host, isKey: true },
         { name: 'Address', value: href },
+        { name: 'Also named', value: otherNames(link).join(' · ') },
         { name: 'Rel', value: rel },
         { name: 'Ends at', value: redirectOf(link) },
         { name: 'Checked', value: checked },

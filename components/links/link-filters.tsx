@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { LinkOrder, LinkSelection, LinkView } from '~/lib/links/select';
+import type { CheckFilter, LinkOrder, LinkSelection, LinkView } from '~/lib/links/select';
 import { OUTCOME_NAMES } from '~/lib/links/tags';
 import { formatCount } from '~/lib/text/format';
 import { Button } from '../ui/button';
@@ -18,6 +18,9 @@ const ORDERS: Choice<LinkOrder>[] = [
   { value: 'name', label: 'A to Z' },
   { value: 'host', label: 'By host' },
 ];
+
+/** These have a filter only while some link has them. */
+const RARER_OUTCOMES: CheckFilter[] = ['redirected', 'unchecked'];
 
 export interface LinkFiltersProps {
   view: LinkView;
@@ -36,8 +39,9 @@ export function LinkFilters({ view, selection, hasArticle, isChecked, onChange }
     onChange({ search: '' });
   }
 
-  const outcomeChip = (outcome: 'broken' | 'unchecked'): ReactElement => (
+  const outcomeChip = (outcome: CheckFilter): ReactElement => (
     <ToggleChip
+      key={outcome}
       label={OUTCOME_NAMES[outcome]}
       count={selection.outcomes[outcome]}
       checked={view.outcome === outcome}
@@ -75,7 +79,7 @@ export function LinkFilters({ view, selection, hasArticle, isChecked, onChange }
           <ToggleChip label="In article" checked={view.inArticle} onChange={(inArticle) => onChange({ inArticle })} />
         ) : null}
         {isChecked ? outcomeChip('broken') : null}
-        {selection.outcomes.unchecked || view.outcome === 'unchecked' ? outcomeChip('unchecked') : null}
+        {RARER_OUTCOMES.filter((outcome) => selection.outcomes[outcome] || view.outcome === outcome).map(outcomeChip)}
         <Text variant="caption" aria-live="polite" className="ml-auto">
           {formatCount(selection.links.length, 'link')}
         </Text>

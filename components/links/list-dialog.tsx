@@ -5,7 +5,8 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
-import { isCheckable } from '~/lib/links/check-links';
+import { markIfPartial } from '~/lib/extraction/condition';
+import { isCheckable } from '~/lib/links/check-page';
 import { linksAsCsv, linksAsLines, linksAsMarkdown } from '~/lib/links/export';
 import type { LinkSelection } from '~/lib/links/select';
 import { formatCount, formatNumber } from '~/lib/text/format';
@@ -34,7 +35,7 @@ export function ListDialog({ selection, page, onClose }: ListDialogProps): React
   const undecided = webLinks.filter(({ checkResult }) => !checkResult || checkResult.outcome === 'unchecked');
   const noWebLinks = !webLinks.length && 'No web links';
   const obstacle = noWebLinks || (isRunning && 'Running') || (isOffline && 'Offline');
-  const fileName = `Links on ${page.title}`;
+  const fileName = markIfPartial(page, `Links on ${page.title}`);
 
   return (
     <Dialog title={`${formatCount(links.length, 'link')} shown`} onClose={onClose}>
@@ -63,7 +64,7 @@ export function ListDialog({ selection, page, onClose }: ListDialogProps): React
             },
         ]}
       />
-      <Text variant="caption">A check contacts each linked site from this device, without cookies.</Text>
+      <Text variant="caption">A check contacts each linked site from this device, without your cookies.</Text>
     </Dialog>
   );
 }

@@ -3,8 +3,7 @@ import Braces from 'lucide-react-native/icons/braces';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
-import { sourceName } from '~/lib/sources/source-name';
-import { formatKilobytes } from '~/lib/text/format';
+import { sourceName, sourceSize } from '~/lib/sources/source-name';
 import type { SourceFile } from '~/types/details';
 import { Badge } from '../ui/badge';
 import { CardButton } from '../ui/card';
@@ -16,7 +15,7 @@ import type { SectionProps } from './section';
 const PREVIEW_LETTERS = 200;
 
 function renderSource({ item: source }: { item: SourceFile }): ReactElement {
-  const { id, extractionId, kind, url, content, sizeBytes, localPath, downloadError } = source;
+  const { id, extractionId, kind, url, content, errorStatus, localPath, downloadError } = source;
   return (
     <CardButton
       accessibilityHint="Opens the file"
@@ -28,7 +27,9 @@ function renderSource({ item: source }: { item: SourceFile }): ReactElement {
         <Text className="shrink grow basis-32 font-medium" numberOfLines={1}>
           {sourceName(source)}
         </Text>
-        <Text variant="detail">{sizeBytes === null ? 'Size unknown' : formatKilobytes(sizeBytes)}</Text>
+        <Text variant="detail" className={errorStatus ? 'font-medium text-destructive' : undefined}>
+          {sourceSize(source)}
+        </Text>
       </View>
       <Text variant="caption" numberOfLines={2}>
         {(url ? readableAddress(url) : (content ?? '')).slice(0, PREVIEW_LETTERS).replace(/\s+/g, ' ').trim()}

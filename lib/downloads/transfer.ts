@@ -2,6 +2,7 @@ import { Cancelled, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { streamBody } from '~/lib/http/body';
 import { isSuccess, request, type PageAccess } from '~/lib/http/request';
+import { StatusError } from '~/lib/http/status-error';
 import type { Header } from '~/types/details';
 import type { Fetch } from '~/types/platform';
 
@@ -29,7 +30,7 @@ export function transfer(
     const response = await request(fetch, address, { access, scope });
     // 206 is a part of the file, which nobody asked for.
     if (!isSuccess(response.status) || response.status === 206) {
-      throw new PlainError(`The server answered with status ${response.status}.`);
+      throw new StatusError(response.status);
     }
     scope.restart();
     const bytes = await streamBody(response, async (piece) => {

@@ -4,8 +4,8 @@ import { maskCookies } from '~/lib/text/cookie-mask';
 import { PARTIAL_NOTICE } from '~/lib/extraction/condition';
 import { isSuccess } from '~/lib/http/request';
 import { altLabel, shortAddress, sizeLabel } from '~/lib/images/traits';
-import { sourceName } from '~/lib/sources/source-name';
-import { formatKilobytes } from '~/lib/text/format';
+import { linkName } from '~/lib/links/tags';
+import { sourceName, sourceSize } from '~/lib/sources/source-name';
 import { META_GROUP_NAMES, type FontItem, type SourceFile } from '~/types/details';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -61,9 +61,10 @@ function imageEntry(image: ImageItem): Entry {
   return { name: altLabel(image), details, address: shortAddress(image.src), picture: image.src };
 }
 
-function linkEntry({ text, href, type, rel, count }: LinkItem): Entry {
+function linkEntry(link: LinkItem): Entry {
+  const { href, type, rel, count } = link;
   const details = detailsOf(type !== 'web' && type, rel && `rel ${rel}`, count > 1 && `${count} times`);
-  return { name: text || 'No text', details, address: shortAddress(href) };
+  return { name: linkName(link) || 'No text', details, address: shortAddress(href) };
 }
 
 function fontEntry({ family, weight, style, format, sourceUrl }: FontItem): Entry {
@@ -72,8 +73,8 @@ function fontEntry({ family, weight, style, format, sourceUrl }: FontItem): Entr
 }
 
 function sourceEntry(source: SourceFile): Entry {
-  const { kind, sizeBytes, url } = source;
-  const size = sizeBytes === null ? 'Size unknown' : formatKilobytes(sizeBytes);
+  const { kind, url } = source;
+  const size = sourceSize(source);
   return { name: sourceName(source), details: detailsOf(kind.toUpperCase(), size), address: url && shortAddress(url) };
 }
 

@@ -5,8 +5,6 @@ import type { Fetch } from '~/types/platform';
 import type { DetailOptions } from './edit';
 import type { PageResult } from './extract-page';
 
-export type { DetailOptions };
-
 /** Finds what takes further requests: picture sizes, source sizes and cross-origin fonts. What fails stays unknown. */
 export async function fillDetails(
   fetch: Fetch,

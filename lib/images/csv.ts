@@ -13,6 +13,7 @@ const COLUMNS: Record<string, (image: ImageItem) => Cell> = {
   Caption: ({ caption }) => caption,
   Format: ({ format }) => format,
   Bytes: ({ bytes }) => bytes,
+  'Error status': ({ errorStatus }) => errorStatus,
 };
 
 /** The list of pictures, for an audit of their alt text. */

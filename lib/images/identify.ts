@@ -55,6 +55,12 @@ function isOnItsSide({ type, orientation = 1 }: ImageMeta, bytes: Uint8Array): b
   return orientation >= FIRST_EXIF_QUARTER_TURN;
 }
 
+/** The format that an address's extension names. */
+export function formatInAddress(src: string): string | null {
+  const extension = /^[^?#]*\.(\w+)(?:[?#]|$)/.exec(src)?.[1]?.toLowerCase() ?? '';
+  return FORMATS[extension === 'jpeg' ? 'jpg' : extension]?.[0] ?? null;
+}
+
 /** A picture's type and size from its first bytes. Null if they are no picture's, or too few to tell. */
 export function identifyImage(bytes: Uint8Array): ImageIdentity | null {
   const meta = measure(bytes);

@@ -1,16 +1,24 @@
 import type { Scope } from '~/lib/async/scope';
 import { joinBytes } from '~/lib/http/body';
+import { declaredSize, headerValue } from '~/lib/http/headers';
 import { isSuccess, request, type PageAccess } from '~/lib/http/request';
-import type { Fetch } from '~/types/platform';
+import { StatusError } from '~/lib/http/status-error';
+import type { Fetch, HttpResponse } from '~/types/platform';
 import { identifyImage, type ImageIdentity } from './identify';
 
 /** How much of a file is asked for, step by step. Only metadata from a camera or an editor puts the size past the first. */
 const RANGE_ENDS = [16, 192, 2048].map((kilobytes) => kilobytes * 1024);
 const PARTIAL_CONTENT = 206;
+const RANGE_NOT_SATISFIABLE = 416;
 
 /** JPEG and HEIF are the formats whose size can come late. */
 function mayStateSizeLater(head: Uint8Array): boolean {
   return /^\xff\xd8|^[^]{4}ftyp/.test(String.fromCharCode(...head.subarray(0, 8)));
+}
+
+function fileSize({ status, headers }: HttpResponse): number | null {
+  if (status !== PARTIAL_CONTENT) return declaredSize(headers);
+  return Number(headerValue(headers, 'content-range')?.split('/')[1]) || null;
 }
 
 /** Identifies a picture from its first bytes. Where the server ignores ranges, closing `scope` stops the transfer. */
@@ -19,13 +27,15 @@ export async function measureFile(
   src: string,
   access: PageAccess,
   scope: Scope,
-): Promise<ImageIdentity | null> {
+): Promise<(ImageIdentity & { bytes: number | null }) | null> {
   let head: Uint8Array = new Uint8Array();
   for (const end of RANGE_ENDS) {
     // A range of a compressed file could not be decoded.
     const headers = { range: `bytes=${head.length}-${end - 1}`, 'accept-encoding': 'identity' };
     const response = await request(fetch, src, { access, scope, headers });
-    if (!isSuccess(response.status)) return null;
+    if (response.status === RANGE_NOT_SATISFIABLE) return null;
+    if (!isSuccess(response.status)) throw new StatusError(response.status);
+    const bytes = fileSize(response);
     const isRange = response.status === PARTIAL_CONTENT;
     if (!isRange) head = new Uint8Array();
 
@@ -35,10 +45,11 @@ export async function measureFile(
       if (head.length <= end && isRange) continue;
       const identity = identifyImage(head);
       const limit = mayStateSizeLater(head) ? RANGE_ENDS.at(-1) : RANGE_ENDS[0];
-      if (identity?.width || head.length >= (limit ?? 0)) return identity;
+      if (identity?.width || head.length >= (limit ?? 0)) return identity && { ...identity, bytes };
     }
     const identity = identifyImage(head);
-    if (identity || !isRange || head.length < end || !mayStateSizeLater(head)) return identity;
+    if (identity || !isRange || head.length < end || !mayStateSizeLater(head))
+      return identity && { ...identity, bytes };
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import { formatUnknownSize } from '~/lib/text/format';
 import type { ImageItem } from '~/types/image';
 
 type Sized = Partial<Pick<ImageItem, 'width' | 'height'>>;
@@ -30,18 +31,24 @@ export function isTiny(image: Sized): boolean {
   return Math.max(...sidesOf(image)) <= TINY_SIDE || Math.min(...sidesOf(image)) <= SLIVER_SIDE;
 }
 
-export function altState({ alt }: Pick<ImageItem, 'alt'>): 'written' | 'decorative' | 'missing' {
-  if (alt === null) return 'missing';
+type Described = Pick<ImageItem, 'alt' | 'altMissing'>;
+
+/** `missing` is a fault of the page. A background, an icon or a hidden picture without alt text is `not needed`. */
+export function altState({ alt, altMissing }: Described): 'written' | 'decorative' | 'missing' | 'not needed' {
+  if (altMissing) return 'missing';
+  if (alt === null) return 'not needed';
   return alt.trim() ? 'written' : 'decorative';
 }
 
 /** The alt text, "decorative" or "no alt". */
-export function altLabel(image: Pick<ImageItem, 'alt'>): string {
-  return { written: image.alt ?? '', decorative: 'decorative', missing: 'no alt' }[altState(image)];
+export function altLabel({ alt, altMissing }: Described): string {
+  if (alt === null) return 'no alt';
+  const label = alt.trim() ? alt : 'decorative';
+  return altMissing ? `no alt in one place · ${label}` : label;
 }
 
-export function sizeLabel({ width, height }: Sized): string {
-  return width && height ? `${width}×${height}` : 'Size unknown';
+export function sizeLabel({ width, height, errorStatus }: Sized & { errorStatus?: number | null }): string {
+  return width && height ? `${width}×${height}` : formatUnknownSize(errorStatus);
 }
 
 /** An address to show or list. A `data:` one, which is the whole file, is cut short after its type. */

@@ -7,6 +7,7 @@ export interface OtherSize {
   /** In pixels: as the page declares it, or worked out from the densities. */
   width: number | null;
   density: number | null;
+  linked?: boolean;
 }
 
 /** The other sizes in which the page offers a picture, the widest first. */

@@ -1,7 +1,7 @@
 // Which of a page's pictures the grid shows, and in what order.
 import { z } from 'zod';
 import { IMAGE_KINDS, type ImageItem } from '~/types/image';
-import { altState, isTiny } from './traits';
+import { isTiny } from './traits';
 
 const imageViewSchema = z.object({
   inArticle: z.boolean().catch(false),
@@ -26,7 +26,7 @@ export function parseView(json = '{}'): ImageView {
 function passes(image: ImageItem, { inArticle, missingAlt, hideTiny, kind }: ImageView): boolean {
   return (
     (!inArticle || image.inArticle) &&
-    (!missingAlt || altState(image) === 'missing') &&
+    (!missingAlt || image.altMissing) &&
     (!hideTiny || !isTiny(image)) &&
     (kind === 'all' || image.kind === kind)
   );

@@ -3,7 +3,7 @@ import { mayRequest } from '~/lib/address/reach';
 import { validateAddress } from '~/lib/address/validate';
 import { enqueue, MAX_BATCH_JOBS, type Enqueued } from '~/lib/batch/queue';
 import type { Device } from '~/lib/device';
-import { addressParts, type LinkAddress } from './address';
+import { addressParts, fileTypeOf, type LinkAddress } from './address';
 
 /** Any fragment but the route of a single-page app, which names a page of its own. */
 const PLACE_IN_PAGE = /^([^#]*)#(?![/!]).*/;
@@ -25,13 +25,13 @@ export function pageAddressOf(link: LinkAddress, pageUrl: string): string | null
 }
 
 export interface LinksEnqueued extends Enqueued {
-  /** Links that lead to no page that can be extracted. */
+  /** Links that lead to no page that can be extracted, such as those to files. */
   unusable: number;
 }
 
 /** Adds the links' pages to the batch queue, in order, for as long as they fit. */
 export async function enqueueLinks(device: Device, links: LinkAddress[], pageUrl: string): Promise<LinksEnqueued> {
-  const webLinks = links.filter(mayPreview);
+  const webLinks = links.filter((link) => mayPreview(link) && !fileTypeOf(link));
   const pages = new Set<string>();
   let read = 0;
   let unusable = links.length - webLinks.length;

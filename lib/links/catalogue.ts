@@ -3,6 +3,7 @@ import { foldText } from '~/lib/text/fold';
 import { siteOf } from '~/lib/text/site';
 import type { CollectedLink } from '~/types/link';
 import { addressParts } from './address';
+import { linkName } from './tags';
 
 const NUMBER_WIDTH = 12;
 const LEADING_SIGNS = /^[^\p{L}\p{N}]+/u;
@@ -25,7 +26,7 @@ export interface Catalogue {
   size: number;
   /** Does a little of the work ahead of time. False once none is left. */
   prepareSome(): boolean;
-  /** Each link's text, address and `rel` words, folded. */
+  /** Each link's names, address and `rel` words, folded. */
   searchTexts(): string[];
   /** The positions, from A to Z. */
   alphabetical(): number[];
@@ -39,8 +40,9 @@ function once<Value>(make: () => Value): () => Value {
 }
 
 /** `Intl.Collator` makes a native call for each comparison on a phone, so keys are made to compare as plain strings. */
-function sortKey({ text, href }: CollectedLink): string {
-  const name = foldText(text).replace(LEADING_SIGNS, '') || NAMELESS + text + href;
+function sortKey(link: CollectedLink): string {
+  const text = linkName(link);
+  const name = foldText(text).replace(LEADING_SIGNS, '') || NAMELESS + text + link.href;
   return name.replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
 }
 
@@ -71,11 +73,11 @@ export function catalogueOf(links: readonly CollectedLink[]): Catalogue {
 
   /** An address is found both as the browser spells it and as its row shows it. */
   function searchText(link: CollectedLink): string {
-    const { text, href, rel } = link;
+    const { texts, href, rel } = link;
     const path = readablePath(href);
     const host = href.includes('xn--') ? hostName(link) : null;
     const shown = host ? path.replace(addressParts(link)?.host ?? '', host) : path;
-    return `${foldText(text)} ${href.toLowerCase()} ${shown === href ? '' : foldText(shown)} ${rel ?? ''}`;
+    return `${foldText(texts.join(' '))} ${href.toLowerCase()} ${shown === href ? '' : foldText(shown)} ${rel ?? ''}`;
   }
 
   const searchTexts = column(links, searchText);

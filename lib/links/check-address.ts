@@ -1,7 +1,6 @@
 import type { Scope } from '~/lib/async/scope';
 import { messageOf } from '~/lib/errors';
 import { NetworkError } from '~/lib/http/failure';
-import { headerValue } from '~/lib/http/headers';
 import { RefusedAddress, request, type PageAccess, type PageResponse } from '~/lib/http/request';
 import type { LinkCheck } from '~/types/link';
 import type { Fetch } from '~/types/platform';
@@ -31,35 +30,23 @@ function verdictOnResponse(response: PageResponse): Verdict {
   return { outcome: reason ? 'unchecked' : 'broken', status, finalUrl, reason };
 }
 
-/** A timeout, a cut or a certificate that fails here may still work in a browser, as may a loop that tests cookies. */
-function verdictOnFailure(failure: unknown, wasSentCookies: boolean): Verdict {
-  const kind = failure instanceof NetworkError ? failure.kind : null;
-  const isBroken = kind === 'dns' || kind === 'refused' || (kind === 'redirects' && !wasSentCookies);
+/** A timeout, a cut or a certificate that fails here may still work in a browser. */
+function verdictOnFailure(failure: unknown): Verdict {
+  const isBroken = failure instanceof NetworkError && ['dns', 'refused', 'redirects'].includes(failure.kind);
   return { outcome: isBroken ? 'broken' : 'unchecked', status: null, finalUrl: null, reason: messageOf(failure) };
 }
 
-/** Finds out whether a web address works. It never rejects: a failure is a verdict too. */
-export async function checkAddress(fetch: Fetch, address: string, access: PageAccess, scope: Scope): Promise<Verdict> {
-  let wasSentCookies = false;
-  const watchedFetch: Fetch = async (hop, signal) => {
+/**
+ * Finds out whether a web address works. It asks with GET, since many servers answer HEAD otherwise.
+ * It never rejects: a failure is a verdict too.
+ */
+export function checkAddress(fetch: Fetch, address: string, access: PageAccess, scope: Scope): Promise<Verdict> {
+  const withoutCredentials: Fetch = async (hop, signal) => {
     if (addressParts({ href: hop.url, type: 'web' })?.credentials) {
       throw new RefusedAddress('Addresses with a user name or password are not requested.');
     }
-    const response = await fetch(hop, signal);
-    wasSentCookies ||= headerValue(response.headers, 'set-cookie') !== null;
-    return response;
+    return fetch(hop, signal);
   };
-  const ask = (method: 'HEAD' | 'GET'): Promise<PageResponse> =>
-    request(watchedFetch, address, { access, scope, method, headers: { accept: 'text/html,*/*;q=0.8' } });
-
-  try {
-    // Servers refuse HEAD with all manner of errors, 404 and a dropped connection among them.
-    const head = await ask('HEAD').catch((failure: unknown) =>
-      failure instanceof NetworkError && ['cut', 'other'].includes(failure.kind) ? null : Promise.reject(failure),
-    );
-    const isFinal = head && (head.status < 400 || pauseAskedBy(head) !== null);
-    return verdictOnResponse(isFinal ? head : await ask('GET'));
-  } catch (failure) {
-    return verdictOnFailure(failure, wasSentCookies);
-  }
+  const headers = { accept: 'text/html,*/*;q=0.8' };
+  return request(withoutCredentials, address, { access, scope, headers }).then(verdictOnResponse, verdictOnFailure);
 }

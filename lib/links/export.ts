@@ -2,19 +2,20 @@ import { toCsv, type Cell } from '~/lib/export/csv';
 import { escapeMarkdown, inlineCode, isLinkable, markdownLink } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
 import type { LinkItem } from '~/types/link';
-import { OUTCOME_NAMES } from './tags';
+import { linkName, otherNames, OUTCOME_NAMES } from './tags';
 import type { LinkSelection } from './select';
 
 type Columns = Record<string, (link: LinkItem) => Cell | undefined>;
 
 const COLUMNS: Columns = {
-  Text: (link) => link.text,
+  Text: linkName,
   Address: (link) => link.href,
   Side: (link) => (link.internal ? 'internal' : 'external'),
   Type: (link) => link.type,
   Rel: (link) => link.rel,
   Count: (link) => link.count,
   'In article': (link) => (link.inArticle ? 'yes' : 'no'),
+  'Other texts': (link) => otherNames(link).join(' | '),
 };
 
 const CHECK_COLUMNS: Columns = {
@@ -40,7 +41,8 @@ export function linksAsCsv(links: LinkItem[]): string {
 }
 
 /** An address that must not become a link, such as a script, follows its text as code. */
-export function linkAsMarkdown({ text, href }: Pick<LinkItem, 'text' | 'href'>): string {
+export function linkAsMarkdown(link: LinkItem): string {
+  const [text, href] = [linkName(link), link.href];
   if (isLinkable(href)) return markdownLink(text, href);
   const address = collapseSpaces(href);
   return [escapeMarkdown(text), address && inlineCode(address)].filter(Boolean).join(' ');

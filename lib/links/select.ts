@@ -2,15 +2,19 @@ import { foldText } from '~/lib/text/fold';
 import type { LinkCheck, LinkItem } from '~/types/link';
 import { addressParts } from './address';
 import { compareKeys, type Catalogue } from './catalogue';
+import { redirectOf } from './tags';
 
 export type Side = 'all' | 'internal' | 'external';
 export type LinkOrder = 'page' | 'name' | 'host';
+
+/** A link that redirects has an outcome as well. */
+export type CheckFilter = LinkCheck['outcome'] | 'redirected';
 
 export interface LinkView {
   side: Side;
   search: string;
   inArticle: boolean;
-  outcome: LinkCheck['outcome'] | null;
+  outcome: CheckFilter | null;
   order: LinkOrder;
 }
 
@@ -29,7 +33,7 @@ export interface LinkSelection {
   /** What each side would show under the other filters. */
   sides: Record<Side, number>;
   /** What each outcome would show under the other filters. */
-  outcomes: Record<LinkCheck['outcome'], number>;
+  outcomes: Record<CheckFilter, number>;
 }
 
 function hasHost({ links: [first] }: LinkGroup): boolean {
@@ -53,7 +57,7 @@ export function selectLinks(all: readonly LinkItem[], catalogue: Catalogue, view
   const links: LinkItem[] = [];
   const groups = new Map<string, LinkGroup>();
   const sides = { all: 0, internal: 0, external: 0 };
-  const outcomes = { ok: 0, broken: 0, unchecked: 0 };
+  const outcomes = { ok: 0, broken: 0, unchecked: 0, redirected: 0 };
 
   for (let index = 0; index < all.length; index++) {
     const position = positions?.[index] ?? index;
@@ -65,7 +69,9 @@ export function selectLinks(all: readonly LinkItem[], catalogue: Catalogue, view
     const outcome = link.checkResult?.outcome;
     const isOnSide = view.side === 'all' || view.side === side;
     if (isOnSide && outcome) outcomes[outcome]++;
-    if (view.outcome && view.outcome !== outcome) continue;
+    const isRedirected = redirectOf(link) !== null;
+    if (isOnSide && isRedirected) outcomes.redirected++;
+    if (view.outcome === 'redirected' ? !isRedirected : view.outcome && view.outcome !== outcome) continue;
     sides[side]++;
     if (!isOnSide) continue;
 

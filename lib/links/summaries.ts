@@ -1,7 +1,7 @@
 import { describeEnqueued } from '~/lib/batch/describe';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import type { LinksEnqueued } from './actions';
-import type { CheckTally } from './check-links';
+import type { CheckTally } from './check-page';
 
 export interface Summary {
   title: string;
@@ -16,10 +16,16 @@ export function summariseEnqueued(outcome: LinksEnqueued): Summary {
   return { title: 'Batch queue', description: describeEnqueued(outcome) + skipped, isClean: added > 0 && !leftOut };
 }
 
-export function summariseCheck({ ok, broken, unchecked }: CheckTally): Summary {
+function checkTitle({ broken, unchecked }: CheckTally): string {
+  if (broken) return formatCount(broken, 'broken link');
+  return unchecked ? `${formatCount(unchecked, 'link')} could not be checked` : 'No broken links found';
+}
+
+export function summariseCheck(tally: CheckTally): Summary {
+  const { ok, broken, unchecked } = tally;
   return {
-    title: broken ? formatCount(broken, 'broken link') : 'No broken links found',
-    description: `${formatNumber(ok)} working${unchecked ? `, ${formatNumber(unchecked)} could not be checked` : ''}.`,
+    title: checkTitle(tally),
+    description: `${formatNumber(ok)} working${broken && unchecked ? `, ${formatNumber(unchecked)} could not be checked` : ''}.`,
     isClean: !broken && !unchecked,
   };
 }

@@ -12,12 +12,22 @@ export interface LinkTag {
   tone: 'neutral' | 'primary' | 'success' | 'warning' | 'destructive';
 }
 
-export const OUTCOME_NAMES = { ok: 'OK', broken: 'Broken', unchecked: 'Could not check' };
+export const OUTCOME_NAMES = { ok: 'OK', broken: 'Broken', unchecked: 'Could not check', redirected: 'Redirected' };
 const OUTCOME_TONES = { ok: 'success', broken: 'destructive', unchecked: 'warning' } as const;
 
+/** The most telling of a link's names. */
+export function linkName({ text, displayText }: Pick<LinkItem, 'text' | 'displayText'>): string {
+  return displayText ?? text;
+}
+
+/** The names that a link has beside `linkName`. */
+export function otherNames(link: LinkItem): string[] {
+  return link.texts.filter((text) => text !== linkName(link));
+}
+
 /** An unclosed link can hold a whole page of text. */
-export function shownName({ text }: LinkItem): string {
-  return text.slice(0, SHOWN_LETTERS) || 'no text';
+export function shownName(link: LinkItem): string {
+  return linkName(link).slice(0, SHOWN_LETTERS) || 'no text';
 }
 
 function outcomeTag({ outcome, status }: LinkCheck): LinkTag {

@@ -6,10 +6,8 @@ import type { CollectedPage, StyleText } from '~/types/messages';
 
 const WEIGHT_NUMBERS: Record<string, string> = { normal: '400', bold: '700' };
 
-export interface StylesheetFonts {
-  faces: FontFace[];
-  imports: string[];
-}
+/** All before the first block, which is where `@import` rules must stand. A comment may hold braces. */
+const STYLESHEET_HEAD = /^(?:[^{/]+|\/\*[^]*?\*\/|\/)*/;
 
 function childrenOf(node: CssNode | null | undefined): CssNode[] {
   return node && 'children' in node && node.children ? node.children.toArray() : [];
@@ -49,26 +47,26 @@ function faceOf(declarations: CssNode[], baseUrl: string): FontFace {
   return tidy({ family: words('font-family'), weight: words('font-weight'), style: words('font-style'), ...file });
 }
 
-/** The faces that a stylesheet declares and the stylesheets that it imports. */
-export function readStylesheet({ css, baseUrl }: StyleText): StylesheetFonts {
-  const found: StylesheetFonts = { faces: [], imports: [] };
-
-  function visit(rule: CssNode): void {
-    if (rule.type !== 'Atrule') return;
-    const name = rule.name.toLowerCase();
-    if (name === 'font-face') {
-      found.faces.push(faceOf(childrenOf(rule.block), baseUrl));
-    } else if (name === 'import') {
-      const url = parseWebUrl(childrenOf(rule.prelude).map(wordOf)[0] ?? '', baseUrl);
-      if (url) found.imports.push(url.href);
-    } else {
-      childrenOf(rule.block).forEach(visit);
-    }
+/** The faces that a stylesheet declares. */
+export function declaredFaces({ css, baseUrl }: StyleText): FontFace[] {
+  function facesIn(rule: CssNode): FontFace[] {
+    if (rule.type !== 'Atrule') return [];
+    const inner = childrenOf(rule.block);
+    return rule.name.toLowerCase() === 'font-face' ? [faceOf(inner, baseUrl)] : inner.flatMap(facesIn);
   }
+  // Most sheets have none, and parsing a large one is slow on a phone.
+  return /@font-face/i.test(css) ? childrenOf(parse(css, { parseRulePrelude: false })).flatMap(facesIn) : [];
+}
 
-  // Most sheets have neither, and parsing a large one is slow on a phone.
-  if (/@(font-face|import)/i.test(css)) childrenOf(parse(css, { parseRulePrelude: false })).forEach(visit);
-  return found;
+/** The addresses of the stylesheets that a stylesheet imports. */
+export function importedSheets({ css, baseUrl }: StyleText): string[] {
+  const head = STYLESHEET_HEAD.exec(css)?.[0] ?? '';
+  if (!/@import/i.test(head)) return [];
+  return childrenOf(parse(head, { parseRulePrelude: false })).flatMap((rule) => {
+    const isImport = rule.type === 'Atrule' && rule.name.toLowerCase() === 'import';
+    const address = isImport && childrenOf(rule.prelude).map(wordOf)[0];
+    return (address && parseWebUrl(address, baseUrl)?.href) || [];
+  });
 }
 
 /** The candidates that `known` lacks. One without a file adds nothing to a face of the same name, weight and style. */
@@ -86,7 +84,7 @@ export function newFaces(known: FontFace[], candidates: FontFace[]): FontFace[] 
 
 /** The faces known from the page alone. */
 export function fontsOfPage(page: CollectedPage): FontFace[] {
-  const declared = page.fontRules.flatMap((rules) => readStylesheet(rules).faces);
+  const declared = page.fontRules.flatMap(declaredFaces);
   return newFaces([], page.unreadStylesheets.length ? declared : [...declared, ...page.documentFonts.map(tidy)]);
 }
 

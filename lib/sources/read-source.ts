@@ -1,10 +1,18 @@
 import { withScope } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { accessFor } from '~/lib/extraction/access';
+import { readBody } from '~/lib/http/body';
+import { accessForFile, isSuccess, request } from '~/lib/http/request';
+import { StatusError } from '~/lib/http/status-error';
 import type { SourceFile } from '~/types/details';
 import type { ExtractionSummary } from '~/types/extraction';
-import { decodeSource, fetchSourceText, SOURCE_TIMEOUT_MS } from './source-text';
+import { charsetOf, decodeSource, SOURCE_TIMEOUT_MS } from './source-text';
 import { storedCharset } from './stored-charset';
+
+interface SourceText {
+  text: string;
+  sizeBytes: number;
+}
 
 /** A source's text: from the page if it is inline, from its download if it has one, else from its origin. */
 export async function readSource(
@@ -12,14 +20,20 @@ export async function readSource(
   page: ExtractionSummary,
   source: SourceFile,
   signal?: AbortSignal,
-): Promise<{ text: string; sizeBytes: number }> {
+): Promise<SourceText> {
   const { url, content, localPath, sizeBytes } = source;
   if (url === null) return { text: content ?? '', sizeBytes: sizeBytes ?? 0 };
-  if (localPath) {
-    const bytes = await device.platform.files.read(localPath);
-    return { text: decodeSource(bytes, storedCharset(localPath)), sizeBytes: bytes.length };
-  }
-  return withScope(SOURCE_TIMEOUT_MS, signal, (scope) =>
-    fetchSourceText(device.platform.fetch, url, accessFor(device, page), scope),
-  );
+  const decoded = (bytes: Uint8Array, charset: string | null): SourceText => ({
+    text: decodeSource(bytes, { ...source, charset }),
+    sizeBytes: bytes.length,
+  });
+  if (localPath)
+    return decoded(await device.platform.files.read(localPath), storedCharset(localPath) ?? source.charset);
+
+  return withScope(SOURCE_TIMEOUT_MS, signal, async (scope) => {
+    const access = accessForFile(accessFor(device, page), source);
+    const response = await request(device.platform.fetch, url, { access, scope });
+    if (!isSuccess(response.status)) throw new StatusError(response.status);
+    return decoded(await readBody(response), charsetOf(response.headers));
+  });
 }

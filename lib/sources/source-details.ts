@@ -1,61 +1,103 @@
 import pLimit from 'p-limit';
 import { withScope, type Scope } from '~/lib/async/scope';
+import type { DetailOptions } from '~/lib/extraction/edit';
 import type { PageResult } from '~/lib/extraction/extract-page';
-import type { DetailOptions } from '~/lib/extraction/fill-details';
 import { itemKeysFor } from '~/lib/extraction/item-ids';
-import { streamBody } from '~/lib/http/body';
+import { readBody, streamBody } from '~/lib/http/body';
 import { declaredSize } from '~/lib/http/headers';
-import type { FontFace, SourceFile } from '~/types/details';
+import { accessForFile, isSuccess, request, type PageAccess } from '~/lib/http/request';
+import type { CollectedSource, FontFace, SourceFile } from '~/types/details';
+import type { StyleText } from '~/types/messages';
 import type { Fetch } from '~/types/platform';
-import { newFaces, readStylesheet } from './font-faces';
-import { fetchSourceText, requestSource, SOURCE_TIMEOUT_MS, type SourceText } from './source-text';
+import { declaredFaces, importedSheets, newFaces } from './font-faces';
+import { charsetOf, decodeSource, encodingOf, SOURCE_TIMEOUT_MS } from './source-text';
 
 const CONCURRENT_REQUESTS = 6;
 /** Ends a chain of imports that a server makes up without end. */
-const MAX_STYLESHEETS = 200;
+const MAX_IMPORTS = 200;
+const UNMEASURED = { sizeBytes: null, errorStatus: null, charset: null };
 
-/** Fills in the sizes of linked sources, and the fonts of stylesheets that the page itself could not read. */
+type LinkedSource = Pick<CollectedSource, 'kind' | 'fallbackCharset' | 'referrerPolicy'> & { url: string };
+
+interface Inspection {
+  facts: Pick<SourceFile, keyof typeof UNMEASURED>;
+  sheet?: StyleText & { encoding: string };
+}
+
+async function inspect(fetch: Fetch, source: LinkedSource, access: PageAccess, scope: Scope): Promise<Inspection> {
+  const response = await request(fetch, source.url, { access: accessForFile(access, source), scope });
+  if (!isSuccess(response.status)) return { facts: { ...UNMEASURED, errorStatus: response.status } };
+  const charset = charsetOf(response.headers);
+  if (source.kind === 'js') {
+    const sizeBytes = declaredSize(response.headers) ?? (await streamBody(response, () => undefined));
+    return { facts: { sizeBytes, errorStatus: null, charset } };
+  }
+  const bytes = await readBody(response);
+  const declared = { ...source, charset };
+  return {
+    facts: { sizeBytes: bytes.length, errorStatus: null, charset },
+    sheet: { css: decodeSource(bytes, declared), baseUrl: response.url, encoding: encodingOf(bytes, declared) },
+  };
+}
+
+/**
+ * Fills in the size or error status of each linked source. Adds the stylesheets that they import, and the fonts of the
+ * stylesheets that the page itself could not read.
+ */
 export async function fillSourceDetails(fetch: Fetch, result: PageResult, options: DetailOptions): Promise<void> {
   const { extraction, access, unreadFonts } = result;
   const limit = pLimit(CONCURRENT_REQUESTS);
-  const attempt = <T>(work: (scope: Scope) => Promise<T>): Promise<T | null> =>
-    limit(() => withScope(SOURCE_TIMEOUT_MS, options.signal, work)).catch(() => null);
-  // Shared with the sizes, so that no stylesheet is fetched twice.
-  const stylesheets = new Map<string, Promise<SourceText | null>>();
-
-  async function facesIn(url: string): Promise<FontFace[]> {
-    if (stylesheets.has(url) || stylesheets.size >= MAX_STYLESHEETS) return [];
-    const fetching = attempt((scope) => fetchSourceText(fetch, url, access, scope));
-    stylesheets.set(url, fetching);
-    const sheet = await fetching;
-    if (!sheet) return [];
-    const { faces, imports } = readStylesheet({ css: sheet.text, baseUrl: sheet.url });
-    return [...(await Promise.all(imports.map(facesIn))).flat(), ...faces];
-  }
-
-  async function fillFonts(): Promise<void> {
-    const declared = (await Promise.all(unreadFonts.stylesheets.map(facesIn))).flat();
-    const fonts = newFaces(extraction.fonts, [...declared, ...unreadFonts.faces]).map((face, index) => ({
-      ...itemKeysFor(extraction.id, 'fonts', extraction.fonts.length + index),
-      ...face,
-    }));
-    if (fonts.length) options.onEdit({ append: { fonts } });
-  }
-
-  function sizeOf(url: string): Promise<number | null> {
-    return (
-      stylesheets.get(url)?.then((sheet) => sheet?.sizeBytes ?? null) ??
-      attempt(async (scope) => {
-        const response = await requestSource(fetch, url, access, scope);
-        return declaredSize(response.headers) ?? streamBody(response, () => undefined);
-      })
+  const attempt = (source: LinkedSource): Promise<Inspection> =>
+    limit(() => withScope(SOURCE_TIMEOUT_MS, options.signal, (scope) => inspect(fetch, source, access, scope))).catch(
+      () => ({ facts: UNMEASURED }),
     );
+  const files = new Map<string, Promise<Inspection & { source: LinkedSource; imports: string[] }>>();
+  const ids = new Map(extraction.sources.map(({ url, id }) => [url, id]));
+
+  /** Requests a file once, and each of its imports as soon as it is known. */
+  function start(source: LinkedSource): void {
+    if (files.has(source.url) || files.size >= ids.size + MAX_IMPORTS) return;
+    const inspecting = attempt(source).then(({ facts, sheet }) => {
+      const id = ids.get(source.url);
+      if (id && facts !== UNMEASURED) options.onEdit({ patch: { sources: [{ id, ...facts }] } });
+      if (!sheet) return { source, facts, imports: [] };
+      const imports = importedSheets(sheet);
+      for (const url of imports)
+        start({ kind: 'css', url, fallbackCharset: sheet.encoding, referrerPolicy: source.referrerPolicy });
+      return { source, facts, sheet, imports };
+    });
+    files.set(source.url, inspecting);
   }
 
-  async function fillSize({ id, url }: SourceFile): Promise<void> {
-    const sizeBytes = url === null ? null : await sizeOf(url);
-    if (sizeBytes !== null) options.onEdit({ patch: { sources: [{ id, sizeBytes }] } });
+  const sources: SourceFile[] = [];
+  const faces: FontFace[] = [];
+  const gathered = new Set<string>();
+
+  /** Goes through the files in the page's order, whatever order they arrive in. */
+  async function gather(url: string, hasUnreadParent: boolean): Promise<void> {
+    const file = gathered.has(url) ? undefined : await files.get(url);
+    if (!file) return;
+    gathered.add(url);
+    if (!ids.has(url)) {
+      const keys = itemKeysFor(extraction.id, 'sources', extraction.sources.length + sources.length);
+      sources.push({ ...keys, ...file.source, ...file.facts, content: null, localPath: null, downloadError: null });
+    }
+    const isUnread = hasUnreadParent || unreadFonts.stylesheets.includes(url);
+    for (const imported of file.imports) await gather(imported, isUnread);
+    if (isUnread && file.sheet) faces.push(...declaredFaces(file.sheet));
   }
 
-  await Promise.all([fillFonts(), ...extraction.sources.map(fillSize)]);
+  for (const { url, ...source } of extraction.sources)
+    if (url && (source.kind === 'css' || source.sizeBytes === null)) start({ ...source, url });
+  for (const { url } of extraction.sources) if (url) await gather(url, false);
+  // The page knows of these even if the stylesheet that imports them refused our request.
+  for (const url of unreadFonts.stylesheets)
+    start({ kind: 'css', url, fallbackCharset: 'UTF-8', referrerPolicy: null });
+  for (const url of unreadFonts.stylesheets) await gather(url, true);
+
+  const fonts = newFaces(extraction.fonts, [...faces, ...unreadFonts.faces]).map((face, index) => ({
+    ...itemKeysFor(extraction.id, 'fonts', extraction.fonts.length + index),
+    ...face,
+  }));
+  if (sources.length || fonts.length) options.onEdit({ append: { sources, fonts } });
 }

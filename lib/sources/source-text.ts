@@ -1,44 +1,38 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
-import type { Scope } from '~/lib/async/scope';
-import { PlainError } from '~/lib/errors';
-import { readBody } from '~/lib/http/body';
+import { getBOMEncoding, legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { contentTypeOf } from '~/lib/http/headers';
-import { isSuccess, request, type PageAccess, type PageResponse } from '~/lib/http/request';
-import type { Fetch } from '~/types/platform';
+import type { Header, SourceFile } from '~/types/details';
 
 /** How long one stylesheet or script may take. */
 export const SOURCE_TIMEOUT_MS = 15_000;
 
-export interface SourceText {
-  text: string;
-  sizeBytes: number;
-  /** The address that answered, against which the text's own addresses resolve. */
-  url: string;
+/** Browsers read `@charset` only in this exact form, at the very start of a stylesheet. */
+const CHARSET_RULE = /^@charset "([^"]*)";/;
+const CHARSET_RULE_BYTES = 64;
+
+export type SourceEncoding = Pick<SourceFile, 'kind' | 'charset' | 'fallbackCharset'>;
+
+function charsetRuleOf(bytes: Uint8Array): string | null {
+  const label = CHARSET_RULE.exec(String.fromCharCode(...bytes.subarray(0, CHARSET_RULE_BYTES)))?.[1];
+  const encoding = normalizeEncoding(label ?? '');
+  // The rule could be read as ASCII, so the file is not UTF-16 whatever it says.
+  return encoding?.startsWith('utf-16') ? 'utf-8' : encoding;
 }
 
-export function decodeSource(bytes: Uint8Array, charset = 'utf-8'): string {
-  return legacyHookDecode(bytes, normalizeEncoding(charset) ?? 'utf-8');
+/** The encoding that a browser reads the file in. */
+export function encodingOf(bytes: Uint8Array, { kind, charset, fallbackCharset }: SourceEncoding): string {
+  return (
+    getBOMEncoding(bytes) ??
+    normalizeEncoding(charset ?? '') ??
+    (kind === 'css' ? charsetRuleOf(bytes) : null) ??
+    normalizeEncoding(fallbackCharset) ??
+    'utf-8'
+  );
 }
 
-export async function requestSource(
-  fetch: Fetch,
-  url: string,
-  access: PageAccess,
-  scope: Scope,
-): Promise<PageResponse> {
-  const response = await request(fetch, url, { access, scope });
-  if (!isSuccess(response.status)) throw new PlainError(`The server answered with status ${response.status}.`);
-  return response;
+export function decodeSource(bytes: Uint8Array, source: SourceEncoding): string {
+  return legacyHookDecode(bytes, encodingOf(bytes, source));
 }
 
-export async function fetchSourceText(
-  fetch: Fetch,
-  url: string,
-  access: PageAccess,
-  scope: Scope,
-): Promise<SourceText> {
-  const response = await requestSource(fetch, url, access, scope);
-  const bytes = await readBody(response);
-  const text = decodeSource(bytes, contentTypeOf(response.headers)?.parameters.get('charset'));
-  return { text, sizeBytes: bytes.length, url: response.url };
+export function charsetOf(headers: Header[]): string | null {
+  return contentTypeOf(headers)?.parameters.get('charset') ?? null;
 }

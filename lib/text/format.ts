@@ -22,6 +22,11 @@ export function formatByteCount(bytes: number): string {
   return megabytes < 1024 ? `${megabytes.toFixed(1)} MB` : `${(megabytes / 1024).toFixed(1)} GB`;
 }
 
+/** What stands in place of the size of a file that could not be measured. */
+export function formatUnknownSize(errorStatus?: number | null): string {
+  return errorStatus ? `Status ${errorStatus}` : 'Size unknown';
+}
+
 export function formatDate(isoTime: string): string {
   return format(isoTime, 'd MMM yyyy');
 }

@@ -108,7 +108,7 @@ function readNoscript(noscript: Element, parser: Parser): boolean {
   if (neighbours.some((other) => other?.localName === 'img' || other?.querySelector('img'))) return true;
   parser.include(noscript);
   for (const image of noscriptImages(noscript)) {
-    const src = resolvePicture(image, noscript.baseURI).sighting?.src;
+    const src = resolvePicture(image, noscript.baseURI).occurrence?.src;
     if (src && !isSpacer(image)) addPicture(noscript.parentElement ?? noscript, src, collapseSpaces(image.alt), parser);
   }
   return true;

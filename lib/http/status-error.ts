@@ -1,0 +1,8 @@
+import { PlainError } from '~/lib/errors';
+
+/** The server answered, but not with the file. */
+export class StatusError extends PlainError {
+  constructor(readonly status: number) {
+    super(`The server answered with status ${status}.`);
+  }
+}
