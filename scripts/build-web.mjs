@@ -4,7 +4,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { runExpo } from './expo.mjs';
 
-const FOLDERS = ['app', 'components', 'stores', 'platform', 'lib', 'types', 'assets', 'collector/dist'];
+const FOLDERS = ['app', 'components', 'stores', 'platform', 'lib', 'types', 'assets', 'collector/dist', 'viewer/dist'];
 const FILES = ['package-lock.json', 'index.ts', 'app.config.ts', 'global.css', 'tailwind.config.js', 'metro.config.js'];
 const STAMP = 'dist/web/.inputs';
 

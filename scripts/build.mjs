@@ -50,6 +50,21 @@ const [watcher, collector] = ['watcher', 'collector'].map((name) =>
 );
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
 
+/** Our own web content. Each becomes viewer/dist/<name>.json, with its script and its style. */
+const VIEWERS = { reader: 'viewer/reader/index.ts', print: 'viewer/print.css' };
+await bundle('viewer/dist', () => ({
+  entryPoints: VIEWERS,
+  target: ['ios16.4', 'chrome100'],
+  minify: true,
+  loader: { '.woff2': 'dataurl' },
+}));
+for (const name of Object.keys(VIEWERS)) {
+  const [script, style] = ['js', 'css']
+    .map((extension) => join(root, `viewer/dist/${name}.${extension}`))
+    .map((path) => (existsSync(path) ? readFileSync(path, 'utf8') : ''));
+  publish(join(root, `viewer/dist/${name}.json`), JSON.stringify({ name, script, style }));
+}
+
 if (process.argv[2] !== 'collector') {
   await bundle('desktop/dist', () => ({
     entryPoints: ['desktop/extract.ts', 'desktop/start.ts'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const TIMEOUT_SECONDS = { min: 10, max: 60, default: 30 };
+export const READER_SIZES = { min: 14, max: 26, default: 17 };
 
 /** Each field falls back on its own, so one unreadable value never resets the others. */
 export const storedSettingsSchema = z.object({
@@ -13,7 +14,10 @@ export const storedSettingsSchema = z.object({
   lockEnabled: z.boolean().catch(false),
   syncEnabled: z.boolean().catch(false),
   lastSyncAt: z.string().nullable().catch(null),
-  defaultFormat: z.enum(['plain', 'markdown']).catch('plain'),
+  defaultFormat: z.enum(['plain', 'markdown']).catch('markdown'),
+  readerSize: z.int().min(READER_SIZES.min).max(READER_SIZES.max).catch(READER_SIZES.default),
+  readerTypeface: z.enum(['sans', 'serif']).catch('sans'),
+  readerSpacing: z.enum(['tight', 'normal', 'loose']).catch('normal'),
   autoDownloadImages: z.boolean().catch(true),
   timeoutSec: z.int().min(TIMEOUT_SECONDS.min).max(TIMEOUT_SECONDS.max).catch(TIMEOUT_SECONDS.default),
   batchAutoSave: z.boolean().catch(false),

@@ -2,6 +2,7 @@ import { articlePage, PARAGRAPHS } from '../factories/page';
 import { seriousFaults } from '../support/accessibility';
 import { openApp, PHONE } from '../support/app';
 import { certificateFor } from '../support/network';
+import { readerOf } from '../support/reader';
 import { heldRoute, startSite } from '../support/site';
 import { eventually, until } from '../support/until';
 
@@ -76,7 +77,7 @@ test('a failure names its cause, and Retry gives the result with its status badg
   site.routes['/flaky'] = { status: 410, body: articlePage() };
   await app.button('Retry').click();
   await shows('Status 410');
-  await app.text(PARAGRAPHS[0]).waitFor();
+  await readerOf(app).getByText(PARAGRAPHS[0]).waitFor();
 });
 
 test('with no room for the header, its warning and facts are behind the title', async () => {
@@ -110,12 +111,12 @@ test('the article shows before a slow third party, and saving meanwhile saves th
   site.routes['/story'] = articlePage('<p id="late"></p><script async src="/ad.js"></script>');
   await app.submit(site.at('/story'));
   await shows('Still loading');
-  await shows(PARAGRAPHS[0]);
+  await readerOf(app).getByText(PARAGRAPHS[0]).waitFor();
   await app.button('Save to Library').click();
   release();
   await app.button('Saved ✓').waitFor();
   await app.page.reload();
-  await shows('The last pear fell in November.');
+  await readerOf(app).getByText('The last pear fell in November.').waitFor();
   await app.button('Saved ✓').waitFor();
 });
 

@@ -1,14 +1,19 @@
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { numberedParagraphs, richPage, signInPage, storyPage } from '../factories/reader-pages';
 import { seriousFaults } from '../support/accessibility';
-import { openApp } from '../support/app';
+import { openApp, PHONE } from '../support/app';
+import { readerOf } from '../support/reader';
 import { heldRoute, startSite } from '../support/site';
 import { eventually, until } from '../support/until';
 
 let app;
 let site;
 beforeAll(async () => {
-  site = await startSite({ '/': richPage(), '/sign-in': signInPage(), '/long': articlePage(numberedParagraphs(400)) });
+  site = await startSite({
+    '/': richPage(),
+    '/sign-in': signInPage(),
+    '/long': articlePage(numberedParagraphs(200).replace(/Entry (\d+)/g, '<a href="/entry-$1">$&</a>')),
+  });
   app = await openApp();
 });
 beforeEach(() => app.restart());
@@ -18,7 +23,7 @@ afterAll(async () => {
   expect(app.pageErrors).toEqual([]);
 });
 
-const reader = () => app.page.getByRole('article');
+const reader = () => readerOf(app);
 const link = (name) => reader().getByRole('link', { name, exact: true });
 
 async function copied() {
@@ -31,8 +36,11 @@ async function copied() {
 /** Resolves once the text stands this near to the top of the reader. */
 function nearTop(text, points = 60) {
   return eventually(async () => {
-    const [frame, passage] = [await reader().boundingBox(), await reader().getByText(text).boundingBox()];
-    expect(Math.abs(passage.y - frame.y)).toBeLessThan(points);
+    const [tabs, passage] = [
+      await app.page.getByRole('tablist').last().boundingBox(),
+      await reader().getByText(text).boundingBox(),
+    ];
+    expect(Math.abs(passage.y - tabs.y - tabs.height)).toBeLessThan(points);
   });
 }
 
@@ -44,8 +52,11 @@ async function jumpTo(heading) {
 
 test('check 3: Markdown is copied with its headings, and a toast confirms it', async () => {
   await app.extract(site.at('/'));
-  await app.text(/^\d+ words · 1 min read$/).waitFor();
-  await app.text('Orchard desk · 14 May 2026').waitFor();
+  await reader()
+    .getByText(/^\d+ words · 1 min read$/)
+    .waitFor();
+  await reader().getByText('Orchard desk · 14 May 2026').waitFor();
+  await app.radio('Plain').click();
   expect(await copied()).toMatch(/^Notes from the orchard\n\nThe orchard/);
   await app.radio('Markdown').click();
   const markdown = await copied();
@@ -57,57 +68,64 @@ test('check 3: Markdown is copied with its headings, and a toast confirms it', a
   ]);
 });
 
-test('Markdown shows formatted, with footnotes, pictures and tables, and then as its source', async () => {
+test('it opens formatted, with footnotes, pictures, Find, its source and the whole page at hand', async () => {
   await app.extract(site.at('/'));
-  await app.radio('Markdown').click();
-  await reader().getByText('About 10⁶ blossoms').waitFor();
   await link('Footnote 1').click();
-  await app.page.getByRole('dialog').getByText('Counted on three trees').waitFor();
-  await app.button('Close').click();
+  await reader().getByRole('dialog').getByText('Counted on three trees').waitFor();
+  await reader().getByRole('button', { name: 'Close' }).click();
+  expect(await reader().getByText('Notes from the orchard').count()).toBe(0);
 
-  await app.button('The top wall in May').click();
+  await reader().getByAltText('The top wall in May').and(reader().locator('.loaded')).click();
   await app
     .text(/900\s?×\s?500/)
     .first()
     .waitFor();
   await app.back();
-  await reader().getByRole('cell', { name: 'Jargonelle' }).waitFor();
-  expect(await seriousFaults(app.page)).toEqual([]);
-
   await link('the plans').click();
   await reader().getByText('A plan of the new row').waitFor();
-  await app.page.getByRole('switch', { name: 'Source' }).click();
-  await reader().getByText('## What comes next').waitFor();
-});
 
-test('the whole page is a tap away, and is what shows when there is no article', async () => {
-  await app.extract(site.at('/'));
-  await app.button('Whole page').click();
+  await app.button('Find').click();
+  await app.field('Find in the article').fill('one for the');
+  await app.text(/^[12] of 2$/).waitFor();
+  expect(await seriousFaults(app.page)).toEqual([]);
+  await app.button('Close Find').click();
+  await app.button('Text settings').click();
+  await app.page.getByRole('switch', { name: 'Markdown source' }).click();
+  await reader().getByText('## What comes next').waitFor();
+
+  await reader().getByRole('button', { name: 'Whole page' }).click();
+  await reader().getByText('All rights reserved.').waitFor();
   expect(await copied()).toContain('All rights reserved.');
   await app.button('Back to the article').click();
   expect(await copied()).not.toContain('All rights reserved.');
 
   await app.back();
   await app.extract(site.at('/sign-in'));
-  await app.text('No main article found').waitFor();
+  await reader().getByText('No main article found').waitFor();
   await reader().getByText('Forgotten your password?').waitFor();
 });
 
-test('a long article is drawn only in part, and the place is kept in each form and after another section', async () => {
+test('the header folds away on scrolling down and returns on scrolling up, in the article and in a list', async () => {
+  const isInView = async (control) => {
+    const { y, height } = await control.boundingBox();
+    return y + height > 0 && y < PHONE.height;
+  };
+  const scrollUntil = (by, controls, inView) =>
+    eventually(async () => {
+      await app.page.mouse.move(200, 600);
+      await app.page.mouse.wheel(0, by);
+      for (const control of controls) expect(await isInView(control)).toBe(inView);
+    });
+  const header = [app.button('Back'), app.page.getByRole('tab', { name: 'HTML' })];
   await app.extract(site.at('/long'));
   await jumpTo('Season 8');
-  expect(
-    await reader()
-      .getByText(/^Entry \d/)
-      .count(),
-  ).toBeLessThan(30);
-  await app.radio('Markdown').click();
-  await nearTop(/Season 8$/);
-  await app.page.getByRole('switch', { name: 'Source' }).click();
-  await nearTop('## Season 8');
   await app.openTab('Links');
+  await scrollUntil(60, header, false);
+  await scrollUntil(-30, header, true);
   await app.openTab('Article');
-  await nearTop('## Season 8');
+  await nearTop(/Season 8$/);
+  await scrollUntil(60, [...header, app.button('Copy')], false);
+  await scrollUntil(-30, [...header, app.button('Copy')], true);
 });
 
 test('the final result keeps the reader’s place, and is what sharing meanwhile gets', async () => {
@@ -120,6 +138,7 @@ test('the final result keeps the reader’s place, and is what sharing meanwhile
   await app.text('Still loading').waitFor();
   await jumpTo('Season 4');
   await app.button('Share').click();
+  await app.radio('.txt').click();
   await app.button('Share .txt').click();
   await app.text('Waiting for the page to finish loading…').waitFor();
   const download = app.page.waitForEvent('download');

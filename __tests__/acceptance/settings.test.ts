@@ -34,7 +34,7 @@ async function savePicturedPage(assets = '1 asset') {
 }
 
 test('every setting survives a restart, and is in effect', async () => {
-  for (const choice of ['Dark', 'Blue', 'Moss', 'Markdown']) await app.radio(choice).click();
+  for (const choice of ['Dark', 'Blue', 'Moss', 'Plain']) await app.radio(choice).click();
   await toggle('Download images when saving').click();
   await app.page.getByRole('slider').click({ position: { x: 2, y: 22 } });
   await app.text('10 s').waitFor();
@@ -45,7 +45,7 @@ test('every setting survives a restart, and is in effect', async () => {
   await savePicturedPage('0 assets');
   await app.page.reload();
 
-  for (const choice of ['Dark', 'Blue', 'Moss', 'Markdown']) expect(await app.radio(choice).isChecked()).toBe(true);
+  for (const choice of ['Dark', 'Blue', 'Moss', 'Plain']) expect(await app.radio(choice).isChecked()).toBe(true);
   expect(await toggle('Download images when saving').isChecked()).toBe(false);
   expect(pictures()).toEqual([]);
   await eventually(async () =>
@@ -56,7 +56,7 @@ test('every setting survives a restart, and is in effect', async () => {
   await app.openTab('Extract');
   expect(await groundOf(app.button('Extract'))).toBe('rgb(107, 171, 250)');
   await app.extract(site.at('/'));
-  expect(await app.radio('Markdown').isChecked()).toBe(true);
+  expect(await app.radio('Plain').isChecked()).toBe(true);
   await app.back();
   await app.submit(site.at('/hanging'));
   await app.text('more than 10 seconds').waitFor();

@@ -54,6 +54,7 @@ test('check 9: the full report as a PDF has the title and all sections', async (
 
 test('the article is shared as text, as Markdown, and as Markdown with its pictures', async () => {
   await app.button('Share').click();
+  await app.radio('.txt').click();
   const text = readFileSync((await sharedBy('Share .txt')).path, 'utf8');
   expect(text.split('\n', 2)).toEqual(['Notes from the orchard', site.at('/')]);
 

@@ -2,6 +2,7 @@
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
+import { readerOf } from '../support/reader';
 import { startSite } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
 import { until } from '../support/until';
@@ -79,7 +80,7 @@ test('a second device joins with a code, and reads an item saved on the first', 
 
   const fetchedByPhone = pictureRequests();
   await storyRow(tablet).click();
-  await tablet.text(PARAGRAPHS[0]).waitFor();
+  await readerOf(tablet).getByText(PARAGRAPHS[0]).waitFor();
   await until(() => pictureRequests() > fetchedByPhone);
   await tablet.back();
 });

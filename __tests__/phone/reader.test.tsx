@@ -1,81 +1,87 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+// The phone's end of the reader. What runs inside its view is tested in __tests__/collector/reader.test.ts.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { toast } from 'sonner-native';
 import { ArticleSection } from '~/components/article/article-section';
+import { device } from '~/platform/device';
 import { shareFile } from '~/platform/share-file';
-import { changeSettings } from '~/stores/settings';
 import { makeExtraction } from '../factories/extraction';
+import { renderOnPhone } from '../support/phone-screen';
 
-const mockWritten = [];
+const mockView = { props: null, heard: [], mounts: 0 };
 
-jest.useFakeTimers();
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
-jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
-jest.mock('sonner-native', () => ({ toast: { success: jest.fn(), warning: jest.fn(), error: jest.fn() } }));
-jest.mock('~/components/images/picture', () => ({ Picture: () => null }));
-jest.mock('~/platform/share-file', () => ({ shareFile: jest.fn() }));
-jest.mock('~/platform/device', () => ({
-  device: {
-    onChange() {},
-    platform: { randomId: () => 'id', files: { append: async (_path, bytes) => void mockWritten.push(bytes) } },
+jest.mock('react-native-webview', () => ({
+  WebView(props) {
+    const { useEffect, useImperativeHandle } = jest.requireActual('react');
+    const postMessage = (message) => mockView.heard.push(JSON.parse(message));
+    mockView.props = props;
+    useImperativeHandle(props.ref, () => ({
+      injectJavaScript: (script) => Function('postMessage', script)(postMessage),
+    }));
+    useEffect(() => void mockView.mounts++, []);
+    return null;
   },
 }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useLocalSearchParams: () => ({}) }));
+jest.mock('sonner-native', () => ({ toast: { success: jest.fn(), warning: jest.fn(), error: jest.fn() } }));
+jest.mock('~/components/ui/use-is-in-front', () => ({ useIsInFront: () => true }));
+jest.mock('~/platform/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
+jest.mock('~/platform/share-file', () => ({ shareFile: jest.fn() }));
 
-const MARKDOWN = [
-  '# Notes from the orchard',
-  '[Ledger](https://journal.example/ledger) [Ring](tel:+441234) [Run](javascript:a()) [App](intent://a) 10<sup>6</sup>[^1]',
-  '## Frost',
-  '1. ![Star](https://journal.example/star.png) Inline ![Wall](https://journal.example/wall.png "In May. © Agency") after',
-  '> | a |\n> | --- |\n> | ![😀](https://journal.example/smile.png) |',
-  '```js\ncode\n```',
-  '$$\nx^2\n$$',
-  '[^1]: Note',
-].join('\n\n');
+const articleMarkdown = '# Notes from the orchard\n\nQuotes \' " and \\ and \u2028 and </script> stay text.';
+const say = (event) => act(async () => mockView.props.onMessage({ nativeEvent: { data: JSON.stringify(event) } }));
 
-async function show(overrides = {}) {
-  const images = [{ src: 'https://journal.example/star.png', width: 16, height: 16 }];
-  render(
-    <ArticleSection
-      extraction={makeExtraction({ articleMarkdown: MARKDOWN, images, ...overrides })}
-      provisional={false}
-    />,
-  );
-  await act(() => jest.advanceTimersByTimeAsync(500));
-}
+beforeEach(async () => {
+  jest.clearAllMocks();
+  Object.assign(mockView, { props: null, heard: [], mounts: 0 });
+  await renderOnPhone(<ArticleSection extraction={makeExtraction({ articleMarkdown })} provisional={false} />);
+  await waitFor(() => expect(mockView.mounts).toBe(1));
+  await say({ type: 'ready' });
+});
 
-beforeAll(() => changeSettings({ defaultFormat: 'markdown' }));
-beforeEach(() => jest.clearAllMocks());
+test('the view loads our page from the files folder, and may go nowhere else', async () => {
+  const { source, allowingReadAccessToURL, onShouldStartLoadWithRequest: mayLoad } = mockView.props;
+  expect(source.uri.startsWith(`${allowingReadAccessToURL}/`)).toBe(true);
+  expect(await new File(source.uri).text()).toContain('img-src data: file:;');
+  const addresses = [
+    source.uri,
+    'https://a.example/reader.html',
+    'intent://a',
+    `${allowingReadAccessToURL}/items/a/reader.html`,
+  ];
+  expect(addresses.filter((url) => mayLoad({ url }))).toEqual([source.uri]);
+});
 
-test('it starts in the format of the setting, and draws every kind of block as text that can be selected', async () => {
-  await show();
-  for (const text of [/10⁶/, 'Frost', /Inline/, 'In May. © Agency', 'after', '😀', 'code', 'x²', 'Note']) {
-    expect(screen.getByText(text).props.selectable).toBe(true);
+test('a view whose process has ended is replaced, and given the article again', async () => {
+  await act(async () => mockView.props.onRenderProcessGone());
+  await waitFor(() => expect(mockView.mounts).toBe(2));
+  await say({ type: 'ready' });
+  const article = { form: 'formatted', text: articleMarkdown };
+  expect(mockView.heard.flatMap(({ changed }) => changed?.article ?? [])).toMatchObject([article, article]);
+});
+
+test('only web, mail and telephone links open, and only the article’s own pictures are fetched', async () => {
+  for (const href of ['javascript:a()', 'intent://a', 'https://journal.example/ledger', 'tel:+441234']) {
+    await say({ type: 'openLink', href });
   }
-  expect(screen.getByRole('button', { name: 'Wall' })).toBeTruthy();
-});
-
-test('only web, mail and telephone links open', async () => {
-  await show();
-  expect(screen.getAllByRole('link').map(({ children }) => children.join(''))).toEqual(['Ledger', 'Ring', '[1]']);
-  for (const name of ['Ledger', 'Ring']) fireEvent.press(screen.getByText(name));
-  expect(openURL.mock.calls).toEqual([['https://journal.example/ledger'], ['tel:+441234']]);
-});
-
-test('right-to-left text starts at the right, and code at the left', async () => {
-  await show({ direction: 'rtl' });
-  expect(screen.getByText('Frost')).toHaveStyle({ writingDirection: 'rtl', textAlign: 'right' });
-  expect(screen.getByText('code')).toHaveStyle({ writingDirection: 'ltr' });
+  await say({ type: 'wantPictures', addresses: ['https://other.example/a.png'] });
+  await waitFor(() =>
+    expect(openURL.mock.calls.flat().sort()).toEqual(['https://journal.example/ledger', 'tel:+441234']),
+  );
+  expect(device.platform.fetch).not.toHaveBeenCalled();
 });
 
 test('text that the clipboard refuses is offered as a file', async () => {
   setStringAsync.mockRejectedValue(new Error('TransactionTooLargeException'));
-  await show();
   fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
   await waitFor(() => expect(toast.warning).toHaveBeenCalled());
   toast.warning.mock.calls[0][1].action.onClick();
-  await waitFor(() => expect(shareFile).toHaveBeenCalledWith('temp/id/Markdown.md', 'text/markdown'));
-  expect(Buffer.concat(mockWritten).toString()).toBe(MARKDOWN);
+  await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/Markdown\.md$/), 'text/markdown'));
+  expect(Buffer.from(await device.platform.files.read(shareFile.mock.lastCall[0])).toString()).toBe(articleMarkdown);
 });

@@ -36,7 +36,9 @@ jest.mock('~/platform/user-agent', () => ({ readUserAgent: async () => 'Test' })
 jest.mock('~/platform/web-views/privacy', () => ({ forgetBrowsing() {} }));
 jest.mock('react-native-webview', () => ({
   WebView({ ref, source, onMessage }) {
-    const injectJavaScript = mockPhone.open(source.uri, (data) => onMessage({ nativeEvent: { data } }));
+    const injectJavaScript = source.uri.startsWith('file:')
+      ? () => {}
+      : mockPhone.open(source.uri, (data) => onMessage({ nativeEvent: { data } }));
     jest.requireActual('react').useImperativeHandle(ref, () => ({ injectJavaScript }));
     return null;
   },
@@ -115,8 +117,8 @@ test('a share on a cold start waits behind the lock, and then every screen and e
   await press('Back');
 
   await press(/Notes from the orchard/);
-  await press('Markdown', 'radio');
-  await see('pear');
+  await press('Text settings');
+  await see('Line spacing');
   await press('Save to Library');
   await see('2 assets');
   const sections = {

@@ -2,6 +2,7 @@ import type { Locator } from 'playwright-core';
 import type { Biometrics } from '~/types/biometrics';
 import { openApp, type App } from './app';
 import { share, turnLockOn } from './app-life';
+import { readerOf } from './reader';
 
 /** Its owner can turn the lock on, and is then not recognised. */
 const biometrics: Biometrics = {
@@ -41,9 +42,11 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await app.back();
 
   await app.extract(sampleUrl);
-  await see('article-plain', 'A tide table can name');
-  await app.radio('Markdown').click();
-  await see('article', 'The main waves');
+  await readerOf(app).getByRole('heading', { name: 'The main waves' }).waitFor();
+  await visit('article');
+  await app.button('Text settings').click();
+  await see('text-settings', 'Line spacing');
+  await app.button('Text settings').click();
   await seeDialog('contents', app.button('Contents'));
   await seeDialog('share', app.button('Share'));
   await app.openTab('Images');

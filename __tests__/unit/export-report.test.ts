@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 import { parse } from 'yaml';
-import { picturesIn, readdressPictures } from '~/lib/article/rewrite';
+import { picturesIn, readdress } from '~/lib/article/rewrite';
 import { describeReport } from '~/lib/export/report';
 import { reportAsHtml } from '~/lib/export/report-html';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
@@ -65,11 +65,11 @@ describe.each(Object.entries(WRITERS))('as %s', (_name, write) => {
     const document = write(
       reportOf({
         headers: [{ name: 'set-cookie', value: 'id=s3cret; Path=/' }],
-        fonts: [{ sourceUrl: 'data:font/woff2;base64,d09GMg' }],
+        fonts: [{ sourceUrl: 'data:font/woff2;base64,ZmllbGQ' }],
       }),
     );
     expect(document).toContain('id=•••; Path=/');
-    expect(document).not.toMatch(/s3cret|d09GMg/);
+    expect(document).not.toMatch(/s3cret|ZmllbGQ/);
   });
 
   test('it says when there is no article, or only part of one', () => {
@@ -148,7 +148,7 @@ test('a picture gets its new address whatever its alt text and old address, and 
       const withPicture = (at) =>
         `\`![a](${address})\` Oh![sic] [![${escapeInline(collapseSpaces(alt))}](${at})](https://b.example/) (c)`;
       expect(picturesIn(withPicture(address))).toHaveLength(1);
-      expect(readdressPictures(withPicture(address), () => 'images/a.png')).toBe(withPicture('images/a.png'));
+      expect(readdress(withPicture(address), 'image', () => 'images/a.png')).toBe(withPicture('images/a.png'));
     }),
     { numRuns: 1000 },
   );

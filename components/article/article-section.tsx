@@ -1,67 +1,124 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { rowsToRead, type Form } from '~/lib/article/forms';
-import { chooseReading, useReadingChoices, type ReadingChoices } from '~/stores/reading';
+import { useLocalSearchParams } from 'expo-router';
+import { useContext, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FORM_FIELDS } from '~/lib/article/forms';
+import {
+  chooseReading,
+  formOf,
+  keepPosition,
+  useReadingChoices,
+  useReadingPosition,
+  type ReadingChoices,
+} from '~/stores/reading';
+import type { ReaderEvent, ReaderEventOf, ReaderState } from '~/types/reader';
 import type { SectionProps } from '../result/section';
-import { copyText } from '../share/copy-text';
-import { ArticleIntro } from './article-intro';
+import { copyArticle } from '../share/copy-article';
+import { HeaderFoldContext } from '../ui/header-fold';
 import { ArticleToolbar } from './article-toolbar';
 import { ContentsDialog } from './contents-dialog';
-import { Reader, type ReaderHandle } from './reader';
+import { FindBar } from './find-bar';
+import { Reader, type ReaderRef } from './reader';
+import { ReaderBars } from './reader-bars';
 import { RemainingPages } from './remaining-pages';
+import { TextSettings } from './text-settings';
 
-const SUBHEADING = /^#{2,6} /m;
+const NO_SEARCH = { query: '' };
+const highlights: ReaderState['highlights'] = [];
 
 export function ArticleSection({ extraction, provisional }: SectionProps): ReactElement {
-  const { id, title, articleText, articleMarkdown, pageText, direction } = extraction;
+  const { id } = extraction;
+  const view: ReaderRef = useRef(null);
   const choices = useReadingChoices(id);
-  const { format, source, wholePage } = choices;
   const choose = (change: Partial<ReadingChoices>): void => chooseReading(id, change);
-  const reader = useRef<ReaderHandle>(null);
-  const [showsContents, setShowsContents] = useState(false);
+  const form = formOf(choices);
+  const opening = useReadingPosition(id);
+  const { find } = useLocalSearchParams<{ find?: string }>();
+  const [search, setSearch] = useState<ReaderState['search'] | null>(find ? { query: find, orWords: true } : null);
+  const [matches, setMatches] = useState({ count: 0, current: 0 });
+  const [headings, setHeadings] = useState<ReaderEventOf<'headings'>['headings'] | null>(null);
+  const [listsHeadings, setListsHeadings] = useState(false);
+  const [showsSettings, setShowsSettings] = useState(false);
 
-  const isPlain = wholePage || format === 'plain';
-  const form: Form = isPlain ? 'plain' : source ? 'source' : 'formatted';
-  const text = wholePage ? pageText : isPlain ? articleText : articleMarkdown;
-  const rows = useMemo(() => rowsToRead(form, text, title), [form, text, title]);
-  const hasHeadings = useMemo(() => SUBHEADING.test(articleMarkdown), [articleMarkdown]);
-  // Only Markdown knows what is a heading.
-  const outline = useMemo(
-    () => (showsContents ? rowsToRead('formatted', articleMarkdown, title) : null),
-    [showsContents, articleMarkdown, title],
-  );
+  const { height: top, folded, setFolded, onScroll } = useContext(HeaderFoldContext);
+  const [bottom, setBottom] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const bars = useMemo(() => ({ top, bottom, folded }), [top, bottom, folded]);
+
+  function onEvent(event: ReaderEvent): void {
+    switch (event.type) {
+      case 'scroll':
+        setIsAtEnd(event.offset >= event.range - bottom);
+        return onScroll(event.offset, event.range);
+      case 'tap':
+        setShowsSettings(false);
+        return setFolded(false);
+      case 'position':
+        return form === 'page' ? undefined : keepPosition(id, event);
+      case 'wholePage':
+        return choose({ wholePage: true });
+      case 'matches':
+        return setMatches(event);
+      case 'headings':
+        return setHeadings(event.headings);
+    }
+  }
+
+  function changeSearch(next: typeof search): void {
+    setSearch(next);
+    setShowsSettings(false);
+    // Between the header and the keyboard there would be no room for a match.
+    setFolded(Boolean(next?.query));
+  }
 
   return (
     <>
-      <ArticleToolbar
-        choices={choices}
-        onChoose={choose}
-        onContents={hasHeadings && !wholePage ? () => setShowsContents(true) : undefined}
-        onCopy={() => copyText(isPlain ? 'Text' : 'Markdown', text, isPlain ? 'txt' : 'md')}
-      />
       <Reader
-        ref={reader}
+        view={view}
         extraction={extraction}
-        isStored={!provisional}
-        rows={rows}
-        intro={
-          <ArticleIntro
-            article={extraction}
-            wholePage={wholePage}
-            hasText={rows.length > 0}
-            onWholePage={() => choose({ wholePage: true })}
-          />
-        }
+        provisional={provisional}
+        form={form}
+        state={{ opening, bars, highlights, search: search ?? NO_SEARCH, listsHeadings }}
+        onEvent={onEvent}
       />
-      <RemainingPages extraction={extraction} />
-      {outline ? (
+      <ReaderBars
+        folded={folded && !(isAtEnd || search || showsSettings)}
+        onHeight={setBottom}
+        onFocus={() => setFolded(false)}
+      >
+        {search ? (
+          <FindBar
+            query={search.query}
+            matches={matches}
+            onQuery={(query) => changeSearch({ query })}
+            onStep={(by) => view.current?.run({ type: 'stepMatch', by })}
+            onClose={() => changeSearch(null)}
+          />
+        ) : (
+          <>
+            {showsSettings ? (
+              <TextSettings choices={choices} onChoose={choose} />
+            ) : (
+              <RemainingPages extraction={extraction} />
+            )}
+            <ArticleToolbar
+              choices={choices}
+              onChoose={choose}
+              onContents={() => setListsHeadings(true)}
+              onFind={() => changeSearch(NO_SEARCH)}
+              onTextSettings={() => setShowsSettings(!showsSettings)}
+              onCopy={() => copyArticle(extraction, FORM_FIELDS[form])}
+            />
+          </>
+        )}
+      </ReaderBars>
+      {listsHeadings && headings ? (
         <ContentsDialog
-          rows={outline}
-          rtl={direction === 'rtl'}
-          onChoose={({ index }) => {
-            setShowsContents(false);
-            reader.current?.jumpTo(outline, index);
+          headings={headings}
+          rtl={extraction.direction === 'rtl'}
+          onChoose={(index) => {
+            setListsHeadings(false);
+            view.current?.run({ type: 'showHeading', index });
           }}
-          onClose={() => setShowsContents(false)}
+          onClose={() => setListsHeadings(false)}
         />
       ) : null}
     </>

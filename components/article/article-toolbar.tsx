@@ -1,40 +1,32 @@
-import CodeXml from 'lucide-react-native/icons/code-xml';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Copy from 'lucide-react-native/icons/copy';
+import Search from 'lucide-react-native/icons/search';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ReadingChoices } from '~/stores/reading';
 import { Button } from '../ui/button';
-import { classes } from '../ui/classes';
 import { Segmented } from '../ui/segmented';
-import { useTextRoom } from '../ui/use-text-room';
+import { BarRow } from './reader-bars';
 
 const FORMATS = [
   { value: 'plain', label: 'Plain' },
   { value: 'markdown', label: 'Markdown' },
 ] as const;
-/** Below this width the Copy button is only its icon. */
-const ROOM_FOR_LABEL = 375;
 
 export interface ArticleToolbarProps {
   choices: ReadingChoices;
   onChoose(change: Partial<ReadingChoices>): void;
-  /** Left out for an article without headings. */
-  onContents?(): void;
+  onContents(): void;
+  onFind(): void;
+  onTextSettings(): void;
   onCopy(): void;
 }
 
-export function ArticleToolbar({ choices, onChoose, onContents, onCopy }: ArticleToolbarProps): ReactElement {
-  const { format, source, wholePage } = choices;
-  const isNarrow = useTextRoom() < ROOM_FOR_LABEL;
+export function ArticleToolbar({ choices: { format, wholePage }, onChoose, ...on }: ArticleToolbarProps): ReactElement {
   return (
-    <View
-      className={classes(
-        'flex-row flex-wrap items-center border-b border-border py-1.5',
-        isNarrow ? 'pl-3' : 'pl-4 pr-2',
-      )}
-    >
+    <BarRow label="Reader">
       {wholePage ? (
         <Button
           label="Back to the article"
@@ -46,24 +38,19 @@ export function ArticleToolbar({ choices, onChoose, onContents, onCopy }: Articl
       ) : (
         <Segmented label="Format" choices={FORMATS} value={format} onChange={(format) => onChoose({ format })} />
       )}
-      <View className="ml-auto flex-row">
-        {format === 'markdown' && !wholePage ? (
-          <Button
-            label="Source"
-            role="switch"
-            aria-checked={source}
-            accessibilityHint="Shows the Markdown as it is written"
-            icon={CodeXml}
-            variant={source ? 'secondary' : 'ghost'}
-            size="icon"
-            onPress={() => onChoose({ source: !source })}
-          />
-        ) : null}
-        {onContents ? (
-          <Button label="Contents" icon={TableOfContents} variant="ghost" size="icon" onPress={onContents} />
-        ) : null}
-        <Button label="Copy" icon={Copy} variant="ghost" size={isNarrow ? 'icon' : 'small'} onPress={onCopy} />
+      <View className="flex-row">
+        <Button
+          label="Contents"
+          icon={TableOfContents}
+          variant="ghost"
+          size="icon"
+          disabled={wholePage}
+          onPress={on.onContents}
+        />
+        <Button label="Find" icon={Search} variant="ghost" size="icon" onPress={on.onFind} />
+        <Button label="Text settings" icon={ALargeSmall} variant="ghost" size="icon" onPress={on.onTextSettings} />
+        <Button label="Copy" icon={Copy} variant="ghost" size="icon" onPress={on.onCopy} />
       </View>
-    </View>
+    </BarRow>
   );
 }

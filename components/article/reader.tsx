@@ -1,87 +1,82 @@
 import { router } from 'expo-router';
-import { useCallback, useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
-import { withoutFragment } from '~/lib/address/parse-url';
+import { useEffect, useMemo, useState, type ReactElement, type RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { imagesByAddress } from '~/lib/article/pictures';
-import { headingNamed } from '~/lib/article/place';
-import type { Row } from '~/lib/article/rows';
-import type { Span } from '~/lib/article/spans';
+import type { PictureInfo } from '~/lib/images/variants';
+import { linkDestination } from '~/lib/text/markdown-escape';
+import { device } from '~/platform/device';
+import { usePictureFile } from '~/stores/use-picture-file';
 import type { Extraction } from '~/types/extraction';
-import type { ImageItem } from '~/types/image';
-import { openOutside } from '../result/navigation';
-import { List } from '../ui/list';
-import { NoteDialog } from './note-dialog';
-import { ReaderRow } from './reader-row';
-import { ReadingContext, type Reading } from './reading-context';
-import { usePlace, type PlaceKeeper } from './use-place';
+import {
+  readerEventSchema,
+  type ReaderCommand,
+  type ReaderEvent,
+  type ReaderForm,
+  type ReaderState,
+} from '~/types/reader';
+import bundle from '~/viewer/dist/reader.json';
+import { pixelsAcross } from '../images/picture';
+import type { SectionProps } from '../result/section';
+import { ContentView, type ContentViewHandle } from '../viewer/content-view';
+import { followLink } from './follow-link';
+import { useReaderContent } from './use-reader-content';
 
-export type ReaderHandle = Pick<PlaceKeeper, 'jumpTo'>;
+/** In points. */
+const WIDEST_PICTURE = 680;
 
-export interface ReaderProps {
-  ref: Ref<ReaderHandle>;
-  extraction: Extraction;
-  /** False for a provisional result, whose pictures have no screen yet. */
-  isStored: boolean;
-  rows: Row[];
-  /** Stands above the first row, and scrolls with it. */
-  intro: ReactElement;
+export type ReaderRef = RefObject<ContentViewHandle<ReaderCommand> | null>;
+
+export interface ReaderProps extends SectionProps {
+  view: ReaderRef;
+  form: ReaderForm;
+  state: Pick<ReaderState, 'opening' | 'bars' | 'highlights' | 'search' | 'listsHeadings'>;
+  /** Hears all but what concerns pictures and links. */
+  onEvent(event: ReaderEvent): void;
 }
 
-const PADDING = { paddingTop: 0, paddingBottom: 40 };
-/** Rows are measured as they come into view, which would otherwise move the text when scrolling up after a jump. */
-const HOLD_IN_PLACE = { disabled: false };
-const PICTURE_FILE = /\.(jpe?g|png|gif|webp|avif|svg)([?#]|$)/i;
-const keyOf = (_row: Row, index: number): string => String(index);
-const typeOf = ({ block }: Row): string => block.type;
-
-function showImage({ id, extractionId }: ImageItem): void {
-  router.push({ pathname: '/image', params: { id: extractionId, image: id } });
+/** Fetches a picture while it is near the screen, and hands its file to the view. */
+function PictureSupply(props: { view: ReaderRef; page: Extraction; src: string; image: PictureInfo }): null {
+  const { view, page, src, image } = props;
+  const width = Math.min(useWindowDimensions().width, WIDEST_PICTURE);
+  const { path, failure } = usePictureFile(page, image, pixelsAcross(width));
+  useEffect(() => {
+    if (path || failure) view.current?.run({ type: 'picture', src, uri: path && device.platform.files.uri(path) });
+  }, [view, src, path, failure]);
+  return null;
 }
 
-export function Reader({ ref, extraction, isStored, rows, intro }: ReaderProps): ReactElement {
-  const { list, jumpTo, onScroll, onLoad } = usePlace(extraction.id, rows);
-  useImperativeHandle(ref, () => ({ jumpTo }), [jumpTo]);
-  const [note, setNote] = useState<string | null>(null);
+export function Reader({ view, extraction, provisional, form, state, onEvent }: ReaderProps): ReactElement {
+  const content = useReaderContent(extraction, form);
   const images = useMemo(() => imagesByAddress(extraction.images), [extraction.images]);
+  const [wanted, setWanted] = useState<string[]>([]);
+  const isOwnPicture = (src: string): boolean =>
+    images.has(src) || extraction.articleMarkdown.includes(`](${linkDestination(src)}`);
 
-  const reading = useMemo((): Reading => {
-    function follow(href: string, text: string): void {
-      const isWithin = withoutFragment(href) === withoutFragment(extraction.finalUrl);
-      const heading = isWithin && headingNamed(rows, [href.split('#')[1] ?? '', text]);
-      if (heading) jumpTo(rows, heading.index);
-      else openOutside(href);
-    }
-    function open({ note: label, picture, href, text }: Span): void {
-      const image = images.get(picture ?? '');
-      setNote(label ?? null);
-      if (image && isStored && (!href || PICTURE_FILE.test(href))) showImage(image);
-      else if (href) follow(href, text);
-    }
-    return { page: extraction, images, rtl: extraction.direction === 'rtl', open };
-  }, [extraction, images, isStored, jumpTo, rows]);
+  function showPicture(src: string): void {
+    const image = images.get(src);
+    if (image && !provisional) router.push({ pathname: '/image', params: { id: extraction.id, image: image.id } });
+  }
 
-  const renderRow = useCallback(
-    ({ item, index }: { item: Row; index: number }) => (
-      <ReaderRow row={item} previous={rows[index - 1]} index={index} />
-    ),
-    [rows],
-  );
+  function receive(event: ReaderEvent): void {
+    if (event.type === 'wantPictures') setWanted(event.addresses.filter(isOwnPicture));
+    else if (event.type === 'openPicture') showPicture(event.src);
+    else if (event.type === 'openLink') void followLink(event.href);
+    else onEvent(event);
+  }
 
   return (
-    <ReadingContext value={reading}>
-      <List
-        ref={list}
-        role="article"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        ListHeaderComponent={intro}
-        contentContainerStyle={PADDING}
-        maintainVisibleContentPosition={HOLD_IN_PLACE}
-        onScroll={onScroll}
-        onLoad={onLoad}
+    <>
+      <ContentView
+        ref={view}
+        label="Article"
+        bundle={bundle}
+        state={{ ...content, ...state }}
+        events={readerEventSchema}
+        onEvent={receive}
       />
-      {note === null ? null : <NoteDialog label={note} rows={rows} onClose={() => setNote(null)} />}
-    </ReadingContext>
+      {wanted.map((src) => (
+        <PictureSupply key={src} view={view} page={extraction} src={src} image={images.get(src) ?? { src }} />
+      ))}
+    </>
   );
 }

@@ -13,7 +13,8 @@ import { SaveButton } from '../library/save-button';
 import { LinksSection } from '../links/links-section';
 import { ShareDialog } from '../share/share-dialog';
 import { Button } from '../ui/button';
-import { ScreenScroll, StackScreen } from '../ui/screen';
+import { FoldingScreen } from '../ui/folding-screen';
+import { ScreenScroll } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 import { Tabs } from '../ui/tabs';
 import { DetailsDialog } from './details-dialog';
@@ -82,10 +83,18 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
   );
 
   return (
-    <StackScreen title={hasHeader ? undefined : <ResultTitle {...header} />} actions={actions}>
-      {hasHeader ? <ResultHeader {...header} /> : null}
-      <Tabs<SectionName> label="Parts of the page" choices={choices} value={section} onChange={setSection} />
-      <View role="tabpanel" aria-label={section} className="flex-1 border-t border-border">
+    <FoldingScreen
+      title={hasHeader ? undefined : <ResultTitle {...header} />}
+      actions={actions}
+      header={
+        <>
+          {hasHeader ? <ResultHeader {...header} /> : null}
+          <Tabs<SectionName> label="Parts of the page" choices={choices} value={section} onChange={setSection} />
+        </>
+      }
+      underHeader={section === 'Article'}
+    >
+      <View role="tabpanel" aria-label={section} className="flex-1">
         {stage && section !== 'Article' ? (
           <ScreenScroll>
             <StageLine stage={stage} />
@@ -98,6 +107,6 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
       {dialog === 'share' ? <ShareDialog extractionId={extraction.id} onClose={close} /> : null}
       {dialog === 'details' ? <DetailsDialog {...badges} onClose={close} /> : null}
       {dialog === 'files' ? <OfflineFilesDialog page={extraction} onClose={close} /> : null}
-    </StackScreen>
+    </FoldingScreen>
   );
 }

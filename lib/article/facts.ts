@@ -1,5 +1,6 @@
 import { formatCount, formatDate } from '~/lib/text/format';
 import type { Article } from '~/types/article';
+import type { Extraction } from '~/types/extraction';
 
 const WORDS_A_MINUTE = 230;
 
@@ -25,4 +26,8 @@ export function describeByline({ author, publishedAt }: Pick<Article, 'author' |
 /** The text or Markdown of an article, after the headline with which both open. */
 export function withoutHeadline(article: string): string {
   return article.replace(/^.*\n*/, '');
+}
+
+export function languageOf({ meta }: Pick<Extraction, 'meta'>): string {
+  return meta.find(({ group, key }) => group === 'property' && key === 'language')?.value ?? '';
 }

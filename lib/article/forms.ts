@@ -1,16 +1,25 @@
-import { cutRows } from './cut-rows';
-import { withoutHeadline } from './facts';
-import { markdownRows, plainRows, sourceRows, type Row } from './rows';
+import type { Article } from '~/types/article';
+import type { ReaderForm, ReaderState } from '~/types/reader';
+import { describeByline, describeLength, withoutHeadline } from './facts';
 
-const ROWS_OF = { plain: plainRows, formatted: markdownRows, source: sourceRows };
-/** The Result shows two lines of the title right above the reader, which on a small phone hold this much. */
-const TITLE_IN_VIEW = 56;
+/** The field that each form of the reader shows, and that Copy gives. */
+export const FORM_FIELDS = {
+  plain: 'articleText',
+  formatted: 'articleMarkdown',
+  source: 'articleMarkdown',
+  page: 'pageText',
+} as const satisfies Record<ReaderForm, keyof Article>;
 
-/** How the reader shows an article: its plain text, its Markdown formatted, or its Markdown as written. */
-export type Form = keyof typeof ROWS_OF;
-
-export function rowsToRead(form: Form, text: string, title: string): Row[] {
-  const repeatsTitle = form !== 'source' && title.length <= TITLE_IN_VIEW;
-  const hasHeadline = text.startsWith(form === 'plain' ? title : '# ');
-  return cutRows(ROWS_OF[form](repeatsTitle && hasHeadline ? withoutHeadline(text) : text));
+export function describeIntro(article: Article, form: ReaderForm): ReaderState['intro'] {
+  if (form === 'page') {
+    return { byline: '', length: 'All the text on the page, with its menus and notices', offersWholePage: false };
+  }
+  const hasText = withoutHeadline(article.articleText) !== '';
+  const offer = hasText ? 'Here is all the text on the page instead.' : 'The page shows no text. Try its HTML section.';
+  return {
+    notice: article.articleFound ? undefined : ['No main article found', offer],
+    byline: describeByline(article),
+    length: hasText ? describeLength(article.wordCount) : '',
+    offersWholePage: article.pageText !== '',
+  };
 }

@@ -1,63 +1,63 @@
-// The article's Markdown as marked reads it: GFM, with footnotes and maths added.
-import { Lexer, Marked, type MarkedToken, type TokenizerExtension } from 'marked';
-import { blockPieces, FORMULA, inlinePieces } from './pieces';
+// The article's Markdown as Lezer reads it: GFM, with footnotes and maths added and HTML taken away.
+import { GFM, parser, type BlockParser, type InlineParser, type NodeSpec } from '@lezer/markdown';
 
-/** marked's own tokens, and those of the extensions here. */
-export type SyntaxToken =
-  | MarkedToken
-  | { type: 'note'; label: string; tokens: SyntaxToken[] }
-  | { type: 'mark'; label: string }
-  | { type: 'formula'; tex: string };
+const FOOTNOTE_START = /^\[\^[^\]\s]+\]:/;
+const FOOTNOTE_INDENT = 4;
 
-const NOTE = /^\[\^([^\]\s]+)\]:[ \t]*(.*(?:\n+ {4}.*)*)/;
-const MARK = /^\[\^([^\]\s]+)\]/;
-const DISPLAYED_FORMULA = /^\$\$\s*((?:\\[^]|[^\\$])+?)\s*\$\$ *(?:\n|$)/;
-const INLINE_FORMULA = new RegExp(`^${FORMULA}`);
+/** An inline element that opens with `sign` and has no markup inside. `pattern` is sticky. */
+function inlineElement(name: string, sign: string, pattern: RegExp): InlineParser {
+  const code = sign.charCodeAt(0);
+  return {
+    name,
+    before: 'HTMLTag',
+    parse(context, next, from) {
+      if (next !== code) return -1;
+      pattern.lastIndex = from - context.offset;
+      if (!pattern.test(context.text)) return -1;
+      return context.addElement(context.elt(name, from, context.offset + pattern.lastIndex));
+    },
+  };
+}
 
-const EXTENSIONS: TokenizerExtension[] = [
-  {
-    name: 'note',
-    level: 'block',
-    tokenizer(source) {
-      const [raw, label, body = ''] = NOTE.exec(source) ?? [];
-      if (!raw) return undefined;
-      return { type: 'note', raw, label, tokens: this.lexer.blockTokens(body.replace(/^ {4}/gm, '')) };
-    },
-  },
-  {
-    name: 'formula',
-    level: 'block',
-    tokenizer(source) {
-      const [raw, tex] = DISPLAYED_FORMULA.exec(source) ?? [];
-      return raw ? { type: 'formula', raw, tex } : undefined;
-    },
-  },
-  {
-    name: 'mark',
-    level: 'inline',
-    tokenizer(source) {
-      const [raw, label] = MARK.exec(source) ?? [];
-      return raw ? { type: 'mark', raw, label } : undefined;
-    },
-  },
-  {
-    name: 'formula',
-    level: 'inline',
-    start: (source) => source.indexOf('$'),
-    tokenizer(source) {
-      const [raw] = INLINE_FORMULA.exec(source) ?? [];
-      return raw ? { type: 'formula', raw, tex: raw.slice(1, -1) } : undefined;
-    },
-  },
+const INLINE_ELEMENTS = [
+  inlineElement('Formula', '$', /\$\$(?:\\[^]|[^\\$])+\$\$|\$(?![\s$])(?:\\.|[^\\$\n])+\$/y),
+  inlineElement('FootnoteReference', '[', /\[\^[^\]\s]+\](?!\()/y),
+  // Lezer would take `[sic]` for a link by reference, which would undo a link around it.
+  inlineElement('Brackets', '[', /\[[^\\`*[\]<&~$]*\](?!\()/y),
+  // The collector writes no other HTML, and exports add only `<mark>`.
+  inlineElement('Tag', '<', /<(?:\/?(?:strong|em|sup|sub|mark)|br|mark class="[a-z]+")>/y),
 ];
 
-const { defaults } = new Marked({ gfm: true, extensions: EXTENSIONS });
+const footnoteNode: NodeSpec = {
+  name: 'Footnote',
+  block: true,
+  composite(_context, line) {
+    const indent = line.baseIndent + FOOTNOTE_INDENT;
+    if (line.next >= 0 && line.indent < indent) return false;
+    line.moveBaseColumn(indent);
+    return true;
+  },
+};
 
-/** The blocks of a document. What is inside their lines, which is most of the work, is left to `inlineTokens`. */
-export function blockTokens(markdown: string): SyntaxToken[] {
-  return blockPieces(markdown).flatMap((piece) => new Lexer(defaults).blockTokens(piece) as SyntaxToken[]);
-}
+const footnoteParser: BlockParser = {
+  name: 'Footnote',
+  parse(context, line) {
+    const [label] = FOOTNOTE_START.exec(line.text.slice(line.pos)) ?? [];
+    if (!label) return false;
+    const from = context.lineStart + line.pos;
+    context.startComposite('Footnote', line.pos);
+    context.addElement(context.elt('FootnoteLabel', from, from + label.length));
+    line.moveBase(line.pos + label.length);
+    return null;
+  },
+};
 
-export function inlineTokens(source: string): SyntaxToken[] {
-  return inlinePieces(source).flatMap((piece) => new Lexer(defaults).inlineTokens(piece) as SyntaxToken[]);
-}
+export const markdownParser = parser.configure([
+  GFM,
+  {
+    defineNodes: [footnoteNode, 'FootnoteLabel', ...INLINE_ELEMENTS.map(({ name }) => name)],
+    parseBlock: [footnoteParser],
+    parseInline: INLINE_ELEMENTS,
+    remove: ['HTMLBlock', 'LinkReference'],
+  },
+]);

@@ -1,4 +1,4 @@
-import { picturesIn, readdressPictures } from '~/lib/article/rewrite';
+import { picturesIn, readdress } from '~/lib/article/rewrite';
 import { extensionOf, imageStem, uniqueNames } from '~/lib/downloads/names';
 import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
@@ -27,7 +27,7 @@ export async function exportBundle({ device, extraction, content, gathering }: E
   );
 
   const path = exportPath(device.platform, extraction.title, 'zip');
-  const articleMarkdown = readdressPictures(extraction.articleMarkdown, (address) => entries.get(address)?.name);
+  const articleMarkdown = readdress(extraction.articleMarkdown, 'image', (address) => entries.get(address)?.name);
   const text = reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content));
   const markdown = { name: path.replace(/^.*\/(.*)zip$/, '$1md'), text };
   await writeZip(device.platform.files, path, [markdown, ...entries.values()], { signal: gathering.signal });

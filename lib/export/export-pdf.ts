@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { captionsOf } from '~/lib/article/pictures';
 import { picturesIn } from '~/lib/article/rewrite';
 import { tally } from '~/lib/article/tally';
 import { identifyImage } from '~/lib/images/identify';
@@ -56,6 +57,11 @@ export async function exportPdf({ device, extraction, content, gathering }: Expo
   const thumbnails = await inlined(platform.files, listed, found, budget);
 
   const path = exportPath(platform, report.title, 'pdf');
-  await printInTurn(platform, reportAsHtml(report, { pictures, thumbnails }), path, gathering.signal);
+  await printInTurn(
+    platform,
+    reportAsHtml(report, { pictures, thumbnails, captions: captionsOf(extraction.images) }),
+    path,
+    gathering.signal,
+  );
   return { path, missingPictures: inArticle.size - pictures.size };
 }

@@ -1,8 +1,8 @@
 // The report as a document for printing, which runs nothing and requests nothing.
+import { articleHtml } from '~/lib/article/html';
 import { formatNumber } from '~/lib/text/format';
-import { articleHtml } from './article-html';
-import { escapeHtml, type InlinedPictures } from './html';
-import { PRINT_STYLE } from './print-style';
+import { escapeHtml } from '~/lib/text/html';
+import print from '~/viewer/dist/print.json';
 import type { Entry, Passage, Report } from './report';
 import { provenanceOf } from './report-text';
 
@@ -11,7 +11,11 @@ const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; ba
 const MAX_LISTING_LETTERS = 60_000;
 const MAX_LISTING_LINES = 900;
 
+/** The `data:` address of each picture that could be had, by its own address. It is base64, so needs no escaping. */
+type InlinedPictures = ReadonlyMap<string, string>;
+
 export interface PrintedPictures {
+  captions?: string[];
   pictures: InlinedPictures;
   thumbnails: InlinedPictures;
 }
@@ -44,10 +48,10 @@ function listingHtml(code: string): string {
   return `${shown.length < code.length ? quiet(notice) : ''}<pre class="listing">${escapeHtml(shown)}</pre>`;
 }
 
-function passageHtml(passage: Passage, { direction }: Report, { pictures, thumbnails }: PrintedPictures): string {
+function passageHtml(passage: Passage, { direction }: Report, { thumbnails, ...options }: PrintedPictures): string {
   switch (passage.type) {
     case 'article':
-      return `<article dir="${direction}">${articleHtml(passage.markdown, pictures)}</article>`;
+      return `<article dir="${direction}">${[...articleHtml(passage.markdown, options)].join('\n')}</article>`;
     case 'remark':
       return quiet(passage.text);
     case 'subheading':
@@ -79,7 +83,7 @@ export function reportAsHtml(report: Report, pictures: PrintedPictures): string 
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta name="viewport" content="width=device-width">
 <title>${title}</title>
-<style>${PRINT_STYLE}</style>
+<style>${print.style}</style>
 </head>
 <body>
 <header>

@@ -1,0 +1,4 @@
+import type { ReaderEvent } from '~/types/reader';
+import { postToApp } from '../connect';
+
+export const post: (event: ReaderEvent) => void = postToApp;
