@@ -10,7 +10,7 @@ const ALLOWED = {
   components: ['stores', 'platform', 'lib', 'types', 'viewer/dist'],
   lib: ['types', 'viewer/dist'],
   viewer: ['lib', 'types'],
-  platform: ['lib', 'types', 'collector/dist'],
+  platform: ['lib', 'types', 'collector/dist', 'viewer/dist'],
   collector: ['types', 'lib/text'],
   server: ['types', 'lib/text'],
   desktop: ['lib', 'types', 'collector/dist'],

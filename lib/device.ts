@@ -11,6 +11,8 @@ export type Change =
   | { type: 'edited'; id: string; edit: ExtractionEdit }
   /** Work on an extraction's sizes or files began or ended. */
   | { type: 'work'; id: string }
+  /** An extraction's highlights or reading state changed, and the extraction itself did not. */
+  | { type: 'highlight' | 'reading'; id: string }
   /** The batch queue changed. */
   | { type: 'batch' }
   /** Anything may have changed. */

@@ -35,6 +35,8 @@ export const platform: Platform = {
   randomId: () => crypto.randomUUID(),
   sql: {
     exec: host.exec,
+    gzip: host.gzip,
+    gunzip: host.gunzip,
     query: <Row>(statement: string, parameters?: SqlValue[]) => host.query(statement, parameters) as Promise<Row[]>,
   },
   files: {

@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Sql } from '~/types/platform';
+import { viewGzip } from './web-views/gzip-view';
 
 let opened: Promise<SQLiteDatabase> | undefined;
 
@@ -9,6 +10,7 @@ function connection(): Promise<SQLiteDatabase> {
 }
 
 export const sql: Sql = {
+  ...viewGzip,
   exec: async (script) => (await connection()).execAsync(script),
   query: async (statement, parameters = []) => (await connection()).getAllAsync(statement, parameters),
 };

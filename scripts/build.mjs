@@ -51,7 +51,7 @@ const [watcher, collector] = ['watcher', 'collector'].map((name) =>
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
 
 /** Our own web content. Each becomes viewer/dist/<name>.json, with its script and its style. */
-const VIEWERS = { reader: 'viewer/reader/index.ts', print: 'viewer/print.css' };
+const VIEWERS = { gzip: 'viewer/gzip.ts', reader: 'viewer/reader/index.ts', print: 'viewer/print.css' };
 await bundle('viewer/dist', () => ({
   entryPoints: VIEWERS,
   target: ['ios16.4', 'chrome100'],

@@ -4,14 +4,25 @@ import { compress } from 'hono/compress';
 import { createMiddleware } from 'hono/factory';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
-import { idSchema, pieceSchema, pullSchema, pushSchema, recordSchema } from '~/types/sync';
+import {
+  APP_TOO_OLD,
+  idSchema,
+  pieceSchema,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  pullSchema,
+  pushSchema,
+  recordSchema,
+  SERVER_TOO_OLD,
+} from '~/types/sync';
 import { newDeviceSchema, newLibrarySchema } from '~/types/sync-pairing';
 import { bodyOf } from './body';
 import type { Database } from './database';
-import { checked, checkedJson, logFailure } from './failures';
+import { checked, checkedJson, logFailure, refusal } from './failures';
 import { senderOf } from './guesses';
 import { createLibrary, joinLibrary, listDevices, newPairingCode, removeDevice } from './pairing';
-import { pullChanges, pushChanges } from './records';
+import { pullChanges } from './pull';
+import { pushChanges } from './push';
 import type { DeviceRow } from './schema';
 import { authenticate, grantFor } from './tokens';
 import { receivePiece, takeUpload } from './uploads';
@@ -26,6 +37,7 @@ export function createApp(db: Database, tokenSecret: string): Hono {
   app.use((c, next) => {
     // No proxy may keep a library's records.
     c.header('cache-control', 'no-store');
+    c.header(PROTOCOL_HEADER, String(PROTOCOL));
     return next();
   });
 
@@ -34,10 +46,16 @@ export function createApp(db: Database, tokenSecret: string): Hono {
     return c.json({ status: 'ok' });
   });
 
+  app.use((c, next) => {
+    const protocol = Number(c.req.header(PROTOCOL_HEADER));
+    if (protocol !== PROTOCOL) throw refusal(426, protocol > PROTOCOL ? SERVER_TOO_OLD : APP_TOO_OLD);
+    return next();
+  });
+
   app.post('/libraries', async (c) => {
-    const { setupKey, deviceName } = await bodyOf(c.req.raw, newLibrarySchema);
+    const { deviceName, ...request } = await bodyOf(c.req.raw, newLibrarySchema);
     const sender = senderOf(c.req.header('x-forwarded-for'));
-    return c.json(await grantFor(await createLibrary(db, setupKey, { deviceName, sender }), tokenSecret), 201);
+    return c.json(await grantFor(await createLibrary(db, request, { deviceName, sender }), tokenSecret), 201);
   });
   app.post('/devices', async (c) => {
     const { code, deviceName } = await bodyOf(c.req.raw, newDeviceSchema);

@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { formatCount, formatDateTime } from '~/lib/text/format';
 import { CODE_MINUTES } from '~/types/sync-pairing';
 import { createApp } from './app';
 import { readConfig, type Config } from './config';
-import { openEmbedded, openPostgres, type Database } from './database';
+import { openPostgres, type Database } from './database';
+import { openEmbedded } from './embedded';
 import { rootCause } from './failures';
 import { migrate } from './migrations';
 import { newPairingCode } from './pairing';
@@ -23,7 +24,7 @@ const KEEP_ALIVE_MS = 130_000;
 async function printPairingCodes(db: Database): Promise<void> {
   console.log(`Pairing codes, each good for ${CODE_MINUTES} minutes:`);
   for (const { id, createdAt } of await db.select().from(libraries).orderBy(libraries.createdAt)) {
-    const items = await db.$count(records, and(eq(records.libraryId, id), not(records.deleted)));
+    const items = await db.$count(records, and(eq(records.libraryId, id), eq(records.kind, 'capture')));
     const made = formatDateTime(new Date(createdAt).toISOString());
     console.log(`  ${await newPairingCode(db, id, null)}  ${formatCount(items, 'item')}, library made ${made}`);
   }

@@ -38,10 +38,16 @@ async function admit(
   return device.id;
 }
 
-export function createLibrary(db: Database, setupKey: string, applicant: Applicant): Promise<string> {
-  return admit(db, applicant, 'That is not this server’s set-up key.', async (tx, setupKeyHash) =>
-    hashOf(setupKey) === setupKeyHash ? tx.insert(libraries).values({ createdAt: Date.now() }).returning() : [],
-  );
+export function createLibrary(
+  db: Database,
+  { setupKey, separate }: { setupKey: string; separate: boolean },
+  applicant: Applicant,
+): Promise<string> {
+  return admit(db, applicant, 'That is not this server’s set-up key.', async (tx, setupKeyHash) => {
+    if (hashOf(setupKey) !== setupKeyHash) return [];
+    if (!separate && (await tx.$count(libraries))) throw refusal(409, 'This server already has a library.');
+    return tx.insert(libraries).values({ createdAt: Date.now() }).returning();
+  });
 }
 
 export function joinLibrary(db: Database, code: string, applicant: Applicant): Promise<string> {

@@ -28,9 +28,9 @@ function readAgain(queryKey: string[]): void {
 function onChange(change: Change): void {
   if (change.type === 'all') return readAgain([]);
   readAgain([LISTS_KEY]);
-  if (change.type === 'batch') return;
+  if (change.type === 'stored' || change.type === 'removed') readAgain(extractionKey(change.id));
+  if (change.type !== 'edited') return;
   const queryKey = extractionKey(change.id);
-  if (change.type !== 'edited') return readAgain(queryKey);
   // An extraction can be megabytes, so the edit is repeated in memory and nothing is read again.
   queryClient.setQueryData<Extraction | null>(queryKey, (cached) => cached && applyEdit(cached, change.edit));
 }

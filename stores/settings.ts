@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { explainFullDisk } from '~/lib/storage/database';
+import { explainFullDisk } from '~/lib/storage/transaction';
 import { preferences } from '~/platform/preferences';
 import { FIRST_RUN_SETTINGS, storedSettingsSchema, type Settings } from '~/types/settings';
 

@@ -1,10 +1,12 @@
 import { queryOptions } from '@tanstack/react-query';
 import { createHttpClient } from '~/lib/sync/http-client';
 import { connectWithFreshToken, pair, unpair, type PairingRequest } from '~/lib/sync/pairing';
+import { applyKeptRecords } from '~/lib/sync/pull';
 import { hasWaitingChanges } from '~/lib/sync/push';
 import { retryDelay, syncLibrary } from '~/lib/sync/run';
-import { forgetProblems, readSyncStatus } from '~/lib/sync/state';
+import { forgetRefusals, readSyncStatus } from '~/lib/sync/state';
 import { device } from '~/platform/device';
+import { readDeviceName } from '~/platform/device-name';
 import { secrets } from '~/platform/secrets';
 import { LISTS_KEY, queryClient } from './query-client';
 import { changeSettings, useSettings } from './settings';
@@ -55,12 +57,13 @@ export async function wakeSync(): Promise<void> {
 /** Also tries again the items that were refused or could not be read. */
 export async function syncNow(): Promise<void> {
   await stopSync();
-  await forgetProblems(device);
+  await forgetRefusals(device);
+  await applyKeptRecords(device);
   startSync();
 }
 
-export async function pairThisDevice(request: PairingRequest): Promise<void> {
-  await pair(device, secrets, request);
+export async function pairThisDevice(request: Omit<PairingRequest, 'deviceName'>): Promise<void> {
+  await pair(device, secrets, { ...request, deviceName: await readDeviceName() });
   await stopSync();
   await refreshStatus();
   await changeSettings({ syncEnabled: true, lastSyncAt: null });

@@ -10,7 +10,7 @@ export function useStorageUsed(): UseQueryResult<number> {
   const isDownloading = downloadTask.useIsRunning();
   return useQuery({
     queryKey: ['storage-used', isDownloading],
-    queryFn: () => storageUsed(device),
+    queryFn: async () => (await storageUsed(device)).fileBytes,
     enabled: isFocused,
     staleTime: 0,
     placeholderData: (previous) => previous,

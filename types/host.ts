@@ -16,6 +16,7 @@ export interface KeyValueStore {
 
 export interface HostCalls
   extends Sql, Biometrics, Omit<Files, 'uri'>, KeyValueStore, Pick<Platform, 'userAgent' | 'printToPdf'> {
+  deviceName(): string;
   openView(id: number, options: WebViewOptions): void;
   injectIntoView(id: number, script: string): void;
   closeView(id: number): void;

@@ -44,10 +44,16 @@ export interface HttpResponse {
 /** One request, with no redirects followed and no cookies added. Aborting the signal ends the transfer. */
 export type Fetch = (request: HttpRequest, signal: AbortSignal) => Promise<HttpResponse>;
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
-/** One connection to the app's SQLite file. */
-export interface Sql {
+/** Compresses text, as UTF-8, away from the app's own thread. */
+export interface Gzip {
+  gzip(text: string): Promise<Uint8Array>;
+  gunzip(bytes: Uint8Array): Promise<string>;
+}
+
+/** One connection to the app's SQLite file, with the compression that SQLite lacks. */
+export interface Sql extends Gzip {
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;
   /** Runs one statement and returns its rows, if it has any. */

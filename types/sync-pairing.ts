@@ -34,7 +34,12 @@ const deviceNameSchema = z
   .default('')
   .transform((name) => [...name.replace(/\p{Cc}/gu, '').trim()].slice(0, MAX_NAME_LENGTH).join('') || 'Unnamed device');
 
-export const newLibrarySchema = z.object({ setupKey: setupKeySchema, deviceName: deviceNameSchema });
+export const newLibrarySchema = z.object({
+  setupKey: setupKeySchema,
+  deviceName: deviceNameSchema,
+  /** The user knows that the server has a library, and wants another. */
+  separate: z.boolean().default(false),
+});
 export const newDeviceSchema = z.object({ code: codeSchema, deviceName: deviceNameSchema });
 
 export const grantSchema = z.object({ deviceId: idSchema, token: z.jwt() });

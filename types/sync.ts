@@ -1,10 +1,13 @@
 // What a device and the sync server send each other. Each side checks what it gets against these schemas.
 import { z } from 'zod';
-import { fontItemSchema, metaItemSchema, sourceFileSchema } from './details';
-import { extractionFieldsSchema, LOCAL_FIELDS } from './extraction';
-import { imageItemSchema } from './image';
 import { MEGABYTE } from './limits';
-import { linkCheckSchema, linkItemSchema } from './link';
+
+/** A device and a server sync only if theirs are the same. Requests and replies name it in this header. */
+export const PROTOCOL = 2;
+export const PROTOCOL_HEADER = 'sync-protocol';
+export const APP_TOO_OLD = 'This app is too old for the sync server. Update Page Extractor on this device.';
+export const SERVER_TOO_OLD =
+  'The sync server is too old for this app. Update the server. Your changes wait here until then.';
 
 export const MAX_REQUEST_BYTES = 4 * MEGABYTE;
 /** A record that is too large for one request is uploaded in pieces. */
@@ -22,50 +25,36 @@ export const timeSchema = z.iso
   .transform((time) => new Date(time).toISOString())
   .pipe(z.iso.datetime());
 
-const webAddressSchema = z.url({ protocol: /^https?$/ });
+const wordSchema = z.string().regex(/^\w{1,32}$/);
 
-type LocalField = (typeof LOCAL_FIELDS)[number];
+/** `id` is the item's own, unless the item can have several records of the kind. */
+const keySchema = z.object({ id: idSchema, kind: wordSchema, itemId: idSchema });
+export type RecordKey = z.infer<typeof keySchema>;
 
-function withoutDownloads<Shape extends z.ZodRawShape>({
-  shape,
-}: z.ZodObject<Shape>): z.ZodObject<Omit<Shape, LocalField>> {
-  const fields = Object.entries(shape).filter(([field]) => !LOCAL_FIELDS.includes(field as LocalField));
-  return z.object(Object.fromEntries(fields)) as z.ZodObject<Omit<Shape, LocalField>>;
-}
-
-/** Child rows travel without their parent's id, which is the record's own. */
-function rowsOf(row: z.ZodObject): z.ZodType<Record<string, unknown>[]> {
-  return z
-    .array(row.omit({ extractionId: true }).extend({ id: idSchema }))
-    .refine((rows) => new Set(rows.map(({ id }) => id)).size === rows.length, 'Ids must differ');
-}
-
-/** A saved item. Parsing an extraction with it drops all that describes one device's downloads. */
-const itemRecordSchema = withoutDownloads(extractionFieldsSchema.omit({ saved: true })).extend({
-  id: idSchema,
-  deleted: z.literal(false),
+/** Only devices read the payload, as records.ts describes. It is JSON text, or with `gzip` that compressed, in base64. */
+const liveRecordSchema = keySchema.extend({
   updatedAt: timeSchema,
-  fetchedAt: timeSchema,
-  requestedUrl: webAddressSchema,
-  finalUrl: webAddressSchema,
-  wordCount: z.int(),
-  publishedAt: z
-    .string()
-    .refine((time) => !Number.isNaN(Date.parse(time)))
-    .nullable()
-    .catch(null),
-  images: rowsOf(withoutDownloads(imageItemSchema).extend({ inlineData: z.string().startsWith('data:').nullable() })),
-  links: rowsOf(linkItemSchema.extend({ checkResult: linkCheckSchema.extend({ checkedAt: timeSchema }).nullable() })),
-  fonts: rowsOf(fontItemSchema),
-  sources: rowsOf(withoutDownloads(sourceFileSchema)),
-  meta: rowsOf(metaItemSchema),
+  deleted: z.literal(false),
+  version: z.int().min(1),
+  encoding: wordSchema,
+  payload: z.string(),
 });
-export type ItemRecord = z.infer<typeof itemRecordSchema>;
+export type LiveRecord = z.infer<typeof liveRecordSchema>;
 
-const tombstoneSchema = z.object({ id: idSchema, deleted: z.literal(true), updatedAt: timeSchema });
+const tombstoneSchema = keySchema.extend({ updatedAt: timeSchema, deleted: z.literal(true) });
 
-export const recordSchema = z.discriminatedUnion('deleted', [itemRecordSchema, tombstoneSchema]);
+export const recordSchema = z
+  .discriminatedUnion('deleted', [liveRecordSchema, tombstoneSchema])
+  .refine(({ id, kind, itemId }) => kind !== 'item' || id === itemId, 'An item’s id and itemId must be the same');
 export type SyncRecord = z.infer<typeof recordSchema>;
+
+/** An item stays if it has a record of one of these kinds that is later than its delete. */
+export const KINDS_THAT_OUTLIVE_A_DELETE = ['tags', 'highlight', 'item'];
+
+/** The record that takes the place of an item's tombstone. `updatedAt` is that of the edit that brings the item back. */
+export function restoredItem(id: string, updatedAt: string): LiveRecord {
+  return { id, kind: 'item', itemId: id, updatedAt, deleted: false, version: 1, encoding: 'json', payload: '{}' };
+}
 
 /** `since` is a place in a library's changes: this, or a time that the server handed out. */
 export const BEGINNING = '1970-01-01T00:00:00.000Z';
@@ -73,8 +62,7 @@ export const BEGINNING = '1970-01-01T00:00:00.000Z';
 export const pullSchema = z.object({ since: timeSchema.default(BEGINNING) });
 
 export const pullReplySchema = z.object({
-  /** Checked one by one, so that one unreadable record doesn't hold up the others. */
-  records: z.array(z.unknown()),
+  records: z.array(recordSchema),
   since: timeSchema,
   more: z.boolean(),
   /** The server never gave this device the `since` that it sent, as after a restore from a backup. */

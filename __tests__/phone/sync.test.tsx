@@ -13,6 +13,7 @@ import { useSettings } from '~/stores/settings';
 import { pairThisDevice, unpairThisDevice } from '~/stores/sync';
 import { makeExtraction } from '../factories/extraction';
 import { setAppState } from '../support/app-state';
+import { captureOf, tombstoneOf } from '../sync/support/records';
 
 const mockKeychain = new Map();
 
@@ -47,9 +48,12 @@ const { fetch } = device.platform;
 const letPass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000 + 5));
 
 async function pair() {
-  const pieces = [Buffer.from(JSON.stringify({ deviceId, token }))];
-  fetch.mockResolvedValueOnce({ status: 201, read: async () => pieces.pop() ?? null });
-  await act(() => pairThisDevice({ serverUrl: 'https://sync.example/', deviceName: '', proof: { code: 'AAAAAAAA' } }));
+  for (const reply of [{ status: 'ok' }, { deviceId, token }]) {
+    const pieces = [Buffer.from(JSON.stringify(reply))];
+    const headers = [{ name: 'sync-protocol', value: '2' }];
+    fetch.mockResolvedValueOnce({ status: 200, headers, read: async () => pieces.pop() ?? null });
+  }
+  await act(() => pairThisDevice({ serverUrl: 'https://sync.example/', proof: { code: 'AAAAAAAA' } }));
   await letPass(0);
 }
 
@@ -115,7 +119,7 @@ test('a delete from another device drops the pictures that are kept in memory', 
   const id = await save();
   await pair();
   expect(clearPictureCaches).not.toHaveBeenCalled();
-  server.changes.push({ id, deleted: true, updatedAt: '2100-01-01T00:00:00.000Z' });
+  server.changes.push(tombstoneOf(id, '2100-01-01T00:00:00.000Z'));
   await letPass(60);
   expect(clearPictureCaches).toHaveBeenCalledTimes(1);
 });
@@ -148,7 +152,7 @@ test('unpairing works offline and in mid-sync, and the late reply changes nothin
   server.behaviour = 'delay';
   await pair();
   const late = makeExtraction();
-  server.changes.push(late);
+  server.changes.push(captureOf(late));
   await act(unpairThisDevice);
   server.release();
   await letPass(600);

@@ -54,3 +54,9 @@ jest.mock('../../node_modules/@exodus/bytes/fallback/platform.native.js', () => 
     globalThis.Buffer = Buffer;
   }
 });
+// No web view runs here. gzip-view.test.tsx runs the real one's script.
+jest.mock('~/platform/web-views/gzip-view', () => {
+  const { gunzipSync, gzipSync } = jest.requireActual('node:zlib');
+  const gzip = async (text) => Uint8Array.from(gzipSync(text));
+  return { GzipView: () => null, viewGzip: { gzip, gunzip: async (bytes) => gunzipSync(bytes).toString() } };
+});

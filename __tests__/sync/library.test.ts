@@ -1,4 +1,5 @@
 // Real clients on SQLite, against the real server.
+import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { TimedOut } from '~/lib/async/scope';
@@ -14,6 +15,7 @@ import { MAX_RECORD_BYTES, RECORD_TOO_LARGE } from '~/types/sync';
 import { openItem } from '../support/library';
 import { startSite } from '../support/site';
 import { atTime, pairedPhones, syncInTurn } from './support/phone';
+import { contentOf } from './support/records';
 import { startService } from './support/service';
 
 let service;
@@ -57,7 +59,9 @@ test('no cookie value, local path or download error is sent', async () => {
     images: [{ localPath: 'PRIVATE.png' }, { downloadError: 'PRIVATE' }],
     sources: [{ localPath: 'PRIVATE.css' }],
   });
-  const sent = JSON.stringify(phone.requests);
+  const sent = JSON.stringify(
+    phone.requests.flatMap(({ body }) => JSON.parse(body ?? '{}').records ?? []).map(contentOf),
+  );
   expect(sent).toContain('session=');
   expect(sent).not.toContain('PRIVATE');
 });
@@ -143,17 +147,19 @@ test('deleting all data on one device leaves the others whole', async () => {
 test('an empty library in place of the old one deletes nothing, and is filled again', async () => {
   await shared({ title: 'Kept' });
   await phone.delete(await shared({ title: 'Deleted' }));
-  await phone.pair({ setupKey: service.setupKey });
+  await phone.pair({ setupKey: service.setupKey, separate: true });
   await tablet.join(phone);
   await syncInTurn(tablet, phone, tablet);
   expect([await phone.titles(), await tablet.titles()]).toEqual([['Kept'], ['Kept']]);
 });
 
 describe('large pages', () => {
+  /** Text that compresses little. */
+  const noise = (length) => randomBytes(length * 0.75).toString('base64');
   const sentLength = () => phone.requests.reduce((length, { body = '' }) => length + body.length, 0);
 
   test('one of the largest size syncs over a link that keeps being cut, and no part is sent many times', async () => {
-    const html = '<p class="a">Pears, 梨 and 🍐 by the crate</p>\n'.repeat(MAX_HTML_BYTES / 50);
+    const html = noise(MAX_HTML_BYTES);
     const { id } = await phone.save({ html });
     phone.link = (_, send) => (phone.requests.length % 25 ? send() : Promise.reject(new Error('ECONNRESET')));
     const failures = [];
@@ -166,7 +172,7 @@ describe('large pages', () => {
   });
 
   test('on a link too slow for whole portions, small items go first and then the portions shrink', async () => {
-    await phone.save({ title: 'Large', html: '🍐'.repeat(300_000) + 'x' + '🍐'.repeat(100_000) });
+    await phone.save({ title: 'Large', html: noise(800_000) });
     await phone.save({ title: 'Small' });
     phone.link = ({ body = '' }, send) => (body.length > 40_000 ? Promise.reject(new TimedOut(15_000)) : send());
     await expect(phone.sync()).rejects.toThrow('Timed out');
@@ -182,11 +188,11 @@ describe('large pages', () => {
       .finally(() => clock.mockRestore());
     await tablet.sync();
     expect(await tablet.titles()).toEqual(['Large', 'Small']);
-    expect(phone.requests.some(({ body = '' }) => body.includes('\\ud83c'))).toBe(false);
   });
 
   test('one over the limit is reported without being sent, and holds up no other', async () => {
-    await phone.save({ title: 'Huge', pageText: 'x'.repeat(MAX_RECORD_BYTES) });
+    await phone.save({ title: 'Huge' });
+    await phone.query('UPDATE captures SET gzip = zeroblob(?)', MAX_RECORD_BYTES);
     await shared({ title: 'Small' });
     expect(await tablet.titles()).toEqual(['Small']);
     expect((await readSyncStatus(phone.device)).refused).toEqual([{ title: 'Huge', refusal: RECORD_TOO_LARGE }]);

@@ -1,6 +1,6 @@
 import { sign } from 'hono/jwt';
 import { jwtDecode } from 'jwt-decode';
-import { NotPaired } from '~/lib/sync/call';
+import { Conflict, NotPaired } from '~/lib/sync/call';
 import { listDevices, unpair, unpairOther } from '~/lib/sync/pairing';
 import { readPairing, replacePairing } from '~/lib/sync/state';
 import { atTime, openPhone, pairedPhones, syncInTurn } from './support/phone';
@@ -29,9 +29,14 @@ describe('the set-up key and codes', () => {
     expect(await pullStatus((await service.newLibrary()).token)).toBe(200);
   });
 
+  test('it makes a second library only if that is asked for', async () => {
+    await service.newLibrary();
+    await expect(openPhone(service).pair({ setupKey: service.setupKey })).rejects.toThrow(Conflict);
+  });
+
   test('a key works as people type it', async () => {
     const setupKey = ` “${service.setupKey.toLowerCase().replaceAll('-', ' – ').replaceAll('0', 'o')}”\n`;
-    expect((await service.ask('POST', 'libraries', { body: { setupKey } })).status).toBe(201);
+    expect((await service.ask('POST', 'libraries', { body: { setupKey, separate: true } })).status).toBe(201);
   });
 
   test('a code admits one device, even if several try at once', async () => {

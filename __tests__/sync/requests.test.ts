@@ -70,6 +70,7 @@ describe('a request', () => {
     [{ status: 404 }, 'did not answer as a sync server does (status 404)'],
     [{ body: '<h1>Sign in to the Wi-Fi</h1>' }, 'did not answer as a sync server does (status 200)'],
     [{ status: 401, body: 'The proxy wants a password' }, 'did not answer as a sync server does (status 401)'],
+    [{ body: '{"text":"from release 1.0.0"}' }, 'Update the server'],
     [{ status: 413, body: 'Too large' }, 'refused it as too large'],
     [{ status: 307, headers: { location: '/elsewhere' } }, 'redirects elsewhere'],
     [(_, response) => void response.write('{"te', () => response.destroy()), 'was cut'],
@@ -101,7 +102,10 @@ describe('a request', () => {
     test('goes on while a slow reply keeps coming', async () => {
       const bytes = [...Buffer.from('{"text":"梨🍐"}')].map((byte) => Uint8Array.of(byte));
       const read = () => new Promise((resolve) => setTimeout(resolve, 14_000, bytes.shift() ?? null));
-      const reply = ask({ serverUrl, fetch: async () => ({ status: 200, read }) });
+      const reply = ask({
+        serverUrl,
+        fetch: async () => ({ status: 200, headers: [{ name: 'sync-protocol', value: '2' }], read }),
+      });
       await jest.runAllTimersAsync();
       expect(await reply).toEqual({ text: '梨🍐' });
     });

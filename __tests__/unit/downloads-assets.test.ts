@@ -152,7 +152,9 @@ test('files that the database has no room to record are removed', async () => {
     sql: {
       ...sql,
       query: (text, values) =>
-        /^UPDATE images/.test(text) ? Promise.reject(new Error('database or disk is full')) : sql.query(text, values),
+        /^INSERT INTO downloads/.test(text)
+          ? Promise.reject(new Error('database or disk is full'))
+          : sql.query(text, values),
     },
   });
   device = openDevice({ adapt: failing });

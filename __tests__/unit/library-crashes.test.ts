@@ -117,7 +117,7 @@ describe('killed at any point of', () => {
       await finishDelete(next, item.id);
     });
     const outcomes = await outcomesOf(copies, async (next, items) => {
-      expect(await rowsOf(next, 'SELECT id FROM tombstones')).toEqual(items.length ? [] : [{ id: item.id }]);
+      expect(await rowsOf(next, 'SELECT id FROM records WHERE deleted')).toEqual(items.length ? [] : [{ id: item.id }]);
       return stateOf(next, items);
     });
     expect(outcomes).toEqual(['4 files', 'absent, text gone']);

@@ -1,12 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
 import { listDomains } from '~/lib/library/list';
 import { startWork } from '~/lib/pending/run';
-import { deleteAllData } from '~/lib/library/space';
+import { deleteAllData, storageUsed } from '~/lib/library/space';
 import { readExtraction } from '~/lib/storage/extractions';
 import { listRecent } from '~/lib/storage/recent';
-import { PARTS } from '~/types/extraction';
 import { openDevice } from '../support/device';
 import { databaseHolds, filesIn, pageWithFiles, pathsOf, rowsOf, saveItem, titlesFound } from '../support/library';
 import { beforeEachWithLibrary, saveWithFiles } from '../support/library-set-up';
@@ -26,10 +26,10 @@ test('a hidden item leaves every list, and Undo brings it back whole', async () 
 
   await restoreItem(device, item.id);
   await finishDelete(device, item.id);
-  expect(await readExtraction(device, item.id)).toEqual({ ...item, updatedAt: expect.any(String) });
+  expect(await readExtraction(device, item.id)).toEqual(item);
   expect(await titlesFound(device, 'orchard')).toEqual([item.title]);
   expect(filesIn(device.folder)).toEqual(pathsOf(item));
-  expect(await rowsOf(device, 'SELECT id FROM tombstones')).toEqual([]);
+  expect(await rowsOf(device, 'SELECT id FROM records WHERE deleted')).toEqual([]);
 });
 
 test('a final delete removes rows, files and every copy of the text, and leaves a later tombstone', async () => {
@@ -43,15 +43,25 @@ test('a final delete removes rows, files and every copy of the text, and leaves 
   const hidden = await readExtraction(device, id);
   await finishDelete(device, id);
 
-  for (const table of ['bodies', 'library', ...PARTS]) {
+  for (const table of ['captures', 'library', 'downloads']) {
     expect(await rowsOf(device, `SELECT 1 FROM ${table} WHERE extraction_id = ?`, [id])).toEqual([]);
   }
   expect(filesIn(device.folder)).toEqual(pathsOf(kept));
   expect(tracesIn(device)).toEqual([]);
-  expect(await rowsOf(device, 'SELECT id, updated_at FROM tombstones')).toEqual([
-    { id, updated_at: new Date(Date.parse(hidden.updatedAt) + 1).toISOString() },
-  ]);
+  const left = 'SELECT kind, deleted, updated_at > ? AS isLater FROM records WHERE item_id = ?';
+  expect(await rowsOf(device, left, [hidden.updatedAt, id])).toEqual([{ kind: 'item', deleted: 1, isLater: 1 }]);
   await expect(restoreItem(device, id)).rejects.toThrow('deleted for good');
+});
+
+test('a deleted item’s space goes back to the device', async () => {
+  await saveItem(device);
+  const { id } = await saveItem(device, { html: randomBytes(3e6).toString('hex') });
+  expect((await storageUsed(device)).libraryBytes).toBeGreaterThan(3e6);
+  await hideItem(device, id);
+  await finishDelete(device, id);
+  const { size } = statSync(join(device.folder, 'library.db'));
+  expect(size).toBeLessThan(3e5);
+  expect(await storageUsed(device)).toEqual({ savedPages: 1, libraryBytes: size, fileBytes: 0 });
 });
 
 test('a delete during the downloads stops them and leaves no file', async () => {

@@ -119,18 +119,18 @@ test('no request is made for a result that is unsaved, was saved without files, 
 });
 
 test('clearing frees the storage used, keeps the items, and nothing comes back by itself', async () => {
-  expect(await storageUsed(device)).toBe(0);
+  expect((await storageUsed(device)).fileBytes).toBe(0);
   const { id } = await saveItem(device, pageWithFiles(site));
   await startWork(device, id);
   const { updatedAt } = await readExtraction(device, id);
   const sizes = filesIn(device.folder).map((path) => statSync(join(device.folder, 'files', path)).size);
-  expect(await storageUsed(device)).toBe(sizes.reduce((sum, size) => sum + size));
+  expect((await storageUsed(device)).fileBytes).toBe(sizes.reduce((sum, size) => sum + size));
 
   const waiting = await saveItem(device, pageWithFiles(site));
   const neverOpened = makeExtraction(pageWithFiles(site, { saved: true }));
   await device.db.transaction((sql) => insertExtraction(sql, neverOpened));
   await clearDownloadedFiles(device);
-  expect(await storageUsed(device)).toBe(0);
+  expect((await storageUsed(device)).fileBytes).toBe(0);
   const cleared = await readExtraction(device, id);
   expect(cleared).toMatchObject({ saved: true, updatedAt });
   expect(pathsOf(cleared)).toEqual([]);

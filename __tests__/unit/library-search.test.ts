@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { hideItem, restoreItem } from '~/lib/library/delete';
 import { setTags } from '~/lib/library/tags';
-import { emptyLog } from '~/lib/storage/database';
+import { emptyLog } from '~/lib/storage/vacuum';
 import { insertExtraction, updateExtraction } from '~/lib/storage/extraction-rows';
 import { tokensOf } from '~/lib/storage/search-tokens';
 import { linkTitle } from '~/lib/text/markdown-escape';

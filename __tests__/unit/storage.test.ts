@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { openSqlite } from '~/desktop/services/sql';
 import { applyEdit } from '~/lib/extraction/edit';
@@ -8,7 +9,7 @@ import { editExtraction, readExtraction } from '~/lib/storage/extractions';
 import { FORMAT_VERSION } from '~/lib/storage/migrations';
 import { listRecent, pruneUnsaved } from '~/lib/storage/recent';
 import { openDevice, storeExtraction } from '../support/device';
-import { databaseHolds, filesIn, rowsOf, saveItem } from '../support/library';
+import { filesIn, rowsOf, saveItem } from '../support/library';
 import { tempFolder } from '../support/temp-folder';
 
 async function folderWith(script) {
@@ -75,7 +76,15 @@ describe('an extraction', () => {
       links: rows({
         text,
         rel: maybe(text),
-        checkResult: maybe(fc.record({ outcome: fc.constant('ok'), reason: maybe(text) })),
+        checkResult: maybe(
+          fc.record({
+            outcome: fc.constant('ok'),
+            status: maybe(fc.nat()),
+            finalUrl: maybe(text),
+            reason: maybe(text),
+            checkedAt: fc.constant('2026-10-01T09:30:00.000Z'),
+          }),
+        ),
       }),
       fonts: rows({ family: text, weight: text }),
       sources: rows({ url: maybe(text), content: maybe(text), sizeBytes: maybe(fc.nat()) }),
@@ -97,22 +106,28 @@ describe('an extraction', () => {
     expect(await readExtraction(openDevice({ folder: device.folder }), extraction.id)).toEqual(extraction);
   });
 
-  test('loses only its NULs, at which iOS would cut the text', async () => {
+  test('loses only the NULs of its columns, at which iOS would cut the text', async () => {
     const device = openDevice();
-    const { id } = await storeExtraction(device, { html: 'a\0b', links: [{ text: 'c\0d' }] });
-    expect(await readExtraction(device, id)).toMatchObject({ html: 'ab', links: [{ text: 'cd' }] });
+    const { id } = await storeExtraction(device, { title: 'a\0b', html: 'c\0d' });
+    expect(await readExtraction(device, id)).toMatchObject({ title: 'ab', html: 'c\0d' });
   });
 
   test('never has a cookie value on disk', async () => {
     const device = openDevice();
-    const headers = [{ name: 'set-cookie', value: 'session=opensesame; Path=/' }];
-    const masked = [{ name: 'set-cookie', value: 'session=•••; Path=/' }];
+    const headers = [
+      { name: 'set-cookie', value: 'session=opensesame; Path=/' },
+      { name: 'set-cookie', value: 'rest=1', mayBeValue: true },
+    ];
+    const masked = [
+      { name: 'set-cookie', value: 'session=•••; Path=/' },
+      { name: 'set-cookie', value: '•••' },
+    ];
     const { id } = await storeExtraction(device, { headers });
     expect((await readExtraction(device, id)).headers).toEqual(masked);
     await editExtraction(device, id, { fields: { headers } });
     expect((await readExtraction(device, id)).headers).toEqual(masked);
-    expect(databaseHolds(device.folder, 'session=')).toBe(true);
-    expect(databaseHolds(device.folder, 'opensesame')).toBe(false);
+    const [{ gzip }] = await rowsOf(device, 'SELECT gzip FROM captures');
+    expect(JSON.parse(gunzipSync(gzip)).headers).toEqual(masked);
   });
 });
 
@@ -131,12 +146,15 @@ describe('an edit', () => {
     expect(await readExtraction(device, id)).toEqual(inMemory);
   });
 
-  test('moves the time on even if the clock is behind, unless it only records a download', async () => {
+  test('moves the time on even if the clock is behind, but only if it changes the capture', async () => {
     const device = openDevice();
     const { id, images } = await storeExtraction(device, { updatedAt: '2999-01-01T00:00:00.000Z' });
-    await editExtraction(device, id, { patch: { images: [{ id: images[0].id, localPath: 'a.png', bytes: 9 }] } });
+    await editExtraction(device, id, {
+      fields: { tags: ['fruit'], saved: true },
+      patch: { images: [{ id: images[0].id, localPath: 'a.png', width: 9 }] },
+    });
     expect((await readExtraction(device, id)).updatedAt).toBe('2999-01-01T00:00:00.000Z');
-    await editExtraction(device, id, { fields: { tags: ['fruit'] } });
+    await editExtraction(device, id, { fields: { articleText: 'With page two' } });
     expect((await readExtraction(device, id)).updatedAt).toBe('2999-01-01T00:00:00.001Z');
   });
 
@@ -148,11 +166,11 @@ describe('an edit', () => {
 test('a transaction that fails is undone, is never seen by others, and does not undo them', async () => {
   const device = openDevice();
   const failing = device.db.transaction(async (sql) => {
-    await sql.query("INSERT INTO tombstones (id, updated_at) VALUES ('undone', '')");
+    await sql.query("INSERT INTO sync_pairing VALUES ('undone', '', '')");
     await new Promise(setImmediate);
     throw new Error('Stop');
   });
-  const others = Promise.all([rowsOf(device, 'SELECT id FROM tombstones'), storeExtraction(device)]);
+  const others = Promise.all([rowsOf(device, 'SELECT * FROM sync_pairing'), storeExtraction(device)]);
   await expect(failing).rejects.toThrow('Stop');
   const [seen, stored] = await others;
   expect(seen).toEqual([]);
@@ -178,7 +196,6 @@ test('pruning keeps the saved, the five most recent, and those in the batch queu
   const kept = await rowsOf(device, 'SELECT title FROM extractions ORDER BY local_order');
   expect(kept.map(({ title }) => title)).toEqual(['saved', 'in batch', 'shown', '1', '2', '3', '4', '5']);
   expect((await listRecent(device)).map(({ title }) => title)).toEqual(['5', '4', '3', '2', '1']);
-  expect(await rowsOf(device, 'SELECT id FROM links WHERE extraction_id = ?', [ids.old])).toEqual([]);
-  expect(await rowsOf(device, 'SELECT id FROM tombstones')).toEqual([]);
+  expect(await rowsOf(device, 'SELECT id FROM records WHERE item_id = ?', [ids.old])).toEqual([]);
   expect(filesIn(device.folder)).toEqual([]);
 });

@@ -3,12 +3,16 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { recoverStorage } from '~/lib/library/recover';
+import { fillReserve } from '~/lib/storage/reserve';
 import { restoreAppIcon } from '~/platform/app-icon';
 import { device } from '~/platform/device';
 import { useServiceFailure } from '~/platform/service-failure';
 import { loadSettings, useSettings } from '~/stores/settings';
+import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { UpgradeScreen } from './upgrade-screen';
 
 void preventAutoHideAsync();
 
@@ -17,21 +21,46 @@ async function start(): Promise<true> {
   restoreAppIcon(useSettings.getState().iconName);
   // A full disk must not keep the user from their library. The next start tries again.
   await recoverStorage(device).catch(() => undefined);
+  void fillReserve(device.platform.files);
   return true;
 }
 
-/** Holds the splash screen until the settings and the library are open, or says why they can't be. */
+/** Holds the splash screen until the settings and the library are open. Shows an upgrade, or why they can't be opened. */
 export function StartUp({ children }: PropsWithChildren): ReactNode {
-  const { isSuccess, error } = useQuery({ queryKey: ['start'], queryFn: start, staleTime: 'static', gcTime: Infinity });
-  const failure = useServiceFailure() ?? error?.message;
+  const { isSuccess, error, refetch } = useQuery({
+    queryKey: ['start'],
+    queryFn: start,
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+  const serviceFailure = useServiceFailure();
+  const failure = serviceFailure ?? error?.message;
+  const upgrade = useStore(device.db.upgrade);
+  const hasScreen = Boolean(isSuccess || failure || upgrade);
   useEffect(() => {
-    if (isSuccess || failure) void hideAsync();
-  }, [isSuccess, failure]);
+    if (hasScreen) void hideAsync();
+  }, [hasScreen]);
 
-  if (!failure) return isSuccess ? children : null;
+  function retry(): void {
+    device.db.reopen();
+    void refetch();
+  }
+
+  if (!hasScreen) return null;
+  if (isSuccess && !failure) return children;
   return (
     <View role="main" className="flex-1 justify-center">
-      <EmptyState icon={TriangleAlert} title="Page Extractor can’t open" description={failure} />
+      {failure ? (
+        <EmptyState
+          icon={TriangleAlert}
+          title={upgrade ? 'The upgrade is paused. Your pages are safe.' : 'Page Extractor can’t open'}
+          description={failure}
+        >
+          {serviceFailure ? null : <Button label="Try again" onPress={retry} />}
+        </EmptyState>
+      ) : (
+        upgrade && <UpgradeScreen {...upgrade} />
+      )}
     </View>
   );
 }

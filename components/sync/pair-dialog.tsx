@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Server from 'lucide-react-native/icons/server';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { toast } from 'sonner-native';
+import { Conflict } from '~/lib/sync/call';
 import { validateServerAddress } from '~/lib/sync/server-address';
 import { pairThisDevice } from '~/stores/sync';
 import { codeSchema, setupKeySchema } from '~/types/sync-pairing';
@@ -20,14 +21,14 @@ const WAYS = {
     field: 'Set-up key',
     schema: setupKeySchema,
     placeholder: 'XXXX-XXXX-XXXX-XXXX-XXXX',
-    help: 'The server prints it at its first start.',
+    help: 'The server prints it at its first start. This makes a new library there, and uploads the pages saved here.',
     action: 'Create library',
   },
   join: {
     field: 'Pairing code',
     schema: codeSchema,
     placeholder: 'XXXX-XXXX',
-    help: 'On a paired device, open Settings and tap Add a device.',
+    help: 'On a paired device, open Settings and tap Add a device. That library’s pages come here, and those saved here join it. Nothing is deleted on the other devices.',
     action: 'Join library',
   },
 };
@@ -73,13 +74,13 @@ function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
     if (error) reset();
   }
 
-  function submit(): void {
+  function submit(separate = false): void {
     const address = validateServerAddress(draft.address);
     const secret = way.schema.safeParse(draft.secret);
     setErrors({ address: address.error, secret: secret.error?.issues[0]?.message });
     if (address.error !== undefined || !secret.success || isPending) return;
-    const proof = draft.way === 'join' ? { code: secret.data } : { setupKey: secret.data };
-    mutate({ serverUrl: address.url, deviceName: Constants.deviceName ?? '', proof });
+    const proof = draft.way === 'join' ? { code: secret.data } : { setupKey: secret.data, separate };
+    mutate({ serverUrl: address.url, proof });
   }
 
   return (
@@ -93,7 +94,7 @@ function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
         value={draft.address}
         error={errors.address}
         onChangeText={(address) => change({ address })}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit()}
       />
       <Input
         label={way.field}
@@ -105,11 +106,28 @@ function PairForm({ kept, onKeep, onClose }: PairDialogProps): ReactElement {
         value={draft.secret}
         error={errors.secret}
         onChangeText={(secret) => change({ secret })}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit()}
       />
       <Text variant="detail">{way.help}</Text>
-      {error ? <Alert icon={CloudAlert} tone="destructive" title="Could not pair" description={error.message} /> : null}
-      <Button label={way.action} busy={isPending} onPress={submit} />
+      {error instanceof Conflict ? (
+        <>
+          <Alert
+            icon={TriangleAlert}
+            tone="warning"
+            title="This server already has a library"
+            description="To share its pages, join it with a code. A second library stays separate and gets none of them."
+          />
+          <Button label="Join with a code" onPress={() => change({ way: 'join', secret: '' })} />
+          <Button label="Create a separate library" variant="outline" onPress={() => submit(true)} />
+        </>
+      ) : (
+        <>
+          {error ? (
+            <Alert icon={CloudAlert} tone="destructive" title="Could not pair" description={error.message} />
+          ) : null}
+          <Button label={way.action} busy={isPending} onPress={() => submit()} />
+        </>
+      )}
     </>
   );
 }

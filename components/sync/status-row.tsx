@@ -46,7 +46,7 @@ export interface StatusRowProps {
   onPairAgain(): void;
 }
 
-export function StatusRow({ status: { pairing, refused }, isOn, onPairAgain }: StatusRowProps): ReactElement {
+export function StatusRow({ status: { refused, unreadable }, isOn, onPairAgain }: StatusRowProps): ReactElement {
   const lastSyncAt = useSettings((settings) => settings.lastSyncAt);
   // It only watches: `SyncLoop` runs the query.
   const { isFetching, failureReason } = useQuery({ ...syncQuery, enabled: false });
@@ -69,12 +69,12 @@ export function StatusRow({ status: { pairing, refused }, isOn, onPairAgain }: S
     >
       {isOn && failureReason ? <Failure error={failureReason} onPairAgain={onPairAgain} /> : null}
       {refused.length ? <Refusals refused={refused} /> : null}
-      {pairing?.unreadSince ? (
+      {unreadable ? (
         <Alert
           icon={TriangleAlert}
           tone="warning"
-          title="Some items from the server could not be read"
-          description="Update the app and the server, then tap Sync now."
+          title={`Changes to ${formatCount(unreadable, 'item')} need a newer app`}
+          description="They are kept, and will show once you update Page Extractor on this device."
         />
       ) : null}
     </SettingRow>

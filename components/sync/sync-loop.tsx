@@ -9,7 +9,7 @@ import { useSettings } from '~/stores/settings';
 import { stopSync, syncIfChanged, syncQuery, wakeSync } from '~/stores/sync';
 
 const POLL_MS = 60_000;
-/** Edits come in bursts, and each push carries the whole item. */
+/** Edits come in bursts. */
 const AFTER_CHANGE_MS = 2000;
 
 function Running(): null {

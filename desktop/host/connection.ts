@@ -1,3 +1,4 @@
+import { hostname } from 'node:os';
 import type { WebSocket } from 'ws';
 import { openChannel } from '~/lib/host-channel';
 import type { Biometrics } from '~/types/biometrics';
@@ -26,6 +27,9 @@ export function serveConnection(socket: WebSocket, { browser, dataFolder, biomet
     ...fileCalls,
     exec: platform.sql.exec,
     query: platform.sql.query,
+    gzip: platform.sql.gzip,
+    gunzip: platform.sql.gunzip,
+    deviceName: hostname,
     userAgent: platform.userAgent,
     printToPdf: platform.printToPdf,
     enrolment: () => biometrics.enrolment(),

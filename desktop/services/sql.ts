@@ -1,5 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { promisify } from 'node:util';
+import { gunzip, gzip } from 'node:zlib';
 import Sqlite from 'better-sqlite3';
 import type { Sql, SqlValue } from '~/types/platform';
 
@@ -14,6 +16,8 @@ export function openSqlite(path: string): Sql & { close(): void } {
       statement.run(...parameters);
       return [];
     },
+    gzip: (text) => promisify(gzip)(text),
+    gunzip: async (bytes) => (await promisify(gunzip)(bytes)).toString(),
     close: () => void connection.close(),
   };
 }

@@ -3,7 +3,7 @@ import { PlainError } from '~/lib/errors';
 import { contentTypeOf } from '~/lib/http/headers';
 import { identifyImage, type ImageIdentity } from '~/lib/images/identify';
 import { sourceExtension } from '~/lib/sources/stored-charset';
-import { explainFullDisk } from '~/lib/storage/database';
+import { explainFullDisk } from '~/lib/storage/transaction';
 import type { Header, SourceFile } from '~/types/details';
 import type { ImageItem } from '~/types/image';
 import type { Files, Platform } from '~/types/platform';

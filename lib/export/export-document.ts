@@ -2,7 +2,7 @@ import { Cancelled } from '~/lib/async/scope';
 import { unlessAborted } from '~/lib/async/unless-aborted';
 import type { Device } from '~/lib/device';
 import { PlainError } from '~/lib/errors';
-import { explainFullDisk } from '~/lib/storage/database';
+import { explainFullDisk } from '~/lib/storage/transaction';
 import { readExtraction } from '~/lib/storage/extractions';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import { exportBundle } from './export-bundle';

@@ -2,7 +2,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { Cancelled } from '~/lib/async/scope';
 import { fileWriter, readInPieces } from '~/lib/downloads/file-pieces';
 import { PlainError } from '~/lib/errors';
-import { explainFullDisk } from '~/lib/storage/database';
+import { explainFullDisk } from '~/lib/storage/transaction';
 import type { Files } from '~/types/platform';
 
 /** Short enough that a phone's screen keeps moving. */

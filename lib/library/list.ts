@@ -46,12 +46,11 @@ export interface DomainCount {
 
 const listedColumns = columnsOf(listedPageSchema);
 
-const downloadedIn = (table: string): string =>
-  `(SELECT count(*) FROM ${table} WHERE extraction_id = extractions.id AND local_path IS NOT NULL)`;
+const DOWNLOADED = '(SELECT count(local_path) FROM downloads WHERE extraction_id = extractions.id)';
 
 async function selectLibraryItems(sql: Sql, entries: number[]): Promise<LibraryItem[]> {
   const rows = await sql.query<Record<string, unknown>>(
-    `SELECT ${listedColumns.selection}, ${downloadedIn('images')} + ${downloadedIn('sources')} AS assetCount,
+    `SELECT ${listedColumns.selection}, ${DOWNLOADED} AS assetCount,
             file_count AS fileCount
      FROM (SELECT key AS place, value AS wanted FROM json_each(?))
      CROSS JOIN extractions ON id = (SELECT extraction_id FROM library WHERE entry = wanted) ORDER BY place`,

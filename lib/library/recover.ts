@@ -1,7 +1,8 @@
 import type { Device } from '~/lib/device';
-import { emptyLog, shrinkDatabase } from '~/lib/storage/database';
 import { itemFolder, ITEMS_FOLDER, TEMP_FOLDER, tempFolderFor } from '~/lib/storage/paths';
-import type { Sql } from '~/types/platform';
+import { releaseFreeSpace, withReserve } from '~/lib/storage/reserve';
+import { rebuildFile } from '~/lib/storage/vacuum';
+import { applyKeptRecords } from '~/lib/sync/pull';
 import { finishDelete } from './delete';
 import { recordedPaths } from './recorded-paths';
 
@@ -19,7 +20,7 @@ async function removeStrayFolders(device: Device): Promise<void> {
 /** Files that arrived but were never recorded. Only the items that downloaded in the last run can have any. */
 async function removeStrayFiles(device: Device): Promise<void> {
   for (const id of await device.platform.files.list(tempFolderFor(ITEMS_FOLDER))) {
-    const rows = await device.db.read((sql) => sql.query<{ path: string }>(recordedPaths('?'), [id, id, id]));
+    const rows = await device.db.read((sql) => sql.query<{ path: string }>(recordedPaths('?'), [id, id]));
     // iOS lists a name with its accents taken apart.
     const recorded = new Set(rows.map(({ path }) => path.normalize()));
     for (const name of await device.platform.files.list(itemFolder(id))) {
@@ -37,9 +38,9 @@ async function finishDeletes(device: Device): Promise<void> {
 }
 
 /** Drops the copies of deleted text that a kill can leave in the log or, after "Delete all data", in the file. */
-async function dropDeletedText(sql: Sql): Promise<void> {
-  const anyLeft = await sql.query('SELECT 1 FROM extractions LIMIT 1');
-  await (anyLeft.length ? emptyLog(sql) : shrinkDatabase(sql));
+async function dropDeletedText(device: Device): Promise<void> {
+  const anyLeft = await device.db.read((sql) => sql.query('SELECT 1 FROM extractions LIMIT 1'));
+  await (anyLeft.length ? releaseFreeSpace(device) : withReserve(device, rebuildFile));
 }
 
 /** Finishes or clears whatever the last run of the app left half done. It runs once at each start, before all else. */
@@ -49,5 +50,6 @@ export async function recoverStorage(device: Device): Promise<void> {
   await removeStrayFiles(device);
   await device.platform.files.remove(TEMP_FOLDER);
   await finishDeletes(device);
-  await device.db.read(dropDeletedText);
+  await dropDeletedText(device);
+  await applyKeptRecords(device);
 }

@@ -21,7 +21,15 @@ export function toSqlValue(value: unknown): SqlValue {
   if (typeof value === 'string') return value.includes('\0') ? value.replaceAll('\0', '') : value;
   if (typeof value === 'boolean') return Number(value);
   if (typeof value === 'number') return value;
+  if (ArrayBuffer.isView(value)) return value as Uint8Array;
   return value === null || value === undefined ? null : JSON.stringify(value);
+}
+
+/** Those of the fields that `source` has a value for. */
+export function pick(source: object, fields: string[]): Values {
+  const picked: Values = {};
+  for (const field of fields) if ((source as Values)[field] !== undefined) picked[field] = (source as Values)[field];
+  return picked;
 }
 
 function typeOf(declared: z.ZodType): string {

@@ -1,99 +1,89 @@
 // An extraction as rows. Each function takes the `sql` of a transaction or read that the caller holds.
-import { maskCookies } from '~/lib/text/cookie-mask';
-import {
-  BODY_FIELDS,
-  extractionFieldsSchema,
-  PARTS,
-  partSchemas,
-  summarySchema,
-  type Extraction,
-  type ExtractionEdit,
-  type Part,
-  type PartItem,
-} from '~/types/extraction';
+import { applyEdit } from '~/lib/extraction/edit';
+import { summarySchema, type Extraction, type ExtractionEdit } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { columnsOf, type Columns } from './columns';
-import { addToIndex, INDEXED_FIELDS, indexTags, removeFromIndex } from './library-index';
-import { insertRow, insertRows, selectList, updateRow } from './rows';
-
-type Values = Record<string, unknown>;
-
-const WITH_BODY = 'FROM extractions JOIN bodies ON extraction_id = id WHERE id = ?';
+import { captureSchema, type RecordKind } from '~/types/records';
+import { packCapture, selectRawCapture, storeCapture } from './captures';
+import { columnsOf, pick } from './columns';
+import { indexAnnotations, indexItem } from './library-index';
+import { editRecord, keyOf, NeedsNewerApp, selectRecord, storeRecord, timeAfter } from './records';
+import {
+  capturedValuesOf,
+  completeRows,
+  linkCheckOf,
+  storeDetails,
+  storeDownloads,
+  storeLinkCheck,
+} from './row-values';
+import { insertRow, updateRow } from './rows';
 
 export const summaryColumns = columnsOf(summarySchema);
-const bodyColumns = columnsOf(extractionFieldsSchema.pick(BODY_FIELDS));
-const indexedColumns = columnsOf(extractionFieldsSchema.pick(INDEXED_FIELDS));
-const partColumns = Object.fromEntries(PARTS.map((part) => [part, columnsOf(partSchemas[part])])) as {
-  [P in Part]: Columns<PartItem<P>>;
-};
+const CAPTURE_FIELDS = Object.keys(captureSchema.shape);
 
-function pick(values: Values, { fields }: { fields: string[] }): Values {
-  return Object.fromEntries(fields.flatMap((field) => (values[field] === undefined ? [] : [[field, values[field]]])));
-}
-
-async function insertItems(sql: Sql, part: Part, items: Values[], firstPosition: number): Promise<void> {
-  const { fields } = partColumns[part];
-  const rows = items.map((item, index) => [firstPosition + index, ...fields.map((field) => item[field])]);
-  await insertRows(sql, part, ['position', ...fields], rows);
-}
-
-/** Cookie values are masked here, so that nothing read back from storage can hold one. */
+/** All of its records take its `updatedAt`. */
 export async function insertExtraction(sql: Sql, extraction: Extraction): Promise<void> {
-  const { id, headers } = extraction;
-  await insertRow(sql, 'extractions', pick(extraction, summaryColumns));
-  await insertRow(sql, 'bodies', { ...pick(extraction, bodyColumns), extractionId: id, headers: maskCookies(headers) });
-  for (const part of PARTS) await insertItems(sql, part, extraction[part], 0);
-  await addToIndex(sql, extraction);
+  await insertRow(sql, 'extractions', pick(extraction, summaryColumns.fields));
+  await insertContent(sql, extraction);
 }
 
-export async function selectItems<P extends Part>(sql: Sql, id: string, part: P): Promise<PartItem<P>[]> {
-  const { selection, decode } = partColumns[part];
-  const rows = await sql.query<Values>(`SELECT ${selection} FROM ${part} WHERE extraction_id = ? ORDER BY position`, [
-    id,
-  ]);
-  return rows.map(decode);
+/** Stores all of an extraction but its row in `extractions`. */
+export async function insertContent(sql: Sql, extraction: Extraction): Promise<void> {
+  const { id, updatedAt, tags } = extraction;
+  const insertRecord = (kind: RecordKind, payload?: object): Promise<void> =>
+    storeRecord(sql, { ...keyOf(id, kind), updatedAt, payload: payload ? JSON.stringify(payload) : null });
+  // Parsing would drop the marks on the headers that masking needs.
+  const capture = { ...captureSchema.parse(extraction), headers: extraction.headers };
+  const linkCheck = linkCheckOf(extraction);
+
+  await storeCapture(sql, id, capture, await packCapture(sql, capture));
+  await insertRecord('capture');
+  if (tags.length) await insertRecord('tags', { tags });
+  if (linkCheck) await insertRecord('linkCheck', linkCheck);
+  await storeDownloads(sql, id, extraction);
+  await indexItem(sql, id);
 }
 
 export async function selectExtraction(sql: Sql, id: string): Promise<Extraction | null> {
-  const [row] = await sql.query<Values>(`SELECT ${summaryColumns.selection}, ${bodyColumns.selection} ${WITH_BODY}`, [
-    id,
-  ]);
+  const { selection, decode } = summaryColumns;
+  const [row] = await sql.query<Record<string, unknown>>(`SELECT ${selection} FROM extractions WHERE id = ?`, [id]);
   if (!row) return null;
-  for (const part of PARTS) row[part] = await selectItems(sql, id, part);
-  return bodyColumns.decode(summaryColumns.decode(row)) as Extraction;
+  const capture = captureSchema.parse(await selectRawCapture(sql, id));
+  return { ...capture, ...decode(row), ...(await completeRows(sql, id, capture)) };
 }
 
-async function reindex(sql: Sql, id: string): Promise<void> {
-  await removeFromIndex(sql, id);
-  const [row] = await sql.query<Values>(`SELECT ${indexedColumns.selection} ${WITH_BODY}`, [id]);
-  if (row) await addToIndex(sql, indexedColumns.decode(row));
+/** The edit is made to the document as it is stored, so what only a newer app knows stays in it. Returns its new time. */
+async function editCapture(sql: Sql, id: string, { fields = {}, patch, append }: ExtractionEdit): Promise<string> {
+  const record = await selectRecord(sql, keyOf(id, 'capture'));
+  if (record?.unreadable) throw new NeedsNewerApp();
+  const edit = {
+    fields: pick(fields, CAPTURE_FIELDS),
+    patch: capturedValuesOf(patch),
+    append: capturedValuesOf(append),
+  };
+  const capture = applyEdit((await selectRawCapture(sql, id)) as Extraction, edit as ExtractionEdit);
+  await storeCapture(sql, id, captureSchema.parse(capture), await packCapture(sql, capture));
+  const updatedAt = timeAfter(record?.updatedAt);
+  await storeRecord(sql, { ...keyOf(id, 'capture'), updatedAt });
+  return updatedAt;
 }
 
-/** Enters the items that have no entry, as after a migration that empties the index. */
-export async function completeIndex(sql: Sql): Promise<void> {
-  const missing = 'SELECT id AS value FROM extractions WHERE saved AND id NOT IN (SELECT extraction_id FROM library)';
-  for (const id of await selectList<string>(sql, missing)) await reindex(sql, id);
-}
-
-export async function updateExtraction(
-  sql: Sql,
-  id: string,
-  { fields = {}, patch, append }: ExtractionEdit,
-): Promise<void> {
-  await updateRow(sql, 'extractions', { id }, pick(fields, summaryColumns));
-  const headers = fields.headers && maskCookies(fields.headers);
-  await updateRow(sql, 'bodies', { extractionId: id }, pick({ ...fields, headers }, bodyColumns));
-  if (Object.keys(pick({ ...fields, tags: undefined }, indexedColumns)).length) await reindex(sql, id);
-  else if (fields.tags) await indexTags(sql, id, fields.tags);
-  for (const part of PARTS) {
-    for (const { id: itemId, ...values } of patch?.[part] ?? []) {
-      await updateRow(sql, part, { extractionId: id, id: itemId }, pick(values, partColumns[part]));
-    }
-    if (!append?.[part]) continue;
-    const [stored] = await sql.query<{ count: number }>(
-      `SELECT count(*) AS count FROM ${part} WHERE extraction_id = ?`,
-      [id],
-    );
-    await insertItems(sql, part, append[part], stored?.count ?? 0);
+/**
+ * Gives each value of an edit to the record that it belongs to. The capture, whose time is the extraction's `updatedAt`,
+ * changes only with one of its own fields, as when pages are added. Returns the edit with that time, if it moved.
+ */
+export async function updateExtraction(sql: Sql, id: string, edit: ExtractionEdit): Promise<ExtractionEdit> {
+  const fields = { ...edit.fields };
+  const changesCapture = CAPTURE_FIELDS.some((field) => field in fields);
+  if (changesCapture) fields.updatedAt = await editCapture(sql, id, edit);
+  for (const rows of [edit.append ?? {}, edit.patch ?? {}]) {
+    if (!changesCapture) await storeDetails(sql, id, rows);
+    await storeLinkCheck(sql, id, rows);
+    await storeDownloads(sql, id, rows);
   }
+  const { tags } = fields;
+  if (tags) await editRecord(sql, keyOf(id, 'tags'), () => ({ tags }));
+  await updateRow(sql, 'extractions', { id }, pick(fields, summaryColumns.fields));
+  if (changesCapture || 'saved' in fields || 'deleted' in fields) await indexItem(sql, id);
+  else if (tags) await indexAnnotations(sql, id);
+  return { ...edit, fields };
 }

@@ -1,31 +1,21 @@
 // Keeps the `library` table and its search index true to the extractions. Deleting an extraction cascades to both.
 import { readableDomain } from '~/lib/address/readable';
-import { captionsIn } from '~/lib/article/rewrite';
+import { pageKey } from '~/lib/address/same-page';
 import { sortKey } from '~/lib/text/sort-key';
 import type { ExtractionFields } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
+import { selectPayloads } from './records';
 import { insertRow, selectList } from './rows';
 import { tokensOf } from './search-tokens';
 
-/** As the table's trigger has it. An entry's first row holds its tags, and the others its text. */
+/** As the table's trigger has it. An entry's first row holds its tags and highlights, and the others its text. */
 const ROWS_PER_ENTRY = 64;
 /** Folding this many letters takes a small part of a frame. */
 const STRETCH_LENGTH = 20_000;
 
-/** An edit to any other field leaves the index as it is. */
-export const INDEXED_FIELDS = {
-  id: true,
-  saved: true,
-  deleted: true,
-  title: true,
-  requestedUrl: true,
-  finalUrl: true,
-  fetchedAt: true,
-  tags: true,
-  articleText: true,
-  articleMarkdown: true,
-} as const;
-export type IndexedFields = Pick<ExtractionFields, keyof typeof INDEXED_FIELDS>;
+interface Indexed extends Pick<ExtractionFields, 'title' | 'requestedUrl' | 'finalUrl' | 'fetchedAt'> {
+  text: string;
+}
 
 function readableAddress(address: string): string {
   try {
@@ -35,10 +25,10 @@ function readableAddress(address: string): string {
   }
 }
 
-function searchableText({ title, requestedUrl, finalUrl, articleText, articleMarkdown }: IndexedFields): string {
+function searchableText({ title, requestedUrl, finalUrl, text }: Indexed): string {
   const addresses = [requestedUrl, finalUrl].flatMap((address) => [address, readableAddress(address)]);
   const domain = readableDomain(finalUrl);
-  return [title, ...new Set(addresses), domain, articleText, ...captionsIn(articleMarkdown)].join('\n');
+  return [title, ...new Set(addresses), domain, text].join('\n');
 }
 
 /** The text cut after spaces and line ends, which no phrase spans, into fewer stretches than an entry has rows. */
@@ -63,34 +53,42 @@ async function insertTokens(sql: Sql, id: string, part: number, text: string): P
   );
 }
 
-/** Enters an extraction that has no entry yet, if it is one that the Library shows. */
-export async function addToIndex(sql: Sql, fields: IndexedFields): Promise<void> {
-  const { id, saved, deleted, title, finalUrl, fetchedAt } = fields;
-  if (!saved || deleted) return;
+/** Enters an extraction anew if it is one that the Library shows, and otherwise takes it out. */
+export async function indexItem(sql: Sql, id: string): Promise<void> {
+  await sql.query('DELETE FROM library WHERE extraction_id = ?', [id]);
+  const [item] = await sql.query<Indexed>(
+    `SELECT title, requested_url AS requestedUrl, final_url AS finalUrl, fetched_at AS fetchedAt, text
+     FROM extractions JOIN captures ON extraction_id = id WHERE id = ? AND saved AND NOT deleted`,
+    [id],
+  );
+  if (!item) return;
+  const { title, finalUrl, fetchedAt } = item;
   await insertRow(sql, 'library', {
     extractionId: id,
     titleKey: sortKey(title),
     domain: readableDomain(finalUrl),
+    pageKey: pageKey(finalUrl),
     fetchedAt,
   });
-  await insertTokens(sql, id, 0, fields.tags.join('\n'));
+  await indexAnnotations(sql, id);
   // A query for each stretch, so that the screen is drawn in between.
-  for (const [index, stretch] of stretchesOf(searchableText(fields)).entries()) {
+  for (const [index, stretch] of stretchesOf(searchableText(item)).entries()) {
     await insertTokens(sql, id, index + 1, stretch);
   }
 }
 
-/** Leaves the text's rows alone: erasing them from a large index is slow. */
-export async function indexTags(sql: Sql, id: string, tags: string[]): Promise<void> {
+/** Enters an item's tags, highlights and notes anew. It leaves the text's rows alone: erasing them from a large index is slow. */
+export async function indexAnnotations(sql: Sql, id: string): Promise<void> {
   await sql.query(
     `DELETE FROM library_search WHERE rowid = (SELECT entry * ${ROWS_PER_ENTRY} FROM library WHERE extraction_id = ?)`,
     [id],
   );
-  await insertTokens(sql, id, 0, tags.join('\n'));
-}
-
-export async function removeFromIndex(sql: Sql, id: string): Promise<void> {
-  await sql.query('DELETE FROM library WHERE extraction_id = ?', [id]);
+  const tags = (await selectPayloads(sql, id, 'tags')).flatMap(({ payload }) => payload.tags);
+  const highlights = (await selectPayloads(sql, id, 'highlight')).flatMap(({ payload }) => [
+    payload.exact,
+    payload.note,
+  ]);
+  await insertTokens(sql, id, 0, [...tags, ...highlights].join('\n'));
 }
 
 /** Tells whether an entry is one of these, which are in ascending order. A `Set` takes many times as long to fill. */

@@ -3,22 +3,16 @@ import { columnOf, toSqlValue } from './columns';
 
 type Values = Record<string, unknown>;
 
-const ROWS_PER_STATEMENT = 1000;
-
-export async function insertRow(sql: Sql, table: string, values: Values): Promise<void> {
+export async function insertRow(sql: Sql, table: string, values: Values, onConflict = ''): Promise<void> {
   const fields = Object.keys(values);
   const statement = `INSERT INTO ${table} (${fields.map(columnOf).join()}) VALUES (${fields.map(() => '?').join()})`;
-  await sql.query(statement, Object.values(values).map(toSqlValue));
+  await sql.query(`${statement} ${onConflict}`, Object.values(values).map(toSqlValue));
 }
 
-/** Rows travel as one JSON parameter, since on a phone each bound value is a native call. */
-export async function insertRows(sql: Sql, table: string, fields: string[], rows: unknown[][]): Promise<void> {
-  const values = fields.map((_, index) => `value ->> ${index}`);
-  const statement = `INSERT INTO ${table} (${fields.map(columnOf).join()}) SELECT ${values.join()} FROM json_each(?)`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT).map((row) => row.map(toSqlValue));
-    await sql.query(statement, [JSON.stringify(batch)]);
-  }
+/** If the table has a row with the same key, its other columns stay as they are. */
+export function upsertRow(sql: Sql, table: string, values: Values): Promise<void> {
+  const changes = Object.keys(values).map((field) => `${columnOf(field)} = excluded.${columnOf(field)}`);
+  return insertRow(sql, table, values, `ON CONFLICT DO UPDATE SET ${changes.join()}`);
 }
 
 export async function updateRow(sql: Sql, table: string, key: Values, values: Values): Promise<void> {

@@ -1,68 +1,80 @@
 // Puts a record from the server into the library.
-import { insertExtraction, selectItems } from '~/lib/storage/extraction-rows';
-import { updateRow } from '~/lib/storage/rows';
-import { LOCAL_FIELDS, PARTS, type Extraction, type Part } from '~/types/extraction';
+import type { Change } from '~/lib/device';
+import { storeCapture } from '~/lib/storage/captures';
+import { pick } from '~/lib/storage/columns';
+import { summaryColumns } from '~/lib/storage/extraction-rows';
+import { isStored } from '~/lib/storage/extractions';
+import { indexAnnotations, indexItem } from '~/lib/storage/library-index';
+import { keyOf, selectPayloads, selectRecord, storeRecord, timeAfter, type RecordRow } from '~/lib/storage/records';
+import { insertRow, updateRow } from '~/lib/storage/rows';
+import { deleteItemRows, resendItem } from '~/lib/storage/tombstones';
 import type { Sql } from '~/types/platform';
-import type { ItemRecord, SyncRecord } from '~/types/sync';
+import type { LiveRecord, SyncRecord } from '~/types/sync';
+import { openEnvelope, type Opened } from './envelope';
+import { mergeRows } from './merge-rows';
+import { markSent } from './state';
 
-/** `added` is an item that this device has never had. */
-export type Applied = 'nothing' | 'added' | 'replaced' | 'removed';
+/** What to announce of the item. `added` is one that this device did not have. */
+export type Applied = 'nothing' | 'added' | Extract<Change['type'], 'stored' | 'removed' | 'highlight' | 'reading'>;
 
-type Row = Record<string, unknown>;
+const MERGED_KINDS = ['linkCheck', 'details'];
 
-/** What only this device knows of an item, and a newer copy must not disturb. */
-interface LocalState {
-  faviconPath: string | null;
-  localOrder: number | null;
-  filesDue: number;
+async function applyDelete(sql: Sql, record: SyncRecord): Promise<Applied> {
+  const wasStored = await isStored(sql, record.itemId);
+  if (!(await deleteItemRows(sql, record.itemId, record.updatedAt))) return 'nothing';
+  await markSent(sql, [record]);
+  return wasStored ? 'removed' : 'nothing';
 }
 
-/** The record as an extraction, with the downloads that `oldRows` tell of. */
-function asExtraction(record: ItemRecord, oldRows: Partial<Record<Part, Row[]>> = {}): Extraction {
-  const parts = PARTS.map((part) => {
-    const oldById = new Map(oldRows[part]?.map((row) => [row.id, row]));
-    const rows = record[part].map((row) => {
-      const restored: Row = { ...row, extractionId: record.id };
-      for (const field of LOCAL_FIELDS) restored[field] ??= oldById.get(row.id)?.[field] ?? null;
-      return restored;
-    });
-    return [part, rows];
-  });
-  return { ...record, ...Object.fromEntries(parts), saved: true, faviconPath: null };
+async function applyCapture(sql: Sql, record: LiveRecord, opened: Opened & { kind: 'capture' }): Promise<Applied> {
+  const { id, updatedAt } = record;
+  const summary = { ...pick(opened.payload, summaryColumns.fields), updatedAt, saved: true };
+  const wasStored = await isStored(sql, id);
+  if (wasStored) await updateRow(sql, 'extractions', { id }, summary);
+  else {
+    const [tagged] = await selectPayloads(sql, id, 'tags');
+    await insertRow(sql, 'extractions', { ...summary, id, tags: tagged?.payload.tags ?? [], deleted: false });
+  }
+  await storeCapture(sql, id, opened.payload, opened.gzip ?? (await sql.gzip(opened.json)));
+  await storeRecord(sql, { ...record, sent: true, payload: null });
+  await indexItem(sql, id);
+  return wasStored ? 'stored' : 'added';
 }
 
-async function replaceItem(sql: Sql, record: ItemRecord, local: LocalState): Promise<void> {
-  const { id } = record;
-  const oldRows = { images: await selectItems(sql, id, 'images'), sources: await selectItems(sql, id, 'sources') };
-  const jobs = await sql.query<{ id: string }>('SELECT id FROM batch_jobs WHERE extraction_id = ?', [id]);
-  await sql.query('DELETE FROM extractions WHERE id = ?', [id]);
-  await insertExtraction(sql, asExtraction(record, oldRows));
-  await updateRow(sql, 'extractions', { id }, { ...local });
-  for (const job of jobs) await updateRow(sql, 'batch_jobs', job, { extractionId: id });
+/** Their record as it is to be stored. If ours has rows to add, the sum is a new copy, still to be sent. */
+function withOurRows(theirs: LiveRecord, ours: RecordRow | undefined): LiveRecord & { sent: boolean } {
+  if (!MERGED_KINDS.includes(theirs.kind) || !ours?.payload || ours.unreadable) return { ...theirs, sent: true };
+  const oursIsLater = ours.updatedAt > theirs.updatedAt;
+  const theirRows = JSON.parse(theirs.payload);
+  const payload = JSON.stringify(mergeRows(theirRows, JSON.parse(ours.payload), oursIsLater));
+  if (payload === JSON.stringify(theirRows)) return { ...theirs, sent: true };
+  return { ...theirs, payload, updatedAt: timeAfter((oursIsLater ? ours : theirs).updatedAt), sent: false };
 }
 
 /** The later copy wins. At a tie the server's does, since the server keeps the copy that reached it first. */
 export async function applyRecord(sql: Sql, record: SyncRecord): Promise<Applied> {
-  const { id, updatedAt } = record;
-  const [ours] = await sql.query<{ updated_at: string }>(
-    'SELECT updated_at FROM extractions WHERE id = ? UNION ALL SELECT updated_at FROM tombstones WHERE id = ?',
-    [id, id],
-  );
-  if (ours && ours.updated_at > updatedAt) return 'nothing';
-  const [item] = await sql.query<LocalState>(
-    `SELECT favicon_path AS faviconPath, local_order AS localOrder, files_due AS filesDue
-     FROM extractions WHERE id = ?`,
-    [id],
-  );
+  const { itemId, kind } = record;
+  const ours = await selectRecord(sql, record);
+  const oursIsLater = ours !== undefined && ours.updatedAt > record.updatedAt;
+  if (kind === 'item' && record.deleted) return oursIsLater && ours.deleted ? 'nothing' : applyDelete(sql, record);
+  if (oursIsLater && !MERGED_KINDS.includes(kind)) return 'nothing';
+  // Should our delete lose on the server, all of the item's records are handed out again.
+  if (kind !== 'item' && (await selectRecord(sql, keyOf(itemId, 'item')))?.deleted) return 'nothing';
 
-  if (record.deleted) {
-    // It is kept so that it can be passed on, should the server lose it.
-    await sql.query('REPLACE INTO tombstones VALUES (?, ?)', [id, updatedAt]);
-    await sql.query('DELETE FROM extractions WHERE id = ?', [id]);
-    return item ? 'removed' : 'nothing';
+  const opened = record.deleted ? null : await openEnvelope(sql, record);
+  if (kind === 'item') await resendItem(sql, itemId);
+  if (record.deleted || !opened) {
+    if (oursIsLater) return 'nothing';
+    await storeRecord(sql, { ...record, sent: true, unreadable: !record.deleted });
+  } else {
+    if (opened.kind === 'capture') return applyCapture(sql, record, opened);
+    const row = withOurRows({ ...record, encoding: 'json', payload: opened.json }, ours);
+    await storeRecord(sql, row);
+    if (row.payload === ours?.payload && !ours.unreadable) return 'nothing';
   }
-  if (ours) await sql.query('DELETE FROM tombstones WHERE id = ?', [id]);
-  if (item) await replaceItem(sql, record, item);
-  else await insertExtraction(sql, asExtraction(record));
-  return ours ? 'replaced' : 'added';
+
+  if (kind === 'item' || !(await isStored(sql, itemId))) return 'nothing';
+  if (opened?.kind === 'tags') await updateRow(sql, 'extractions', { id: itemId }, opened.payload);
+  if (kind === 'tags' || kind === 'highlight') await indexAnnotations(sql, itemId);
+  return kind === 'highlight' || kind === 'reading' ? kind : 'stored';
 }

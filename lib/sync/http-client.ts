@@ -72,7 +72,7 @@ export function createHttpClient(connect: (signal?: AbortSignal) => Promise<Conn
     async push(records, since, signal) {
       const outgoing = records.map((record): Outgoing => {
         const json = JSON.stringify(record);
-        return { name: `${record.id}_${record.updatedAt}_${json.length}`, json };
+        return { name: `${record.id}_${record.kind}_${record.updatedAt}_${json.length}`, json };
       });
       return send(await connect(signal), outgoing, since);
     },

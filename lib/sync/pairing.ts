@@ -13,8 +13,8 @@ export interface PairingRequest {
   /** As `validateServerAddress` gives it. */
   serverUrl: string;
   deviceName: string;
-  /** The server's set-up key creates a library, and a code joins one. */
-  proof: { setupKey: string } | { code: string };
+  /** The server's set-up key creates a library, and a code joins one. Without `separate`, a second library is a `Conflict`. */
+  proof: { setupKey: string; separate?: boolean } | { code: string };
 }
 
 /**
@@ -55,7 +55,10 @@ export async function pair(device: Device, secrets: KeyValueStore, request: Pair
   const { serverUrl, deviceName, proof } = request;
   const route = 'code' in proof ? 'devices' : 'libraries';
   const body = JSON.stringify({ ...proof, deviceName });
-  const { deviceId, token } = await call({ fetch: device.platform.fetch, serverUrl }, 'POST', route, grantSchema, body);
+  const server = { fetch: device.platform.fetch, serverUrl };
+  // A server that is too old is found out before it makes a library or uses the code up.
+  await call(server, 'GET', 'health', z.object({}));
+  const { deviceId, token } = await call(server, 'POST', route, grantSchema, body);
   await secrets.setItem(TOKEN_KEY, token);
   await replacePairing(device, { deviceId, serverUrl });
 }

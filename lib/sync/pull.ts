@@ -1,28 +1,42 @@
 import type { Device } from '~/lib/device';
 import { PlainError } from '~/lib/errors';
 import { forgetExtraction } from '~/lib/storage/extractions';
-import { BEGINNING, recordSchema, type PullReply, type SyncClient } from '~/types/sync';
+import { KEY_COLUMNS } from '~/lib/storage/records';
+import type { Sql } from '~/types/platform';
+import { BEGINNING, type RecordKey, type SyncClient, type SyncRecord } from '~/types/sync';
 import { applyRecord, type Applied } from './apply';
-import { advance, noteVersions, type Pairing } from './state';
+import { openEnvelope, selectEnvelope } from './envelope';
+import { advance, type Pairing } from './state';
 
-async function announce(device: Device, applied: [id: string, Applied][]): Promise<void> {
-  const idsOf = (outcome: Applied): string[] => applied.flatMap(([id, found]) => (found === outcome ? id : []));
-  // Lists are read again at each announcement, and one is enough for items that no screen can be showing.
-  for (const id of [...idsOf('replaced'), ...idsOf('added').slice(-1)]) device.announce({ type: 'stored', id });
-  await Promise.all(idsOf('removed').map((id) => forgetExtraction(device, id)));
+type Outcome = { id: string; type: Applied };
+
+async function applyAll(sql: Sql, records: SyncRecord[]): Promise<Outcome[]> {
+  const outcomes = new Map<string, Outcome>();
+  for (const record of records) {
+    const type = await applyRecord(sql, record);
+    // Lists are read again at each announcement, and one is enough for items that no screen can be showing.
+    outcomes.set(type === 'added' ? type : type + record.itemId, { id: record.itemId, type });
+  }
+  return [...outcomes.values()];
 }
 
-async function storePage(device: Device, pairing: Pairing, page: PullReply): Promise<void> {
-  const records = page.records.flatMap((record) => recordSchema.safeParse(record).data ?? []);
-  const pulledFrom = pairing.since;
-  const applied: [string, Applied][] = [];
-  await advance(device, pairing, page.since, async (sql) => {
-    for (const record of records) applied.push([record.id, await applyRecord(sql, record)]);
-    await noteVersions(sql, records);
-    if (records.length === page.records.length) return;
-    await sql.query('UPDATE sync_pairing SET unread_since = coalesce(unread_since, ?)', [pulledFrom]);
-  });
-  await announce(device, applied);
+async function announce(device: Device, outcomes: Outcome[]): Promise<void> {
+  for (const { id, type } of outcomes) {
+    if (type === 'removed') await forgetExtraction(device, id);
+    else if (type !== 'nothing') device.announce({ type: type === 'added' ? 'stored' : type, id });
+  }
+}
+
+/** Applies the records that an earlier version of the app could only keep, if this one can read them. */
+export async function applyKeptRecords(device: Device): Promise<void> {
+  const kept = `SELECT ${KEY_COLUMNS} FROM records WHERE unreadable = 1 AND sent`;
+  for (const key of await device.db.read((sql) => sql.query<RecordKey>(kept))) {
+    const outcomes = await device.db.transaction(async (sql) => {
+      const record = await selectEnvelope(sql, key);
+      return record && !record.deleted && (await openEnvelope(sql, record)) ? applyAll(sql, [record]) : [];
+    });
+    await announce(device, outcomes);
+  }
 }
 
 /** Brings in the server's changes, a page at a time. What the server doesn't mention is left alone. */
@@ -40,13 +54,13 @@ export async function pullAll(
     }
     if (page.unknownSince) {
       // The server has lost changes, so all that it has is read again, and all that it lacks is sent again.
-      await advance(device, pairing, BEGINNING, (sql) =>
-        sql.exec('DELETE FROM sync_versions; UPDATE sync_pairing SET unread_since = NULL'),
-      );
+      await advance(device, pairing, BEGINNING, (sql) => sql.exec('UPDATE records SET sent = 0, refusal = NULL'));
       startedOver = true;
       continue;
     }
-    if (page.records.length) await storePage(device, pairing, page);
+    if (page.records.length) {
+      await announce(device, await advance(device, pairing, page.since, (sql) => applyAll(sql, page.records)));
+    }
     more = page.more && page.records.length > 0;
   }
 }

@@ -1,54 +1,41 @@
 import type { Device } from '~/lib/device';
-import { selectExtraction } from '~/lib/storage/extraction-rows';
+import { KEY_COLUMNS } from '~/lib/storage/records';
 import type { Sql } from '~/types/platform';
-import { describeIssue, MAX_RECORDS, recordSchema, type SyncClient, type SyncRecord } from '~/types/sync';
+import { MAX_RECORDS, type RecordKey, type SyncClient, type SyncRecord } from '~/types/sync';
 import { Refused } from './call';
-import { advance, noteVersions, type Pairing } from './state';
+import { selectEnvelope } from './envelope';
+import { advance, markSent, type Pairing } from './state';
 
-/** Of HTML and text. It bounds how much of the library is in memory at once. */
+/** It bounds how much of the library is in memory at once. */
 const BATCH_BYTES = 512 * 1024;
 
-/** The saved items and tombstones that the server lacks. A deletion that can still be undone is neither. */
-const WAITING = `
-  SELECT id FROM (SELECT id, updated_at FROM extractions WHERE saved = 1 AND deleted = 0
-                  UNION ALL SELECT id, updated_at FROM tombstones) AS ours
-  WHERE NOT EXISTS (SELECT 1 FROM sync_versions WHERE id = ours.id AND updated_at = ours.updated_at)`;
-
-type Stored = Pick<SyncRecord, 'id' | 'updatedAt' | 'deleted'>;
+/** The records that the server lacks, but for those of unsaved results and of deletes that can still be undone. */
+const WAITING = `records WHERE sent = 0
+  AND NOT EXISTS (SELECT 1 FROM extractions WHERE extractions.id = item_id AND (extractions.deleted OR NOT saved))`;
 
 export async function hasWaitingChanges({ db }: Device): Promise<boolean> {
-  return (await db.read((sql) => sql.query(`${WAITING} LIMIT 1`))).length > 0;
+  return (await db.read((sql) => sql.query(`SELECT 1 FROM ${WAITING} LIMIT 1`))).length > 0;
 }
 
-/** The smallest go first, so that a page that the link can't carry holds up no other. */
-async function planBatches(sql: Sql): Promise<string[][]> {
-  const waiting = await sql.query<{ id: string; bytes: number }>(
-    `SELECT id, coalesce(octet_length(html) + 3 * octet_length(article_text), 0) AS bytes
-     FROM (${WAITING}) LEFT JOIN bodies ON extraction_id = id ORDER BY bytes`,
+/**
+ * That an item is back goes first, since until then the server drops its records. Then the smallest go first, so that
+ * a page that the link can't carry holds up no other.
+ */
+async function planBatches(sql: Sql): Promise<RecordKey[][]> {
+  const packedBytes = "SELECT length(gzip) FROM captures WHERE extraction_id = id AND kind = 'capture'";
+  const waiting = await sql.query<RecordKey & { bytes: number }>(
+    `SELECT ${KEY_COLUMNS}, coalesce(octet_length(payload), (${packedBytes}), 0) AS bytes
+     FROM ${WAITING} ORDER BY kind != 'item', bytes`,
   );
-  const batches: { ids: string[]; bytes: number }[] = [];
-  for (const { id, bytes } of waiting) {
+  const batches: { keys: RecordKey[]; bytes: number }[] = [];
+  for (const { bytes, ...key } of waiting) {
     const last = batches.at(-1);
-    if (last && last.ids.length < MAX_RECORDS && last.bytes + bytes <= BATCH_BYTES) {
-      last.ids.push(id);
+    if (last && last.keys.length < MAX_RECORDS && last.bytes + bytes <= BATCH_BYTES) {
+      last.keys.push(key);
       last.bytes += bytes;
-    } else batches.push({ ids: [id], bytes });
+    } else batches.push({ keys: [key], bytes });
   }
-  return batches.map(({ ids }) => ids);
-}
-
-/** The item or its tombstone as it is now, which may not be as it was when the batch was planned. */
-async function readStored(sql: Sql, id: string): Promise<Stored[]> {
-  const extraction = await selectExtraction(sql, id);
-  if (extraction) return extraction.saved && !extraction.deleted ? [extraction] : [];
-  const rows = await sql.query<{ updated_at: string }>('SELECT updated_at FROM tombstones WHERE id = ?', [id]);
-  return rows.map((row) => ({ id, updatedAt: row.updated_at, deleted: true }));
-}
-
-function asRecord(stored: Stored): SyncRecord {
-  const { data, error } = recordSchema.safeParse(stored);
-  if (error) throw new Refused(`It holds a value that can’t be synced (${describeIssue(error)}).`);
-  return data;
+  return batches.map(({ keys }) => keys);
 }
 
 /** Sends this device's changes. Returns whether the server has others, made meanwhile, that are still to be pulled. */
@@ -60,21 +47,24 @@ export async function pushAll(
 ): Promise<boolean> {
   let isBehind = false;
 
-  async function pushBatch(batch: Stored[]): Promise<void> {
+  async function pushBatch(batch: SyncRecord[]): Promise<void> {
     try {
-      const { since } = await client.push(batch.map(asRecord), pairing.since, signal);
+      const { since } = await client.push(batch, pairing.since, signal);
       isBehind ||= since === pairing.since;
-      await advance(device, pairing, since, (sql) => noteVersions(sql, batch));
+      await advance(device, pairing, since, (sql) => markSent(sql, batch));
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
-      if (batch.length > 1) for (const stored of batch) await pushBatch([stored]);
-      else await advance(device, pairing, pairing.since, (sql) => noteVersions(sql, batch, error.message));
+      if (batch.length > 1) for (const record of batch) await pushBatch([record]);
+      else await advance(device, pairing, pairing.since, (sql) => markSent(sql, batch, error.message));
     }
   }
 
-  for (const ids of await device.db.read(planBatches)) {
-    const batch: Stored[] = [];
-    for (const id of ids) batch.push(...(await device.db.read((sql) => readStored(sql, id))));
+  for (const keys of await device.db.read(planBatches)) {
+    const batch: SyncRecord[] = [];
+    for (const key of keys) {
+      const record = await device.db.read((sql) => selectEnvelope(sql, key));
+      if (record) batch.push(record);
+    }
     if (batch.length) await pushBatch(batch);
   }
   return isBehind;

@@ -2,39 +2,39 @@
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import type { Sql } from '~/types/platform';
-import { BEGINNING } from '~/types/sync';
+import { BEGINNING, type SyncRecord } from '~/types/sync';
 
 export interface Pairing {
   deviceId: string;
   serverUrl: string;
   since: string;
-  unreadSince: string | null;
 }
 
 export interface SyncStatus {
   pairing: Pairing | null;
   /** The items that could not be pushed, with the reason for each. */
   refused: { title: string; refusal: string }[];
+  /** How many items have a record that this version of the app can't read. */
+  unreadable: number;
 }
 
 export async function readPairing({ db }: Device): Promise<Pairing | null> {
   const [pairing] = await db.read((sql) =>
-    sql.query<Pairing>(
-      'SELECT device_id AS deviceId, server_url AS serverUrl, since, unread_since AS unreadSince FROM sync_pairing',
-    ),
+    sql.query<Pairing>('SELECT device_id AS deviceId, server_url AS serverUrl, since FROM sync_pairing'),
   );
   return pairing ?? null;
 }
 
-/** Forgets the last server, so that the next one is offered the whole library. */
+/** Forgets the last server. The next one is offered the whole library, and none of the deletes made before. */
 export async function replacePairing(
   { db }: Device,
   next: Pick<Pairing, 'deviceId' | 'serverUrl'> | null,
 ): Promise<void> {
   await db.transaction(async (sql) => {
-    await sql.exec('DELETE FROM sync_pairing; DELETE FROM sync_versions');
+    await sql.exec('DELETE FROM sync_pairing');
     if (!next) return;
-    await sql.query('INSERT INTO sync_pairing VALUES (?, ?, ?, NULL)', [next.deviceId, next.serverUrl, BEGINNING]);
+    await sql.exec('DELETE FROM records WHERE deleted; UPDATE records SET sent = 0, refusal = NULL WHERE sent');
+    await sql.query('INSERT INTO sync_pairing VALUES (?, ?, ?)', [next.deviceId, next.serverUrl, BEGINNING]);
   });
 }
 
@@ -57,33 +57,28 @@ export async function advance<T>(
   return result;
 }
 
-export async function noteVersions(
-  sql: Sql,
-  records: { id: string; updatedAt: string }[],
-  refusal: string | null = null,
-): Promise<void> {
-  const versions = JSON.stringify(records.map(({ id, updatedAt }) => [id, updatedAt]));
-  await sql.query('REPLACE INTO sync_versions SELECT value ->> 0, value ->> 1, ? FROM json_each(?)', [
-    refusal,
-    versions,
-  ]);
+/** A record that has changed again since it was read stays unsent. */
+export async function markSent(sql: Sql, records: SyncRecord[], refusal: string | null = null): Promise<void> {
+  await sql.query(
+    `UPDATE records SET sent = 1, refusal = ? WHERE (item_id, kind, id, updated_at) IN
+       (SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?))`,
+    [refusal, JSON.stringify(records.map(({ itemId, kind, id, updatedAt }) => [itemId, kind, id, updatedAt]))],
+  );
 }
 
 export async function readSyncStatus(device: Device): Promise<SyncStatus> {
-  const refused = await device.db.read((sql) =>
-    sql.query<SyncStatus['refused'][number]>(
-      `SELECT title, refusal FROM sync_versions JOIN extractions USING (id)
-       WHERE refusal IS NOT NULL AND deleted = 0 ORDER BY title`,
+  const pairing = await readPairing(device);
+  return device.db.read(async (sql) => ({
+    pairing,
+    refused: await sql.query<SyncStatus['refused'][number]>(
+      `SELECT title, refusal FROM records CROSS JOIN extractions ON extractions.id = item_id
+       WHERE refusal IS NOT NULL AND NOT extractions.deleted GROUP BY item_id ORDER BY title`,
     ),
-  );
-  return { pairing: await readPairing(device), refused };
+    unreadable: (await sql.query('SELECT DISTINCT item_id FROM records WHERE unreadable = 1')).length,
+  }));
 }
 
-/** Makes the next sync try again whatever was refused or could not be read. */
-export async function forgetProblems({ db }: Device): Promise<void> {
-  await db.transaction((sql) =>
-    sql.exec(`
-      DELETE FROM sync_versions WHERE refusal IS NOT NULL;
-      UPDATE sync_pairing SET since = unread_since, unread_since = NULL WHERE unread_since IS NOT NULL`),
-  );
+/** Makes the next sync send again whatever was refused. */
+export async function forgetRefusals({ db }: Device): Promise<void> {
+  await db.transaction((sql) => sql.exec('UPDATE records SET sent = 0, refusal = NULL WHERE refusal IS NOT NULL'));
 }

@@ -4,6 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { WebViewErrorEvent } from 'react-native-webview/lib/WebViewTypes';
 import { withoutFragment } from '~/lib/address/parse-url';
 import { mayNavigate } from '~/lib/address/reach';
+import { GzipView } from './gzip-view';
 import { useOpenViews, type OpenView } from './open-views';
 import { PRIVACY_PROPS } from './privacy';
 
@@ -71,6 +72,7 @@ export function HiddenWebViews(): ReactElement {
   const views = useOpenViews();
   return (
     <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none' }}>
+      <GzipView />
       {views.map((view) => (
         <HiddenWebView key={view.key} view={view} />
       ))}

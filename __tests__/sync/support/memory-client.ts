@@ -29,7 +29,9 @@ export function createMemoryClient() {
       await arrive();
       const wasUpToDate = Date.parse(since) === client.changes.length;
       for (const record of records) {
-        const isBeaten = client.changes.some(({ id, updatedAt }) => id === record.id && updatedAt >= record.updatedAt);
+        const isBeaten = client.changes.some(
+          ({ id, kind, updatedAt }) => id === record.id && kind === record.kind && updatedAt >= record.updatedAt,
+        );
         if (!isBeaten) client.changes.push(record);
       }
       return { since: wasUpToDate ? timeOf(client.changes.length) : since };

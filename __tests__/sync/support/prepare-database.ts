@@ -1,17 +1,15 @@
-// Usage: VERSION STATEMENT. Brings the database in the environment to a version, and runs a statement on it.
+// Runs the JSON list of statements in standard input on the database in the environment.
 // It is a program of its own, since PGlite does not load inside Jest.
-import { sql } from 'drizzle-orm';
+import { json } from 'node:stream/consumers';
 import { readConfig } from '~/server/config';
-import { openEmbedded, openPostgres } from '~/server/database';
-import { migrate, MIGRATIONS } from '~/server/migrations';
+import { openPostgres, runStatements } from '~/server/database';
+import { openEmbedded } from '~/server/embedded';
 
-async function prepare([version, statement]) {
+async function prepare() {
   const { databaseUrl, dataFolder } = readConfig(process.env, []);
   const { db, close } = databaseUrl ? openPostgres(databaseUrl) : await openEmbedded(dataFolder);
-  MIGRATIONS.splice(Number(version));
-  await migrate(db);
-  await db.execute(sql.raw(statement));
+  await runStatements(db, await json(process.stdin));
   await close();
 }
 
-void prepare(process.argv.slice(2));
+void prepare();

@@ -8,8 +8,8 @@ export interface ServerProcess {
   /** Known only to the process that made it. */
   setupKey: string | undefined;
   output(): string;
-  /** Sets how far the server's clock is ahead, and resolves to the memory that it holds, in bytes. */
-  probe(clockAheadMs?: number): Promise<number>;
+  /** Sets how far the server's clock is ahead, and resolves to its counters. */
+  probe(clockAheadMs?: number): Promise<{ memoryBytes: number; fsyncs: number }>;
   /** Resolves to the exit status. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }

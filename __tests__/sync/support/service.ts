@@ -1,6 +1,9 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { cpSync } from 'node:fs';
+import { promisify } from 'node:util';
 import { Client } from 'pg';
+import { PROTOCOL, PROTOCOL_HEADER } from '~/types/sync';
 import { stopBeforeFoldersGo, tempFolder } from '../../support/temp-folder';
 import { startServerProcess } from './server-process';
 
@@ -10,6 +13,8 @@ jest.setTimeout(600_000);
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** What devices take for the service's address. Nothing listens there: `route` picks an instance for each request. */
 export const SERVICE_URL = 'http://127.0.0.1:1/';
+
+export const SPEAKS_PROTOCOL = { [PROTOCOL_HEADER]: String(PROTOCOL) };
 
 export async function administer(statement) {
   const client = new Client(POSTGRES_URL);
@@ -30,11 +35,21 @@ export async function newDatabase(original?) {
   return { DATABASE_URL: new URL(name, POSTGRES_URL).href };
 }
 
+/** Runs statements on a database whose server is stopped. */
+export async function runOn(database, statements) {
+  const command = ['--import', 'tsx', '__tests__/sync/support/prepare-database.ts'];
+  const running = promisify(execFile)(process.execPath, command, {
+    env: { ...process.env, DATABASE_URL: '', ...database },
+  });
+  running.child.stdin.end(JSON.stringify(statements));
+  await running;
+}
+
 /** The real server, until the file ends: two instances that take requests in turn on PostgreSQL, or one on PGlite. */
-export async function startService() {
+export async function startService(database?) {
   let turn = 0;
   const service = {
-    database: await newDatabase(),
+    database: database ?? (await newDatabase()),
     instances: [],
     setupKey: '',
     async start({ count = POSTGRES_URL ? 2 : 1, args = [] } = {}) {
@@ -51,12 +66,13 @@ export async function startService() {
     async ask(method, path, { token = undefined, body = undefined, headers = {} } = {}) {
       const response = await fetch(service.route(SERVICE_URL + path), {
         method,
-        headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
+        headers: { ...SPEAKS_PROTOCOL, ...headers, ...(token && { authorization: `Bearer ${token}` }) },
         body: typeof body === 'string' ? body : JSON.stringify(body),
       });
       return { status: response.status, headers: response.headers, body: JSON.parse(await response.text()) };
     },
-    newLibrary: async () => (await service.ask('POST', 'libraries', { body: { setupKey: service.setupKey } })).body,
+    newLibrary: async () =>
+      (await service.ask('POST', 'libraries', { body: { setupKey: service.setupKey, separate: true } })).body,
     newCode: async ({ token }) => (await service.ask('POST', 'codes', { token })).body.code,
     join: async (member) =>
       (await service.ask('POST', 'devices', { body: { code: await service.newCode(member) } })).body,

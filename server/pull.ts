@@ -1,14 +1,14 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { MEGABYTE } from '~/types/limits';
-import { MAX_RECORDS, type PullReply, type PushReply, type SyncRecord } from '~/types/sync';
+import { MAX_RECORDS, type PullReply } from '~/types/sync';
 import type { Database } from './database';
-import { devices, libraries, records, type DeviceRow } from './schema';
+import { devices, records, type DeviceRow } from './schema';
 
 /** A page ends with the record that takes it past this size. */
 const PAGE_BYTES = MEGABYTE;
 
 /** Notes that the device was given this time as a `since`. */
-async function handOut(db: Database, device: DeviceRow, time: number): Promise<void> {
+export async function handOut(db: Database, device: DeviceRow, time: number): Promise<void> {
   await db
     .update(devices)
     .set({ handedOut: time })
@@ -56,56 +56,4 @@ export async function pullChanges(db: Database, device: DeviceRow, since: string
     unknownSince,
   };
   return `{"records":[${page.map(({ json }) => json).join()}],${JSON.stringify(place).slice(1)}`;
-}
-
-/** Stores each record that is later than the library's copy. At a tie, the copy that arrived first stays. */
-export async function pushChanges(
-  db: Database,
-  device: DeviceRow,
-  pushed: SyncRecord[],
-  since: string,
-): Promise<PushReply> {
-  const { libraryId } = device;
-  // One statement can change a row only once, so of several copies the winner is picked here.
-  const latest = new Map<string, SyncRecord>();
-  for (const record of pushed) {
-    if (record.updatedAt > (latest.get(record.id)?.updatedAt ?? '')) latest.set(record.id, record);
-  }
-  if (!latest.size) return { since };
-
-  return db.transaction(async (tx) => {
-    // A library's pushes take turns, so changes become visible in the order of their times and no pull skips one.
-    const [library] = await tx.select().from(libraries).where(eq(libraries.id, libraryId)).for('no key update');
-    const previous = library!.changedAt;
-    const first = Math.max(Date.now(), previous + 1);
-    const rows = [...latest.values()].map((record, index) => ({
-      libraryId,
-      id: record.id,
-      updatedAt: Date.parse(record.updatedAt),
-      changedAt: first + index,
-      deleted: record.deleted,
-      json: JSON.stringify(record),
-    }));
-    const stored = await tx
-      .insert(records)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [records.id, records.libraryId],
-        set: {
-          updatedAt: sql`excluded.updated_at`,
-          changedAt: sql`excluded.changed_at`,
-          deleted: sql`excluded.deleted`,
-          json: sql`excluded.json`,
-        },
-        setWhere: sql`excluded.updated_at > ${records.updatedAt}`,
-      })
-      .returning({ changedAt: records.changedAt });
-    if (!stored.length) return { since };
-
-    const changedAt = Math.max(...stored.map((row) => row.changedAt));
-    await tx.update(libraries).set({ changedAt }).where(eq(libraries.id, libraryId));
-    if (Date.parse(since) !== previous) return { since };
-    await handOut(tx, device, changedAt);
-    return { since: new Date(changedAt).toISOString() };
-  });
 }

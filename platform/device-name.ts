@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+export async function readDeviceName(): Promise<string> {
+  return Constants.deviceName ?? '';
+}
