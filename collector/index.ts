@@ -14,13 +14,18 @@ import { faviconUrl, listMeta, referrerPolicy } from './meta';
 import { listSources } from './sources';
 import { withBuiltins } from './unshadow/builtins';
 import { withoutShadowingNames } from './unshadow/named-elements';
+import { gatherRows, lacksRows, planRows, withGatheredRows } from './virtual-list';
 
-function collect(): CollectedPage {
+/** As of the last `collect()`. */
+let isInArticle = (_element: Element): boolean => false;
+
+function readPage(): Omit<CollectedPage, 'lacksRows'> {
   const page = pageElements();
   const html = readHtml();
   requireHtmlWithinLimit(html);
   forgetPictures();
   const { article, wall, includes } = readArticle();
+  isInArticle = includes;
   const rules = pageRules();
   return {
     ...article,
@@ -40,10 +45,13 @@ function collect(): CollectedPage {
   };
 }
 
+const collect = (): CollectedPage => ({ lacksRows: lacksRows(), ...withGatheredRows(readPage) });
+
 /** Up to its first `await`, a call sees the engine's own DOM and built-ins, whatever the page has named. */
 function guarded(call: (...parameters: never[]) => unknown): typeof call {
   return (...parameters) => withBuiltins(() => withoutShadowingNames(() => call(...parameters)));
 }
 
-const calls = Object.entries({ collect, fetchSource, parseWithoutScripts, ...imageCalls });
+const rowCalls = { planRows: () => planRows(isInArticle), gatherRows };
+const calls = Object.entries({ collect, fetchSource, parseWithoutScripts, ...rowCalls, ...imageCalls });
 Object.assign(window, { pageCollector: Object.fromEntries(calls.map(([name, call]) => [name, guarded(call)])) });

@@ -52,6 +52,8 @@ export const collectedPageSchema = articleSchema.extend({
   userAgent: z.string(),
   referrerPolicy: z.string().nullable(),
   unreadFrames: z.number(),
+  /** The article has a list that draws only the rows in view, and not all of them were read. */
+  lacksRows: z.boolean().default(false),
   images: z.array(collectedImageSchema),
   links: z.array(collectedLinkSchema),
   sources: z.array(collectedSourceSchema),

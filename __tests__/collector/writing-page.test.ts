@@ -10,7 +10,7 @@ const writeMain = (body) =>
     `const { includes, ...written } = writer.writeArticle({
       found: true, title: 'Title', headline: document.querySelector('h1'), root: document.querySelector('main'),
       keeps: (node) => node.className !== 'out',
-      pictureTitles: new Map(),
+      thread: null, panels: [],
     });
     return { ...written, included: [...document.querySelectorAll('[id]')].filter(includes).map(({ id }) => id) };`,
   );

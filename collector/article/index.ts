@@ -28,7 +28,7 @@ export function readArticle(): ReadArticle {
   const { includes, ...written } = writeArticle(selection);
   return {
     article: { title, articleFound: selection.found, ...written, ...readFacts(analysis, selection, tags, head) },
-    wall: analysis ? analysis.wall : findTextlessWall(document.documentElement),
+    wall: selection.found ? null : analysis ? analysis.wall : findTextlessWall(document.documentElement),
     includes: (element) => selection.found && includes(element),
   };
 }

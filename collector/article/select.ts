@@ -1,12 +1,12 @@
 import { flatParent } from '../dom/flat-tree';
-import { matchesIn } from '../dom/matching';
-import type { Choice } from './choice';
 import type { PageAnalysis } from './analysis';
 import { wholePage, type Selection } from './selection';
 import { commonRegion } from './features';
-import type { Passage, Region } from './features/types';
-
-const SHOWN = 'img, svg, video, audio, iframe, embed, object';
+import type { Region } from './features/types';
+import { Draft } from './structure/draft';
+import { keepLabels } from './structure/labels';
+import { findPanels } from './structure/panels';
+import { findThread } from './structure/threads';
 
 /** The element that shows the headline and nothing else that has text. */
 function headlineElement({ headline, live }: PageAnalysis): Element | null {
@@ -17,9 +17,9 @@ function headlineElement({ headline, live }: PageAnalysis): Element | null {
 }
 
 /** The innermost container of everything chosen. */
-function rootRegion({ body, passages, media }: Choice): Region {
+function rootRegion({ chosen, media }: Draft, body: Region): Region {
   let root = body;
-  for (const { region } of [...passages, ...media]) {
+  for (const { region } of [...chosen, ...media]) {
     const isInside =
       region.blocks > 0 && region.depth > root.depth && region.first >= root.first && region.end <= root.end;
     if (!isInside) root = commonRegion(root, region);
@@ -30,9 +30,8 @@ function rootRegion({ body, passages, media }: Choice): Region {
 }
 
 function keepsTest(
-  { features, live }: PageAnalysis,
-  choice: Choice,
-  titled: Map<Passage, Element>,
+  { features, live, chosen, media }: Draft,
+  { thread, panels }: Pick<Selection, 'thread' | 'panels'>,
 ): Selection['keeps'] {
   const kept = new Set<Node>();
   const dropped = new Set<Node>(live.boxes);
@@ -46,39 +45,32 @@ function keepsTest(
     if (isChosen) keep(live.boxes[index]);
   }
 
-  const chosen = new Set(choice.passages);
-  for (const passage of features.passages) {
-    const nodes = live.blocks[passage.index];
-    const onlyPictures = titled.has(passage);
-    settle(nodes, passage.region, chosen.has(passage) && !onlyPictures);
-    if (!onlyPictures) continue;
-    matchesIn(nodes, SHOWN).forEach(keep);
-    matchesIn(nodes, 'figcaption').forEach(drop);
+  for (const passage of features.passages) settle(live.blocks[passage.index], passage.region, chosen.has(passage));
+  features.media.forEach((medium, index) => settle(live.media[index], medium.region, media.has(medium)));
+  const posts = thread?.posts.map(({ nodes }) => nodes[0]) ?? [];
+  posts.forEach(keep);
+  // In a table of posts, the other rows hold column names and buttons.
+  for (const list of new Set(posts.map(flatParent))) Array.from(list?.children ?? [], drop);
+  // A tab's name is written above its panel instead.
+  for (const tab of panels.flatMap(({ tabs }) => tabs)) {
+    kept.delete(tab);
+    drop(tab);
   }
-  features.media.forEach((medium, index) => settle(live.media[index], medium.region, choice.media.has(medium)));
   // What the outline doesn't know, such as a line break or the inside of a block, goes with its parent.
   return (node) => kept.has(node) || !dropped.has(node);
-}
-
-/** The picture of each photograph's caption: the last one in it, or else the one just before it. */
-function picturesOfCaptions({ features, live }: PageAnalysis, { photoCaptions }: Choice): Map<Passage, Element> {
-  const pictures = new Map<Passage, Element>();
-  if (!photoCaptions.size) return pictures;
-  const before = new Map(features.media.map(({ next }, index) => [next, live.media[index]]));
-  for (const caption of photoCaptions) {
-    const picture =
-      matchesIn(live.blocks[caption.index], 'img').pop() ?? matchesIn(before.get(caption.index), 'img').pop();
-    if (picture) pictures.set(caption, picture);
-  }
-  return pictures;
 }
 
 /** Turns an analysis of the page into the live nodes to write out. */
 export function selectArticle(analysis: PageAnalysis | null, title: string): Selection {
   const headline = analysis && headlineElement(analysis);
-  if (!analysis?.choice) return wholePage({ title, headline });
-  const root = analysis.live.boxes[rootRegion(analysis.choice).index] as Element;
-  const pictures = picturesOfCaptions(analysis, analysis.choice);
-  const pictureTitles = new Map(Array.from(pictures, ([{ block }, picture]) => [picture, block.text]));
-  return { found: true, title, headline, root, keeps: keepsTest(analysis, analysis.choice, pictures), pictureTitles };
+  if (!analysis) return wholePage({ title, headline });
+  const { features, live, choice } = analysis;
+  const draft = new Draft(features, live, analysis.headline, new Set(choice?.passages), new Set(choice?.media));
+  const thread = findThread(draft);
+  if (!choice && !thread) return wholePage({ title, headline });
+  if (!thread?.opening) keepLabels(draft);
+  const body = choice?.body ?? features.page;
+  const panels = findPanels(draft, rootRegion(draft, body));
+  const root = live.boxes[rootRegion(draft, body).index] as Element;
+  return { found: true, title, headline, root, keeps: keepsTest(draft, { thread, panels }), thread, panels };
 }

@@ -30,3 +30,16 @@ export function flatParent(node: Node): Element | null {
   }
   return (node as Element).assignedSlot ?? node.parentElement ?? (node.parentNode as ShadowRoot | null)?.host ?? null;
 }
+
+export function flatChildren(parent: Node): Node[] {
+  const children: Node[] = [];
+  forEachFlatChild(parent, (child) => children.push(child));
+  return children;
+}
+
+/** From the parent outwards. */
+export function flatAncestors(node: Node): Element[] {
+  const ancestors: Element[] = [];
+  for (let at = flatParent(node); at; at = flatParent(at)) ancestors.push(at);
+  return ancestors;
+}

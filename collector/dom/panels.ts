@@ -8,6 +8,7 @@ export interface PanelGroup {
   tabs: Element[];
 }
 
+export const PANEL_TAG = /^(div|section|figure|article|li|img|pre|table|\w+-[\w-]+)$/;
 const SLIDE_NAME = /slide|carr?ousel|karussell|gall?er[yi]|diapo/i;
 const LONGEST_TAB = 60;
 const MOST_SIBLINGS = 200;
@@ -65,7 +66,8 @@ function tabsOf(panels: Element[]): Element[] | undefined {
     for (let at = box.previousElementSibling; at && before.length < panels.length; at = at.previousElementSibling) {
       if (at.firstChild) before.unshift(at);
     }
-    const isBareStrip = before.length === panels.length && before.every((one) => one.matches('label, button, a'));
+    const isBareStrip =
+      before.length === panels.length && before.every((one) => /^(label|button|a)$|-/.test(one.localName));
     const tabs = isBareStrip && before.every(mayBeTab) ? before : tabStripIn(before.at(-1) ?? null, panels.length);
     if (tabs) return tabs;
   }
@@ -102,10 +104,11 @@ function findGroup(element: Element, siblings: Element[], alike: Element[]): Pan
 export function panelGroupOf(element: Element): PanelGroup | null {
   const known = groups.get(element);
   const parent = element.parentElement;
-  if (known !== undefined || !parent || parent.children[MOST_SIBLINGS]) return known ?? null;
+  if (known !== undefined || !parent || !PANEL_TAG.test(element.localName) || parent.children[MOST_SIBLINGS])
+    return known ?? null;
   const siblings = Array.from(parent.children).filter(({ localName }) => localName === element.localName);
   const alike = siblings.filter((sibling) => looksAlike(sibling, element));
   const group = findGroup(element, siblings, alike);
-  for (const panel of group?.panels ?? alike) groups.set(panel, group);
+  for (const panel of group?.panels ?? alike) groups.set(panel, groups.get(panel) ?? group);
   return group;
 }

@@ -1,7 +1,7 @@
 // Click-to-load videos: a still or a consent note, which a script swaps for the player when it is pressed.
 import { classOf } from './attributes';
 
-const SOURCE_ATTRIBUTE = /^videoid$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo))/;
+const SOURCE_ATTRIBUTE = /^(videoid|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo))/;
 const VIDEO_NAME = /video|player|embed|youtube|vimeo|(^|[^a-z])yt/i;
 const VIDEO_ADDRESS = /[/.](embed|player|videos?|youtu\.?be|vimeo)[/.-]|\.(mp4|webm|m3u8)(\?|$)/i;
 const OTHER_FILE = /\.(jpe?g|png|gif|webp|avif|svg|js|json|css)(\?|$)/i;
@@ -19,6 +19,9 @@ function addressIn(value: string, element: Element, name: string): string | unde
   if (framed) return framed;
   if (/^(https?:)?\/\S+$/.test(value))
     return !OTHER_FILE.test(value) && (VIDEO_ADDRESS.test(value) || VIDEO_NAME.test(name)) ? value : undefined;
+  // A click handler or a player's settings quote the address.
+  const quoted = /['"](https?:[^'"]+)/.exec(value)?.[1]?.replaceAll('\\/', '/');
+  if (quoted) return addressIn(quoted, element, '');
   const host = HOSTS.find(
     (one) => one.id.test(value) && one.name.test(`${name} ${element.querySelector('img')?.getAttribute('src')}`),
   );

@@ -78,7 +78,8 @@ function readDisplay(element: Element): string {
   // A positioned element is never inline, which saves a question to the browser.
   const position = display === 'inline' ? 'static' : style.position;
   if (position === 'fixed') fixed.add(element);
-  else if (position !== 'absolute') return display;
+  else if (position !== 'absolute')
+    return display === 'inline-block' && style.opacity === '0' && isClippedAway(style) ? 'none' : display;
   return isTooltip(element, style) || (position === 'absolute' && isClippedAway(style)) ? 'none' : display;
 }
 

@@ -17,7 +17,7 @@ export type InlineNode = { style: Style } & (
   | { kind: 'break' }
   | { kind: 'script'; tag: ScriptTag; content: InlineNode[] }
   | { kind: 'formula'; tex: string }
-  | { kind: 'picture'; src: string; alt: string; title: string }
+  | { kind: 'picture'; src: string; alt: string }
   | { kind: 'player'; href: string; name: string }
   | { kind: 'mark'; note: Note }
 );
@@ -71,7 +71,7 @@ export interface Note {
 export interface Tree {
   title: string;
   blocks: BlockNode[];
-  /** In the order of their first marks. */
+  /** By number if all are numbered, else in the order of their first marks. */
   notes: Note[];
 }
 

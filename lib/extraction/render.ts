@@ -136,7 +136,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
       const page = await withScope(PARSE_ALLOWANCE_MS, signal, (scope) =>
         scope.race(collectWithPictures(view, status, showEarly)),
       );
-      return resultOf(page, status.phase !== 'complete');
+      return resultOf(page, status.phase !== 'complete' || page.lacksRows);
     } catch (error) {
       if (!(error instanceof TimedOut)) throw error;
       if (preview) return { ...preview, partial: true };

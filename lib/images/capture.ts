@@ -3,7 +3,8 @@ import { within } from '~/lib/async/scope';
 import type { ViewSession } from '~/lib/extraction/view-session';
 import { collectedPageSchema, type CollectedPage, type PageStatus } from '~/types/messages';
 
-const SCROLL_BUDGET_MS = 4000;
+/** How long to scroll, for lazy pictures and for the rows of a virtual list. */
+const SCROLL_BUDGET_MS = { scrollOn: 4000, gatherRows: 8000 };
 /** A hidden view may draw no frames, and a page's work may never end. */
 const FRAME_WAIT_MS = 250;
 const WORK_WAIT_MS = 600;
@@ -11,20 +12,26 @@ const WORK_WAIT_MS = 600;
 const FILE_WAIT_MS = 3000;
 
 /** Scrolls from stop to stop, and at each waits for the timers and requests that it sets off. */
-async function scrollThrough(view: ViewSession): Promise<void> {
-  const end = Date.now() + SCROLL_BUDGET_MS;
+async function scrollThrough(view: ViewSession, step: keyof typeof SCROLL_BUDGET_MS): Promise<void> {
+  const end = Date.now() + SCROLL_BUDGET_MS[step];
   let { pendingWork } = await view.nextStatus({ now: true });
-  while (Date.now() < end && (await within(FRAME_WAIT_MS, view.call('scrollOn', z.boolean()))) !== false) {
+  while (Date.now() < end && (await within(FRAME_WAIT_MS, view.call(step, z.boolean()))) !== false) {
     const patience = Math.min(end, Date.now() + WORK_WAIT_MS);
     let status = await view.nextStatus({ now: true });
     while (status.pendingWork > pendingWork && Date.now() < patience) status = await view.nextStatus();
     pendingWork = status.pendingWork;
   }
-  await view.call('scrollBack', z.null());
+}
+
+/** Whether most of the article's lines are gone, as from a feed that drops rows as it adds others. */
+function lostText(before: CollectedPage, after: CollectedPage): boolean {
+  const lines = [...new Set(before.articleText.split('\n'))];
+  const left = new Set(after.pageText.split('\n').concat(after.articleText.split('\n')));
+  return before.articleFound && lines.filter((line) => left.has(line)).join().length < lines.join().length / 2;
 }
 
 /**
- * Collects a settled page, with whatever its pictures need done while the view is still open.
+ * Collects a settled page, with whatever its pictures and virtual lists need done while the view is still open.
  * If that takes scrolling, `onEarly` first gets the page as it stands.
  */
 export async function collectWithPictures(
@@ -35,12 +42,25 @@ export async function collectWithPictures(
   if (status.usesSpriteFiles) await within(FILE_WAIT_MS, view.call('loadSpriteFiles', z.null()));
   let page = await view.call('collect', collectedPageSchema);
 
-  if (status.hasScripts && (await view.call('planScroll', z.boolean(), status.watchesScroll))) {
+  const hasPictures = status.hasScripts && (await view.call('planScroll', z.boolean(), status.watchesScroll));
+  if (hasPictures) {
     onEarly(page);
-    await scrollThrough(view);
+    await scrollThrough(view, 'scrollOn');
+    await view.call('scrollBack', z.null());
+  }
+  const hasRows = status.hasScripts && (await view.call('planRows', z.boolean()));
+  if (hasRows) {
+    if (!hasPictures) onEarly(page);
+    await scrollThrough(view, 'gatherRows');
+  }
+  if (hasPictures || hasRows) {
     const scrolled = await view.call('collect', collectedPageSchema);
-    // Some sites move on to their next story as the reader nears the end.
-    if (scrolled.url === page.url && scrolled.title === page.title) page = scrolled;
+    // Some sites move on to their next story as the reader nears the end. A thread only notes the post in its address.
+    if (scrolled.title === page.title && (hasRows || scrolled.url === page.url)) {
+      page = lostText(page, scrolled) ? { ...page, lacksRows: true } : { ...scrolled, url: page.url };
+    } else {
+      page.lacksRows = hasRows;
+    }
   }
 
   await Promise.all(

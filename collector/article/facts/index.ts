@@ -15,7 +15,7 @@ export type Facts = Pick<Article, 'author' | 'publishedAt' | 'direction' | 'next
 
 export function readFacts(
   analysis: PageAnalysis | null,
-  { title, root, found }: Selection,
+  { title, root, found, thread }: Selection,
   tags: MetaTags,
   head: Head,
 ): Facts {
@@ -23,7 +23,9 @@ export function readFacts(
   let byline: BylineLine[] | undefined;
   const lines = (): BylineLine[] => (byline ??= analysis ? bylineLines(analysis) : []);
   return {
-    author: findAuthor(stated.authors, tags, siteNameTest(head), lines),
+    author:
+      findAuthor(stated.authors, tags, siteNameTest(head), lines) ??
+      ((thread?.opening ?? thread?.posts[0])?.author || null),
     publishedAt: findPublished(stated.published, tags, lines),
     direction: findDirection(analysis?.choice?.passages ?? analysis?.features.passages ?? [], root),
     nextPageUrl: found ? findNextPage() : null,

@@ -1,6 +1,6 @@
 // One paragraph's Markdown. It is written whole, because its escapes and signs depend on their neighbours, which a
 // turndown rule can't see.
-import { escapeInline, inlineCode, linkDestination, linkTitle } from '~/lib/text/markdown-escape';
+import { escapeInline, inlineCode, linkDestination } from '~/lib/text/markdown-escape';
 import { PLAIN, type InlineNode, type Style } from '../tree';
 import { emphasised, joinWithEmphasis, type Emphasis } from './emphasis';
 import { inlineFormula } from './formulas';
@@ -22,7 +22,7 @@ function countDollars(content: InlineNode[]): number {
   for (const inline of content) {
     if (inline.kind === 'text' && inline.text.includes('$')) count += inline.text.split('$', 3).length - 1;
     else if (inline.kind === 'script') count += countDollars(inline.content);
-    else if (inline.kind === 'picture' && (inline.alt + inline.src + inline.title).includes('$')) count += 2;
+    else if (inline.kind === 'picture' && (inline.alt + inline.src).includes('$')) count += 2;
     else if (inline.kind === 'formula' || inline.kind === 'player') count += 2;
     if (inline.style.href?.includes('$')) count++;
   }
@@ -48,9 +48,9 @@ function widestWrapper(content: InlineNode[], from: number, open: Style): { name
 }
 
 /** Notes apps take doubled brackets for a link of their own. */
-function link(name: string, href: string, title = ''): string {
+function link(name: string, href: string): string {
   const safe = name[0] === '[' ? name.replace(/^\[([^[\]]*)\]$/, '\\[$1\\]') : name;
-  return `[${safe}](${linkDestination(href)}${title && ` ${linkTitle(title)}`})`;
+  return `[${safe}](${linkDestination(href)})`;
 }
 
 /** In a cell, parsers disagree about a pipe after a backslash in code, so there the pipe stands between two spans. */
@@ -69,7 +69,7 @@ function leafMarkdown(inline: Exclude<InlineNode, { kind: 'text' }>, open: Style
     case 'formula':
       return inlineFormula(inline.tex, paragraph.isInCell);
     case 'picture':
-      return `!${link(escapeInline(inline.alt, { isLast: true }), inline.src, inline.title)}`;
+      return `!${link(escapeInline(inline.alt, { isLast: true }), inline.src)}`;
     case 'player':
       return link(escapeInline(inline.name, { isLast: true }), inline.href);
     case 'mark':

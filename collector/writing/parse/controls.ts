@@ -1,12 +1,18 @@
 // Parts of kept content that are there to be pressed, not read.
 import { collapseSpaces } from '~/lib/text/spaces';
 import { classOf, names } from '../../dom/attributes';
-import type { ElementRule } from './parser';
+import { flatAncestors } from '../../dom/flat-tree';
+import { matchesIn } from '../../dom/matching';
+import { decodedFragmentOf } from './notes/marks';
+import type { ElementRule, Parser } from './parser';
 
 const COPY_NAME = /(^|[^a-z])copy(?![a-z])|copy-?(btn|button|code)|clipboard/i;
 const PERMALINK_SIGN = /^[¶§#🔗⚓∞\u200b\ufe0f]*$/u;
 const PERMALINK_NAME = /anchor|permalink|head(er|ing)-?link|hash-?link/i;
+const FIGURE_FILE = /\.(jpe?g|png|gif|webp|tiff?|svg|eps|pptx?)(\?|$)|download/i;
+const HEADINGS = 'h1, h2, h3, h4, h5, h6';
 const LONGEST_LABEL = 30;
+const LONGEST_HEADING_CONTROL = 80;
 
 const labelOf = (element: Element): string => collapseSpaces(element.textContent ?? '');
 
@@ -34,22 +40,91 @@ function isCodeButton(button: Element): boolean {
   return isForCode && !button.querySelector('img, p') && !button.closest('h1, h2, h3, h4, h5, h6');
 }
 
-/** The sign beside a heading or a definition that links to it. */
-function isPermalink(link: Element): boolean {
-  if (!link.getAttribute('href')?.includes('#')) return false;
-  const label = labelOf(link);
-  if (PERMALINK_SIGN.test(label)) return !link.querySelector('img');
-  const isNamedSo = /^(perma)?link\b/i.test(label) && PERMALINK_NAME.test(classOf(link));
-  return isNamedSo && labelOf(link.parentElement ?? link) !== label;
+/** The heading that a control stands in, or shares a small wrapper with. */
+function headingBeside(control: Element): Element | null {
+  let box = control.parentElement;
+  while (box?.childNodes.length === 1 && !box.matches(HEADINGS)) box = box.parentElement;
+  const heading =
+    control.closest(HEADINGS) ??
+    (box && box.childElementCount < 5 ? box.querySelector(`:scope > :is(${HEADINGS})`) : null);
+  const isBeside =
+    heading &&
+    box &&
+    (heading.contains(control) || labelOf(box).length < labelOf(heading).length + 2 * LONGEST_HEADING_CONTROL);
+  return isBeside ? heading : null;
 }
 
-export const FORM_FIELDS: ElementRule = {
-  tags: ['select', 'textarea', 'input', 'progress', 'meter'],
-  read: () => true,
-};
+/** A permalink, "copy link" or "edit", known by its place and its target, so in any language. */
+function isHeadingControl(control: Element): boolean {
+  const href = control.getAttribute('href') ?? '';
+  if (href && !/#|^javascript:|action=edit/.test(href)) return false;
+  const label = labelOf(control);
+  if (href.includes('#') && PERMALINK_SIGN.test(label)) return !control.querySelector('img');
+  if (/^(perma)?link\b/i.test(label) && PERMALINK_NAME.test(classOf(control)))
+    return labelOf(control.parentElement ?? control) !== label;
+  const heading =
+    label.length <= LONGEST_HEADING_CONTROL && (href || control.localName !== 'a') && headingBeside(control);
+  // A link or a button may also hold the heading's own words, after its number.
+  if (!heading || !/\p{L}/u.test(labelOf(heading).replace(label, '')) || control.hasAttribute('aria-expanded'))
+    return false;
+  const id = decodedFragmentOf(control);
+  const target = id && (control.getRootNode() as Document).getElementById(id);
+  return (
+    !id ||
+    (!!target && (target.contains(heading) || heading.contains(target) || target === control || !target.firstChild))
+  );
+}
+
+/** Whether an element lies in a `<figure>`, or in a small box that opens with a picture. */
+function isInFigure(element: Element): boolean {
+  const opensWithPicture = (box: Element): boolean =>
+    box.childElementCount <= 3 && matchesIn([box.firstElementChild as Element], 'img').length > 0;
+  return !!element.closest('figure')?.querySelector('img') || flatAncestors(element).slice(0, 4).some(opensWithPicture);
+}
+
+/** "Download", "Full size" and the like, which stand by themselves beside a figure's picture. */
+function isFigureControl(control: Element): boolean {
+  const { href = '', origin } = control as HTMLAnchorElement;
+  const isFile = FIGURE_FILE.test(href);
+  const isButton =
+    !href ||
+    control.hasAttribute('download') ||
+    (origin === location.origin && !control.closest('figcaption, [class*="caption"]'));
+  if (
+    !(isFile || (isButton && control.closest('figure'))) ||
+    control.querySelector('img') ||
+    control.closest('td, blockquote')
+  )
+    return false;
+  // A link within a sentence or after a label, such as "Source:", is part of the caption.
+  const [before, after] = [control.previousSibling?.nodeValue ?? '', control.nextSibling?.nodeValue ?? ''];
+  const standsAlone = !/[\p{L}:©]\s*$/u.test(before) && !/\p{L}{3}/u.test(after);
+  return standsAlone && labelOf(control).length < 2 * LONGEST_LABEL && isInFigure(control);
+}
+
+/** Skips such a control, with the separator or file size after it. */
+function readControl(control: Element, parser: Parser): boolean {
+  if (!isHeadingControl(control) && !isFigureControl(control)) return false;
+  const after = control.nextSibling;
+  if (after && /^\s*([|·•/]|\([\d.,]+ ?[kM]B\))\s*$/i.test(after.nodeValue ?? '')) parser.consumed.set(after, null);
+  return true;
+}
+
+/** A number that the reader can adjust, such as a recipe's servings, is part of its line. */
+function readField(field: Element, { flow, style }: Parser): boolean {
+  const { type, value } = field as HTMLInputElement;
+  if (/^(number|text|select-one)$/.test(type) && /^\d{1,3}$/.test(value)) flow.addText(` ${value} `, style);
+  return true;
+}
+
+export const FORM_FIELDS: ElementRule = { tags: ['select', 'textarea', 'input', 'progress', 'meter'], read: readField };
 
 export const CONTROLS: ElementRule[] = [
-  { tags: ['a'], read: isPermalink },
+  {
+    tags: ['a', 'button'],
+    roles: ['button'],
+    read: readControl,
+  },
   // An icon font draws a word such as "info" as a picture.
   {
     classes: names('mw-editsection editsection material-icons material-icons-outlined material-symbols-outlined'),

@@ -21,11 +21,23 @@ function withoutSelfLinks(content: InlineNode[]): InlineNode[] {
   );
 }
 
+/** A "copy link" control that only its style gives away: it takes clicks or waits for the pointer, unlike the heading. */
+function scriptedControlIn(heading: Element): Element | null {
+  const last = heading.lastElementChild;
+  if (last?.localName !== 'span' || !last.previousSibling?.textContent?.trim()) return null;
+  const [own, around] = [getComputedStyle(last), getComputedStyle(last.previousElementSibling ?? heading)];
+  const isControl =
+    (own.cursor === 'pointer' && around.cursor !== 'pointer') || (own.opacity === '0' && around.opacity !== '0');
+  return isControl ? last : null;
+}
+
 export const HEADINGS: ElementRule = {
   tags: ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'],
   roles: ['heading'],
   read(element, parser) {
     if (!parser.canNest) return false;
+    const control = scriptedControlIn(element);
+    if (control) parser.consumed.set(control, null);
     const blocks = parser.blocksIn(element);
     const fits = (part: BlockNode[]): boolean =>
       part.every(({ kind }) => kind === 'paragraph' || kind === 'heading') &&

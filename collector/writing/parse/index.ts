@@ -10,10 +10,12 @@ import { LINKS } from './links';
 import { LISTS, WORD_LIST_ITEMS } from './lists';
 import { FALLBACK_CONTENT, FRAMES, MEDIA_RULES } from './media';
 import { Footnotes } from './notes';
+import { panelRules } from './panels';
 import { PHRASE_RULES } from './phrases';
 import { QUOTE_RULES } from './quotes';
-import { Parser, type BlockCache } from './parser';
+import { Parser, type BlockCache, type RuleLookup } from './parser';
 import { TABLES } from './tables';
+import { bylineBlocks, threadRules } from './threads';
 
 /** The rules without which plain text would be wrong. */
 const TEXT_RULES = [
@@ -50,9 +52,15 @@ export function parseArticle(selection: Selection): ParsedArticle {
   const included = new Set<Element>();
   const cache: BlockCache = new Map();
   const rules = indexRules([...footnotes.rules, ...CONTROLS, ...TEXT_RULES, ...MARKUP_RULES]);
-  const parser = new Parser(selection, rules, cache, included);
+  const { title, headline, thread, panels } = selection;
+  const ownRules = new Map([...panels.flatMap(panelRules), ...(thread ? threadRules(thread) : [])]);
+  const rulesFor: RuleLookup = (element) => {
+    const own = ownRules.get(element);
+    return own ? [own, ...rules(element)] : rules(element);
+  };
+  const parser = new Parser(selection, rulesFor, cache, included);
+  if (thread?.opening) for (const block of bylineBlocks(thread.opening)) parser.flow.addBlock(block);
   const { blocks, notes } = footnotes.complete(parser.readRoot(), parser);
-  const { title, headline } = selection;
   if (headline) parser.includeWhole(headline);
   return { tree: { title, blocks: underHeadline(title, blocks), notes }, included, cache };
 }

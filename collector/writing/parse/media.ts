@@ -39,12 +39,10 @@ function isBlank(image: HTMLImageElement): boolean {
 function addPicture(element: Element, src: string, alt: string, parser: Parser): void {
   // A blurred placeholder and the picture over it resolve to the same file.
   const previous = parser.flow.lastInline;
-  const title = parser.selection.pictureTitles.get(element) ?? '';
   if (previous?.kind === 'picture' && previous.src === src) {
     previous.alt ||= alt;
-    previous.title ||= title;
   } else if (SHOWABLE_PICTURE.test(src)) {
-    place(element, { kind: 'picture', src, alt, title, style: parser.style }, parser);
+    place(element, { kind: 'picture', src, alt, style: parser.style }, parser);
   }
 }
 

@@ -100,11 +100,20 @@ export class Parser {
     this.included?.add(element);
   }
 
+  hasIncluded(element: Element): boolean {
+    return !!this.included?.has(element);
+  }
+
   /** For rules that read an element in one piece. */
   includeWhole(element: Element): void {
     if (!this.included) return;
     this.included.add(element);
     if (element.firstElementChild) for (const part of element.querySelectorAll('*')) this.included.add(part);
+  }
+
+  /** For rules that skip or reorder parts of an element, whose blocks the whole page then can't reuse. */
+  noteLeftOut(): void {
+    this.nodesLeftOut++;
   }
 
   private accepts(node: Node): boolean {

@@ -22,6 +22,7 @@ function opensParent(node: Node, label: string): boolean {
 export class NoteBodies {
   /** How many different targets each element is or holds. */
   private readonly targetsWithin = new Map<Node, number>();
+  private readonly partlyCited = new Map<Element, boolean>();
 
   constructor(marks: Iterable<Mark>) {
     for (const target of new Set(Array.from(marks, (mark) => mark.target))) {
@@ -46,6 +47,21 @@ export class NoteBodies {
       this.targetsWithin.get(holder) !== 1;
     const hasWords = nodes.some((node) => !isBlank(node) && (node !== holder || nodes.length === 1));
     return isSection || !hasWords || (nodes.length === 1 && isOnlyLabel(holder, label)) ? [] : nodes;
+  }
+
+  /** The numbered list that holds this note, if some of its entries are never cited. */
+  referenceListOf([note]: Node[]): Element | null {
+    const list = note?.parentElement;
+    if (!list) return null;
+    let isPartlyCited = this.partlyCited.get(list);
+    if (isPartlyCited === undefined) {
+      const isNumbered = (entry: Element): boolean =>
+        list.localName === 'ol' || /^\s*\[?\d+[.\]]/.test(entry.textContent ?? '');
+      const entries = Array.from(list.children).filter((one) => one.nodeName === note.nodeName && !isBlank(one));
+      isPartlyCited = entries.every(isNumbered) && entries.some((entry) => !this.targetsWithin.has(entry));
+      this.partlyCited.set(list, isPartlyCited);
+    }
+    return isPartlyCited ? list : null;
   }
 
   /** A label and what follows it, up to the next note or the end of the paragraph. */

@@ -6,6 +6,7 @@ import type { ElementRule, Parser } from '../parser';
 import { NoteBodies } from './bodies';
 import { opensWithOwnNumber, removeLabel } from './labels';
 import { findMarks, fragmentOf, labelIn, type Mark } from './marks';
+import { findUnlinkedMarks } from './unlinked';
 
 interface Pending {
   note: Note;
@@ -25,6 +26,8 @@ export class Footnotes {
   private readonly roots = new Map<Node, { marks: Map<Element, Mark>; bodies: NoteBodies }>();
   /** Headings that had notes under them. */
   private readonly headings = new Set<HeadingNode | null>();
+  /** These stay whole, since taking the cited entries out as footnotes would tear them apart. */
+  private readonly referenceLists = new Set<Element>();
   private current: Pending | null = null;
 
   readonly rules: ElementRule[] = [
@@ -32,6 +35,7 @@ export class Footnotes {
       tags: ['a'],
       read: (link, parser) => !!fragmentOf(link) && (this.readMark(link, parser) || this.isBacklink(link)),
     },
+    { tags: ['sup'], read: (sup, parser) => this.readMark(sup, parser) },
     {
       classes: names('mw-cite-backlink backrefs ltx_note_mark ltx_note_type ltx_tag_note'),
       read: () => !!this.current,
@@ -56,6 +60,8 @@ export class Footnotes {
     );
     parser.keeps = () => true;
     parser.style = PLAIN;
+    const unread = [...this.referenceLists].filter((list) => !parser.hasIncluded(list));
+    const references = parser.gather(() => unread.forEach(parser.read));
     // A note may cite another, which then joins the list.
     for (const entry of this.pending) {
       this.current = entry;
@@ -63,8 +69,10 @@ export class Footnotes {
       removeLabel(entry.note.blocks, entry.hasLabel ? entry.note.label : null);
     }
     // The last of those headings moves along with the notes.
-    const blocks = [...body.filter((block) => !emptied.has(block)), ...[...emptied].slice(-1)];
-    return { blocks, notes: this.pending.map(({ note }) => note) };
+    const blocks = [...body.filter((block) => !emptied.has(block)), ...references, ...[...emptied].slice(-1)];
+    const notes = this.pending.map(({ note }) => note);
+    const areNumbered = notes.every(({ key }) => Number(key));
+    return { blocks, notes: areNumbered ? notes.sort((a, b) => Number(a.key) - Number(b.key)) : notes };
   }
 
   private add(label: string, nodes: Node[], hasLabel: boolean): Note {
@@ -84,14 +92,18 @@ export class Footnotes {
     const root = link.getRootNode() as Document | ShadowRoot;
     let found = this.roots.get(root);
     if (!found) {
-      const marks = findMarks(root);
+      const article = parser.selection.root;
+      const marks = new Map([...findMarks(root), ...(root.contains(article) ? findUnlinkedMarks(article) : [])]);
       this.roots.set(root, (found = { marks, bodies: new NoteBodies(marks.values()) }));
     }
     const mark = found.marks.get(link);
     if (!mark) return null;
     let note = this.noteOfTarget.get(mark.target);
     if (note === undefined) {
-      const nodes = found.bodies.nodesOf(mark, link);
+      const body = found.bodies.nodesOf(mark, link);
+      const list = found.bodies.referenceListOf(body);
+      if (list) this.referenceLists.add(list);
+      const nodes = list ? [] : body;
       for (const node of nodes) parser.consumed.set(node, () => this.current ?? this.headings.add(parser.lastHeading));
       note = nodes.length ? this.add(mark.label, nodes, !opensWithOwnNumber(nodes)) : null;
       this.noteOfTarget.set(mark.target, note);

@@ -24,7 +24,8 @@ export function fragmentOf(link: Element): string {
   return href.includes('#') ? href.slice(href.indexOf('#') + 1) : '';
 }
 
-function decoded(fragment: string): string {
+export function decodedFragmentOf(link: Element): string {
+  const fragment = fragmentOf(link);
   try {
     return decodeURIComponent(fragment);
   } catch {
@@ -60,7 +61,9 @@ export function findMarks(root: Document | ShadowRoot): Map<Element, Mark> {
     const fragment = label && fragmentOf(link);
     if (!label || !fragment) continue;
     const target =
-      root.getElementById(fragment) ?? root.getElementById(decoded(fragment)) ?? named.get(decoded(fragment));
+      root.getElementById(fragment) ??
+      root.getElementById(decodedFragmentOf(link)) ??
+      named.get(decodedFragmentOf(link));
     if (!target || target.matches(NEVER_A_NOTE) || target.parentElement?.matches('h1, h2, h3, h4, h5, h6')) continue;
     const isNamed = NOTE_NAME.test([fragment, classOf(link), link.rel, link.getAttribute('role')].join(' '));
     // Notes pasted from a word processor often keep the address of the file that they came from.

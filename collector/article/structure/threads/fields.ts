@@ -1,0 +1,124 @@
+// Recognises the short texts that give a post's author and date.
+import { collapseSpaces } from '~/lib/text/spaces';
+import { classOf } from '../../../dom/attributes';
+import { flatParent } from '../../../dom/flat-tree';
+
+export interface Field {
+  node: Node;
+  text: string;
+  /** How sure it is. Of a post's candidates, the first with the highest score wins. */
+  score: number;
+}
+
+export const LONGEST_FIELD = 70;
+/** The score of a field that the markup declares as one. */
+export const DECLARED = 4;
+const LONGEST_NAME = 40;
+const MOST_WRAPPERS = 3;
+
+export const CLOCK = /\d[:h]\d\d|\d\.\d\d ?([ap]m|[A-Z]{3}|Uhr)|\d ?[AaPp]\.?[Mm]\b|\d[時时시]/;
+const CALENDAR_DATE = /\d[./-] ?\d\d?[./-] ?\d\d|\d[月월] ?\d|(^|\D)\d\d?\D{1,17}(19|20)\d\d(?!\d)|^\d\d[.:]\d\d$/;
+const TIME_AGO =
+  /(^| )(vor|il y a|hace|há|před|acum|πριν|منذ|قبل|לפני) \S+ \S|\S (ago|fa|atrás|geleden|temu|sedan|siden|sitten|önce|lalu|trước|назад|тому|پیش|पहले)( |$)|\d ?\S{1,3} ?[前전]$|ที่แล้ว$/;
+const DATE_NAME = /(^|[^a-z])(date|time|age|ago|when|ts)|[a-z](Date|Time)|timestamp|postdate/;
+const OTHER_DATE_NAME = /profile|extras|stats|join|regist|edited|lastedit|modified/i;
+const AUTHOR_NAME = /author|aut(o|eu)r|user|nick|name|poster|sender|speaker|creator|member|(^|[^a-z])(fn|who|from)\b/i;
+const NOT_AUTHOR_NAME = /avatar|initials|rank|badge|role|flair|label|user-?title|status|count/i;
+const PROFILE_ADDRESS = /(^|[/?&_-])(u|users?|members?|memberlist|profiles?|people|author)[/.?=]|\/[@~]/i;
+const EDGE_SEPARATORS = /^[\s,:|·•»—–<[(-]+|[\s,:：|·•—–>\](-]+$/g;
+
+/** A node's tag and first class, without numbers. The same part of each post has the same signature. */
+export function signatureOf(element: Element | null): string {
+  return element ? `${element.localName}.${/[^\s\d]+/.exec(classOf(element))?.[0] ?? ''}` : '';
+}
+
+/** The elements around a text that hold little else, from the inside out. */
+function wrappersOf(text: Text): Element[] {
+  const wrappers: Element[] = [];
+  for (let at = flatParent(text); at && wrappers.length < MOST_WRAPPERS; at = flatParent(at)) {
+    if (at.childElementCount > 3 || collapseSpaces(at.textContent ?? '').length > LONGEST_FIELD) break;
+    wrappers.push(at);
+  }
+  return wrappers;
+}
+
+export const textOf = (node: Node): string => collapseSpaces(node.textContent ?? '').replace(EDGE_SEPARATORS, '');
+
+const nameOf = (element: Element): string =>
+  `${classOf(element)} ${element.getAttribute('itemprop') ?? ''} ${element.getAttribute('data-testid') ?? ''}`;
+
+const isTimeElement = (element: Element): boolean => element.localName === 'time' || element.hasAttribute('datetime');
+
+export const endsSentence = (text: string): boolean => /([^\s.]{4}\.|[!?。！？])$/.test(text);
+
+export function dateAt(text: Text): Field | null {
+  const shown = textOf(text);
+  const hasClock = CLOCK.test(shown);
+  const readsAsDate = (hasClock || CALENDAR_DATE.test(shown) || TIME_AGO.test(shown)) && !endsSentence(shown);
+  const wrappers = wrappersOf(text);
+  const time = wrappers.find(isTimeElement);
+  const named = wrappers.find((one) => DATE_NAME.test(nameOf(one)) && textOf(one) === shown);
+  if (!shown || shown.length > LONGEST_FIELD || !(time || readsAsDate || (named && !endsSentence(shown)))) return null;
+  const around = flatParent(wrappers.at(-1) ?? text);
+  const isOtherDate = [...wrappers, around].some((one) => one && OTHER_DATE_NAME.test(classOf(one)));
+  const score = (time || (named && readsAsDate) ? DECLARED : readsAsDate ? 2 : 1) + Number(hasClock);
+  return { node: time ?? text, text: (time && textOf(time)) || shown, score: isOtherDate ? 0.5 : score };
+}
+
+export function authorAt(text: Text): Field | null {
+  const name = textOf(text);
+  if (name.length > LONGEST_NAME || !/\p{L}/u.test(name) || /^\d+ |: |^[A-Z]$/.test(name)) return null;
+  const wrappers = wrappersOf(text);
+  const own = wrappers.filter((one) => textOf(one) === name);
+  const [innermost] = own;
+  if (!innermost || own.some((one) => NOT_AUTHOR_NAME.test(classOf(one))) || dateAt(text)) return null;
+  const href = own.find(({ localName }) => localName === 'a')?.getAttribute('href');
+  const isDeclared = own.some((one) => one.localName === 'cite' || AUTHOR_NAME.test(nameOf(one)));
+  if (!isDeclared && own.some(({ localName }) => localName === 'button')) return null;
+  const score =
+    isDeclared || PROFILE_ADDRESS.test(href ?? '')
+      ? DECLARED
+      : Number(!!href && !href.includes('#')) +
+        Number(Number(getComputedStyle(innermost).fontWeight) >= 500) +
+        Number(wrappers.some((one) => AUTHOR_NAME.test(nameOf(one))));
+  return { node: text, text: name, score };
+}
+
+/** A quick test, since it runs on every short text of every page. */
+function mayBeField(text: Text, parent: Element, outer: Element | null): 'date' | 'author' | null {
+  const names = `${nameOf(parent)} ${outer ? classOf(outer) : ''}`;
+  const { data } = text;
+  const mayBeDate =
+    isTimeElement(parent) ||
+    DATE_NAME.test(names) ||
+    CLOCK.test(data) ||
+    CALENDAR_DATE.test(data) ||
+    TIME_AGO.test(data);
+  if (mayBeDate && dateAt(text)) return 'date';
+  const mayBeAuthor = AUTHOR_NAME.test(names) || PROFILE_ADDRESS.test(parent.getAttribute('href') ?? '');
+  return mayBeAuthor && data.trim().length <= LONGEST_NAME ? 'author' : null;
+}
+
+/** Dates and names that repeat down the page in the same markup. Each may belong to one post. */
+export function repeatedFields(texts: Text[]): Text[][] {
+  const slots = new Map<string, Record<'date' | 'author' | 'all', Text[]>>();
+  texts.forEach((text, index) => {
+    const parent = text.data.trim().length <= LONGEST_FIELD && flatParent(text);
+    if (!parent) return;
+    const outer = flatParent(parent);
+    const key = `${signatureOf(parent)} ${classOf(parent) ? outer?.localName : signatureOf(outer)}`;
+    const slot = slots.get(key) ?? { date: [], author: [], all: [] };
+    slots.set(key, slot);
+    const kind = mayBeField(text, parent, outer);
+    if (kind && (!index || slot[kind].at(-1) !== texts[index - 1])) slot[kind].push(text);
+    slot.all.push(text);
+  });
+  // Where nearly all of a slot's texts are dates, the rest are dates in words that we don't know.
+  return [...slots.values()]
+    .flatMap(({ date, author, all }) => [date, author].map((some) => (some.length > 0.6 * all.length ? all : some)))
+    .filter((group) => group.length > 1);
+}
+
+export function bestField(candidates: (Field | null)[]): Field | null {
+  return candidates.reduce((best, field) => (field && field.score > (best?.score ?? -1) ? field : best), null);
+}

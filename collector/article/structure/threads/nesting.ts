@@ -1,0 +1,69 @@
+// Which post answers which: by the markup where replies lie inside their parent, else by how far each is indented.
+import { flatAncestors, flatParent, isElement } from '../../../dom/flat-tree';
+import type { Byline, Post } from '../../selection';
+import { CLOCK, type Field } from './fields';
+import type { FoundPost } from './posts';
+
+const SMALLEST_INDENT_PX = 8;
+
+/** "3 hours ago" means nothing in a saved page, so the day is added where the markup has it. */
+function dateText({ node, text }: Field): string {
+  const stated = (isElement(node) ? node : flatParent(node))?.closest('[datetime], [title]');
+  const day = /^\d{4}-\d\d-\d\d/.exec(stated?.getAttribute('datetime') ?? stated?.getAttribute('title') ?? '');
+  return day && !/\d{4}/.test(text) && !CLOCK.test(text) ? `${text} (${day[0]})` : text;
+}
+
+export function bylineOf({ author, date }: Pick<FoundPost, 'author' | 'date'>): Byline {
+  return { author: author?.text ?? '', date: date ? dateText(date) : '' };
+}
+
+/** Where each body's block starts and ends across the page, in the direction of reading. */
+function edgesOf({ body, box }: FoundPost): { start: number; end: number } {
+  const around = flatParent(body[0] ?? box[0]);
+  const block = around && box.some((node) => node.contains(around)) ? around : box[0];
+  const { left, right } = block.getBoundingClientRect();
+  const { direction, paddingInlineStart } = getComputedStyle(block);
+  const [start, end] = direction === 'rtl' ? [-right, -left] : [left, right];
+  return { start: start + (parseFloat(paddingInlineStart) || 0), end };
+}
+
+function parentsByIndent(posts: FoundPost[]): Map<FoundPost, FoundPost | undefined> {
+  const parents = new Map<FoundPost, FoundPost | undefined>();
+  const placed = posts.map((post) => ({ post, ...edgesOf(post) }));
+  const margin = placed[0]?.start ?? 0;
+  const indents = placed.map(({ start }) => Math.round(start - margin));
+  const step = indents.find((indent) => indent >= SMALLEST_INDENT_PX);
+  // Indents come in equal steps. Columns that only follow the length of a name don't.
+  if (!step || indents.some((indent) => indent < -2 || Math.abs(indent - Math.round(indent / step) * step) > 2))
+    return parents;
+  // A chat moves one side's bubbles over, where an indent would narrow them.
+  const isInTable = posts[0]?.box[0].closest('table');
+  if (!isInTable && placed.some(({ end }) => end > (placed[0]?.end ?? 0) + SMALLEST_INDENT_PX)) return parents;
+  const open: FoundPost[] = [];
+  posts.forEach((post, at) => {
+    open.splice(Math.round((indents[at] ?? 0) / step));
+    parents.set(post, open.at(-1));
+    open.push(post);
+  });
+  return parents;
+}
+
+/** The top-level posts, with their replies. The found posts must be in the order of the page. */
+export function nestPosts(found: FoundPost[]): Post[] {
+  const byNode = new Map<Node, FoundPost>(found.flatMap((post) => post.box.map((node) => [node, post] as const)));
+  const containerOf = ({ box }: FoundPost): FoundPost | undefined =>
+    flatAncestors(box[0])
+      .map((around) => byNode.get(around))
+      .find(Boolean);
+  const containers = new Map(found.map((post) => [post, containerOf(post)]));
+  const indented = parentsByIndent(found.filter((post) => post.author && !containers.get(post)));
+  const posts = new Map<FoundPost | undefined, Post>(
+    found.map((post) => [post, { ...bylineOf(post), nodes: post.box, body: post.body, replies: [] }]),
+  );
+  const top: Post[] = [];
+  for (const post of found) {
+    const parent = posts.get(containers.get(post) ?? indented.get(post));
+    (parent?.replies ?? top).push(posts.get(post) as Post);
+  }
+  return top;
+}
