@@ -1,10 +1,16 @@
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue, listJobs, retryJobs } from '~/lib/batch/queue';
 import { saveToLibrary } from '~/lib/library/save';
+import { listRecent } from '~/lib/storage/recent';
 import { scriptedRunner, settle } from '../support/batch';
-import { openDevice } from '../support/device';
+import { openDevice, storeExtraction } from '../support/device';
+import { titlesFound } from '../support/library';
+import { until } from '../support/until';
 
 const addresses = (count, from = 0) => Array.from({ length: count }, (_, index) => `https://a.example/${from + index}`);
+
+const SAVING = { autoSave: { downloadFiles: true } };
+const busy = (statusCode, seconds) => ({ statusCode, headers: [{ name: 'retry-after', value: seconds }] });
 
 async function states(device) {
   await settle(device);
@@ -145,6 +151,99 @@ test('removing rows removes the results that only they kept', async () => {
   await saveToLibrary(device, jobs[0].extractionId, { downloadFiles: false });
   await runner.remove(jobs.map(({ id }) => id));
   expect((await storedUrls(device)).sort()).toEqual(addresses(1));
+});
+
+test('with auto-save, no commit leaves a job done and its result unsaved', async () => {
+  const unsaved = [];
+  const adapt = ({ sql }) => ({
+    sql: {
+      ...sql,
+      async exec(script) {
+        await sql.exec(script);
+        if (script === 'COMMIT') unsaved.push(...(await sql.query('SELECT id FROM extractions WHERE NOT saved')));
+      },
+    },
+  });
+  const { device, runner } = await startBatch(3, SAVING, openDevice({ adapt }));
+  await finishAll(device, runner);
+  expect([await states(device), (await titlesFound(device)).length, unsaved]).toEqual(['done done done', 3, []]);
+});
+
+test('auto-save skips error pages and walls', async () => {
+  const { device, runner } = await startBatch(2, SAVING);
+  runner.pages[0].succeed({ statusCode: 404 });
+  runner.pages[1].succeed({ wall: 'sign-in' });
+  expect([await states(device), await titlesFound(device)]).toEqual(['done done', []]);
+});
+
+test('addresses of one page are saved once, and queuing it again adds a version', async () => {
+  const [page, redirect] = addresses(2);
+  const { device, runner } = await startBatch(2, SAVING);
+  expect(await enqueue(device, [`${page}#comments`, `${page}?utm_source=x`])).toMatchObject({ added: 0, merged: 2 });
+  runner.pages.forEach(({ succeed }, index) => succeed({ finalUrl: `${page}#${index}` }));
+  expect([await states(device), await storedUrls(device)]).toEqual(['done done', [page]]);
+  expect(await listJobs(device)).toMatchObject([page, redirect].map((url) => ({ url, result: { saved: true } })));
+
+  await enqueue(device, [page]);
+  await runner.start();
+  await settle(device);
+  await finishAll(device, runner);
+  expect(await titlesFound(device)).toHaveLength(2);
+});
+
+test('adding an address whose row has ended queues it again, even in a full queue, and keeps its result', async () => {
+  const { device, runner } = await startBatch(2);
+  runner.pages[0].fail('Refused.');
+  runner.pages[1].succeed();
+  await settle(device);
+  await enqueue(device, addresses(98, 2));
+  expect(await enqueue(device, addresses(2))).toMatchObject({ added: 2, merged: 0, leftOut: 0 });
+  expect((await listJobs(device)).slice(98)).toMatchObject([
+    { state: 'queued', error: null },
+    { state: 'queued', result: { requestedUrl: addresses(2)[1] } },
+  ]);
+});
+
+test('a batch leaves the recent results in place', async () => {
+  const device = openDevice();
+  const { id } = await storeExtraction(device);
+  await finishAll(device, (await startBatch(6, {}, device)).runner);
+  expect(await listRecent(device)).toMatchObject([{ id }]);
+});
+
+test('a host that asks for a pause is left alone meanwhile, and other hosts are not', async () => {
+  const { device, runner } = await startBatch(1);
+  runner.pages[0].succeed(busy(429, '300'));
+  await settle(device);
+  await enqueue(device, [...addresses(1, 1), 'https://b.example/']);
+  expect(await states(device)).toBe('queued queued running');
+  await finishAll(device, runner);
+  expect(runner.progress).toMatchObject({ status: 'running', waiting: { length: 2 } });
+  await runner.cancel();
+  expect(runner.progress).toMatchObject({ status: 'idle', waiting: [] });
+});
+
+test.each([
+  ['is asked again, and saved once it answers', [busy(429, '0.05'), {}], { statusCode: 200, saved: true }],
+  ['is asked three times in all', Array(3).fill(busy(503, '0')), { statusCode: 503, saved: false }],
+])('a busy page %s', async (_, answers, result) => {
+  const { device, runner } = await startBatch(1, SAVING);
+  for (const answer of answers) {
+    await until(() => runner.pages.length);
+    runner.pages[0].succeed(answer);
+    await settle(device);
+  }
+  expect([await listJobs(device), runner.progress.status]).toMatchObject([[{ state: 'done', result }], 'idle']);
+});
+
+test('a host that asks for a longer pause than a run waits gets no more requests', async () => {
+  const { device, runner } = await startBatch(3);
+  runner.pages.forEach(({ succeed }) => succeed(busy(429, '86400')));
+  await until(() => runner.progress.status === 'idle');
+  expect(await listJobs(device)).toMatchObject([
+    ...Array(2).fill({ state: 'done', result: { statusCode: 429 } }),
+    { state: 'failed', error: expect.stringMatching(/^The site asked for no requests until/) },
+  ]);
 });
 
 test('a full disk stops the run with its reason, and Start takes it up again', async () => {
