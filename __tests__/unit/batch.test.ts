@@ -198,7 +198,7 @@ test('adding an address whose row has ended queues it again, even in a full queu
   await settle(device);
   await enqueue(device, addresses(98, 2));
   expect(await enqueue(device, addresses(2))).toMatchObject({ added: 2, merged: 0, leftOut: 0 });
-  expect((await listJobs(device)).slice(98)).toMatchObject([
+  expect((await listJobs(device)).slice(0, 2)).toMatchObject([
     { state: 'queued', error: null },
     { state: 'queued', result: { requestedUrl: addresses(2)[1] } },
   ]);

@@ -194,3 +194,15 @@ describe('what leaves a reason and no file', () => {
     return expectRefusal(get(serve({ body: padded(MEGABYTE) })), /out of storage/);
   });
 });
+
+test.each([
+  ['PNG', PICTURE],
+  ['JPEG', Buffer.concat([jpegHead(40, 30), Buffer.from('ffe20004ffd9ffda00020102030405060708090affd9', 'hex')])],
+  ['GIF', Buffer.from('R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7', 'base64')],
+  ['WebP', Buffer.from('UklGRiIAAABXRUJQVlA4IBYAAAAwAQCdASoBAAEADsD+JaQAA3AAAAAA', 'base64')],
+])('a %s of no declared length is kept only if it is whole', async (format, file) => {
+  const closingAfter = (bytes) =>
+    serve(({ socket }) => void socket.end(Buffer.concat([Buffer.from('HTTP/1.0 200 OK\r\n\r\n'), bytes])));
+  await expect(get(closingAfter(file.subarray(0, -9)))).rejects.toThrow('only a part of the file');
+  expect(await get(closingAfter(file))).toMatchObject({ format, bytes: file.length });
+});

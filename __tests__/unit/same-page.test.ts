@@ -21,6 +21,9 @@ test.each(['/p/', '/P', '/p?page=2', '/p?ref=main', '/p?q=utm_source', '/p?gclid
 
 test('a key is an address of its own page', () => {
   fc.assert(
-    fc.property(fc.webUrl({ withQueryParameters: true, withFragments: true }), (url) => pageKey(pageKey(url)) === pageKey(url)),
+    fc.property(
+      fc.webUrl({ withQueryParameters: true, withFragments: true }),
+      (url) => pageKey(pageKey(url)) === pageKey(url),
+    ),
   );
 });

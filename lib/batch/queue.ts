@@ -26,7 +26,7 @@ export async function changeQueue<T>(device: Device, work: (sql: Sql) => Promise
 
 /**
  * Adds validated addresses to the end of the batch queue, each page once. A page's done or failed row is replaced by
- * a new job, which keeps the earlier result until it has its own.
+ * a new job, which keeps its place, and the earlier result until it has its own.
  */
 export function enqueue(device: Device, urls: string[]): Promise<Enqueued & { leftOutUrls: string[] }> {
   return changeQueue(device, async (sql) => {
@@ -48,8 +48,8 @@ export function enqueue(device: Device, urls: string[]): Promise<Enqueued & { le
       }
       await sql.query(
         `INSERT INTO batch_jobs (id, url, state, extraction_id, created_at, position)
-         SELECT ?, ?, 'queued', ?, ?, coalesce(max(position), 0) + 1 FROM batch_jobs`,
-        [device.platform.randomId(), url, row?.extractionId ?? null, new Date().toISOString()],
+         SELECT ?, ?, 'queued', ?, ?, coalesce(?, max(position) + 1, 1) FROM batch_jobs`,
+        [device.platform.randomId(), url, row?.extractionId ?? null, new Date().toISOString(), row?.position ?? null],
       );
       added++;
     }

@@ -1,6 +1,8 @@
 // One picture or source, from its origin to a file. A download that fails rejects with the reason and leaves nothing.
 import { PlainError } from '~/lib/errors';
-import { contentTypeOf } from '~/lib/http/headers';
+import { isDataUrl } from '~/lib/http/data-url';
+import { contentTypeOf, headerValue } from '~/lib/http/headers';
+import { isCutShort } from '~/lib/images/cut-short';
 import { identifyImage, type ImageIdentity } from '~/lib/images/identify';
 import { sourceExtension } from '~/lib/sources/stored-charset';
 import { explainFullDisk } from '~/lib/storage/transaction';
@@ -35,7 +37,8 @@ export type DownloadedImage = DownloadedFile & ImageIdentity;
 interface Arrival {
   path: string;
   bytes: number;
-  headers: Header[];
+  /** Missing for a copy. */
+  headers?: Header[];
 }
 
 async function copyFile(files: Files, from: string, path: string): Promise<Arrival> {
@@ -44,7 +47,7 @@ async function copyFile(files: Files, from: string, path: string): Promise<Arriv
     bytes += piece.length;
     return files.append(path, piece);
   });
-  return { path, bytes, headers: [] };
+  return { path, bytes };
 }
 
 async function receive(
@@ -92,6 +95,11 @@ export async function identifyFile(files: Files, path: string): Promise<ImageIde
   return identity;
 }
 
+/** Whether nothing but the end of the connection says that a response is whole. */
+function endsByClosing(headers: Header[]): boolean {
+  return !headerValue(headers, 'content-length') && !headerValue(headers, 'transfer-encoding');
+}
+
 /** The original bytes of a picture, under the extension that they call for. */
 export function downloadImage(
   services: DownloadServices,
@@ -100,7 +108,14 @@ export function downloadImage(
   stem: string = imageStem(image),
 ): Promise<DownloadedImage> {
   const wanted = { address: image.inlineData ?? image.src, stem };
-  return download(services, wanted, options, ({ path }) => identifyFile(services.files, path));
+  return download(services, wanted, options, async ({ path, headers }) => {
+    const identity = await identifyFile(services.files, path);
+    const mayBeCut = headers && !isDataUrl(wanted.address) && endsByClosing(headers);
+    if (mayBeCut && isCutShort(await services.files.read(path), identity.extension)) {
+      throw new PlainError('The server sent only a part of the file.');
+    }
+    return identity;
+  });
 }
 
 /** The original bytes of a linked stylesheet or script. */
@@ -110,7 +125,7 @@ export function downloadSource(
   options: FileDownloadOptions,
 ): Promise<DownloadedFile> {
   const wanted = { address: url, stem: sourceStem(url, kind === 'css' ? 'style' : 'script') };
-  return download(services, wanted, options, async ({ path, headers }) => {
+  return download(services, wanted, options, async ({ path, headers = [] }) => {
     if (WEB_PAGE.test(new TextDecoder().decode(await services.files.read(path, 0, HEAD_BYTES)))) {
       throw new PlainError('The server sent a web page in place of the file.');
     }
