@@ -34,7 +34,7 @@ export function scriptedRunner(device, { autoSave = null } = {}) {
     async extract(url, { id, signal }) {
       const page = { url, signal };
       const ended = new Promise((succeed, reject) => {
-        Object.assign(page, { succeed, fail: (message) => reject(new Error(message)) });
+        Object.assign(page, { succeed, reject, fail: (message) => reject(new Error(message)) });
       });
       script.pages.push(page);
       const overrides = await ended.finally(() => script.pages.splice(script.pages.indexOf(page), 1));

@@ -1,5 +1,6 @@
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue, listJobs, retryJobs } from '~/lib/batch/queue';
+import { NotAPage } from '~/lib/extraction/refusals';
 import { saveToLibrary } from '~/lib/library/save';
 import { listRecent } from '~/lib/storage/recent';
 import { scriptedRunner, settle } from '../support/batch';
@@ -234,6 +235,13 @@ test.each([
     await settle(device);
   }
   expect([await listJobs(device), runner.progress.status]).toMatchObject([[{ state: 'done', result }], 'idle']);
+});
+
+test('a busy answer that is no page pauses its host too', async () => {
+  const { device, runner } = await startBatch(1);
+  runner.pages[0].reject(new NotAPage('application/json', 429, busy(429, '300').headers));
+  expect([await states(device), runner.progress.waiting.length]).toEqual(['queued', 1]);
+  await runner.cancel();
 });
 
 test('a host that asks for a longer pause than a run waits gets no more requests', async () => {

@@ -47,6 +47,10 @@ test('any title gives a short name that is legal everywhere', () => {
   );
 });
 
+test('a CSV cell is quoted if another locale’s spreadsheet would split it', () => {
+  expect(toCsv(['a;=1+1', 'b\t=1', 'c'], [])).toBe('\ufeff"a;=1+1","b\t=1",c\r\n');
+});
+
 test('any text stays one CSV cell, and never opens as a formula', () => {
   fc.assert(
     fc.property(fc.constantFrom('', '=', ' +', '@', '-', '\t', '=\n'), anyText, (opening, text) => {

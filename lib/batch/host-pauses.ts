@@ -1,5 +1,6 @@
 // The hosts that have answered a batch with 429 or 503, and are left alone for a while.
 import { PlainError } from '~/lib/errors';
+import { isBusyStatus } from '~/lib/http/status-error';
 import { hostOf, pauseAskedBy } from '~/lib/links/polite-fetch';
 import { formatDateTime } from '~/lib/text/format';
 import type { HttpResponse } from '~/types/platform';
@@ -34,7 +35,7 @@ export function createHostPauses(): HostPauses {
       throw new PlainError(`The site asked for no requests until ${formatDateTime(end.toISOString())}.`);
     },
     noteAnswer(url, answer) {
-      if (answer.status !== 429 && answer.status !== 503) return false;
+      if (!isBusyStatus(answer.status)) return false;
       const earlier = refusals.get(url) ?? 0;
       // Read as a 503, an answer gives only the pause that it states.
       const pause = pauseAskedBy({ status: 503, headers: answer.headers }) ?? FIRST_PAUSE_MS * 2 ** earlier;

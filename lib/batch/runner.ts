@@ -1,6 +1,7 @@
 import type { Device } from '~/lib/device';
 import { messageOf } from '~/lib/errors';
 import type { ExtractOptions, PageResult, Stage } from '~/lib/extraction/extract-page';
+import { NotAPage } from '~/lib/extraction/refusals';
 import type { SaveOptions } from '~/lib/library/save';
 import { claimNextJob, endAttempt, releaseJobs, type Attempt } from './attempts';
 import { finishJob } from './finish';
@@ -91,7 +92,9 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
       if (pauses.noteAnswer(attempt.url, { status, headers })) await endAttempt(device, attempt, null);
       else await finishJob(device, attempt, result, autoSave());
     } catch (error) {
-      if (!signal.aborted) await endAttempt(device, attempt, messageOf(error));
+      if (signal.aborted) return;
+      const triesAgain = error instanceof NotAPage && pauses.noteAnswer(attempt.url, error);
+      await endAttempt(device, attempt, triesAgain ? null : messageOf(error));
     }
   }
 

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
-import { Cancelled, TimedOut, withScope } from '~/lib/async/scope';
+import { Cancelled, TimedOut, within } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { messageOf, PlainError } from '~/lib/errors';
 import { NetworkError } from '~/lib/http/failure';
+import { isBusyStatus, StatusError } from '~/lib/http/status-error';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
 import { FAVICON_ID, localBytes, missingAssets, type Asset, type AssetSelection } from './assets';
@@ -21,7 +22,7 @@ export interface DownloadSummary {
   downloaded: number;
   /** Why each of the failed was not downloaded. */
   failures: string[];
-  /** False if a file failed for want of an answer, so that it may come another time. */
+  /** False if a file failed for want of an answer or on a busy server, so that it may come another time. */
   answered: boolean;
 }
 
@@ -39,6 +40,11 @@ interface Run {
   options: FileDownloadOptions & { signal: AbortSignal };
   budgetBytes: number;
   usedBytes: number;
+}
+
+function isTemporary(failure: Error | null): boolean {
+  if (failure instanceof StatusError) return isBusyStatus(failure.status);
+  return failure instanceof NetworkError || failure instanceof TimedOut;
 }
 
 async function attempt(run: Run, asset: Asset): Promise<void> {
@@ -85,7 +91,7 @@ async function obtainAll(run: Run, assets: Asset[], { onProgress }: DownloadAsse
   // Only a few wait for the device's slots, so that a later, smaller request is not held up behind all the rest.
   await pLimit(CONCURRENT_DOWNLOADS).map(assets, async (asset) => {
     const failure = await obtain(run, asset);
-    if (failure instanceof NetworkError || failure instanceof TimedOut) summary.answered = false;
+    if (isTemporary(failure)) summary.answered = false;
     if (asset.id === FAVICON_ID) return;
     if (failure instanceof Cancelled) return void states.delete(asset.id);
     states.set(asset.id, failure ? 'failed' : 'downloaded');
@@ -117,9 +123,7 @@ export function downloadAssets(
     }
 
     const details = device.live.get(extractionId)?.details;
-    if (details && which === 'offline') {
-      await withScope(MEASURING_WAIT_MS, signal, (scope) => scope.race(details.done)).catch(() => undefined);
-    }
+    if (details && which === 'offline') await within(MEASURING_WAIT_MS, details.done, signal);
     const extraction = await readExtraction(device, extractionId);
     if (!extraction) throw new Cancelled();
     const assets = missingAssets(extraction, which, details?.measure);

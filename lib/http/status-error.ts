@@ -6,3 +6,8 @@ export class StatusError extends PlainError {
     super(`The server answered with status ${status}.`);
   }
 }
+
+/** Whether the server asks to be tried again later. */
+export function isBusyStatus(status: number): boolean {
+  return status === 429 || status === 503;
+}

@@ -1,5 +1,6 @@
 // An extraction as rows. Each function takes the `sql` of a transaction or read that the caller holds.
 import { applyEdit } from '~/lib/extraction/edit';
+import { totalFiles } from '~/lib/library/file-counts';
 import { summarySchema, type Extraction, type ExtractionEdit } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { captureSchema, type RecordKind } from '~/types/records';
@@ -22,7 +23,10 @@ const CAPTURE_FIELDS = Object.keys(captureSchema.shape);
 
 /** All of its records take its `updatedAt`. */
 export async function insertExtraction(sql: Sql, extraction: Extraction): Promise<void> {
-  await insertRow(sql, 'extractions', pick(extraction, summaryColumns.fields));
+  await insertRow(sql, 'extractions', {
+    ...pick(extraction, summaryColumns.fields),
+    fileCount: totalFiles(extraction),
+  });
   await insertContent(sql, extraction);
 }
 

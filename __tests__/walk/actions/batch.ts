@@ -15,8 +15,8 @@ const canFinish = (model) =>
   canStart(model) && (!model.autoSave || savedItems(model).length + queued(model).length <= MOST_SAVED);
 
 function enqueue(model, page) {
-  if (queued(model).some((job) => job.page === page)) return;
-  model.jobs = [...model.jobs.filter((job) => job.page !== page), { page, state: 'Queued', result: null }];
+  const place = model.jobs.findIndex((job) => job.page === page);
+  model.jobs[place < 0 ? model.jobs.length : place] = { page, state: 'Queued', result: null };
 }
 
 function finishRun(model) {
