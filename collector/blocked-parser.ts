@@ -1,9 +1,11 @@
 // A script that never arrives blocks the parser for good, and a page can neither skip it nor see the HTML behind it.
-// So the HTML is fetched again and parsed with scripts forbidden.
+// So the HTML is fetched again and parsed under a policy that forbids what it was waiting for.
 import { parseInert } from './dom/markup';
 import { unshadowed } from './unshadow/named-elements';
 
-const NO_SCRIPTS = { httpEquiv: 'Content-Security-Policy', content: "script-src 'none'" };
+interface TrustedTypes {
+  createPolicy<Rules>(name: string, rules: Rules): Rules;
+}
 
 let source: ArrayBuffer | undefined;
 
@@ -20,13 +22,27 @@ function countLetters(page: Document | null): number {
   return [...unseen].reduce((count, element) => count - letters(element), letters(page?.body));
 }
 
+/** The HTML in the form that Trusted Types ask for. Null if the page allows only policies of its own. */
+function trusted(html: string): string | null {
+  const { trustedTypes } = window as { trustedTypes?: TrustedTypes };
+  try {
+    return (
+      trustedTypes?.createPolicy('page-extractor', { createHTML: (text: string) => text }).createHTML(html) ?? html
+    );
+  } catch {
+    return null;
+  }
+}
+
 /** Replaces the document by these bytes, or by those that `fetchSource` kept, unless it already has as much text. */
-export function parseWithoutScripts(base64: string | null): void {
+export function parseAgain(policy: string, base64: string | null): void {
   const bytes = base64 === null ? source : Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
-  const html = new TextDecoder(document.characterSet).decode(bytes);
-  if (document.body && countLetters(parseInert(html)) <= countLetters(document)) return;
+  const html = trusted(new TextDecoder(document.characterSet).decode(bytes));
+  if (!html || (document.body && countLetters(parseInert(html)) <= countLetters(document))) return;
   // A policy outlasts its tag, so the HTML needs no editing.
-  document.head.append(Object.assign(document.createElement('meta'), NO_SCRIPTS));
+  document.head.append(
+    Object.assign(document.createElement('meta'), { httpEquiv: 'Content-Security-Policy', content: policy }),
+  );
   const page = unshadowed(document);
   page.open();
   page.write(html);

@@ -1,7 +1,7 @@
 // The script that reads a page. It waits for nothing, requests nothing and leaves the page as it was.
 import type { CollectedPage } from '~/types/messages';
 import { readArticle } from './article';
-import { fetchSource, parseWithoutScripts } from './blocked-parser';
+import { fetchSource, parseAgain } from './blocked-parser';
 import { pageElements } from './dom/elements';
 import { pageRules } from './dom/style-rules';
 import { readFonts } from './fonts';
@@ -53,5 +53,5 @@ function guarded(call: (...parameters: never[]) => unknown): typeof call {
 }
 
 const rowCalls = { planRows: () => planRows(isInArticle), gatherRows };
-const calls = Object.entries({ collect, fetchSource, parseWithoutScripts, ...rowCalls, ...imageCalls });
+const calls = Object.entries({ collect, fetchSource, parseAgain, ...rowCalls, ...imageCalls });
 Object.assign(window, { pageCollector: Object.fromEntries(calls.map(([name, call]) => [name, guarded(call)])) });

@@ -12,8 +12,7 @@ export function listMeta(): CollectedMeta[] {
     }
   }
   const properties = {
-    // A form or picture named "title" would take the place of `document.title`.
-    title: Reflect.get(Document.prototype, 'title', document),
+    title: document.title,
     language: document.documentElement.lang,
     charset: document.characterSet,
     canonical: document.querySelector<HTMLLinkElement>('link[rel~="canonical" i][href]')?.href,

@@ -86,8 +86,9 @@ test('HTML behind a script that never arrives is read, in its encoding and whate
     '/policy': {
       type: 'text/html; charset=windows-1252',
       body: Buffer.from(htmlPage(article(script)), 'latin1'),
-      headers: { 'content-security-policy': `connect-src 'none'` },
+      headers: { 'content-security-policy': `connect-src 'none'; require-trusted-types-for 'script'` },
     },
+    '/style': htmlPage(`<link rel="stylesheet" href="/never.js">${article()}`),
     '/shell': htmlPage('<div id="app"></div>', { head: script }),
   };
   Object.assign(pipeline.site.routes, pages, { '/never.js': NEVER });
@@ -96,8 +97,7 @@ test('HTML behind a script that never arrives is read, in its encoding and whate
   );
   const partial = { extraction: { ...WHOLE, title: 'Marée', partial: true, statusCode: 200 } };
   expect(await Promise.all(results)).toMatchObject([
-    partial,
-    partial,
+    ...Array(3).fill(partial),
     expect.stringMatching(/arrived but stayed blank/),
   ]);
 });

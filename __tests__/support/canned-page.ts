@@ -65,5 +65,5 @@ export function cannedDocument(fetchPage, url, post) {
     report: (token) => send(token, STATUS_CALL, { value: makeStatus({ url, loadedUrl: url, documentId: url }) }),
     answer: (token, callId, produce) => send(token, callId, { value: produce() }),
   };
-  return (script) => new Function('window', '__pageWatcher', 'pageCollector', script)({}, watcher, collector);
+  return (script) => new Function('window', '__pageWatcher', script)({ pageCollector: collector }, watcher);
 }

@@ -1,7 +1,7 @@
 // What a shared document says. Each format only decides how that looks.
 import { withoutHeadline } from '~/lib/article/facts';
 import { maskCookies } from '~/lib/text/cookie-mask';
-import { PARTIAL_NOTICE } from '~/lib/extraction/condition';
+import { headersNotice, PARTIAL_NOTICE } from '~/lib/extraction/condition';
 import { isSuccess } from '~/lib/http/request';
 import { altLabel, shortAddress, sizeLabel } from '~/lib/images/traits';
 import { linkName } from '~/lib/links/tags';
@@ -105,6 +105,7 @@ function metaPassages({ meta }: Extraction): Passage[] {
 
 function allSections(extraction: Extraction): Section[] {
   const { images, links, fonts, sources, statusCode, headers, html } = extraction;
+  const notice = headersNotice(extraction);
   const pairs = maskCookies(headers).map(({ name, value }) => ({ key: name, value }));
   const sections: Record<string, Passage[]> = {
     Article: articlePassages(extraction),
@@ -113,7 +114,10 @@ function allSections(extraction: Extraction): Section[] {
     Fonts: [listOf(fonts.map(fontEntry), 'No web fonts.')],
     Sources: [listOf(sources.map(sourceEntry), 'No stylesheets or scripts.')],
     Metadata: metaPassages(extraction),
-    Headers: [remark(`Response with status ${statusCode}.`), { type: 'pairs', pairs }],
+    Headers: [
+      remark(notice ? `${notice.title}. ${notice.description}` : `Response with status ${statusCode}.`),
+      { type: 'pairs', pairs },
+    ],
     HTML: [{ type: 'listing', code: html, language: 'html' }],
   };
   return Object.entries(sections).map(([heading, passages]) => ({ heading, passages }));

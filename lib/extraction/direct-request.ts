@@ -53,7 +53,8 @@ function isStockReply(answer: Answer): boolean {
 
 /** An error status proves nothing, since sites may refuse our request and still serve the view. */
 function refusalOf(answer: Answer): Error | null {
-  if (!isSuccess(answer.status)) return null;
+  // A view ignores a 304 that it did not ask for.
+  if (!isSuccess(answer.status)) return answer.status === 304 ? new NotAPage(null, 304) : null;
   if (isNoContent(answer)) return new NotAPage('no content');
   const type = contentTypeOf(answer.headers)?.essence;
   if (type && !isPageType(type)) return new NotAPage(type);
@@ -112,9 +113,12 @@ export function createDirectRequests(fetch: Fetch, url: string, options: DirectO
       );
       if (!head || isStockReply(head)) return false;
       jar = head.cookies;
-      const refusal = refusalOf(head);
+      if (!isSuccess(head.status)) return false;
+      // An empty file is more likely a server's default reply to HEAD, so a GET decides.
+      const isDoubtful = refusalOf(head) && declaredSize(head.headers) === 0;
+      const refusal = refusalOf(isDoubtful ? await getHeaders(url, []) : head);
       if (refusal) throw refusal;
-      return isSuccess(head.status);
+      return true;
     },
     async repeat(document) {
       if (!repeats.has(document.id)) repeats.set(document.id, repeat(document));

@@ -6,6 +6,7 @@ import type { DirectRequests } from './direct-request';
 import type { ViewSession } from './view-session';
 
 const SOURCE_WAIT_MS = 3000;
+const PARSE_WAIT_MS = 8000;
 /** For the stylesheets and pictures of the new document, unless one of those is what hangs. */
 const LOAD_WAIT_MS = 1500;
 
@@ -26,13 +27,20 @@ export async function unblockParser(
   const source = isFetched === false && (await within(SOURCE_WAIT_MS, direct.readSource(document, signal), signal));
   if (!isFetched && !source) return null;
 
-  async function parse(): Promise<PageStatus> {
-    await view.call('parseWithoutScripts', z.null(), source ? toBase64(source) : null);
+  async function parseUnder(policy: string): Promise<PageStatus> {
+    await view.call('parseAgain', z.null(), policy, source ? toBase64(source) : null);
     const end = Date.now() + LOAD_WAIT_MS;
     let status = await view.nextStatus();
     while (status.phase !== 'complete' && Date.now() < end) status = await view.nextStatus();
+    return status;
+  }
+
+  async function parse(): Promise<PageStatus> {
+    let status = await parseUnder("script-src 'none'");
+    // A stylesheet in the body blocks the parser too.
+    if (status.phase === 'loading') status = await parseUnder("style-src 'unsafe-inline'");
     // Without its scripts, the page never finished loading.
     return { ...status, phase: 'loading' };
   }
-  return within(SOURCE_WAIT_MS + LOAD_WAIT_MS, parse(), signal);
+  return within(PARSE_WAIT_MS, parse(), signal);
 }

@@ -202,7 +202,7 @@ export function openViewSession(browser: Browser, url: string, onArrival: () => 
       if (failure) throw failure;
       const callId = ++lastCallId;
       const reply = new Promise((resolve, reject) => calls.set(callId, { resolve, reject }));
-      ask(callId, `pageCollector.${method}.apply(null,${JSON.stringify(parameters)})`);
+      ask(callId, `window.pageCollector.${method}.apply(null,${JSON.stringify(parameters)})`);
       return unwrap(await reply, schema);
     },
     fail,
