@@ -150,12 +150,12 @@ test('Download all shows progress, can be cancelled, and retries what failed', a
   await app.button('Download all').click();
   await app.page.getByRole('tabpanel').getByText('1 of 2').waitFor();
   await app.button('Cancel').click();
-  await expectTiles('90×60, Pear, Downloaded', 'Size unknown, Flaky');
+  await expectTiles('90×60, Pear, Downloaded', 'Status 404, Flaky');
 
   site.routes['/flaky'] = { status: 503 };
   await app.button('Download all').click();
   await app.text('1 image not downloaded').waitFor();
-  await expectTiles('90×60, Pear, Downloaded', 'Size unknown, Flaky, not downloaded');
+  await expectTiles('90×60, Pear, Downloaded', 'Status 404, Flaky, not downloaded');
   site.routes['/flaky'] = { body: png(70, 50) };
   await app.button('Retry the failed images').click();
   await expectTiles('90×60, Pear, Downloaded', '70×50, Flaky, Downloaded');

@@ -71,7 +71,7 @@ test('the filtered list is copied, shared and queued', async () => {
       .split('\n'),
   ).toHaveLength(3);
   await onList('Add to Batch');
-  await app.toast('Added 2 addresses.');
+  await app.toast('Added 1 address. Skipped 1 link that cannot be extracted.');
 });
 
 test('a script can only be copied, and a page can be extracted', async () => {

@@ -14,6 +14,7 @@ const DARK = 'media="(prefers-color-scheme: dark)"';
 test.each([
   ['a hover file', `<img src="${SHOWN}" data-hover="b.jpg" alt="Quai">`],
   ['a hover srcset', `<img src="${SHOWN}" data-rollover-srcset="s.jpg 300w, b.jpg 2000w" alt="Quai">`],
+  ['a file for phones', `<img class="lazyload" src="${SHOWN}" data-mobile-src="b.jpg" alt="Quai">`],
   ['a dark file', `<img src="${SHOWN}" data-src-dark="b.jpg" alt="Quai">`],
   ['a file under a French name', `<img src="${SHOWN}" data-survol-src="b.jpg" alt="Quai">`],
   ['a file under a German name', `<img src="${SHOWN}" data-src-rueckseite="b.jpg" alt="Quai">`],
@@ -72,6 +73,18 @@ test.each([
     '<img class="js-lazy" src="junbi-600x600.png" data-src="b-90x90.png">',
     ['b-90x90.png'],
   ],
+  ['a photograph behind a file in any language', '<img src="sin-600x600.png" data-lazy-src="b.jpg">', ['b.jpg']],
+  ['a photograph that names its miniature', `<img src="${SHOWN}" data-src="previews/88.jpg">`, [SHOWN]],
+  [
+    'a slide that links to the next',
+    `<a href="b-300x200.png"><img src="${SHOWN}"></a><img src="b-300x200.png">`,
+    [SHOWN, 'b-300x200.png'],
+  ],
+  [
+    'a badge over a photograph',
+    `<div><img class="blur-up" style="position: absolute" src="b-64x64.png"><img src="${SHOWN}"></div>`,
+    ['b-64x64.png', SHOWN],
+  ],
   ['a picture without img', '<picture><source data-srcset="s.jpg 300w, b.jpg 900w"></picture>', ['b.jpg']],
   [
     'a picture with only a noscript',
@@ -90,7 +103,7 @@ test.each([
   ],
   [
     'a photograph over its blur',
-    `<div><img class="blur" style="position: absolute" src="s-32x32.png"><img src="${SHOWN}"></div>`,
+    `<div><img class="blur" style="position: absolute; width: 300px" src="s-32x32.png"><img src="${SHOWN}"></div>`,
     [SHOWN],
   ],
   [

@@ -180,7 +180,7 @@ describe('inline SVG', () => {
   });
 
   test.each([
-    ['.top { display: none }', [0, 0, 255, 255]],
+    ['nav .top { display: none }', [0, 0, 255, 255]],
     ['.top { visibility: hidden }', [0, 0, 255, 255]],
     ['.top { opacity: 0.2 }', [51, 0, 204, 255]],
     ['.top { fill-opacity: 0.2 }', [51, 0, 204, 255]],
@@ -190,7 +190,7 @@ describe('inline SVG', () => {
     ['svg { display: none; opacity: 0 }', [255, 0, 0, 255]],
   ])('is drawn as under %s', async (css, colour) => {
     const square = (fill) => `<rect width="9" height="9" fill="${fill}"/>`;
-    const body = `<nav><svg width="9" height="9">${square('blue')}<g class="top">${square('red')}</g></svg></nav>`;
+    const body = `<nav><svg width="9" height="9"><style>.top { display: block }</style>${square('blue')}<g class="top">${square('red')}</g></svg></nav>`;
     const [{ src }] = await list(body, `<style>${css}</style>`);
     const drawn = await run(`const probe = new Image(); probe.src = ${JSON.stringify(src)}; await probe.decode();
       const canvas = document.createElement('canvas').getContext('2d');

@@ -206,3 +206,9 @@ test.each([
   await expect(get(closingAfter(file.subarray(0, -9)))).rejects.toThrow('only a part of the file');
   expect(await get(closingAfter(file))).toMatchObject({ format, bytes: file.length });
 });
+
+test('a picture’s or source’s own referrer policy outranks the page’s', async () => {
+  await downloadImage(services, { src: site.at('/a-9x9.png'), referrerPolicy: 'no-referrer' }, options);
+  await downloadSource(services, { kind: 'js', url: serve('go()', '/a.js'), referrerPolicy: 'origin' }, options);
+  expect(site.requests.map(({ headers }) => headers.referer)).toEqual([undefined, site.at('/')]);
+});

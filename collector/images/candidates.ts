@@ -16,7 +16,7 @@ const WIDTH_IN_ADDRESS = /\b(?:w|width)[=_](\d{2,5})\b|(?:\b|_)(\d{2,5})x\d{2,5}
 
 /** What file names gain at their end for a size: `-800x600`, `_800w`, `@2x`, `-thumb`. */
 const SIZE_SUFFIX =
-  /([-_.@](\d+x\d*|\d{3,4}(w|px)|w\d{3,4}|thumb(nail)?|small|medium|large|big|full|orig(inal)?|scaled|zoom)){1,3}$/;
+  /([-_.@](\d+x\d*|\d{3,4}(w|px)|w\d{3,4}|thumb(nail)?|small|medium|large|big|full|orig(inal)?|scaled|mobile|tablet|desktop|zoom)){1,3}$/;
 
 export const PICTURE_EXTENSION = /\.(a?png|jpe?g|jfif|gif|webp|avif|svg|bmp|ico|tiff?|heic|jxl)(?:[?#&/]|$)/i;
 
@@ -34,7 +34,7 @@ export function absolute(address: string | null | undefined, base: string): stri
 function pictureName(src: string): string {
   const file = /^[^?#]*\/([^?#]*)/.exec(src)?.[1] ?? src;
   const name = file.toLowerCase().replace(/(\.[a-z]{3,4}){1,2}$/, '');
-  return name.replace(SIZE_SUFFIX, '');
+  return name.replace(/^(thumb|tn|small)[-_]/, '').replace(SIZE_SUFFIX, '');
 }
 
 /** Whether two files have one name, but for folder, size, format and query. */

@@ -65,9 +65,10 @@ export function inlineSvgFinder(): (svg: Element) => Occurrence[] {
   return (svg) => {
     if ((svg as SVGElement).ownerSVGElement) return [];
     const style = getComputedStyle(svg);
-    // A class on the parent, such as `open`, often decides which of an icon's shapes show.
-    const context = [style.color, style.fill, style.stroke, style.width, svg.parentElement?.getAttribute('class')];
-    const key = context.join() + svg.outerHTML;
+    // The same markup can look different elsewhere, where page CSS reaches its shapes by class.
+    const styles = [style, ...Array.from(svg.querySelectorAll('[class]'), (shape) => getComputedStyle(shape))];
+    const looks = styles.map(({ display, opacity, fill, stroke }) => display + opacity + fill + stroke);
+    const key = style.color + style.width + looks.join() + svg.outerHTML;
     const occurrences = written.get(key) ?? asPicture(svg, style);
     written.set(key, occurrences);
     return occurrences;

@@ -24,23 +24,21 @@ const CUSTOM_NAME = /^(?!aria-).+(-|src)|^src(?!set$).|file|original|lazy/;
 const ROLES: [RegExp, AttributeRole | null][] = [
   [/thumb|small|tiny|mini|placeholder|lqip|\blow|blur|preview|fallback|error|link|href|pin-|share|video|audio/, null],
   [
-    /sticky|(?<!c)over(?!lay)|dark|night|alt-?(src|im)|src-alt|alternat|second|swap|flip|\bback\b|active|invert/,
+    /sticky|scroll|fixed|(?<!c)over(?!lay)|dark|night|alt-?(src|im)|src-alt|alternat|second|swap|flip|\bback\b|active|invert/,
     'alternative',
   ],
-  [/(zoom|large|big|full|hi(gh)?-?res|retina|[23]x|desktop|tablet|mobile|medium|webp|avif|\bie)-?src(-?set)?$/, 'size'],
-  [
-    /src(-?set)?[-_]?(zoom|large|big|full|hi|retina|[23]x|desktop|tablet|mobile|medium|webp|avif|md|lg|x+l|\d{3})/,
-    'size',
-  ],
+  [/(zoom|large|big|full|hi(gh)?-?res|retina|[23]x|desktop|medium|webp|avif|\bie)-?src(-?set)?$/, 'size'],
+  [/src(-?set)?[-_]?(zoom|large|big|full|hi|retina|[23]x|desktop|medium|webp|avif|md|lg|x+l|\d{3})/, 'size'],
   [/^data-((img|image|real|actual|orig(inal)?)-?)?src(-?set)?$|lazy|defer|^data-(echo|original|load)$/, 'lazy'],
   [/src(-?set)?$|^data-src/, 'unknown'],
 ];
 const ADDRESS_NAME = /url|source|image|img|orig|full|large|hi-?res|retina|file|path/;
 const PAGE_ADDRESS = /^[^?]*(\.(s?html?|pdf|mp[34]|webm|json)(\?|$)|\/(embed|watch)[/?])/i;
 /** Marks of a server that resizes pictures, whose addresses need no extension. */
-const IMAGE_SERVER = /\/\/[^/]*(imag|img|photo|pic|media|cdn|static)|[?&/,](w|width|fm|fmt|format)[=_]/i;
+const IMAGE_SERVER =
+  /\/\/(images?|img|photos?|pics?|media|cdn|static)[\d.-]|[?&/,](w|width)[=_]\d|(fmt?|format)=(jp|png|gif|webp|avif|auto)/i;
 const PLACEHOLDER_NAME =
-  /placeholder|lqip|(^|\/)(blank|spacer|pixel|px|1x1|trans(parent)?|clear|gr[ae]y|empty|dummy|default|no[-_]?(image|photo|pic)|load(ing|er)|spinner|lazy(-?load(ing)?)?)([-_.@]?[\dx]+)?\.\w+$/i;
+  /placeholder|lqip|(^|\/)(blank|spacer|pixel|px|1x1|trans(parent)?|clear|gr[ae]y|empty|dummy|default|coming[-_]?soon|no[-_]?(image|photo|pic)|load(ing|er)|spinner|lazy(-?load(ing)?)?)([-_.@]?[\dx]+)?\.\w+$/i;
 /** A longer `data:` address is the picture itself, unless it is a blank SVG or a blurred miniature. */
 const LONGEST_DATA_PLACEHOLDER = 4096;
 const PIXEL_SIDE = 2;
@@ -60,9 +58,9 @@ export function isPlaceholder(image: HTMLImageElement, src: string): boolean {
   return isBlank(image, src) || (!src.startsWith('data:') && PLACEHOLDER_NAME.test(src.split(/[?#]/, 1)[0] ?? ''));
 }
 
-/** Whether the element's class says that a lazy loader has yet to deal with it. */
+/** Whether the class of the element or its parent says that a lazy loader has yet to deal with it. */
 export function hasLazyClass(image: Element): boolean {
-  const className = image.getAttribute('class') ?? '';
+  const className = `${image.getAttribute('class')} ${image.parentElement?.getAttribute('class')}`;
   return /lazy|lozad|defer/i.test(className) && !/loaded|done|complete/i.test(className);
 }
 

@@ -12,14 +12,17 @@ const ICON_SIDE = 48;
 function withLinkedFiles(occurrences: Occurrence[]): Occurrence[] {
   const lastTargets = new Map<string, string>();
   const buttons = new Set<string>();
-  for (const { src, linksTo } of occurrences) {
+  const widths = new Map<string, number>();
+  for (const { src, width, linksTo } of occurrences) {
+    if (width) widths.set(src, width);
     if (!linksTo) continue;
     if (!isSameName(lastTargets.get(src) ?? linksTo, linksTo)) buttons.add(src);
     lastTargets.set(src, linksTo);
   }
   return occurrences.flatMap((occurrence): Occurrence | Occurrence[] => {
     const { src, linksTo, width, height, variants = [], inArticle, referrerPolicy } = occurrence;
-    if (!linksTo) return occurrence;
+    // In a slide show, a picture links to the next one, which is no larger.
+    if (!linksTo || (widths.get(linksTo) ?? Infinity) <= (width ?? 0)) return occurrence;
     const isIcon = Math.max(width ?? Infinity, height ?? Infinity) <= ICON_SIDE || /^data:|\.svg\b/i.test(src);
     if ((isIcon || buttons.has(src)) && !isSameName(src, linksTo)) {
       return [occurrence, { src: linksTo, kind: 'img', inArticle, referrerPolicy }];

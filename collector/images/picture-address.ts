@@ -16,6 +16,7 @@ import { nativeCandidates, pictureSources } from './picture-sources';
 import { isEnlarged, isPreviewImage, PREVIEW_SIDE } from './previews';
 
 const SVG_ADDRESS = /^data:image\/svg|\.svgz?(?:[?#]|$)/i;
+const MINIATURE = /thumb|preview|\b(small|mini|tiny|low|blur)/i;
 
 export interface Resolved {
   occurrence: Occurrence | null;
@@ -57,12 +58,14 @@ function isSharedPlaceholder(src: string): boolean {
 
 /** Whether an ordinary-looking file only holds the place of the unrelated file that a lazy loader will show. */
 function yieldsToLoader(image: Element, src: string, attributes: ScriptAttribute[]): boolean {
-  const named = attributes.flatMap(({ role, candidates }) => (role === 'lazy' ? candidates : []));
+  const loaders = attributes.filter(({ role }) => role === 'lazy');
+  const named = loaders.flatMap(({ candidates }) => candidates);
   if (!named.length || named.some((file) => isSameName(file.src, src))) return false;
+  if (hasLazyClass(image) || loaders.some(({ name }) => /lazy|defer|echo/.test(name))) return true;
   // A placeholder lies among the theme's files. A file on another host is often left over from a pasted article.
-  const isInOtherFolder = (file: Candidate): boolean =>
-    hostOf(file.src) === hostOf(src) && folderOf(file.src) !== folderOf(src);
-  return hasLazyClass(image) || named.every(isInOtherFolder);
+  return named.every(
+    (file) => hostOf(file.src) === hostOf(src) && folderOf(file.src) !== folderOf(src) && !MINIATURE.test(file.src),
+  );
 }
 
 /** The size of the file that is showing, where the browser's figure is true: it scales those of srcset and of SVG. */
@@ -83,8 +86,9 @@ function sortAttributes(
 ): { same: ScriptAttribute[]; other: ScriptAttribute[] } {
   if (!attributes.length) return { same: [], other: [] };
   const showsPicture = isLoaded(image) && !isBlank(image, image.currentSrc);
+  const isFullSize = showsPicture && image.naturalWidth > PREVIEW_SIDE;
   const needsPicture = (): boolean =>
-    real.every(({ src }) => isSharedPlaceholder(src)) || hasLazyClass(image) || isEnlarged(image);
+    real.every(({ src }) => isSharedPlaceholder(src)) || (hasLazyClass(image) && !isFullSize) || isEnlarged(image);
   const sharesName = ({ candidates }: ScriptAttribute, files: Candidate[]): boolean =>
     candidates.some((candidate) => files.some(({ src }) => isSameName(candidate.src, src)));
   // Only an address that is plainly a picture's may take the place of a picture that has loaded.
@@ -93,7 +97,7 @@ function sortAttributes(
     attributes.filter(({ role }) => roles.includes(role));
 
   const same = withRole('lazy', 'size').filter(
-    (one) => one.role === 'size' || isCredible(one) || sharesName(one, real) || needsPicture(),
+    (one) => one.role === 'size' || isCredible(one) || hasLazyClass(image) || sharesName(one, real) || needsPicture(),
   );
   const other = withRole('alternative');
   for (const attribute of withRole('unknown')) {
@@ -152,7 +156,7 @@ function resolve(image: HTMLImageElement, base: string): Resolved {
     candidate.src === loaded?.src ? { ...candidate, width: loaded.width } : candidate,
   );
   const variants = distinct(loaded && !isPreview ? [...measured, ...waiting] : [...waiting, ...measured]);
-  const trustsLoader = waiting.length > 0 && (isPreview || (shown.length === 1 && !loaded));
+  const trustsLoader = waiting.length > 0 && (isPreview || (shown.length === 1 && !loaded && !shown[0]?.width));
   const best = largest(trustsLoader ? distinct(waiting) : variants);
 
   const isPicture = best && (waiting.length > 0 || variants.length > 1 || !isPreviewImage(image, best.src));

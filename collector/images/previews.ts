@@ -54,9 +54,13 @@ export function isPreviewImage(image: HTMLImageElement, src: string): boolean {
   const isStretched = !src.includes('svg') && isEnlarged(image);
   if (!isStretched && !namesEffect(image)) return false;
   const isLikely = isStretched || src.startsWith('data:') || PREVIEW_CLASS.test(image.className);
-  return picturesBeside(image).some(
-    (picture) => !standsApart(image, picture) || (isLikely && !hasOtherShape(image, picture)),
-  );
+  // Any two of these signs will do. A badge that lies over a photograph has only one.
+  const signs = (picture: HTMLImageElement): boolean[] => [
+    isLikely,
+    !standsApart(image, picture),
+    !hasOtherShape(image, picture),
+  ];
+  return picturesBeside(image).some((picture) => signs(picture).filter(Boolean).length >= 2);
 }
 
 export function isPreviewBackground(element: Element, src: string): boolean {

@@ -59,13 +59,15 @@ function writePaint(copy: Element, paint: Paint, inherited: Paint): void {
   }
 }
 
-/** A transform that comes from CSS has its own syntax, so it can't be written as the attribute. */
-function writeTransform(live: Element, copy: Element): void {
-  if (live.hasAttribute('transform') || !live.ownerDocument.defaultView) return;
+/** What an attribute can't carry: a CSS transform, and effects that must outrank the drawing's own `<style>`. */
+function writeStyle(live: Element, copy: Element, paint: Paint): void {
+  if (!live.ownerDocument.defaultView) return;
   const style = getComputedStyle(live);
-  if (!style.transform.startsWith('matrix')) return;
-  const declarations = TRANSFORM_PROPERTIES.map((property) => `${property}:${style.getPropertyValue(property)}`);
-  copy.setAttribute('style', [copy.getAttribute('style') ?? [], declarations].flat().join(';'));
+  const properties = Object.keys(INITIAL_EFFECTS).filter((name) => paint[name] !== INITIAL_EFFECTS[name]);
+  if (!live.hasAttribute('transform') && style.transform.startsWith('matrix')) properties.push(...TRANSFORM_PROPERTIES);
+  const declarations = properties.map((property) => `${property}:${style.getPropertyValue(property)}`);
+  if (declarations.length)
+    copy.setAttribute('style', [copy.getAttribute('style') ?? [], declarations].flat().join(';'));
 }
 
 export function svgFile(svg: Element, size: { width: number; height: number }): string {
@@ -93,7 +95,7 @@ export function svgFile(svg: Element, size: { width: number; height: number }): 
     copyAttributes(live, copy);
     const paint = paintOf(live);
     writePaint(copy, paint, inherited);
-    if (live !== svg) writeTransform(live, copy);
+    if (live !== svg) writeStyle(live, copy, paint);
     for (const { value } of copy.attributes) {
       for (const [, fragment = ''] of value.includes('url(') ? value.matchAll(REFERENCE) : []) {
         wanted.push(referencedElement(live, fragment) ?? live);

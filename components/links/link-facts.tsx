@@ -18,7 +18,7 @@ export function LinkFacts({ link }: { link: LinkItem }): ReactElement {
         { name: 'Host', value: shownHost, isKey: true },
         { name: 'Punycode', value: shownHost === host ? null : host, isKey: true },
         { name: 'Address', value: href },
-        { name: 'Also named', value: otherNames(link).join(' · ') },
+        { name: 'Also says', value: otherNames(link).join(' · ') },
         { name: 'Rel', value: rel },
         { name: 'Ends at', value: redirectOf(link) },
         { name: 'Checked', value: checked },

@@ -2,6 +2,7 @@
 import { unlessAborted } from '~/lib/async/unless-aborted';
 import type { Measure } from '~/lib/images/measure';
 import { offlineFiles } from '~/lib/library/file-counts';
+import type { SourceFile } from '~/types/details';
 import type { Extraction, ExtractionEdit } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import {
@@ -53,7 +54,12 @@ export function imageAsset(listed: ImageItem, measure?: Measure): Asset {
       const image = measure ? await unlessAborted(measure(listed), options.signal) : listed;
       const { localPath, bytes, format, ...file } = await downloadImage(services, image, options);
       // A new address is stored with its file, so that no kill can come between the two.
-      const identity = { src: image.src, width: image.width ?? file.width, height: image.height ?? file.height };
+      const identity = {
+        src: image.src,
+        width: image.width ?? file.width,
+        height: image.height ?? file.height,
+        errorStatus: null,
+      };
       const isNew = identity.src !== listed.src || identity.width !== listed.width;
       const row = { id, localPath, bytes, format, downloadError: null, ...(isNew && identity) };
       return { localPath, bytes, edit: { patch: { images: [row] } } };
@@ -62,12 +68,14 @@ export function imageAsset(listed: ImageItem, measure?: Measure): Asset {
   };
 }
 
-function sourceAsset(id: string, source: Parameters<typeof downloadSource>[1]): Asset {
+function sourceAsset(source: SourceFile & { url: string }): Asset {
+  const { id } = source;
   return {
     id,
     async download(services, options) {
       const { localPath, bytes } = await downloadSource(services, source, options);
-      return { localPath, bytes, edit: { patch: { sources: [{ id, localPath, downloadError: null }] } } };
+      const recovered = source.errorStatus !== null && { errorStatus: null, sizeBytes: bytes };
+      return { localPath, bytes, edit: { patch: { sources: [{ id, localPath, downloadError: null, ...recovered }] } } };
     },
     failed: (downloadError) => ({ patch: { sources: [{ id, downloadError }] } }),
   };
@@ -96,7 +104,9 @@ export function missingAssets(extraction: Extraction, which: AssetSelection, mea
     ...(choice.favicon && faviconUrl && !faviconPath ? [faviconAsset(faviconUrl)] : []),
     ...images.filter((image) => image.inArticle).map((image) => imageAsset(image, measure)),
     ...images.filter((image) => !image.inArticle).map((image) => imageAsset(image, measure)),
-    ...extraction.sources.filter(isMissing).flatMap(({ id, kind, url }) => (url ? sourceAsset(id, { kind, url }) : [])),
+    ...extraction.sources
+      .filter(isMissing)
+      .flatMap(({ url, ...source }) => (url ? sourceAsset({ ...source, url }) : [])),
   ];
 }
 

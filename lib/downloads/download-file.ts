@@ -2,6 +2,7 @@
 import { PlainError } from '~/lib/errors';
 import { isDataUrl } from '~/lib/http/data-url';
 import { contentTypeOf, headerValue } from '~/lib/http/headers';
+import { accessForFile } from '~/lib/http/request';
 import { isCutShort } from '~/lib/images/cut-short';
 import { identifyImage, type ImageIdentity } from '~/lib/images/identify';
 import { sourceExtension } from '~/lib/sources/stored-charset';
@@ -69,16 +70,19 @@ async function receive(
 /** `inspect` says what the file is, or throws if it is not what was asked for. */
 async function download<Type extends { extension: string }>(
   services: DownloadServices,
-  { address, stem }: { address: string; stem: string },
+  file: { address: string; stem: string; referrerPolicy?: string | null },
   options: FileDownloadOptions,
   inspect: (arrival: Arrival) => Promise<Type>,
 ): Promise<DownloadedFile & Type> {
   const { files, randomId } = services;
   const path = `${options.folder.tempPath}/${randomId()}.part`;
   try {
-    const arrival = await receive(services, address, path, options);
+    const arrival = await receive(services, file.address, path, {
+      ...options,
+      access: accessForFile(options.access, file),
+    });
     const type = await inspect(arrival);
-    const localPath = await options.folder.keep(path, stem, type.extension);
+    const localPath = await options.folder.keep(path, file.stem, type.extension);
     return { ...type, localPath, bytes: arrival.bytes };
   } catch (error) {
     await files.remove(path).catch(() => undefined);
@@ -103,11 +107,11 @@ function endsByClosing(headers: Header[]): boolean {
 /** The original bytes of a picture, under the extension that they call for. */
 export function downloadImage(
   services: DownloadServices,
-  image: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt' | 'inlineData'>>,
+  image: Pick<ImageItem, 'src'> & Partial<Pick<ImageItem, 'alt' | 'inlineData' | 'referrerPolicy'>>,
   options: FileDownloadOptions,
   stem: string = imageStem(image),
 ): Promise<DownloadedImage> {
-  const wanted = { address: image.inlineData ?? image.src, stem };
+  const wanted = { address: image.inlineData ?? image.src, stem, referrerPolicy: image.referrerPolicy };
   return download(services, wanted, options, async ({ path, headers }) => {
     const identity = await identifyFile(services.files, path);
     const mayBeCut = headers && !isDataUrl(wanted.address) && endsByClosing(headers);
@@ -121,10 +125,10 @@ export function downloadImage(
 /** The original bytes of a linked stylesheet or script. */
 export function downloadSource(
   services: DownloadServices,
-  { kind, url }: { kind: SourceFile['kind']; url: string },
+  { kind, url, referrerPolicy }: Pick<SourceFile, 'kind' | 'referrerPolicy'> & { url: string },
   options: FileDownloadOptions,
 ): Promise<DownloadedFile> {
-  const wanted = { address: url, stem: sourceStem(url, kind === 'css' ? 'style' : 'script') };
+  const wanted = { address: url, stem: sourceStem(url, kind === 'css' ? 'style' : 'script'), referrerPolicy };
   return download(services, wanted, options, async ({ path, headers = [] }) => {
     if (WEB_PAGE.test(new TextDecoder().decode(await services.files.read(path, 0, HEAD_BYTES)))) {
       throw new PlainError('The server sent a web page in place of the file.');
