@@ -3,8 +3,10 @@
 import { constants } from 'node:os';
 import pLimit from 'p-limit';
 import { validateAddress } from '~/lib/address/validate';
+import { unlessAborted } from '~/lib/async/unless-aborted';
 import { STALL_MS } from '~/lib/downloads/transfer';
 import { messageOf } from '~/lib/errors';
+import { warningsOf } from '~/lib/extraction/condition';
 import { applyEdit, bufferEdits } from '~/lib/extraction/edit';
 import { extractPage } from '~/lib/extraction/extract-page';
 import { fillDetails } from '~/lib/extraction/fill-details';
@@ -14,10 +16,11 @@ import { summariseCheck } from '~/lib/links/summaries';
 import { formatCount } from '~/lib/text/format';
 import type { Extraction } from '~/types/extraction';
 import type { LinkItem } from '~/types/link';
-import type { Browser, Fetch } from '~/types/platform';
+import type { Fetch } from '~/types/platform';
 import { readCommandLine, USAGE, type CommandLine } from './command-line';
 import { imageDownloader, type ImageDownloader } from './download-images';
-import { createDesktopBrowser } from './services/browser';
+import { isClosedPipe, writeOutput } from './output';
+import { createDesktopBrowser, type DesktopBrowser } from './services/browser';
 
 const CONCURRENT_VIEWS = 2;
 /** A page's details and downloads need no view, so the next pages load meanwhile. */
@@ -26,7 +29,7 @@ const CONCURRENT_JOBS = 2 * CONCURRENT_VIEWS;
 type Outcome = Extraction | { requestedUrl: string; error: string };
 
 interface Run extends CommandLine {
-  browser: Browser;
+  browser: DesktopBrowser;
   download?: ImageDownloader;
   /** Shared by all pages, so that its limits for each host hold across them. */
   linkFetch?: Fetch;
@@ -57,10 +60,10 @@ async function extractOne(address: string, run: Run): Promise<Outcome> {
   }
 }
 
-function print(outcome: Outcome, { format }: CommandLine): void {
-  if (format === 'json') process.stdout.write(`${JSON.stringify(outcome)}\n`);
+async function print(outcome: Outcome, { format }: CommandLine): Promise<void> {
+  if (format === 'json') await writeOutput(`${JSON.stringify(outcome)}\n`);
   else if (!('error' in outcome)) {
-    process.stdout.write(`${format === 'markdown' ? outcome.articleMarkdown : outcome.articleText}\n\n`);
+    await writeOutput(`${format === 'markdown' ? outcome.articleMarkdown : outcome.articleText}\n\n`);
   }
 }
 
@@ -80,19 +83,41 @@ function reportLinks({ links }: Extraction): string {
 
 function report(outcome: Outcome, { downloadFolder, checkLinks }: CommandLine): string {
   if ('error' in outcome) return outcome.error;
-  return `done${downloadFolder ? reportDownloads(outcome) : ''}${checkLinks ? reportLinks(outcome) : ''}`;
+  // Markdown and text have no field that would say so.
+  const warnings = warningsOf(outcome).join(', ');
+  const done = warnings ? `done (${warnings})` : 'done';
+  return `${done}${downloadFolder ? reportDownloads(outcome) : ''}${checkLinks ? reportLinks(outcome) : ''}`;
 }
 
-async function extractAll(run: Run): Promise<void> {
+async function extractAll(run: Run, signal: AbortSignal): Promise<void> {
   const total = run.addresses.length;
   const outcomes = run.addresses.map((address) => jobSlots(extractOne, address, run));
   // Each is dropped once printed, so that a long list doesn't hold every page in memory.
   for (let next = outcomes.shift(); next; next = outcomes.shift()) {
-    const outcome = await next;
-    print(outcome, run);
+    const outcome = await unlessAborted(next, signal);
+    await unlessAborted(print(outcome, run), signal);
     if ('error' in outcome) process.exitCode = 1;
     console.error(`[${total - outcomes.length}/${total}] ${outcome.requestedUrl}: ${report(outcome, run)}`);
   }
+}
+
+/** However the run ends, Chromium closes first, so that its profile has gone when the command has. */
+async function runAndExit(run: Run): Promise<void> {
+  const interruption = new AbortController();
+  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+    process.on(name, () => {
+      process.exitCode = 128 + constants.signals[name];
+      interruption.abort();
+    });
+  }
+  await extractAll(run, interruption.signal).catch((error: unknown) => {
+    if (interruption.signal.aborted || isClosedPipe(error)) return;
+    console.error(`The output could not be written: ${messageOf(error)}`);
+    process.exitCode = 1;
+  });
+  await run.browser.close();
+  // After the log has drained. Jobs that were cut short would keep the process alive.
+  process.stderr.write('', () => process.exit());
 }
 
 function main(): Promise<void> | undefined {
@@ -104,7 +129,7 @@ function main(): Promise<void> | undefined {
     const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
     const download = downloadFolder ? imageDownloader(browser, downloadFolder, stallMs) : undefined;
     const linkFetch = checkLinks ? politeFetch(browser.fetch, timeoutSec * 1000) : undefined;
-    return extractAll({ ...commandLine, browser, download, linkFetch }).finally(browser.close);
+    return runAndExit({ ...commandLine, browser, download, linkFetch });
   } catch (error) {
     console.error(`${messageOf(error)}\n\n${USAGE}`);
     process.exitCode = 2;
@@ -112,10 +137,4 @@ function main(): Promise<void> | undefined {
   return undefined;
 }
 
-// A reader such as `head` may close the pipe early.
-process.stdout.on('error', () => process.exit());
-// Dying of a signal would skip the tidying that is done at exit.
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
-  process.on(signal, () => process.exit(128 + constants.signals[signal]));
-}
 void main();

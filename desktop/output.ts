@@ -1,9 +1,9 @@
 import { fstatSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 
-const { stdout } = process;
+const { stdout, stderr } = process;
 // Each write hears of its own failure.
-stdout.on('error', () => undefined);
+for (const stream of [stdout, stderr]) stream.on('error', () => undefined);
 
 /** Resolves once all of the text is on standard output. */
 export async function writeOutput(text: string): Promise<void> {

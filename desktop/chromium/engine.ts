@@ -6,6 +6,7 @@ import { WEB_VIEW_FLAGS } from './flags';
 import { spawnChromium } from './process';
 
 const START_TIMEOUT_MS = 120_000;
+const CLOSE_TIMEOUT_MS = 20_000;
 const CLOSE_AGAIN_MS = 1500;
 
 const ignore = (): void => undefined;
@@ -84,7 +85,8 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
     ended: browser.ended,
     async close() {
       browser.send('Browser.close').catch(ignore);
-      await gone;
+      const patience = setTimeout(kill, CLOSE_TIMEOUT_MS);
+      await gone.finally(() => clearTimeout(patience));
     },
   };
 }

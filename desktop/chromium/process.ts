@@ -44,6 +44,9 @@ export function spawnChromium(program: string, flags: string[]): ChromiumProcess
     gone: new Promise((resolve) => child.on('close', resolve))
       .then(() => rm(profile, { recursive: true, force: true, maxRetries: 5 }))
       .then(() => log),
-    kill: () => void (HAS_SHELL && child.pid ? process.kill(-child.pid, 'SIGKILL') : child.kill()),
+    kill() {
+      const isRunning = child.exitCode === null && child.signalCode === null;
+      if (child.pid && isRunning) process.kill(HAS_SHELL ? -child.pid : child.pid, 'SIGKILL');
+    },
   };
 }
