@@ -8,6 +8,7 @@ import { httpFallback } from '~/lib/extraction/http-fallback';
 import { device } from '~/platform/device';
 import type { Extraction } from '~/types/extraction';
 import { useSettings } from './settings';
+import { defineTask } from './tasks';
 
 export interface Run {
   /** As the user gave it. */
@@ -30,6 +31,8 @@ interface RunControl {
 
 export const useRuns = create<Record<string, Run | undefined>>(() => ({}));
 const controls = new Map<string, RunControl>();
+/** A run can outlive its screen, and Delete all data must still be able to stop it. */
+const runTask = defineTask<string>();
 
 /** Starts extracting a valid address and returns the run's id. Giving an id starts that run again. */
 export function startRun(address: string, id: string = device.platform.randomId()): string {
@@ -47,6 +50,12 @@ export function startRun(address: string, id: string = device.platform.randomId(
     onProvisional: (extraction) => update({ extraction }),
   });
   controls.set(id, { controller, finished, wanted: false });
+  const ended = finished.catch(() => undefined).then(() => runTask.track(id, null, cancel));
+  function cancel(): Promise<void> {
+    controller.abort();
+    return ended;
+  }
+  runTask.track(id, url, cancel);
   finished.then(
     (extraction) => update({ stage: 'done', extraction }),
     (error: unknown) => update({ error: messageOf(error), httpUrl: httpFallback(address, error), extraction: null }),
