@@ -27,8 +27,8 @@ export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }
           The run stopped. {failure}
         </Text>
       ) : null}
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1 gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <View className="grow basis-24 gap-2">
           <Text variant="label" aria-live="polite">
             {[...notes, waitingFor].filter(Boolean).join(' · ')}
           </Text>

@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { countFiles } from '~/lib/library/file-counts';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { downloadTask } from '~/stores/downloads';
 import type { Extraction } from '~/types/extraction';
 import { Badge } from '../ui/badge';
 import { Icon } from '../ui/icon';
+import { GuardedPressable } from '../ui/press-guard';
 import { describeProgress } from './offline-files-dialog';
 
 /** How many of a saved item's files are on the device, among the badges of the Result's header. */
@@ -24,7 +24,7 @@ export function OfflineFiles({
 
   return (
     // The margins give back what the thumb's target adds to the height of a badge.
-    <Pressable
+    <GuardedPressable
       role="button"
       accessibilityHint="Shows the offline files"
       className="-my-2.5 min-h-11 shrink flex-row flex-wrap items-center gap-1 py-2.5 active:opacity-60"
@@ -42,6 +42,6 @@ export function OfflineFiles({
         />
       ) : null}
       <Icon as={ChevronRight} size={16} tone="muted-foreground" />
-    </Pressable>
+    </GuardedPressable>
   );
 }

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { APP_ICONS } from '~/lib/app-icons';
 import { changeAppIcon, ICON_CHANGE_CLOSES_APP } from '~/platform/app-icon';
 import { changeSettings, useSettings } from '~/stores/settings';
 import { classes } from '../ui/classes';
+import { GuardedPressable } from '../ui/press-guard';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
 import { AppIcon } from './app-icon';
@@ -38,7 +39,7 @@ export function IconRow(): ReactElement {
     <SettingRow label={LABEL}>
       <View role="radiogroup" aria-label={LABEL} className="max-w-sm flex-row justify-between">
         {APP_ICONS.map(({ name }) => (
-          <Pressable
+          <GuardedPressable
             key={name}
             role="radio"
             aria-label={name}
@@ -54,7 +55,7 @@ export function IconRow(): ReactElement {
             <Text variant="caption" className={classes(name === current && 'font-medium text-foreground')}>
               {name}
             </Text>
-          </Pressable>
+          </GuardedPressable>
         ))}
       </View>
       {toConfirm ? (

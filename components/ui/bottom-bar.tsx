@@ -4,6 +4,9 @@ import { create } from 'zustand';
 import { classes } from './classes';
 import { useIsInFront } from './use-is-in-front';
 
+/** Counted until a bar has been measured. */
+const USUAL_HEIGHT = 61;
+
 /** The height of all the bars at the foot of the screen in front. Toasts show above them. */
 export const useBottomBarsHeight = create(() => 0);
 
@@ -17,7 +20,7 @@ export function useCountAsBottomBar(height: number): void {
 
 /** A bar of controls at the foot of a screen, which no toast covers. */
 export function BottomBar({ className, ...props }: ViewProps): ReactElement {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(USUAL_HEIGHT);
   useCountAsBottomBar(height);
   return (
     <View

@@ -45,5 +45,12 @@ export function PressShield(): ReactNode {
   const press = useRecentPress();
   if (!press) return null;
   const area = { left: press.x - SLOP, top: press.y - SLOP, width: 2 * SLOP, height: 2 * SLOP };
-  return <View aria-hidden collapsable={false} style={{ position: 'absolute', pointerEvents: 'auto', ...area }} />;
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      className="absolute web:select-none"
+      style={{ pointerEvents: 'auto', ...area }}
+    />
+  );
 }
