@@ -95,7 +95,14 @@ test('a share waits behind the lock', async () => {
   expect(site.requests).toEqual([]);
 });
 
-test('turning it off asks first, and works with only a passcode left', async () => {
+test('turning it off or deleting all data asks first, and works with only a passcode left', async () => {
+  await app.button('Delete all data').click();
+  await app.button('Delete everything').click();
+  await refusal();
+  await app.button('Cancel').click();
+  expect(owner.prompts.pop()).toBe('Delete all data');
+  await toggle(true).waitFor();
+
   await toggle().click();
   await refusal();
   expect(await toggle().isChecked()).toBe(true);

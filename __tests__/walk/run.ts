@@ -12,6 +12,7 @@ import { createUser, PAGE_SCRIPT } from './user';
 
 /** Tall enough for every row to be drawn, clear of the toasts. */
 const VIEWPORT = { width: 390, height: 2000 };
+const FIRST_TIME_WEIGHT = 15;
 const LOG_LINES_SHOWN = 60;
 
 const features = readdirSync(join(__dirname, 'actions'))
@@ -19,9 +20,14 @@ const features = readdirSync(join(__dirname, 'actions'))
   .map((file) => jest.requireActual(`./actions/${file}`));
 const actions = features.flatMap((feature) => Object.entries(feature.actions ?? {}));
 
-function chooseAction({ model, random }) {
-  const possible = actions.filter(([, { when }]) => when?.(model) ?? !when);
-  return random.pick(possible.flatMap((entry) => Array(entry[1].weight).fill(entry)));
+/** Favours the actions that have not been taken yet, so that a short walk takes most of them. */
+function chooseAction({ model, random }, taken) {
+  const possible = actions.filter(([, { when }]) => !when || when(model));
+  return random.pick(
+    possible.flatMap(([name, action]) =>
+      Array(action.weight + (taken.has(name) ? 0 : FIRST_TIME_WEIGHT)).fill([name, action]),
+    ),
+  );
 }
 
 /** Takes so many random steps on a fresh install. A failure lists the last of them. */
@@ -35,6 +41,7 @@ export async function takeWalk(seed, steps) {
     beforeLoad: (page) => page.addInitScript(PAGE_SCRIPT),
   });
   const lines = [];
+  const taken = new Set();
   const walk = { app, site, model: atInstall(), random: seededRandom(seed), log: (line) => lines.push(line) };
   walk.user = createUser(walk);
   walk.check = () =>
@@ -45,7 +52,8 @@ export async function takeWalk(seed, steps) {
 
   try {
     for (let step = 1; step <= steps; step++) {
-      const [name, { run }] = chooseAction(walk);
+      const [name, { run }] = chooseAction(walk, taken);
+      taken.add(name);
       walk.log(`${step}. ${name}`);
       await run(walk);
       await walk.check();
