@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Change } from '~/lib/device';
 import { applyEdit } from '~/lib/extraction/edit';
 import { device } from '~/platform/device';
@@ -19,11 +19,18 @@ export function extractionKey(id: string): string[] {
 /** A query whose key opens with this is read again after every change to what is stored. */
 export const LISTS_KEY = 'lists';
 
-/** A read that is under way may have missed the change, and would pass for fresh when it ended. */
-function readAgain(queryKey: string[]): void {
-  void queryClient.cancelQueries({ queryKey, predicate: (query) => !query.isStatic() });
-  void queryClient.invalidateQueries({ queryKey });
+/** Queries whose read was under way when a change came. It may have missed it, and yet ends as fresh. */
+const overtaken = new WeakSet<object>();
+
+/** Reads that are under way finish first, so that a stream of changes can't keep a list from ever arriving. */
+export function readAgain(queryKey: QueryKey): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' })) overtaken.add(query);
+  void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
 }
+
+queryClient.getQueryCache().subscribe(({ query }) => {
+  if (query.state.fetchStatus === 'idle' && overtaken.delete(query)) queueMicrotask(() => readAgain(query.queryKey));
+});
 
 function onChange(change: Change): void {
   if (change.type === 'all') return readAgain([]);

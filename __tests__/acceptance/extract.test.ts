@@ -4,7 +4,7 @@ import { openApp, PHONE } from '../support/app';
 import { certificateFor } from '../support/network';
 import { readerOf } from '../support/reader';
 import { heldRoute, startSite } from '../support/site';
-import { eventually, until } from '../support/until';
+import { until } from '../support/until';
 
 let app, site, secureSite;
 beforeAll(async () => {

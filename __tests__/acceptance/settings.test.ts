@@ -22,7 +22,7 @@ const toggle = (name) => app.page.getByRole('switch', { name });
 const groundOf = (locator) =>
   locator.evaluate((element) => element.ownerDocument.defaultView.getComputedStyle(element).backgroundColor);
 const storedFiles = () => filesUnder(app.dataFolder).map((name) => join(app.dataFolder, name));
-const pictures = () => storedFiles().filter((path) => path.endsWith('.png'));
+const pictures = () => storedFiles().filter((path) => /items.*\.png$/.test(path));
 
 async function savePicturedPage(assets = '1 asset') {
   await app.openTab('Extract');
