@@ -5,9 +5,12 @@ import { nativeGlobals } from './builtins';
 /** No members of a document or form, but the collector or a library looks for them on nodes of any kind. */
 const PROBED_NAMES =
   /^(alt|content|contentDocument|contentWindow|currentSrc|data|host|href|open|readability|sheet|src|value)$/;
+const FIELDS = 'button, fieldset, input, object, output, select, textarea';
+/** Too slow to search a page with, so only an element with a member's name is tested. */
 const EXPOSED_BY = {
-  name: '[name]:not(a, details, map, meta, param, slot)',
-  id: ':is(button, fieldset, input, object, output, select, textarea, img[name], form img, form ~ * img)[id]',
+  name: ':not(a, details, map, meta, param, slot)',
+  // In a table, the parser puts a form's content after it.
+  id: `${FIELDS}, img[name], form img, form ~ * img`,
 };
 
 /** A view of a node that reads the members of its class, whatever the page has named. It changes nothing. */
@@ -32,15 +35,18 @@ function forgetPastName(element: Element, name: string): void {
 /** Adds a space to each name that hides a member, in shadow roots and frames too. Returns the changed attributes. */
 export function renameShadowing(root: Document | ShadowRoot): Attr[] {
   const { HTMLFormElement, Document } = nativeGlobals();
+  const { getAttribute, getAttributeNode, matches } = HTMLFormElement.prototype;
+  const isMember = (name: string): boolean =>
+    name in Document.prototype || name in HTMLFormElement.prototype || PROBED_NAMES.test(name);
   const roots = [root];
   const renamed: Attr[] = [];
   for (const current of roots) {
     const { querySelectorAll } = unshadowed(current);
-    for (const key of ['name', 'id'] as const) {
-      for (const element of querySelectorAll(EXPOSED_BY[key])) {
-        const attribute = unshadowed(element).getAttributeNode(key) as Attr;
-        const { value } = attribute;
-        if (!(value in Document.prototype || value in HTMLFormElement.prototype || PROBED_NAMES.test(value))) continue;
+    for (const element of querySelectorAll(`[name], :is(${FIELDS}, img)[id]`)) {
+      for (const key of ['name', 'id'] as const) {
+        const value = getAttribute.call(element, key);
+        if (!value || !isMember(value) || !matches.call(element, EXPOSED_BY[key])) continue;
+        const attribute = getAttributeNode.call(element, key) as Attr;
         attribute.value += ' ';
         renamed.push(attribute);
       }

@@ -125,6 +125,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
       if (!(error instanceof TimedOut) || responseMs === undefined) throw error;
       if (status?.phase === 'loading') status = (await unblockParser(view, direct, signal)) ?? status;
       if (status && !status.isBlank) return status;
+      if (view.isLeaving()) throw error;
       const isResponsive = await within(PATIENCE_MS, view.nextStatus(), signal);
       throw new PlainError(isResponsive ? STILL_BLANK : TOO_BUSY);
     }
