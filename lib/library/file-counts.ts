@@ -1,7 +1,16 @@
 import { isTrackingPixel } from '~/lib/images/traits';
-import type { Extraction } from '~/types/extraction';
 
-type Files = Pick<Extraction, 'images' | 'sources'>;
+/** A capture from another device has no word of downloads. */
+interface ListedFile {
+  id: string;
+  localPath?: string | null;
+  downloadError?: string | null;
+}
+
+interface Files {
+  images: (ListedFile & { width: number | null; height: number | null; inArticle: boolean })[];
+  sources: (ListedFile & { url: string | null })[];
+}
 
 export interface FileCounts {
   downloaded: number;
