@@ -11,7 +11,8 @@ import { viewerPage } from '~/lib/viewer/page';
 import type { ViewerFrameHandle, ViewerFrameProps } from '~/types/viewer';
 import { platform } from './services';
 
-const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0 };
+/** Until it has a theme its document is light, and only a frame of the same scheme is transparent. */
+const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0, colorScheme: 'light' };
 
 /** The sandbox gives the frame an origin of its own, so it can reach the app by messages alone, as on a phone. */
 export function ViewerFrame({

@@ -1,6 +1,6 @@
 // How each article is being shown. It outlasts a look at another section of the Result, but not a restart.
 import { create } from 'zustand';
-import type { ReaderEventOf, ReaderForm } from '~/types/reader';
+import type { ReaderForm } from '~/types/reader';
 import type { Settings } from '~/types/settings';
 import { useSettings } from './settings';
 
@@ -28,14 +28,4 @@ export function chooseReading(id: string, change: Partial<ReadingChoices>): void
 
 export function formOf({ format, source, wholePage }: ReadingChoices): ReaderForm {
   return wholePage ? 'page' : format === 'plain' ? 'plain' : source ? 'source' : 'formatted';
-}
-
-const usePositions = create<Record<string, number | undefined>>(() => ({}));
-
-export function useReadingPosition(id: string): number {
-  return usePositions((positions) => positions[id] ?? 0);
-}
-
-export function keepPosition(id: string, { position }: ReaderEventOf<'position'>): void {
-  usePositions.setState({ [id]: position });
 }

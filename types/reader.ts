@@ -1,9 +1,8 @@
 // What the app and the reader's web view say to each other.
 import { z } from 'zod';
-import { MAX_QUOTE_LENGTH } from './limits';
 
 export const textQuoteSchema = z.object({
-  exact: z.string().min(1).max(MAX_QUOTE_LENGTH),
+  exact: z.string().min(1),
   prefix: z.string(),
   suffix: z.string(),
   /** An offset in the article's folded text, which is nearly the same in each form. It only decides between twins. */
@@ -63,8 +62,7 @@ export const readerEventSchema = z.discriminatedUnion('type', [
   /** With the link that was tapped inside it, if any. */
   z.object({ type: z.literal('openHighlight'), id: z.string(), href: z.string().optional() }),
   z.object({ type: z.literal('wholePage') }),
-  /** Empty when nothing is selected. One that is too long to highlight has no quote. */
-  z.object({ type: z.literal('selection'), text: z.string(), quote: textQuoteSchema.nullable() }),
+  z.object({ type: z.literal('selection'), quote: textQuoteSchema.nullable() }),
   /** The highlights that were found in the text, in its order. */
   z.object({ type: z.literal('placed'), ids: z.array(z.string()) }),
   z.object({ type: z.literal('matches'), count: z.int(), current: z.int() }),

@@ -18,6 +18,16 @@ export const storedSettingsSchema = z.object({
   readerSize: z.int().min(READER_SIZES.min).max(READER_SIZES.max).catch(READER_SIZES.default),
   readerTypeface: z.enum(['sans', 'serif']).catch('sans'),
   readerSpacing: z.enum(['tight', 'normal', 'loose']).catch('normal'),
+  /** What was chosen in the Share dialog last time. */
+  sharing: z
+    .object({
+      content: z.enum(['article', 'full', 'highlights', 'citation']),
+      format: z.enum(['txt', 'md', 'pdf']),
+      citationFormat: z.enum(['bib', 'ris']),
+      withPictures: z.boolean(),
+    })
+    .nullable()
+    .catch(null),
   autoDownloadImages: z.boolean().catch(true),
   timeoutSec: z.int().min(TIMEOUT_SECONDS.min).max(TIMEOUT_SECONDS.max).catch(TIMEOUT_SECONDS.default),
   batchAutoSave: z.boolean().catch(false),

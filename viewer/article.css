@@ -3,20 +3,12 @@
 
 :root {
   --mono: ui-monospace, 'Source Code Pro', Menlo, monospace;
-  --yellow: #fdeaa0;
-  --green: #c3efcd;
-  --blue: #c9e2fe;
-  --pink: #fbd3e6;
   --code-keyword: #b4232f;
   --code-string: #0a6640;
   --code-number: #0550ae;
   --code-name: #6f3fc4;
 }
 [data-scheme='dark'] {
-  --yellow: #574712;
-  --green: #17492c;
-  --blue: #1c3e6b;
-  --pink: #612545;
   --code-keyword: #ff9a92;
   --code-string: #86e0a3;
   --code-number: #86c4ff;
@@ -292,17 +284,7 @@ th {
 
 mark {
   padding: 0.1em 0;
-  background: var(--yellow);
-  color: inherit;
-}
-mark.green {
-  background: var(--green);
-}
-mark.blue {
-  background: var(--blue);
-}
-mark.pink {
-  background: var(--pink);
+  color: hsl(var(--foreground));
 }
 mark > .display {
   background: inherit;

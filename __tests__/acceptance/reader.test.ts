@@ -38,7 +38,9 @@ function nearTop(text, points = 60) {
   return eventually(async () => {
     const [tabs, passage] = [
       await app.page.getByRole('tablist').last().boundingBox(),
-      await reader().getByText(text).boundingBox(),
+      await reader()
+        .getByText(text)
+        .evaluate((one) => one.getBoundingClientRect()),
     ];
     expect(Math.abs(passage.y - tabs.y - tabs.height)).toBeLessThan(points);
   });

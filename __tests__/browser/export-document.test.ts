@@ -95,6 +95,16 @@ test('the PDF prints any script, a dead picture as its alt text, and a page’s 
   expect([site.requests.map(({ path }) => path), file.missingPictures]).toEqual([['/gone.png'], 1]);
 });
 
+test('a wide table is printed with every number whole, and a formula typeset', async () => {
+  const device = openDevice();
+  const numbers = Array.from({ length: 14 }, (_, index) => `${index + 10},345,678.90`);
+  const rows = [numbers.map(() => 'Crop in all'), numbers.map(() => '---'), numbers];
+  const articleMarkdown = `# a\n\n${rows.map((cells) => `| ${cells.join(' | ')} |`).join('\n')}\n\n$\\alpha^{a+b}$`;
+  const text = pdfText((await share(device, await articleWith(device, [], { articleMarkdown }), 'pdf')).onDisk);
+  expect(text).toContain(numbers.join(' '));
+  expect(text.replaceAll(' ', '')).toContain('αa+b');
+});
+
 test('a PDF takes the smallest size that prints well, and no more pictures than a phone can hold', async () => {
   let printed;
   const device = openDevice({ adapt: () => ({ printToPdf: async (html) => void (printed = html) }) });

@@ -39,7 +39,8 @@ export async function openApp(options: AppOptions = {}) {
       ? spawnHost(dataFolder, hosts)
       : startHost({ projectFolder: process.cwd(), dataFolder, network, biometrics });
   const host = await runHost();
-  const browser = await launchChromium(network.chromiumFlags);
+  // Playwright's own scale doesn't reach the reader's frame, which has a process to itself.
+  const browser = await launchChromium([...network.chromiumFlags, `--force-device-scale-factor=${deviceScaleFactor}`]);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await browser.newPage({ viewport, colorScheme, permissions, deviceScaleFactor });
   page.setDefaultTimeout(PATIENCE_MS);

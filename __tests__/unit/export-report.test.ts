@@ -91,17 +91,29 @@ test('a text file opens with the title, once, and the address', () => {
   ]);
 });
 
-test('the front matter gives back any title and author, in both versions of YAML', () => {
-  const anyText = fc.oneof(
-    trickyText,
-    fc.string({ unit: 'binary' }),
-    fc.constantFrom('no', '1e3', '2026-01-01', 'a\n---\nb', '\x85\u2028'),
-  );
+test('the front matter gives back any title, author and tags, in both versions of YAML', () => {
+  const anyText = fc
+    .oneof(
+      trickyText,
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('no', '1e3', '2026-01-01', 'a\n---\nb', '\x85\u2028'),
+    )
+    .filter(Boolean);
   fc.assert(
     fc.property(anyText, anyText, fc.constantFrom('1.1', '1.2'), (title, author, version) => {
-      const [, matter] = /^---\n([^]*?)\n---\n/.exec(reportAsMarkdown(reportOf({ title, author }, 'article')));
+      const [, matter] = /^---\n([^]*?)\n---\n/.exec(
+        reportAsMarkdown(reportOf({ title, author, tags: [title, author] }, 'article')),
+      );
       const address = 'https://journal.example/orchard';
-      expect(parse(matter, { version })).toEqual({ title, author, address, fetched: '2026-10-01T09:30:00.000Z' });
+      expect(parse(matter, { version })).toEqual({
+        title,
+        author,
+        address,
+        fetched: '2026-10-01T09:30:00.000Z',
+        site: 'journal.example',
+        language: 'en',
+        tags: [title, author],
+      });
     }),
     { numRuns: 500 },
   );

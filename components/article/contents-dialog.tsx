@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { ReaderEventOf } from '~/types/reader';
 import { classes } from '../ui/classes';
 import { Dialog } from '../ui/dialog';
-import { List } from '../ui/list';
+import { DialogList } from '../ui/dialog-list';
+import { GuardedPressable } from '../ui/press-guard';
 import { Text } from '../ui/text';
 
-const ROW_HEIGHT = 48;
 const INDENT = 16;
-const LETTERS_A_LINE = 36;
 
 type ListedHeading = ReaderEventOf<'headings'>['headings'][number];
 
@@ -20,14 +18,12 @@ export interface ContentsDialogProps {
 }
 
 export function ContentsDialog({ headings, rtl, onChoose, onClose }: ContentsDialogProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
   const topLevel = headings.reduce((top, { level }) => Math.min(top, Math.max(level, 2)), Infinity);
-  const lines = headings.reduce((sum, { text }) => sum + (text.length > LETTERS_A_LINE ? 1.25 : 1), 0);
 
   const renderHeading = ({ item, index }: { item: ListedHeading; index: number }): ReactElement => {
     const depth = Math.max(0, item.level - topLevel);
     return (
-      <Pressable
+      <GuardedPressable
         role="button"
         className="min-h-12 justify-center rounded-md px-2 py-1.5 active:bg-muted"
         onPress={() => onChoose(index)}
@@ -39,7 +35,7 @@ export function ContentsDialog({ headings, rtl, onChoose, onClose }: ContentsDia
         >
           {item.text}
         </Text>
-      </Pressable>
+      </GuardedPressable>
     );
   };
 
@@ -50,9 +46,7 @@ export function ContentsDialog({ headings, rtl, onChoose, onClose }: ContentsDia
       scrolls={false}
       onClose={onClose}
     >
-      <View className="-mx-2" style={{ height: Math.min(lines * ROW_HEIGHT * Math.max(1, fontScale), height * 0.6) }}>
-        <List data={headings} renderItem={renderHeading} contentContainerStyle={{ padding: 0 }} />
-      </View>
+      {headings.length ? <DialogList data={headings} renderItem={renderHeading} /> : null}
     </Dialog>
   );
 }

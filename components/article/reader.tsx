@@ -60,7 +60,7 @@ export function Reader({ view, extraction, provisional, form, state, onEvent }: 
   function receive(event: ReaderEvent): void {
     if (event.type === 'wantPictures') setWanted(event.addresses.filter(isOwnPicture));
     else if (event.type === 'openPicture') showPicture(event.src);
-    else if (event.type === 'openLink') void followLink(event.href);
+    else if (event.type === 'openLink') void followLink(event.href, extraction.id);
     else onEvent(event);
   }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { nextPageOf } from '~/lib/article/append-pages';
 import { formatCount } from '~/lib/text/format';
@@ -7,7 +7,6 @@ import { useIsOffline } from '~/platform/network';
 import { addRemainingPages, appendTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import { useLook } from '../theme/use-look';
-import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
@@ -28,7 +27,7 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
 
   const progress = appending?.added ? `${formatCount(appending.added, 'page')} added. ` : '';
   return (
-    <BottomBar className="flex-row items-center gap-3 bg-muted/50 py-1.5">
+    <View className="flex-row items-center gap-3 border-b border-border bg-muted/50 px-4 py-1.5">
       {appending ? <ActivityIndicator aria-hidden size="small" color={color('primary')} /> : null}
       <Text variant="detail" aria-live="polite" className="flex-1 text-foreground">
         {appending ? `${progress}Fetching the next page…` : 'This article has more pages.'}
@@ -44,6 +43,6 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
           onPress={() => addPages(id).catch(showFailure)}
         />
       )}
-    </BottomBar>
+    </View>
   );
 }

@@ -6,27 +6,32 @@ import { device } from '~/platform/device';
 import type { ListedPage } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
-import { Input, type InputProps } from '../ui/input';
+import { DialogInput } from '../ui/dialog-input';
+import { saveFirst } from './save-first';
 
-/** It starts with what has been typed. Later props reach a dialog's content a render late, and would move the caret. */
-function TagsField({ typed, ...props }: InputProps & { typed: string }): ReactElement {
-  const [opening] = useState(typed);
-  return <Input defaultValue={opening} {...props} />;
+export interface TagsDialogProps {
+  /** A result that is not saved yet is saved with its tags. */
+  page: ListedPage & { saved?: boolean };
+  onClose(): void;
 }
 
-export function TagsDialog({ page, onClose }: { page: ListedPage; onClose(): void }): ReactElement {
+export function TagsDialog({ page, onClose }: TagsDialogProps): ReactElement {
   const stored = page.tags.join(', ');
   const [typed, setTyped] = useState(stored);
   const [triedToLeave, setTriedToLeave] = useState(false);
   const saving = useMutation({
-    mutationFn: async () => setTags(device, page.id, parseTags(typed)),
+    async mutationFn() {
+      const tags = parseTags(typed);
+      await saveFirst({ saved: true, ...page });
+      await setTags(device, page.id, tags);
+    },
     onSuccess: onClose,
   });
   const leave = (): void => (typed.trim() === stored || triedToLeave ? onClose() : setTriedToLeave(true));
 
   return (
     <Dialog title="Tags" description={page.title} onClose={leave}>
-      <TagsField
+      <DialogInput
         label="Tags, with commas between them"
         icon={Tag}
         placeholder="research, to read"

@@ -3,8 +3,9 @@ import { openUrl } from '~/platform/open-url';
 import { startRun } from '~/stores/runs';
 import { showFailure } from '../ui/toasts';
 
-export function showResult(id: string): void {
-  router.push({ pathname: '/result/[id]', params: { id } });
+/** With `find`, the article opens at the first match of that phrase, or else of any of its words. */
+export function showResult(id: string, { find }: { find?: string } = {}): void {
+  router.push({ pathname: '/result/[id]', params: find ? { id, find } : { id } });
 }
 
 /** Starts extracting a valid address. The route holds only an id, so no link from outside can start a request. */

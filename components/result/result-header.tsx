@@ -18,7 +18,7 @@ export interface ResultHeaderProps extends ResultBadgesProps {
 }
 
 export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactElement {
-  const { title, finalUrl, fetchedAt } = props.extraction;
+  const { title, finalUrl, fetchedAt, tags } = props.extraction;
   return (
     <View className="flex-row gap-3 px-4 py-1">
       <Favicon page={props.extraction} />
@@ -30,7 +30,7 @@ export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactE
           className="min-h-11 gap-0.5 active:opacity-60"
           onPress={onDetails}
         >
-          <Text variant="heading" className="text-left leading-6" numberOfLines={2}>
+          <Text variant="heading" className="text-left text-xl font-bold leading-6 tracking-tight" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="detail" numberOfLines={1}>
@@ -41,6 +41,11 @@ export function ResultHeader({ onDetails, ...props }: ResultHeaderProps): ReactE
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption">Fetched {formatDateTime(fetchedAt)}</Text>
           <ResultBadges {...props} />
+          {tags.length ? (
+            <Text variant="caption" numberOfLines={1} className="shrink font-medium text-primary">
+              {tags.map((tag) => `#${tag}`).join('  ')}
+            </Text>
+          ) : null}
         </View>
       </View>
     </View>

@@ -1,5 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share';
+import Tag from 'lucide-react-native/icons/tag';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Stage } from '~/lib/extraction/extract-page';
@@ -10,6 +11,7 @@ import { ArticleSection } from '../article/article-section';
 import { ImagesSection } from '../images/images-section';
 import { OfflineFilesDialog } from '../library/offline-files-dialog';
 import { SaveButton } from '../library/save-button';
+import { TagsDialog } from '../library/tags-dialog';
 import { LinksSection } from '../links/links-section';
 import { ShareDialog } from '../share/share-dialog';
 import { Button } from '../ui/button';
@@ -52,7 +54,7 @@ export interface ResultViewProps {
 
 export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
   const [section, setSection] = useState<SectionName>('Article');
-  const [dialog, setDialog] = useState<'share' | 'details' | 'files' | null>(null);
+  const [dialog, setDialog] = useState<'share' | 'details' | 'files' | 'tags' | null>(null);
   const close = (): void => setDialog(null);
   useEffect(() => () => forgetSectionViews(extraction.id), [extraction.id]);
   useDueFiles(extraction.id);
@@ -71,6 +73,7 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
   const actions = (
     <>
       <SaveButton extraction={extraction} />
+      <Button label="Tags" icon={Tag} variant="ghost" size="icon" onPress={() => setDialog('tags')} />
       <Button
         label="Open in Browser"
         icon={ExternalLink}
@@ -107,6 +110,7 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
       {dialog === 'share' ? <ShareDialog extractionId={extraction.id} onClose={close} /> : null}
       {dialog === 'details' ? <DetailsDialog {...badges} onClose={close} /> : null}
       {dialog === 'files' ? <OfflineFilesDialog page={extraction} onClose={close} /> : null}
+      {dialog === 'tags' ? <TagsDialog page={extraction} onClose={close} /> : null}
     </FoldingScreen>
   );
 }

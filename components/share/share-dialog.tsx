@@ -2,47 +2,28 @@ import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { toast } from 'sonner-native';
 import { Cancelled } from '~/lib/async/scope';
 import { messageOf } from '~/lib/errors';
-import type { ReportContent } from '~/lib/export/report';
 import { formatCount } from '~/lib/text/format';
 import { shareFile } from '~/platform/share-file';
 import { exportTask, makeDocument, type ExportProgress } from '~/stores/result-tasks';
-import { useSettings } from '~/stores/settings';
-import { SettingRow } from '../settings/setting-row';
+import { changeSettings, useSettings } from '~/stores/settings';
+import { useHighlights } from '~/stores/use-highlights';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Progress } from '../ui/progress';
-import { Segmented } from '../ui/segmented';
-import { Switch } from '../ui/switch';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
+import { documentFor, ShareChoices, type Sharing } from './share-choices';
 import { MIME_TYPES } from './share-text';
 
-const FORMATS = [
-  { value: 'txt', label: '.txt' },
-  { value: 'md', label: '.md' },
-  { value: 'pdf', label: 'PDF' },
-] as const;
-const CONTENTS = [
-  { value: 'article', label: 'Article only' },
-  { value: 'full', label: 'Full report' },
-] as const;
-
-type Format = (typeof FORMATS)[number]['value'];
-
-const ABOUT_CONTENT: Record<ReportContent, string> = {
-  article: 'The article, with its title and address.',
-  full: 'All eight sections. Cookie values are masked.',
-};
-const ABOUT_PICTURES: Record<Format, string> = {
-  txt: 'Plain text has none.',
-  md: 'As a ZIP, for a notes app.',
-  pdf: 'A PDF always has them.',
-};
+function lastChoices(): Sharing {
+  const { sharing, defaultFormat } = useSettings.getState();
+  const format = defaultFormat === 'markdown' ? 'md' : 'txt';
+  return sharing ?? { content: 'article', format, citationFormat: 'bib', withPictures: false };
+}
 
 function describeStep(progress: ExportProgress): { text: string; fraction: number } {
   if (progress.stage === 'loading') return { text: 'Waiting for the page to finish loading…', fraction: 0.05 };
@@ -55,20 +36,26 @@ function describeStep(progress: ExportProgress): { text: string; fraction: numbe
 
 /** Closing it cancels the file that it is making. */
 export function ShareDialog({ extractionId, onClose }: { extractionId: string; onClose(): void }): ReactElement {
-  const [format, setFormat] = useState<Format>(useSettings.getState().defaultFormat === 'markdown' ? 'md' : 'txt');
-  const [content, setContent] = useState<ReportContent>('article');
-  const [withPictures, setWithPictures] = useState(false);
-  const file = format === 'md' && withPictures ? 'zip' : format;
+  const [sharing, setSharing] = useState(lastChoices);
+  const { format, content } = documentFor(sharing);
+  const highlights = useHighlights(extractionId).length;
   const progress = exportTask.useProgress(extractionId);
   const { mutate: share, error } = useMutation({
-    mutationFn: () => makeDocument(extractionId, { format: file, content }),
+    mutationFn: () => makeDocument(extractionId, { format, content }),
     onSuccess({ path, missingPictures }) {
       onClose();
       if (missingPictures) toast.warning(`${formatCount(missingPictures, 'picture')} could not be included.`);
-      shareFile(path, MIME_TYPES[file]).catch(showFailure);
+      shareFile(path, MIME_TYPES[format]).catch(showFailure);
     },
   });
   useEffect(() => () => void exportTask.cancel(extractionId), [extractionId]);
+
+  function choose(change: Partial<Sharing>): void {
+    const chosen = { ...sharing, ...change };
+    setSharing(chosen);
+    // If it can't be stored, it still holds for this file.
+    changeSettings({ sharing: chosen }).catch(() => undefined);
+  }
 
   if (progress) {
     const step = describeStep(progress);
@@ -85,32 +72,16 @@ export function ShareDialog({ extractionId, onClose }: { extractionId: string; o
 
   return (
     <Dialog title="Share" onClose={onClose}>
-      <View className="gap-1.5">
-        <Text variant="label">Content</Text>
-        <Segmented<ReportContent> label="Content" choices={CONTENTS} value={content} onChange={setContent} />
-        <Text variant="detail">{ABOUT_CONTENT[content]}</Text>
-      </View>
-      <View className="gap-1.5">
-        <Text variant="label">Format</Text>
-        <Segmented<Format> label="File format" choices={FORMATS} value={format} onChange={setFormat} />
-      </View>
-      {/* It stays for every format, so that the choices above don't move under a finger. */}
-      <SettingRow
-        label="Include pictures"
-        description={ABOUT_PICTURES[format]}
-        control={
-          <Switch
-            label="Include pictures"
-            checked={format === 'md' ? withPictures : format === 'pdf'}
-            disabled={format !== 'md'}
-            onChange={setWithPictures}
-          />
-        }
-      />
+      <ShareChoices sharing={sharing} highlights={highlights} onChange={choose} />
       {error && !(error instanceof Cancelled) ? (
         <Alert icon={CircleAlert} tone="destructive" title="Nothing was shared" description={messageOf(error)} />
       ) : null}
-      <Button label={`Share ${file === 'pdf' ? 'PDF' : `.${file}`}`} icon={Share} onPress={() => share()} />
+      <Button
+        label={`Share ${format === 'pdf' ? 'PDF' : `.${format}`}`}
+        disabled={content === 'highlights' && !highlights}
+        icon={Share}
+        onPress={() => share()}
+      />
     </Dialog>
   );
 }

@@ -7,6 +7,8 @@ export const MIME_TYPES = {
   md: 'text/markdown',
   csv: 'text/csv',
   pdf: 'application/pdf',
+  bib: 'application/x-bibtex',
+  ris: 'application/x-research-info-systems',
   zip: 'application/zip',
 };
 

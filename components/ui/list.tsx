@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, type ReactElement, type Ref } from 'react';
+import { useContext, useEffect, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { ListScrollContext } from './header-fold';
 
@@ -12,6 +12,9 @@ export interface ListProps<Item> extends FlashListProps<Item> {
 /** Every long list is one of these, so that its rows are recycled. */
 export function List<Item>({ contentContainerStyle, ...props }: ListProps<Item>): ReactElement {
   const reportScroll = useContext(ListScrollContext);
+  // With nothing left to scroll, a folded header could not be brought back.
+  const isEmpty = !props.data?.length;
+  useEffect(() => () => reportScroll?.(0, 0), [reportScroll, isEmpty]);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

@@ -6,10 +6,12 @@ import { classes } from './classes';
 import { Text } from './text';
 import { useIsCramped } from './use-text-room';
 
-/** A few choices side by side. */
-export function Segmented<Value extends string>(props: ChoiceProps<Value> & { className?: string }): ReactElement {
-  const { label, choices, value, onChange, className } = props;
-  const wraps = useIsCramped();
+/** A few choices side by side, or in so many `columns`. */
+export function Segmented<Value extends string>(
+  props: ChoiceProps<Value> & { className?: string; columns?: number },
+): ReactElement {
+  const { label, choices, value, onChange, className, columns } = props;
+  const wraps = useIsCramped() || columns !== undefined;
   return (
     <View
       role="radiogroup"
@@ -25,6 +27,7 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value> & { cl
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
             className="min-h-11 shrink grow p-1 active:opacity-70"
+            style={columns ? { flexBasis: `${100 / columns}%` } : undefined}
           >
             <View
               className={classes(

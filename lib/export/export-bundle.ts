@@ -15,7 +15,13 @@ function linkableStem(stem: string): string {
 }
 
 /** Markdown and its pictures as one ZIP file. A picture that can't be had keeps its web address. */
-export async function exportBundle({ device, extraction, content, gathering }: ExportJob): Promise<ExportedFile> {
+export async function exportBundle({
+  device,
+  extraction,
+  content,
+  highlights,
+  gathering,
+}: ExportJob): Promise<ExportedFile> {
   const addresses = [...new Set(picturesIn(extraction.articleMarkdown))];
   const found = await gatherPictures(device, extraction, addresses, gathering);
   const nameFor = uniqueNames();
@@ -28,7 +34,7 @@ export async function exportBundle({ device, extraction, content, gathering }: E
 
   const path = exportPath(device.platform, extraction.title, 'zip');
   const articleMarkdown = readdress(extraction.articleMarkdown, 'image', (address) => entries.get(address)?.name);
-  const text = reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content));
+  const text = reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content, highlights));
   const markdown = { name: path.replace(/^.*\/(.*)zip$/, '$1md'), text };
   await writeZip(device.platform.files, path, [markdown, ...entries.values()], { signal: gathering.signal });
   return { path, missingPictures: addresses.length - found.size };

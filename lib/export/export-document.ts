@@ -1,7 +1,10 @@
 import { Cancelled } from '~/lib/async/scope';
 import { unlessAborted } from '~/lib/async/unless-aborted';
+import { citationAsBibtex } from '~/lib/citations/bibtex';
+import { citationAsRis } from '~/lib/citations/ris';
 import type { Device } from '~/lib/device';
 import { PlainError } from '~/lib/errors';
+import { highlightsOfPage } from '~/lib/highlights/list';
 import { explainFullDisk } from '~/lib/storage/transaction';
 import { readExtraction } from '~/lib/storage/extractions';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
@@ -14,8 +17,13 @@ import { reportAsMarkdown } from './report-markdown';
 import { reportAsText } from './report-text';
 
 function asText(extension: string, write: (report: Report) => string): (job: ExportJob) => Promise<ExportedFile> {
-  return async ({ device, extraction, content }) => ({
-    path: await exportText(device.platform, extraction.title, extension, write(describeReport(extraction, content))),
+  return async ({ device, extraction, content, highlights }) => ({
+    path: await exportText(
+      device.platform,
+      extraction.title,
+      extension,
+      write(describeReport(extraction, content, highlights)),
+    ),
     missingPictures: 0,
   });
 }
@@ -25,6 +33,8 @@ const WRITERS = {
   md: asText('md', reportAsMarkdown),
   zip: exportBundle,
   pdf: exportPdf,
+  bib: asText('bib', ({ citation }) => citationAsBibtex(citation)),
+  ris: asText('ris', ({ citation }) => citationAsRis(citation)),
 };
 
 export type DocumentFormat = keyof typeof WRITERS;
@@ -41,10 +51,17 @@ export async function exportDocument(device: Device, id: string, options: Export
   if (details) await unlessAborted(details, signal);
   const extraction = await readExtraction(device, id);
   if (!extraction) throw new PlainError('This result is no longer on the device. Extract the page again.');
+  const highlights = await highlightsOfPage(device, id);
 
   const folder = `${TEMP_FOLDER}/${device.platform.randomId()}`;
   try {
-    const file = await WRITERS[format]({ device, extraction, content, gathering: { folder, signal, onProgress } });
+    const file = await WRITERS[format]({
+      device,
+      extraction,
+      content,
+      highlights,
+      gathering: { folder, signal, onProgress },
+    });
     if (signal?.aborted) throw new Cancelled();
     return file;
   } catch (error) {

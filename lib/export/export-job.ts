@@ -1,5 +1,6 @@
 import type { Device } from '~/lib/device';
 import type { Extraction } from '~/types/extraction';
+import type { Highlight } from '~/types/records';
 import type { GatherOptions } from './gather-pictures';
 import type { ReportContent } from './report';
 
@@ -8,6 +9,7 @@ export interface ExportJob {
   device: Device;
   extraction: Extraction;
   content: ReportContent;
+  highlights: Highlight[];
   gathering: Pick<GatherOptions, 'folder' | 'signal' | 'onProgress'>;
 }
 

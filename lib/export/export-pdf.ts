@@ -42,10 +42,16 @@ async function inlined(
   return pictures;
 }
 
-export async function exportPdf({ device, extraction, content, gathering }: ExportJob): Promise<ExportedFile> {
+export async function exportPdf({
+  device,
+  extraction,
+  content,
+  highlights,
+  gathering,
+}: ExportJob): Promise<ExportedFile> {
   const { platform } = device;
-  const report = describeReport(extraction, content);
-  const inArticle = tally(picturesIn(extraction.articleMarkdown));
+  const report = describeReport(extraction, content, highlights);
+  const inArticle = tally(content === 'highlights' ? [] : picturesIn(extraction.articleMarkdown));
   const listed = tally(thumbnailsIn(report));
   const found = await gatherPictures(device, extraction, [...new Set([...inArticle.keys(), ...listed.keys()])], {
     ...gathering,

@@ -1,8 +1,11 @@
 // The report as a document for printing, which runs nothing and requests nothing.
 import { articleHtml } from '~/lib/article/html';
+import { markWithColour } from '~/lib/highlights/mark-markdown';
+import { HIGHLIGHT_STYLE } from '~/lib/highlights/tints';
 import { formatNumber } from '~/lib/text/format';
 import { escapeHtml } from '~/lib/text/html';
 import print from '~/viewer/dist/print.json';
+import { highlightsAsMarkdown, withHighlights } from './highlights';
 import type { Entry, Passage, Report } from './report';
 import { provenanceOf } from './report-text';
 
@@ -48,10 +51,14 @@ function listingHtml(code: string): string {
   return `${shown.length < code.length ? quiet(notice) : ''}<pre class="listing">${escapeHtml(shown)}</pre>`;
 }
 
-function passageHtml(passage: Passage, { direction }: Report, { thumbnails, ...options }: PrintedPictures): string {
+function passageHtml(passage: Passage, report: Report, { thumbnails, ...options }: PrintedPictures): string {
+  const rendered = (markdown: string): string =>
+    `<article dir="${report.direction}">${[...articleHtml(markdown, options)].join('\n')}</article>`;
   switch (passage.type) {
     case 'article':
-      return `<article dir="${direction}">${[...articleHtml(passage.markdown, options)].join('\n')}</article>`;
+      return rendered(withHighlights(passage.markdown, report, markWithColour));
+    case 'highlights':
+      return rendered(highlightsAsMarkdown(report, markWithColour));
     case 'remark':
       return quiet(passage.text);
     case 'subheading':
@@ -77,13 +84,13 @@ export function reportAsHtml(report: Report, pictures: PrintedPictures): string 
   });
   // The language picks the right forms of the characters that Chinese and Japanese share.
   return `<!doctype html>
-<html lang="${escapeHtml(report.language)}">
+<html lang="${escapeHtml(report.citation.language)}" data-scheme="light">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta name="viewport" content="width=device-width">
 <title>${title}</title>
-<style>${print.style}</style>
+<style>${print.style}${HIGHLIGHT_STYLE}</style>
 </head>
 <body>
 <header>

@@ -1,6 +1,8 @@
 import { demoteHeadings } from '~/lib/article/rewrite';
+import { markWithSigns } from '~/lib/highlights/mark-markdown';
 import { escapeMarkdown, fencedCode, inlineCode, isLinkable, markdownLink } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
+import { highlightsAsMarkdown, withHighlights } from './highlights';
 import type { Entry, Passage, Report } from './report';
 
 /** What JSON leaves as it is, but YAML refuses or takes for a line break. */
@@ -11,11 +13,26 @@ function yamlString(text: string): string {
   return JSON.stringify(text).replace(NOT_IN_YAML, (sign) => `\\u${sign.charCodeAt(0).toString(16).padStart(4, '0')}`);
 }
 
-function frontMatter({ title, address, author, date, fetched }: Report): string {
-  const fields = Object.entries({ title, address, author, date, fetched });
+function frontMatter({ title, address, author, date, fetched, tags, citation }: Report): string {
+  const { site, language, doi, journal, volume, issue } = citation;
+  const fields = {
+    title,
+    address,
+    author,
+    date,
+    fetched,
+    site,
+    language,
+    doi,
+    journal,
+    volume,
+    issue,
+    pages: citation.pages.join('-'),
+  };
   return [
     '---',
-    ...fields.flatMap(([key, value]) => (value === null ? [] : `${key}: ${yamlString(value)}`)),
+    ...Object.entries(fields).flatMap(([key, value]) => (value ? `${key}: ${yamlString(value)}` : [])),
+    ...(tags.length ? [`tags: [${tags.map(yamlString).join(', ')}]`] : []),
     '---',
   ].join('\n');
 }
@@ -26,10 +43,14 @@ function entryMarkdown({ name, details, address }: Entry): string {
   return `- ${[escapeMarkdown(name), escapeMarkdown(details), shownAddress].filter(Boolean).join(' · ')}`;
 }
 
-function passageMarkdown(passage: Passage, isUnderHeading: boolean): string {
+function passageMarkdown(passage: Passage, report: Report, isUnderHeading: boolean): string {
   switch (passage.type) {
-    case 'article':
-      return isUnderHeading ? demoteHeadings(passage.markdown) : passage.markdown;
+    case 'article': {
+      const markdown = withHighlights(passage.markdown, report, markWithSigns);
+      return isUnderHeading ? demoteHeadings(markdown) : markdown;
+    }
+    case 'highlights':
+      return highlightsAsMarkdown(report, markWithSigns);
     case 'remark':
       return escapeMarkdown(passage.text);
     case 'subheading':
@@ -48,7 +69,7 @@ function passageMarkdown(passage: Passage, isUnderHeading: boolean): string {
 export function reportAsMarkdown(report: Report): string {
   const sections = report.sections.flatMap(({ heading, passages }) => [
     heading && `## ${heading}`,
-    ...passages.map((passage) => passageMarkdown(passage, heading !== null)),
+    ...passages.map((passage) => passageMarkdown(passage, report, heading !== null)),
   ]);
   return `${[frontMatter(report), `# ${escapeMarkdown(report.title)}`, ...sections].filter(Boolean).join('\n\n')}\n`;
 }

@@ -1,6 +1,7 @@
 import { describeByline } from '~/lib/article/facts';
 import { formatDateTime } from '~/lib/text/format';
 import { collapseSpaces } from '~/lib/text/spaces';
+import { highlightsAsText } from './highlights';
 import type { Entry, Passage, Report } from './report';
 
 function underlined(text: string, sign: string): string {
@@ -12,9 +13,13 @@ function entryText({ name, details, address }: Entry): string {
   return `• ${lines.join('\n  ')}`;
 }
 
-function passageText(passage: Passage): string {
+function passageText(passage: Passage, report: Report): string {
   switch (passage.type) {
     case 'article':
+      if (!report.highlights.length) return passage.text;
+      return [passage.text, underlined('Highlights', '-'), highlightsAsText(report)].join('\n\n');
+    case 'highlights':
+      return highlightsAsText(report);
     case 'remark':
       return passage.text;
     case 'subheading':
@@ -37,7 +42,7 @@ export function provenanceOf({ author, date, fetched }: Report): string {
 export function reportAsText(report: Report): string {
   const sections = report.sections.flatMap(({ heading, passages }) => [
     heading && `\n${underlined(heading, '=')}`,
-    ...passages.map(passageText),
+    ...passages.map((passage) => passageText(passage, report)),
   ]);
   const opening = [report.title, report.address, provenanceOf(report)].join('\n');
   return `${[opening, ...sections].filter(Boolean).join('\n\n')}\n`;

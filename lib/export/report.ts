@@ -1,5 +1,6 @@
 // What a shared document says. Each format only decides how that looks.
 import { withoutHeadline } from '~/lib/article/facts';
+import { citationOf, type Citation } from '~/lib/citations/citation';
 import { maskCookies } from '~/lib/text/cookie-mask';
 import { headersNotice, PARTIAL_NOTICE } from '~/lib/extraction/condition';
 import { isSuccess } from '~/lib/http/request';
@@ -10,8 +11,9 @@ import { META_GROUP_NAMES, type FontItem, type SourceFile } from '~/types/detail
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import type { LinkItem } from '~/types/link';
+import type { Highlight } from '~/types/records';
 
-export type ReportContent = 'article' | 'full';
+export type ReportContent = 'article' | 'full' | 'highlights';
 
 /** One row of a list. */
 export interface Entry {
@@ -24,6 +26,7 @@ export interface Entry {
 
 export type Passage =
   | { type: 'article'; text: string; markdown: string }
+  | { type: 'highlights' }
   | { type: 'remark'; text: string }
   | { type: 'subheading'; text: string }
   | { type: 'entries'; entries: Entry[] }
@@ -43,7 +46,9 @@ export interface Report {
   /** In ISO 8601, as `fetched` is. */
   date: string | null;
   fetched: string;
-  language: string;
+  tags: string[];
+  citation: Citation;
+  highlights: Highlight[];
   direction: Extraction['direction'];
   sections: Section[];
 }
@@ -123,16 +128,24 @@ function allSections(extraction: Extraction): Section[] {
   return Object.entries(sections).map(([heading, passages]) => ({ heading, passages }));
 }
 
-export function describeReport(extraction: Extraction, content: ReportContent): Report {
-  const { title, finalUrl, author, publishedAt, fetchedAt, meta, direction } = extraction;
+const SECTIONS_OF: Record<ReportContent, (extraction: Extraction) => Section[]> = {
+  article: (extraction) => [{ heading: null, passages: articlePassages(extraction) }],
+  full: allSections,
+  highlights: () => [{ heading: null, passages: [{ type: 'highlights' }] }],
+};
+
+export function describeReport(extraction: Extraction, content: ReportContent, highlights: Highlight[] = []): Report {
+  const { title, finalUrl, author, publishedAt, fetchedAt, tags, direction } = extraction;
   return {
     title,
     address: finalUrl,
     author,
     date: publishedAt,
     fetched: fetchedAt,
-    language: meta.find(({ group, key }) => group === 'property' && key === 'language')?.value ?? '',
+    tags,
+    citation: citationOf(extraction),
+    highlights,
     direction,
-    sections: content === 'full' ? allSections(extraction) : [{ heading: null, passages: articlePassages(extraction) }],
+    sections: SECTIONS_OF[content](extraction),
   };
 }

@@ -1,6 +1,6 @@
 import { describeQuote, locateQuote } from '~/lib/highlights/anchor';
+import { HIGHLIGHT_STYLE } from '~/lib/highlights/tints';
 import { trimSpan } from '~/lib/text/spans';
-import { MAX_QUOTE_LENGTH } from '~/types/limits';
 import type { ReaderState } from '~/types/reader';
 import { quotableText } from './page';
 import { showElement } from './position';
@@ -14,13 +14,14 @@ const SELECTION_AT_REST_MS = 60;
 const drawn = new Map<string, { from: number; marks: HTMLElement[] }>();
 let selecting: number | undefined;
 
+document.head.insertAdjacentHTML('beforeend', `<style>${HIGHLIGHT_STYLE}</style>`);
+
 function reportSelection(): void {
   const selection = document.getSelection();
-  if (!selection || selection.isCollapsed) return post({ type: 'selection', text: '', quote: null });
+  if (!selection || selection.isCollapsed) return post({ type: 'selection', quote: null });
   const shown = quotableText();
   const span = trimSpan(shown.source, shown.spanOf(selection.getRangeAt(0)));
-  const text = shown.source.slice(span.from, span.to);
-  post({ type: 'selection', text, quote: text && text.length <= MAX_QUOTE_LENGTH ? describeQuote(shown, span) : null });
+  post({ type: 'selection', quote: span.to > span.from ? describeQuote(shown, span) : null });
 }
 
 document.addEventListener('selectionchange', () => {

@@ -31,7 +31,7 @@ function reportPosition(): void {
   post({ type: 'position', position, progress });
 }
 
-for (const type of ['wheel', 'pointerdown', 'keydown']) {
+for (const type of ['wheel', 'touchmove', 'keydown']) {
   window.addEventListener(type, () => (isByHand = true), { passive: true });
 }
 window.addEventListener('scroll', () => {
@@ -61,9 +61,13 @@ export function openAt(position: number): void {
 }
 
 /** If its words are not found, it goes by their position. */
-export function showPassage(quote: TextQuote, top = covered + MARGIN): void {
+function moveToPassage(quote: TextQuote, top = covered + MARGIN): void {
   const text = quotableText();
   moveTo(text.rectAt(locateQuote(text, quote)?.from ?? sourceOffset(quote.start)), top);
+}
+
+export function showPassage(quote: TextQuote): void {
+  moveToPassage(quote);
   reportPosition();
 }
 
@@ -83,5 +87,5 @@ export function holdPosition(): () => void {
     trimSpan(text.source, { from, to: Math.min(text.source.length, from + PASSAGE_LETTERS) }),
   );
   const top = text.rectAt(from)?.top;
-  return () => showPassage(quote, top);
+  return () => moveToPassage(quote, top);
 }

@@ -156,6 +156,16 @@ pre,
   overflow: auto hidden;
   overscroll-behavior-x: contain;
 }
+/* A shade at an edge says that the table goes on. The first two layers scroll with it, and hide the shade at its ends. */
+.table {
+  --cover: hsl(var(--background)) 24px, transparent 48px;
+  --shade: hsl(var(--foreground) / 0.16), transparent 18px;
+  background:
+    linear-gradient(90deg, var(--cover)) local,
+    linear-gradient(270deg, var(--cover)) local,
+    linear-gradient(90deg, var(--shade)),
+    linear-gradient(270deg, var(--shade));
+}
 pre code {
   width: max-content;
 }

@@ -1,0 +1,44 @@
+import { readerOf, selectInReader } from '../../support/reader';
+
+const hasHighlight = (model, { page }) => model.results.some((result) => result.page === page && result.isHighlighted);
+
+export const actions = {
+  highlight: {
+    weight: 20,
+    // An Undo could bring back another save of the page, with a second highlight.
+    when: (model) => model.opened?.saved && !model.undoable.length && !hasHighlight(model, model.opened),
+    async run({ app, user, model, random }) {
+      await app.openTab('Article');
+      await selectInReader(app, model.opened.page.word);
+      await user.tap(`Highlight ${random.pick(['yellow', 'pink'])}`);
+      await readerOf(app).locator('mark').getByText(model.opened.page.word).waitFor();
+      model.opened.isHighlighted = true;
+    },
+  },
+  'remove a highlight': {
+    weight: 10,
+    when: (model) => model.opened?.isHighlighted && !model.undoable.length,
+    async run({ app, user, model, random }) {
+      await app.openTab('Article');
+      await readerOf(app).locator('mark').click();
+      await user.tap('Remove highlight');
+      await app.button('Undo').waitFor();
+      model.opened.isHighlighted = random.chance(0.5);
+      await (model.opened.isHighlighted ? user.tap('Undo') : user.waitFiveSeconds());
+    },
+  },
+  'tag from the Result': {
+    weight: 8,
+    when: (model) => model.opened?.saved,
+    async run({ user, model }) {
+      await user.tap('Tags');
+      await user.type(/^Tags/, 'cited');
+      await user.tap('Save tags');
+      model.opened.tags = ['cited'];
+    },
+  },
+};
+
+export function check({ lines, isEnabled }, model) {
+  if (model.opened && isEnabled.Find) expect(lines.includes('1 highlight')).toBe(hasHighlight(model, model.opened));
+}
