@@ -12,7 +12,7 @@ const ALLOWED = {
   viewer: ['lib', 'types'],
   platform: ['lib', 'types', 'collector/dist', 'viewer/dist'],
   collector: ['types', 'lib/text'],
-  server: ['types', 'lib/text'],
+  server: ['types', 'lib/text', 'lib/storage/migrations/007/released-item.ts'],
   desktop: ['lib', 'types', 'collector/dist'],
 };
 

@@ -1,4 +1,5 @@
 // Two copies of the app, and the real sync server between them.
+import { hostname } from 'node:os';
 import { articlePage, PARAGRAPHS } from '../factories/page';
 import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
@@ -61,8 +62,11 @@ test('a second device joins with a code, and reads an item saved on the first', 
   await phone.button('Close').click();
   await tablet.openTab('Settings');
   await syncSwitch(tablet).click();
-  await tablet.radio('I have a code').click();
   await tablet.field('Server address').fill(server.url);
+  await tablet.field('Set-up key').fill(server.setupKey);
+  await tablet.button('Create library').click();
+  await tablet.text('This server already has a library').waitFor();
+  await tablet.button('Join with a code').click();
   await tablet.field('Pairing code').fill(code);
   await tablet.button('Join library').click();
   await tablet.button('Sync now').waitFor();
@@ -102,7 +106,7 @@ test('a device that another unpairs is told so, and keeps its items', async () =
   await phone.button('Devices').click();
   await phone.page
     .getByRole('dialog')
-    .getByRole('button', { name: /^Unpair / })
+    .getByRole('button', { name: `Unpair ${hostname().slice(0, 60)}` })
     .click();
   await phone.button('Unpair').click();
   await phone.text(/^This device$/).waitFor();

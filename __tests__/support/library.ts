@@ -26,8 +26,9 @@ export async function titlesFound(device, search = '', view = {}) {
   return items.map(({ title }) => title);
 }
 
-/** The paths of all the files in a data folder's files folder. */
-export const filesIn = (dataFolder) => filesUnder(join(dataFolder, 'files'));
+/** The paths of all the files in a data folder's files folder, but for the reserve. */
+export const filesIn = (dataFolder) =>
+  filesUnder(join(dataFolder, 'files')).filter((path) => !path.startsWith('reserve/'));
 
 /** The paths that an extraction's rows point to. */
 export function pathsOf({ faviconPath, images, sources }) {

@@ -109,3 +109,13 @@ test('a tag edit uploads under 1 KB, and one that changes nothing uploads nothin
   expect(uploads).toHaveLength(1);
   expect(JSON.stringify(uploads).length).toBeLessThan(1024);
 });
+
+test('a file is not passed off as the larger one that another device has found since', async () => {
+  const patch = (who, values) =>
+    editExtraction(who.device, id, { patch: { images: [{ id: item.images[0].id, ...values }] } });
+  await patch(tablet, { localPath: 'small.png' });
+  await patch(phone, { src: 'https://journal.example/large.png', localPath: 'large.png' });
+  await syncInTurn(phone, tablet, phone);
+  expect((await tablet.read(id)).images).toMatchObject([{ src: 'https://journal.example/large.png', localPath: null }]);
+  expect((await phone.read(id)).images).toMatchObject([{ localPath: 'large.png' }]);
+});

@@ -2,6 +2,8 @@
 import { listJobs } from '~/lib/batch/queue';
 import { recoverStorage } from '~/lib/library/recover';
 import { readExtraction } from '~/lib/storage/extractions';
+import { completeReleasedItem } from '~/lib/storage/migrations/007/released-item';
+import { makeExtraction } from '../factories/extraction';
 import { openDevice } from '../support/device';
 import { databaseHolds, filesIn, pathsOf, rowsOf, titlesFound } from '../support/library';
 import { released, unpackReleasedDevice } from '../support/released-data';
@@ -31,6 +33,7 @@ test('a device keeps its items, files, verdicts and queue, and loses the cookie 
   await recoverStorage(device);
 
   await expectWhole(device);
+  expect((await readExtraction(device, sample.id)).links[0].texts).toEqual([sample.links[0].text]);
   expect(device.db.upgrade.getState()).toEqual({ done: 4, total: 4 });
   expect(filesIn(folder)).toEqual(pathsOf(sample));
   expect(await listJobs(device)).toMatchObject(released.jobs.map(({ id, url, state }) => ({ id, url, state })));
@@ -38,6 +41,16 @@ test('a device keeps its items, files, verdicts and queue, and loses the cookie 
   expect(await rowsOf(device, 'PRAGMA auto_vacuum')).toEqual([{ auto_vacuum: 2 }]);
   const items = await Promise.all(released.items.map(({ id }) => readExtraction(device, id)));
   expect([JSON.stringify(items).includes('OPENSESAME'), databaseHolds(folder, 'OPENSESAME')]).toEqual([false, false]);
+});
+
+test('an item gets the newer fields that follow from its own', () => {
+  const images = [{ alt: null, downloadError: 'The server answered with status 404.' }];
+  const item = makeExtraction({ images, links: [{ text: '' }], meta: [{ key: 'charset', value: 'Shift_JIS' }] });
+  expect(completeReleasedItem(item)).toMatchObject({
+    images: [{ altMissing: true, errorStatus: 404 }],
+    links: [{ texts: [], nameMissing: true }],
+    sources: [{ fallbackCharset: 'Shift_JIS' }],
+  });
 });
 
 test('an upgrade that runs out of space at any point loses nothing, and goes on at the next try', async () => {

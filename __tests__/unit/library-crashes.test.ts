@@ -8,6 +8,7 @@ import { recoverStorage } from '~/lib/library/recover';
 import { saveToLibrary } from '~/lib/library/save';
 import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
 import { readExtraction } from '~/lib/storage/extractions';
+import { fillReserve } from '~/lib/storage/reserve';
 import { PARTS } from '~/types/extraction';
 import { openDevice, storeExtraction } from '../support/device';
 import {
@@ -160,6 +161,29 @@ describe('a full disk', () => {
     await rowsOf(device, 'PRAGMA max_page_count = 100000');
     await saveToLibrary(device, result.id, { downloadFiles: false });
     expect(await titlesFound(device, 'word19999')).toEqual(['Long']);
+  });
+
+  test('lets files be cleared and an item be deleted, in the room of the reserve', async () => {
+    const { device: before, item } = await libraryWithOneItem();
+    before.kill();
+    const adapt = ({ sql, files }) => ({
+      sql: {
+        ...sql,
+        async exec(script) {
+          if (script === 'COMMIT' && (await files.size('reserve'))) throw new Error('database or disk is full');
+          return sql.exec(script);
+        },
+      },
+    });
+    const device = openDevice({ folder: before.folder, adapt });
+    await fillReserve(device.platform.files);
+    await expect(storeExtraction(device)).rejects.toThrow(FULL);
+
+    await clearDownloadedFiles(device);
+    expect([filesIn(device.folder), await device.platform.files.list('reserve')]).toEqual([[], ['zeros']]);
+    await hideItem(device, item.id);
+    await finishDelete(device, item.id);
+    expect(await readExtraction(device, item.id)).toBeNull();
   });
 
   test('during the downloads keeps the text, says why, and leaves no part of a file', async () => {

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { toast } from 'sonner-native';
 import { PlainError } from '~/lib/errors';
-import { formatByteCount } from '~/lib/text/format';
+import { formatByteCount, formatCount } from '~/lib/text/format';
 import { eraseDownloads, eraseEverything } from '~/stores/erase';
 import { confirmOwner } from '~/stores/lock';
 import { useStorageUsed } from '~/stores/use-storage-used';
@@ -12,10 +12,17 @@ import { ConfirmDialog } from './confirm-dialog';
 import { SettingRow } from './setting-row';
 import { SettingsCard } from './settings-card';
 
+function LibraryRow(): ReactElement {
+  const { data, error } = useStorageUsed();
+  const used = data && `${formatCount(data.savedPages, 'saved page')}, ${formatByteCount(data.libraryBytes)}`;
+  return <SettingRow label="Library" description={error?.message ?? used ?? 'Counting…'} />;
+}
+
 function DownloadsRow(): ReactElement {
-  const { data: bytes, error } = useStorageUsed();
+  const { data, error } = useStorageUsed();
+  const bytes = data?.fileBytes;
   const [asking, setAsking] = useState(false);
-  const used = bytes === undefined ? 'Counting…' : bytes ? `${formatByteCount(bytes)} used` : 'No storage used';
+  const used = bytes === undefined ? 'Counting…' : bytes ? `${formatByteCount(bytes)} used` : 'No files downloaded';
   return (
     <>
       <SettingRow
@@ -86,6 +93,7 @@ function DeleteAllRow(): ReactElement {
 export function DataCard(): ReactElement {
   return (
     <SettingsCard title="Storage" destructive>
+      <LibraryRow />
       <DownloadsRow />
       <DeleteAllRow />
     </SettingsCard>

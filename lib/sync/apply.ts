@@ -51,6 +51,18 @@ function withOurRows(theirs: LiveRecord, ours: RecordRow | undefined): LiveRecor
   return { ...theirs, payload, updatedAt: timeAfter((oursIsLater ? ours : theirs).updatedAt), sent: false };
 }
 
+/** A picture's file is always the one at its `src`. So if a larger one was found elsewhere, ours is fetched again. */
+async function dropOutdatedFiles(sql: Sql, id: string, detailsBefore: string, details: string): Promise<void> {
+  const dropped = await sql.query(
+    `DELETE FROM downloads WHERE extraction_id = ? AND id IN (
+       SELECT key FROM (SELECT key, value ->> 'src' AS src FROM json_each(?, '$.images') WHERE src IS NOT NULL
+                        EXCEPT SELECT key, value ->> 'src' FROM json_each(?, '$.images')))
+     RETURNING id`,
+    [id, details, detailsBefore],
+  );
+  if (dropped.length) await updateRow(sql, 'extractions', { id }, { filesDue: true });
+}
+
 /** The later copy wins. At a tie the server's does, since the server keeps the copy that reached it first. */
 export async function applyRecord(sql: Sql, record: SyncRecord): Promise<Applied> {
   const { itemId, kind } = record;
@@ -70,7 +82,9 @@ export async function applyRecord(sql: Sql, record: SyncRecord): Promise<Applied
     if (opened.kind === 'capture') return applyCapture(sql, record, opened);
     const row = withOurRows({ ...record, encoding: 'json', payload: opened.json }, ours);
     await storeRecord(sql, row);
-    if (row.payload === ours?.payload && !ours.unreadable) return 'nothing';
+    const before = ours?.unreadable ? null : ours?.payload;
+    if (row.payload === before) return 'nothing';
+    if (kind === 'details') await dropOutdatedFiles(sql, itemId, before ?? '{}', row.payload);
   }
 
   if (kind === 'item' || !(await isStored(sql, itemId))) return 'nothing';

@@ -1,6 +1,7 @@
 // What a device remembers of its server, apart from the token.
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
+import { transactionWithReserve } from '~/lib/storage/reserve';
 import type { Sql } from '~/types/platform';
 import { BEGINNING, type SyncRecord } from '~/types/sync';
 
@@ -27,10 +28,10 @@ export async function readPairing({ db }: Device): Promise<Pairing | null> {
 
 /** Forgets the last server. The next one is offered the whole library, and none of the deletes made before. */
 export async function replacePairing(
-  { db }: Device,
+  device: Device,
   next: Pick<Pairing, 'deviceId' | 'serverUrl'> | null,
 ): Promise<void> {
-  await db.transaction(async (sql) => {
+  await transactionWithReserve(device, async (sql) => {
     await sql.exec('DELETE FROM sync_pairing');
     if (!next) return;
     await sql.exec('DELETE FROM records WHERE deleted; UPDATE records SET sent = 0, refusal = NULL WHERE sent');

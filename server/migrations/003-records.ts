@@ -1,23 +1,15 @@
 // In version 2 an item was one record of plain JSON. It becomes the envelopes of its capture, tags and link check.
 import { gzipSync } from 'node:zlib';
 import { sql, type SQL } from 'drizzle-orm';
-import { maskSplitCookies } from '~/lib/text/cookie-mask';
-import type { Header } from '~/types/details';
+import { completeReleasedItem } from '~/lib/storage/migrations/007/released-item';
+import type { Extraction } from '~/types/extraction';
 import { runStatements, type Database } from '../database';
 
 const REPORT_EVERY = 500;
 
-interface OldRecord {
-  id: string;
-  updatedAt: string;
-  deleted: boolean;
-  tags: string[];
-  headers: Header[];
-  links: { id: string; checkResult: object | null }[];
-}
-
 /** The first takes the old record's place. */
-function envelopesOf({ id, updatedAt, deleted, tags, headers, links, ...page }: OldRecord): { kind: string }[] {
+function envelopesOf(item: Extraction): { kind: string }[] {
+  const { id, updatedAt, deleted } = item;
   const head = (kind: string) => ({ id, kind, itemId: id, updatedAt, deleted });
   if (deleted) return [head('item')];
   const envelope = (kind: string, encoding: 'json' | 'gzip', content: object) => {
@@ -29,11 +21,8 @@ function envelopesOf({ id, updatedAt, deleted, tags, headers, links, ...page }: 
       payload: encoding === 'gzip' ? gzipSync(json).toString('base64') : json,
     };
   };
-  const capture = {
-    ...page,
-    headers: maskSplitCookies(headers),
-    links: links.map(({ checkResult: _, ...link }) => link),
-  };
+  const { tags, links, ...page } = completeReleasedItem(item);
+  const capture = { ...page, links: links.map(({ checkResult: _, ...link }) => link) };
   const checked = links.flatMap((link) => (link.checkResult ? [[link.id, { checkResult: link.checkResult }]] : []));
   return [
     envelope('capture', 'gzip', capture),
@@ -50,7 +39,7 @@ async function rowsOf<Row>(tx: Database, query: SQL): Promise<Row[]> {
 async function splitItem(tx: Database, library: string, id: string): Promise<void> {
   const isOld = sql`item_id = ${id} AND library_id = ${library} AND kind = ''`;
   const [old] = await rowsOf<{ json: string }>(tx, sql`SELECT json FROM records WHERE ${isOld}`);
-  const record: OldRecord = JSON.parse(old!.json);
+  const record: Extraction = JSON.parse(old!.json);
   const [first, ...others] = envelopesOf(record);
   await tx.execute(sql`UPDATE records SET kind = ${first!.kind}, json = ${JSON.stringify(first)} WHERE ${isOld}`);
   for (const other of others) {

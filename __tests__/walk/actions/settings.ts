@@ -35,5 +35,5 @@ export const actions = {
 
 export function check({ lines }, model) {
   if (model.opened || model.tab !== 'Settings' || model.isOffline || model.undoable.length) return;
-  expect(lines).toContainEqual(hasFiles(model) ? expect.stringMatching(/B used$/) : 'No storage used');
+  expect(lines).toContainEqual(hasFiles(model) ? expect.stringMatching(/B used$/) : 'No files downloaded');
 }

@@ -1,7 +1,6 @@
 // Moves the items out of the tables of version 6, a few in each transaction. After a kill or a full disk, it goes on
 // with those that are left. Each frees more pages than it takes, so the file hardly grows.
 import { z } from 'zod';
-import { maskSplitCookies } from '~/lib/text/cookie-mask';
 import { extractionFieldsSchema, PARTS, partSchemas, type Extraction } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { columnsOf } from '../../columns';
@@ -9,6 +8,7 @@ import { insertContent } from '../../extraction-rows';
 import { keyOf, storeRecord } from '../../records';
 import { selectList } from '../../rows';
 import { inTransaction } from '../../transaction';
+import { completeReleasedItem } from './released-item';
 
 const ITEM_TABLES = ['bodies', 'images', 'links', 'fonts', 'sources', 'meta'];
 const ITEMS_AT_ONCE = 10;
@@ -45,7 +45,7 @@ async function itemReader(sql: Sql): Promise<(id: string) => Promise<Extraction>
 
 async function moveItem(sql: Sql, item: Extraction): Promise<void> {
   const { id, updatedAt, tags } = item;
-  await insertContent(sql, { ...item, headers: maskSplitCookies(item.headers) });
+  await insertContent(sql, completeReleasedItem(item));
   // Even with no tags, since their removal may be the edit that is still to be sent.
   await storeRecord(sql, { ...keyOf(id, 'tags'), updatedAt, payload: JSON.stringify({ tags }) });
   // The server splits its own copy in the same way, so nothing that it has is sent again.
