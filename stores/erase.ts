@@ -1,6 +1,7 @@
 // Settings' two destructive actions. Each first stops whatever could write again.
 import { create } from 'zustand';
 import { clearDownloadedFiles, deleteAllData } from '~/lib/library/space';
+import { fillReserve, releaseReserve } from '~/lib/storage/reserve';
 import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
 import { FIRST_RUN_SETTINGS } from '~/types/settings';
@@ -19,10 +20,13 @@ export async function eraseDownloads(): Promise<void> {
 }
 
 export async function eraseEverything(): Promise<void> {
+  // Unpairing changes the settings, which a full disk would refuse.
+  await releaseReserve(device.platform.files);
   await unpairThisDevice();
   await batch.cancel();
   await cancelAllTasks();
   await deleteAllData(device);
+  void fillReserve(device.platform.files);
   await clearPictureCaches();
   // A list that is out of sight would keep its titles until it is next shown.
   await queryClient.resetQueries({ queryKey: [LISTS_KEY] });

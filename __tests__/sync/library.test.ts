@@ -147,6 +147,7 @@ test('deleting all data on one device leaves the others whole', async () => {
 test('an empty library in place of the old one deletes nothing, and is filled again', async () => {
   await shared({ title: 'Kept' });
   await phone.delete(await shared({ title: 'Deleted' }));
+  await syncInTurn(phone, tablet);
   await phone.pair({ setupKey: service.setupKey, separate: true });
   await tablet.join(phone);
   await syncInTurn(tablet, phone, tablet);

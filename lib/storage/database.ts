@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PlainError } from '~/lib/errors';
 import type { Sql } from '~/types/platform';
 import { FORMAT_VERSION, MIGRATIONS } from './migrations';
-import { upgradeItems, type UpgradeProgress } from './migrations/007/upgrade';
+import { countItems, upgradeItems, type UpgradeProgress } from './migrations/007/upgrade';
 import { inTransaction, OutOfStorage } from './transaction';
 import { pragma, rebuildFile } from './vacuum';
 
@@ -49,6 +49,7 @@ async function migrate(sql: Sql, onProgress: (progress: UpgradeProgress) => void
     throw new PlainError('Your library was saved by a newer version of Page Extractor. Update the app to open it.');
   }
   if (!stored) await sql.exec('PRAGMA auto_vacuum = INCREMENTAL');
+  else if (stored < FORMAT_VERSION) onProgress({ done: 0, total: await countItems(sql) });
   await sql.exec(`PRAGMA journal_mode = WAL; ${SAFEGUARDS}`);
   for (const { version, script } of MIGRATIONS) {
     if (version > stored) await changeTables(sql, `${script}; PRAGMA user_version = ${version}`);

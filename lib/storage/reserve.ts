@@ -20,6 +20,10 @@ export async function fillReserve(files: Files): Promise<void> {
   }
 }
 
+export function releaseReserve(files: Files): Promise<void> {
+  return files.remove(RESERVE_FOLDER);
+}
+
 /** Like `db.read`, for work that frees space. If the disk is full, it runs again in the reserve's room. */
 export function withReserve<T>({ db, platform }: Device, work: (sql: Sql) => Promise<T>): Promise<T> {
   return db.read(async (sql) => {
@@ -28,7 +32,7 @@ export function withReserve<T>({ db, platform }: Device, work: (sql: Sql) => Pro
     } catch (error) {
       if (!(explainFullDisk(error) instanceof OutOfStorage)) throw error;
     }
-    await platform.files.remove(RESERVE_FOLDER);
+    await releaseReserve(platform.files);
     try {
       const result = await work(sql);
       await emptyLog(sql);

@@ -1,5 +1,6 @@
 // Puts a record from the server into the library.
 import type { Change } from '~/lib/device';
+import { totalFiles } from '~/lib/library/file-counts';
 import { storeCapture } from '~/lib/storage/captures';
 import { pick } from '~/lib/storage/columns';
 import { summaryColumns } from '~/lib/storage/extraction-rows';
@@ -33,7 +34,13 @@ async function applyCapture(sql: Sql, record: LiveRecord, opened: Opened & { kin
   if (wasStored) await updateRow(sql, 'extractions', { id }, summary);
   else {
     const [tagged] = await selectPayloads(sql, id, 'tags');
-    await insertRow(sql, 'extractions', { ...summary, id, tags: tagged?.payload.tags ?? [], deleted: false });
+    await insertRow(sql, 'extractions', {
+      ...summary,
+      id,
+      tags: tagged?.payload.tags ?? [],
+      deleted: false,
+      fileCount: totalFiles(opened.payload),
+    });
   }
   await storeCapture(sql, id, opened.payload, opened.gzip ?? (await sql.gzip(opened.json)));
   await storeRecord(sql, { ...record, sent: true, payload: null });

@@ -17,8 +17,4 @@ export default `
 
   -- How many pictures and sources a whole offline copy has.
   ALTER TABLE extractions ADD COLUMN file_count INTEGER NOT NULL DEFAULT 0;
-  UPDATE extractions SET file_count =
-    (SELECT count(*) FROM images WHERE extraction_id = extractions.id
-       AND (local_path IS NOT NULL OR coalesce(max(width, height), 2) > 1)) +
-    (SELECT count(*) FROM sources WHERE extraction_id = extractions.id AND url IS NOT NULL);
 `;

@@ -1,7 +1,6 @@
-import article from './article';
 import downloads from './downloads';
 import library from './library';
 import page from './page';
 import records from './records';
 
-export default [page, article, downloads, library, records].join(';');
+export default [page, downloads, library, records].join(';');

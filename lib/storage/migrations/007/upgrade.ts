@@ -1,12 +1,13 @@
 // Moves the items out of the tables of version 6, a few in each transaction. After a kill or a full disk, it goes on
 // with those that are left. Each frees more pages than it takes, so the file hardly grows.
 import { z } from 'zod';
+import { totalFiles } from '~/lib/library/file-counts';
 import { extractionFieldsSchema, PARTS, partSchemas, type Extraction } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { columnsOf } from '../../columns';
 import { insertContent } from '../../extraction-rows';
 import { keyOf, storeRecord } from '../../records';
-import { selectList } from '../../rows';
+import { selectList, updateRow } from '../../rows';
 import { inTransaction } from '../../transaction';
 import { completeReleasedItem } from './released-item';
 
@@ -46,6 +47,7 @@ async function itemReader(sql: Sql): Promise<(id: string) => Promise<Extraction>
 async function moveItem(sql: Sql, item: Extraction): Promise<void> {
   const { id, updatedAt, tags } = item;
   await insertContent(sql, completeReleasedItem(item));
+  await updateRow(sql, 'extractions', { id }, { fileCount: totalFiles(item) });
   // Even with no tags, since their removal may be the edit that is still to be sent.
   await storeRecord(sql, { ...keyOf(id, 'tags'), updatedAt, payload: JSON.stringify({ tags }) });
   // The server splits its own copy in the same way, so nothing that it has is sent again.
@@ -57,11 +59,16 @@ async function moveItem(sql: Sql, item: Extraction): Promise<void> {
   for (const table of ITEM_TABLES) await sql.query(`DELETE FROM ${table} WHERE extraction_id = ?`, [id]);
 }
 
+export async function countItems(sql: Sql): Promise<number> {
+  const [count = 0] = await selectList<number>(sql, 'SELECT count(*) AS value FROM extractions');
+  return count;
+}
+
 export async function upgradeItems(sql: Sql, onProgress?: (progress: UpgradeProgress) => void): Promise<void> {
   if (!(await sql.query("SELECT 1 FROM sqlite_schema WHERE name = 'bodies'")).length) return;
   const left = await selectList<string>(sql, 'SELECT extraction_id AS value FROM bodies ORDER BY rowid');
   if (left.length) {
-    const [total = 0] = await selectList<number>(sql, 'SELECT count(*) AS value FROM extractions');
+    const total = await countItems(sql);
     const readItem = await itemReader(sql);
     onProgress?.({ done: total - left.length, total });
     while (left.length) {
