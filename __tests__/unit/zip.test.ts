@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { unzipSync } from 'fflate';
+import { unzipSync, ZipDeflate } from 'fflate';
 import { folderFiles } from '~/desktop/services/files';
 import { downloadAssets } from '~/lib/downloads/download-assets';
 import { writeZip } from '~/lib/export/zip';
@@ -45,6 +45,14 @@ describe('writeZip', () => {
     const append = jest.spyOn(files, 'append');
     await writeZip(files, 'out.zip', [{ name: 'a', path: 'in' }]);
     expect(Math.max(...append.mock.calls.map(([, bytes]) => bytes.length))).toBeLessThan(3 * PIECE);
+  });
+
+  test('a long text is deflated in small pieces, with no character cut in two', async () => {
+    const push = jest.spyOn(ZipDeflate.prototype, 'push');
+    const text = Array.from({ length: 30_000 }, (_, index) => `${index}🌊🌊港`).join('');
+    await writeZip(files, 'out.zip', [{ name: 'a.md', text }]);
+    expect(Math.max(...push.mock.calls.map(([bytes]) => bytes.length))).toBeLessThan(25_000);
+    expect((await unzip(files, 'out.zip'))['a.md'].toString() === text).toBe(true);
   });
 
   test('refuses more files than the format can count', async () => {

@@ -1,12 +1,13 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { Cancelled } from '~/lib/async/scope';
+import { pacer } from '~/lib/async/pacer';
 import { fileWriter, readInPieces } from '~/lib/downloads/file-pieces';
 import { PlainError } from '~/lib/errors';
 import { explainFullDisk } from '~/lib/storage/transaction';
+import { cutPoint } from '~/lib/text/cut-point';
 import type { Files } from '~/types/platform';
 
-/** Short enough that a phone's screen keeps moving. */
-const LONGEST_BUSY_MS = 30;
+/** Hermes deflates about a KB a millisecond. */
+const TEXT_PIECE_LENGTH = 8 * 1024;
 /** Past these, the format's counters would wrap around and damage the archive. */
 const MOST = { bytes: 2 ** 32 - 1, entries: 2 ** 16 - 1 };
 const DEFLATE = 8;
@@ -42,6 +43,18 @@ function blockHead(length: number, isLast: boolean): Uint8Array<ArrayBuffer> {
   return Uint8Array.of(Number(isLast), length, length >> 8, ~length, ~length >> 8);
 }
 
+async function encodeInPieces(
+  text: string,
+  take: (piece: Uint8Array, isLast: boolean) => Promise<void>,
+): Promise<void> {
+  let start = 0;
+  do {
+    const end = cutPoint(text, start + TEXT_PIECE_LENGTH);
+    await take(new TextEncoder().encode(text.slice(start, end)), end >= text.length);
+    start = end;
+  } while (start < text.length);
+}
+
 /** Writes a ZIP file piece by piece, so memory stays flat. If it fails or is cancelled, no file is left. */
 export async function writeZip(
   files: Files,
@@ -56,7 +69,7 @@ export async function writeZip(
     bytes += piece.length;
     output.push(piece);
   });
-  let lastPause = Date.now();
+  const pace = pacer(signal);
   let [bytes, written] = [0, 0];
 
   async function drain(): Promise<void> {
@@ -64,12 +77,7 @@ export async function writeZip(
       throw new PlainError('A ZIP file holds at most 4 GB and 65,535 files. Choose fewer.');
     }
     for (const piece of output.splice(0)) await writer.write(piece);
-    // A phone's file calls are synchronous, so nothing else would run until the end, not even Cancel.
-    if (Date.now() - lastPause > LONGEST_BUSY_MS) {
-      await new Promise((resolve) => setTimeout(resolve));
-      lastPause = Date.now();
-    }
-    if (signal?.aborted) throw new Cancelled();
+    await pace();
   }
 
   async function add(entry: ZipEntry): Promise<void> {
@@ -79,7 +87,7 @@ export async function writeZip(
       member.push(piece, isLast);
       return drain();
     };
-    await ('text' in entry ? push(new TextEncoder().encode(entry.text), true) : readInPieces(files, entry.path, push));
+    await ('text' in entry ? encodeInPieces(entry.text, push) : readInPieces(files, entry.path, push));
   }
 
   try {
