@@ -12,5 +12,6 @@ export const articleSchema = z.object({
   publishedAt: z.string().nullable(),
   direction: z.enum(['ltr', 'rtl']),
   nextPageUrl: z.string().nullable(),
+  previousPageUrl: z.string().nullable().default(null),
 });
 export type Article = z.infer<typeof articleSchema>;

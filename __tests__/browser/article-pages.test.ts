@@ -1,3 +1,4 @@
+import { countWords } from '~/collector/writing/word-count';
 import { appendPages, MAX_APPENDED_PAGES } from '~/lib/article/append-pages';
 import { Cancelled } from '~/lib/async/scope';
 import { extractAndStore } from '~/lib/extraction/extract-and-store';
@@ -16,10 +17,10 @@ const story = (count) =>
 let site;
 afterEach(() => site.close());
 
-async function firstPageOf(routes) {
+async function firstPageOf(routes, path = '/story') {
   site = await startSite(routes);
   const device = openDevice();
-  const { id } = await extractAndStore(device, site.at('/story'), OPTIONS);
+  const { id } = await extractAndStore(device, site.at(path), OPTIONS);
   await device.live.get(id).details?.done;
   const read = () => readExtraction(device, id);
   return {
@@ -31,7 +32,6 @@ async function firstPageOf(routes) {
 
 test('the remaining pages are added in order, with their footnotes, pictures and links', async () => {
   const { append, read, parts } = await firstPageOf(story(3));
-  const before = await read();
   const progress = [];
   expect(await append({ onProgress: (added) => progress.push(added) })).toBe(2);
   const after = await read();
@@ -44,7 +44,15 @@ test('the remaining pages are added in order, with their footnotes, pictures and
     [1, 2, 3].map((number) => [`Tree ${number}`, 300 + number]),
   );
   expect(after.links.map(({ href }) => href)).toContain(site.at('/gate-3'));
-  expect(after.wordCount).toBe(3 * before.wordCount - 8);
+  expect(after.wordCount).toBe(countWords(after.articleText));
+});
+
+test('an article opened on its second page gets the pages before and after it', async () => {
+  const second = storyPage(2, '/story/3').replace('<a rel="next"', '<a href="/story">1</a> $&');
+  const { append, read, parts } = await firstPageOf({ ...story(3), '/story/2': second }, '/story/2');
+  expect((await read()).previousPageUrl).toBe(site.at('/story'));
+  expect([await append(), await parts()]).toEqual([2, [1, 2, 3]]);
+  expect(await read()).toMatchObject({ previousPageUrl: null, nextPageUrl: null });
 });
 
 test('Cancel keeps what was added, and the next call goes on from there', async () => {

@@ -84,6 +84,7 @@ export function makeExtraction(overrides = {}) {
     publishedAt: null,
     direction: 'ltr',
     nextPageUrl: null,
+    previousPageUrl: null,
     faviconUrl: null,
     faviconPath: null,
     fetchedAt: '2026-10-01T09:30:00.000Z',

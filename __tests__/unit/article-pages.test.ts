@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 import footnote from 'markdown-it-footnote';
-import { nextPageOf } from '~/lib/article/append-pages';
+import { missingPageOf } from '~/lib/article/append-pages';
 import { isRepeat, joinPage } from '~/lib/article/join-page';
 import { applyEdit } from '~/lib/extraction/edit';
 import { makeExtraction } from '../factories/extraction';
@@ -19,6 +19,21 @@ test('a later page’s footnotes are numbered on, in Markdown and in plain text'
   const joined = join(page('a[^1] b[^2]\n\n[^1]: one\n\n[^2]: two'), page('c[^1] d[^1]\n\n[^1]: three'));
   expect(joined.articleMarkdown).toBe('# Pears\n\na[^1] b[^2]\n\n[^1]: one\n\n[^2]: two\n\nc[^3] d[^3]\n\n[^3]: three');
   expect(joined.articleText).toBe('Pears\n\na[1] b[2]\n\n[1] one\n\n[2] two\n\nc[3] d[3]\n\n[3] three');
+});
+
+test('the standfirst and lead picture that each page repeats stand once', () => {
+  const withLead = (body) =>
+    page(
+      `**Ninety years of notebooks, read from cover to cover**\n\n![Wall](https://a.example/w.png)\n\nThe wall\n\n${body}`,
+      `Ninety years of notebooks, read from cover to cover\n\nThe wall\n\n${body}`,
+    );
+  const { articleMarkdown, articleText } = withLead('One\n\nTwo\n\nThree');
+  expect(join(...['One', 'Two', 'Three'].map(withLead))).toMatchObject({ articleMarkdown, articleText });
+});
+
+test('a post keeps its author, who also opened the page before', () => {
+  const joined = join(page('**Wren**\n\nOne', 'Wren\n\nOne'), page('**Wren**\n\nTwo', 'Wren\n\nTwo'));
+  expect(joined.articleText).toBe('Pears\n\nWren\n\nOne\n\nWren\n\nTwo');
 });
 
 test('code that looks like a footnote is left alone', () => {
@@ -90,5 +105,5 @@ test.each([
   ['https://pages.journal.example/2', false],
   ['javascript:next()', false],
 ])('%s is followed: %s', (nextPageUrl, isFollowed) => {
-  expect(nextPageOf(makeExtraction({ nextPageUrl }))).toBe(isFollowed ? nextPageUrl : null);
+  expect(missingPageOf(makeExtraction({ nextPageUrl }))?.url).toBe(isFollowed ? nextPageUrl : undefined);
 });

@@ -41,7 +41,9 @@ function tabStripIn(box: Element | null, count: number, depth = 0): Element[] | 
   if (!box || depth > MOST_WRAPPERS || box.childElementCount > 2 * count + 2) return undefined;
   const children = Array.from(box.children);
   const names = children.filter(mayBeTab);
-  const tabs = names.filter(({ localName }) => localName === names[0]?.localName);
+  const ofOneTag = names.filter(({ localName }) => localName === names[1]?.localName);
+  // The strip may also hold a title or a copy button.
+  const tabs = ofOneTag.length > count ? ofOneTag.filter((name) => looksAlike(name, ofOneTag[1] as Element)) : ofOneTag;
   const inner = children.map((child) => tabStripIn(child, count, depth + 1)).find(Boolean);
   return inner && tabs.length !== count ? inner : tabs.length === count ? tabs : undefined;
 }
@@ -82,7 +84,7 @@ function areSlides(panels: Element[], parent: Element): boolean {
   // Two could be the versions of one thing for light and dark, or narrow and wide.
   if (panels.length < 3) return false;
   if (panels.every((panel) => panel.localName === 'img' || panel.querySelector('img'))) return true;
-  const controls = (parent.parentElement ?? parent).querySelectorAll('button, [role="button"], [onclick]');
+  const controls = (parent.parentElement ?? parent).querySelectorAll('button, [role="button"], [onclick], a[href="#"]');
   return Array.from(controls).filter((control) => !panels.some((panel) => panel.contains(control))).length > 1;
 }
 
@@ -109,6 +111,8 @@ export function panelGroupOf(element: Element): PanelGroup | null {
   const siblings = Array.from(parent.children).filter(({ localName }) => localName === element.localName);
   const alike = siblings.filter((sibling) => looksAlike(sibling, element));
   const group = findGroup(element, siblings, alike);
-  for (const panel of group?.panels ?? alike) groups.set(panel, groups.get(panel) ?? group);
+  // The first sibling may be a tab strip that looks like its panels, so its answer isn't theirs.
+  const answered = group?.panels ?? (element === siblings[0] ? [element] : alike);
+  for (const panel of answered) groups.set(panel, groups.get(panel) ?? group);
   return group;
 }

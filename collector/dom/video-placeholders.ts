@@ -1,7 +1,8 @@
 // Click-to-load videos: a still or a consent note, which a script swaps for the player when it is pressed.
 import { classOf } from './attributes';
 
-const SOURCE_ATTRIBUTE = /^(videoid|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo))/;
+const SOURCE_ATTRIBUTE =
+  /^(video-?id|src|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo))/;
 const VIDEO_NAME = /video|player|embed|youtube|vimeo|(^|[^a-z])yt/i;
 const VIDEO_ADDRESS = /[/.](embed|player|videos?|youtu\.?be|vimeo)[/.-]|\.(mp4|webm|m3u8)(\?|$)/i;
 const OTHER_FILE = /\.(jpe?g|png|gif|webp|avif|svg|js|json|css)(\?|$)/i;
@@ -29,10 +30,11 @@ function addressIn(value: string, element: Element, name: string): string | unde
 }
 
 function statedAddress(element: Element): string | undefined {
-  const last = element.lastElementChild;
-  const inert = last && /^(template|noscript)$/.test(last.localName) && addressIn(last.innerHTML, element, '');
-  // Tag managers keep a frame in a `<noscript>` too.
-  if (inert && VIDEO_ADDRESS.test(inert)) return inert;
+  for (const inert of [element.firstElementChild, element.lastElementChild]) {
+    const address = inert && /^(template|noscript)$/.test(inert.localName) && addressIn(inert.innerHTML, element, '');
+    // Tag managers keep a frame in a `<noscript>` too.
+    if (address && (inert.localName === 'template' || VIDEO_ADDRESS.test(address))) return address;
+  }
   for (const attribute of element.getAttributeNames()) {
     if (!SOURCE_ATTRIBUTE.test(attribute)) continue;
     const name = `${element.localName} ${classOf(element)} ${attribute} ${element.getAttribute('data-provider')}`;
@@ -42,10 +44,18 @@ function statedAddress(element: Element): string | undefined {
   return undefined;
 }
 
-export const PLACEHOLDER_TAGS = ['div', 'figure', 'button', 'lite-youtube', 'lite-vimeo', 'amp-youtube', 'amp-vimeo'];
+/** Custom elements may be placeholders too. */
+export const PLACEHOLDER_TAGS = ['div', 'figure', 'button', 'a'];
 
 /** The address of the video that this element is a placeholder for. */
 export function placeholderVideo(element: Element): string | undefined {
+  const tag = element.localName;
+  // A link that leads somewhere is written as it is.
+  if (
+    !(PLACEHOLDER_TAGS.includes(tag) || tag.includes('-')) ||
+    /^(?!#|javascript:)./.test(element.getAttribute('href') ?? '')
+  )
+    return undefined;
   const address = statedAddress(element);
   if (!address || element.querySelector('iframe, video, blockquote, pre')) return undefined;
   const isSmall =

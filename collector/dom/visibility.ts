@@ -43,6 +43,7 @@ export function countAsShown(element: Element): void {
 function isClippedAway(style: CSSStyleDeclaration): boolean {
   if (/^rect\(([01]px,? ?){4}\)$/.test(style.clip) || /^inset\((50|100)%\)$/.test(style.clipPath)) return true;
   if (parseFloat(style.left) < FAR_OFF_SCREEN_PX && parseFloat(style.left) + parseFloat(style.width) < 0) return true;
+  if (parseFloat(style.top) < FAR_OFF_SCREEN_PX && parseFloat(style.top) + parseFloat(style.height) < 0) return true;
   return style.overflow === 'hidden' && parseFloat(style.width) <= 1 && parseFloat(style.height) <= 1;
 }
 

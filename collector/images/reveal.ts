@@ -1,5 +1,6 @@
 // Scrolls through the page for pictures that scripts load on sight. The app sets the pace and the limit.
 import { pageElements } from '../dom/elements';
+import { nextFrame } from '../dom/next-frame';
 import { forgetPictures, resolvePicture } from './picture-address';
 
 /** A longer page is crossed in strides of more than a screen. */
@@ -48,8 +49,7 @@ function moveOn(): boolean {
 /** Goes to the next stop, and resolves once the page has drawn it. False when none is left. */
 export async function scrollOn(): Promise<boolean> {
   if (!moveOn()) return false;
-  // Observers hear of it after the frame that shows it.
-  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  await nextFrame();
   return true;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { toast } from 'sonner-native';
-import { nextPageOf } from '~/lib/article/append-pages';
+import { missingPageOf } from '~/lib/article/append-pages';
 import { formatCount } from '~/lib/text/format';
 import { useIsOffline } from '~/platform/network';
 import { addRemainingPages, appendTask } from '~/stores/result-tasks';
@@ -23,14 +23,16 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
   const appending = appendTask.useProgress(id);
   const offline = useIsOffline();
   const { color } = useLook();
-  if (!appending && !nextPageOf(extraction)) return null;
+  const missing = missingPageOf(extraction);
+  if (!appending && !missing) return null;
 
   const progress = appending?.added ? `${formatCount(appending.added, 'page')} added. ` : '';
+  const notice = `This article has ${missing?.side === 'previousPageUrl' ? 'earlier' : 'more'} pages.`;
   return (
     <View className="flex-row items-center gap-3 border-b border-border bg-muted/50 px-4 py-1.5">
       {appending ? <ActivityIndicator aria-hidden size="small" color={color('primary')} /> : null}
       <Text variant="detail" aria-live="polite" className="flex-1 text-foreground">
-        {appending ? `${progress}Fetching the next page…` : 'This article has more pages.'}
+        {appending ? `${progress}Fetching the next page…` : notice}
       </Text>
       {appending ? (
         <Button label="Cancel" variant="outline" size="small" onPress={() => appendTask.cancel(id)} />

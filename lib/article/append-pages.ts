@@ -8,7 +8,7 @@ import { isSuccess } from '~/lib/http/request';
 import { measureImages } from '~/lib/images/measure';
 import { editExtraction, readExtraction } from '~/lib/storage/extractions';
 import type { Extraction, ExtractionEdit, ExtractionSummary } from '~/types/extraction';
-import { isRepeat, joinPage } from './join-page';
+import { isRepeat, joinPage, type Side } from './join-page';
 
 export const MAX_APPENDED_PAGES = 20;
 
@@ -17,9 +17,13 @@ export interface AppendOptions extends Pick<ExtractOptions, 'timeoutSec' | 'sign
   onProgress?(added: number): void;
 }
 
-/** The address of the article's next page, if it has one on its own host. */
-export function nextPageOf({ finalUrl, nextPageUrl }: ExtractionSummary): string | null {
-  return nextPageUrl && domainOf(nextPageUrl) === domainOf(finalUrl) ? nextPageUrl : null;
+/** The page to add next, if the article has more on its own host. Earlier pages come first. */
+export function missingPageOf(article: ExtractionSummary): { side: Side; url: string } | null {
+  for (const side of ['previousPageUrl', 'nextPageUrl'] as const) {
+    const url = article[side];
+    if (url && domainOf(url) === domainOf(article.finalUrl)) return { side, url };
+  }
+  return null;
 }
 
 async function fetchPage(device: Device, first: Extraction, url: string, options: AppendOptions): Promise<Extraction> {
@@ -39,7 +43,7 @@ async function fetchPage(device: Device, first: Extraction, url: string, options
 }
 
 /**
- * Adds the following pages of a stored article to it, and returns how many. Each is stored as it comes,
+ * Adds the other pages of a stored article to it, and returns how many. Each is stored as it comes,
  * so after a failure or a cancellation the next call goes on from there.
  */
 export async function appendPages(device: Device, id: string, options: AppendOptions): Promise<number> {
@@ -47,21 +51,23 @@ export async function appendPages(device: Device, id: string, options: AppendOpt
   const visited = new Set([withoutFragment(article?.finalUrl ?? '')]);
   let added = 0;
   while (article && added < MAX_APPENDED_PAGES) {
-    const url = nextPageOf(article);
-    if (!url) break;
+    const missing = missingPageOf(article);
+    if (!missing) break;
+    const { side, url } = missing;
+    const failure = `The ${side === 'nextPageUrl' ? 'next' : 'previous'} page was not added.`;
     const page = await fetchPage(device, article, url, options).catch((error: unknown) => {
-      throw error instanceof Cancelled ? error : new PlainError(`The next page was not added. ${messageOf(error)}`);
+      throw error instanceof Cancelled ? error : new PlainError(`${failure} ${messageOf(error)}`);
     });
     // Read again, since sync or the slow details may have changed it meanwhile.
     article = await readExtraction(device, id);
-    if (article?.nextPageUrl !== url) break;
+    if (article?.[side] !== url) break;
     if (isRepeat(article, page)) {
-      await editExtraction(device, id, { fields: { nextPageUrl: null } });
+      await editExtraction(device, id, { fields: { [side]: null } });
       break;
     }
     visited.add(withoutFragment(url));
-    const goesBack = visited.has(withoutFragment(page.nextPageUrl ?? ''));
-    const edit = joinPage(article, goesBack ? { ...page, nextPageUrl: null } : page);
+    const goesBack = visited.has(withoutFragment(page[side] ?? ''));
+    const edit = joinPage(article, goesBack ? { ...page, [side]: null } : page, side);
     await editExtraction(device, id, edit);
     article = applyEdit(article, edit);
     added++;

@@ -1,17 +1,23 @@
-// A later page of an article, as an edit to the extraction of its first.
+// Another page of an article, as an edit to the stored extraction.
 import { itemKeysFor } from '~/lib/extraction/item-ids';
 import type { Extraction, ExtractionEdit, ItemPatch, PartItem } from '~/types/extraction';
 import { withoutHeadline } from './facts';
 import { noteLabelsIn, relabelNotes } from './rewrite';
 import { tally } from './tally';
+import { descendants, parseMarkdown, type Token } from './tokens';
+
+/** The end of the stored article at which a page is joined. */
+export type Side = 'previousPageUrl' | 'nextPageUrl';
 
 interface Body {
   text: string;
   markdown: string;
 }
 
+const MOST_LEAD_BLOCKS = 8;
+const BYLINE = /^\*\*[^*]{1,40}\*\*( · |$)/;
 const PLAIN_MARK = /\[([^[\]\s]+)\]/g;
-/** Hermes has no `Intl.Segmenter`. For one headline this is near enough. */
+/** Hermes has no `Intl.Segmenter`. For a headline and a standfirst this is near enough. */
 const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{M}\p{N}]+(?:['’.,][\p{L}\p{N}]+)*/gu;
 
 /** Pages often number their footnotes from 1 again. Then they are numbered on from the last that is taken. */
@@ -35,16 +41,16 @@ function withOwnLabels(body: Body, earlierMarkdown: string): Body {
 /** The pictures or links of the page's article: those that are new, and those that were listed as outside the article. */
 function joinItems<P extends 'images' | 'links'>(
   part: P,
-  first: Extraction,
+  stored: Extraction,
   page: Extraction,
 ): { added: PartItem<P>[]; patched: ItemPatch<P>[] } {
   const addressOf = (item: PartItem<'images' | 'links'>): string => ('src' in item ? item.src : item.href);
-  const known = new Map(first[part].map((item) => [addressOf(item), item]));
+  const known = new Map(stored[part].map((item) => [addressOf(item), item]));
   const items = (page[part] as PartItem<P>[]).filter(({ inArticle }) => inArticle);
   return {
     added: items
       .filter((item) => !known.has(addressOf(item)))
-      .map((item, index) => ({ ...item, ...itemKeysFor(first.id, part, first[part].length + index) })),
+      .map((item, index) => ({ ...item, ...itemKeysFor(stored.id, part, stored[part].length + index) })),
     patched: items.flatMap((item) => {
       const listed = known.get(addressOf(item));
       return listed && !listed.inArticle ? ({ id: listed.id, inArticle: true } as ItemPatch<P>) : [];
@@ -52,30 +58,52 @@ function joinItems<P extends 'images' | 'links'>(
   };
 }
 
-/** Whether the page says nothing new, as when a site answers any page number with its first or last page. */
-export function isRepeat(first: Extraction, page: Extraction): boolean {
-  const unlabelled = (markdown: string): string => relabelNotes(markdown, () => '');
-  return unlabelled(first.articleMarkdown).includes(unlabelled(withoutHeadline(page.articleMarkdown)));
+/** The later page without its headline, and without the standfirst and lead picture that each page opens with. */
+function newPartOf(later: Extraction, earlier: Extraction): Body {
+  const [markdown, before] = [withoutHeadline(later.articleMarkdown), withoutHeadline(earlier.articleMarkdown)];
+  const blocksOf = (source: string): Token[] => parseMarkdown(source.split('\n\n', MOST_LEAD_BLOCKS).join('\n\n'));
+  const lead = new Set(blocksOf(before).map(({ from, to }) => before.slice(from, to)));
+  const repeated: Token[] = [];
+  for (const block of blocksOf(markdown)) {
+    if (!/^(paragraph|heading)$/.test(block.type) || !lead.has(markdown.slice(block.from, block.to))) break;
+    repeated.push(block);
+  }
+  // One person may open both pages of a thread.
+  const last = repeated.at(-1);
+  if (last && BYLINE.test(markdown.slice(last.from, last.to))) repeated.pop();
+  const hasText = (block: Token): boolean => descendants([block]).some((token) => 'text' in token && token.text.trim());
+  return {
+    markdown: markdown.slice(repeated.at(-1)?.to).trimStart(),
+    text: withoutHeadline(later.articleText).split('\n\n').slice(repeated.filter(hasText).length).join('\n\n'),
+  };
 }
 
-export function joinPage(first: Extraction, page: Extraction): ExtractionEdit {
-  // A headline that isn't the first page's, or that with a page number, names a part of the article.
-  const namesPart = !page.title.includes(first.title) && !first.title.includes(page.title);
+/** Whether the page says nothing new, as when a site answers any page number with its first or last page. */
+export function isRepeat(stored: Extraction, page: Extraction): boolean {
+  const unlabelled = (markdown: string): string => relabelNotes(markdown, () => '');
+  return unlabelled(stored.articleMarkdown).includes(unlabelled(newPartOf(page, stored).markdown));
+}
+
+export function joinPage(stored: Extraction, page: Extraction, side: Side = 'nextPageUrl'): ExtractionEdit {
+  const [earlier, later] = side === 'nextPageUrl' ? [stored, page] : [page, stored];
+  // A headline that isn't the earlier page's, or that with a page number, names a part of the article.
+  const namesPart = !later.title.includes(earlier.title) && !earlier.title.includes(later.title);
+  const { text, markdown } = newPartOf(later, earlier);
+  const [headline] = later.articleMarkdown.split('\n', 1);
   const body = withOwnLabels(
-    namesPart
-      ? { text: page.articleText, markdown: `#${page.articleMarkdown}` }
-      : { text: withoutHeadline(page.articleText), markdown: withoutHeadline(page.articleMarkdown) },
-    first.articleMarkdown,
+    namesPart ? { text: `${later.title}\n\n${text}`, markdown: `#${headline}\n\n${markdown}` } : { text, markdown },
+    earlier.articleMarkdown,
   );
-  const droppedWords = namesPart ? 0 : (page.title.match(WORD)?.length ?? 0);
-  const [images, links] = [joinItems('images', first, page), joinItems('links', first, page)];
+  const dropped = later.articleText.slice(namesPart ? later.title.length : 0, later.articleText.length - text.length);
+  const [images, links] = [joinItems('images', stored, page), joinItems('links', stored, page)];
   return {
     fields: {
-      articleText: `${first.articleText}\n\n${body.text}`,
-      articleMarkdown: `${first.articleMarkdown}\n\n${body.markdown}`,
-      pageText: `${first.pageText}\n\n${page.pageText}`,
-      wordCount: first.wordCount + Math.max(0, page.wordCount - droppedWords),
-      nextPageUrl: page.nextPageUrl,
+      title: earlier.title,
+      articleText: `${earlier.articleText}\n\n${body.text}`,
+      articleMarkdown: `${earlier.articleMarkdown}\n\n${body.markdown}`,
+      pageText: `${earlier.pageText}\n\n${later.pageText}`,
+      wordCount: earlier.wordCount + Math.max(0, later.wordCount - (dropped.match(WORD)?.length ?? 0)),
+      [side]: page[side],
     },
     append: { images: images.added, links: links.added },
     patch: { images: images.patched, links: links.patched },

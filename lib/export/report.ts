@@ -84,12 +84,13 @@ function sourceEntry(source: SourceFile): Entry {
 }
 
 function articlePassages(extraction: Extraction): Passage[] {
-  const { partial, statusCode, articleFound, articleText, articleMarkdown, nextPageUrl } = extraction;
+  const { partial, statusCode, articleFound, articleText, articleMarkdown, previousPageUrl, nextPageUrl } = extraction;
   return [
     ...(partial ? [remark(PARTIAL_NOTICE)] : []),
     ...(isSuccess(statusCode) ? [] : [remark(`The server answered with status ${statusCode}.`)]),
     ...(articleFound ? [] : [remark('No main article found. This is all the text on the page.')]),
     { type: 'article', text: withoutHeadline(articleText), markdown: withoutHeadline(articleMarkdown) },
+    ...(previousPageUrl ? [remark(`The article’s previous page is at ${previousPageUrl}`)] : []),
     ...(nextPageUrl ? [remark(`The article continues at ${nextPageUrl}`)] : []),
   ];
 }

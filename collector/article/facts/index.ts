@@ -4,14 +4,14 @@ import type { Head } from '../outline/types';
 import type { PageAnalysis } from '../analysis';
 import type { Selection } from '../selection';
 import { siteNameTest } from '../features/titles';
+import { findAdjacentPage } from './adjacent-pages';
 import { findAuthor } from './author';
 import { bylineLines, type BylineLine } from './byline';
 import { findDirection } from './direction';
-import { findNextPage } from './next-page';
 import { findPublished } from './published';
 import { readStructuredData } from './structured-data';
 
-export type Facts = Pick<Article, 'author' | 'publishedAt' | 'direction' | 'nextPageUrl'>;
+export type Facts = Pick<Article, 'author' | 'publishedAt' | 'direction' | 'nextPageUrl' | 'previousPageUrl'>;
 
 export function readFacts(
   analysis: PageAnalysis | null,
@@ -28,6 +28,7 @@ export function readFacts(
       ((thread?.opening ?? thread?.posts[0])?.author || null),
     publishedAt: findPublished(stated.published, tags, lines),
     direction: findDirection(analysis?.choice?.passages ?? analysis?.features.passages ?? [], root),
-    nextPageUrl: found ? findNextPage() : null,
+    nextPageUrl: found ? findAdjacentPage(1) : null,
+    previousPageUrl: found ? findAdjacentPage(-1) : null,
   };
 }

@@ -19,7 +19,7 @@ interface Numbered {
 export type Step = 'page' | 'offset' | 'added' | 'bare';
 
 /** Every way to read an address as one page of a work, starting with "the first". */
-function readings({ host, pathname, searchParams }: URL): Numbered[] {
+function interpretations({ host, pathname, searchParams }: URL): Numbered[] {
   const path = pathname.replace(/(\/index)?\.\w{3,5}$|\/$/, '');
   const query = [...searchParams].filter(([key]) => !TRACKING_KEY.test(key));
   const work = (stem: string, without?: string): string =>
@@ -36,11 +36,15 @@ function readings({ host, pathname, searchParams }: URL): Numbered[] {
   return found;
 }
 
+export function mayBeLaterPage(address: URL): boolean {
+  return interpretations(address).length > 1;
+}
+
 /** Null if `there` can't be the page after `here`. */
 export function stepBetween(here: URL, there: URL): Step | null {
-  const current = readings(here);
-  for (const { work, number, kind } of readings(there)) {
-    const from = current.findLast((reading) => reading.work === work);
+  const current = interpretations(here);
+  for (const { work, number, kind } of interpretations(there)) {
+    const from = current.findLast((one) => one.work === work);
     if (!from || kind === 'none') continue;
     // Some sites count pages from zero, which only their pager can tell.
     if (kind === 'page' && from.kind === 'none' && number === 1) return 'bare';

@@ -1,6 +1,6 @@
 import { codeWidgetParts } from '../../dom/code-widgets';
 import { frameBody } from '../../dom/frames';
-import { PLACEHOLDER_TAGS, placeholderVideo } from '../../dom/video-placeholders';
+import { placeholderVideo } from '../../dom/video-placeholders';
 import { isFixed } from '../../dom/visibility';
 import type { MediumKind } from './types';
 
@@ -24,7 +24,7 @@ const MEDIA = new Map<string, MediumKind>([
 const LARGEST_ICON_PX = 48;
 
 export function mediumKind(element: Element, tag: string): MediumKind | undefined {
-  if (PLACEHOLDER_TAGS.includes(tag) && placeholderVideo(element)) return 'player';
+  if (placeholderVideo(element)) return 'player';
   if (tag === 'iframe' && frameBody(element)) return undefined;
   const kind = MEDIA.get(tag);
   // These mark a task or switch a tab more often than they make a form.

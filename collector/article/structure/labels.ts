@@ -26,7 +26,10 @@ function keepSubtitle({ features: { passages, head }, headline, chosen }: Draft)
   const isInHeader = [...chosen].every(({ index }) => index <= next.index || index >= header.end);
   const isPlain = !(hints & NOT_A_SUBTITLE) && !YEAR.test(next.block.text) && next.shape.capitals < 0.12;
   const isDescription = overlap(next.words, new Set(wordsOf(head.description))) > 0.8;
-  if (hints & LEAD || (isPlain && (isDescription || (isInHeader && /^(h\d|p)$/.test(next.region.tag)))))
+  if (
+    (hints & LEAD && next.shape.digits < 0.1) ||
+    (isPlain && (isDescription || (isInHeader && /^(h\d|p)$/.test(next.region.tag))))
+  )
     chosen.add(next);
 }
 

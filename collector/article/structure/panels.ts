@@ -4,7 +4,7 @@ import { matchesIn } from '../../dom/matching';
 import { PANEL_TAG, panelGroupOf, type PanelGroup } from '../../dom/panels';
 import { isHidden } from '../../dom/visibility';
 import { hintSet } from '../features/hints';
-import type { Passage, Region } from '../features/types';
+import type { Region } from '../features/types';
 import type { LiveNodes } from '../outline/types';
 import type { Panels } from '../selection';
 import type { Draft } from './draft';
@@ -32,8 +32,11 @@ function contentOf(slide: Element): string {
 function inShownOrder(slides: Element[]): Element[] {
   const contents = slides.map(contentOf);
   const leadingClones = Math.floor((slides.length - new Set(contents).size) / 2);
-  const isLoop = contents.every((content) => contents.includes(content, leadingClones));
-  const originals = slides.filter((_, at) => contents.indexOf(contents[at] ?? '', isLoop ? leadingClones : 0) === at);
+  const { left, right } = (slides[0] as Element).getBoundingClientRect();
+  const startsOutOfView = left + right < 0 || left + right > 2 * window.innerWidth;
+  const start =
+    startsOutOfView && contents.every((content) => contents.includes(content, leadingClones)) ? leadingClones : 0;
+  const originals = slides.filter((_, at) => contents.indexOf(contents[at] ?? '', start) === at);
   const numberOf = (slide: Element): number => {
     const name = slide.getAttributeNames().find((one) => /^data-.*index$|^aria-posinset$/.test(one));
     return Number(/\d+/.exec(slide.getAttribute(name ?? 'aria-label') ?? '')?.[0]);
@@ -62,8 +65,11 @@ function keepWhole({ features, chosen, media }: Draft, regions: Region[], { tabs
   const areTeasers = regions.every(({ linked, size }) => linked > size / 4);
   if (areTeasers || !(isBegun || isAmidText)) return isBegun;
   for (const passage of passages) {
-    const { block, hints } = passage;
-    if (block.kind === 'code' || (!(hints & ~inherited & NOT_CONTENT) && block.control < block.characters))
+    const { block, hints, linkShare } = passage;
+    if (
+      block.kind === 'code' ||
+      (!(hints & ~inherited & NOT_CONTENT) && block.control < block.characters && linkShare < 0.9)
+    )
       chosen.add(passage);
   }
   for (const picture of pictures) if (!(picture.region.hints & ~inherited & NOT_CONTENT)) media.add(picture);
@@ -71,17 +77,18 @@ function keepWhole({ features, chosen, media }: Draft, regions: Region[], { tabs
 }
 
 /** The groups within a list or a figure, which is one block and so is chosen whole. */
-function groupsInUnit({ block, region }: Passage, live: LiveNodes): PanelGroup[] {
-  const selector = block.pictures > 2 ? 'div, li, figure, img' : 'div, section';
-  const inner =
-    block.kind === 'list' || block.kind === 'figure' ? live.boxes[region.index]?.querySelectorAll(selector) : [];
-  const maySlide = (element: Element): boolean => block.pictures > 2 && !element.previousElementSibling;
-  return Array.from(inner ?? []).flatMap((one) => panelGroupOf(one) ?? ((maySlide(one) && slidingGroupOf(one)) || []));
+function groupsInUnit({ region }: { region: Region }, live: LiveNodes): PanelGroup[] {
+  const unit = /^(ul|ol|dl|figure)$/.test(region.tag) && live.boxes[region.index];
+  if (!unit) return [];
+  const maySlide = unit.querySelectorAll('img').length > 2;
+  return Array.from(unit.querySelectorAll(maySlide ? 'div, li, figure, img' : 'div, section')).flatMap(
+    (one) => panelGroupOf(one) ?? ((maySlide && !one.previousElementSibling && slidingGroupOf(one)) || []),
+  );
 }
 
 /** Finds the tabs and slide shows under `root` that belong to the article, and adds their content to the draft. */
 export function findPanels(draft: Draft, root: Region): Panels[] {
-  const { features, live, chosen } = draft;
+  const { features, live, chosen, media } = draft;
   const members = new Map<PanelGroup, Region[]>();
   const groups = new Map<Element, PanelGroup>();
   for (const region of features.regions.slice(root.index + 1)) {
@@ -95,7 +102,7 @@ export function findPanels(draft: Draft, root: Region): Panels[] {
     for (const panel of group.panels) groups.set(panel, group);
   }
   const kept = [...members].flatMap(([group, regions]) => (keepWhole(draft, regions, group) ? group : []));
-  const inUnits = [...chosen].flatMap((passage) => groupsInUnit(passage, live));
+  const inUnits = [...chosen, ...media].flatMap((unit) => groupsInUnit(unit, live));
   return Array.from(new Set([...kept, ...inUnits]), ({ panels, tabs }) => ({
     all: panels,
     shown: tabs.length ? panels : inShownOrder(panels),

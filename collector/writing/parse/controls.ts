@@ -54,6 +54,14 @@ function headingBeside(control: Element): Element | null {
   return isBeside ? heading : null;
 }
 
+/** A link or a button may hold the heading's own words: all of them, those after its number, or those before a badge. */
+function holdsHeadingText(control: Element, heading: Element): boolean {
+  if (!heading.contains(control)) return false;
+  const [whole, label] = [labelOf(heading), labelOf(control)];
+  if (whole.startsWith(label)) return !!label && !/\p{L}/u.test(control.nextSibling?.nodeValue ?? '');
+  return /^\P{L}*$|[:.–—-] ?$/u.test(whole.replace(label, ''));
+}
+
 /** A permalink, "copy link" or "edit", known by its place and its target, so in any language. */
 function isHeadingControl(control: Element): boolean {
   const href = control.getAttribute('href') ?? '';
@@ -64,9 +72,7 @@ function isHeadingControl(control: Element): boolean {
     return labelOf(control.parentElement ?? control) !== label;
   const heading =
     label.length <= LONGEST_HEADING_CONTROL && (href || control.localName !== 'a') && headingBeside(control);
-  // A link or a button may also hold the heading's own words, after its number.
-  if (!heading || !/\p{L}/u.test(labelOf(heading).replace(label, '')) || control.hasAttribute('aria-expanded'))
-    return false;
+  if (!heading || control.hasAttribute('aria-expanded') || holdsHeadingText(control, heading)) return false;
   const id = decodedFragmentOf(control);
   const target = id && (control.getRootNode() as Document).getElementById(id);
   return (

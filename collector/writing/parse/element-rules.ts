@@ -9,6 +9,8 @@ export function readAs(changes?: Partial<Style>): ElementRule['read'] {
   };
 }
 
+/** Among a rule's tags, any custom element that no rule names. */
+export const CUSTOM_ELEMENT = '*-*';
 const NO_RULES: ElementRule[] = [];
 
 function groupBy(rules: ElementRule[], trait: 'tags' | 'classes' | 'roles'): Map<string, ElementRule[]> {
@@ -22,7 +24,8 @@ function groupBy(rules: ElementRule[], trait: 'tags' | 'classes' | 'roles'): Map
 /** Looks rules up by tag alone, which spares two questions to the browser for each element. */
 export function indexByTag(rules: ElementRule[]): RuleLookup {
   const byTag = groupBy(rules, 'tags');
-  return (element) => byTag.get(element.localName) ?? NO_RULES;
+  return ({ localName }) =>
+    byTag.get(localName) ?? ((localName.includes('-') && byTag.get(CUSTOM_ELEMENT)) || NO_RULES);
 }
 
 export function indexRules(rules: ElementRule[]): RuleLookup {

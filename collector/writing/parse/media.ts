@@ -6,6 +6,7 @@ import { svgName } from '../../images/inline-svg';
 import { noscriptImages } from '../../images/noscript';
 import { pictureAddress, resolvePicture } from '../../images/picture-address';
 import { plainRun, type InlineNode } from '../tree';
+import { CUSTOM_ELEMENT } from './element-rules';
 import { gapAround } from './layout';
 import type { ElementRule, Parser } from './parser';
 
@@ -126,7 +127,7 @@ export const MEDIA_RULES: ElementRule[] = [
   { tags: ['svg'], read: readSvg },
   { tags: ['noscript'], evenIfHidden: true, read: readNoscript },
   { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
-  { tags: PLACEHOLDER_TAGS, read: readVideoPlaceholder },
+  { tags: [...PLACEHOLDER_TAGS, CUSTOM_ELEMENT], read: readVideoPlaceholder },
 ];
 
 export const FRAMES: ElementRule = { tags: ['iframe'], read: readFrame };

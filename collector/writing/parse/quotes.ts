@@ -17,8 +17,8 @@ function readQuote(element: Element, parser: Parser, unwrap: (blocks: BlockNode[
   return true;
 }
 
-/** A callout's wrapper and its box often both bear the name. */
-function withoutInnerBox(blocks: BlockNode[]): BlockNode[] {
+/** The content of a lone quotation. A callout's wrapper and its box often both have the class. */
+export function unwrapQuote(blocks: BlockNode[]): BlockNode[] {
   const [first] = blocks;
   return blocks.length === 1 && first?.kind === 'quote' ? first.blocks : blocks;
 }
@@ -42,7 +42,7 @@ export const QUOTE_RULES: ElementRule[] = [
     roles: ['note', 'doc-tip', 'doc-notice'],
     classes: CALLOUTS,
     read: (element, parser) =>
-      !isInline(element) && !element.querySelector('h1, h2') && readQuote(element, parser, withoutInnerBox),
+      !isInline(element) && !element.querySelector('h1, h2') && readQuote(element, parser, unwrapQuote),
   },
   {
     classes: CALLOUTS.flatMap((name) => [`${name}-title`, `${name}__title`, `${name}-heading`]),

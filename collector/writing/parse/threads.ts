@@ -4,6 +4,7 @@ import { flatAncestors } from '../../dom/flat-tree';
 import { PLAIN, plainRun, type BlockNode } from '../tree';
 import { readAs } from './element-rules';
 import type { ElementRule, Parser } from './parser';
+import { unwrapQuote } from './quotes';
 
 /** Deeper replies are written at this depth, or they would have no width left. */
 const DEEPEST_REPLY = 8;
@@ -22,7 +23,8 @@ function withoutLeadingColon(blocks: BlockNode[]): BlockNode[] {
 }
 
 function postBlocks(post: Post, depth: number, parser: Parser): BlockNode[] {
-  const body = withoutLeadingColon(parser.gather(() => post.body.forEach(parser.read)));
+  // Some boards wrap each body in a `<blockquote>`, only to indent it.
+  const body = withoutLeadingColon(unwrapQuote(parser.gather(() => post.body.forEach(parser.read))));
   const replies = post.replies.flatMap((reply): BlockNode[] => {
     const blocks = postBlocks(reply, depth + 1, parser);
     return depth < DEEPEST_REPLY ? [{ kind: 'quote', blocks }] : blocks;

@@ -113,7 +113,7 @@ export function findBodies(posts: PostTemplate[], measures: BodyMeasures): Node[
     shared = heaviestSlot(all.flat(), measures);
   }
   const hasShared = (parts: Part[]): boolean => parts.some(({ slot }) => slot === shared);
-  if (all.filter(hasShared).length < Math.max(2, posts.length / 2)) return null;
+  if (all.filter(hasShared).length <= posts.length / 2) return null;
 
   return all.map((parts) => {
     const own = hasShared(parts)

@@ -10,11 +10,11 @@ const MOST_LEVELS = 12;
 const LONGEST_HEADER = 150;
 
 /** Rises when boxes take in their posts' text, and falls when two posts merge in one box. */
-function fitOf(boxes: Element[], index: TextIndex): number {
-  const lengths = new Map(boxes.map((box) => [box, index.lengthOf(box)]));
+export function fitOf(boxes: PostBox[], index: TextIndex): number {
+  const lengths = new Map(boxes.map((box) => [box[0], index.lengthOf(...box)]));
   for (const box of boxes) {
-    const outer = flatAncestors(box).find((one) => lengths.has(one));
-    if (outer) lengths.set(outer, (lengths.get(outer) ?? 0) - index.lengthOf(box));
+    const outer = flatAncestors(box[0]).find((one) => lengths.has(one));
+    if (outer) lengths.set(outer, Math.max(0, (lengths.get(outer) ?? 0) - index.lengthOf(...box)));
   }
   return [...lengths.values()].reduce((sum, length) => sum + Math.sqrt(length), 0);
 }
@@ -26,7 +26,13 @@ function climb(fields: Text[], index: TextIndex, limits: Set<Element>): Element[
   const isAlone = (box: Element): boolean => counts.get(flatParent(box)) === counts.get(box);
 
   let level = [...new Set(fields.flatMap((field) => flatParent(field) ?? []))];
-  let best = { level, fit: fitOf(level, index) };
+  let best = {
+    level,
+    fit: fitOf(
+      level.map((box) => [box]),
+      index,
+    ),
+  };
   for (let height = 0; height < MOST_LEVELS; height++) {
     const last = level.findLast(isAlone);
     const model = last && flatParent(last);
@@ -41,7 +47,10 @@ function climb(fields: Text[], index: TextIndex, limits: Set<Element>): Element[
     });
     if (parents.filter((box) => current.has(box)).length >= level.length / 2) break;
     level = [...new Set(parents)];
-    const fit = fitOf(level, index);
+    const fit = fitOf(
+      level.map((box) => [box]),
+      index,
+    );
     if (fit > best.fit) best = { level, fit };
   }
   return best.level;
@@ -57,7 +66,7 @@ function siblingsAfter(box: Element, isEnd: (node: Node) => boolean): Node[] {
 function withFollowingText(headers: Element[], index: TextIndex): PostBox[] | null {
   const parent = headers[0]?.parentNode;
   if (headers.some((header) => header.parentNode !== parent || index.lengthOf(header) > LONGEST_HEADER)) return null;
-  const lengthOf = (nodes: Node[]): number => nodes.reduce((sum, node) => sum + index.lengthOf(node), 0);
+  const lengthOf = (nodes: Node[]): number => index.lengthOf(...nodes);
   const runs = headers.slice(0, -1).map((header, at) => siblingsAfter(header, (node) => node === headers[at + 1]));
   if (!runs.every(lengthOf) || lengthOf(runs.flat()) < lengthOf(headers.slice(0, -1))) return null;
   const tags = new Set(runs.flat().map(({ nodeName }) => nodeName));

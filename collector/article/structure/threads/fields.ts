@@ -1,7 +1,7 @@
 // Recognises the short texts that give a post's author and date.
 import { collapseSpaces } from '~/lib/text/spaces';
 import { classOf } from '../../../dom/attributes';
-import { flatParent } from '../../../dom/flat-tree';
+import { flatAncestors, flatParent } from '../../../dom/flat-tree';
 
 export interface Field {
   node: Node;
@@ -17,12 +17,14 @@ const LONGEST_NAME = 40;
 const MOST_WRAPPERS = 3;
 
 export const CLOCK = /\d[:h]\d\d|\d\.\d\d ?([ap]m|[A-Z]{3}|Uhr)|\d ?[AaPp]\.?[Mm]\b|\d[時时시]/;
-const CALENDAR_DATE = /\d[./-] ?\d\d?[./-] ?\d\d|\d[月월] ?\d|(^|\D)\d\d?\D{1,17}(19|20)\d\d(?!\d)|^\d\d[.:]\d\d$/;
+const CALENDAR_DATE =
+  /\d[/-]\d\d?[/-]\d|\d\d\. ?\d\d\. ?\d\d|20\d\d\. ?\d\d?\.|\d[月월] ?\d|(^|\D)\d\d?\D{1,17}(19|20)\d\d(?!\d)|^\d\d[.:]\d\d$/;
 const TIME_AGO =
   /(^| )(vor|il y a|hace|há|před|acum|πριν|منذ|قبل|לפני) \S+ \S|\S (ago|fa|atrás|geleden|temu|sedan|siden|sitten|önce|lalu|trước|назад|тому|پیش|पहले)( |$)|\d ?\S{1,3} ?[前전]$|ที่แล้ว$/;
 const DATE_NAME = /(^|[^a-z])(date|time|age|ago|when|ts)|[a-z](Date|Time)|timestamp|postdate/;
 const OTHER_DATE_NAME = /profile|extras|stats|join|regist|edited|lastedit|modified/i;
-const AUTHOR_NAME = /author|aut(o|eu)r|user|nick|name|poster|sender|speaker|creator|member|(^|[^a-z])(fn|who|from)\b/i;
+const AUTHOR_NAME =
+  /author|aut(o|eu)r|user|nick|display-?name|poster|sender|speaker|creator|member|(^|[^a-z])(fn|who|from)\b/i;
 const NOT_AUTHOR_NAME = /avatar|initials|rank|badge|role|flair|label|user-?title|status|count/i;
 const PROFILE_ADDRESS = /(^|[/?&_-])(u|users?|members?|memberlist|profiles?|people|author)[/.?=]|\/[@~]/i;
 const EDGE_SEPARATORS = /^[\s,:|·•»—–<[(-]+|[\s,:：|·•—–>\](-]+$/g;
@@ -70,9 +72,11 @@ export function authorAt(text: Text): Field | null {
   if (name.length > LONGEST_NAME || !/\p{L}/u.test(name) || /^\d+ |: |^[A-Z]$/.test(name)) return null;
   const wrappers = wrappersOf(text);
   const own = wrappers.filter((one) => textOf(one) === name);
-  const [innermost] = own;
-  if (!innermost || own.some((one) => NOT_AUTHOR_NAME.test(classOf(one))) || dateAt(text)) return null;
-  const href = own.find(({ localName }) => localName === 'a')?.getAttribute('href');
+  // A name may also stand bare, just before its date.
+  const innermost = own[0] ?? (text.previousSibling ? undefined : wrappers[0]);
+  const link = own.find(({ localName }) => localName === 'a');
+  if (!innermost || NOT_AUTHOR_NAME.test(`${classOf(innermost)} ${link && classOf(link)}`) || dateAt(text)) return null;
+  const href = link?.getAttribute('href');
   const isDeclared = own.some((one) => one.localName === 'cite' || AUTHOR_NAME.test(nameOf(one)));
   if (!isDeclared && own.some(({ localName }) => localName === 'button')) return null;
   const score =
@@ -80,7 +84,7 @@ export function authorAt(text: Text): Field | null {
       ? DECLARED
       : Number(!!href && !href.includes('#')) +
         Number(Number(getComputedStyle(innermost).fontWeight) >= 500) +
-        Number(wrappers.some((one) => AUTHOR_NAME.test(nameOf(one))));
+        (/name/i.test(nameOf(innermost)) ? 1.5 : Number(wrappers.some((one) => AUTHOR_NAME.test(nameOf(one)))));
   return { node: text, text: name, score };
 }
 
@@ -99,8 +103,19 @@ function mayBeField(text: Text, parent: Element, outer: Element | null): 'date' 
   return mayBeAuthor && data.trim().length <= LONGEST_NAME ? 'author' : null;
 }
 
-/** Dates and names that repeat down the page in the same markup. Each may belong to one post. */
-export function repeatedFields(texts: Text[]): Text[][] {
+/** A post may show a field twice, for narrow and for wide screens. The two differ in the markup further out. */
+function withHalves(fields: Text[]): Text[][] {
+  const paths = new Map<string, Text[]>();
+  for (const field of fields.length > 3 ? fields : []) {
+    const path = flatAncestors(field).slice(2, 7).map(signatureOf).join();
+    if (!paths.get(path)?.push(field)) paths.set(path, [field]);
+  }
+  const halves = [...paths.values()].filter(({ length }) => length > 0.3 * fields.length);
+  return halves.length > 1 ? [fields, ...halves] : [fields];
+}
+
+/** The page's dates and names, grouped by their markup. Each of a group may belong to one post. */
+export function fieldGroups(texts: Text[]): Text[][] {
   const slots = new Map<string, Record<'date' | 'author' | 'all', Text[]>>();
   texts.forEach((text, index) => {
     const parent = text.data.trim().length <= LONGEST_FIELD && flatParent(text);
@@ -116,7 +131,8 @@ export function repeatedFields(texts: Text[]): Text[][] {
   // Where nearly all of a slot's texts are dates, the rest are dates in words that we don't know.
   return [...slots.values()]
     .flatMap(({ date, author, all }) => [date, author].map((some) => (some.length > 0.6 * all.length ? all : some)))
-    .filter((group) => group.length > 1);
+    .flatMap(withHalves)
+    .filter(({ length }) => length);
 }
 
 export function bestField(candidates: (Field | null)[]): Field | null {

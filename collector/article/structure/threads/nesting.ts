@@ -4,10 +4,12 @@ import type { Byline, Post } from '../../selection';
 import { CLOCK, type Field } from './fields';
 import type { FoundPost } from './posts';
 
+const POST_NUMBER = /[\s|·•]+[#№]\s?\d+$/;
 const SMALLEST_INDENT_PX = 8;
 
 /** "3 hours ago" means nothing in a saved page, so the day is added where the markup has it. */
-function dateText({ node, text }: Field): string {
+function dateText({ node, text: shown }: Field): string {
+  const text = shown.replace(POST_NUMBER, '');
   const stated = (isElement(node) ? node : flatParent(node))?.closest('[datetime], [title]');
   const day = /^\d{4}-\d\d-\d\d/.exec(stated?.getAttribute('datetime') ?? stated?.getAttribute('title') ?? '');
   return day && !/\d{4}/.test(text) && !CLOCK.test(text) ? `${text} (${day[0]})` : text;
@@ -55,7 +57,15 @@ export function nestPosts(found: FoundPost[]): Post[] {
     flatAncestors(box[0])
       .map((around) => byNode.get(around))
       .find(Boolean);
-  const containers = new Map(found.map((post) => [post, containerOf(post)]));
+  const perList = new Map<Node | null, number>();
+  for (const { box } of found) perList.set(box[0].parentNode, (perList.get(box[0].parentNode) ?? 0) + 1);
+  // Replies may also stand in a wrapper after their parent, in a list of several posts.
+  const predecessorOf = ({ box }: FoundPost): FoundPost | undefined =>
+    flatAncestors(box[0])
+      .filter(({ parentNode }) => (perList.get(parentNode) ?? 0) > 1)
+      .map((wrapper) => byNode.get(wrapper.previousElementSibling as Node))
+      .find(Boolean);
+  const containers = new Map(found.map((post) => [post, containerOf(post) ?? predecessorOf(post)]));
   const indented = parentsByIndent(found.filter((post) => post.author && !containers.get(post)));
   const posts = new Map<FoundPost | undefined, Post>(
     found.map((post) => [post, { ...bylineOf(post), nodes: post.box, body: post.body, replies: [] }]),

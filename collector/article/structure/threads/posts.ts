@@ -22,7 +22,7 @@ const SHORTEST_TITLE = 20;
 const isWithin = (text: Text, selector: string): boolean => !!flatParent(text)?.closest(selector);
 
 const mayBeField = (text: Text): boolean =>
-  text.data.trim().length <= LONGEST_FIELD && !isWithin(text, 'blockquote, pre, h1');
+  text.data.trim().length <= LONGEST_FIELD && !isWithin(text, 'blockquote, pre, code, h1');
 
 const wordingOf = ({ data }: Text): string => data.replace(/\d+/g, '').trim();
 
@@ -35,7 +35,7 @@ function measuresOf(posts: FoundPost[], index: TextIndex, isChosen: (text: Text)
     text.length < FULL_LINE * 2 && (uses.get(wordingOf(text)) ?? 0) > Math.max(1, share * posts.length);
   const weights = new Map<Text, number>();
   for (const text of posts.flatMap(({ texts }) => texts)) {
-    const size = isWithin(text, 'a[href], button') ? 0 : shapeOf(text.data.trim()).size;
+    const size = isWithin(text, 'a[href], button, h1') ? 0 : shapeOf(text.data.trim()).size;
     weights.set(text, size * Math.min(1, size / FULL_LINE) * (isRepeated(text) ? 0.1 : 1));
   }
   return {
@@ -52,7 +52,8 @@ function isTeaser({ texts, author, date }: FoundPost, written: Set<Text>, measur
   return texts.some((text) => {
     const link = flatParent(text)?.closest<HTMLAnchorElement>('a[href]');
     if (!link || link.hash || link.href === location.href || measures.isTemplateText(text)) return false;
-    if (text === author?.node || (date && link.contains(date.node))) return false;
+    const isName = textOf(text) === author?.text && (author.score === DECLARED || author.text.split(' ').length < 3);
+    if (isName || (date && link.contains(date.node) && !link.querySelector('h2, h3, h4'))) return false;
     if (isWithin(text, 'h1, h2, h3, h4')) return true;
     const isTitle =
       !written.has(text) || (text === opening && link.host === location.host && !link.nextSibling?.nodeValue?.trim());
@@ -65,7 +66,10 @@ function findAuthor({ texts }: FoundPost, written: Set<Text>, measures: BodyMeas
   const outside = bestField(
     candidates.filter(
       (field) =>
-        field && (field.score >= DECLARED || field.node === texts[0] || !measures.isTemplateText(field.node, 0.75)),
+        field &&
+        (field.score >= DECLARED ||
+          (field.node === texts[0] && field.score > 0) ||
+          !measures.isTemplateText(field.node, 0.75)),
     ),
   );
   if (outside) return outside;
@@ -138,9 +142,15 @@ export function readPosts(
   }
   // A bold word that opens a few entries is no name.
   if (posts.filter(({ author }) => author).length <= 0.75 * posts.length) {
-    for (const post of posts) if (post.author && post.author.score < DECLARED) post.author = null;
+    for (const post of posts) if (post.author && post.author.score <= 1) post.author = null;
   }
   const written = split();
+  posts.forEach((post, at) => {
+    const hasOnlyDate = post.texts.every((text) => written.has(text) || post.date?.node.contains(text));
+    // A chat names an author once for several messages in a row.
+    const before = posts[at - 1]?.author;
+    if (hasOnlyDate && before && post.date) post.author ??= { ...before, node: post.date.node };
+  });
   const teasers = posts.filter((post) => isTeaser(post, written, measures));
   return teasers.length > posts.length / 2 ? [] : posts.filter(({ body }) => body.length);
 }

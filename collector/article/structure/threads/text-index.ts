@@ -28,9 +28,11 @@ export class TextIndex {
     return range ? this.texts.slice(range.from, range.to) : [];
   }
 
-  lengthOf(node: Node): number {
-    const { from = 0, to = 0 } = this.ranges.get(node) ?? {};
-    return (this.offsets[to] ?? 0) - (this.offsets[from] ?? 0);
+  lengthOf(...nodes: Node[]): number {
+    return nodes.reduce((sum, node) => {
+      const { from = 0, to = 0 } = this.ranges.get(node) ?? {};
+      return sum + (this.offsets[to] ?? 0) - (this.offsets[from] ?? 0);
+    }, 0);
   }
 
   /** The place of the node's first text among all texts. */
