@@ -53,7 +53,7 @@ function load(page: ExtractionSummary, image: PictureInfo, src: string, signal: 
 export function usePictureFile(page: ExtractionSummary, image: PictureInfo, pixels = Infinity): PictureFile {
   const { localPath, downloadError, variants = [] } = image;
   // Opening a saved item asks neither for what saving skipped nor for what it failed to get.
-  const withheld = isTrackingPixel(image) ? PIXEL : downloadError;
+  const refusal = isTrackingPixel(image) ? PIXEL : downloadError;
   const wanted = adequateAddress(image, pixels);
   const { data, error } = useQuery({
     // Keys are serialised at each render, and a `data:` address can be megabytes.
@@ -63,13 +63,13 @@ export function usePictureFile(page: ExtractionSummary, image: PictureInfo, pixe
     // The previews' own cache knows which files still exist.
     gcTime: 0,
     staleTime: 'static',
-    enabled: !localPath && !withheld,
+    enabled: !localPath && !refusal,
   });
   if (localPath) return { path: localPath, original: undefined, failure: null };
 
   const original = findPreview(device, page.id, image.src);
   const shown = data ?? original ?? variants.map(({ src }) => findPreview(device, page.id, src)).find(Boolean);
-  return { path: shown?.localPath ?? null, original, failure: shown ? null : (withheld ?? error?.message ?? null) };
+  return { path: shown?.localPath ?? null, original, failure: shown ? null : (refusal ?? error?.message ?? null) };
 }
 
 /** The path of a picture's own file, fetched if need be, without saving anything to the library. */

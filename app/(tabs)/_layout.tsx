@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '~/components/theme/use-look';
+import { useTheme } from '~/components/theme/use-theme';
 import { useCountAsBottomBar } from '~/components/ui/bottom-bar';
 import { Icon } from '~/components/ui/icon';
 import { useEraseCount } from '~/stores/erase';
@@ -19,7 +19,7 @@ const TABS = [
 ];
 
 export default function TabsLayout(): ReactElement {
-  const { color } = useLook();
+  const { color } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const barHeight = 42 + 16 * useWindowDimensions().fontScale;
   useCountAsBottomBar(barHeight);

@@ -6,7 +6,7 @@ import { formatCount } from '~/lib/text/format';
 import { useIsOffline } from '~/platform/network';
 import { addRemainingPages, appendTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
@@ -22,7 +22,7 @@ export function RemainingPages({ extraction }: { extraction: ExtractionSummary }
   const { id } = extraction;
   const appending = appendTask.useProgress(id);
   const offline = useIsOffline();
-  const { color } = useLook();
+  const { color } = useTheme();
   const missing = missingPageOf(extraction);
   if (!appending && !missing) return null;
 

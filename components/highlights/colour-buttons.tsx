@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HIGHLIGHT_TINTS } from '~/lib/highlights/tints';
 import { HIGHLIGHT_COLOURS, type Highlight } from '~/types/records';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { Icon } from '../ui/icon';
 import { GuardedPressable } from '../ui/press-guard';
 
@@ -15,7 +15,7 @@ export interface ColourButtonsProps {
 }
 
 export function ColourButtons({ chosen, onChoose }: ColourButtonsProps): ReactElement {
-  const tints = HIGHLIGHT_TINTS[useLook().scheme];
+  const tints = HIGHLIGHT_TINTS[useTheme().scheme];
   return (
     <View role={chosen ? 'radiogroup' : 'group'} aria-label="Colour" className="flex-row">
       {HIGHLIGHT_COLOURS.map((colour) => (

@@ -3,7 +3,7 @@ import { citedQuotation } from '~/lib/citations/quotation';
 import { deleteHighlight, putHighlight } from '~/lib/library/highlights';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { device } from '~/platform/device';
-import { confirmByTouch } from '~/platform/haptics';
+import { hapticTap } from '~/platform/haptics';
 import { showWhileStoring } from '~/stores/use-highlights';
 import type { Extraction } from '~/types/extraction';
 import type { TextQuote } from '~/types/reader';
@@ -30,7 +30,7 @@ export async function saveHighlight(page: Extraction, highlight: Highlight): Pro
     if (highlight.extractionId === page.id) await saveFirst(page);
     await putHighlight(device, highlight);
   });
-  confirmByTouch();
+  hapticTap();
 }
 
 export function offerToRestore(title: string, highlight: Highlight): void {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import type { Size } from '~/lib/images/fit';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 
 const SQUARE = 8;
 /** Both greys stand well apart from white and from black. */
@@ -9,7 +9,7 @@ const STRENGTHS = { light: [0.45, 0.25], dark: [1, 0.14] } as const;
 
 /** A grey chequerboard, against which white, black and transparent parts of a picture all show. */
 export const Backdrop = memo(function Backdrop({ width, height }: Size): ReactElement {
-  const { scheme, color } = useLook();
+  const { scheme, color } = useTheme();
   const [ground, squares] = STRENGTHS[scheme];
   // Each row is one dashed line.
   const rows = Array.from(

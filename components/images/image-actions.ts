@@ -7,7 +7,7 @@ import { imagesCsv } from '~/lib/images/csv';
 import { withFormats } from '~/lib/images/formats';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import { device } from '~/platform/device';
-import { confirmByTouch } from '~/platform/haptics';
+import { hapticTap } from '~/platform/haptics';
 import { addToPhotos } from '~/platform/photos';
 import { shareFile } from '~/platform/share-file';
 import { exportImages } from '~/stores/result-tasks';
@@ -30,7 +30,7 @@ export const downloadImages = reporting(async (page, images: ImageItem[]) => {
     const count = total === 1 ? 'Image' : `${formatNumber(failures.length)} of ${formatCount(total, 'image')}`;
     toast.error(`${count} not downloaded`, { description: new Set(failures).size === 1 ? failures[0] : undefined });
   } else if (downloaded) {
-    confirmByTouch();
+    hapticTap();
     toast.success(`${total === 1 ? 'Image' : formatCount(total, 'image')} downloaded`);
   }
 });
@@ -57,7 +57,7 @@ export const shareImage = reporting(async (page, image: ImageItem) => {
 
 export const saveToPhotos = reporting(async (page, image: ImageItem) => {
   if (await addToPhotos(await pictureFile(page, image))) {
-    confirmByTouch();
+    hapticTap();
     toast.success('Saved to Photos');
   } else {
     toast.info('Photos can’t take this file, so it is shared instead.');

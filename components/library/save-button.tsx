@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
-import { confirmByTouch } from '~/platform/haptics';
+import { hapticTap } from '~/platform/haptics';
 import { saveResult } from '~/stores/library-actions';
 import type { Extraction } from '~/types/extraction';
 import { Button } from '../ui/button';
@@ -10,7 +10,7 @@ import { showFailure } from '../ui/toasts';
 import { useIsCramped } from '../ui/use-text-room';
 
 export function SaveButton({ extraction: { id, saved } }: { extraction: Extraction }): ReactElement {
-  const saving = useMutation({ mutationFn: () => saveResult(id), onSuccess: confirmByTouch, onError: showFailure });
+  const saving = useMutation({ mutationFn: () => saveResult(id), onSuccess: hapticTap, onError: showFailure });
   const size = useIsCramped() ? 'icon' : 'small';
   if (saved) {
     const icon = size === 'icon' ? BookmarkCheck : undefined;

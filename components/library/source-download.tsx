@@ -7,7 +7,7 @@ import { PlainError } from '~/lib/errors';
 import { exportText } from '~/lib/export/export-file';
 import { sourceName } from '~/lib/sources/source-name';
 import { device } from '~/platform/device';
-import { confirmByTouch } from '~/platform/haptics';
+import { hapticTap } from '~/platform/haptics';
 import { shareFile } from '~/platform/share-file';
 import type { SourceFile } from '~/types/details';
 import type { ExtractionSummary } from '~/types/extraction';
@@ -26,7 +26,7 @@ async function takeSource(page: ExtractionSummary, source: SourceFile): Promise<
   }
   const [failure] = (await downloadFiles(page, { sources: [id] })).failures;
   if (failure) throw new PlainError(failure);
-  confirmByTouch();
+  hapticTap();
   toast.success('File downloaded');
 }
 

@@ -10,7 +10,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import type { LinkItem } from '~/types/link';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { Icon } from '../ui/icon';
 
 const SIZE = 16;
@@ -31,7 +31,7 @@ const EXTERNAL = asOnePath(arrowUpRight);
 
 /** In the corner of a row. The two icons of web links share one path, so that a recycled row keeps its views. */
 export const LinkIcon = memo(function LinkIcon({ type, internal }: Pick<LinkItem, 'type' | 'internal'>): ReactElement {
-  const { color } = useLook();
+  const { color } = useTheme();
   if (type !== 'web') return <Icon as={OTHER_ICONS[type]} size={SIZE} tone="muted-foreground" className={CORNER} />;
   return (
     <View aria-hidden className={CORNER}>

@@ -4,7 +4,7 @@ import { AppState, StyleSheet, View, type AppStateStatus } from 'react-native';
 import { hideFromAppSwitcher } from '~/platform/app-switcher';
 import { notePresence, useCover } from '~/stores/lock';
 import { useSettings } from '~/stores/settings';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { IsSilenced } from '../ui/announcement';
 import { showFailure } from '../ui/toasts';
 import { LockScreen } from './lock-screen';
@@ -20,7 +20,7 @@ function followAppState(state: AppStateStatus): void {
 
 /** Keeps its children out of sight while the app is locked or away. At launch they don't exist until it is unlocked. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
-  const { scheme } = useLook();
+  const { scheme } = useTheme();
   const isEnabled = useSettings((settings) => settings.lockEnabled);
   const cover = useCover();
   const isHidden = cover === 'lock' || cover === 'blank';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSettings } from '~/stores/settings';
 import { accentFor, ACCENTS, toColor } from '../theme/palette';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { saveSetting } from './save-setting';
@@ -12,7 +12,7 @@ import { SettingRow } from './setting-row';
 const LABEL = 'Accent colour';
 
 export function AccentRow(): ReactElement {
-  const { scheme } = useLook();
+  const { scheme } = useTheme();
   const current = accentFor(useSettings((settings) => settings.accent));
   return (
     <SettingRow label={LABEL} control={<Text variant="detail">{current.name}</Text>}>

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSettings } from '~/stores/settings';
 import { TIMEOUT_SECONDS } from '~/types/settings';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { saveSetting } from './save-setting';
@@ -17,7 +17,7 @@ const STEP = 5;
 const { min, max } = TIMEOUT_SECONDS;
 
 export function TimeoutRow(): ReactElement {
-  const { color } = useLook();
+  const { color } = useTheme();
   const seconds = useSettings((settings) => settings.timeoutSec);
 
   // The slider itself takes no keys. A button at the end of the range stays enabled, so that it keeps the focus.

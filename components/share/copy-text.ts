@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { toast } from 'sonner-native';
-import { confirmByTouch } from '~/platform/haptics';
+import { hapticTap } from '~/platform/haptics';
 import { showFailure } from '../ui/toasts';
 import { shareText, type TextExtension } from './share-text';
 
@@ -13,7 +13,7 @@ export async function copyText(
 ): Promise<void> {
   // Android throws on very large text.
   if (await setStringAsync(text).catch(() => false)) {
-    confirmByTouch();
+    hapticTap();
     if (warning) toast.warning(`${what} copied`, { description: warning });
     else toast.success(`${what} copied`);
     return;

@@ -1,10 +1,10 @@
 import { useLayoutEffect } from 'react';
 import { cssVariables } from './palette';
-import { useLook } from './use-look';
+import { useTheme } from './use-theme';
 
 /** Themes the document too, since dialogs and scroll bars are drawn outside the app's root. */
 export function SystemChrome(): null {
-  const { scheme, palette, color } = useLook();
+  const { scheme, palette, color } = useTheme();
   useLayoutEffect(() => {
     const { style } = document.documentElement;
     for (const [name, value] of Object.entries(cssVariables(palette))) style.setProperty(name, value);

@@ -5,7 +5,7 @@ import { useColorScheme, View } from 'react-native';
 import { useSettings } from '~/stores/settings';
 import { cssVariables } from './palette';
 import { SystemChrome } from './system-chrome';
-import { createTheme, ThemeContext, type Theme } from './use-look';
+import { createTheme, ThemeContext, type Theme } from './use-theme';
 
 function navigationTheme({ scheme, color }: Theme): typeof DefaultTheme {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import type { Token } from '../theme/palette';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { classes } from './classes';
 import { Icon } from './icon';
 import { GuardedPressable } from './press-guard';
@@ -45,7 +45,7 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
 export function Button(props: ButtonProps): ReactElement {
   const { label, icon, variant = 'primary', size = 'regular', busy, repeats, disabled, className, ...rest } = props;
   const tone = TONES[variant];
-  const color = useLook().color(tone);
+  const color = useTheme().color(tone);
   const Control = repeats ? Pressable : GuardedPressable;
   return (
     <Control

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Token } from '../theme/palette';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 
 export interface IconProps {
   as: LucideIcon;
@@ -18,7 +18,7 @@ export const Icon = memo(function Icon({
   tone = 'foreground',
   className,
 }: IconProps): ReactElement {
-  const { color } = useLook();
+  const { color } = useTheme();
   return (
     <View aria-hidden className={className}>
       <Glyph size={size} color={color(tone)} />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { classes } from './classes';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -17,7 +17,7 @@ export interface InputProps extends ComponentProps<typeof TextInput> {
 }
 
 export function Input({ label, hideLabel, icon, trailing, error, className, ...props }: InputProps): ReactElement {
-  const { color } = useLook();
+  const { color } = useTheme();
   const [focused, setFocused] = useState(false);
   const border = error ? 'border-destructive' : focused ? 'border-primary' : 'border-input';
   return (

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster, type ToastProps } from 'sonner-native';
 import { Cancelled } from '~/lib/async/scope';
 import { messageOf } from '~/lib/errors';
-import { useLook } from '../theme/use-look';
+import { useTheme } from '../theme/use-theme';
 import { Announcement } from './announcement';
 import { useHasOpenDialog } from './behind-dialogs';
 import { useBottomBarsHeight } from './bottom-bar';
@@ -23,7 +23,7 @@ function Announced({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function Toasts(): ReactElement {
-  const { scheme, color } = useLook();
+  const { scheme, color } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const barsHeight = useBottomBarsHeight();
   // A dialog's buttons are at the bottom.

@@ -3,7 +3,7 @@ import type { ZodType } from 'zod';
 import { ViewerFrame } from '~/platform/viewer-frame';
 import type { ViewerFrameHandle, ViewerFrameProps, ViewerMessage } from '~/types/viewer';
 import { cssVariables } from '../theme/palette';
-import { useLook, type Theme } from '../theme/use-look';
+import { useTheme, type Theme } from '../theme/use-theme';
 
 export interface ContentViewHandle<Command> {
   run(command: Command): void;
@@ -23,7 +23,7 @@ export function ContentView<State extends object, Command, Event>(
   props: ContentViewProps<State, Command, Event>,
 ): ReactElement {
   const { ref, state, events, onEvent, ...frameProps } = props;
-  const theme = useLook();
+  const theme = useTheme();
   const frame = useRef<ViewerFrameHandle>(null);
   /** What the view has been told. Null until it is ready. */
   const told = useRef<{ theme?: Theme; state?: State } | null>(null);

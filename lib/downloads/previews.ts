@@ -14,7 +14,7 @@ import { downloadFolder, type DownloadFolder } from './folder';
 const CONCURRENT_PREVIEWS = 6;
 export const PREVIEW_CACHE_BYTES = 100 * MEGABYTE;
 
-interface Shelf {
+interface PageCache {
   path: string;
   folder: DownloadFolder;
   byAddress: Map<string, DownloadedImage>;
@@ -22,9 +22,9 @@ interface Shelf {
 
 interface Previews {
   /** By extraction. */
-  shelves: Map<string, Shelf>;
+  byPage: Map<string, PageCache>;
   /** Every preview, the least recently used first. */
-  order: Map<DownloadedImage, { shelf: Shelf; src: string }>;
+  order: Map<DownloadedImage, { cache: PageCache; src: string }>;
   bytes: number;
   slots: LimitFunction;
 }
@@ -38,44 +38,44 @@ function discard({ platform }: Device, path: string): void {
 
 function unlist(previews: Previews, preview: DownloadedImage): void {
   const place = previews.order.get(preview);
-  place?.shelf.byAddress.delete(place.src);
+  place?.cache.byAddress.delete(place.src);
   if (previews.order.delete(preview)) previews.bytes -= preview.bytes;
 }
 
 function previewsOn(device: Device): Previews {
   const known = byDevice.get(device);
   if (known) return known;
-  const previews: Previews = { shelves: new Map(), order: new Map(), bytes: 0, slots: pLimit(CONCURRENT_PREVIEWS) };
+  const previews: Previews = { byPage: new Map(), order: new Map(), bytes: 0, slots: pLimit(CONCURRENT_PREVIEWS) };
   byDevice.set(device, previews);
   device.onChange((change) => {
-    for (const [id, shelf] of previews.shelves) {
+    for (const [id, cache] of previews.byPage) {
       if (change.type !== 'all' && !(change.type === 'removed' && change.id === id)) continue;
-      shelf.byAddress.forEach((preview) => unlist(previews, preview));
-      previews.shelves.delete(id);
-      discard(device, shelf.path);
+      cache.byAddress.forEach((preview) => unlist(previews, preview));
+      previews.byPage.delete(id);
+      discard(device, cache.path);
     }
   });
   return previews;
 }
 
-function shelfFor(device: Device, id: string): Shelf {
-  const { shelves } = previewsOn(device);
+function cacheFor(device: Device, id: string): PageCache {
+  const { byPage } = previewsOn(device);
   const { files, randomId } = device.platform;
-  let shelf = shelves.get(id);
-  if (!shelf) {
+  let cache = byPage.get(id);
+  if (!cache) {
     const path = `${TEMP_FOLDER}/${randomId()}`;
-    shelf = { path, folder: downloadFolder(files, path), byAddress: new Map() };
-    shelves.set(id, shelf);
+    cache = { path, folder: downloadFolder(files, path), byAddress: new Map() };
+    byPage.set(id, cache);
   }
-  return shelf;
+  return cache;
 }
 
 /** The preview of an address, if it has been fetched. */
 export function findPreview(device: Device, extractionId: string, src: string): DownloadedImage | undefined {
-  const { shelves, order } = previewsOn(device);
-  const shelf = shelves.get(extractionId);
-  const preview = shelf?.byAddress.get(src);
-  if (shelf && preview && order.delete(preview)) order.set(preview, { shelf, src });
+  const { byPage, order } = previewsOn(device);
+  const cache = byPage.get(extractionId);
+  const preview = cache?.byAddress.get(src);
+  if (cache && preview && order.delete(preview)) order.set(preview, { cache, src });
   return preview;
 }
 
@@ -94,22 +94,22 @@ export async function fetchPreview(
   const known = findPreview(device, page.id, image.src);
   if (known) return known;
   const previews = previewsOn(device);
-  const shelf = shelfFor(device, page.id);
-  const options = { access: accessFor(device, page), folder: shelf.folder, signal };
+  const cache = cacheFor(device, page.id);
+  const options = { access: accessFor(device, page), folder: cache.folder, signal };
   const preview = await previews.slots(downloadImage, device.platform, image, options);
-  if (previews.shelves.get(page.id) !== shelf) {
-    discard(device, shelf.path);
+  if (previews.byPage.get(page.id) !== cache) {
+    discard(device, cache.path);
     throw new Cancelled();
   }
 
-  const twin = shelf.byAddress.get(image.src);
+  const twin = cache.byAddress.get(image.src);
   if (twin) {
     discard(device, preview.localPath);
     return twin;
   }
 
-  shelf.byAddress.set(image.src, preview);
-  previews.order.set(preview, { shelf, src: image.src });
+  cache.byAddress.set(image.src, preview);
+  previews.order.set(preview, { cache, src: image.src });
   previews.bytes += preview.bytes;
   for (const oldest of previews.order.keys()) {
     if (previews.bytes <= PREVIEW_CACHE_BYTES) break;

@@ -19,7 +19,7 @@ const MAX_THUMBNAILS = 200;
 const [PICTURE_WIDTH, THUMBNAIL_WIDTH] = [1000, 120];
 
 function thumbnailsIn({ sections }: Report): string[] {
-  const entries = sections.flatMap(({ passages }) => passages.flatMap((one) => ('entries' in one ? one.entries : [])));
+  const entries = sections.flatMap(({ blocks }) => blocks.flatMap((one) => ('entries' in one ? one.entries : [])));
   return entries.flatMap(({ picture }) => picture ?? []).slice(0, MAX_THUMBNAILS);
 }
 

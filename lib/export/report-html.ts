@@ -6,7 +6,7 @@ import { formatNumber } from '~/lib/text/format';
 import { escapeHtml } from '~/lib/text/html';
 import print from '~/viewer/dist/print.json';
 import { highlightsAsMarkdown, withHighlights } from './highlights';
-import type { Entry, Passage, Report } from './report';
+import type { Entry, ReportBlock, Report } from './report';
 import { provenanceOf } from './report-text';
 
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
@@ -51,35 +51,35 @@ function listingHtml(code: string): string {
   return `${shown.length < code.length ? quiet(notice) : ''}<pre class="listing">${escapeHtml(shown)}</pre>`;
 }
 
-function passageHtml(passage: Passage, report: Report, { thumbnails, ...options }: PrintedPictures): string {
+function blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options }: PrintedPictures): string {
   const rendered = (markdown: string): string =>
     `<article dir="${report.direction}">${[...articleHtml(markdown, options)].join('\n')}</article>`;
-  switch (passage.type) {
+  switch (block.type) {
     case 'article':
-      return rendered(withHighlights(passage.markdown, report, markWithColour));
+      return rendered(withHighlights(block.markdown, report, markWithColour));
     case 'highlights':
       return rendered(highlightsAsMarkdown(report, markWithColour));
     case 'remark':
-      return quiet(passage.text);
+      return quiet(block.text);
     case 'subheading':
-      return `<h3>${escapeHtml(passage.text)}</h3>`;
+      return `<h3>${escapeHtml(block.text)}</h3>`;
     case 'entries':
-      return passage.entries.map((entry) => entryHtml(entry, thumbnails)).join('\n');
+      return block.entries.map((entry) => entryHtml(entry, thumbnails)).join('\n');
     case 'pairs': {
-      const rows = passage.pairs.map(
+      const rows = block.pairs.map(
         ({ key, value }) => `<tr><th>${escapeHtml(key)}</th><td dir="auto">${escapeHtml(value)}</td></tr>`,
       );
       return `<table class="pairs">${rows.join('\n')}</table>`;
     }
     case 'listing':
-      return listingHtml(passage.code);
+      return listingHtml(block.code);
   }
 }
 
 export function reportAsHtml(report: Report, pictures: PrintedPictures): string {
   const title = escapeHtml(report.title);
-  const sections = report.sections.map(({ heading, passages }) => {
-    const body = passages.map((passage) => passageHtml(passage, report, pictures)).join('\n');
+  const sections = report.sections.map(({ heading, blocks }) => {
+    const body = blocks.map((block) => blockHtml(block, report, pictures)).join('\n');
     return `<section>${heading ? `<h2>${heading}</h2>` : ''}${body}</section>`;
   });
   // The language picks the right forms of the characters that Chinese and Japanese share.

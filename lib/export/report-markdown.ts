@@ -3,7 +3,7 @@ import { markWithSigns } from '~/lib/highlights/mark-markdown';
 import { escapeMarkdown, fencedCode, inlineCode, isLinkable, markdownLink } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { highlightsAsMarkdown, withHighlights } from './highlights';
-import type { Entry, Passage, Report } from './report';
+import type { Entry, ReportBlock, Report } from './report';
 
 /** What JSON leaves as it is, but YAML refuses or takes for a line break. */
 const NOT_IN_YAML = /[\x7f-\x9f\u2028\u2029\ufeff\ufffe\uffff]/g;
@@ -43,33 +43,33 @@ function entryMarkdown({ name, details, address }: Entry): string {
   return `- ${[escapeMarkdown(name), escapeMarkdown(details), shownAddress].filter(Boolean).join(' · ')}`;
 }
 
-function passageMarkdown(passage: Passage, report: Report, isUnderHeading: boolean): string {
-  switch (passage.type) {
+function blockMarkdown(block: ReportBlock, report: Report, isUnderHeading: boolean): string {
+  switch (block.type) {
     case 'article': {
-      const markdown = withHighlights(passage.markdown, report, markWithSigns);
+      const markdown = withHighlights(block.markdown, report, markWithSigns);
       return isUnderHeading ? demoteHeadings(markdown) : markdown;
     }
     case 'highlights':
       return highlightsAsMarkdown(report, markWithSigns);
     case 'remark':
-      return escapeMarkdown(passage.text);
+      return escapeMarkdown(block.text);
     case 'subheading':
-      return `### ${escapeMarkdown(passage.text)}`;
+      return `### ${escapeMarkdown(block.text)}`;
     case 'entries':
-      return passage.entries.map(entryMarkdown).join('\n');
+      return block.entries.map(entryMarkdown).join('\n');
     case 'pairs': {
-      const rows = passage.pairs.map(({ key, value }) => `| ${escapeMarkdown(key)} | ${escapeMarkdown(value)} |`);
+      const rows = block.pairs.map(({ key, value }) => `| ${escapeMarkdown(key)} | ${escapeMarkdown(value)} |`);
       return ['| Name | Value |', '| --- | --- |', ...rows].join('\n');
     }
     case 'listing':
-      return fencedCode(passage.code, passage.language);
+      return fencedCode(block.code, block.language);
   }
 }
 
 export function reportAsMarkdown(report: Report): string {
-  const sections = report.sections.flatMap(({ heading, passages }) => [
+  const sections = report.sections.flatMap(({ heading, blocks }) => [
     heading && `## ${heading}`,
-    ...passages.map((passage) => passageMarkdown(passage, report, heading !== null)),
+    ...blocks.map((block) => blockMarkdown(block, report, heading !== null)),
   ]);
   return `${[frontMatter(report), `# ${escapeMarkdown(report.title)}`, ...sections].filter(Boolean).join('\n\n')}\n`;
 }

@@ -2,7 +2,7 @@ import { describeByline } from '~/lib/article/facts';
 import { formatDateTime } from '~/lib/text/format';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { highlightsAsText } from './highlights';
-import type { Entry, Passage, Report } from './report';
+import type { Entry, ReportBlock, Report } from './report';
 
 function underlined(text: string, sign: string): string {
   return `${text}\n${sign.repeat(text.length)}`;
@@ -13,23 +13,23 @@ function entryText({ name, details, address }: Entry): string {
   return `• ${lines.join('\n  ')}`;
 }
 
-function passageText(passage: Passage, report: Report): string {
-  switch (passage.type) {
+function blockText(block: ReportBlock, report: Report): string {
+  switch (block.type) {
     case 'article':
-      if (!report.highlights.length) return passage.text;
-      return [passage.text, underlined('Highlights', '-'), highlightsAsText(report)].join('\n\n');
+      if (!report.highlights.length) return block.text;
+      return [block.text, underlined('Highlights', '-'), highlightsAsText(report)].join('\n\n');
     case 'highlights':
       return highlightsAsText(report);
     case 'remark':
-      return passage.text;
+      return block.text;
     case 'subheading':
-      return underlined(passage.text, '-');
+      return underlined(block.text, '-');
     case 'entries':
-      return passage.entries.map(entryText).join('\n');
+      return block.entries.map(entryText).join('\n');
     case 'pairs':
-      return passage.pairs.map(({ key, value }) => collapseSpaces(`${key}: ${value}`)).join('\n');
+      return block.pairs.map(({ key, value }) => collapseSpaces(`${key}: ${value}`)).join('\n');
     case 'listing':
-      return passage.code;
+      return block.code;
   }
 }
 
@@ -40,9 +40,9 @@ export function provenanceOf({ author, date, fetched }: Report): string {
 }
 
 export function reportAsText(report: Report): string {
-  const sections = report.sections.flatMap(({ heading, passages }) => [
+  const sections = report.sections.flatMap(({ heading, blocks }) => [
     heading && `\n${underlined(heading, '=')}`,
-    ...passages.map((passage) => passageText(passage, report)),
+    ...blocks.map((block) => blockText(block, report)),
   ]);
   const opening = [report.title, report.address, provenanceOf(report)].join('\n');
   return `${[opening, ...sections].filter(Boolean).join('\n\n')}\n`;

@@ -24,7 +24,7 @@ export interface Entry {
   picture?: string;
 }
 
-export type Passage =
+export type ReportBlock =
   | { type: 'article'; text: string; markdown: string }
   | { type: 'highlights' }
   | { type: 'remark'; text: string }
@@ -36,7 +36,7 @@ export type Passage =
 export interface Section {
   /** Null when the article is all there is. */
   heading: string | null;
-  passages: Passage[];
+  blocks: ReportBlock[];
 }
 
 export interface Report {
@@ -53,11 +53,11 @@ export interface Report {
   sections: Section[];
 }
 
-const remark = (text: string): Passage => ({ type: 'remark', text });
-const subheading = (text: string): Passage => ({ type: 'subheading', text });
+const remark = (text: string): ReportBlock => ({ type: 'remark', text });
+const subheading = (text: string): ReportBlock => ({ type: 'subheading', text });
 const detailsOf = (...details: (string | null | false)[]): string => details.filter(Boolean).join(' · ');
 
-function listOf(entries: Entry[], ifEmpty: string): Passage {
+function listOf(entries: Entry[], ifEmpty: string): ReportBlock {
   return entries.length ? { type: 'entries', entries } : remark(ifEmpty);
 }
 
@@ -83,7 +83,7 @@ function sourceEntry(source: SourceFile): Entry {
   return { name: sourceName(source), details: detailsOf(kind.toUpperCase(), size), address: url && shortAddress(url) };
 }
 
-function articlePassages(extraction: Extraction): Passage[] {
+function articleBlocks(extraction: Extraction): ReportBlock[] {
   const { partial, statusCode, articleFound, articleText, articleMarkdown, previousPageUrl, nextPageUrl } = extraction;
   return [
     ...(partial ? [remark(PARTIAL_NOTICE)] : []),
@@ -95,15 +95,15 @@ function articlePassages(extraction: Extraction): Passage[] {
   ];
 }
 
-function linkPassages(links: LinkItem[]): Passage[] {
+function linkBlocks(links: LinkItem[]): ReportBlock[] {
   return ['Internal', 'External'].flatMap((side) => {
     const entries = links.filter(({ internal }) => internal === (side === 'Internal')).map(linkEntry);
     return [subheading(`${side} (${entries.length})`), listOf(entries, 'None.')];
   });
 }
 
-function metaPassages({ meta }: Extraction): Passage[] {
-  return Object.entries(META_GROUP_NAMES).flatMap(([name, heading]): Passage[] => {
+function metaBlocks({ meta }: Extraction): ReportBlock[] {
+  return Object.entries(META_GROUP_NAMES).flatMap(([name, heading]): ReportBlock[] => {
     const pairs = meta.filter(({ group }) => group === name);
     return pairs.length ? [subheading(heading), { type: 'pairs', pairs }] : [];
   });
@@ -113,26 +113,26 @@ function allSections(extraction: Extraction): Section[] {
   const { images, links, fonts, sources, statusCode, headers, html } = extraction;
   const notice = headersNotice(extraction);
   const pairs = maskCookies(headers).map(({ name, value }) => ({ key: name, value }));
-  const sections: Record<string, Passage[]> = {
-    Article: articlePassages(extraction),
+  const sections: Record<string, ReportBlock[]> = {
+    Article: articleBlocks(extraction),
     Images: [listOf(images.map(imageEntry), 'No images.')],
-    Links: linkPassages(links),
+    Links: linkBlocks(links),
     Fonts: [listOf(fonts.map(fontEntry), 'No web fonts.')],
     Sources: [listOf(sources.map(sourceEntry), 'No stylesheets or scripts.')],
-    Metadata: metaPassages(extraction),
+    Metadata: metaBlocks(extraction),
     Headers: [
       remark(notice ? `${notice.title}. ${notice.description}` : `Response with status ${statusCode}.`),
       { type: 'pairs', pairs },
     ],
     HTML: [{ type: 'listing', code: html, language: 'html' }],
   };
-  return Object.entries(sections).map(([heading, passages]) => ({ heading, passages }));
+  return Object.entries(sections).map(([heading, blocks]) => ({ heading, blocks }));
 }
 
 const SECTIONS_OF: Record<ReportContent, (extraction: Extraction) => Section[]> = {
-  article: (extraction) => [{ heading: null, passages: articlePassages(extraction) }],
+  article: (extraction) => [{ heading: null, blocks: articleBlocks(extraction) }],
   full: allSections,
-  highlights: () => [{ heading: null, passages: [{ type: 'highlights' }] }],
+  highlights: () => [{ heading: null, blocks: [{ type: 'highlights' }] }],
 };
 
 export function describeReport(extraction: Extraction, content: ReportContent, highlights: Highlight[] = []): Report {

@@ -15,6 +15,6 @@ export function createTheme(scheme: Scheme, accentHex: string): Theme {
 
 export const ThemeContext = createContext(createTheme('light', ACCENTS[0].hex));
 
-export function useLook(): Theme {
+export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
