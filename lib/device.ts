@@ -49,7 +49,7 @@ export function createDevice(platform: Platform): Device {
   const listeners = new Set<(change: Change) => void>();
   return {
     platform,
-    db: openDatabase(platform.sql),
+    db: openDatabase(platform),
     live: new Map(),
     shown: [],
     announce: (change) => listeners.forEach((listener) => listener(change)),

@@ -10,7 +10,7 @@ const REST_FACTOR = 100;
 
 /** A plain vacuum frees a dead row's space but leaves its bytes, and the log file in use holds them too. */
 const ERASE = ['VACUUM FULL records, pieces', 'SELECT pg_switch_wal()', 'CHECKPOINT'];
-const TIDY = ['VACUUM records, pieces, libraries, devices, wrong_guesses, erasures_due', 'CHECKPOINT'];
+const TIDY = ['VACUUM records, pieces, libraries, devices, wrong_guesses', 'CHECKPOINT'];
 
 /** Returns the function that stops it, after one last round. */
 export function startUpkeep(db: Database): () => Promise<void> {

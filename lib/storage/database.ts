@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { PlainError } from '~/lib/errors';
-import type { Sql } from '~/types/platform';
+import { messageOf, PlainError } from '~/lib/errors';
+import type { Platform, Sql } from '~/types/platform';
 import { FORMAT_VERSION, MIGRATIONS } from './migrations';
 import { countItems, upgradeItems, type UpgradeProgress } from './migrations/007/upgrade';
+import { releaseReserve } from './reserve';
 import { inTransaction, OutOfStorage } from './transaction';
 import { pragma, rebuildFile } from './vacuum';
 
@@ -21,6 +22,8 @@ export interface Database {
   transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
 }
 
+type Storage = Pick<Platform, 'sql' | 'files'>;
+
 const SAFEGUARDS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON';
 
 /** Runs a script that drops tables. Overwriting their rows would take as much free space again as they fill. */
@@ -33,18 +36,20 @@ async function changeTables(sql: Sql, script: string): Promise<void> {
   }
 }
 
-async function readVersion(sql: Sql): Promise<number> {
+async function readVersion({ sql, files }: Storage): Promise<number> {
   try {
     return await pragma(sql, 'user_version');
-  } catch {
-    // A full disk has no room for the log's index file. A connection that shuts out all others needs none.
-    await sql.exec('PRAGMA locking_mode = EXCLUSIVE');
-    return pragma(sql, 'user_version');
+  } catch (error) {
+    // This is all that SQLite says when there is no room for the log's index file.
+    if (!messageOf(error).includes('disk I/O error')) throw error;
   }
+  await releaseReserve(files);
+  return pragma(sql, 'user_version').catch(() => Promise.reject(new OutOfStorage()));
 }
 
-async function migrate(sql: Sql, onProgress: (progress: UpgradeProgress) => void): Promise<void> {
-  const stored = await readVersion(sql);
+async function migrate(storage: Storage, onProgress: (progress: UpgradeProgress) => void): Promise<void> {
+  const { sql } = storage;
+  const stored = await readVersion(storage);
   if (stored > FORMAT_VERSION) {
     throw new PlainError('Your library was saved by a newer version of Page Extractor. Update the app to open it.');
   }
@@ -73,10 +78,11 @@ export async function resetDatabase(sql: Sql): Promise<void> {
   await upgradeItems(sql);
 }
 
-export function openDatabase(sql: Sql): Database {
+export function openDatabase(storage: Storage): Database {
+  const { sql } = storage;
   const queue = pLimit(1);
   const upgrade = createStore<UpgradeProgress | null>(() => null);
-  const open = (): Promise<void> => migrate(sql, (progress) => upgrade.setState(progress, true));
+  const open = (): Promise<void> => migrate(storage, (progress) => upgrade.setState(progress, true));
   const db: Database = {
     ready: open(),
     reopen: () => void (db.ready = db.ready.catch(open)).catch(() => undefined),
