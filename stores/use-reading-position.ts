@@ -13,12 +13,17 @@ const WRITE_EVERY_MS = 1000;
 const READ_FROM = 0.97;
 
 /** Where an article was left, which is undefined until it is known, and the function that stores a new place. */
-export function useReadingPosition(id: string): [position: number | undefined, keep: (place: Place) => void] {
+export function useReadingPosition(
+  id: string,
+  isNew: boolean,
+): [position: number | undefined, keep: (place: Place) => void] {
   const { data, isError } = useQuery({
     queryKey: [LISTS_KEY, 'position', id],
     queryFn: async () => (await getReadingState(device, id)).position,
     // The reader opens at the first value that it gets, so that must not be an old one.
     gcTime: 0,
+    // A page that is still loading need not wait for the database.
+    initialData: isNew ? 0 : undefined,
   });
   const keep = useDebouncedCallback(
     ({ position, progress }: Place) => {

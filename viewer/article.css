@@ -215,6 +215,7 @@ pre code {
 }
 
 math {
+  font-family: 'STIX Two Math', 'Cambria Math', 'Noto Sans Math', math;
   font-size: 1.08em;
 }
 .display {

@@ -78,7 +78,7 @@ test('a researcher marks, notes and cites, comes back, shares, and meets the mar
   await app.restart();
   await app.openTab('Library');
   await app.page.getByLabel(/^Search/).fill('membrillo');
-  await app.text('The ledger').waitFor({ state: 'hidden' });
+  await app.button(/^The ledger/).waitFor({ state: 'hidden' });
   await app.button(/^Notes from the orchard/).click();
   await isInView(marks('.pink'));
   await app.button('Share').click();

@@ -28,7 +28,7 @@ export function ArticleSection({ extraction, provisional }: SectionProps): React
   const choices = useReadingChoices(id);
   const choose = (change: Partial<ReadingChoices>): void => chooseReading(id, change);
   const form = formOf(choices);
-  const [opening, keepPosition] = useReadingPosition(id);
+  const [opening, keepPosition] = useReadingPosition(id, provisional);
   const { highlights, selectionBar, ...highlighting } = useHighlighting(extraction, run);
   const { find } = useLocalSearchParams<{ find?: string }>();
   const [search, setSearch] = useState<ReaderState['search'] | null>(find ? { query: find, orWords: true } : null);

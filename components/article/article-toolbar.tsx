@@ -8,12 +8,16 @@ import { View } from 'react-native';
 import type { ReadingChoices } from '~/stores/reading';
 import { Button } from '../ui/button';
 import { Segmented } from '../ui/segmented';
+import { useTextRoom } from '../ui/use-text-room';
 import { BarRow } from './reader-bars';
 
 const FORMATS = [
   { value: 'plain', label: 'Plain' },
   { value: 'markdown', label: 'Markdown' },
 ] as const;
+const SHORT_FORMATS = [FORMATS[0], { value: 'markdown', label: 'MD' }] as const;
+/** With less, the long label would push the buttons onto a second row. */
+const ROOM_FOR_LABELS = 360;
 
 export interface ArticleToolbarProps {
   choices: ReadingChoices;
@@ -25,6 +29,7 @@ export interface ArticleToolbarProps {
 }
 
 export function ArticleToolbar({ choices: { format, wholePage }, onChoose, ...on }: ArticleToolbarProps): ReactElement {
+  const formats = useTextRoom() < ROOM_FOR_LABELS ? SHORT_FORMATS : FORMATS;
   return (
     <BarRow label="Reader">
       {wholePage ? (
@@ -36,7 +41,7 @@ export function ArticleToolbar({ choices: { format, wholePage }, onChoose, ...on
           onPress={() => onChoose({ wholePage: false })}
         />
       ) : (
-        <Segmented label="Format" choices={FORMATS} value={format} onChange={(format) => onChoose({ format })} />
+        <Segmented label="Format" choices={formats} value={format} onChange={(format) => onChoose({ format })} />
       )}
       <View className="flex-row">
         <Button

@@ -43,7 +43,7 @@ export function BarRow({ label, children }: { label: string; children: ReactNode
     <View
       role="toolbar"
       aria-label={label}
-      className="w-full max-w-[700px] flex-row flex-wrap items-center justify-between self-center px-2 py-1.5"
+      className="w-full max-w-[700px] flex-row flex-wrap items-center justify-between self-center p-1.5"
     >
       {children}
     </View>

@@ -13,7 +13,7 @@ export type Token = Span & { children: Token[] } & (
     | { type: 'task'; checked: boolean }
     | { type: 'codeBlock'; language: string }
     | { type: 'footnote' | 'reference'; label: string }
-    /** A `text` is its source letter for letter. An `escape` is one character, written in another way. */
+    /** A `text` is its source letter for letter. An `escape` can't be cut: `\*`, `&amp;` or `[sic]`. */
     | { type: 'text' | 'escape' | 'code'; text: string }
     | { type: 'tag'; html: string }
     | { type: 'formula'; tex: string; display: boolean }
@@ -137,6 +137,7 @@ function tokensOf(source: string, node: SyntaxNode): Token[] {
     case 'Tag':
       if (written() === '<br>') return [{ type: 'break', from, to, children: [] }];
       return [{ type: 'tag', from, to, children: [], html: written() }];
+    case 'Brackets':
     case 'Escape':
     case 'Entity':
       return [{ type: 'escape', from, to, children: [], text: unescaped(written()) }];
