@@ -9,7 +9,6 @@ import { trickyText } from '../collector/fixtures/writing/tricky-text';
 
 const FIXTURES = '__tests__/collector/fixtures/writing';
 const independent = new MarkdownIt({ html: true });
-const htmlOf = (markdown, options?) => [...articleHtml(markdown, options)].join('');
 const textOf = (html) => html.replace(/<[^>]*>/g, '').replace(/&#?\w+;/g, independent.utils.unescapeAll);
 const lettersOf = (html) => textOf(html).replace(/\[[ x]\]|[\s☑☐]/g, '');
 const structureOf = (html) => html.match(/<(h\d|ul|ol|li|blockquote|pre|code|td|strong|em|sup|sub|img|br|hr)\b/g);
@@ -19,7 +18,7 @@ test.each(readdirSync(FIXTURES).filter((name) => /(?<!formulas|footnotes)\.md$/.
   '%s has the text and structure that an independent parser gives it',
   (name) => {
     const markdown = readFileSync(`${FIXTURES}/${name}`, 'utf8').replaceAll('$', '');
-    const [ours, theirs] = [htmlOf(markdown), independent.render(markdown)];
+    const [ours, theirs] = [articleHtml(markdown), independent.render(markdown)];
     expect([lettersOf(ours), structureOf(ours)]).toEqual([lettersOf(theirs), structureOf(theirs)]);
   },
 );
@@ -31,7 +30,7 @@ test('any text of a page comes back as that text, in a paragraph, a link and a c
       (text) => {
         const escaped = escapeMarkdown(text);
         for (const markdown of [escaped, `[${escaped}](https://a.example/)`, `| |\n| --- |\n| ${escaped} |`]) {
-          expect(textOf(htmlOf(markdown))).toBe(collapseSpaces(text));
+          expect(textOf(articleHtml(markdown))).toBe(collapseSpaces(text));
         }
       },
     ),
@@ -47,7 +46,7 @@ test.each([
   '```"><script>\n</code><script>\n```\n\n```html\n<script>a()</script>\n```',
   'a[^"><script>]\n\n[^"><script>]: b',
 ])('nothing runs or is requested for %j', (markdown) => {
-  const tags = htmlOf(markdown)
+  const tags = articleHtml(markdown)
     .match(/<[^>]*>/g)
     .join('');
   expect(tags).not.toMatch(/<script| href=(?!"#note-)/);
@@ -55,24 +54,24 @@ test.each([
 });
 
 test('formulas are typeset, also in a quotation, and one that can’t be is given as text', () => {
-  expect(htmlOf('a $x^{a+b}$ costs \\$5')).toMatch(/<msup><mi>x<\/mi>.*<\/math><\/span> costs \$5/);
-  expect(htmlOf('> $$\n> \\frac{1}{2}\n> $$')).toMatch(/<math display="block"[^>]*><mfrac><mn>1<\/mn><mn>2/);
-  expect(htmlOf('$\\own x^2$')).toMatch(/<em>.*x²<\/em>/);
+  expect(articleHtml('a $x^{a+b}$ costs \\$5')).toMatch(/<msup><mi>x<\/mi>.*<\/math><\/span> costs \$5/);
+  expect(articleHtml('> $$\n> \\frac{1}{2}\n> $$')).toMatch(/<math display="block"[^>]*><mfrac><mn>1<\/mn><mn>2/);
+  expect(articleHtml('$\\own x^2$')).toMatch(/<em>.*x²<\/em>/);
 });
 
 test('code is coloured if its language is known', () => {
-  expect(htmlOf('```py\nreturn 1\n```')).toContain('<span class="hljs-keyword">return</span>');
-  expect(htmlOf('```unheard\nreturn 1\n```')).toContain('<code>return 1</code>');
+  expect(articleHtml('```py\nreturn 1\n```')).toContain('<span class="hljs-keyword">return</span>');
+  expect(articleHtml('```unheard\nreturn 1\n```')).toContain('<code>return 1</code>');
 });
 
 test('footnotes come last, with all their paragraphs', () => {
-  expect(textOf(htmlOf('a[^1]\n\n[^1]: one\n\n    two\n\nb[^note_2]\n\n[^note_2]: star'))).toBe(
+  expect(textOf(articleHtml('a[^1]\n\n[^1]: one\n\n    two\n\nb[^note_2]\n\n[^note_2]: star'))).toBe(
     'a[1]b[*][1] onetwo[*] star',
   );
 });
 
 test('captions and the authors of posts are set apart', () => {
-  const html = htmlOf('![a](https://a.example/b)\n\nIn *May*\n\nIn May\n\n> **Keeper** · 14 May', {
+  const html = articleHtml('![a](https://a.example/b)\n\nIn *May*\n\nIn May\n\n> **Keeper** · 14 May', {
     captions: ['In May'],
   });
   expect(html.match(/<p[^>]*>/g)).toEqual([

@@ -82,11 +82,11 @@ test.each(['blocks', 'inlines', 'lists', 'tables', 'footnotes', 'formulas', 'cod
   'marks change nothing else in %s',
   (name) => {
     const markdown = readFileSync(`__tests__/collector/fixtures/writing/${name}.md`, 'utf8');
-    const [text, html] = [textOf(markdown), [...articleHtml(markdown)].join('')];
+    const [text, html] = [textOf(markdown), articleHtml(markdown)];
     fc.assert(
       fc.property(fc.array(spansIn(text), { minLength: 4 }), (spans) => {
         const highlights = spans.map((span) => ({ ...describeQuote(text, span), colour: 'pink', note: '' }));
-        const marked = [...articleHtml(markHighlights(markdown, highlights, markWithColour).markdown)].join('');
+        const marked = articleHtml(markHighlights(markdown, highlights, markWithColour).markdown);
         expect(marked.replace(/<\/?mark[^>]*>/g, '').split('<')).toEqual(html.split('<'));
       }),
       { numRuns: 40 },

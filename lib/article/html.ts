@@ -147,12 +147,13 @@ function tokensHtml(tokens: Token[], options: HtmlOptions): string {
   return tokens.map((token, index) => tokenHtml(token, tokens[index - 1], options)).join('');
 }
 
-/** The HTML of each block in turn, so that the first can show before the last is made. The footnotes come last. */
-export function* articleHtml(markdown: string, options: HtmlOptions = {}): Generator<string> {
+/** The footnotes come last, also those of an article's earlier pages. */
+export function articleHtml(markdown: string, options: HtmlOptions = {}): string {
   const blocks = parseMarkdown(markdown);
-  for (const [index, block] of blocks.entries()) {
-    if (block.type !== 'footnote') yield tokenHtml(block, blocks[index - 1], options);
-  }
-  const footnotes = blocks.filter(({ type }) => type === 'footnote');
-  if (footnotes.length) yield `<div class="footnotes">${tokensHtml(footnotes, options)}</div>`;
+  const body = blocks.filter(({ type }) => type !== 'footnote');
+  const footnotes = tokensHtml(
+    blocks.filter(({ type }) => type === 'footnote'),
+    options,
+  );
+  return tokensHtml(body, options) + (footnotes && `<div class="footnotes">${footnotes}</div>`);
 }

@@ -1,7 +1,7 @@
 // The article's Markdown as Lezer reads it: GFM, with footnotes and maths added and HTML taken away.
 import { GFM, parser, type BlockParser, type InlineParser, type NodeSpec } from '@lezer/markdown';
 
-const FOOTNOTE_START = /^\[\^[^\]\s]+\]:/;
+const FOOTNOTE_START = /^\[\^[^\\[\]\s]+\]:/;
 const FOOTNOTE_INDENT = 4;
 
 /** An inline element that opens with `sign` and has no markup inside. `pattern` is sticky. */
@@ -21,7 +21,7 @@ function inlineElement(name: string, sign: string, pattern: RegExp): InlineParse
 
 const INLINE_ELEMENTS = [
   inlineElement('Formula', '$', /\$\$(?:\\[^]|[^\\$])+\$\$|\$(?![\s$])(?:\\.|[^\\$\n])+\$/y),
-  inlineElement('FootnoteReference', '[', /\[\^[^\]\s]+\](?!\()/y),
+  inlineElement('FootnoteReference', '[', /\[\^[^\\[\]\s]+\](?!\()/y),
   // Lezer would take `[sic]` for a link by reference, which would undo a link around it.
   inlineElement('Brackets', '[', /\[[^\\`*[\]<&~$]*\](?!\()/y),
   // The collector writes no other HTML, and exports add only `<mark>`.

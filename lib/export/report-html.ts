@@ -53,7 +53,7 @@ function listingHtml(code: string): string {
 
 function blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options }: PrintedPictures): string {
   const rendered = (markdown: string): string =>
-    `<article dir="${report.direction}">${[...articleHtml(markdown, options)].join('\n')}</article>`;
+    `<article dir="${report.direction}">${articleHtml(markdown, options)}</article>`;
   switch (block.type) {
     case 'article':
       return rendered(withHighlights(block.markdown, report, markWithColour));

@@ -37,6 +37,13 @@ function isMarkedWhole(source: string, token: Token, { from, to }: Span): boolea
   return !token.children.length || (hasStart && hasEnd) || (touches && token.type !== 'link');
 }
 
+/** The part of a text in a span. No cut falls after a backslash, which would escape the sign put there. */
+function clip(source: string, text: Span, span: Span): Span {
+  const from = span.from - Number(source[span.from - 1] === '\\');
+  const to = span.to + Number(source[span.to - 1] === '\\');
+  return { from: Math.max(text.from, from), to: Math.min(text.to, to) };
+}
+
 function hasBalancedTags(tokens: Token[]): boolean {
   let depth = 0;
   return tokens.every((token) => token.type !== 'tag' || (depth += token.html[1] === '/' ? -1 : 1) >= 0) && !depth;
@@ -49,16 +56,13 @@ function inlineStretches(source: string, tokens: Token[], span: Span): Span[] {
   const stretches: Span[] = [];
   let open: Span | undefined;
   for (const token of within) {
-    const { type, from, to } = token;
+    const { type } = token;
     if (type === 'tag' ? !crossesTags : !isMarkedWhole(source, token, span)) {
       stretches.push(...inlineStretches(source, token.children, span));
       open = undefined;
       continue;
     }
-    const piece = trimSpan(
-      source,
-      type === 'text' ? { from: Math.max(from, span.from), to: Math.min(to, span.to) } : token,
-    );
+    const piece = trimSpan(source, type === 'text' ? clip(source, token, span) : token);
     if (piece.from === piece.to) continue;
     if (open) open.to = piece.to;
     else stretches.push((open = piece));

@@ -8,18 +8,21 @@ import type { ReaderArticle, ReaderState } from '~/types/reader';
 
 const LIST_MARKER = /^ *(?:[•◦☑☐]|(?:\d{1,9}|[a-z]|[ivxl]+)\.(?: [☑☐])?) /gim;
 
-function plainHtml(text: string): string[] {
+function plainHtml(text: string): string {
   const paragraphs = text.split(/\n{2,}/).filter((paragraph) => paragraph.trim());
-  return paragraphs.map(escapeHtml).map((html) => {
-    // A single numbered line is more likely a heading than a list.
-    const isList = html.includes('\n') || html.startsWith('•');
-    return `<p>${isList ? html.replace(LIST_MARKER, '<span data-skip>$&</span>') : html}</p>`;
-  });
+  return paragraphs
+    .map(escapeHtml)
+    .map((html) => {
+      // A single numbered line is more likely a heading than a list.
+      const isList = html.includes('\n') || html.startsWith('•');
+      return `<p>${isList ? html.replace(LIST_MARKER, '<span data-skip>$&</span>') : html}</p>`;
+    })
+    .join('');
 }
 
-function* sourceHtml(markdown: string): Generator<string> {
+function sourceHtml(markdown: string): string {
   const written = (from: number, to: number): string => escapeHtml(markdown.slice(from, to));
-  for (const block of parseMarkdown(markdown)) {
+  const blocks = parseMarkdown(markdown).map((block) => {
     const { text, runs } = textRuns([block]);
     let [html, inSource, inText] = ['', block.from, 0];
     const addMarkup = (sourceEnd: number, textEnd: number): void => {
@@ -35,12 +38,13 @@ function* sourceHtml(markdown: string): Generator<string> {
       [inSource, inText] = [token.to, to];
     }
     addMarkup(block.to, inText);
-    yield `<p dir="auto">${html}</p>`;
-  }
+    return `<p dir="auto">${html}</p>`;
+  });
+  return blocks.join('');
 }
 
 /** The Result's header shows the title, so only the source repeats it. */
-export function formHtml({ form, text, captions }: ReaderArticle): Iterable<string> {
+export function formHtml({ form, text, captions }: ReaderArticle): string {
   if (form === 'formatted') return articleHtml(withoutHeadline(text), { captions });
   return form === 'source' ? sourceHtml(text) : plainHtml(form === 'plain' ? withoutHeadline(text) : text);
 }

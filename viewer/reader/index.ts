@@ -4,16 +4,19 @@ import { connect } from '../connect';
 import { find, stepMatch } from './find';
 import { headingsOf } from './headings';
 import { drawHighlights, forgetHighlights, showHighlight } from './highlights';
-import { showIntro, startArticle } from './page';
+import { showArticle, showIntro } from './page';
 import { preparePictures, showPicture } from './pictures';
 import { holdPosition, openAt, setBars } from './position';
 import { post } from './post';
 import { onTap } from './taps';
 import './reader.css';
 
+/** More text than a screen shows. */
+const FIRST_SCREEN_LETTERS = 6000;
+
 let state: ReaderState;
-/** Set between the first screens of an article and the rest. */
-let finishOpening: (() => void) | undefined;
+/** While it opens, only the start of the article shows. */
+let stage: 'empty' | 'opening' | 'open' = 'empty';
 
 function setTypeface({ size, serif, lineHeight }: ReaderState['typeface']): void {
   document.body.style.fontSize = `${size}px`;
@@ -30,46 +33,49 @@ function decorate(changed: Partial<ReaderState>): void {
   }
 }
 
-function open(): void {
-  setBars(state.bars);
-  setTypeface(state.typeface);
-  showIntro(state.intro);
-  const addRest = startArticle(state.article);
-  preparePictures(state.pictureSizes);
-  finishOpening = () => {
-    finishOpening = undefined;
-    addRest();
-    decorate(state);
-    openAt(state.search.query ? 0 : state.opening);
-    find(state.search, true);
-  };
-  if (state.opening || state.search.query) finishOpening();
-  else requestAnimationFrame(() => setTimeout(() => finishOpening?.()));
-  document.addEventListener('click', (event) => onTap(event, state.article));
-}
-
-function change(changed: Partial<ReaderState>): void {
-  const { article, intro, typeface, pictureSizes, bars, search } = changed;
-  const restore = article || intro || typeface || pictureSizes ? holdPosition() : undefined;
+function layOut({ bars, typeface, intro, article }: Partial<ReaderState>): void {
   if (bars) setBars(bars);
   if (typeface) setTypeface(typeface);
   if (intro) showIntro(intro);
-  if (article) startArticle(article)();
+  if (article) showArticle(article);
+}
+
+function finishOpening(): void {
+  stage = 'open';
+  layOut(state);
+  decorate(state);
+  openAt(state.search.query ? 0 : state.opening);
+  find(state.search, true);
+}
+
+function open(): void {
+  stage = 'opening';
+  document.addEventListener('click', (event) => onTap(event, state.article));
+  if (state.opening || state.search.query) return finishOpening();
+  layOut({ ...state, article: { ...state.article, text: state.article.text.slice(0, FIRST_SCREEN_LETTERS) } });
+  preparePictures(state.pictureSizes);
+  requestAnimationFrame(() => setTimeout(finishOpening));
+}
+
+function change(changed: Partial<ReaderState>): void {
+  const { article, intro, typeface, pictureSizes, search } = changed;
+  const restore = article || intro || typeface || pictureSizes ? holdPosition() : undefined;
+  layOut(changed);
   decorate(changed);
   restore?.();
   if (article || search) find(state.search, Boolean(search));
 }
 
+// Otherwise the text would be laid out twice: without its font, and with it.
+for (const font of document.fonts) void font.load();
+
 connect<ReaderState, ReaderCommand>({
   update(changed, all) {
-    finishOpening?.();
-    const isOpen = Boolean(state);
     state = all;
-    if (isOpen) change(changed);
-    else open();
+    if (stage === 'empty') open();
+    else if (stage === 'open') change(changed);
   },
   run(command) {
-    finishOpening?.();
     switch (command.type) {
       case 'picture':
         return showPicture(command.src, command.uri);

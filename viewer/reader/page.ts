@@ -3,9 +3,6 @@ import type { ReaderArticle, ReaderState } from '~/types/reader';
 import { formHtml, introHtml } from './forms';
 import { readShownText, type ShownText } from './shown-text';
 
-/** More HTML than any screen shows. */
-const FIRST_SCREEN_LETTERS = 12_000;
-
 export const intro = Object.assign(document.createElement('div'), { className: 'intro' });
 export const article = document.createElement('article');
 document.body.append(intro, article);
@@ -21,18 +18,9 @@ export function showIntro(shown: ReaderState['intro']): void {
   intro.innerHTML = introHtml(shown);
 }
 
-/** Shows the first screens of an article, and returns the function that adds the rest. */
-export function startArticle(shown: ReaderArticle): () => void {
+export function showArticle(shown: ReaderArticle): void {
   // The language picks the right forms of the characters that Chinese and Japanese share.
   Object.assign(article, { className: shown.form, dir: shown.direction, lang: shown.language });
-  const blocks = formHtml(shown)[Symbol.iterator]();
-  function add(letters: number): void {
-    let html = '';
-    for (let block; html.length < letters && !(block = blocks.next()).done;) html += block.value;
-    article.insertAdjacentHTML('beforeend', html);
-    texts = {};
-  }
-  article.replaceChildren();
-  add(FIRST_SCREEN_LETTERS);
-  return () => add(Infinity);
+  article.innerHTML = formHtml(shown);
+  texts = {};
 }
