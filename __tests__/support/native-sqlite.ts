@@ -5,8 +5,10 @@ export const openedDatabases = [];
 
 class NativeStatement {
   /** Like the phones, it runs to the first row only, binds by position from 0, and cuts text at a NUL as iOS does. */
-  async runAsync(_database, parameters) {
-    const values = Object.values(parameters).map((value) => (typeof value === 'string' ? value.split('\0')[0] : value));
+  async runAsync(_database, parameters, blobs) {
+    const values = Object.values({ ...parameters, ...blobs }).map((value) =>
+      typeof value === 'string' ? value.split('\0')[0] : value,
+    );
     this.rows = this.statement.reader ? this.statement.raw().all(...values) : (this.statement.run(...values), []);
     return { lastInsertRowId: 0, changes: 0, firstRowValues: this.rows.shift() ?? [] };
   }
