@@ -128,6 +128,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { usesCleartextTraffic: true }, ios: { enableSceneSupport: true } }],
     './plugins/with-quiet-web-view',
     './plugins/with-no-browsing-traces',
+    './plugins/with-no-replayed-intent',
     './plugins/with-left-to-right-layout',
   ],
 };

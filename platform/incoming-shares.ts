@@ -1,4 +1,4 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useShareIntent } from 'expo-share-intent';
 import { useEffect, useEffectEvent } from 'react';
 import { textOfShareLink } from '~/lib/address/find-in-link';
@@ -21,7 +21,10 @@ export function useIncomingShares(onShare: (text: string) => void): void {
 
   const follow = useEffectEvent((link: string) => {
     const text = textOfShareLink(link);
-    if (text !== null) onShare(text);
+    if (text === null) return;
+    onShare(text);
+    // The link outlives the app's screens on Android, and would be found again when they are next mounted.
+    clearInitialURL();
   });
   useEffect(() => {
     follow(getLinkingURL() ?? '');

@@ -18,6 +18,7 @@ jest.mock('expo-share-intent/build/ExpoShareIntentModule', () => ({
 jest.mock('expo-linking', () => ({
   createURL: (path) => `pageextractor://${path}`,
   getLinkingURL: () => mockPhone.link,
+  clearInitialURL: () => (mockPhone.link = null),
   useLinkingURL: () => mockPhone.link,
   addEventListener: (event, listener) => ((mockPhone.listeners[event] = listener), { remove() {} }),
 }));
@@ -62,6 +63,11 @@ test('a share link works at launch and later, and other links are no shares', as
   const received = await launch({ link: 'pageextractor://share?url=https%3A%2F%2Fa.org%2F%3Fx%3D1%26y%3D2' });
   for (const url of ['pageextractor://library', 'pageextractor://share?text=b.org']) mockPhone.listeners.url({ url });
   expect(received).toEqual(['https://a.org/?x=1&y=2', 'b.org']);
+});
+
+test('a share link is not offered again when the app’s screens are mounted anew', async () => {
+  await launch({ link: 'pageextractor://share?text=b.org' });
+  expect(await launch(mockPhone)).toEqual([]);
 });
 
 test.each([EXTENSION_LINK, 'pageextractor://share?url=a.org'])('%s opens no route of its own', (path) => {

@@ -42,6 +42,12 @@ describe('Android', () => {
     expect(withAll('action.VIEW', 'category.BROWSABLE', 'scheme="pageextractor"')).not.toEqual([]);
   });
 
+  test('an intent that is replayed from Recents is dropped before any library reads it', () => {
+    expect(read('android/app/src/main/java/org/pageextractor/app/MainActivity.kt')).toMatch(
+      /fun onCreate.*LAUNCHED_FROM_HISTORY.*setIntent\(.*super\.onCreate\(/s,
+    );
+  });
+
   test('a share goes to the running app', () => {
     expect(manifest).toContain('android:launchMode="singleTask"');
   });
