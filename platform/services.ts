@@ -4,6 +4,7 @@ import type { Platform } from '~/types/platform';
 import { fetch } from './fetch';
 import { files } from './files';
 import { printToPdf } from './print';
+import { shrinkPicture } from './shrink-picture';
 import { sql } from './sql';
 import { readUserAgent } from './user-agent';
 import { openWebView } from './web-views/open-views';
@@ -19,4 +20,5 @@ export const platform: Platform = {
   sql,
   files,
   printToPdf,
+  shrinkPicture,
 };

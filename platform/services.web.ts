@@ -49,4 +49,5 @@ export const platform: Platform = {
     uri: (path) => `${location.origin}${HOST_FILES_PATH}?${new URLSearchParams({ secret, path })}`,
   },
   printToPdf: host.printToPdf,
+  shrinkPicture: host.shrinkPicture,
 };

@@ -15,7 +15,12 @@ export interface KeyValueStore {
 }
 
 export interface HostCalls
-  extends Sql, Biometrics, Omit<Files, 'uri'>, KeyValueStore, Pick<Platform, 'userAgent' | 'printToPdf'> {
+  extends
+    Sql,
+    Biometrics,
+    Omit<Files, 'uri'>,
+    KeyValueStore,
+    Pick<Platform, 'userAgent' | 'printToPdf' | 'shrinkPicture'> {
   deviceName(): string;
   openView(id: number, options: WebViewOptions): void;
   injectIntoView(id: number, script: string): void;

@@ -22,7 +22,7 @@ export const pageStatusSchema = z.object({
   hasContent: z.boolean(),
   isBlank: z.boolean(),
   hasScripts: z.boolean(),
-  /** The page's scripts ran before the watcher did, so work that they began is unknown. */
+  /** The page's scripts ran before the watcher did, so work that they began can only be inferred. */
   watchedLate: z.boolean(),
   watchesScroll: z.boolean(),
   /** Inline SVG takes symbols from other files. */

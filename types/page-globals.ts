@@ -9,7 +9,8 @@ export const PAGE_GLOBALS = `Array BigInt Boolean Date Error Function Intl JSON 
   atob btoa decodeURI decodeURIComponent encodeURI encodeURIComponent isFinite isNaN parseFloat parseInt
   Blob CSS CSSFontFaceRule CSSImportRule CSSMediaRule CSSStyleRule DOMParser Document Element Event EventTarget
   FileReader HTMLElement HTMLFormElement HTMLSlotElement IntersectionObserver MutationObserver Node NodeFilter
-  ReadableStreamDefaultReader Response ShadowRoot Text TextDecoder TextEncoder URL XMLHttpRequest XMLSerializer
+  PerformanceObserver ReadableStreamDefaultReader Response ShadowRoot Text TextDecoder TextEncoder URL
+  XMLHttpRequest XMLSerializer
   console fetch getComputedStyle matchMedia navigator performance requestAnimationFrame scrollTo setTimeout`.split(
   /\s+/,
 );

@@ -14,8 +14,13 @@ export type WebViewEvent =
   | { type: 'error'; description: string }
   | { type: 'crash' };
 
-export interface WebViewOptions {
+export interface ViewSource {
   url: string;
+  /** The document to show at `url`, which is then not requested. */
+  html?: string;
+}
+
+export interface WebViewOptions extends ViewSource {
   /** Runs before the page's own scripts where the engine can, otherwise later. */
   earlyScript: string;
 }
@@ -94,9 +99,19 @@ export interface Browser {
   randomId(): string;
 }
 
+export interface ShrinkOptions {
+  /** In pixels. The height follows. */
+  width: number;
+  format: 'jpeg' | 'webp';
+  /** From 0 to 1. */
+  quality: number;
+}
+
 export interface Platform extends Browser {
   sql: Sql;
   files: Files;
   /** Prints a document that needs no network to a PDF in the files folder. */
   printToPdf(html: string, path: string): Promise<void>;
+  /** The bytes of a smaller copy of a picture in the files folder. */
+  shrinkPicture(path: string, options: ShrinkOptions): Promise<Uint8Array>;
 }

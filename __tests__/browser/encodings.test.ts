@@ -22,3 +22,16 @@ test.each([
   const { articleText } = await extract({ body, type: `text/html${charset}` });
   expect(articleText).toBe(`Verger\n\n${SENTENCE}\n\nun\ndeux\n\n${SENTENCE}`);
 });
+
+test.each(['windows-1252', 'shift_jis'])(
+  'reads undeclared UTF-8 that the engine takes for %s, as iOS does',
+  async (guess) => {
+    const body = `${page()}<p id="end"></p><script>const last = "${SENTENCE}"; end.textContent = last</script>`;
+    const { articleText, meta, redirects } = await extract(({ headers }) => ({
+      body,
+      type: headers['sec-fetch-dest'] === 'document' ? `text/html; charset=${guess}` : 'text/html',
+    }));
+    expect(articleText).toBe(`Verger\n\n${SENTENCE}\n\nun\ndeux\n\n${SENTENCE}\n\n${SENTENCE}`);
+    expect([meta.find(({ key }) => key === 'charset').value, redirects]).toEqual(['UTF-8', []]);
+  },
+);

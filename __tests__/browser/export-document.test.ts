@@ -4,7 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { Cancelled } from '~/lib/async/scope';
 import { downloadAssets } from '~/lib/downloads/download-assets';
 import { exportDocument } from '~/lib/export/export-document';
-import { PDF_PICTURE_BYTES } from '~/lib/export/export-pdf';
+import { PDF_HTML_BYTES } from '~/lib/export/export-pdf';
 import { PRINT_DEADLINE_MS, printInTurn } from '~/lib/export/print-queue';
 import { readExtraction } from '~/lib/storage/extractions';
 import { openDevice, storeExtraction } from '../support/device';
@@ -105,20 +105,22 @@ test('a wide table is printed with every number whole, and a formula typeset', a
   expect(text.replaceAll(' ', '')).toContain('αa+b');
 });
 
-test('a PDF takes the smallest size that prints well, and no more pictures than a phone can hold', async () => {
+test('a PDF takes the smallest size that prints well, and shrinks pictures before it leaves one out', async () => {
   let printed;
   const device = openDevice({ adapt: () => ({ printToPdf: async (html) => void (printed = html) }) });
-  const heavy = { type: 'image/png', body: Buffer.concat([png(30, 20), Buffer.alloc(PDF_PICTURE_BYTES * 0.6)]) };
-  Object.assign(site.routes, { '/one.png': heavy, '/two.png': heavy });
+  const heavy = { type: 'image/png', body: Buffer.concat([png(30, 20), Buffer.alloc(PDF_HTML_BYTES * 0.6)]) };
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9">${' '.repeat(PDF_HTML_BYTES)}</svg>`;
+  Object.assign(site.routes, { '/one.png': heavy, '/two.png': heavy, '/three.png': drawing });
   const variants = [400, 1200, 3000].map((width) => ({ src: site.at(`/${width}x2.png`), width, density: null }));
   const images = [{ src: site.at('/3000x2.png'), width: 3000, variants }];
   const file = await share(
     device,
-    await articleWith(device, ['/400x2.png', '/one.png', '/two.png'], { images }),
+    await articleWith(device, ['/400x2.png', '/one.png', '/three.png', '/two.png'], { images }),
     'pdf',
   );
-  expect(site.requests.map(({ path }) => path).sort()).toEqual(['/1200x2.png', '/one.png', '/two.png']);
-  expect([printed.match(/<img/g).length, printed.includes('>Alt two<'), file.missingPictures]).toEqual([2, true, 1]);
+  expect(site.requests.map(({ path }) => path).sort()).toEqual(['/1200x2.png', '/one.png', '/three.png', '/two.png']);
+  expect([printed.match(/<img/g).length, printed.includes('>Alt three<'), file.missingPictures]).toEqual([3, true, 1]);
+  expect([printed.includes('data:image/webp'), printed.length < PDF_HTML_BYTES]).toEqual([true, true]);
 });
 
 test('a public page’s picture at a private address is not requested', async () => {

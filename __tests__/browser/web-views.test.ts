@@ -35,6 +35,22 @@ test('a view is a phone, in frames of other sites too', async () => {
   expect(pipeline.site.requests.find(({ path }) => path === '/inner-9x9.png').headers['user-agent']).toMatch(/Mobile/);
 });
 
+test('a frame of another site has a process of its own, and the early script, and workers run', async () => {
+  const messages = [];
+  const worker = `new Worker(URL.createObjectURL(new Blob(['postMessage(1)'])))`;
+  Object.assign(pipeline.site.routes, {
+    '/': `<iframe src="${pipeline.site.elsewhere('/frame')}"></iframe>`,
+    '/frame': `<script>const call = new XMLHttpRequest(); call.open('GET', '/stuck?' + early, false); call.send()</script>`,
+    '/stuck': () => undefined,
+  });
+  const options = { url: pipeline.site.at('/'), earlyScript: 'var early = 1' };
+  const view = pipeline.browser.openWebView(options, ({ data }) => messages.push(data));
+  await until(() => pipeline.site.requests.some(({ url }) => url === '/stuck?1'));
+  view.inject(`${worker}.onmessage = () => ReactNativeWebView.postMessage('free')`);
+  await until(() => messages.includes('free'));
+  view.close();
+});
+
 test('a view has frames, so what waits for them or for the screen goes on', async () => {
   const body = `<p id="fading">Note</p><img loading="lazy" src="/near-9x9.png" id="near"><div style="height: 50vh" id="half"></div>`;
   const script = `Promise.all([

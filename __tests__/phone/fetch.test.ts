@@ -18,15 +18,15 @@ jest.mock('../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () => {
     }
   }
   class NativeRequest {
-    start = async (_url, init) => void (mockNative.sent = init);
+    start = async (url, sent) => void Object.assign(mockNative, { url, sent });
     cancel = () => void (mockNative.isCancelled = true);
   }
   return { ExpoFetchModule: { NativeRequest, NativeResponse } };
 });
 
-async function get(headers = [], signal = new AbortController().signal) {
+async function get(headers = [], signal = new AbortController().signal, url = 'https://journal.example/') {
   const streaming = new Promise((resolve) => Object.assign(mockNative, { headers, streaming: { resolve } }));
-  const response = await fetch({ url: 'https://journal.example/', method: 'GET', headers: { cookie: 'a=1' } }, signal);
+  const response = await fetch({ url, method: 'GET', headers: { cookie: 'a=1' } }, signal);
   return { response, native: await streaming };
 }
 
@@ -38,6 +38,15 @@ test('a request follows no redirect, takes no stored cookie and leaves nothing i
     credentials: 'omit',
     headers: Object.entries({ cookie: 'a=1', 'cache-control': 'no-store' }),
   });
+});
+
+test.each([
+  ['https://f.example/css?family=Open%20Sans|Lato', 'https://f.example/css?family=Open%20Sans%7CLato'],
+  ['http://[::1]:81/a^b?f[0]={x}&off=50%', 'http://[::1]:81/a%5Eb?f%5B0%5D=%7Bx%7D&off=50%25'],
+  ['https://f.example/%C3%A9?a=b/c?d#e#f', 'https://f.example/%C3%A9?a=b/c?d#e%23f'],
+])('%s is encoded once on iOS, and left as it is on Android', async (address, encoded) => {
+  await get([], undefined, address);
+  expect(mockNative.url).toBe(Platform.OS === 'ios' ? encoded : address);
 });
 
 test('a header with a malformed name is left out, and does not fail the page', async () => {

@@ -1,8 +1,10 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Networking, Platform } from 'react-native';
 import { extractPage } from '~/lib/extraction/extract-page';
+import { useForegroundClock } from '~/platform/foreground';
 import { HiddenWebViews } from '~/platform/web-views/hidden-web-views';
 import { openWebView } from '~/platform/web-views/open-views';
+import { goToBackground, setAppState } from '../support/app-state';
 import { cannedDocument, cannedFetch } from '../support/canned-page';
 
 const mockViews = [];
@@ -64,7 +66,12 @@ async function start(url, options = {}) {
   await waitFor(() => expect(mockViews).toHaveLength(count + 1));
   const view = mockViews[count];
   const post = (data) => view.props.onMessage({ nativeEvent: { data } });
-  return { outcome, view, post, load: (at = url, to = post) => (view.run = cannedDocument(fetchPage, at, to)) };
+  return {
+    outcome,
+    view,
+    post,
+    load: (at = url, to = post) => (view.run = cannedDocument(fetchPage, at, to, Platform.OS)),
+  };
 }
 
 const mountedViews = () => screen.UNSAFE_queryAllByProps({ geolocationEnabled: false }).length;
@@ -108,6 +115,26 @@ test('a TLS failure of the page fails the job, and one of a picture does not', a
   picture.load();
   expect(await page.outcome).toMatch(/^Could not connect securely/);
   expect(await picture.outcome).toMatchObject({ finalUrl: URL_B });
+});
+
+test('a page whose connection the system cut in the background is loaded again', async () => {
+  renderHook(useForegroundClock);
+  const { view, outcome } = await start(URL_A);
+  await goToBackground();
+  view.props.onError({ nativeEvent: { code: -1005, description: 'The network connection was lost.' } });
+  await setAppState('active');
+  await waitFor(() => expect(mockViews).toHaveLength(2));
+  const post = (data) => mockViews[1].props.onMessage({ nativeEvent: { data } });
+  mockViews[1].run = cannedDocument(fetchPage, URL_A, post, Platform.OS);
+  expect(await outcome).toMatchObject({ finalUrl: URL_A, partial: false });
+});
+
+test('iOS gets an address that it will not encode again', async () => {
+  const { view, outcome, load } = await start(`${URL_A}?q=a%20b|c`);
+  expect(view.props.source).toEqual({ uri: `${URL_A}?q=a%20b${isIos ? '%7C' : '|'}c` });
+  view.props.onShouldStartLoadWithRequest({ url: view.props.source.uri });
+  load(view.props.source.uri);
+  expect(await outcome).toMatchObject({ redirects: [] });
 });
 
 test('a dead renderer fails the job', async () => {

@@ -6,6 +6,7 @@ import { printToFileAsync } from 'expo-print';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { insertRecent } from '~/lib/storage/recent';
 import { device } from '~/platform/device';
 import { preferences } from '~/platform/preferences';
@@ -20,7 +21,7 @@ const SHARED = 'https://journal.example/shared';
 const mockPhone = {
   link: `pageextractor://share?url=${SHARED}`,
   answerPrompt: null,
-  open: (url, post) => cannedDocument(() => ({ html: '<p>Canned</p>' }), url, post),
+  open: (url, post) => cannedDocument(() => ({ html: '<p>Canned</p>' }), url, post, Platform.OS),
   reply(url) {
     const isPicture = url.endsWith('.png');
     const pieces = [isPicture ? Uint8Array.from(jpegHead(800, 600)) : new TextEncoder().encode('p {}')];

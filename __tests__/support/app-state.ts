@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
+import { resumeTimers, stopTimers } from './phone-timers';
 
 const listeners = new Set();
 
@@ -13,7 +14,12 @@ beforeEach(() => {
 
 export async function setAppState(state) {
   AppState.currentState = state;
-  await act(async () => [...listeners].forEach((listener) => listener(state)));
+  await act(async () => {
+    // Android's overdue timers may come before the event does.
+    if (state !== 'background') resumeTimers();
+    [...listeners].forEach((listener) => listener(state));
+  });
+  if (state === 'background') stopTimers();
 }
 
 /** As the system reports it: iOS passes through "inactive". */

@@ -36,8 +36,12 @@ export function makeStatus(overrides = {}) {
   };
 }
 
-/** Makes a function that runs an injected script as the loaded page at `url` would, posting its answers to `post`. */
-export function cannedDocument(fetchPage, url, post) {
+/**
+ * Makes a function that runs an injected script as the loaded page at `url` would, posting its answers to `post`.
+ * On Android, the page's own script has run before the watcher.
+ */
+export function cannedDocument(fetchPage, url, post, system = 'ios') {
+  const status = { url, loadedUrl: url, documentId: url, hasScripts: true, watchedLate: system === 'android' };
   const text = {
     title: 'Canned',
     articleFound: true,
@@ -58,11 +62,16 @@ export function cannedDocument(fetchPage, url, post) {
     documentFonts: [],
   };
   const rest = { direction: 'ltr', contentType: 'text/html', userAgent: 'Test', unreadFrames: 0 };
-  const collector = { collect: () => ({ ...text, ...unknown, ...lists, ...rest, url, html: fetchPage(url).html }) };
+  const collector = {
+    collect: () => ({ ...text, ...unknown, ...lists, ...rest, url, html: fetchPage(url).html }),
+    probeScroll: () => false,
+    planScroll: () => false,
+    planRows: () => false,
+  };
   const send = (token, callId, body) =>
     encodeFrames(token, callId, JSON.stringify(body)).forEach((frame) => post(frame));
   const watcher = {
-    report: (token) => send(token, STATUS_CALL, { value: makeStatus({ url, loadedUrl: url, documentId: url }) }),
+    report: (token) => send(token, STATUS_CALL, { value: makeStatus(status) }),
     answer: (token, callId, produce) => send(token, callId, { value: produce() }),
   };
   return (script) => new Function('window', '__pageWatcher', script)({ pageCollector: collector }, watcher);

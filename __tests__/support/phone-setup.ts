@@ -1,17 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import './phone-timers';
 
 // A ceiling for a busy machine, where the default of one second runs out.
 configure({ asyncUtilTimeout: 60_000 });
-
-// Finished queries and toasts leave timers of up to minutes. They must neither keep Jest's worker alive nor fire in
-// the next file that it runs, which would be blamed for what they throw.
-let isOver = false;
-afterAll(() => (isOver = true));
-for (const name of ['setTimeout', 'setInterval']) {
-  const start = globalThis[name];
-  globalThis[name] = (work, ...rest) => start((...values) => isOver || work(...values), ...rest).unref();
-}
 
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -23,6 +15,7 @@ jest.mock('~/components/ui/press-guard', () => ({
   GuardedPressable: jest.requireActual('react-native').Pressable,
   PressShield: () => null,
 }));
+jest.mock('expo-image-manipulator', () => ({ SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' }, ImageManipulator: {} }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -26,7 +26,7 @@ test.each([
     4000,
   ],
   ['that stays an empty shell at the ceiling', () => ({ hasContent: false }), 3000],
-  ['that was watched too late at the ceiling', () => ({ watchedLate: true }), 3000],
+  ['that was watched late after the longer silence', () => ({ watchedLate: true }), 400],
   ['that redirects only once the next has', (now) => (now < 5000 ? { isLeaving: true } : { documentId: 'next' }), 5020],
   ['that only refreshes much later without waiting for that', () => ({ refreshSeconds: 300 }), 20],
   ['that never loads never', () => ({ phase: 'interactive' }), null],

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { atOnce } from '~/lib/async/steps';
 import { toCsv } from '~/lib/export/csv';
 import { createInbox } from '~/lib/extraction/inbox';
 import { declaredFaces, importedSheets } from '~/lib/sources/font-faces';
@@ -69,7 +70,7 @@ test('font rules are read from a damaged, minified sheet, past comments and Inte
     @supports (top:0){@FONT-FACE{font-family:"A;}";font-weight:100 900;src:url(a.eot?#iefix) format("embedded-opentype"),local(A),url('a b.woff2')format("woff2")}}`;
   const sheet = { css, baseUrl: 'https://journal.example/css/' };
   expect(importedSheets(sheet)).toEqual(['https://journal.example/css/b.css']);
-  expect(declaredFaces(sheet)).toEqual([
+  expect(atOnce(declaredFaces(sheet))).toEqual([
     {
       family: 'A;}',
       weight: '100 900',
@@ -78,4 +79,23 @@ test('font rules are read from a damaged, minified sheet, past comments and Inte
       format: 'woff2',
     },
   ]);
+});
+
+test('font rules are picked out whatever stands around them, and an embedded font stays whole', () => {
+  const noise = fc.constantFrom(
+    'a::after{content:"@font-face{font-family:No}"}',
+    "b{content:'/*\\''}",
+    '.w-1\\/2,.q-\\"{background:url(/*/a.png)}',
+    "/* it's @font-face{ */",
+    '@media print{p{top:0}}',
+  );
+  const src = 'data:font/woff2;base64,d09G+/8=';
+  const rule = `@font-face{unicode-range:U+0-7F,U+4??;src:url(a.eot),url("${src}");font-family:Yes`;
+  fc.assert(
+    fc.property(fc.array(noise), fc.array(noise), (before, between) => {
+      const css = `${before.join('')}${rule}}${between.join('')}${rule}`;
+      const faces = atOnce(declaredFaces({ css, baseUrl: 'https://journal.example/' }));
+      expect(faces).toMatchObject(Array(2).fill({ family: 'Yes', sourceUrl: src }));
+    }),
+  );
 });

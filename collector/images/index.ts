@@ -13,10 +13,11 @@ import { headPictures, namedPicture } from './named-pictures';
 import { noscriptImages } from './noscript';
 import { resolvePicture } from './picture-address';
 import { planScroll, scrollBack, scrollOn } from './reveal';
+import { probeScroll } from './scroll-probe';
 import { loadSpriteFiles } from './sprites';
 
 /** Further functions of `pageCollector`, with which the app gets pictures ready. */
-export const imageCalls = { planScroll, scrollOn, scrollBack, loadSpriteFiles, readBlob };
+export const imageCalls = { probeScroll, planScroll, scrollOn, scrollBack, loadSpriteFiles, readBlob };
 
 const NEVER_DRAWN = new Set(['head', 'meta', 'link', 'script', 'style', 'title', 'br', 'source', 'option']);
 

@@ -1,4 +1,4 @@
-// The small script that runs before a page's own: it silences dialogs, watches for pending work, and talks to the app.
+// The small script that runs as early as it can: it silences dialogs, watches for pending work, and talks to the app.
 // It runs while the page does, so it takes globals from `nativeGlobals()` and reads nodes through `unshadowed()`.
 import { ARRIVED, encodeFrames, STATUS_CALL } from '~/lib/text/frames';
 import type { Reply } from '~/types/messages';
@@ -10,6 +10,8 @@ import { watchStatus } from './status';
 
 interface PageWatcher {
   blobs: Record<string, Blob | undefined>;
+  /** `requestAnimationFrame` for the collector, whose frames must not count as the page's work. */
+  requestFrame(callback: FrameRequestCallback): void;
   /** Posts the page's status now, and again whenever its loading moves on. */
   report(token: string): void;
   /** Posts what `produce` returns, resolves to, or throws. If the call was meant for another document, it only reports. */
@@ -36,13 +38,12 @@ function replyToError(error: unknown): Reply {
 }
 
 function createWatcher(): PageWatcher {
-  const { JSON, Math, setTimeout } = nativeGlobals();
+  const { JSON, Math, requestAnimationFrame, setTimeout } = nativeGlobals();
   const page = unshadowed(document);
-  const late = page.scripts.length > 0;
   // Taken before timers are watched, so that ours don't count as the page's work.
   const later = setTimeout.bind(window);
   const documentId = `${Math.random()}`;
-  const readStatus = watchStatus(documentId, late);
+  const readStatus = watchStatus(documentId);
   let listener: string | undefined;
 
   function post(token: string, callId: number, reply: Reply): void {
@@ -67,6 +68,7 @@ function createWatcher(): PageWatcher {
 
   return {
     blobs: keepBlobs(),
+    requestFrame: requestAnimationFrame.bind(window),
     report,
     async answer(token, callId, produce, meantFor) {
       if (meantFor !== documentId) return report(token);

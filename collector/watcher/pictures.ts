@@ -27,5 +27,11 @@ export function keepBlobs(): Record<string, Blob | undefined> {
     if (source instanceof Blob && !/^(video|audio)\//.test(source.type)) blobs[address] = source;
     return address;
   });
+  // A blob from before the watcher ran can only be read by its address.
+  intercept(
+    URL,
+    'revokeObjectURL',
+    (revoke, self, [address]) => void (`${address}` in blobs && revoke.call(self, address)),
+  );
   return blobs;
 }

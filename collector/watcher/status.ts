@@ -4,6 +4,7 @@ import type { PageStatus } from '~/types/messages';
 import { isElement, isText } from '../dom/flat-tree';
 import { nativeGlobals } from '../unshadow/builtins';
 import { unshadowed } from '../unshadow/named-elements';
+import { watchHeadStart } from './head-start';
 import { watchScrollInterest } from './pictures';
 import { watchWork, type WorkWatch } from './work';
 
@@ -11,8 +12,8 @@ import { watchWork, type WorkWatch } from './work';
 const CONTENT_LETTERS = 120;
 const NEVER_SHOWN = 'script, style, noscript, template';
 const PAGE_FRAME = `${NEVER_SHOWN}, nav, header, footer, aside`;
-/** Surveys take at most one part in this many of a loading page's time. */
-const SURVEY_PAUSE = 8;
+/** Scans take at most one part in this many of a loading page's time. */
+const SCAN_PAUSE = 8;
 
 /** Whether `root` has this many letters outside the elements that match `skipped`. */
 function hasLetters(root: Node | null, wanted: number, skipped: string): boolean {
@@ -62,7 +63,7 @@ function watchAddedScripts(records: MutationRecord[], work: WorkWatch): void {
 }
 
 /** What takes a pass over the whole document. */
-interface Survey extends Pick<
+interface PageScan extends Pick<
   PageStatus,
   'hasContent' | 'isBlank' | 'hasScripts' | 'usesSpriteFiles' | 'refreshSeconds'
 > {
@@ -70,7 +71,7 @@ interface Survey extends Pick<
   nodes: number;
 }
 
-function survey(): Survey {
+function scan(): PageScan {
   const page = unshadowed(document);
   const { body, documentElement, images, scripts } = page;
   const hasContent = hasLetters(body, CONTENT_LETTERS, PAGE_FRAME);
@@ -88,14 +89,16 @@ function survey(): Survey {
 }
 
 /** Starts watching the document, and makes a function that says how it stands. */
-export function watchStatus(documentId: string, watchedLate: boolean): () => PageStatus {
+export function watchStatus(documentId: string): () => PageStatus {
   const { Math, MutationObserver, performance } = nativeGlobals();
   const page = unshadowed(document);
   const firstUrl = location.href;
+  const headStart = watchHeadStart();
+  const watchedLate = headStart !== null;
   const work = watchWork();
   const watchesScroll = watchScrollInterest();
-  let surveyed = survey();
-  let surveyDue = 0;
+  let scanned = scan();
+  let scanDue = 0;
   let changed = true;
   // Only a new high counts as growth, so that a clock or a carousel doesn't keep a page unsettled.
   let largestText = 0;
@@ -104,12 +107,12 @@ export function watchStatus(documentId: string, watchedLate: boolean): () => Pag
 
   function refresh(): void {
     const start = performance.now();
-    surveyed = survey();
-    // On a huge page, surveys at every report would leave the parser no time.
-    surveyDue = start + (performance.now() - start) * SURVEY_PAUSE;
+    scanned = scan();
+    // On a huge page, scans at every report would leave the parser no time.
+    scanDue = start + (performance.now() - start) * SCAN_PAUSE;
     changed = page.readyState === 'loading';
-    if (surveyed.textLength > largestText) growths++;
-    largestText = Math.max(largestText, surveyed.textLength);
+    if (scanned.textLength > largestText) growths++;
+    largestText = Math.max(largestText, scanned.textLength);
   }
 
   function onParsed(): void {
@@ -129,9 +132,9 @@ export function watchStatus(documentId: string, watchedLate: boolean): () => Pag
 
   return () => {
     // A shell may be filled inside a shadow root, whose changes are not observed.
-    const isStale = changed || !surveyed.hasContent;
-    if (isStale && (performance.now() >= surveyDue || page.readyState === 'complete')) refresh();
-    const { textLength, nodes, ...found } = surveyed;
+    const isStale = changed || !scanned.hasContent;
+    if (isStale && (performance.now() >= scanDue || page.readyState === 'complete')) refresh();
+    const { textLength, nodes, ...found } = scanned;
     const [timing] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
     return {
       ...found,
@@ -145,9 +148,9 @@ export function watchStatus(documentId: string, watchedLate: boolean): () => Pag
       // A script may have removed its own element.
       hasScripts: found.hasScripts || watchedLate || work.pending + work.finished > 0,
       watchedLate,
-      watchesScroll: watchedLate || watchesScroll(),
-      pendingWork: work.pending,
-      activity: work.finished + growths,
+      watchesScroll: headStart?.watchesScroll || watchesScroll(),
+      pendingWork: work.pending + (headStart?.mayBeWorking() ? 1 : 0),
+      activity: work.finished + growths + (headStart?.finishedRequests() ?? 0),
       grewByScript: growths > growthsWhenParsed,
       overLimit: textLength > MAX_HTML_BYTES ? 'html' : nodes > MAX_NODES ? 'nodes' : null,
     };

@@ -5,7 +5,6 @@ import { ensureChromium } from './find';
 import { WEB_VIEW_FLAGS } from './flags';
 import { spawnChromium } from './process';
 
-const START_TIMEOUT_MS = 120_000;
 const CLOSE_TIMEOUT_MS = 20_000;
 const CLOSE_AGAIN_MS = 1500;
 
@@ -15,6 +14,8 @@ const ignore = (): void => undefined;
 export interface BlankPage {
   session: Session;
   mainFrameId: string;
+  /** Has `prepare` set up the page, and each frame that gets a process of its own before that frame runs. */
+  prepareFrames(prepare: (session: Session) => Promise<unknown>): Promise<unknown>;
   /** Hears of the downloads that the page starts, all of which are refused. */
   onDownload?(): void;
   close(): void;
@@ -40,10 +41,8 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   const flags = [...WEB_VIEW_FLAGS, ...(isRoot ? ['--no-sandbox'] : []), ...extraFlags];
   const { toBrowser, fromBrowser, gone, kill } = spawnChromium(program, flags);
 
-  const { browser, attach } = connect(toBrowser, fromBrowser);
-  const deadline = setTimeout(kill, START_TIMEOUT_MS);
+  const { browser, openSession } = connect(toBrowser, fromBrowser, kill);
   const version = await browser.send('Browser.getVersion').catch(ignore);
-  clearTimeout(deadline);
   if (!version) throw new PlainError(`${program} did not start. ${await gone}`.trim());
 
   const pages = new Map<string, BlankPage>();
@@ -52,6 +51,17 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   // Chromium makes hidden pages only while it has some other page.
   const firstPage = openPage('window').then(spendAppLaunch);
   firstPage.catch(ignore);
+
+  function prepareFrames(session: Session, prepare: (session: Session) => Promise<unknown>): Promise<unknown> {
+    session.on('Target.attachedToTarget', ({ sessionId, targetInfo }) => {
+      const child = openSession(sessionId);
+      // Commands are taken in order, and some are not answered until the frame runs. Workers wait for this too.
+      if (targetInfo.type === 'iframe') prepareFrames(child, prepare).catch(ignore);
+      child.send('Runtime.runIfWaitingForDebugger').catch(ignore);
+    });
+    const attaching = { autoAttach: true, waitForDebuggerOnStart: true, flatten: true };
+    return Promise.all([prepare(session), session.send('Target.setAutoAttach', attaching)]);
+  }
 
   async function openPage(place: 'hidden' | 'window'): Promise<BlankPage> {
     const hidden = place === 'hidden' && (await firstPage.then(() => true));
@@ -62,7 +72,7 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
       browser.send('Target.createTarget', { ...context, ...shape, url: 'about:blank', background: true }),
       browser.send('Browser.setDownloadBehavior', { ...context, behavior: 'deny', eventsEnabled: true }),
     ]);
-    const session = await attach(targetId);
+    const session = openSession((await browser.send('Target.attachToTarget', { targetId, flatten: true })).sessionId);
     // Not before the page has gone: a hidden one would outlive its store, and take the browser down.
     session.ended
       .then(() => pages.delete(targetId))
@@ -74,7 +84,12 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
       // The request is lost if another document arrives meanwhile.
       setTimeout(close, CLOSE_AGAIN_MS).unref();
     }
-    const page = { session, mainFrameId: targetId, close };
+    const page: BlankPage = {
+      session,
+      mainFrameId: targetId,
+      prepareFrames: (prepare) => prepareFrames(session, prepare),
+      close,
+    };
     pages.set(targetId, page);
     return page;
   }

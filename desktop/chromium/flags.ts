@@ -37,8 +37,8 @@ export const WEB_VIEW_FLAGS = [
   ...['--disable-frame-rate-limit', '--disable-threaded-animation'],
   // As on Android, a page that names no encoding, and shows no sign of an old one, is UTF-8.
   '--blink-settings=defaultTextEncodingName=UTF-8',
-  // As on a phone, a page's frames share its process. So the early script and the navigation rule reach them all.
-  '--disable-site-isolation-trials',
+  // Each site has a process of its own, so that a stranger's page never shares memory with one that is signed in.
+  '--site-per-process',
   // Containers give little shared memory, and Windows would restart it without its pipes.
   ...['--disable-dev-shm-usage', '--do-not-de-elevate'],
 ];

@@ -32,6 +32,7 @@ export function serveConnection(socket: WebSocket, { browser, dataFolder, biomet
     deviceName: hostname,
     userAgent: platform.userAgent,
     printToPdf: platform.printToPdf,
+    shrinkPicture: platform.shrinkPicture,
     enrolment: () => biometrics.enrolment(),
     checkOwner: (reason) => biometrics.checkOwner(reason),
     openView(id, options) {

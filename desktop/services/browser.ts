@@ -1,23 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import scripts from '~/collector/dist/scripts.json';
 import { adaptFetch } from '~/lib/http/adapt-fetch';
-import type { Browser } from '~/types/platform';
-import { startEngine, type BlankPage, type Engine } from '../chromium/engine';
+import type { Browser, ShrinkOptions } from '~/types/platform';
+import { startEngine, type Engine } from '../chromium/engine';
 import { networkFrom, type Network } from './network';
 import { printPdf } from './print';
-import { blankViews, openWebView, phoneUserAgent } from './web-views';
+import { shrinkPicture } from './shrink-picture';
+import { blankViews, openWebView, phoneUserAgent, type BlankView } from './web-views';
 
 /** Where requests go. Tests use it to keep everything on loopback. */
 export type NetworkOptions = Partial<Network>;
 
 export interface DesktopBrowser extends Browser {
   printPdf(html: string): Promise<Uint8Array>;
+  shrink(picture: Uint8Array, options: ShrinkOptions): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 
 interface Running {
   engine: Engine;
-  takeView(): Promise<BlankPage>;
+  takeView(): Promise<BlankView>;
 }
 
 /** Chromium starts when it is first needed, and again if it has died. No more than `expectedViews` are made ahead. */
@@ -33,7 +35,7 @@ export function createDesktopBrowser(options: NetworkOptions = {}, expectedViews
   }
 
   const chromium = (): Promise<Running> => (running ??= start());
-  const blankView = async (): Promise<BlankPage> => (await chromium()).takeView();
+  const blankView = async (): Promise<BlankView> => (await chromium()).takeView();
 
   return {
     scripts,
@@ -42,6 +44,7 @@ export function createDesktopBrowser(options: NetworkOptions = {}, expectedViews
     fetch: adaptFetch(network.fetch),
     randomId: randomUUID,
     printPdf: async (html) => printPdf((await chromium()).engine, html),
+    shrink: async (picture, options) => shrinkPicture((await chromium()).engine, picture, options),
     async close() {
       isClosed = true;
       await (await running?.catch(() => undefined))?.engine.close();

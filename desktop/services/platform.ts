@@ -26,6 +26,7 @@ export function createDesktopPlatform(browser: DesktopBrowser, dataFolder: strin
       await files.remove(path);
       await files.append(path, pdf);
     },
+    shrinkPicture: async (path, options) => browser.shrink(await files.read(path), options),
     closeStorage: sql.close,
   };
 }

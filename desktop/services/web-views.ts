@@ -1,8 +1,11 @@
 // Hidden Chromium pages with the powers of react-native-webview and no more.
+import { withoutFragment } from '~/lib/address/parse-url';
 import { mayNavigate } from '~/lib/address/reach';
 import { messageOf } from '~/lib/errors';
-import type { WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
+import type { ViewSource, WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
+import type { Session } from '../chromium/devtools';
 import type { BlankPage, Engine } from '../chromium/engine';
+import { LATE, ON_TIME } from './late-script';
 
 const PHONE_SCREEN = { width: 390, height: 844, screenWidth: 390, screenHeight: 844, deviceScaleFactor: 1 };
 const BINDING = '__postToApp';
@@ -11,6 +14,12 @@ const BRIDGE = `window.ReactNativeWebView = { postMessage: window.${BINDING} };`
 const HEARTBEAT = `if (window === top) (function (next) { (function beat() { next(beat) })() })(requestAnimationFrame);`;
 /** Phones report neither cancelled loads nor error statuses as failures. */
 const NO_FAILURE = /ERR_ABORTED|ERR_HTTP_RESPONSE_CODE_FAILURE|ERR_INVALID_RESPONSE/;
+const GIVEN_DOCUMENT = {
+  responseCode: 200,
+  responseHeaders: [{ name: 'content-type', value: 'text/html; charset=utf-8' }],
+};
+
+export type BlankView = BlankPage & { userAgent: string };
 
 const ignore = (): void => undefined;
 
@@ -18,31 +27,28 @@ export function phoneUserAgent({ majorVersion }: Engine): string {
   return `Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${majorVersion}.0.0.0 Mobile Safari/537.36`;
 }
 
-async function createBlankView(engine: Engine): Promise<BlankPage> {
+async function createBlankView(engine: Engine): Promise<BlankView> {
   const page = await engine.openPage('hidden');
   const { send } = page.session;
   await Promise.all([
     // The page is laid out at this size, but with no visible size nothing is drawn, and its frames keep to 60 a second.
     send('Emulation.setDeviceMetricsOverride', { ...PHONE_SCREEN, mobile: false, dontSetVisibleSize: true }),
-    send('Emulation.setUserAgentOverride', { userAgent: phoneUserAgent(engine) }),
     send('Emulation.setFocusEmulationEnabled', { enabled: true }),
-    send('Page.enable'),
     send('Runtime.enable'),
     send('Runtime.addBinding', { name: BINDING }),
     // Only to hear why a page failed to load, so no bodies are kept.
     send('Network.enable', { maxTotalBufferSize: 0, maxResourceBufferSize: 0 }),
-    send('Fetch.enable', { patterns: [{ resourceType: 'Document' }], handleAuthRequests: true }),
   ]);
-  return page;
+  return Object.assign(page, { userAgent: phoneUserAgent(engine) });
 }
 
 /**
  * Makes a function that hands out blank views, each once. Making one takes as long as loading a page,
  * so the next is made ahead, as long as it is among the `expected`.
  */
-export function blankViews(engine: Engine, expected: number): () => Promise<BlankPage> {
+export function blankViews(engine: Engine, expected: number): () => Promise<BlankView> {
   let toCome = expected;
-  let spare: Promise<BlankPage> | undefined;
+  let spare: Promise<BlankView> | undefined;
 
   function makeSpare(): void {
     spare = toCome-- > 0 ? createBlankView(engine) : undefined;
@@ -58,21 +64,24 @@ export function blankViews(engine: Engine, expected: number): () => Promise<Blan
   };
 }
 
-function listen(page: BlankPage, pageUrl: string, emit: (event: WebViewEvent) => void): void {
-  const { session, mainFrameId } = page;
-  let mainRequestId: string | undefined;
-
-  session.on('Runtime.bindingCalled', ({ payload }) => emit({ type: 'message', data: payload }));
+/** Holds the frames of one session to the navigation rule. `onRequest` hears of what it lets through. */
+function guardNavigation(
+  session: Session,
+  { url, html }: ViewSource,
+  onRequest: (request: { url: string; frameId: string; networkId?: string }) => void,
+): Promise<unknown> {
   session.on('Fetch.requestPaused', ({ requestId, networkId, request, frameId }) => {
-    if (!mayNavigate(pageUrl, request.url)) {
+    if (!mayNavigate(url, request.url)) {
       session.send('Fetch.failRequest', { requestId, errorReason: 'Aborted' }).catch(ignore);
       return;
     }
-    if (frameId === mainFrameId) {
-      mainRequestId = networkId;
-      emit({ type: 'request', url: request.url });
+    onRequest({ url: request.url, frameId, networkId });
+    if (html && request.url === withoutFragment(url)) {
+      const body = Buffer.from(html).toString('base64');
+      session.send('Fetch.fulfillRequest', { requestId, ...GIVEN_DOCUMENT, body }).catch(ignore);
+    } else {
+      session.send('Fetch.continueRequest', { requestId }).catch(ignore);
     }
-    session.send('Fetch.continueRequest', { requestId }).catch(ignore);
   });
   // With no password to give, a phone shows the page that asked for one.
   session.on('Fetch.authRequired', ({ requestId }) => {
@@ -80,6 +89,15 @@ function listen(page: BlankPage, pageUrl: string, emit: (event: WebViewEvent) =>
       .send('Fetch.continueWithAuth', { requestId, authChallengeResponse: { response: 'CancelAuth' } })
       .catch(ignore);
   });
+  return session.send('Fetch.enable', { patterns: [{ resourceType: 'Document' }], handleAuthRequests: true });
+}
+
+/** Sets the page up to load `options`, and to report as a web view does. */
+function prepare(page: BlankView, options: WebViewOptions, emit: (event: WebViewEvent) => void): Promise<unknown> {
+  const { session, mainFrameId } = page;
+  let mainRequestId: string | undefined;
+
+  session.on('Runtime.bindingCalled', ({ payload }) => emit({ type: 'message', data: payload }));
   session.on('Page.frameNavigated', ({ frame }) => {
     if (frame.id === mainFrameId) emit({ type: 'navigation', url: frame.url });
   });
@@ -98,28 +116,41 @@ function listen(page: BlankPage, pageUrl: string, emit: (event: WebViewEvent) =>
   page.onDownload = () => emit({ type: 'download' });
   session.on('Inspector.targetCrashed', () => emit({ type: 'crash' }));
   void session.ended.then(() => emit({ type: 'crash' }));
+
+  return page.prepareFrames((frames) =>
+    Promise.all([
+      guardNavigation(frames, options, ({ url, frameId, networkId }) => {
+        if (frameId !== mainFrameId) return;
+        mainRequestId = networkId;
+        emit({ type: 'request', url });
+      }),
+      frames.send('Emulation.setUserAgentOverride', { userAgent: page.userAgent }),
+      frames.send('Page.enable'),
+      frames.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + HEARTBEAT + options.earlyScript }),
+    ]),
+  );
 }
 
 export function openWebView(
-  blank: Promise<BlankPage>,
-  { url, earlyScript }: WebViewOptions,
+  blank: Promise<BlankView>,
+  options: WebViewOptions,
   onEvent: (event: WebViewEvent) => void,
 ): WebViewHandle {
+  const timing = process.env.PAGE_EXTRACTOR_LATE_SCRIPT === '1' ? LATE : ON_TIME;
   let open = true;
   const emit = (event: WebViewEvent): void => (open ? onEvent(event) : undefined);
   let loading: BlankPage | undefined;
 
-  async function load(page: BlankPage): Promise<void> {
-    listen(page, url, emit);
-    await page.session.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + HEARTBEAT + earlyScript });
-    if (open) page.session.send('Page.navigate', { url }).catch(ignore);
+  async function load(page: BlankView): Promise<void> {
+    await prepare(page, { ...options, earlyScript: timing.early(options.earlyScript) }, emit);
+    if (open) page.session.send('Page.navigate', { url: options.url }).catch(ignore);
     loading = page;
   }
   blank.then(load).catch((error: unknown) => emit({ type: 'error', description: messageOf(error) }));
 
   return {
     inject(script) {
-      const evaluation = { expression: script, silent: true, allowUnsafeEvalBlockedByCSP: false };
+      const evaluation = { expression: timing.injected(script), silent: true, allowUnsafeEvalBlockedByCSP: false };
       loading?.session.send('Runtime.evaluate', evaluation).catch(ignore);
     },
     close() {

@@ -1,4 +1,5 @@
 import { PlainError } from '~/lib/errors';
+import { setForegroundTimeout } from './foreground';
 
 export class Cancelled extends PlainError {
   constructor() {
@@ -12,7 +13,7 @@ export class TimedOut extends PlainError {
   }
 }
 
-/** A stretch of work that ends when its time is up, its parent is cancelled, or it is closed. */
+/** A stretch of work that ends when its time in the foreground is up, its parent is cancelled, or it is closed. */
 export interface Scope {
   signal: AbortSignal;
   /** Settles as `work` does, or rejects with `TimedOut` or `Cancelled` once the scope has ended. */
@@ -26,12 +27,12 @@ export function openScope(milliseconds: number, parent?: AbortSignal): Scope {
   const controller = new AbortController();
   const waiting = new Set<(reason: Error) => void>();
   let reason: Error | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let clearTimer: (() => void) | undefined;
 
   function end(cause: Error): void {
     if (reason) return;
     reason = cause;
-    clearTimeout(timer);
+    clearTimer?.();
     parent?.removeEventListener('abort', close);
     // Before the abort, so that callers see the cause and not the engine's own abort error.
     waiting.forEach((reject) => reject(cause));
@@ -43,8 +44,8 @@ export function openScope(milliseconds: number, parent?: AbortSignal): Scope {
   }
 
   function restart(): void {
-    clearTimeout(timer);
-    if (!reason) timer = setTimeout(() => end(new TimedOut(milliseconds)), milliseconds);
+    clearTimer?.();
+    if (!reason) clearTimer = setForegroundTimeout(() => end(new TimedOut(milliseconds)), milliseconds);
   }
 
   function race<T>(work: Promise<T>): Promise<T> {

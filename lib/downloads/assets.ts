@@ -1,6 +1,6 @@
 // An extraction's pictures, sources and favicon, as the one kind of thing that a download job handles.
 import { unlessAborted } from '~/lib/async/unless-aborted';
-import type { Measure } from '~/lib/images/measure';
+import type { ImageMeasurer } from '~/lib/images/measure';
 import { offlineFiles } from '~/lib/library/file-counts';
 import type { SourceFile } from '~/types/details';
 import type { Extraction, ExtractionEdit } from '~/types/extraction';
@@ -46,7 +46,7 @@ function choiceOf(extraction: Extraction, which: AssetSelection): AssetChoice {
 }
 
 /** While a picture is being measured it may yet get a larger file's address, so its download waits for `measure`. */
-export function imageAsset(listed: ImageItem, measure?: Measure): Asset {
+export function imageAsset(listed: ImageItem, measure?: ImageMeasurer): Asset {
   const { id } = listed;
   return {
     id,
@@ -94,7 +94,7 @@ function faviconAsset(src: string): Asset {
 }
 
 /** The chosen assets that are not on the device, those that matter most to a reader first. */
-export function missingAssets(extraction: Extraction, which: AssetSelection, measure?: Measure): Asset[] {
+export function missingAssets(extraction: Extraction, which: AssetSelection, measure?: ImageMeasurer): Asset[] {
   const choice = choiceOf(extraction, which);
   const chosen = new Set([...(choice.images ?? []), ...(choice.sources ?? [])]);
   const isMissing = (item: { id: string; localPath: string | null }): boolean => chosen.has(item.id) && !item.localPath;

@@ -1,4 +1,5 @@
 // One picture or source, from its origin to a file. A download that fails rejects with the reason and leaves nothing.
+import { repeatIfInterrupted } from '~/lib/async/interruption';
 import { PlainError } from '~/lib/errors';
 import { isDataUrl } from '~/lib/http/data-url';
 import { contentTypeOf, headerValue } from '~/lib/http/headers';
@@ -61,10 +62,15 @@ async function receive(
   // A copy is temporary, and may be gone by now.
   const copied = copy && (await copyFile(files, copy, path).catch(() => files.remove(path)));
   if (copied) return copied;
-  const writer = fileWriter(files, path);
-  const received = await transfer(fetch, address, options, writer.write);
-  await writer.finish();
-  return { path, ...received };
+  let isRepeat = false;
+  return repeatIfInterrupted(async () => {
+    if (isRepeat) await files.remove(path);
+    isRepeat = true;
+    const writer = fileWriter(files, path);
+    const received = await transfer(fetch, address, options, writer.write);
+    await writer.finish();
+    return { path, ...received };
+  }, options.signal);
 }
 
 /** `inspect` says what the file is, or throws if it is not what was asked for. */

@@ -1,3 +1,4 @@
+import { foregroundNow } from '~/lib/async/foreground';
 import { Cancelled, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { streamBody } from '~/lib/http/body';
@@ -26,7 +27,7 @@ export function transfer(
 ): Promise<{ bytes: number; headers: Header[] }> {
   return withScope(stallMs, signal, async (scope) => {
     if (signal?.aborted) throw new Cancelled();
-    const deadline = Date.now() + LONGEST_TRANSFER_MS;
+    const deadline = foregroundNow() + LONGEST_TRANSFER_MS;
     const response = await request(fetch, address, { access, scope });
     // 206 is a part of the file, which nobody asked for.
     if (!isSuccess(response.status) || response.status === 206) {
@@ -34,7 +35,7 @@ export function transfer(
     }
     scope.restart();
     const bytes = await streamBody(response, async (piece) => {
-      if (Date.now() > deadline) throw new PlainError('The server sent the file too slowly.');
+      if (foregroundNow() > deadline) throw new PlainError('The server sent the file too slowly.');
       await take(piece);
       scope.restart();
     });

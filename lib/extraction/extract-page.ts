@@ -1,5 +1,7 @@
 import { validateAddress } from '~/lib/address/validate';
-import { openScope, TimedOut } from '~/lib/async/scope';
+import { foregroundNow } from '~/lib/async/foreground';
+import { repeatIfInterrupted } from '~/lib/async/interruption';
+import { Cancelled, openScope, TimedOut } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import type { Cookie } from '~/lib/http/cookies';
 import type { PageAccess } from '~/lib/http/request';
@@ -10,6 +12,7 @@ import type { Browser } from '~/types/platform';
 import { assemble } from './assemble';
 import { createDirectRequests, PATIENCE_MS } from './direct-request';
 import { renderPage, type RenderedPage } from './render';
+import { hasGuessedEncoding, undeclaredUtf8 } from './undeclared-utf8';
 
 export const STAGES = ['fetching', 'rendering', 'parsing'] as const;
 export type Stage = (typeof STAGES)[number];
@@ -40,18 +43,21 @@ export function accessOf(extraction: ExtractionSummary, cookies: Cookie[]): Page
   return { pageUrl: finalUrl, userAgent, referrerPolicy, cookies };
 }
 
-/** Takes an address as typed to one extraction. Rejects with a message for the user. */
-export async function extractPage(browser: Browser, address: string, options: ExtractOptions): Promise<PageResult> {
+async function attempt(
+  browser: Browser,
+  address: string,
+  options: ExtractOptions & { id: string },
+): Promise<PageResult> {
   const { onStage, onProvisional } = options;
   const { url, error } = validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
-  const origin = { id: options.id ?? browser.randomId(), requestedUrl: url, fetchedAt: new Date().toISOString() };
+  const origin = { id: options.id, requestedUrl: url, fetchedAt: new Date().toISOString() };
   const timeoutMs = options.timeoutSec * 1000;
 
   onStage?.('fetching');
   const userAgent = await browser.userAgent();
   // The engine may have had to start, which is not the page's time.
-  const deadline = Date.now() + timeoutMs;
+  const deadline = foregroundNow() + timeoutMs;
   // Ends the requests that are still under way when the job does.
   const job = openScope(LONGEST_JOB_MS, options.signal);
   const { signal } = job;
@@ -62,14 +68,18 @@ export async function extractPage(browser: Browser, address: string, options: Ex
   try {
     const isKnownPage = await direct.precheck(Math.min(PATIENCE_MS, timeoutMs / 4));
     onStage?.('rendering');
-    const rendered = await renderPage(browser, url, {
-      direct,
-      isKnownPage,
-      timeoutMs: deadline - Date.now(),
-      signal,
-      onParsing: () => onStage?.('parsing'),
-      onPreview: onProvisional && ((early) => onProvisional(extractionOf(early))),
+    const rendering = { direct, isKnownPage, signal, onParsing: () => onStage?.('parsing') };
+    let rendered = await renderPage(browser, url, {
+      ...rendering,
+      timeoutMs: deadline - foregroundNow(),
+      onPreview: onProvisional && ((early) => hasGuessedEncoding(early, direct) || onProvisional(extractionOf(early))),
     });
+    const html = await undeclaredUtf8(rendered, direct, signal);
+    if (html) {
+      const decoded = await renderPage(browser, rendered.document.url, { ...rendering, timeoutMs, html });
+      rendered = { ...decoded, document: rendered.document };
+    }
+    if (signal.aborted) throw new Cancelled();
     const { page, document } = rendered;
     const extraction = extractionOf(rendered);
     return {
@@ -82,4 +92,16 @@ export async function extractPage(browser: Browser, address: string, options: Ex
   } finally {
     job.close();
   }
+}
+
+/** iOS doesn't report a page whose connection was cut, and a link that works once answers a repeat with an error. */
+function fuller(first: PageResult, second: PageResult): PageResult {
+  const size = ({ extraction }: PageResult): number => (extraction.articleFound ? extraction.articleText.length : 0);
+  return second.extraction.statusCode === first.extraction.statusCode && size(second) >= size(first) ? second : first;
+}
+
+/** Takes an address as typed to one extraction. Rejects with a message for the user. */
+export function extractPage(browser: Browser, address: string, options: ExtractOptions): Promise<PageResult> {
+  const withId = { ...options, id: options.id ?? browser.randomId() };
+  return repeatIfInterrupted(() => attempt(browser, address, withId), options.signal, fuller);
 }

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { CONCURRENT_MEASUREMENTS, imageMeasurer, type Measure } from '~/lib/images/measure';
+import { CONCURRENT_MEASUREMENTS, imageMeasurer, type ImageMeasurer } from '~/lib/images/measure';
 import { fillSourceDetails } from '~/lib/sources/source-details';
 import type { Fetch } from '~/types/platform';
 import type { DetailOptions } from './edit';
@@ -10,7 +10,7 @@ export async function fillDetails(
   fetch: Fetch,
   result: PageResult,
   options: DetailOptions,
-  measure: Measure = imageMeasurer(fetch, result.extraction.images, result.access, options),
+  measure: ImageMeasurer = imageMeasurer(fetch, result.extraction.images, result.access, options),
 ): Promise<void> {
   await Promise.all([
     pLimit(CONCURRENT_MEASUREMENTS).map(result.extraction.images, measure),

@@ -1,3 +1,4 @@
+import { foregroundNow } from '~/lib/async/foreground';
 import { openScope, TimedOut, within, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { declaredSize, headerValue } from '~/lib/http/headers';
@@ -27,6 +28,8 @@ export interface RenderOptions {
   /** Whether the HEAD showed that the address is a page. */
   isKnownPage: boolean;
   timeoutMs: number;
+  /** The document to show in place of the server's. */
+  html?: string;
   signal: AbortSignal;
   onParsing(): void;
   onPreview?(rendered: RenderedPage): void;
@@ -62,7 +65,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
   const loading = openScope(options.timeoutMs, signal);
   const sizeCheck = new AbortController();
   const judge = createSettling();
-  const openedAt = Date.now();
+  const openedAt = foregroundNow();
   const headerWaits: Record<string, Promise<unknown>> = {};
   let sizeTimer: ReturnType<typeof setTimeout> | undefined;
   let responseMs: number | undefined;
@@ -70,8 +73,8 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
 
   // A view says nothing of a 204, of a redirect that it refused, or on Android of a download.
   const refusalTimer = options.isKnownPage ? undefined : setTimeout(checkForRefusal, PATIENCE_MS);
-  const view = openViewSession(browser, url, () => {
-    responseMs = Date.now() - openedAt;
+  const view = openViewSession(browser, { url, html: options.html }, () => {
+    responseMs = foregroundNow() - openedAt;
     sizeTimer = setTimeout(checkSize, SIZE_CHECK_AFTER_MS);
   });
 
@@ -115,7 +118,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
         }
         status = withRefreshHeader(status, direct.headOf(document));
         if (status.phase !== 'loading') sizeCheck.abort();
-        const verdict = judge({ status, now: Date.now(), isLeaving: view.isLeaving() });
+        const verdict = judge({ status, now: foregroundNow(), isLeaving: view.isLeaving() });
         if (verdict === 'settled') return status;
         if (status.hasContent && !view.isLeaving()) view.loadCollector();
         if (verdict === 'preview' && onPreview)

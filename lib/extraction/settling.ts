@@ -4,7 +4,7 @@ import type { PageStatus } from '~/types/messages';
 const CEILING_MS = 3000;
 /** How much longer a redirect that is under way, or that an empty page announces, may take. */
 const REDIRECT_GRACE_MS = 8000;
-/** Silence that shows a page to be done: brief, unless its scripts have been adding content. */
+/** Silence that shows a page to be done: brief, unless its scripts have been adding content, or may have unseen. */
 const QUIET_MS = { served: 20, scripted: 400 };
 /** How long a usable article waits for the final one before it shows as provisional. */
 const PREVIEW_AFTER_MS = { parsed: 60, stillParsing: 250 };
@@ -34,8 +34,8 @@ function isSettled({ status, now, isLeaving }: Observation, clock: DocumentClock
   const willRefresh = refreshMs <= (status.hasContent ? CEILING_MS : REDIRECT_GRACE_MS);
   if (isLeaving || willRefresh) return sinceLoad >= CEILING_MS + REDIRECT_GRACE_MS;
   if (sinceLoad >= CEILING_MS || !status.hasScripts) return true;
-  if (status.pendingWork > 0 || status.watchedLate || !status.hasContent) return false;
-  return now - clock.activeAt >= (status.grewByScript ? QUIET_MS.scripted : QUIET_MS.served);
+  if (status.pendingWork > 0 || !status.hasContent) return false;
+  return now - clock.activeAt >= (status.grewByScript || status.watchedLate ? QUIET_MS.scripted : QUIET_MS.served);
 }
 
 function needsPreview({ status, now, isLeaving }: Observation, { previewed, contentAt }: DocumentClock): boolean {

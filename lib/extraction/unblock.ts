@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { z } from 'zod';
+import { foregroundNow } from '~/lib/async/foreground';
 import { within } from '~/lib/async/scope';
 import type { PageStatus } from '~/types/messages';
 import type { DirectRequests } from './direct-request';
@@ -29,9 +30,9 @@ export async function unblockParser(
 
   async function parseUnder(policy: string): Promise<PageStatus> {
     await view.call('parseAgain', z.null(), policy, source ? toBase64(source) : null);
-    const end = Date.now() + LOAD_WAIT_MS;
+    const end = foregroundNow() + LOAD_WAIT_MS;
     let status = await view.nextStatus();
-    while (status.phase !== 'complete' && Date.now() < end) status = await view.nextStatus();
+    while (status.phase !== 'complete' && foregroundNow() < end) status = await view.nextStatus();
     return status;
   }
 

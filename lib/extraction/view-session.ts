@@ -1,11 +1,12 @@
 import type { ZodType } from 'zod';
 import { parseWebUrl, withoutFragment } from '~/lib/address/parse-url';
+import { foregroundNow } from '~/lib/async/foreground';
 import { PlainError } from '~/lib/errors';
 import { networkError } from '~/lib/http/failure';
 import { ARRIVED, STATUS_CALL } from '~/lib/text/frames';
 import { pageStatusSchema, replySchema, type PageStatus } from '~/types/messages';
 import { PAGE_GLOBALS } from '~/types/page-globals';
-import type { Browser, WebViewEvent } from '~/types/platform';
+import type { Browser, ViewSource, WebViewEvent } from '~/types/platform';
 import { createInbox } from './inbox';
 import { isPageType, NotAPage, overLimit } from './refusals';
 import { createViewHistory, type LoadedDocument } from './view-history';
@@ -57,8 +58,9 @@ function unwrap<T>(body: unknown, schema: ZodType<T>): T {
   return checked.data;
 }
 
-/** Opens `url`. `onArrival` hears when the first response has begun to load, even if the page is too busy to report. */
-export function openViewSession(browser: Browser, url: string, onArrival: () => void): ViewSession {
+/** Opens a page. `onArrival` hears when the first response has begun to load, even if the page is too busy to report. */
+export function openViewSession(browser: Browser, source: ViewSource, onArrival: () => void): ViewSession {
+  const { url } = source;
   const { watcher, collector } = browser.scripts;
   const token = browser.randomId();
   const receive = createInbox(token);
@@ -110,7 +112,7 @@ export function openViewSession(browser: Browser, url: string, onArrival: () => 
     const isErrorPage = address.startsWith('chrome-error:');
     // The view's blank first document answers too.
     if (!isErrorPage && !parseWebUrl(address)) return;
-    if (Date.now() - (strayAt ??= Date.now()) < STRAY_GRACE_MS) return;
+    if (foregroundNow() - (strayAt ??= foregroundNow()) < STRAY_GRACE_MS) return;
     latest = null;
     throw isErrorPage ? new NotAPage(null) : new PlainError(FALSE_ADDRESS);
   }
@@ -164,7 +166,7 @@ export function openViewSession(browser: Browser, url: string, onArrival: () => 
     }
   }
 
-  const view = browser.openWebView({ url, earlyScript: `${watcher};true;` }, (event) => {
+  const view = browser.openWebView({ ...source, earlyScript: `${watcher};true;` }, (event) => {
     try {
       if (!failure) handle(event);
     } catch (error) {

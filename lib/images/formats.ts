@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { foregroundNow } from '~/lib/async/foreground';
 import { Cancelled, withScope } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { findPreview } from '~/lib/downloads/previews';
@@ -24,12 +25,12 @@ export function withFormats(
   images: ImageItem[],
   signal?: AbortSignal,
 ): Promise<ImageItem[]> {
-  const deadline = Date.now() + BUDGET_MS;
+  const deadline = foregroundNow() + BUDGET_MS;
 
   async function readFormat(image: ImageItem): Promise<string | undefined> {
-    if (Date.now() >= deadline || isTrackingPixel(image)) return undefined;
+    if (foregroundNow() >= deadline || isTrackingPixel(image)) return undefined;
     const access = accessForFile(accessFor(device, page), image);
-    const file = await withScope(deadline - Date.now(), signal, (scope) =>
+    const file = await withScope(deadline - foregroundNow(), signal, (scope) =>
       measureFile(device.platform.fetch, image.inlineData ?? image.src, access, scope),
     ).catch(() => null);
     if (signal?.aborted) throw new Cancelled();

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { withScope } from '~/lib/async/scope';
+import { withRequestScope } from '~/lib/async/interruption';
 import type { DetailOptions } from '~/lib/extraction/edit';
 import { accessForFile, type PageAccess } from '~/lib/http/request';
 import { StatusError } from '~/lib/http/status-error';
@@ -13,7 +13,7 @@ export const CONCURRENT_MEASUREMENTS = 6;
 const FILE_TIMEOUT_MS = 10_000;
 
 /** Resolves to the picture with its final address and size. It never rejects. */
-export type Measure = (image: ImageItem) => Promise<ImageItem>;
+export type ImageMeasurer = (image: ImageItem) => Promise<ImageItem>;
 
 type Measured = Pick<ImageItem, 'src' | 'width' | 'height' | 'format' | 'bytes' | 'errorStatus'>;
 
@@ -43,13 +43,13 @@ export function imageMeasurer(
   images: ImageItem[],
   access: PageAccess,
   { signal, onEdit }: DetailOptions,
-): Measure {
+): ImageMeasurer {
   const begun = new Map<string, Promise<ItemPatch<'images'> | null>>();
   const listed = new Set(images.map(({ src }) => src));
 
   async function measure(image: ImageItem, src: string, data: string | null = null): Promise<Measured> {
     const unread = { src, width: null, height: null, format: null, bytes: null, errorStatus: null };
-    return withScope(FILE_TIMEOUT_MS, signal, (scope) =>
+    return withRequestScope(FILE_TIMEOUT_MS, signal, (scope) =>
       measureFile(fetch, data ?? src, accessForFile(access, image), scope),
     ).then(
       (file) => ({ ...unread, ...file }),

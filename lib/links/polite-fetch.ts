@@ -1,4 +1,5 @@
 import pLimit, { type LimitFunction } from 'p-limit';
+import { withRequestScope } from '~/lib/async/interruption';
 import { Cancelled, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { headerValue } from '~/lib/http/headers';
@@ -71,7 +72,7 @@ export function politeFetch(fetch: Fetch, timeoutMs: number): Fetch {
       if (signal.aborted) throw new Cancelled();
       if (host.resumeAt > Date.now()) return null;
       // Closing the scope ends the transfer, so no body is read.
-      const response = await withScope(timeoutMs, signal, (scope) => scope.race(fetch(request, scope.signal)));
+      const response = await withRequestScope(timeoutMs, signal, (scope) => scope.race(fetch(request, scope.signal)));
       const pause = pauseAskedBy(response);
       host.refusals = pause === null ? 0 : host.refusals + 1;
       host.isLimiting = response.status === TOO_MANY_REQUESTS;

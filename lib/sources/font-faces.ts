@@ -1,13 +1,17 @@
 import type { CssNode } from 'css-tree';
 import parse from 'css-tree/parser';
 import { parseWebUrl } from '~/lib/address/parse-url';
+import { atOnce, type Steps } from '~/lib/async/steps';
 import type { FontFace } from '~/types/details';
 import type { CollectedPage, StyleText } from '~/types/messages';
+import { fontRulesIn } from './font-rules';
 
 const WEIGHT_NUMBERS: Record<string, string> = { normal: '400', bold: '700' };
 
 /** All before the first block, which is where `@import` rules must stand. A comment may hold braces. */
 const STYLESHEET_HEAD = /^(?:[^{/]+|\/\*[^]*?\*\/|\/)*/;
+const UNICODE_RANGE = /unicode-range\s*:[\s\w+?,-]*/gi;
+const BASE64 = /;base64,[\w+/=]+/g;
 
 function childrenOf(node: CssNode | null | undefined): CssNode[] {
   return node && 'children' in node && node.children ? node.children.toArray() : [];
@@ -47,15 +51,23 @@ function faceOf(declarations: CssNode[], baseUrl: string): FontFace {
   return tidy({ family: words('font-family'), weight: words('font-weight'), style: words('font-style'), ...file });
 }
 
+function faceOfRule(rule: string, baseUrl: string): FontFace {
+  // A font in the sheet itself, or the ranges of a Chinese one, would take the parser far longer than all else.
+  const embedded: string[] = [];
+  const short = rule.replace(UNICODE_RANGE, '').replace(BASE64, (data) => `;base64,${embedded.push(data) - 1}`);
+  const [parsed] = childrenOf(parse(short));
+  const face = faceOf(parsed?.type === 'Atrule' ? childrenOf(parsed.block) : [], baseUrl);
+  return { ...face, sourceUrl: face.sourceUrl?.replace(/;base64,(\d+)/g, (_, index) => embedded[index]!) ?? null };
+}
+
 /** The faces that a stylesheet declares. */
-export function declaredFaces({ css, baseUrl }: StyleText): FontFace[] {
-  function facesIn(rule: CssNode): FontFace[] {
-    if (rule.type !== 'Atrule') return [];
-    const inner = childrenOf(rule.block);
-    return rule.name.toLowerCase() === 'font-face' ? [faceOf(inner, baseUrl)] : inner.flatMap(facesIn);
+export function* declaredFaces({ css, baseUrl }: StyleText): Steps<FontFace[]> {
+  const faces: FontFace[] = [];
+  for (const rule of fontRulesIn(css)) {
+    if (rule) faces.push(faceOfRule(rule, baseUrl));
+    yield;
   }
-  // Most sheets have none, and parsing a large one is slow on a phone.
-  return /@font-face/i.test(css) ? childrenOf(parse(css, { parseRulePrelude: false })).flatMap(facesIn) : [];
+  return faces;
 }
 
 /** The addresses of the stylesheets that a stylesheet imports. */
@@ -84,7 +96,7 @@ export function newFaces(known: FontFace[], candidates: FontFace[]): FontFace[] 
 
 /** The faces known from the page alone. */
 export function fontsOfPage(page: CollectedPage): FontFace[] {
-  const declared = page.fontRules.flatMap(declaredFaces);
+  const declared = page.fontRules.flatMap((sheet) => atOnce(declaredFaces(sheet)));
   return newFaces([], page.unreadStylesheets.length ? declared : [...declared, ...page.documentFonts.map(tidy)]);
 }
 

@@ -1,4 +1,4 @@
-import { withScope } from '~/lib/async/scope';
+import { withRequestScope } from '~/lib/async/interruption';
 import type { Device } from '~/lib/device';
 import { accessFor } from '~/lib/extraction/access';
 import { readBody } from '~/lib/http/body';
@@ -30,7 +30,7 @@ export async function readSource(
   if (localPath)
     return decoded(await device.platform.files.read(localPath), storedCharset(localPath) ?? source.charset);
 
-  return withScope(SOURCE_TIMEOUT_MS, signal, async (scope) => {
+  return withRequestScope(SOURCE_TIMEOUT_MS, signal, async (scope) => {
     const access = accessForFile(accessFor(device, page), source);
     const response = await request(device.platform.fetch, url, { access, scope });
     if (!isSuccess(response.status)) throw new StatusError(response.status);

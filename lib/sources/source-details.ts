@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
-import { withScope, type Scope } from '~/lib/async/scope';
+import { withRequestScope } from '~/lib/async/interruption';
+import type { Scope } from '~/lib/async/scope';
+import { paced } from '~/lib/async/steps';
 import type { DetailOptions } from '~/lib/extraction/edit';
 import type { PageResult } from '~/lib/extraction/extract-page';
 import { itemKeysFor } from '~/lib/extraction/item-ids';
@@ -48,9 +50,9 @@ export async function fillSourceDetails(fetch: Fetch, result: PageResult, option
   const { extraction, access, unreadFonts } = result;
   const limit = pLimit(CONCURRENT_REQUESTS);
   const attempt = (source: LinkedSource): Promise<Inspection> =>
-    limit(() => withScope(SOURCE_TIMEOUT_MS, options.signal, (scope) => inspect(fetch, source, access, scope))).catch(
-      () => ({ facts: UNMEASURED }),
-    );
+    limit(() =>
+      withRequestScope(SOURCE_TIMEOUT_MS, options.signal, (scope) => inspect(fetch, source, access, scope)),
+    ).catch(() => ({ facts: UNMEASURED }));
   const files = new Map<string, Promise<Inspection & { source: LinkedSource; imports: string[] }>>();
   const ids = new Map(extraction.sources.map(({ url, id }) => [url, id]));
 
@@ -84,7 +86,7 @@ export async function fillSourceDetails(fetch: Fetch, result: PageResult, option
     }
     const isUnread = hasUnreadParent || unreadFonts.stylesheets.includes(url);
     for (const imported of file.imports) await gather(imported, isUnread);
-    if (isUnread && file.sheet) faces.push(...declaredFaces(file.sheet));
+    if (isUnread && file.sheet) faces.push(...(await paced(declaredFaces(file.sheet))));
   }
 
   for (const { url, ...source } of extraction.sources)

@@ -4,6 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { WebViewErrorEvent } from 'react-native-webview/lib/WebViewTypes';
 import { withoutFragment } from '~/lib/address/parse-url';
 import { mayNavigate } from '~/lib/address/reach';
+import { nativeAddress } from '../native-address';
 import { GzipView } from './gzip-view';
 import { useOpenViews, type OpenView } from './open-views';
 import { PRIVACY_PROPS } from './privacy';
@@ -14,7 +15,8 @@ const PAGE_FRAME = { position: 'absolute', flex: 0, width: 390, height: 844 } as
 const EVERY_ORIGIN = ['*'];
 
 const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }): ReactElement {
-  const { url, earlyScript, onEvent, attach } = view;
+  const { html, earlyScript, onEvent, attach } = view;
+  const url = nativeAddress(view.url);
   const mainUrl = useRef(url);
 
   function onAddress(type: 'request' | 'navigation', target: string): void {
@@ -30,7 +32,7 @@ const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }):
     <WebView
       {...PRIVACY_PROPS}
       ref={attach}
-      source={{ uri: url }}
+      source={html ? { html, baseUrl: url } : { uri: url }}
       containerStyle={PAGE_FRAME}
       contentMode="mobile"
       originWhitelist={EVERY_ORIGIN}

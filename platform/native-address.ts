@@ -1,0 +1,2 @@
+/** Android requests an address as it is written, as a browser does. */
+export const nativeAddress = (address: string): string => address;
