@@ -11,7 +11,7 @@ module.exports = {
     extend: {
       colors: {
         ...Object.fromEntries(
-          ['background', 'foreground', 'card', 'border', 'input', 'success', 'warning'].map((name) => [
+          ['background', 'foreground', 'card', 'border', 'input', 'success', 'warning', 'mark'].map((name) => [
             name,
             token(name),
           ]),

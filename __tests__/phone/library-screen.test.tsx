@@ -33,7 +33,12 @@ globalThis.setTimeout = (work, ms, ...rest) => (ms === 5000 ? 0 : setTimeout(wor
 /** Also what an open dialog hides from screen readers. */
 const BEHIND = { includeHiddenElements: true };
 const pears = makeExtraction({ title: 'Pears', saved: true, images: [{ localPath: 'a.png' }] });
-const tides = makeExtraction({ title: 'Tides', saved: true, articleText: 'Barnacles close.' });
+const tides = makeExtraction({
+  title: 'Tides',
+  finalUrl: 'https://sea.example/',
+  saved: true,
+  articleText: 'Barnacles close.',
+});
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
@@ -47,7 +52,7 @@ beforeEach(async () => {
       <PortalHost />
     </QueryClientProvider>,
   );
-  await screen.findByText('1 asset');
+  await screen.findByText(/1 asset/);
 });
 
 afterEach(() => queryClient.clear());
@@ -56,13 +61,13 @@ test('a search narrows the list, and a row opens its result', async () => {
   fireEvent.changeText(screen.getByLabelText('Search the library'), 'barnacle');
   await gone('Pears');
   fireEvent.press(await screen.findByText('Tides'));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/result/[id]', params: { id: tides.id } });
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/result/[id]', params: { id: tides.id, find: 'Barnacles' } });
 });
 
 test('tags that are refused stay in the field, and good ones show in the row', async () => {
   await press('Actions for Pears');
   await press('Tag');
-  fireEvent.changeText(screen.getByLabelText(/^Tags, with/), 'x'.repeat(41));
+  fireEvent.changeText(await screen.findByLabelText(/^Tags, with/), 'x'.repeat(41));
   await press('Save tags');
   await screen.findByText(/up to 40 characters/);
   fireEvent.changeText(screen.getByDisplayValue('x'.repeat(41)), 'fruit ,autumn');
@@ -81,7 +86,7 @@ test.each([
   fireEvent.press(screen.getByRole('button', { name: 'Actions for Pears' }));
   await screen.findByText(outcome, BEHIND);
   fireEvent.press(screen.getByRole('button', { name: 'Tag' }));
-  fireEvent.changeText(screen.getByLabelText(/^Tags, with/), 'fruit');
+  fireEvent.changeText(await screen.findByLabelText(/^Tags, with/), 'fruit');
   searchFor('');
   await screen.findByText('2 pages', BEHIND);
   await press('Save tags');

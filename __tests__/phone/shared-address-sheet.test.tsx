@@ -10,7 +10,8 @@ import { startRun } from '~/stores/runs';
 import { setSharedText } from '~/stores/shared-text';
 
 jest.mock('~/platform/network');
-jest.mock('~/platform/device', () => ({ device: {} }));
+jest.mock('~/platform/device', () => ({ device: { onChange: () => undefined } }));
+jest.mock('~/lib/library/saved-copy', () => ({ findSavedCopy: async () => undefined }));
 jest.mock('~/stores/runs', () => ({ startRun: jest.fn(() => 'new') }));
 jest.mock('~/lib/batch/queue', () => ({ enqueue: jest.fn(async () => ({ added: 2, merged: 0, leftOut: 0 })) }));
 
@@ -44,7 +45,7 @@ test('check 10: Add to Batch queue takes every shared address and goes back to t
   shareOverResult('Two pages: https://a.org/1 and https://b.org/2.');
   fireEvent.press(screen.getByRole('button', { name: 'Add to Batch queue' }));
   await waitFor(() => expect(screen).toHavePathname('/batch'));
-  expect(enqueue).toHaveBeenCalledWith({}, ['https://a.org/1', 'https://b.org/2']);
+  expect(enqueue).toHaveBeenCalledWith(expect.anything(), ['https://a.org/1', 'https://b.org/2']);
   expect(router.canDismiss()).toBe(false);
   expect(startRun).not.toHaveBeenCalled();
 });
@@ -62,5 +63,6 @@ test('offline, the address can only be queued', () => {
   useIsOffline.mockReturnValue(true);
   shareOverResult('https://a.org/1');
   expect(screen.getByRole('button', { name: 'Extract now' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add to Batch queue' })).toBeEnabled();
 });

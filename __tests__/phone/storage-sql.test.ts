@@ -1,5 +1,5 @@
 import { createDevice } from '~/lib/device';
-import { finishDelete, hideItem } from '~/lib/library/delete';
+import { finishDelete, hideItems } from '~/lib/library/delete';
 import { recoverStorage } from '~/lib/library/recover';
 import { saveToLibrary } from '~/lib/library/save';
 import { deleteAllData } from '~/lib/library/space';
@@ -29,7 +29,7 @@ test('an item is saved, read, found and deleted through expo-sqlite', async () =
   expect(await find('猫 ORCHARD')).toMatchObject({ total: 1, items: [{ id: item.id }] });
 
   await files.append(`items/${item.id}/a.png`, Uint8Array.of(1));
-  await hideItem(device, item.id);
+  await hideItems(device, [item.id]);
   await finishDelete(device, item.id);
   await recoverStorage(device);
   expect(await find('猫')).toEqual({ total: 0, items: [] });

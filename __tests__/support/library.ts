@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listLibrary } from '~/lib/library/list';
@@ -8,9 +9,13 @@ import { filesUnder } from './files-under';
 
 export const rowsOf = (device, statement, parameters = []) => device.db.read((sql) => sql.query(statement, parameters));
 
-/** Stores a made-up extraction and saves it, with its files due. */
+/** Stores a made-up extraction and saves it, with its files due. Unless it is given an address, each title is a page of its own. */
 export async function saveItem(device, overrides = {}) {
-  const extraction = await storeExtraction(device, overrides);
+  const { title } = overrides;
+  const address = title && {
+    finalUrl: `https://journal.example/${createHash('md5').update(title).digest().readUInt32BE()}`,
+  };
+  const extraction = await storeExtraction(device, { ...address, ...overrides });
   await saveToLibrary(device, extraction.id, { downloadFiles: true });
   return extraction;
 }

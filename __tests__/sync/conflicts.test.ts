@@ -1,5 +1,5 @@
 // Two devices change the same item while apart. Each case runs with either of them reaching the server first.
-import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
+import { finishDelete, hideItems, restoreItems } from '~/lib/library/delete';
 import { deleteHighlight, listHighlights } from '~/lib/library/highlights';
 import { getReadingState, putReadingState } from '~/lib/library/reading-state';
 import { editExtraction } from '~/lib/storage/extractions';
@@ -71,7 +71,7 @@ describe.each(['phone', 'tablet'])('if the %s syncs first', (first) => {
 
   test('Delete and Undo leave the other’s tag alone', async () => {
     await earlier(() => tablet.tag(id, 'kept'));
-    await later(() => hideItem(phone.device, id).then(() => restoreItem(phone.device, id)));
+    await later(() => hideItems(phone.device, [id]).then(() => restoreItems(phone.device, [id])));
     for (const { read } of await afterSync()) expect((await read(id)).tags).toEqual(['kept']);
   });
 
@@ -87,7 +87,7 @@ describe.each(['phone', 'tablet'])('if the %s syncs first', (first) => {
 });
 
 test('a tag that arrives while a delete can still be undone keeps the item', async () => {
-  await earlier(() => hideItem(phone.device, id));
+  await earlier(() => hideItems(phone.device, [id]));
   await later(() => tablet.tag(id, 'wanted'));
   await syncInTurn(tablet, phone);
   await finishDelete(phone.device, id);

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { TimedOut } from '~/lib/async/scope';
-import { hideItem, restoreItem } from '~/lib/library/delete';
+import { hideItems, restoreItems } from '~/lib/library/delete';
 import { listLibrary } from '~/lib/library/list';
 import { deleteAllData } from '~/lib/library/space';
 import { listRecent } from '~/lib/storage/recent';
@@ -127,10 +127,10 @@ test('files are fetched again on the other device, stay through an edit, and go 
 
 test('a delete that can still be undone does not travel', async () => {
   const id = await shared({ title: 'Nearly gone' });
-  await hideItem(phone.device, id);
+  await hideItems(phone.device, [id]);
   await syncInTurn(phone, tablet);
   expect(await tablet.read(id)).toMatchObject({ deleted: false });
-  await restoreItem(phone.device, id);
+  await restoreItems(phone.device, [id]);
   await syncInTurn(phone, tablet);
   expect([await phone.titles(), await tablet.titles()]).toEqual([['Nearly gone'], ['Nearly gone']]);
 });

@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { NetworkError } from '~/lib/http/failure';
-import { hideItem, restoreItem } from '~/lib/library/delete';
+import { hideItems, restoreItems } from '~/lib/library/delete';
 import { deleteHighlight, listHighlights } from '~/lib/library/highlights';
 import { getReadingState, putReadingState } from '~/lib/library/reading-state';
 import { editExtraction } from '~/lib/storage/extractions';
@@ -129,7 +129,8 @@ test.each(SEEDS)('seed %i converges, and loses no edit', async (seed) => {
         }
       },
       delete: () => change('item', phone.delete),
-      undoneDelete: () => change(null, (id) => hideItem(phone.device, id).then(() => restoreItem(phone.device, id))),
+      undoneDelete: () =>
+        change(null, (id) => hideItems(phone.device, [id]).then(() => restoreItems(phone.device, [id]))),
       sync: () =>
         phone
           .sync()

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { downloadAssets } from '~/lib/downloads/download-assets';
 import { cancelDownloads, CONCURRENT_DOWNLOADS, onDownloadProgress } from '~/lib/downloads/jobs';
 import { fetchPreview, findPreview, PREVIEW_CACHE_BYTES } from '~/lib/downloads/previews';
-import { finishDelete, hideItem } from '~/lib/library/delete';
+import { finishDelete, hideItems } from '~/lib/library/delete';
 import { readSource } from '~/lib/sources/read-source';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
@@ -32,7 +32,7 @@ const files = () => filesUnder(join(device.folder, 'files'));
 const requested = () => site.requests.map(({ url }) => url);
 const rowsOf = async ({ id }) => (await readExtraction(device, id)).images;
 const only = ({ images }, index) => ({ images: [images[index].id] });
-const remove = ({ id }) => hideItem(device, id).then(() => finishDelete(device, id));
+const remove = ({ id }) => hideItems(device, [id]).then(() => finishDelete(device, id));
 
 test('saving records each file or its failure, skips tracking pixels, and is no change to sync', async () => {
   site.routes['/site.css'] = { type: 'text/css', body: 'p{}' };

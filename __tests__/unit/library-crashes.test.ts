@@ -1,7 +1,7 @@
 import { cpSync } from 'node:fs';
 import pLimit from 'p-limit';
 import { downloadAssets } from '~/lib/downloads/download-assets';
-import { finishDelete, hideItem } from '~/lib/library/delete';
+import { finishDelete, hideItems } from '~/lib/library/delete';
 import { countFiles } from '~/lib/library/file-counts';
 import { startWork } from '~/lib/pending/run';
 import { recoverStorage } from '~/lib/library/recover';
@@ -114,7 +114,7 @@ describe('killed at any point of', () => {
     const { device, item } = await libraryWithOneItem();
     device.kill();
     const copies = await killedAtEachStep(device.folder, async (next) => {
-      await hideItem(next, item.id);
+      await hideItems(next, [item.id]);
       await finishDelete(next, item.id);
     });
     const outcomes = await outcomesOf(copies, async (next, items) => {
@@ -135,7 +135,7 @@ describe('killed at any point of', () => {
 
   test('the recovery itself, the next one finishes it', async () => {
     const { device, item } = await libraryWithOneItem();
-    await hideItem(device, item.id);
+    await hideItems(device, [item.id]);
     device.kill();
     const copies = await killedAtEachStep(device.folder, recoverStorage);
     expect(await outcomesOf(copies, stateOf)).toEqual(['absent, text gone']);
@@ -181,7 +181,7 @@ describe('a full disk', () => {
 
     await clearDownloadedFiles(device);
     expect([filesIn(device.folder), await device.platform.files.list('reserve')]).toEqual([[], ['zeros']]);
-    await hideItem(device, item.id);
+    await hideItems(device, [item.id]);
     await finishDelete(device, item.id);
     expect(await readExtraction(device, item.id)).toBeNull();
   });

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
-import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
-import { listDomains } from '~/lib/library/list';
+import { finishDelete, hideItems, restoreItems } from '~/lib/library/delete';
+import { listFacets } from '~/lib/library/list';
 import { startWork } from '~/lib/pending/run';
 import { deleteAllData, storageUsed } from '~/lib/library/space';
 import { readExtraction } from '~/lib/storage/extractions';
@@ -21,10 +21,14 @@ beforeEachWithLibrary((fresh) => ({ site, device } = fresh));
 
 test('a hidden item leaves every list, and Undo brings it back whole', async () => {
   const item = await saveWithFiles(device, site);
-  await hideItem(device, item.id);
-  expect([await titlesFound(device), await listDomains(device), await listRecent(device)]).toEqual([[], [], []]);
+  await hideItems(device, [item.id]);
+  expect([await titlesFound(device), (await listFacets(device)).domains, await listRecent(device)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 
-  await restoreItem(device, item.id);
+  await restoreItems(device, [item.id]);
   await finishDelete(device, item.id);
   expect(await readExtraction(device, item.id)).toEqual(item);
   expect(await titlesFound(device, 'orchard')).toEqual([item.title]);
@@ -39,7 +43,7 @@ test('a final delete removes rows, files and every copy of the text, and leaves 
   const kept = await saveWithFiles(device, site);
   expect(tracesIn(device)).toEqual(TRACES);
 
-  await hideItem(device, id);
+  await hideItems(device, [id]);
   const hidden = await readExtraction(device, id);
   await finishDelete(device, id);
 
@@ -50,14 +54,14 @@ test('a final delete removes rows, files and every copy of the text, and leaves 
   expect(tracesIn(device)).toEqual([]);
   const left = 'SELECT kind, deleted, updated_at > ? AS isLater FROM records WHERE item_id = ?';
   expect(await rowsOf(device, left, [hidden.updatedAt, id])).toEqual([{ kind: 'item', deleted: 1, isLater: 1 }]);
-  await expect(restoreItem(device, id)).rejects.toThrow('deleted for good');
+  await expect(restoreItems(device, [id])).rejects.toThrow('deleted for good');
 });
 
 test('a deleted item’s space goes back to the device', async () => {
   await saveItem(device);
   const { id } = await saveItem(device, { html: randomBytes(3e6).toString('hex') });
   expect((await storageUsed(device)).libraryBytes).toBeGreaterThan(3e6);
-  await hideItem(device, id);
+  await hideItems(device, [id]);
   await finishDelete(device, id);
   const { size } = statSync(join(device.folder, 'library.db'));
   expect(size).toBeLessThan(3e5);
@@ -69,7 +73,7 @@ test('a delete during the downloads stops them and leaves no file', async () => 
   const { id } = await saveItem(device, pageWithFiles(site));
   const stopped = startWork(device, id);
   await asked;
-  await hideItem(device, id);
+  await hideItems(device, [id]);
   await finishDelete(device, id);
   await stopped;
   expect(filesIn(device.folder)).toEqual([]);
@@ -84,7 +88,7 @@ test('deleting all data leaves a fresh install that works', async () => {
     return Promise.all(tables.map(async ({ name }) => [name, await rowsOf(one, `SELECT * FROM ${name}`)]));
   };
   const deleted = await saveItem(device);
-  await hideItem(device, deleted.id);
+  await hideItems(device, [deleted.id]);
   await finishDelete(device, deleted.id);
   const { id } = await saveWithFiles(device, site, { ...SECRET, html: 'x'.repeat(2e6) });
   await rowsOf(
@@ -106,7 +110,7 @@ test('deleting all data leaves a fresh install that works', async () => {
 
   const next = await saveItem(device, SECRET);
   expect(await titlesFound(device, 'xylography')).toEqual([SECRET.title]);
-  await hideItem(device, next.id);
+  await hideItems(device, [next.id]);
   await finishDelete(device, next.id);
   expect(tracesIn(device)).toEqual([]);
 });

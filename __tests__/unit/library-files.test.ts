@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { downloadAssets } from '~/lib/downloads/download-assets';
 import { countFiles } from '~/lib/library/file-counts';
+import { listVersions } from '~/lib/library/versions';
 import { startWork, stopFiles } from '~/lib/pending/run';
 import { saveToLibrary } from '~/lib/library/save';
 import { clearDownloadedFiles, storageUsed } from '~/lib/library/space';
@@ -9,7 +10,7 @@ import { insertExtraction } from '~/lib/storage/extraction-rows';
 import { readExtraction } from '~/lib/storage/extractions';
 import { makeExtraction } from '../factories/extraction';
 import { storeExtraction } from '../support/device';
-import { filesIn, openItem, pageWithFiles, pathsOf, saveItem, titlesFound } from '../support/library';
+import { filesIn, openItem, pageWithFiles, pathsOf, saveItem } from '../support/library';
 import { beforeEachWithLibrary } from '../support/library-set-up';
 import { png } from '../support/site';
 
@@ -56,7 +57,7 @@ test('two saves at once, of one address, both land with their own files', async 
       return readExtraction(device, id);
     }),
   );
-  expect(await titlesFound(device, 'orchard')).toHaveLength(2);
+  expect(await listVersions(device, site.at('/orchard'))).toHaveLength(2);
   expect(filesIn(device.folder)).toHaveLength(8);
   expect(filesIn(device.folder)).toEqual(saved.flatMap(pathsOf).sort());
 });

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { MAX_BATCH_JOBS } from '~/lib/batch/queue';
 import { useIsOffline } from '~/platform/network';
 import { useBatchJobs } from '~/stores/use-batch-jobs';
+import { ExportDialog } from '../bulk-export/export-dialog';
 import { OfflineBanner } from '../extract/offline-banner';
+import { BulkProgress } from '../library/bulk-progress';
 import { SettingSwitch } from '../settings/setting-switch';
 import { Card } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
@@ -36,6 +38,8 @@ export function BatchScreen(): ReactElement {
   const offline = useIsOffline();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = jobs.find(({ id }) => id === chosenId);
+  const [isExporting, setIsExporting] = useState(false);
+  const resultIds = [...new Set(jobs.flatMap(({ result }) => result?.id ?? []))];
 
   const header = (
     <View className="gap-2">
@@ -64,7 +68,10 @@ export function BatchScreen(): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={<NoJobs isPending={isPending} error={error} />}
       />
-      {jobs.length ? <RunBar jobs={jobs} offline={offline} /> : null}
+      <BulkProgress place="batch">
+        {jobs.length ? <RunBar jobs={jobs} offline={offline} onExport={() => setIsExporting(true)} /> : null}
+      </BulkProgress>
+      {isExporting ? <ExportDialog ids={resultIds} place="batch" onClose={() => setIsExporting(false)} /> : null}
       {chosen ? <JobDialog job={chosen} onClose={() => setChosenId(null)} /> : null}
     </TabScreen>
   );

@@ -1,3 +1,4 @@
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
@@ -10,8 +11,14 @@ import { Button } from '../ui/button';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
 
-/** The overall progress with Start and Cancel. It stays in reach under a queue of any length. */
-export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }): ReactElement {
+export interface RunBarProps {
+  jobs: BatchJob[];
+  offline: boolean;
+  onExport(): void;
+}
+
+/** The overall progress with Start, Cancel and Export. It stays in reach under a queue of any length. */
+export function RunBar({ jobs, offline, onExport }: RunBarProps): ReactElement {
   const isActive = useBatch(({ status }) => status !== 'idle');
   const failure = useBatch((progress) => progress.failure);
   const isPausedBySites = useBatch(({ waiting, stages }) => waiting.length > 0 && !Object.keys(stages).length);
@@ -34,6 +41,16 @@ export function RunBar({ jobs, offline }: { jobs: BatchJob[]; offline: boolean }
           </Text>
           <Progress label="Overall progress" fraction={finished / jobs.length} />
         </View>
+        {!isActive && done.length ? (
+          <Button
+            label="Export"
+            icon={FileOutput}
+            variant="outline"
+            size="icon"
+            className="-mr-2 h-12 w-12"
+            onPress={onExport}
+          />
+        ) : null}
         {isActive ? (
           <Button label="Cancel" icon={Square} variant="outline" className="min-w-32" onPress={batch.cancel} />
         ) : (

@@ -4,7 +4,6 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sheet from 'lucide-react-native/icons/sheet';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatNumber } from '~/lib/text/format';
@@ -12,13 +11,12 @@ import { downloadTask } from '~/stores/downloads';
 import { imageExportTask } from '~/stores/result-tasks';
 import type { ExtractionSummary } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
-import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { classes } from '../ui/classes';
 import { Dialog } from '../ui/dialog';
 import { MenuItem } from '../ui/menu-item';
-import { Progress } from '../ui/progress';
-import { Text } from '../ui/text';
+import { ProgressRow } from '../ui/progress-row';
+import { SelectionRow } from '../ui/selection';
 import { ActionBar } from './action-bar';
 import { downloadImages, shareCsv, shareZip } from './image-actions';
 import type { Selection } from './use-selection';
@@ -28,39 +26,6 @@ const EXPORT_STAGES = {
   collecting: 'Collecting images',
   packing: 'Making the ZIP file',
 };
-
-function ProgressRow(props: { label: string; done: number; total: number; onCancel(): void }): ReactElement {
-  const { label, done, total, onCancel } = props;
-  return (
-    <ActionBar>
-      <View className="flex-1 gap-1.5 pr-2">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="label">{label}</Text>
-          <Text variant="detail">{`${formatNumber(done)} of ${formatNumber(total)}`}</Text>
-        </View>
-        <Progress label={label} fraction={done / total} />
-      </View>
-      <Button label="Cancel" variant="outline" size="small" onPress={onCancel} />
-    </ActionBar>
-  );
-}
-
-function SelectionRow({ selection, shown }: { selection: Selection; shown: ImageItem[] }): ReactElement {
-  const count = selection.images.length;
-  const hasAll = count === shown.length;
-  return (
-    <BottomBar className="flex-row items-center gap-2 pr-1.5">
-      <Text variant="label" aria-live="polite" className="flex-1">{`${formatNumber(count)} selected`}</Text>
-      <Button
-        label={hasAll ? 'Select none' : 'Select all'}
-        variant="ghost"
-        size="small"
-        onPress={() => selection.set(hasAll ? [] : shown)}
-      />
-      <Button label="Stop selecting" icon={X} variant="ghost" size="icon" onPress={selection.stop} />
-    </BottomBar>
-  );
-}
 
 export interface GridActionsProps {
   page: ExtractionSummary;
@@ -89,23 +54,29 @@ function Bar({ page, shown, isFiltered, selection, targets, onDownload, onExport
   if (archive) {
     const label = EXPORT_STAGES[archive.stage];
     return (
-      <ProgressRow
-        label={label}
-        done={archive.done}
-        total={archive.total}
-        onCancel={() => void imageExportTask.cancel(page.id)}
-      />
+      <ActionBar>
+        <ProgressRow
+          label={label}
+          done={archive.done}
+          total={archive.total}
+          onCancel={() => void imageExportTask.cancel(page.id)}
+        />
+      </ActionBar>
     );
   }
   if (downloads?.total && !selection.isActive) {
     const { done, total } = downloads;
     return (
-      <ProgressRow label="Downloading" done={done} total={total} onCancel={() => void downloadTask.cancel(page.id)} />
+      <ActionBar>
+        <ProgressRow label="Downloading" done={done} total={total} onCancel={() => void downloadTask.cancel(page.id)} />
+      </ActionBar>
     );
   }
   return (
     <>
-      {selection.isActive ? <SelectionRow selection={selection} shown={shown} /> : null}
+      {selection.isActive ? (
+        <SelectionRow selection={selection} shownIds={shown.map(({ id }) => id)} count={targets.length} />
+      ) : null}
       <ActionBar>
         {selection.isActive ? null : (
           <Button label="Select" icon={ListChecks} variant="outline" size="icon" onPress={() => selection.set([])} />

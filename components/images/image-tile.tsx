@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { Badge } from '../ui/badge';
 import { CardButton } from '../ui/card';
 import { classes } from '../ui/classes';
 import { Icon } from '../ui/icon';
+import { SelectionMark } from '../ui/selection';
 import { Text } from '../ui/text';
 import { FramedPicture } from './framed-picture';
 
@@ -26,19 +26,6 @@ export interface ImageTileProps {
   selected: boolean | undefined;
   onOpen(id: string): void;
   onToggle(id: string): void;
-}
-
-function SelectionMark({ selected }: { selected: boolean }): ReactElement {
-  return (
-    <View
-      className={classes(
-        'absolute right-2 top-2 h-6 w-6 items-center justify-center rounded-full border-2',
-        selected ? 'border-card bg-primary' : 'border-input bg-card',
-      )}
-    >
-      {selected ? <Icon as={Check} size={14} tone="primary-foreground" /> : null}
-    </View>
-  );
 }
 
 export const ImageTile = memo(function ImageTile(props: ImageTileProps): ReactElement {
@@ -68,7 +55,7 @@ export const ImageTile = memo(function ImageTile(props: ImageTileProps): ReactEl
             <Badge label={unfinished} tone={isPending ? 'primary' : 'warning'} />
           </View>
         ) : null}
-        {isSelecting ? <SelectionMark selected={selected} /> : null}
+        {isSelecting ? <SelectionMark selected={selected} className="absolute right-2 top-2" /> : null}
       </View>
       <View className="gap-0.5 px-2.5 pb-2.5 pt-2">
         <View className="flex-row items-center gap-1.5">

@@ -1,17 +1,15 @@
-import { finishDelete, hideItem, restoreItem } from '~/lib/library/delete';
+import { finishDeletes, hideItems, restoreItems } from '~/lib/library/delete';
 import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
-import type { ListedPage } from '~/types/extraction';
 import { showFailure } from '../ui/toasts';
-import { offerUndo } from '../ui/undo-toast';
+import { offerUndo, type UndoOffer } from '../ui/undo-toast';
 
-export async function deleteWithUndo({ id, title }: ListedPage): Promise<void> {
-  await hideItem(device, id);
+export async function deleteWithUndo(ids: string[], words: Pick<UndoOffer, 'title' | 'description'>): Promise<void> {
+  await hideItems(device, ids);
   offerUndo({
-    title: 'Page deleted',
-    description: title,
-    onUndo: () => restoreItem(device, id).catch(showFailure),
-    onExpire: () => finishDelete(device, id).catch(showFailure),
+    ...words,
+    onUndo: () => restoreItems(device, ids).catch(showFailure),
+    onExpire: () => finishDeletes(device, ids).catch(showFailure),
   });
   // At once, since the app may not live until the delete is final.
   await clearPictureCaches();

@@ -1,41 +1,46 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { LibraryItem, LibraryView } from '~/lib/library/list';
+import type { LibraryView } from '~/lib/library/list';
+import type { LibraryItem } from '~/lib/library/list-items';
 import { CardList } from '../ui/list';
 import { showFailure } from '../ui/toasts';
-import { deleteWithUndo } from './delete-with-undo';
-import type { OpenedItem } from './item-dialog';
+import type { IdSelection } from '../ui/use-selection';
 import { LibraryRow } from './library-row';
+import { asPages, deletePages, type OpenDialog } from './page-actions';
 
 export interface LibraryListProps {
   items: LibraryItem[];
   view: LibraryView;
-  onOpen(opened: OpenedItem): void;
+  selection: IdSelection;
+  onOpen: OpenDialog;
   onEndReached(): void;
 }
 
-export function LibraryList({ items, view, onOpen, onEndReached }: LibraryListProps): ReactElement {
+export function LibraryList({ items, view, selection, onOpen, onEndReached }: LibraryListProps): ReactElement {
   const list = useRef<FlashListRef<LibraryItem>>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view.search, view.sort, view.domain]);
+  const viewKey = JSON.stringify(view);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
 
-  function open(opened: OpenedItem): void {
+  const open: OpenDialog = (dialog) => {
     setSwipedId(null);
-    onOpen(opened);
-  }
+    onOpen(dialog);
+  };
 
   function remove(item: LibraryItem): void {
     setSwipedId(null);
-    deleteWithUndo(item).catch(showFailure);
+    deletePages(asPages(item), onOpen).catch(showFailure);
   }
 
   const renderRow = ({ item }: { item: LibraryItem }): ReactElement => (
     <LibraryRow
       item={item}
-      swiped={item.id === swipedId}
+      swiped={item.id === swipedId && !selection.isActive}
+      selected={selection.ids?.has(item.id)}
       onSwipe={(swiped) => setSwipedId((before) => (swiped ? item.id : before === item.id ? null : before))}
-      onMenu={() => open({ dialog: 'menu', item })}
-      onTag={() => open({ dialog: 'tags', item })}
+      onToggle={() => selection.toggle(item.id)}
+      onMenu={() => open({ name: 'menu', item })}
+      onTag={() => open({ name: 'tags', pages: asPages(item) })}
       onDelete={() => remove(item)}
     />
   );

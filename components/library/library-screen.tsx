@@ -1,84 +1,125 @@
 import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { LibraryView } from '~/lib/library/list';
+import { formatCount } from '~/lib/text/format';
 import { useLibrary } from '~/stores/use-library';
-import { useLibraryDomains } from '~/stores/use-library-domains';
+import { useLibraryFacets } from '~/stores/use-library-facets';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { ScreenScroll, TabScreen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
-import { ItemDialog, type OpenedItem } from './item-dialog';
+import { Text } from '../ui/text';
+import { useIdSelection } from '../ui/use-selection';
+import { BulkProgress } from './bulk-progress';
 import { LibraryControls } from './library-controls';
+import { LibraryDialogs } from './library-dialogs';
 import { LibraryList } from './library-list';
+import type { LibraryDialog } from './page-actions';
+import { SelectionBar } from './selection-bar';
+import { NO_FILTERS, useLibraryView } from './use-library-view';
 
-const SEARCH_DELAY_MS = 200;
+function NoMatches({ view, onClearFilters }: { view: LibraryView; onClearFilters(): void }): ReactNode {
+  const isFiltered = view.domain || view.tag || view.unread || view.highlighted;
+  if (!view.search && !isFiltered) return null;
+  const advice = view.search ? 'Try fewer words, or the start of a word.' : 'Try fewer filters.';
+  return (
+    <ScreenScroll>
+      <EmptyState icon={SearchX} title="No pages match" description={advice}>
+        {isFiltered ? <Button label="Clear filters" variant="outline" onPress={onClearFilters} /> : null}
+      </EmptyState>
+    </ScreenScroll>
+  );
+}
 
-function LibraryBody({ onOpen }: { onOpen(opened: OpenedItem): void }): ReactElement {
-  const [typed, setTyped] = useState<LibraryView>({ search: '', sort: 'newest', domain: null });
-  const change = (values: Partial<LibraryView>): void => setTyped({ ...typed, ...values });
-  const [search] = useDebounce(typed.search, SEARCH_DELAY_MS);
-  const view = { ...typed, search };
-  const list = useLibrary(view);
-  const domains = useLibraryDomains();
-
-  // A filter ends with the last item of its domain, and a search with the last item of all.
-  if (typed.domain && domains.data?.every(({ domain }) => domain !== typed.domain)) change({ domain: null });
-  else if (typed.search && domains.data?.length === 0) change({ search: '' });
-
-  const failed = [list, domains].find(({ error }) => error);
+function NoList({
+  isEmpty,
+  failed,
+}: {
+  isEmpty: boolean;
+  failed?: { error: Error | null; refetch(): void };
+}): ReactElement {
   if (failed) {
     return (
-      <ScreenScroll>
-        <EmptyState icon={TriangleAlert} title="The library could not be read" description={failed.error?.message}>
-          <Button label="Retry" icon={RotateCw} onPress={() => failed.refetch()} />
-        </EmptyState>
-      </ScreenScroll>
+      <EmptyState icon={TriangleAlert} title="The library could not be read" description={failed.error?.message}>
+        <Button label="Retry" icon={RotateCw} onPress={() => failed.refetch()} />
+      </EmptyState>
     );
   }
-  if (!list.data || !domains.data?.length) {
-    return (
-      <ScreenScroll>
-        {domains.data?.length === 0 ? (
-          <EmptyState icon={Library} title="No saved pages yet. Extract a page and tap Save.">
-            <Button label="Go to Extract" variant="outline" onPress={() => router.navigate('/')} />
-          </EmptyState>
-        ) : (
-          <Skeleton />
-        )}
-      </ScreenScroll>
-    );
-  }
-
+  if (!isEmpty) return <Skeleton />;
   return (
-    <>
-      <LibraryControls view={typed} onChange={change} domains={domains.data} total={list.data.total} />
-      {list.data.total ? (
-        <LibraryList items={list.data.items} view={view} onOpen={onOpen} onEndReached={list.loadMore} />
-      ) : search ? (
-        <ScreenScroll>
-          <EmptyState icon={SearchX} title="No pages match" description="Try fewer words, or the start of a word.">
-            {view.domain ? (
-              <Button label="Search all domains" variant="outline" onPress={() => change({ domain: null })} />
-            ) : null}
-          </EmptyState>
-        </ScreenScroll>
-      ) : null}
-    </>
+    <EmptyState icon={Library} title="No saved pages yet. Extract a page and tap Save.">
+      <Button label="Go to Extract" variant="outline" onPress={() => router.navigate('/')} />
+    </EmptyState>
   );
 }
 
 export function LibraryScreen(): ReactElement {
-  // Above the list, which a late search or a sync can take away while a dialog is open.
-  const [opened, setOpened] = useState<OpenedItem | null>(null);
+  const facets = useLibraryFacets();
+  // While they are being read again, they may lack a tag that has just been renamed.
+  const { typed, view, change } = useLibraryView(facets.isStale ? undefined : facets.data);
+  const list = useLibrary(view);
+  const selection = useIdSelection();
+  const [dialog, setDialog] = useState<LibraryDialog | null>(null);
+  const failed = [list, facets].find(({ error }) => error);
+  const isEmpty = facets.data?.domains.length === 0;
+  const shown = failed || isEmpty ? undefined : list.data;
+  if (isEmpty && selection.isActive) selection.stop();
+
+  function renameTag(tag: string): void {
+    setDialog({ name: 'rename', tag, onRenamed: (name) => tag === typed.tag && change({ tag: name }) });
+  }
+
+  const actions = shown && (
+    <>
+      <Text variant="detail" aria-live="polite">
+        {formatCount(shown.total, 'page')}
+      </Text>
+      <Button
+        label="Select"
+        icon={ListChecks}
+        variant="ghost"
+        size="icon"
+        className="-mr-2"
+        disabled={selection.isActive || !shown.total}
+        onPress={() => selection.set([])}
+      />
+    </>
+  );
+
   return (
-    <TabScreen title="Library">
-      <LibraryBody onOpen={setOpened} />
-      {opened ? <ItemDialog {...opened} onChange={setOpened} /> : null}
+    <TabScreen title="Library" actions={actions}>
+      {shown && facets.data ? (
+        <>
+          <LibraryControls view={typed} facets={facets.data} onChange={change} onRenameTag={renameTag} />
+          {shown.total ? (
+            <LibraryList
+              items={shown.items}
+              view={view}
+              selection={selection}
+              onOpen={setDialog}
+              onEndReached={list.loadMore}
+            />
+          ) : (
+            <NoMatches view={view} onClearFilters={() => change(NO_FILTERS)} />
+          )}
+        </>
+      ) : (
+        <ScreenScroll>
+          <NoList isEmpty={isEmpty} failed={failed} />
+        </ScreenScroll>
+      )}
+      <BulkProgress place="library">
+        {shown && selection.isActive ? (
+          <SelectionBar selection={selection} view={view} items={shown.items} onOpen={setDialog} />
+        ) : null}
+      </BulkProgress>
+      {/* Apart from the list, which a late search or a sync can take away while a dialog is open. */}
+      {dialog ? <LibraryDialogs dialog={dialog} onChange={setDialog} /> : null}
     </TabScreen>
   );
 }

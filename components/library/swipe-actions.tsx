@@ -5,10 +5,13 @@ import { useFontScale } from '~/platform/font-scale';
 
 /** Its labels fit up to 1.3 times the usual size of text. */
 const ACTIONS_WIDTH = 176;
+/** Cards side by side are equally high. */
+const GROW = { flexGrow: 1 };
 
 export interface SwipeActionsProps {
   /** Changes when a list recycles the row for another item. */
   itemId: string;
+  enabled: boolean;
   open: boolean;
   onOpenChange(open: boolean): void;
   /** The two buttons that a swipe to the left uncovers. */
@@ -16,7 +19,14 @@ export interface SwipeActionsProps {
   children: ReactNode;
 }
 
-export function SwipeActions({ itemId, open, onOpenChange, actions, children }: SwipeActionsProps): ReactElement {
+export function SwipeActions({
+  itemId,
+  enabled,
+  open,
+  onOpenChange,
+  actions,
+  children,
+}: SwipeActionsProps): ReactElement {
   const width = ACTIONS_WIDTH * Math.max(1, useFontScale() / 1.3);
   const swipeable = useRef<SwipeableMethods>(null);
   useEffect(() => swipeable.current?.reset(), [itemId]);
@@ -27,6 +37,9 @@ export function SwipeActions({ itemId, open, onOpenChange, actions, children }: 
   return (
     <Swipeable
       ref={swipeable}
+      enabled={enabled}
+      containerStyle={GROW}
+      childrenContainerStyle={GROW}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onOpenChange(true)}
       onSwipeableClose={() => onOpenChange(false)}

@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { domainOf } from '~/lib/address/parse-url';
@@ -53,6 +54,7 @@ export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClo
         actions={[
           { label: 'Copy title', icon: Copy, run: () => copyText('Title', title) },
           { label: 'Copy address', icon: Copy, run: () => copyText('Address', finalUrl) },
+          props.extraction.saved && { label: 'Versions', icon: Layers, run: props.onVersions },
         ]}
       />
     </Dialog>

@@ -12,14 +12,19 @@ import { showResult } from './navigation';
 
 export interface PageRowProps extends Omit<PressableProps, 'children'> {
   page: ListedPage;
+  /** In place of the plain title. */
+  title?: ReactElement;
+  /** A few words after the date. */
+  note?: string;
   trailing?: ReactNode;
   /** Further lines, under the domain and date. */
   children?: ReactNode;
 }
 
 /** A stored extraction in a list. Pressing it opens its Result. */
-export function PageRow({ page, trailing, children, className, ...props }: PageRowProps): ReactElement {
+export function PageRow({ page, title, note, trailing, children, className, ...props }: PageRowProps): ReactElement {
   const isCramped = useIsCramped();
+  const variant = note ? 'caption' : 'detail';
   return (
     <CardButton
       accessibilityHint="Opens the result"
@@ -29,17 +34,19 @@ export function PageRow({ page, trailing, children, className, ...props }: PageR
     >
       <Favicon page={page} />
       <View className="flex-1 gap-0.5">
-        <Text className="text-left font-medium" numberOfLines={isCramped ? 2 : 1}>
-          {page.title}
-        </Text>
+        {title ?? (
+          <Text className="text-left font-medium" numberOfLines={isCramped ? 2 : 1}>
+            {page.title}
+          </Text>
+        )}
         <View className={isCramped ? undefined : 'flex-row'}>
-          <Text variant="detail" numberOfLines={1} className="shrink">
+          <Text variant={variant} numberOfLines={1} className="shrink">
             {readableDomain(page.finalUrl)}
           </Text>
           <Text
-            variant="detail"
+            variant={variant}
             className="shrink-0"
-          >{`${isCramped ? '' : '\u00a0· '}${formatDate(page.fetchedAt)}`}</Text>
+          >{`${isCramped ? '' : '\u00a0· '}${formatDate(page.fetchedAt)}${note ? ` · ${note}` : ''}`}</Text>
         </View>
         {children}
       </View>

@@ -6,14 +6,16 @@ import { useIsOffline } from '~/platform/network';
 import { OfflineFiles } from '../library/offline-files';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
+import { VersionsBadge } from '../versions/versions-badge';
 import { extractAgain } from './navigation';
 import type { SectionProps } from './section';
 
 export interface ResultBadgesProps extends SectionProps {
   onOfflineFiles(): void;
+  onVersions(): void;
 }
 
-export function ResultBadges({ extraction, provisional, onOfflineFiles }: ResultBadgesProps): ReactElement {
+export function ResultBadges({ extraction, provisional, onOfflineFiles, onVersions }: ResultBadgesProps): ReactElement {
   const warnings = warningsOf(extraction);
   const offline = useIsOffline();
   return (
@@ -33,6 +35,7 @@ export function ResultBadges({ extraction, provisional, onOfflineFiles }: Result
           onPress={() => extractAgain(extraction.requestedUrl)}
         />
       ) : null}
+      <VersionsBadge page={extraction} onPress={onVersions} />
       {provisional ? null : <OfflineFiles extraction={extraction} onPress={onOfflineFiles} />}
     </>
   );

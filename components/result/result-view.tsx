@@ -11,7 +11,7 @@ import { ArticleSection } from '../article/article-section';
 import { ImagesSection } from '../images/images-section';
 import { OfflineFilesDialog } from '../library/offline-files-dialog';
 import { SaveButton } from '../library/save-button';
-import { TagsDialog } from '../library/tags-dialog';
+import { ResultTagsDialog } from '../library/result-tags-dialog';
 import { LinksSection } from '../links/links-section';
 import { ShareDialog } from '../share/share-dialog';
 import { Button } from '../ui/button';
@@ -19,6 +19,7 @@ import { FoldingScreen } from '../ui/folding-screen';
 import { ScreenScroll } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 import { Tabs } from '../ui/tabs';
+import { VersionsDialog } from '../versions/versions-dialog';
 import { DetailsDialog } from './details-dialog';
 import { FontsSection } from './fonts-section';
 import { HeadersSection } from './headers-section';
@@ -54,7 +55,7 @@ export interface ResultViewProps {
 
 export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
   const [section, setSection] = useState<SectionName>('Article');
-  const [dialog, setDialog] = useState<'share' | 'details' | 'files' | 'tags' | null>(null);
+  const [dialog, setDialog] = useState<'share' | 'details' | 'files' | 'tags' | 'versions' | null>(null);
   const close = (): void => setDialog(null);
   useEffect(() => () => forgetSectionViews(extraction.id), [extraction.id]);
   useDueFiles(extraction.id);
@@ -68,7 +69,12 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
     count: counts && !provisional ? extraction[counts].length : undefined,
   }));
 
-  const badges = { extraction, provisional, onOfflineFiles: () => setDialog('files') };
+  const badges = {
+    extraction,
+    provisional,
+    onOfflineFiles: () => setDialog('files'),
+    onVersions: () => setDialog('versions'),
+  };
   const header = { ...badges, onDetails: () => setDialog('details') };
   const actions = (
     <>
@@ -110,7 +116,10 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
       {dialog === 'share' ? <ShareDialog extractionId={extraction.id} onClose={close} /> : null}
       {dialog === 'details' ? <DetailsDialog {...badges} onClose={close} /> : null}
       {dialog === 'files' ? <OfflineFilesDialog page={extraction} onClose={close} /> : null}
-      {dialog === 'tags' ? <TagsDialog page={extraction} onClose={close} /> : null}
+      {dialog === 'tags' ? <ResultTagsDialog page={extraction} onClose={close} /> : null}
+      {dialog === 'versions' ? (
+        <VersionsDialog address={extraction.finalUrl} opened={provisional ? undefined : extraction} onClose={close} />
+      ) : null}
     </FoldingScreen>
   );
 }

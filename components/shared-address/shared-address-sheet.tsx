@@ -1,5 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -10,15 +12,21 @@ import { readableAddress } from '~/lib/address/readable';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
 import { PlainError } from '~/lib/errors';
+import { findSavedCopy } from '~/lib/library/saved-copy';
 import { formatCount } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { useIsOffline } from '~/platform/network';
+import { saveAddressTask } from '~/stores/library-tasks';
+import { LISTS_KEY } from '~/stores/query-client';
 import { setSharedText, useSharedText } from '~/stores/shared-text';
 import { OfflineBanner } from '../extract/offline-banner';
 import { extractAndShow } from '../result/navigation';
+import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Text } from '../ui/text';
+import { showFailure } from '../ui/toasts';
+import { addVersion } from '../versions/add-version';
 
 function close(): void {
   setSharedText(null);
@@ -34,9 +42,29 @@ async function addToQueue(urls: string[]): Promise<void> {
   toast(describeEnqueued(enqueued));
 }
 
+/** The sheet stays until the page is safe. If it is closed sooner, the work goes on and a toast tells of its end. */
+async function saveShared(address: string): Promise<void> {
+  const text = useSharedText.getState();
+  const isOpen = (): boolean => useSharedText.getState() === text;
+  try {
+    await addVersion(address);
+    if (isOpen()) close();
+  } catch (error) {
+    if (isOpen()) throw error;
+    showFailure(error);
+  }
+}
+
 function AddressSheet({ first, others }: { first: string; others: string[] }): ReactElement {
   const offline = useIsOffline();
   const adding = useMutation({ mutationFn: addToQueue });
+  const saving = useMutation({ mutationFn: () => saveShared(first) });
+  const savedCopy = useQuery({
+    queryKey: [LISTS_KEY, 'is saved', first],
+    queryFn: async () => Boolean(await findSavedCopy(device, first)),
+  });
+  const isSaving = Boolean(saveAddressTask.useProgress(first)) || saving.isPending;
+  const error = adding.error ?? saving.error;
   const description = `The first of ${formatCount(others.length + 1, 'address', 'addresses')}. The queue takes them all.`;
 
   function extract(): void {
@@ -52,12 +80,24 @@ function AddressSheet({ first, others }: { first: string; others: string[] }): R
         </Text>
       </View>
       {offline ? <OfflineBanner /> : null}
-      {adding.error ? (
+      {savedCopy.data && saving.isIdle ? (
+        <Alert icon={BookmarkCheck} title="Already saved" description="Saving it again adds a new version." />
+      ) : null}
+      {error ? (
         <Text role="alert" className="text-sm text-destructive">
-          {adding.error.message}
+          {error.message}
         </Text>
       ) : null}
       <Button label="Extract now" icon={ScanText} disabled={offline} onPress={extract} />
+      <Button
+        label="Save"
+        icon={Bookmark}
+        variant="outline"
+        accessibilityHint="Extracts and saves the page without opening it"
+        disabled={offline}
+        busy={isSaving}
+        onPress={() => saving.mutate()}
+      />
       <Button
         label="Add to Batch queue"
         icon={ListPlus}

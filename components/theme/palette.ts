@@ -15,6 +15,7 @@ const LIGHT = {
   'destructive-foreground': '0 0% 100%',
   success: '143 64% 24%',
   warning: '26 90% 33%',
+  mark: '48 96% 81%',
 };
 
 const DARK: typeof LIGHT = {
@@ -30,6 +31,7 @@ const DARK: typeof LIGHT = {
   'destructive-foreground': '240 6% 10%',
   success: '142 62% 58%',
   warning: '43 96% 56%',
+  mark: '46 70% 21%',
 };
 
 export type Token = keyof typeof LIGHT | 'primary';

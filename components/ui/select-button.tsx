@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '~/lib/text/format';
 import { useFontScale } from '~/platform/font-scale';
+import type { Action } from './action-menu';
 import { Button } from './button';
 import type { Choice, ChoiceProps } from './choice';
+import { classes } from './classes';
 import { Dialog } from './dialog';
 import { Icon } from './icon';
 import { List } from './list';
@@ -14,31 +16,55 @@ import { Text } from './text';
 
 const ROW_HEIGHT = 48;
 
+export interface SelectButtonProps<Value extends string> extends ChoiceProps<Value> {
+  icon: LucideIcon;
+  /** What a button beside a choice does, if it has one. */
+  actionFor?(value: Value): Action | false;
+  className?: string;
+}
+
 /** The small outline button above a list that shows its sort or filter, and opens the others in a dialog. */
-export function SelectButton<Value extends string>(props: ChoiceProps<Value> & { icon: LucideIcon }): ReactElement {
-  const { label, choices, value, onChange, icon } = props;
+export function SelectButton<Value extends string>(props: SelectButtonProps<Value>): ReactElement {
+  const { label, choices, value, onChange, icon, actionFor, className } = props;
   const [open, setOpen] = useState(false);
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
   const current = choices.find((choice) => choice.value === value)?.label ?? label;
 
-  const renderChoice = ({ item }: { item: Choice<Value> }): ReactElement => (
-    <MenuItem
-      role="radio"
-      aria-checked={item.value === value}
-      label={item.label}
-      onPress={() => {
-        setOpen(false);
-        onChange(item.value);
-      }}
-      trailing={
-        <>
-          {item.count === undefined ? null : <Text variant="detail">{formatNumber(item.count)}</Text>}
-          <View className="w-5">{item.value === value ? <Icon as={Check} tone="primary" /> : null}</View>
-        </>
-      }
-    />
-  );
+  function closeAnd(run: () => unknown): void {
+    setOpen(false);
+    run();
+  }
+
+  function renderChoice({ item }: { item: Choice<Value> }): ReactElement {
+    const action = actionFor?.(item.value);
+    return (
+      <View className="flex-row items-center">
+        <MenuItem
+          role="radio"
+          aria-checked={item.value === value}
+          label={item.label}
+          className={actionFor && !action ? 'mr-11 flex-1' : 'flex-1'}
+          onPress={() => closeAnd(() => onChange(item.value))}
+          trailing={
+            <>
+              {item.count === undefined ? null : <Text variant="detail">{formatNumber(item.count)}</Text>}
+              <View className="w-5">{item.value === value ? <Icon as={Check} tone="primary" /> : null}</View>
+            </>
+          }
+        />
+        {action ? (
+          <Button
+            label={action.label}
+            icon={action.icon}
+            variant="ghost"
+            size="icon"
+            onPress={() => closeAnd(action.run)}
+          />
+        ) : null}
+      </View>
+    );
+  }
 
   return (
     <>
@@ -48,7 +74,7 @@ export function SelectButton<Value extends string>(props: ChoiceProps<Value> & {
         icon={icon}
         variant="outline"
         size="small"
-        className="shrink"
+        className={classes('shrink', className)}
         onPress={() => setOpen(true)}
       />
       {open ? (

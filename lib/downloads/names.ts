@@ -59,3 +59,12 @@ export function imageStem({ src, alt }: Pick<ImageItem, 'src'> & Partial<Pick<Im
   const name = [...query, ...path].filter((part) => PICTURE_ENDING.test(part)).pop() ?? path.pop() ?? '';
   return fileStem(name.replace(PICTURE_ENDING, '').replace(OTHER_ENDING, ''), '') || fileStem(alt ?? '', 'image');
 }
+
+/** Notes apps differ over escapes in a link, so this name holds nothing that would need one. */
+export function linkableImageStem(src: string): string {
+  return (
+    imageStem({ src })
+      .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
+      .replace(/^-|-$/g, '') || 'image'
+  );
+}

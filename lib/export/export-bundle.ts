@@ -1,5 +1,5 @@
 import { picturesIn, readdress } from '~/lib/article/rewrite';
-import { extensionOf, imageStem, uniqueNames } from '~/lib/downloads/names';
+import { extensionOf, linkableImageStem, uniqueNames } from '~/lib/downloads/names';
 import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { gatherPictures } from './gather-pictures';
@@ -8,11 +8,6 @@ import { reportAsMarkdown } from './report-markdown';
 import { writeZip } from './zip';
 
 const PICTURES_FOLDER = 'images';
-
-/** Notes apps differ over escapes in a link, so a name holds nothing that would need one. */
-function linkableStem(stem: string): string {
-  return stem.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '') || 'image';
-}
 
 /** Markdown and its pictures as one ZIP file. A picture that can't be had keeps its web address. */
 export async function exportBundle({
@@ -27,7 +22,7 @@ export async function exportBundle({
   const nameFor = uniqueNames();
   const entries = new Map(
     Array.from(found, ([address, { path }]) => {
-      const name = nameFor(linkableStem(imageStem({ src: address })), extensionOf(path));
+      const name = nameFor(linkableImageStem(address), extensionOf(path));
       return [address, { name: `${PICTURES_FOLDER}/${name}`, path }];
     }),
   );

@@ -16,7 +16,7 @@ export async function listHighlights({ db }: Device, extractionId: string): Prom
 /** Those of the library's other saves of the same page, the newest save first. */
 export async function listHighlightsOfOtherVersions(device: Device, id: string): Promise<Highlight[]> {
   const versions = `SELECT extraction_id AS value FROM library
-    WHERE page_key = ? AND extraction_id != ? ORDER BY fetched_at DESC`;
+    WHERE page_key = ? AND extraction_id != ? AND NOT hidden ORDER BY fetched_at DESC`;
   const ids = await device.db.read(async (sql) => {
     const [address = ''] = await selectList<string>(sql, 'SELECT final_url AS value FROM extractions WHERE id = ?', [
       id,

@@ -1,14 +1,14 @@
+// The Library's list. It has one row for each page: its newest version, or the newest that a search finds.
 import type { Device } from '~/lib/device';
-import { columnsOf } from '~/lib/storage/columns';
-import { findEntries, isAmong } from '~/lib/storage/library-index';
-import { selectList } from '~/lib/storage/rows';
-import { phrasesOf } from '~/lib/storage/search-tokens';
-import { listedPageSchema, type ListedPage } from '~/types/extraction';
+import { findEntries, isAmong, rankEntries } from '~/lib/search/rank';
+import { tagKey } from '~/lib/storage/library-index';
+import { selectList, selectPairs } from '~/lib/storage/rows';
+import { termsOf, type SearchTerm } from '~/lib/storage/search-tokens';
+import { sortByText } from '~/lib/text/sort-key';
 import type { Sql } from '~/types/platform';
+import { selectLibraryItems, WANTED_ENTRIES, withPassages, type LibraryItem } from './list-items';
 
-export const PAGE_SIZE = 40;
-/** Up to so many found items are looked up and sorted. Past that, sifting the order from its start is quicker. */
-const FEW_FOUND = 250;
+export const PAGE_SIZE = 24;
 
 /** Each ends in `entry`, so that no two rows tie and pages never overlap. An index gives each order. */
 const ORDERS = {
@@ -16,84 +16,120 @@ const ORDERS = {
   title: 'title_key, fetched_at DESC, entry',
   domain: 'domain, fetched_at DESC, entry',
 };
-export type LibrarySort = keyof typeof ORDERS;
+/** Equally relevant pages stand newest first, as all do when there is no search. */
+export type LibrarySort = keyof typeof ORDERS | 'relevance';
 
-export interface LibraryView {
+export interface LibraryFilters {
+  domain?: string | null;
+  tag?: string | null;
+  unread?: boolean;
+  highlighted?: boolean;
+}
+
+export interface LibraryView extends LibraryFilters {
   /** As it was typed. */
   search: string;
   sort: LibrarySort;
-  /** Null for all. */
-  domain: string | null;
-}
-
-export interface LibraryItem extends ListedPage {
-  /** How many of its images and sources are on the device. */
-  assetCount: number;
-  /** How many a whole offline copy has. */
-  fileCount: number;
 }
 
 export interface LibraryPage {
   items: LibraryItem[];
-  /** How many items the view has in all. */
+  /** How many rows the view has in all. */
   total: number;
 }
 
-export interface DomainCount {
-  domain: string;
+export interface Facet {
+  name: string;
   count: number;
 }
 
-const listedColumns = columnsOf(listedPageSchema);
+/** How many of the library's pages each filter would show. */
+export interface LibraryFacets {
+  domains: Facet[];
+  tags: Facet[];
+  unread: number;
+  highlighted: number;
+}
 
-const DOWNLOADED = '(SELECT count(local_path) FROM downloads WHERE extraction_id = extractions.id)';
+/** SQL for after FROM. A tag or highlight of any version counts for the page. */
+function filteredRows({ domain, tag, unread, highlighted }: LibraryFilters): [rows: string, values: string[]] {
+  const conditions = [
+    'newest = entry',
+    domain && 'domain = ?',
+    tag && 'entry IN (SELECT newest FROM library_tags JOIN library USING (entry) WHERE tag_key = ?)',
+    unread && 'NOT read',
+    highlighted && 'entry IN (SELECT newest FROM library WHERE highlights)',
+  ];
+  const values = [domain, tag && tagKey(tag)].flatMap((value) => value || []);
+  return [`library WHERE ${conditions.filter(Boolean).join(' AND ')}`, values];
+}
 
-async function selectLibraryItems(sql: Sql, entries: number[]): Promise<LibraryItem[]> {
-  const rows = await sql.query<Record<string, unknown>>(
-    `SELECT ${listedColumns.selection}, ${DOWNLOADED} AS assetCount,
-            file_count AS fileCount
-     FROM (SELECT key AS place, value AS wanted FROM json_each(?))
-     CROSS JOIN extractions ON id = (SELECT extraction_id FROM library WHERE entry = wanted) ORDER BY place`,
-    [JSON.stringify(entries)],
+async function countRows(sql: Sql, filters: LibraryFilters): Promise<number> {
+  const [rows, values] = filteredRows(filters);
+  return (await selectList<number>(sql, `SELECT count(*) AS value FROM ${rows}`, values))[0] ?? 0;
+}
+
+function sortedEntries(sql: Sql, view: LibraryView, offset = 0, limit = -1): Promise<number[]> {
+  const [rows, values] = filteredRows(view);
+  const order = ORDERS[view.sort === 'relevance' ? 'newest' : view.sort];
+  const inOrder = `SELECT entry AS value FROM ${rows} ORDER BY ${order} LIMIT ? OFFSET ?`;
+  return selectList(sql, inOrder, [...values, limit, offset]);
+}
+
+async function searchedEntries(sql: Sql, view: LibraryView, terms: SearchTerm[]): Promise<number[]> {
+  const found = await findEntries(sql, terms);
+  if (!found.entries.length) return [];
+  const isFound = isAmong(found.entries);
+  const older = await selectPairs<number | null, number>(
+    sql,
+    'SELECT newest AS key, entry AS value FROM library WHERE newest IS NOT entry ORDER BY fetched_at, entry',
   );
-  return rows.map(listedColumns.decode) as LibraryItem[];
+  const foundVersions = new Map(older.filter(([, entry]) => isFound(entry)));
+  const listed = await sortedEntries(sql, view);
+  const entries = listed
+    .filter((entry) => isFound(entry) || foundVersions.has(entry))
+    .map((entry) => (isFound(entry) ? entry : foundVersions.get(entry)!));
+  return view.sort === 'relevance' ? rankEntries(sql, found, entries, listed.length) : entries;
 }
 
-/** The first `count` of the found entries, in order. The order is read only as far as they reach. */
-async function firstFound(sql: Sql, found: number[], sort: LibrarySort, count: number): Promise<number[]> {
-  const inOrder = (rows: string): string => `SELECT entry AS value FROM ${rows} ORDER BY ${ORDERS[sort]} LIMIT ?`;
-  if (found.length <= FEW_FOUND) {
-    const rows = 'json_each(?) CROSS JOIN library ON entry = json_each.value';
-    return selectList(sql, inOrder(rows), [JSON.stringify(found), count]);
-  }
-  const isFound = isAmong(found);
-  for (let reach = count * 4; ; reach *= 4) {
-    const entries = await selectList<number>(sql, inOrder('library'), [reach]);
-    const first = entries.filter(isFound);
-    if (first.length >= count || entries.length < reach) return first.slice(0, count);
-  }
-}
-
-/** One page of the Library, from the item at `offset`. No body is read. */
-export function listLibrary({ db }: Device, { search, sort, domain }: LibraryView, offset = 0): Promise<LibraryPage> {
-  const phrases = phrasesOf(search);
-  const [rows, values] = domain === null ? ['library', []] : ['library WHERE domain = ?', [domain]];
-
+/** One page of the Library, from the row at `offset`. Only a search reads any text, and only that page's. */
+export function listLibrary({ db }: Device, view: LibraryView, offset = 0): Promise<LibraryPage> {
+  const terms = termsOf(view.search);
   return db.read(async (sql) => {
-    if (!phrases.length) {
-      const [all] = await sql.query<{ total: number }>(`SELECT count(*) AS total FROM ${rows}`, values);
-      const inOrder = `SELECT entry AS value FROM ${rows} ORDER BY ${ORDERS[sort]} LIMIT ${PAGE_SIZE} OFFSET ?`;
-      const page = await selectList<number>(sql, inOrder, [...values, offset]);
-      return { items: await selectLibraryItems(sql, page), total: all?.total ?? 0 };
+    if (!terms.length) {
+      const items = await selectLibraryItems(sql, await sortedEntries(sql, view, offset, PAGE_SIZE));
+      return { items, total: await countRows(sql, view) };
     }
-    const found = await findEntries(sql, phrases, domain);
-    if (!found.length) return { items: [], total: 0 };
-    const first = await firstFound(sql, found, sort, offset + PAGE_SIZE);
-    return { items: await selectLibraryItems(sql, first.slice(offset)), total: found.length };
+    const entries = await searchedEntries(sql, view, terms);
+    const items = await selectLibraryItems(sql, entries.slice(offset, offset + PAGE_SIZE));
+    return { items: await withPassages(sql, items, terms), total: entries.length };
   });
 }
 
-/** The domains of the library's items, in alphabetical order. */
-export function listDomains({ db }: Device): Promise<DomainCount[]> {
-  return db.read((sql) => sql.query('SELECT domain, count(*) AS count FROM library GROUP BY domain ORDER BY domain'));
+/** The ids of all of a view's rows, in order. */
+export function listLibraryIds({ db }: Device, view: LibraryView): Promise<string[]> {
+  const terms = termsOf(view.search);
+  return db.read(async (sql) => {
+    const entries = await (terms.length ? searchedEntries(sql, view, terms) : sortedEntries(sql, view));
+    const ids = `SELECT extraction_id AS value FROM ${WANTED_ENTRIES} ORDER BY place`;
+    return selectList(sql, ids, [JSON.stringify(entries)]);
+  });
+}
+
+/** Domains and tags are in alphabetical order. */
+export function listFacets({ db }: Device): Promise<LibraryFacets> {
+  return db.read(async (sql) => {
+    const tags = await sql.query<Facet>(
+      `SELECT min(tag) AS name, count(DISTINCT newest) AS count
+       FROM library_tags CROSS JOIN library USING (entry) WHERE NOT hidden GROUP BY tag_key`,
+    );
+    return {
+      domains: await sql.query<Facet>(
+        'SELECT domain AS name, count(*) AS count FROM library WHERE newest = entry GROUP BY domain ORDER BY domain',
+      ),
+      tags: sortByText(tags, ({ name }) => name),
+      unread: await countRows(sql, { unread: true }),
+      highlighted: await countRows(sql, { highlighted: true }),
+    };
+  });
 }

@@ -1,10 +1,14 @@
 import type { Device } from '~/lib/device';
 import { itemFolder, ITEMS_FOLDER, TEMP_FOLDER, tempFolderFor } from '~/lib/storage/paths';
 import { releaseFreeSpace, withReserve } from '~/lib/storage/reserve';
+import { selectList } from '~/lib/storage/rows';
 import { rebuildFile } from '~/lib/storage/vacuum';
 import { applyKeptRecords } from '~/lib/sync/pull';
-import { finishDelete } from './delete';
+import { finishDeletes } from './delete';
 import { recordedPaths } from './recorded-paths';
+
+/** Thousands would take minutes, so the others go while the app is in use. */
+const DELETES_BEFORE_START = 10;
 
 /** The folders of items that were deleted, or whose files were cleared. */
 async function removeStrayFolders(device: Device): Promise<void> {
@@ -30,11 +34,13 @@ async function removeStrayFiles(device: Device): Promise<void> {
   }
 }
 
-async function finishDeletes(device: Device): Promise<void> {
+async function resumeDeletes(device: Device): Promise<void> {
   const hidden = await device.db.read((sql) =>
-    sql.query<{ id: string }>('SELECT id FROM extractions WHERE deleted = 1'),
+    selectList<string>(sql, 'SELECT id AS value FROM extractions WHERE deleted = 1'),
   );
-  for (const { id } of hidden) await finishDelete(device, id);
+  await finishDeletes(device, hidden.splice(0, DELETES_BEFORE_START));
+  // What fails here is still hidden, and the next start tries again.
+  finishDeletes(device, hidden).catch(() => undefined);
 }
 
 /** Drops the copies of deleted text that a kill can leave in the log or, after "Delete all data", in the file. */
@@ -49,7 +55,7 @@ export async function recoverStorage(device: Device): Promise<void> {
   await removeStrayFolders(device);
   await removeStrayFiles(device);
   await device.platform.files.remove(TEMP_FOLDER);
-  await finishDeletes(device);
+  await resumeDeletes(device);
   await dropDeletedText(device);
   await applyKeptRecords(device);
 }

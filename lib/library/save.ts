@@ -5,6 +5,8 @@ import { insertWork } from '~/lib/pending/record';
 import { writeEdit } from '~/lib/storage/extractions';
 import type { ExtractionEdit } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
+import { uniqueTags } from './tags';
+import { selectVersions } from './versions';
 
 export interface SaveOptions {
   /** Whether the item's images and sources are to follow. Its favicon always is, since lists show no remote one. */
@@ -18,12 +20,18 @@ async function recordFiles(sql: Sql, id: string, files: AssetSelection, { downlo
 
 /** `saveToLibrary` within the caller's transaction. Returns the edit to announce, or null if it was saved before. */
 export async function writeSave(sql: Sql, id: string, options: SaveOptions): Promise<ExtractionEdit | null> {
-  const [row] = await sql.query<{ saved: number }>('SELECT saved FROM extractions WHERE id = ? AND deleted = 0', [id]);
+  const [row] = await sql.query<{ saved: number; final_url: string; tags: string }>(
+    'SELECT saved, final_url, tags FROM extractions WHERE id = ? AND deleted = 0',
+    [id],
+  );
   if (!row) throw new PlainError('This result is no longer on the device. Extract the page again.');
   if (row.saved) return null;
   await sql.query('UPDATE extractions SET files_due = 0 WHERE id = ?', [id]);
   await recordFiles(sql, id, 'offline', options);
-  return writeEdit(sql, id, { fields: { saved: true } });
+  // A new version takes the page's tags, so that they outlast the older ones.
+  const inherited = (await selectVersions(sql, row.final_url)).flatMap(({ tags }) => tags);
+  const tagged = inherited.length ? { tags: uniqueTags([...inherited, ...JSON.parse(row.tags)]) } : {};
+  return writeEdit(sql, id, { fields: { saved: true, ...tagged } });
 }
 
 /** Puts a stored result into the library, unless it is there, and records its files for `startWork` to fetch. */

@@ -20,7 +20,10 @@ export interface StorageUsed {
 export async function storageUsed({ db, platform }: Device): Promise<StorageUsed> {
   const fileBytes = await platform.files.size(ITEMS_FOLDER);
   return db.read(async (sql) => {
-    const [savedPages = 0] = await selectList<number>(sql, 'SELECT count(*) AS value FROM library');
+    const [savedPages = 0] = await selectList<number>(
+      sql,
+      'SELECT count(*) AS value FROM library WHERE newest = entry',
+    );
     return {
       savedPages,
       libraryBytes: (await pragma(sql, 'page_count')) * (await pragma(sql, 'page_size')),

@@ -87,7 +87,7 @@ export async function updateExtraction(sql: Sql, id: string, edit: ExtractionEdi
   const { tags } = fields;
   if (tags) await editRecord(sql, keyOf(id, 'tags'), () => ({ tags }));
   await updateRow(sql, 'extractions', { id }, pick(fields, summaryColumns.fields));
-  if (changesCapture || 'saved' in fields || 'deleted' in fields) await indexItem(sql, id);
+  if (changesCapture || 'saved' in fields) await indexItem(sql, id);
   else if (tags) await indexAnnotations(sql, id);
   return { ...edit, fields };
 }

@@ -27,3 +27,14 @@ export async function selectList<Value>(sql: Sql, query: string, parameters: Sql
   const [row] = await sql.query<{ list: string }>(`SELECT json_group_array(value) AS list FROM (${query})`, parameters);
   return JSON.parse(row?.list ?? '[]');
 }
+
+/** Like `selectList`, for the columns `key` and `value`. */
+export async function selectPairs<Key, Value>(
+  sql: Sql,
+  query: string,
+  parameters: SqlValue[] = [],
+): Promise<[Key, Value][]> {
+  const pairs = `SELECT json_group_array(json_array(key, value)) AS list FROM (${query})`;
+  const [row] = await sql.query<{ list: string }>(pairs, parameters);
+  return JSON.parse(row?.list ?? '[]');
+}

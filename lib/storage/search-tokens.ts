@@ -8,37 +8,57 @@ const JOINING = '\\u05d0-\\u05f2\\u0620-\\u064a\\u066e-\\u06d3\\uac00-\\ud7a3';
 
 /** A letter of those scripts is a token by itself, and so is each sign: `C++` is three. */
 const LONE_TOKEN = new RegExp(`[${UNSPACED}${JOINING}]|[^\\p{L}\\p{N}\\p{M}\\0- ]`, 'gu');
-const STANDS_ALONE = new RegExp(`^(?:${LONE_TOKEN.source})`, 'u');
+const WORD_LETTER = `(?![${UNSPACED}${JOINING}])[\\p{L}\\p{N}\\p{M}]`;
+const OPENS_WITH_WORD = new RegExp(`^${WORD_LETTER}`, 'u');
+const WORD_OR_OTHER = new RegExp(`(?:${WORD_LETTER})+|[^]`, 'gu');
+const ENDS_IN_WORD = new RegExp(`${WORD_LETTER}$`, 'u');
 const JOINING_WORD_END = new RegExp(`([${JOINING}])\\s`, 'gu');
-const WORD_AT_END = /[\p{L}\p{N}\p{M}]$/u;
 /** The quotes, brackets and stops that come along when a word is copied out of a sentence. */
 const WRAPPED_WORD = /^["'([{<«‹「『【¿¡]*(.*?)["')\]}>»›」』】.,;:!?。、]*$/u;
+/** A phrase in quotation marks, or else whatever stands between two spaces. */
+const TERM = /[([]?["«] ?([^"«» ][^"«»]*?) ?["»][)\].,;:!?。、]*(?= |$)|[^ ]+/gu;
 
-const MAX_SEARCH_LENGTH = 500;
+export const MAX_SEARCH_LENGTH = 500;
+
+/** A word or phrase that a search asks for. */
+export interface SearchTerm {
+  /** Folded, with single spaces. */
+  text: string;
+  /** Whether its last word may go on. */
+  isPrefix: boolean;
+}
 
 function spaceTokens(folded: string): string {
   // Without a token for the gap, a run of single letters could match across two words.
   return folded.replace(JOINING_WORD_END, '$1_').replace(LONE_TOKEN, ' $& ');
 }
 
-/** The text as the index holds it. No phrase has two words in a row, so a repeat between two words is left out. */
+/** The text as the index holds it. */
 export function tokensOf(text: string): string {
-  const tokens = spaceTokens(foldText(text.replaceAll('\0', ''))).match(/[^\0- ]+/g) ?? [];
-  const isLone = tokens.map((token) => STANDS_ALONE.test(token));
-  const seen = new Set<string>();
-  const isNew = (token: string): boolean => seen.size < seen.add(token).size;
-  return tokens.filter((token, at) => isNew(token) || isLone[at - 1] || isLone[at] || isLone[at + 1]).join(' ');
+  return spaceTokens(foldText(text.replaceAll('\0', ''))).replace(/ {2,}/g, ' ');
 }
 
-function phraseOf(term: string): string {
-  const word = WRAPPED_WORD.exec(term)?.[1] || term;
-  return `"${spaceTokens(word).replaceAll('"', '""')}"${WORD_AT_END.test(word) ? '*' : ''}`;
+/** Text cut into its words and all that lies between them, a character at a time. Joined, they give it back. */
+export function splitWords(text: string): string[] {
+  return text.match(WORD_OR_OTHER) ?? [];
 }
 
-/** An FTS5 query for each typed term, which finds it whole or as the start of a word. */
-export function phrasesOf(typed: string): string[] {
-  const terms = foldText(typed.slice(0, MAX_SEARCH_LENGTH))
-    .split(/[\s\p{Cc}]+/u)
-    .filter(Boolean);
-  return [...new Set(terms.map(phraseOf))];
+/** Whether one token ends and another may start at this offset of a folded text. */
+export function isTokenEdge(folded: string, offset: number): boolean {
+  const [before, after] = [folded.substring(offset - 2, offset), folded.substring(offset, offset + 2)];
+  return !ENDS_IN_WORD.test(before) || !OPENS_WITH_WORD.test(after);
+}
+
+export function termsOf(typed: string): SearchTerm[] {
+  const folded = foldText(typed.slice(0, MAX_SEARCH_LENGTH)).replace(/[\s\p{Cc}]+/gu, ' ');
+  const terms = Array.from(folded.matchAll(TERM), ([word, phrase]): SearchTerm => {
+    const text = phrase ?? (WRAPPED_WORD.exec(word)?.[1] || word);
+    return { text, isPrefix: !phrase && ENDS_IN_WORD.test(text) };
+  });
+  return [...new Map(terms.map((term) => [queryOf(term), term])).values()];
+}
+
+/** The FTS5 query that finds a term. */
+export function queryOf({ text, isPrefix }: SearchTerm): string {
+  return `"${spaceTokens(text).replaceAll('"', '""')}"${isPrefix ? '*' : ''}`;
 }

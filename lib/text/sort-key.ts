@@ -11,3 +11,10 @@ export function sortKey(text: string): string {
     .replace(/^[^\p{L}\p{N}]+/u, '')
     .replace(/0*(\d+)/g, withLength);
 }
+
+export function sortByText<Item>(items: Item[], textOf: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: sortKey(textOf(item)) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ item }) => item);
+}

@@ -1,6 +1,6 @@
 import { openKeyValues } from '~/desktop/services/key-values';
 import { itemKeysFor } from '~/lib/extraction/item-ids';
-import { finishDelete, hideItem } from '~/lib/library/delete';
+import { finishDelete, hideItems } from '~/lib/library/delete';
 import { putHighlight } from '~/lib/library/highlights';
 import { editExtraction, readExtraction } from '~/lib/storage/extractions';
 import { createHttpClient } from '~/lib/sync/http-client';
@@ -50,7 +50,7 @@ export function openPhone(service?, folder?) {
       });
     },
     async delete(id) {
-      await hideItem(device, id);
+      await hideItems(device, [id]);
       await finishDelete(device, id);
     },
     titles: async () => (await query('SELECT title FROM extractions ORDER BY title')).map(({ title }) => title),

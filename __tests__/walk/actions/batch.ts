@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { share } from '../../support/app-life';
 import { eventually } from '../../support/until';
-import { addResult, savedItems } from '../model';
+import { addResult, save, savedItems } from '../model';
 import { DEAD_PAGE, PAGES } from '../site';
 
 const BOX = 'Web addresses, one per line';
@@ -24,7 +24,8 @@ function finishRun(model) {
   for (const job of queued(model)) {
     job.state = job.page === DEAD_PAGE ? 'Failed' : 'Done';
     if (job.state === 'Failed') continue;
-    job.result = addResult(model, job.page, { fromBatch: true, saved: model.autoSave, assets: Number(model.autoSave) });
+    job.result = addResult(model, job.page, { fromBatch: true });
+    if (model.autoSave) save(model, job.result);
   }
 }
 

@@ -1,4 +1,4 @@
-import { savedItems } from '../model';
+import { save, savedItems } from '../model';
 
 /** With a batch's results on top, the Library still fits on the screen. */
 const MOST_SAVED = 10;
@@ -11,7 +11,7 @@ export const actions = {
       await app.openTab('Images');
       await user.tap('Download all');
       await app.button('Downloaded').waitFor();
-      Object.assign(model.opened, { saved: true, assets: 1 });
+      save(model, model.opened);
     },
   },
 };

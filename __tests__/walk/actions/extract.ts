@@ -1,4 +1,4 @@
-import { addResult, recentResults, savedItems } from '../model';
+import { addRecent, recentResults, save, savedItems } from '../model';
 import { DEAD_PAGE, PAGES } from '../site';
 
 /** With a batch's results on top, the Library still fits on the screen. */
@@ -19,10 +19,7 @@ export const actions = {
       const page = random.pick(PAGES);
       await user.waitFiveSeconds();
       await submit(walk, page.address);
-      model.clock++;
-      model.opened = addResult(model, page);
-      const recent = recentResults(model);
-      model.results = model.results.filter((result) => result.saved || result.fromBatch || recent.includes(result));
+      model.opened = addRecent(model, page);
     },
   },
   'extract a dead address': {
@@ -62,7 +59,7 @@ export const actions = {
     when: (model) => model.opened?.saved === false && savedItems(model).length < MOST_SAVED,
     async run({ user, model }) {
       await user.tap('Save to Library');
-      Object.assign(model.opened, { saved: true, assets: 1 });
+      save(model, model.opened);
     },
   },
 };

@@ -1,3 +1,4 @@
+import { save } from '../model';
 import { actions as extractActions } from './extract';
 
 export const actions = {
@@ -10,7 +11,7 @@ export const actions = {
       await user.tap('Check links');
       // The site has neither of the pages in its menu.
       await app.checkbox('Broken 2').waitFor();
-      if (!model.opened.saved) Object.assign(model.opened, { saved: true, assets: 1 });
+      if (!model.opened.saved) save(model, model.opened);
     },
   },
 };

@@ -1,4 +1,5 @@
 import { readerOf, selectInReader } from '../../support/reader';
+import { setTags } from '../model';
 
 const hasHighlight = (model, { page }) => model.results.some((result) => result.page === page && result.isHighlighted);
 
@@ -34,7 +35,7 @@ export const actions = {
       await user.tap('Tags');
       await user.type(/^Tags/, 'cited');
       await user.tap('Save tags');
-      model.opened.tags = ['cited'];
+      setTags(model, model.opened, ['cited']);
     },
   },
 };

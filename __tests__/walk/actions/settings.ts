@@ -10,7 +10,7 @@ export const actions = {
       await user.goTo('Settings');
       await user.tap('Clear downloaded files');
       await user.tap('Clear files');
-      for (const item of [...model.results, ...model.undoable]) item.assets = 0;
+      for (const item of [...model.results, ...model.undoable.flatMap(({ items }) => items)]) item.assets = 0;
     },
   },
   'think better of deleting all data': {

@@ -1,4 +1,8 @@
 // upgrade.ts then moves each item out of the tables of version 6, and drops them.
+const MARK_READ = `WHEN new.kind = 'reading' AND NOT new.unreadable BEGIN
+  UPDATE library SET read = coalesce(new.payload ->> 'read', 0) WHERE extraction_id = new.item_id;
+END`;
+
 export default `
   CREATE TABLE records (
     id TEXT NOT NULL,
@@ -23,6 +27,8 @@ export default `
   CREATE TRIGGER delete_records AFTER DELETE ON extractions BEGIN
     DELETE FROM records WHERE item_id = old.id;
   END;
+  CREATE TRIGGER start_reading AFTER INSERT ON records ${MARK_READ};
+  CREATE TRIGGER go_on_reading AFTER UPDATE OF payload ON records ${MARK_READ};
 
   -- A capture's payload is kept apart, since SQLite writes a whole row again to change one column of it.
   CREATE TABLE captures (
