@@ -23,9 +23,9 @@ export function isFolded(element: Element): boolean {
   if (element.getAttribute('hidden')?.toLowerCase() === 'until-found') return true;
   if (STREAMED_PART_ID.test(element.getAttribute('id') ?? '')) return true;
   const name = `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`;
-  if (NOT_A_PANEL_NAME.test(name) || element.closest(BOILERPLATE)) return false;
-  if (isResponsiveCopy(name))
-    return (panelGroupOf(element)?.panels.length ?? 0) > 2 || !!panelGroupOf(element)?.tabs.length;
+  if (element.closest(BOILERPLATE)) return false;
+  // Only a tab of its own outweighs such a name.
+  if (NOT_A_PANEL_NAME.test(name) || isResponsiveCopy(name)) return !!panelGroupOf(element)?.tabs.length;
   const isPanel = element.getAttribute('role') === 'tabpanel' || PANEL_NAME.test(name) || hasOpener(element);
   return isPanel || !!panelGroupOf(element);
 }

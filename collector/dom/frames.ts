@@ -11,6 +11,7 @@ export function frameBody(frame: Element): Element | null {
   if (!body || body.isContentEditable || Math.min(frame.clientWidth, frame.clientHeight) < SMALLEST_SIDE_PX)
     return null;
   const { length } = body.innerText.trim();
+  if (length && body.querySelector('pre, code, th')) return body;
   if (length >= (body.querySelector('video, audio, canvas') ? LONGEST_PLAYER_TEXT : SHORTEST_TEXT)) return body;
   return Array.from(body.querySelectorAll('frame, iframe')).some(frameBody) ? body : null;
 }

@@ -73,7 +73,10 @@ function tabsOf(panels: Element[]): Element[] | undefined {
     const tabs = isBareStrip && before.every(mayBeTab) ? before : tabStripIn(before.at(-1) ?? null, panels.length);
     if (tabs) return tabs;
   }
-  return undefined;
+  // Two controls under two slides are more likely "previous" and "next".
+  const last = panels.length > 2 ? panels.at(-1) : null;
+  const below = tabStripIn(last?.nextElementSibling ?? last?.parentElement?.nextElementSibling ?? null, panels.length);
+  return below?.every((tab) => tab.matches('button, label, [role="tab"]')) ? below : undefined;
 }
 
 function areSlides(panels: Element[], parent: Element): boolean {

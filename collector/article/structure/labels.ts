@@ -18,7 +18,8 @@ const LONGEST_FACT = 50;
 const REACH = 20;
 
 function keepSubtitle({ features: { passages, head }, headline, chosen }: Draft): void {
-  const next = headline && passages[headline.index + 1];
+  const next =
+    headline && passages.slice(headline.index + 1, headline.index + 3).find(({ block }) => block.kind !== 'figure');
   if (!next || next.size < SUBTITLE_SIZE.least || next.size > SUBTITLE_SIZE.most || next.linked || next.block.control)
     return;
   const hints = next.hints & ~headline.hints;

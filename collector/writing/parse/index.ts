@@ -8,7 +8,7 @@ import { HEADINGS, underHeadline } from './headings';
 import { indexByTag, indexRules } from './element-rules';
 import { LINKS } from './links';
 import { LISTS, WORD_LIST_ITEMS } from './lists';
-import { FALLBACK_CONTENT, FRAMES, MEDIA_RULES } from './media';
+import { FALLBACK_CONTENT, FRAMES, MEDIA_RULES, VIDEO_PLACEHOLDERS } from './media';
 import { Footnotes } from './notes';
 import { panelRules } from './panels';
 import { PHRASE_RULES } from './phrases';
@@ -51,7 +51,7 @@ export function parseArticle(selection: Selection): ParsedArticle {
   const footnotes = new Footnotes();
   const included = new Set<Element>();
   const cache: BlockCache = new Map();
-  const rules = indexRules([...footnotes.rules, ...CONTROLS, ...TEXT_RULES, ...MARKUP_RULES]);
+  const rules = indexRules([...footnotes.rules, VIDEO_PLACEHOLDERS, ...CONTROLS, ...TEXT_RULES, ...MARKUP_RULES]);
   const { title, headline, thread, panels } = selection;
   const ownRules = new Map([...panels.flatMap(panelRules), ...(thread ? threadRules(thread) : [])]);
   const rulesFor: RuleLookup = (element) => {

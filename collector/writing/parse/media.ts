@@ -127,8 +127,12 @@ export const MEDIA_RULES: ElementRule[] = [
   { tags: ['svg'], read: readSvg },
   { tags: ['noscript'], evenIfHidden: true, read: readNoscript },
   { tags: ['iframe', 'video', 'audio', 'embed', 'object'], read: readPlayer },
-  { tags: [...PLACEHOLDER_TAGS, CUSTOM_ELEMENT], read: readVideoPlaceholder },
 ];
+
+export const VIDEO_PLACEHOLDERS: ElementRule = {
+  tags: [...PLACEHOLDER_TAGS, CUSTOM_ELEMENT],
+  read: readVideoPlaceholder,
+};
 
 export const FRAMES: ElementRule = { tags: ['iframe'], read: readFrame };
 

@@ -10,7 +10,9 @@ import type { ElementRule, Parser } from './parser';
 function withName(blocks: BlockNode[], tab: Element | undefined): BlockNode[] {
   const [first] = blocks;
   const name = tab && nameOf(tab);
-  if (!first || !name || ('content' in first && inlineText(first.content) === name)) return blocks;
+  // A slide show's dots have only numbers.
+  if (!first || !name || /^\d\d?$/.test(name) || ('content' in first && inlineText(first.content) === name))
+    return blocks;
   return [{ kind: 'paragraph', content: [plainRun(name, { ...PLAIN, strong: true })] }, ...blocks];
 }
 

@@ -19,7 +19,7 @@ export function fitOf(boxes: PostBox[], index: TextIndex): number {
   return [...lengths.values()].reduce((sum, length) => sum + Math.sqrt(length), 0);
 }
 
-/** Climbs from all fields in step, and takes the level that fits best. */
+/** Climbs from all fields in step, and takes the highest level that fits best. */
 function climb(fields: Text[], index: TextIndex, limits: Set<Element>): Element[] {
   const counts = new Map<Element | null, number>();
   for (const around of fields.flatMap(flatAncestors)) counts.set(around, (counts.get(around) ?? 0) + 1);
@@ -51,7 +51,7 @@ function climb(fields: Text[], index: TextIndex, limits: Set<Element>): Element[
       level.map((box) => [box]),
       index,
     );
-    if (fit > best.fit) best = { level, fit };
+    if (fit >= best.fit) best = { level, fit };
   }
   return best.level;
 }

@@ -1,12 +1,12 @@
 // Replies under an opening post are marked up just as comments under a story are. The rest of the page tells them apart.
 import { hasCue } from '../../features/cues';
 import { hintSet } from '../../features/hints';
-import type { PageFeatures, Passage } from '../../features/types';
+import type { PageFeatures, Passage, Region } from '../../features/types';
 
 const DISCUSSION_TYPE = /\b(DiscussionForumPosting|QAPage|SocialMediaPosting|LiveBlogPosting)\b/;
 const STORY_TYPE = /["/](\w*Article|BlogPosting|Product|Recipe|VideoObject)("|\s|$)/;
 const DISCUSSION_PLACE =
-  /for[ou]m|\bforo|thread|topic|question|discuss|community|\b(bbs|chat|boards?)\b|\/(t|q|comments)\/|\b(issues?|pulls?|merge_requests|tickets?|bugs?|show_bug|item)\b\W\D{0,12}\d/i;
+  /for[ou]m|\bforo|thread|topic|question|discuss|community|\b(bbs|chat|boards?)\b|\/(t|q|comments)\/|\b(issues?|pulls?|merge_requests|tickets?|bugs?|show_bug|browse|item)\b\W\D{0,12}\d/i;
 const QUESTION_OR_TICKET = /[?？؟]|#\d+|\b[A-Z]{2,}-\d+/;
 const RESPONSES = hintSet('comment', 'review');
 /** Sizes of the prose before the first post. */
@@ -22,6 +22,8 @@ export interface Setting {
   /** The sizes of the prose before the posts, and of the posts. */
   opening: number;
   posts: number;
+  /** Whether one of the posts' authors is named above them too, as the one who asked. Unknown counts as true. */
+  askerReplies?: boolean;
 }
 
 function declaredTypes(): string {
@@ -29,8 +31,11 @@ function declaredTypes(): string {
   return Array.from(declarations, (one) => one.getAttribute('itemtype') ?? one.textContent).join(' ');
 }
 
+const isInArticle = (region?: Region | null): boolean =>
+  !!region && (region.tag === 'article' || isInArticle(region.parent));
+
 /** Whether the posts are what a reader came for, and not comments or reviews under it. */
-export function isDiscussion({ features, headline, first, opening, posts }: Setting): boolean {
+export function isDiscussion({ features, headline, first, opening, posts, askerReplies = true }: Setting): boolean {
   const types = declaredTypes();
   if (DISCUSSION_TYPE.test(types)) return true;
   const above = features.passages.slice(Math.max(0, first.index - 2), first.index);
@@ -41,6 +46,8 @@ export function isDiscussion({ features, headline, first, opening, posts }: Sett
     [DISCUSSION_PLACE.test(`${features.head.url} ${features.page.name}`), 2],
     [QUESTION_OR_TICKET.test(`${headline?.block.text} ${features.head.title}`), 1],
     [opening < posts, 1],
+    [askerReplies, 1],
+    [areResponses && isInArticle(headline?.region), -1],
     [!areResponses && opening < posts / 2, 1],
     [opening > LONGEST_USUAL_OPENING, -1],
     [STORY_TYPE.test(types), -2],

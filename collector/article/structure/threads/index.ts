@@ -5,14 +5,20 @@ import type { Byline, Thread } from '../../selection';
 import type { Passage } from '../../features/types';
 import type { Draft } from '../draft';
 import { authorAt, bestField, dateAt, DECLARED, fieldGroups } from './fields';
-import { findLoneReply, isMainContent, mayBeLoneReply, mayBeMainContent, openingOf } from './main-content';
+import {
+  BYLINE_REACH,
+  findLoneReply,
+  isMainContent,
+  isPlainStory,
+  mayBeLoneReply,
+  mayBeMainContent,
+  openingOf,
+} from './main-content';
 import { bylineOf, nestPosts } from './nesting';
 import type { FoundPost } from './posts';
 import { findSeries, isMostly, type Series } from './series';
 import { TextIndex } from './text-index';
 
-/** How many passages above the headline the opening post's byline may stand. */
-const BYLINE_REACH = 3;
 const LONGEST_BYLINE = 150;
 
 /** Remarks in a template of their own that lie inside the posts, as comments under an answer do. */
@@ -60,6 +66,7 @@ function takeOpening(draft: Draft, series: Series, index: TextIndex): Byline | n
 
 /** Finds the page's thread, if it has one, and adds its passages to the draft. */
 export function findThread(draft: Draft): Thread | null {
+  if (isPlainStory(draft)) return null;
   const groups = fieldGroups(draft.live.texts);
   const candidates = groups.filter(
     (fields) => (fields.length > 1 || mayBeLoneReply(draft, fields[0])) && mayBeMainContent(draft, fields),

@@ -1,7 +1,7 @@
 // Whether a series of posts is what the page is for. Teasers, comments and dated lists repeat in the same way.
 import { flatAncestors } from '../../../dom/flat-tree';
 import { hintSet } from '../../features/hints';
-import type { Passage } from '../../features/types';
+import type { Passage, Region } from '../../features/types';
 import type { Draft } from '../draft';
 import { isDiscussion, SHORTEST_OPENING } from './evidence';
 import { CLOCK, DECLARED, endsSentence, LONGEST_FIELD } from './fields';
@@ -11,6 +11,9 @@ import type { TextIndex } from './text-index';
 
 const ELSEWHERE = hintSet('navigation', 'footer', 'sidebar', 'related', 'consent', 'overlay', 'signup', 'advert');
 const REPLY = hintSet('comment', 'thread');
+/** How many passages above the headline the opening post's byline may stand. */
+export const BYLINE_REACH = 3;
+const SHORTEST_STORY = 800;
 
 const proseOf = (passages: Passage[]): number =>
   passages.reduce((sum, { prose, headings }) => sum + (headings ? 0 : prose), 0);
@@ -22,6 +25,20 @@ export function openingOf({ features, headline, chosen }: Draft, first: Passage)
   const before = features.passages.slice(headline ? headline.index + 1 : 0, first.index);
   const kept = before.filter((passage) => chosen.has(passage));
   return proseOf(kept) > SHORTEST_OPENING ? kept : before.filter(isProse);
+}
+
+/** Most pages are one long text in one container, and need no search for posts. */
+export function isPlainStory({ features, headline, chosen }: Draft): boolean {
+  const byContainer = new Map<Region | null, number>();
+  for (const { region, prose } of chosen) byContainer.set(region.wider, (byContainer.get(region.wider) ?? 0) + prose);
+  const opening = [...byContainer.values()].reduce((most, prose) => Math.max(most, prose), 0);
+  const first = [...chosen].at(-1);
+  if (!first || opening < Math.max(SHORTEST_STORY, 0.8 * proseOf([...chosen]))) return false;
+  // Posts without wrappers share a container too, but many of its lines then tell a time.
+  const timed = features.passages.filter(
+    ({ region, block }) => byContainer.get(region.wider) === opening && CLOCK.test(block.text.slice(0, LONGEST_FIELD)),
+  );
+  return timed.length < 3 && !isDiscussion({ features, headline, first, opening, posts: opening });
 }
 
 /** A quick test on the fields alone, which most pages' teasers, menus and comments fail. */
@@ -72,11 +89,24 @@ export function isMainContent(draft: Draft, series: Series): boolean {
   const isDated = isMostly(posts, ({ date }) => date);
   const sizeChosen = lengthOf(written.filter((text) => draft.isChosen(text)));
   if (!hasAuthors) {
-    const isLive = isMostly(posts, ({ date }) => CLOCK.test(date?.text ?? '') || date?.score === DECLARED);
+    const isLive = isMostly(
+      posts,
+      ({ date }) => date && (CLOCK.test(date.text) || (date.score > 1 && !/\d{4}/.test(date.text))),
+    );
+    // The sections of a changelog need no help, unless their dates were dropped.
+    if (!isLive && posts.every(({ date }) => !date || draft.isChosen(date.node))) return false;
     return isDated && posts.length > 2 && size > opening && sizeChosen > size * (isLive ? 0.3 : 0.9);
   }
   if (isDated && sizeChosen > Math.max(size / 2, opening)) return true;
-  return (isDated || isConversation(series)) && isDiscussion({ features, headline, first, opening, posts: size });
+  const above = features.passages
+    .slice(Math.max(0, (headline?.index ?? 0) - BYLINE_REACH), first.index)
+    .map(({ block }) => block.text)
+    .join();
+  const askerReplies = posts.some(({ author }) => !!author && author.text.length > 2 && above.includes(author.text));
+  return (
+    (isDated || isConversation(series)) &&
+    isDiscussion({ features, headline, first, opening, posts: size, askerReplies })
+  );
 }
 
 export function mayBeLoneReply(draft: Draft, field: Text | undefined): boolean {
@@ -105,7 +135,9 @@ export function findLoneReply(draft: Draft, fields: Text[], index: TextIndex): S
     ({ posts: [post], first, written }) => {
       const opening = proseOf(openingOf(draft, first));
       const isReply = post?.author?.score === DECLARED && !!post.date && opening > SHORTEST_OPENING;
-      return isReply && isDiscussion({ features, headline, first, opening, posts: lengthOf(written) });
+      return (
+        isReply && isDiscussion({ features, headline, first, opening, posts: lengthOf(written), askerReplies: false })
+      );
     },
   );
 }

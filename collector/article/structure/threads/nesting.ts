@@ -1,5 +1,6 @@
 // Which post answers which: by the markup where replies lie inside their parent, else by how far each is indented.
 import { flatAncestors, flatParent, isElement } from '../../../dom/flat-tree';
+import { displayOf } from '../../../dom/visibility';
 import type { Byline, Post } from '../../selection';
 import { CLOCK, type Field } from './fields';
 import type { FoundPost } from './posts';
@@ -19,14 +20,17 @@ export function bylineOf({ author, date }: Pick<FoundPost, 'author' | 'date'>): 
   return { author: author?.text ?? '', date: date ? dateText(date) : '' };
 }
 
-/** Where each body's block starts and ends across the page, in the direction of reading. */
-function edgesOf({ body, box }: FoundPost): { start: number; end: number } {
-  const around = flatParent(body[0] ?? box[0]);
-  const block = around && box.some((node) => node.contains(around)) ? around : box[0];
-  const { left, right } = block.getBoundingClientRect();
-  const { direction, paddingInlineStart } = getComputedStyle(block);
-  const [start, end] = direction === 'rtl' ? [-right, -left] : [left, right];
-  return { start: start + (parseFloat(paddingInlineStart) || 0), end };
+/** Where a post starts and ends across the page, in the direction of reading. Its author may have a column of their own. */
+function edgesOf({ body, box, texts }: FoundPost): { start: number; end: number } {
+  const [ofBody, ofHeader] = [body[0], texts[0]].map((node = box[0]) => {
+    const around = flatAncestors(node).find((one) => !displayOf(one).startsWith('inline'));
+    const block = around && box.some((part) => part.contains(around)) ? around : box[0];
+    const { left, right } = block.getBoundingClientRect();
+    const { direction, paddingInlineStart } = getComputedStyle(block);
+    const [start, end] = direction === 'rtl' ? [-right, -left] : [left, right];
+    return { start: start + (parseFloat(paddingInlineStart) || 0), end };
+  });
+  return { start: Math.min(ofBody?.start ?? 0, ofHeader?.start ?? 0), end: ofBody?.end ?? 0 };
 }
 
 function parentsByIndent(posts: FoundPost[]): Map<FoundPost, FoundPost | undefined> {

@@ -68,7 +68,7 @@ function findAuthor({ texts }: FoundPost, written: Set<Text>, measures: BodyMeas
       (field) =>
         field &&
         (field.score >= DECLARED ||
-          (field.node === texts[0] && field.score > 0) ||
+          (field.node === texts[0] && isWithin(texts[0], 'a[href]')) ||
           !measures.isTemplateText(field.node, 0.75)),
     ),
   );
