@@ -47,7 +47,7 @@ function asVirtualList(box: Element): VirtualList | null {
   if (!typical || rows.filter((row) => looksAlike(row, typical)).length < Math.max(2, 0.75 * rows.length)) return null;
   const empty = height - rows.reduce((sum, row) => sum + row.getBoundingClientRect().height, 0);
   const scroller = empty > LEAST_EMPTY_SHARE * height && scrollerOf(parent);
-  return scroller && empty > scroller.clientHeight / 2 && hasGap(rows.map(spanOf), spanOf(box))
+  return scroller && empty > scroller.clientHeight / 2 && gapsIn(rows.map(spanOf), spanOf(box)).atEnd
     ? { box, parent, scroller }
     : null;
 }
@@ -64,13 +64,14 @@ export function spanOf(element: Element): Span {
   return { top: start, bottom: start + Math.max(height, element.scrollHeight) };
 }
 
-/** Whether there is room for further rows before, between or after these, beyond the usual space between two. */
-export function hasGap(rows: Span[], whole: Span): boolean {
+/** Whether there is room for further rows at either end of these or between them, beyond the usual space between two. */
+export function gapsIn(rows: Span[], whole: Span): { atEnd: boolean; between: boolean } {
   const sorted = [...rows].sort((a, b) => a.top - b.top);
   const between = sorted.slice(1).map(({ top }, index) => top - (sorted[index] as Span).bottom);
   const usual = [...between].sort((a, b) => a - b)[(between.length - 1) >> 1] ?? 0;
   const ends = [(sorted[0] ?? whole).top - whole.top, whole.bottom - (sorted.at(-1) ?? whole).bottom];
-  return [...between, ...ends].some((gap) => gap > usual + WIDEST_MARGIN_PX);
+  const isWide = (gap: number): boolean => gap > usual + WIDEST_MARGIN_PX;
+  return { atEnd: ends.some(isWide), between: between.some(isWide) };
 }
 
 /** The virtual list that is part of the article, or holds most of the page's text. */

@@ -1,6 +1,6 @@
 // Gathers the rows of a virtual list while scrolling through it. The app sets the pace and the time limit.
 import { nextFrame } from '../dom/next-frame';
-import { drawnRows, findVirtualList, hasGap, spanOf, type Span, type VirtualList } from './find';
+import { drawnRows, findVirtualList, gapsIn, spanOf, type Span, type VirtualList } from './find';
 
 interface Row extends Span {
   text: string;
@@ -81,7 +81,8 @@ export function lacksRows(): boolean {
   if (!list) return false;
   const isVirtual =
     rows.length > drawnAtFirst || drawnRows(list.parent).every((row) => getComputedStyle(row).position === 'absolute');
-  return isVirtual && (stage !== 'ended' || hasGap(rows, { top: 0, bottom: list.box.scrollHeight }));
+  const gaps = gapsIn(rows, { top: 0, bottom: list.box.scrollHeight });
+  return isVirtual && (stage !== 'ended' || gaps.atEnd || gaps.between);
 }
 
 /** Runs `read` with all gathered rows in the page, where its styles apply to them, and then puts the list back. */
