@@ -27,7 +27,7 @@ jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
 jest.mock('~/platform/picture-cache');
 jest.mock('~/platform/services', () => ({
   platform: {
-    sql: jest.requireActual('~/desktop/services/sql').openSqlite(':memory:'),
+    sql: jest.requireActual('~/platform/sql').sql,
     fetch: jest.fn(),
     ...jest.requireActual('~/platform/files'),
   },

@@ -96,7 +96,7 @@ test('a stop lets a request finish, and the operator can get a new key and a way
   await service.start({ count: 1, args: ['--new-setup-key', '--pairing-codes'] });
   const replacement = openPhone(service);
   await expect(replacement.pair({ setupKey })).rejects.toThrow('set-up key');
-  await replacement.pair({ code: /(\S+) {2}1 item, library made/.exec(service.output())[1] });
+  await replacement.pair({ code: /(\S+) {2}1 item, library made .*\nSync server/.exec(service.output())[1] });
   await replacement.sync();
   expect(await replacement.titles()).toEqual(['Backed up']);
 });
