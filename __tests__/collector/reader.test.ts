@@ -1,5 +1,6 @@
 // The built reader, here because these tests also run in WebKit. The test stands in for the app.
 import { randomUUID } from 'node:crypto';
+import { withoutHeadline } from '~/lib/article/facts';
 import { viewerPage } from '~/lib/viewer/page';
 import { readerEventSchema } from '~/types/reader';
 import bundle from '~/viewer/dist/reader.json';
@@ -37,8 +38,8 @@ const heard = (type) =>
   );
 const inForm = (page, form) => ({
   form,
-  text: form === 'plain' ? page.articleText : page.articleMarkdown,
-  markdown: page.articleMarkdown,
+  text: withoutHeadline(form === 'plain' ? page.articleText : page.articleMarkdown),
+  markdown: withoutHeadline(page.articleMarkdown),
   address: 'https://journal.example/',
   direction: 'ltr',
   language: 'en',

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { languageOf } from '~/lib/article/facts';
+import { languageOf, withoutHeadline } from '~/lib/article/facts';
 import { describeIntro, FORM_FIELDS } from '~/lib/article/forms';
 import { captionsOf, pictureSizesOf } from '~/lib/article/pictures';
 import { useSettings } from '~/stores/settings';
@@ -21,7 +21,16 @@ export function useReaderContent(
   const { fontScale } = useWindowDimensions();
   return {
     article: useMemo(
-      () => ({ form, text, markdown, address, direction, language, captions }),
+      () => ({
+        form,
+        // The Result's header shows the title.
+        text: form === 'plain' || form === 'formatted' ? withoutHeadline(text) : text,
+        markdown: withoutHeadline(markdown),
+        address,
+        direction,
+        language,
+        captions,
+      }),
       [form, text, markdown, address, direction, language, captions],
     ),
     intro: useMemo(() => describeIntro(extraction, form), [extraction, form]),

@@ -30,15 +30,13 @@ const LANGUAGES = {
   bash, c, cpp, csharp, css, diff, dockerfile, go, ini, java, javascript, json, kotlin, php, python, r, ruby,
   rust, shell, sql, swift, typescript, xml, yaml,
 };
+for (const [name, grammar] of Object.entries(LANGUAGES)) hljs.registerLanguage(name, grammar);
+
 /** Some grammars take quadratic time, which a page could use to stall the reader. */
 const MAX_COLOURED_LETTERS = 20_000;
 
 /** Code as HTML, coloured if its language is known. The language is never guessed. */
 export function codeHtml(code: string, language: string): string {
   if (!language || code.length > MAX_COLOURED_LETTERS) return escapeHtml(code);
-  // Most articles have no code, so the grammars are built on first use.
-  if (!hljs.listLanguages().length) {
-    for (const [name, grammar] of Object.entries(LANGUAGES)) hljs.registerLanguage(name, grammar);
-  }
   return hljs.getLanguage(language) ? hljs.highlight(code, { language }).value : escapeHtml(code);
 }

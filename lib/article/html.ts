@@ -1,10 +1,8 @@
 // The article as HTML, for the reader and the PDF alike. All that comes from the page is escaped here.
-import temml from 'temml';
 import { isOpenable } from '~/lib/address/openable';
 import { formulaText } from '~/lib/text/formula-text';
 import { escapeHtml } from '~/lib/text/html';
 import { collapseSpaces } from '~/lib/text/spaces';
-import { codeHtml } from './code-colours';
 import { descendants, footnoteMark, parseMarkdown, textOf, type Token } from './tokens';
 
 export interface HtmlOptions {
@@ -20,6 +18,12 @@ const LONG_WORD = /\S{18}/;
 const PROSE_LETTERS = 40;
 const CELL_PADDING_LETTERS = 2;
 const ELEMENTS = { quote: 'blockquote', item: 'li', em: 'em', strong: 'strong', del: 'del' };
+
+// Most articles have no formulas and no code, and starting these libraries would hold up their first text.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const typesetter = (): typeof import('temml').default => require('temml');
+const codeColours = (): typeof import('./code-colours') => require('./code-colours');
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 export function missingPictureHtml(alt: string): string {
   return `<span class="missing" data-skip>${escapeHtml(alt || 'Picture not available')}</span>`;
@@ -38,7 +42,7 @@ function formulaHtml({ tex, display }: Token & { type: 'formula' }): string {
   const text = escapeHtml(formulaText(tex));
   const opening = `<span class="formula${display ? ' display' : ''}" dir="ltr" data-text="${text}">`;
   try {
-    return `${opening}${temml.renderToString(tex, { displayMode: display, throwOnError: true, maxSize: [20, 200] })}</span>`;
+    return `${opening}${typesetter().renderToString(tex, { displayMode: display, throwOnError: true, maxSize: [20, 200] })}</span>`;
   } catch {
     // Pages define macros of their own, which are not kept.
     return `${opening}<em>${text}</em></span>`;
@@ -111,7 +115,7 @@ function tokenHtml(token: Token, previous: Token | undefined, options: HtmlOptio
     case 'table':
       return tableHtml(token, options);
     case 'codeBlock':
-      return `<pre dir="ltr" tabindex="0"><code>${codeHtml(textOf(token.children), token.language)}</code></pre>`;
+      return `<pre dir="ltr" tabindex="0"><code>${codeColours().codeHtml(textOf(token.children), token.language)}</code></pre>`;
     case 'code':
       return `<code dir="ltr">${escapeHtml(token.text)}</code>`;
     case 'formula':

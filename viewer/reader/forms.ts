@@ -1,5 +1,4 @@
 // The HTML of each form of the article. What only one form shows has `data-skip`, so that all have the same text.
-import { withoutHeadline } from '~/lib/article/facts';
 import { articleHtml } from '~/lib/article/html';
 import { textRuns } from '~/lib/article/text-runs';
 import { parseMarkdown } from '~/lib/article/tokens';
@@ -43,10 +42,9 @@ function sourceHtml(markdown: string): string {
   return blocks.join('');
 }
 
-/** The Result's header shows the title, so only the source repeats it. */
 export function formHtml({ form, text, captions }: ReaderArticle): string {
-  if (form === 'formatted') return articleHtml(withoutHeadline(text), { captions });
-  return form === 'source' ? sourceHtml(text) : plainHtml(form === 'plain' ? withoutHeadline(text) : text);
+  if (form === 'formatted') return articleHtml(text, { captions });
+  return form === 'source' ? sourceHtml(text) : plainHtml(text);
 }
 
 export function introHtml({ notice, byline, length, offersWholePage }: ReaderState['intro']): string {

@@ -1,5 +1,4 @@
 // Headings come from the Markdown, so that the plain form has them too.
-import { withoutHeadline } from '~/lib/article/facts';
 import { textRuns } from '~/lib/article/text-runs';
 import { descendants, parseMarkdown } from '~/lib/article/tokens';
 import { describeQuote } from '~/lib/highlights/anchor';
@@ -14,7 +13,7 @@ interface ArticleHeading {
 }
 
 export function headingsOf(markdown: string): ArticleHeading[] {
-  const blocks = parseMarkdown(withoutHeadline(markdown));
+  const blocks = parseMarkdown(markdown);
   const { text, runs } = textRuns(blocks);
   const runOf = new Map(runs.map((run) => [run.token, run]));
   return descendants(blocks).flatMap((token) => {
