@@ -38,7 +38,7 @@ test('an item is saved, read, found and deleted through expo-sqlite', async () =
 
 test('text after a NUL is kept, and found', async () => {
   const { id } = await save({ articleText: 'before \0after' });
-  expect((await readExtraction(device, id)).articleText).toBe('before after');
+  expect((await readExtraction(device, id)).articleText).toBe('before \0after');
   expect((await find('before\0after')).total).toBe(1);
 });
 
