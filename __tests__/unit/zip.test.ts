@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { unzipSync, ZipDeflate } from 'fflate';
+import { Deflate, unzipSync } from 'fflate';
 import { folderFiles } from '~/desktop/services/files';
 import { downloadAssets } from '~/lib/downloads/download-assets';
-import { writeZip } from '~/lib/export/zip';
+import { buildZip, writeZip } from '~/lib/export/zip';
 import { archiveImages } from '~/lib/images/archive';
+import { fileOfBytes } from '~/lib/import/picked-file';
 import { readExtraction } from '~/lib/storage/extractions';
+import { openZip } from '~/lib/zip/read';
 import { openDevice, storeExtraction } from '../support/device';
 import { filesUnder } from '../support/files-under';
 import { png, startSite } from '../support/site';
@@ -48,18 +50,23 @@ describe('writeZip', () => {
   });
 
   test('a long text is deflated in small pieces, with no character cut in two', async () => {
-    const push = jest.spyOn(ZipDeflate.prototype, 'push');
+    const push = jest.spyOn(Deflate.prototype, 'push');
     const text = Array.from({ length: 30_000 }, (_, index) => `${index}🌊🌊港`).join('');
     await writeZip(files, 'out.zip', [{ name: 'a.md', text }]);
     expect(Math.max(...push.mock.calls.map(([bytes]) => bytes.length))).toBeLessThan(25_000);
     expect((await unzip(files, 'out.zip'))['a.md'].toString() === text).toBe(true);
   });
 
-  test('refuses more files than the format can count', async () => {
-    const entries = Array.from({ length: 2 ** 16 }, (_, index) => ({ name: String(index), path: 'empty' }));
-    const read = async () => new Uint8Array();
-    await expect(writeZip({ ...files, read }, 'out.zip', entries)).rejects.toThrow('65,535 files');
-    expect(filesUnder(root)).toEqual([]);
+  test('more files than the plain format can count are read by another library, and by us', async () => {
+    const count = 2 ** 16 + 1;
+    await buildZip(files, 'out.zip', async (add) => {
+      for (let index = 0; index < count; index++) await add({ name: String(index), pieces: [] });
+    });
+    const bytes = await files.read('out.zip');
+    const [theirs, ours] = [[], []];
+    unzipSync(bytes, { filter: ({ name }) => !theirs.push(name) });
+    await (await openZip(fileOfBytes(bytes))).forEach(({ name }) => void ours.push(name));
+    expect([theirs.length, theirs.at(-1), ours.join() === theirs.join()]).toEqual([count, '65536', true]);
   });
 
   test('a failure or Cancel leaves no archive', async () => {

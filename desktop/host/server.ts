@@ -1,8 +1,10 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
+import { createReadStream } from 'node:fs';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import sirv from 'sirv';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Biometrics } from '~/types/biometrics';
@@ -54,15 +56,16 @@ export async function startHost(options: HostOptions): Promise<Host> {
 
   async function serveFile(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const path = authorized(request, HOST_FILES_PATH)?.get('path');
-    const bytes = path ? await files.read(path).catch(() => null) : null;
-    if (!path || !bytes) return void response.writeHead(path ? 404 : 403).end();
+    const exists = path && (await files.read(path, 0, 1).catch(() => null));
+    if (!path || !exists) return void response.writeHead(path ? 404 : 403).end();
     response.writeHead(200, {
       // Browsers recognise every other kind of picture by its bytes.
       'content-type': path.endsWith('.svg') ? 'image/svg+xml' : 'application/octet-stream',
       // Stored SVG and HTML never run.
       'content-security-policy': "sandbox; default-src 'none'; style-src 'unsafe-inline'; img-src data:",
     });
-    response.end(bytes);
+    // A backup can be larger than memory. Reading its first byte has shown that the path is inside the folder.
+    await pipeline(createReadStream(resolve(filesFolderOf(dataFolder), path)), response).catch(() => undefined);
   }
 
   const server = createServer((request, response) => {

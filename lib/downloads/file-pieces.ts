@@ -1,3 +1,4 @@
+import { pacer } from '~/lib/async/pacer';
 import { joinBytes } from '~/lib/http/body';
 import type { Files } from '~/types/platform';
 
@@ -21,6 +22,16 @@ export async function readInPieces(
     isLast = piece.length < PIECE_BYTES;
     await take(piece, isLast);
   }
+}
+
+export async function readPieces(files: Pick<Files, 'read'>, path: string): Promise<Uint8Array[]> {
+  const pieces: Uint8Array[] = [];
+  const pace = pacer();
+  await readInPieces(files, path, (piece) => {
+    pieces.push(piece);
+    return pace();
+  });
+  return pieces;
 }
 
 /** Writes a new file from pieces of any size. */
