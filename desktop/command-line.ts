@@ -7,8 +7,10 @@ import { TIMEOUT_SECONDS } from '~/types/settings';
 const FORMATS = ['json', 'markdown', 'text'] as const;
 const MAX_TIMEOUT_SECONDS = 3600;
 
-export const USAGE = `Usage: extract [--timeout SECONDS] [--download DIR] [--check-links] [--format json|markdown|text] ADDRESS...
+export const USAGE = `Usage: extract [OPTION]... ADDRESS...
 
+  --input FILE       also take the addresses in a list, CSV, bookmark file, sitemap or feed (- for standard input)
+  --list             with --input, print each address with its title, tags and date, and extract nothing
   --timeout SECONDS  how long each page may take to load (default ${TIMEOUT_SECONDS.default})
   --download DIR     download every listed image into DIR
   --check-links      check each page's links, and give each its checkResult
@@ -17,6 +19,9 @@ export const USAGE = `Usage: extract [--timeout SECONDS] [--download DIR] [--che
 
 export interface CommandLine {
   addresses: string[];
+  /** Paths, or `-`. */
+  inputs: string[];
+  listOnly: boolean;
   timeoutSec: number;
   format: (typeof FORMATS)[number];
   downloadFolder: string | null;
@@ -29,6 +34,8 @@ export function readCommandLine(args: string[]): CommandLine | string {
     args,
     allowPositionals: true,
     options: {
+      input: { type: 'string', multiple: true, default: [] },
+      list: { type: 'boolean', default: false },
       timeout: { type: 'string', default: String(TIMEOUT_SECONDS.default) },
       download: { type: 'string' },
       format: { type: 'string', default: 'json' },
@@ -49,8 +56,18 @@ export function readCommandLine(args: string[]): CommandLine | string {
   const format = FORMATS.find((name) => name === values.format);
   if (!format) throw new PlainError(`--format takes ${FORMATS.join(', ')}, not "${values.format}".`);
   if (values.download === '') throw new PlainError('--download takes a folder.');
-  if (!positionals.length) throw new PlainError('Give at least one address.');
+  if (values.input.includes('')) throw new PlainError('--input takes a file, or - for standard input.');
+  if (values.list && !values.input.length) throw new PlainError('--list needs --input.');
+  if (!positionals.length && !values.input.length) throw new PlainError('Give at least one address.');
   // `npm run` moves to the project's root, and names the user's own folder in INIT_CWD.
-  const downloadFolder = values.download ? resolve(process.env.INIT_CWD ?? '.', values.download) : null;
-  return { addresses: positionals, timeoutSec, format, downloadFolder, checkLinks: values['check-links'] };
+  const locate = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
+  return {
+    addresses: positionals,
+    inputs: values.input.map((path) => (path === '-' ? path : locate(path))),
+    listOnly: values.list,
+    timeoutSec,
+    format,
+    downloadFolder: values.download ? locate(values.download) : null,
+    checkLinks: values['check-links'],
+  };
 }

@@ -19,6 +19,7 @@ import type { LinkItem } from '~/types/link';
 import type { Fetch } from '~/types/platform';
 import { readCommandLine, USAGE, type CommandLine } from './command-line';
 import { imageDownloader, type ImageDownloader } from './download-images';
+import { BadInput, readInputs } from './input';
 import { isClosedPipe, writeOutput } from './output';
 import { createDesktopBrowser, type DesktopBrowser } from './services/browser';
 
@@ -101,6 +102,12 @@ async function extractAll(run: Run, signal: AbortSignal): Promise<void> {
   }
 }
 
+function reportOutputFailure(error: unknown): void {
+  if (isClosedPipe(error)) return;
+  console.error(`The output could not be written: ${messageOf(error)}`);
+  process.exitCode = 1;
+}
+
 /** However the run ends, Chromium closes first, so that its profile has gone when the command has. */
 async function runAndExit(run: Run): Promise<void> {
   const interruption = new AbortController();
@@ -110,20 +117,25 @@ async function runAndExit(run: Run): Promise<void> {
       interruption.abort();
     });
   }
-  await extractAll(run, interruption.signal).catch((error: unknown) => {
-    if (interruption.signal.aborted || isClosedPipe(error)) return;
-    console.error(`The output could not be written: ${messageOf(error)}`);
-    process.exitCode = 1;
-  });
+  await extractAll(run, interruption.signal).catch(
+    (error: unknown) => interruption.signal.aborted || reportOutputFailure(error),
+  );
   await run.browser.close();
   // After the log has drained. Jobs that were cut short would keep the process alive.
   process.stderr.write('', () => process.exit());
 }
 
-function main(): Promise<void> | undefined {
+async function main(): Promise<void> {
   try {
     const commandLine = readCommandLine(process.argv.slice(2));
     if (typeof commandLine === 'string') return void console.log(commandLine);
+    if (commandLine.inputs.length) {
+      const pages = await readInputs(commandLine);
+      if (commandLine.listOnly) {
+        return writeOutput(pages.map((page) => `${JSON.stringify(page)}\n`).join('')).catch(reportOutputFailure);
+      }
+      commandLine.addresses = pages.map(({ url }) => url);
+    }
     const { addresses, downloadFolder, timeoutSec, checkLinks } = commandLine;
     const browser = createDesktopBrowser({}, addresses.length);
     const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
@@ -131,10 +143,9 @@ function main(): Promise<void> | undefined {
     const linkFetch = checkLinks ? politeFetch(browser.fetch, timeoutSec * 1000) : undefined;
     return runAndExit({ ...commandLine, browser, download, linkFetch });
   } catch (error) {
-    console.error(`${messageOf(error)}\n\n${USAGE}`);
+    console.error(error instanceof BadInput ? error.message : `${messageOf(error)}\n\n${USAGE}`);
     process.exitCode = 2;
   }
-  return undefined;
 }
 
 void main();

@@ -14,7 +14,7 @@ const batchTask = defineTask<BatchProgress>();
 export const batch: BatchRunner = createBatchRunner(device, {
   extract: (url, options) =>
     extractPage(device.platform, url, { ...options, timeoutSec: useSettings.getState().timeoutSec }),
-  autoSave: () => (useSettings.getState().batchAutoSave ? saveOptions() : null),
+  settings: () => ({ ...saveOptions(), autoSave: useSettings.getState().batchAutoSave }),
   onProgress(progress) {
     useBatch.setState(progress);
     batchTask.track('queue', progress.status === 'running' ? progress : null, batch.cancel);

@@ -1,10 +1,17 @@
 import type { ExtractionSummary } from './extraction';
+import type { ImportedPage } from './import';
+
+export const MAX_BATCH_JOBS = 100;
 
 export type JobState = 'queued' | 'running' | 'done' | 'failed';
 
-export interface BatchJob {
+export interface NewJob extends ImportedPage {
+  /** Whether its result is saved: as the Auto-save switch is set, always, or unless the Library has its page. */
+  saving: 'as set' | 'always' | 'if new';
+}
+
+export interface BatchJob extends NewJob {
   id: string;
-  url: string;
   state: JobState;
   /** Why the job failed. */
   error: string | null;
@@ -18,3 +25,13 @@ export interface ListedJob extends BatchJob {
   /** Null too once it is deleted. */
   result: ExtractionSummary | null;
 }
+
+/** How many jobs wait for a place in the queue, and how many have left it to make room. */
+export type Backlog = Record<Exclude<JobState, 'running'>, number>;
+
+export interface Batch {
+  jobs: ListedJob[];
+  backlog: Backlog;
+}
+
+export const EMPTY_BATCH: Batch = { jobs: [], backlog: { queued: 0, done: 0, failed: 0 } };

@@ -34,6 +34,9 @@ export const extractionFieldsSchema = articleSchema.extend({
   /** The downloaded favicon, relative to the files folder. */
   faviconPath: z.string().nullable(),
   fetchedAt: z.string(),
+  /** The title and date that the page had in the file from which it was imported. */
+  importedTitle: z.string().nullable().default(null),
+  addedAt: z.iso.datetime().nullable().default(null),
   partial: z.boolean(),
   html: z.string(),
   headers: z.array(headerSchema),
@@ -68,6 +71,7 @@ export const listedPageSchema = summarySchema.pick({
   finalUrl: true,
   faviconPath: true,
   fetchedAt: true,
+  addedAt: true,
   tags: true,
 });
 export type ListedPage = z.infer<typeof listedPageSchema>;

@@ -43,21 +43,21 @@ test('check 6: three addresses are done and an unreachable one fails, until Retr
   await app.page.getByRole('heading', { name: 'Page two' }).first().waitFor();
 });
 
-test('a messy list is added, and what was refused or did not fit is said and kept', async () => {
+test('a messy list is added, what was refused is said and kept, and what does not fit waits', async () => {
   const many = Array.from({ length: 101 }, (_, index) => `${index + 1}. [Page](https://a.example/${index})`);
   await add('My reading list', '', '- a.example/0', ...many);
   await app
-    .text('Added 100 addresses. Merged 1 duplicate. 1 did not fit: the queue holds 100. Refused 1 line.')
+    .text(
+      'Added 101 addresses. Merged 1 duplicate. 1 waits in the backlog, so this run saves every page. Refused 1 line.',
+    )
     .waitFor();
   await app.text('“My reading list”: Enter a valid web address.').waitFor();
-  expect(await app.field(/^Web addresses/).inputValue()).toBe('My reading list\nhttps://a.example/100');
+  expect(await app.field(/^Web addresses/).inputValue()).toBe('My reading list');
 
   await share(app, 'https://b.example/');
   await app.button('Add to Batch queue').click();
-  await app.text('Nothing was added. 1 did not fit').waitFor();
-  await app.button('Close').click();
+  await app.text('Backlog · 2 waiting').waitFor();
 
-  await app.openTab('Batch');
   await app.button('Queue options').click();
   await app.button('Remove all').click();
   await app.text('The queue is empty').waitFor();

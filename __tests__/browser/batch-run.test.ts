@@ -54,7 +54,7 @@ function launch(folder?) {
   const runner = createBatchRunner(device, {
     extract: (url, options) =>
       extractPage(device.platform, url, { ...options, timeoutSec: url.includes('hanging') ? 1 : 60 }),
-    autoSave: () => null,
+    settings: () => ({ autoSave: false, downloadFiles: false }),
     onProgress: ({ status }) => (app.status = status),
   });
   return Object.assign(app, runner, {

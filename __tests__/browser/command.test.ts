@@ -1,5 +1,5 @@
-import { execFile } from 'node:child_process';
-import { copyFileSync, mkdirSync, symlinkSync } from 'node:fs';
+import { execFile, execFileSync } from 'node:child_process';
+import { copyFileSync, mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve as absolute } from 'node:path';
 import packing from '~/clean-package.config';
 import { version } from '~/package.json';
@@ -38,6 +38,16 @@ test('prints one line for each address in the order given, and fails if any did'
     expect.objectContaining({ title: 'Quick' }),
   ]);
   expect(status).toBe(1);
+});
+
+test('--input adds a file’s pages, which --list prints with their titles, tags and dates', async () => {
+  const [url, file] = [site.at('/quick'), join(tempFolder(), 'export.csv')];
+  const input = `URL;Title;Tags;Timestamp\r\n${url};Mine;a|b;1700000000\r\n${url}#again;;;\r\n`;
+  expect((await extract('--input', file)).stderr).toMatch(/export.csv: There is no such file.\n$/);
+  writeFileSync(file, input);
+  expect(JSON.parse((await extract('--input', file)).stdout).title).toBe('Quick');
+  const listed = execFileSync('node', [COMMAND, '--input', '-', '--list'], { input, stdio: 'pipe' });
+  expect(JSON.parse(listed)).toEqual({ url, title: 'Mine', tags: ['a', 'b'], addedAt: '2023-11-14T22:13:20.000Z' });
 });
 
 test('runs elsewhere with only the dependencies that its package lists', async () => {

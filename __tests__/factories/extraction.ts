@@ -95,6 +95,8 @@ export function makeExtraction(overrides = {}) {
     referrerPolicy: 'strict-origin-when-cross-origin',
     unreadFrames: 0,
     saved: false,
+    importedTitle: null,
+    addedAt: null,
     tags: [],
     updatedAt: '2026-10-01T09:30:00.000Z',
     deleted: false,

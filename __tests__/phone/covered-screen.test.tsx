@@ -16,7 +16,7 @@ import { setSharedText } from '~/stores/shared-text';
 jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
 jest.mock('~/platform/device', () => ({ device: {} }));
 jest.mock('~/stores/runs', () => ({ startRun: () => 'new' }));
-jest.mock('~/lib/batch/queue', () => ({ enqueue: async () => ({ added: 1, merged: 0, leftOut: 0 }) }));
+jest.mock('~/lib/batch/queue', () => ({ enqueue: async () => ({ added: 1, merged: 0 }) }));
 
 const client = new QueryClient();
 const backHandlers = new Set();

@@ -13,7 +13,7 @@ jest.mock('~/platform/network');
 jest.mock('~/platform/device', () => ({ device: { onChange: () => undefined } }));
 jest.mock('~/lib/library/saved-copy', () => ({ findSavedCopy: async () => undefined }));
 jest.mock('~/stores/runs', () => ({ startRun: jest.fn(() => 'new') }));
-jest.mock('~/lib/batch/queue', () => ({ enqueue: jest.fn(async () => ({ added: 2, merged: 0, leftOut: 0 })) }));
+jest.mock('~/lib/batch/queue', () => ({ enqueue: jest.fn(async () => ({ added: 2, merged: 0 })) }));
 
 const client = new QueryClient();
 const Blank = () => null;

@@ -29,7 +29,7 @@ export async function settle(device) {
 export function scriptedRunner(device, { autoSave = null } = {}) {
   const script = { pages: [], progress: { status: 'idle', stages: {}, waiting: [], failure: null } };
   const runner = createBatchRunner(device, {
-    autoSave: () => autoSave,
+    settings: () => ({ downloadFiles: false, ...autoSave, autoSave: Boolean(autoSave) }),
     onProgress: (progress) => (script.progress = progress),
     async extract(url, { id, signal }) {
       const page = { url, signal };

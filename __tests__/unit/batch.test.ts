@@ -39,13 +39,13 @@ async function finishAll(device, runner) {
   }
 }
 
-test('the queue merges duplicates, holds 100 and hands back what did not fit', async () => {
+test('the queue merges duplicates, holds 100 and leaves the rest in the backlog', async () => {
   const device = openDevice();
   await enqueue(device, addresses(60));
   const outcome = await enqueue(device, [...addresses(53, 50), ...addresses(1, 60)]);
-  expect(outcome).toEqual({ added: 40, merged: 11, leftOut: 3, leftOutUrls: addresses(3, 100) });
+  expect(outcome).toEqual({ added: 43, merged: 11, skipped: 0, waiting: 3 });
   expect(describeEnqueued(outcome)).toBe(
-    'Added 40 addresses. Merged 11 duplicates. 3 did not fit: the queue holds 100.',
+    'Added 43 addresses. Merged 11 duplicates. 3 wait in the backlog, so this run saves every page.',
   );
   expect((await listJobs(device)).map(({ url }) => url)).toEqual(addresses(100));
 });
@@ -198,7 +198,7 @@ test('adding an address whose row has ended queues it again, even in a full queu
   runner.pages[1].succeed();
   await settle(device);
   await enqueue(device, addresses(98, 2));
-  expect(await enqueue(device, addresses(2))).toMatchObject({ added: 2, merged: 0, leftOut: 0 });
+  expect(await enqueue(device, addresses(2))).toMatchObject({ added: 2, merged: 0, waiting: 0 });
   expect((await listJobs(device)).slice(0, 2)).toMatchObject([
     { state: 'queued', error: null },
     { state: 'queued', result: { requestedUrl: addresses(2)[1] } },

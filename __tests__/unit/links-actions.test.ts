@@ -35,8 +35,8 @@ test('Add to Batch takes pages in order, and accounts for every link', async () 
   await enqueue(device, [pages[0], 'https://other.example/']);
   const unusable = [{ href: 'tel:1', type: 'tel' }, web('http://localhost/')];
   const outcome = await enqueueLinks(device, [...unusable, web(`${pages[1]}#a`), ...pages.map(web)], PAGE);
-  expect(outcome).toEqual({ added: 98, leftOut: 201, merged: 2, unusable: 2 });
-  expect(summariseEnqueued(outcome).description).toMatch(/Added 98 .* 201 did not fit.* Skipped 2 links/);
+  expect(outcome).toEqual({ added: 299, waiting: 201, skipped: 0, merged: 2, unusable: 2 });
+  expect(summariseEnqueued(outcome).description).toMatch(/Added 299 .* 201 wait.* Skipped 2 links/);
   const jobs = await device.db.read((sql) => sql.query('SELECT url FROM batch_jobs ORDER BY position'));
   expect(jobs.slice(2).map(({ url }) => url)).toEqual(pages.slice(1, 99));
 });

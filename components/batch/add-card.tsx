@@ -1,63 +1,77 @@
 import { useMutation } from '@tanstack/react-query';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { findAddresses, type RefusedLine } from '~/lib/address/find';
+import { Cancelled } from '~/lib/async/scope';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
-import { formatCount, formatNumber } from '~/lib/text/format';
+import { messageOf } from '~/lib/errors';
+import { formatCount } from '~/lib/text/format';
 import { device } from '~/platform/device';
+import { pickFile } from '~/platform/pick-file';
+import { importTask, previewImport, type ImportPreview } from '~/stores/import';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Input } from '../ui/input';
+import { ProgressRow } from '../ui/progress-row';
 import { Text } from '../ui/text';
+import { ImportDialog } from './import-dialog';
+import { RefusalList } from './refusal-list';
 
-const REFUSALS_SHOWN = 5;
-const QUOTED_LENGTH = 60;
-
-interface Outcome {
-  summary: string;
-  isComplete: boolean;
-  refused: RefusedLine[];
-}
+type Outcome = { summary: string; refused: RefusedLine[] } | { importError: string };
 
 /** Not a toast, which would lie over Start. */
-function OutcomeNote({ summary, isComplete, refused }: Outcome): ReactElement {
-  if (isComplete)
+function OutcomeNote({ outcome }: { outcome: Outcome }): ReactElement {
+  if ('importError' in outcome) {
+    return (
+      <Alert icon={TriangleAlert} tone="destructive" title="Nothing was imported" description={outcome.importError} />
+    );
+  }
+  const { summary, refused } = outcome;
+  if (!refused.length)
     return (
       <Text variant="detail" aria-live="polite">
         {summary}
       </Text>
     );
-  const title = refused.length ? `${summary} Refused ${formatCount(refused.length, 'line')}.` : summary;
-  const unlisted = refused.length - REFUSALS_SHOWN;
+  const title = `${summary} Refused ${formatCount(refused.length, 'line')}.`;
   return (
     <Alert icon={TriangleAlert} tone="warning" title={title} description="What was left out is still in the box.">
-      {refused.slice(0, REFUSALS_SHOWN).map(({ number, text, reason }) => (
-        <Text key={number} className="text-sm">
-          “{text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”: {reason}
-        </Text>
-      ))}
-      {unlisted > 0 ? <Text variant="detail">And {formatNumber(unlisted)} more.</Text> : null}
+      <RefusalList refused={refused} shown={5} />
     </Alert>
   );
 }
 
 export function AddCard(): ReactElement {
   const [text, setText] = useState('');
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const isReading = importTask.useIsRunning();
   const adding = useMutation({
-    async mutationFn(): Promise<Outcome> {
+    async mutationFn(): Promise<void> {
       const { urls, refused } = findAddresses(text);
-      const enqueued = await enqueue(device, urls);
-      const rest = [...refused.map((line) => line.text), ...enqueued.leftOutUrls];
+      setOutcome({ summary: describeEnqueued(await enqueue(device, urls)), refused });
+      const rest = refused.map((line) => line.text).join('\n');
       // The box can be typed in while the queue is being written to.
-      setText((now) => (now.startsWith(text) ? rest.join('\n') + now.slice(text.length) : now));
+      setText((now) => (now.startsWith(text) ? rest + now.slice(text.length) : now));
       Keyboard.dismiss();
-      return { summary: describeEnqueued(enqueued), isComplete: !rest.length, refused };
     },
   });
+
+  async function importFile(): Promise<void> {
+    try {
+      const picked = await pickFile();
+      if (!picked) return;
+      setOutcome(null);
+      setPreview(await previewImport(picked));
+    } catch (error) {
+      if (!(error instanceof Cancelled)) setOutcome({ importError: messageOf(error) });
+    }
+  }
 
   return (
     <Card className="gap-3">
@@ -69,18 +83,38 @@ export function AddCard(): ReactElement {
         error={adding.error?.message}
         onChangeText={(typed) => {
           setText(typed);
-          if (!typed || adding.data?.isComplete) adding.reset();
+          adding.reset();
+          // The reasons stay while their lines are being mended.
+          if (!(typed && outcome && 'refused' in outcome && outcome.refused.length)) setOutcome(null);
         }}
       />
-      {adding.data ? <OutcomeNote {...adding.data} /> : null}
-      <Button
-        label="Add"
-        icon={Plus}
-        variant="secondary"
-        disabled={!text.trim()}
-        busy={adding.isPending}
-        onPress={() => adding.mutate()}
-      />
+      {outcome ? <OutcomeNote outcome={outcome} /> : null}
+      {isReading ? (
+        <ProgressRow label="Reading the file" done={0} total={0} onCancel={() => void importTask.cancel()} />
+      ) : (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Add"
+            icon={Plus}
+            variant="secondary"
+            className="grow"
+            disabled={!text.trim()}
+            busy={adding.isPending}
+            onPress={() => adding.mutate()}
+          />
+          <Button label="Import a file" icon={FileInput} variant="outline" className="grow" onPress={importFile} />
+        </View>
+      )}
+      {preview ? (
+        <ImportDialog
+          preview={preview}
+          onAdded={(enqueued) => {
+            setPreview(null);
+            setOutcome({ summary: describeEnqueued(enqueued), refused: [] });
+          }}
+          onClose={() => setPreview(null)}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -2,9 +2,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { MAX_BATCH_JOBS } from '~/lib/batch/queue';
+import { tallyBatch } from '~/lib/batch/describe';
+import { listResultIds } from '~/lib/batch/queue';
+import { device } from '~/platform/device';
 import { useIsOffline } from '~/platform/network';
 import { useBatchJobs } from '~/stores/use-batch-jobs';
+import { EMPTY_BATCH, MAX_BATCH_JOBS } from '~/types/batch';
 import { ExportDialog } from '../bulk-export/export-dialog';
 import { OfflineBanner } from '../extract/offline-banner';
 import { BulkProgress } from '../library/bulk-progress';
@@ -15,7 +18,9 @@ import { CardList } from '../ui/list';
 import { TabScreen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 import { Text } from '../ui/text';
+import { showFailure } from '../ui/toasts';
 import { AddCard } from './add-card';
+import { BacklogCard } from './backlog-card';
 import { JobDialog } from './job-dialog';
 import { JobRow } from './job-row';
 import { QueueMenu } from './queue-menu';
@@ -28,32 +33,40 @@ function NoJobs({ isPending, error }: { isPending: boolean; error: Error | null 
     <EmptyState
       icon={ListChecks}
       title="The queue is empty"
-      description={`Paste a list of up to ${MAX_BATCH_JOBS} addresses and tap Add, or share pages here from your browser.`}
+      description="Paste addresses and tap Add, or share pages here from your browser. You can also import bookmarks, a CSV file, a sitemap or a feed."
     />
   );
 }
 
 export function BatchScreen(): ReactElement {
-  const { data: jobs = [], isPending, error } = useBatchJobs();
+  const { data = EMPTY_BATCH, isPending, error } = useBatchJobs();
+  const { jobs, backlog } = data;
+  const tally = tallyBatch(data);
+  const mustSave = !backlog.queued && jobs.some(({ saving, state }) => saving !== 'as set' && state === 'queued');
   const offline = useIsOffline();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = jobs.find(({ id }) => id === chosenId);
-  const [isExporting, setIsExporting] = useState(false);
-  const resultIds = [...new Set(jobs.flatMap(({ result }) => result?.id ?? []))];
+  const [exportIds, setExportIds] = useState<string[] | null>(null);
+  const startExport = (): void => void listResultIds(device).then(setExportIds, showFailure);
 
   const header = (
     <View className="gap-2">
       {offline ? <OfflineBanner /> : null}
       <AddCard />
-      <Card className="py-1">
-        <SettingSwitch name="batchAutoSave" label="Auto-save results to Library" />
+      <Card className={mustSave ? 'py-3' : 'py-1'}>
+        <SettingSwitch
+          name="batchAutoSave"
+          label="Auto-save results to Library"
+          description={mustSave ? 'Imported pages, and a run with a backlog, are always saved.' : undefined}
+        />
       </Card>
-      {jobs.length ? (
+      <BacklogCard {...backlog} />
+      {tally.total ? (
         <View className="flex-row items-center gap-3 pt-2">
           <Text role="heading" variant="label" className="flex-1 text-muted-foreground">
             Queue · {jobs.length} of {MAX_BATCH_JOBS}
           </Text>
-          <QueueMenu jobs={jobs} />
+          <QueueMenu {...data} />
         </View>
       ) : null}
     </View>
@@ -69,9 +82,9 @@ export function BatchScreen(): ReactElement {
         ListEmptyComponent={<NoJobs isPending={isPending} error={error} />}
       />
       <BulkProgress place="batch">
-        {jobs.length ? <RunBar jobs={jobs} offline={offline} onExport={() => setIsExporting(true)} /> : null}
+        {tally.total ? <RunBar {...tally} offline={offline} onExport={startExport} /> : null}
       </BulkProgress>
-      {isExporting ? <ExportDialog ids={resultIds} place="batch" onClose={() => setIsExporting(false)} /> : null}
+      {exportIds ? <ExportDialog ids={exportIds} place="batch" onClose={() => setExportIds(null)} /> : null}
       {chosen ? <JobDialog job={chosen} onClose={() => setChosenId(null)} /> : null}
     </TabScreen>
   );

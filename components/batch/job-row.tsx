@@ -67,12 +67,12 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
           </Text>
           <Badge label={label} tone={tone} />
         </View>
-        {job.state === 'running' ? <StageBar jobId={job.id} /> : null}
-        {job.state === 'done' ? (
+        {job.state === 'done' || job.title ? (
           <Text variant="detail" numberOfLines={1}>
-            {resultLine(job)}
+            {job.state === 'done' ? resultLine(job) : job.title}
           </Text>
         ) : null}
+        {job.state === 'running' ? <StageBar jobId={job.id} /> : null}
         {isWaiting ? <Text variant="detail">The site asked for a pause.</Text> : null}
         {job.error ? (
           <Text className="text-sm text-destructive" numberOfLines={3}>

@@ -1,20 +1,27 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListX from 'lucide-react-native/icons/list-x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { idsByState } from '~/lib/batch/describe';
-import { retryJobs } from '~/lib/batch/queue';
+import { clearBacklog, listJobs, retryEarlierFailures, retryJobs } from '~/lib/batch/queue';
 import { formatCount } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { batch } from '~/stores/batch';
-import type { ListedJob } from '~/types/batch';
+import type { Batch } from '~/types/batch';
 import { ActionMenu } from '../ui/action-menu';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 
+/** The backlog goes first, since it would fill the places that come free. */
+async function removeAll(): Promise<void> {
+  await clearBacklog(device, ['queued', 'done', 'failed']);
+  await batch.remove((await listJobs(device)).map(({ id }) => id));
+}
+
 /** Retry and Remove for many rows at once, without which a full queue would take 100 taps to empty. */
-export function QueueMenu({ jobs }: { jobs: ListedJob[] }): ReactElement {
+export function QueueMenu({ jobs, backlog }: Batch): ReactElement {
   const [open, setOpen] = useState(false);
   const { done, failed } = idsByState(jobs);
   const unsaved = jobs.filter(({ result }) => result && !result.saved).length;
@@ -32,15 +39,25 @@ export function QueueMenu({ jobs }: { jobs: ListedJob[] }): ReactElement {
               {
                 label: 'Retry all failed',
                 icon: RotateCw,
-                disabled: !failed.length,
-                run: () => retryJobs(device, failed),
+                disabled: !failed.length && !backlog.failed,
+                run: () => retryJobs(device, failed).then(() => retryEarlierFailures(device)),
               },
-              { label: 'Remove all done', icon: CircleCheck, disabled: !done.length, run: () => batch.remove(done) },
+              {
+                label: 'Remove all done',
+                icon: CircleCheck,
+                disabled: !done.length && !backlog.done,
+                run: () => batch.remove(done).then(() => clearBacklog(device, ['done'])),
+              },
+              backlog.queued > 0 && {
+                label: 'Remove the backlog',
+                icon: ListX,
+                run: () => clearBacklog(device, ['queued']),
+              },
               {
                 label: 'Remove all',
                 icon: Trash,
                 destructive: true,
-                run: () => batch.remove(jobs.map(({ id }) => id)),
+                run: removeAll,
               },
             ]}
           />

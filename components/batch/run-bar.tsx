@@ -3,29 +3,27 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { idsByState } from '~/lib/batch/describe';
+import type { BatchTally } from '~/lib/batch/describe';
+import { formatNumber } from '~/lib/text/format';
 import { batch, useBatch } from '~/stores/batch';
-import type { BatchJob } from '~/types/batch';
 import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
 
-export interface RunBarProps {
-  jobs: BatchJob[];
+export interface RunBarProps extends BatchTally {
   offline: boolean;
   onExport(): void;
 }
 
 /** The overall progress with Start, Cancel and Export. It stays in reach under a queue of any length. */
-export function RunBar({ jobs, offline, onExport }: RunBarProps): ReactElement {
+export function RunBar({ done, failed, total, offline, onExport }: RunBarProps): ReactElement {
   const isActive = useBatch(({ status }) => status !== 'idle');
   const failure = useBatch((progress) => progress.failure);
   const isPausedBySites = useBatch(({ waiting, stages }) => waiting.length > 0 && !Object.keys(stages).length);
   const waitingFor = isActive && (offline ? 'waiting for a connection' : isPausedBySites && 'waiting for a site');
-  const { done, failed } = idsByState(jobs);
-  const finished = done.length + failed.length;
-  const notes = [`${done.length} of ${jobs.length} done`, failed.length && `${failed.length} failed`];
+  const finished = done + failed;
+  const notes = [`${formatNumber(done)} of ${formatNumber(total)} done`, failed && `${formatNumber(failed)} failed`];
 
   return (
     <BottomBar className="gap-2 py-3">
@@ -39,9 +37,9 @@ export function RunBar({ jobs, offline, onExport }: RunBarProps): ReactElement {
           <Text variant="label" aria-live="polite">
             {[...notes, waitingFor].filter(Boolean).join(' · ')}
           </Text>
-          <Progress label="Overall progress" fraction={finished / jobs.length} />
+          <Progress label="Overall progress" fraction={finished / total} />
         </View>
-        {!isActive && done.length ? (
+        {!isActive && done ? (
           <Button
             label="Export"
             icon={FileOutput}
@@ -58,7 +56,7 @@ export function RunBar({ jobs, offline, onExport }: RunBarProps): ReactElement {
             label="Start"
             icon={Play}
             className="min-w-32"
-            disabled={offline || finished === jobs.length}
+            disabled={offline || finished === total}
             onPress={batch.start}
           />
         )}

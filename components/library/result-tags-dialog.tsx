@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { uniqueTags } from '~/lib/library/tags';
+import { uniqueTags } from '~/lib/text/tags';
 import { useVersions } from '~/stores/use-versions';
 import type { ExtractionSummary } from '~/types/extraction';
 import { saveFirst } from './save-first';

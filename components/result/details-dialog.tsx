@@ -16,7 +16,8 @@ const OTHER_REDIRECT = 'Other: a refresh, a script, or a redirect whose status i
 
 /** What the header cuts short or has no room for. */
 export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClose(): void }): ReactElement {
-  const { title, finalUrl, requestedUrl, redirects, statusCode, fetchedAt, tags } = props.extraction;
+  const { title, finalUrl, requestedUrl, redirects, statusCode, fetchedAt, tags, importedTitle, addedAt } =
+    props.extraction;
   const domain = domainOf(finalUrl);
   return (
     <Dialog title="Page details" onClose={onClose}>
@@ -31,6 +32,8 @@ export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClo
             value: requestedUrl === finalUrl || redirects.length ? null : readableAddress(requestedUrl),
           },
           { name: 'Fetched', value: formatDateTime(fetchedAt) },
+          { name: 'Bookmark', value: importedTitle },
+          { name: 'Added', value: addedAt && formatDateTime(addedAt) },
           { name: 'Tags', value: tags.join(', ') },
         ]}
       />

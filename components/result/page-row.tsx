@@ -46,7 +46,7 @@ export function PageRow({ page, title, note, trailing, children, className, ...p
           <Text
             variant={variant}
             className="shrink-0"
-          >{`${isCramped ? '' : '\u00a0· '}${formatDate(page.fetchedAt)}${note ? ` · ${note}` : ''}`}</Text>
+          >{`${isCramped ? '' : '\u00a0· '}${formatDate(page.addedAt ?? page.fetchedAt)}${note ? ` · ${note}` : ''}`}</Text>
         </View>
         {children}
       </View>

@@ -11,7 +11,6 @@ import { findSharedAddresses } from '~/lib/address/find';
 import { readableAddress } from '~/lib/address/readable';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
-import { PlainError } from '~/lib/errors';
 import { findSavedCopy } from '~/lib/library/saved-copy';
 import { formatCount } from '~/lib/text/format';
 import { device } from '~/platform/device';
@@ -34,8 +33,6 @@ function close(): void {
 
 async function addToQueue(urls: string[]): Promise<void> {
   const enqueued = await enqueue(device, urls);
-  // The sheet stays, so that the address can still be extracted.
-  if (enqueued.leftOut && !enqueued.added) throw new PlainError(describeEnqueued(enqueued));
   close();
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/batch');

@@ -18,7 +18,7 @@ export function ProgressRow({ label, done, total, onCancel }: ProgressRowProps):
       <View className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="label">{label}</Text>
-          <Text variant="detail">{`${formatNumber(done)} of ${formatNumber(total)}`}</Text>
+          {total ? <Text variant="detail">{`${formatNumber(done)} of ${formatNumber(total)}`}</Text> : null}
         </View>
         <Progress label={label} fraction={done / total} />
       </View>

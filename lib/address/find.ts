@@ -20,6 +20,9 @@ export interface FoundAddresses {
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
+/** Enough to tell a table from a list. */
+const SAMPLED_LINES = 100;
+
 /** Column names, as in `url,title`. Prose has a space after its commas. */
 const CSV_HEADER = /^[^,;]*([,;])\S/;
 
@@ -37,26 +40,35 @@ function cellsLike(model: string, line: string): string[] | null {
 
 /** A row that shows the lines to be a table with no header, if they all have as many cells as it. */
 function telltaleRow(lines: string[]): string | undefined {
-  const rows = lines.filter((line) => HAS_WORDS.test(line));
+  const rows = lines.slice(0, SAMPLED_LINES).filter((line) => HAS_WORDS.test(line));
   const telltale = rows.find((row) => row.length <= MAX_ADDRESS_LENGTH && CELL_OF_WORDS.test(row));
   return telltale && rows.length > 1 && rows.every((row) => cellsLike(telltale, row)) ? telltale : undefined;
 }
 
-export function findAddresses(text: string, isWanted: (candidate: string) => boolean = () => true): FoundAddresses {
-  const found: FoundAddresses = { urls: [], refused: [] };
+/** What each line holds, one at a time, so that a long list can be read in slices. */
+export function* addressesByLine(
+  text: string,
+  isWanted: (candidate: string) => boolean = () => true,
+): Generator<{ urls: string[]; refused?: RefusedLine }> {
   const lines = text.split(LINE_END);
   let header = telltaleRow(lines) ?? '';
-  lines.forEach((line, index) => {
-    if (!HAS_WORDS.test(line)) return;
+  let hasFoundAny = false;
+  for (const [index, line] of lines.entries()) {
+    if (!HAS_WORDS.test(line)) continue;
     const checks = candidatesIn(cellsLike(header, line)?.join('\t') ?? line)
       .filter(isWanted)
       .map(validateAddress);
-    for (const { url } of checks) if (url) found.urls.push(url);
-    if (!found.urls.length && line.length <= MAX_ADDRESS_LENGTH) header = line;
+    const urls = checks.flatMap(({ url }) => url ?? []);
+    hasFoundAny ||= urls.length > 0;
+    if (!hasFoundAny && line.length <= MAX_ADDRESS_LENGTH) header = line;
     const reason = checks.length ? checks.find(({ error }) => error)?.error : INVALID_ADDRESS;
-    if (reason) found.refused.push({ number: index + 1, text: line.trim(), reason });
-  });
-  return found;
+    yield { urls, refused: reason ? { number: index + 1, text: line.trim(), reason } : undefined };
+  }
+}
+
+export function findAddresses(text: string, isWanted?: (candidate: string) => boolean): FoundAddresses {
+  const lines = [...addressesByLine(text, isWanted)];
+  return { urls: lines.flatMap(({ urls }) => urls), refused: lines.flatMap(({ refused }) => refused ?? []) };
 }
 
 /** Once each. A line of a list is meant as an address, whatever its ending, but what is shared may be a file's name. */

@@ -1,7 +1,11 @@
 // A job's way from queued through running to done or failed. Each statement names the state that it may leave.
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
+import type { SaveOptions } from '~/lib/library/save';
+import { startWork } from '~/lib/pending/run';
+import type { ListedJob } from '~/types/batch';
 import type { Sql } from '~/types/platform';
+import { makeRoom } from './backlog';
 import { changeQueue } from './queue';
 
 export interface Attempt {
@@ -17,9 +21,15 @@ export interface Claim {
   waiting: Map<string, number>;
 }
 
-/** Moves the first queued job that need not wait to running. */
-export async function claimNextJob(device: Device, waitFor: (url: string) => number): Promise<Claim> {
+/** Lets the backlog move up, and moves the first queued job that need not wait to running. */
+export async function claimNextJob(
+  device: Device,
+  waitFor: (url: string) => number,
+  saveOptions: SaveOptions,
+): Promise<Claim> {
+  let left: ListedJob[] = [];
   const claim = await device.db.transaction(async (sql): Promise<Claim> => {
+    left = await makeRoom(sql, device.platform.randomId, saveOptions);
     const queued = await sql.query<{ id: string; url: string }>(
       `SELECT id, url FROM batch_jobs WHERE state = 'queued' ORDER BY position`,
     );
@@ -30,7 +40,12 @@ export async function claimNextJob(device: Device, waitFor: (url: string) => num
     await sql.query(`UPDATE batch_jobs SET state = 'running', attempt_id = ? WHERE id = ?`, [attempt.id, job.id]);
     return { attempt, waiting };
   });
-  if (claim.attempt) device.announce({ type: 'batch' });
+  for (const { result } of left) {
+    if (!result || result.saved) continue;
+    device.announce({ type: 'stored', id: result.id });
+    void startWork(device, result.id);
+  }
+  if (claim.attempt || left.length) device.announce({ type: 'batch' });
   return claim;
 }
 

@@ -1,45 +1,70 @@
 import { pageKey } from '~/lib/address/same-page';
+import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { isErrorPage } from '~/lib/extraction/condition';
 import { storeResult } from '~/lib/extraction/extract-and-store';
 import type { PageResult } from '~/lib/extraction/extract-page';
 import { writeSave, type SaveOptions } from '~/lib/library/save';
-import { startWork } from '~/lib/pending/run';
+import { fitTags } from '~/lib/library/tags';
+import { selectVersions } from '~/lib/library/versions';
 import { insertExtraction } from '~/lib/storage/extraction-rows';
-import type { Extraction } from '~/types/extraction';
+import { writeEdit } from '~/lib/storage/extractions';
+import type { BatchJob } from '~/types/batch';
+import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { markDone, type Attempt } from './attempts';
-import { selectJobs } from './queue';
+import { selectJobs } from './jobs';
 
-/** The id of a whole result of the same page, which another job has fetched since this one was queued. */
-async function findSamePage(sql: Sql, attempt: Attempt, { finalUrl }: Extraction): Promise<string | undefined> {
-  const jobs = await selectJobs(sql);
-  const queuedAt = jobs.find(({ id }) => id === attempt.jobId)?.createdAt ?? '';
-  const page = pageKey(finalUrl);
-  return jobs
-    .flatMap(({ state, result }) => (state === 'done' && result) || [])
-    .filter((result) => result.fetchedAt >= queuedAt && !result.partial && !isErrorPage(result))
-    .find((result) => pageKey(result.finalUrl) === page)?.id;
+export interface BatchSettings extends SaveOptions {
+  autoSave: boolean;
 }
 
-/** Stores an attempt's result, marks its job done and, given `autoSave`, saves it: all of that or none. */
+/** Whether it is a whole result of the same page, which was fetched since the job was queued. */
+function standsFor(job: BatchJob, { finalUrl }: Extraction, other: ExtractionSummary): boolean {
+  const isWhole = !other.partial && !isErrorPage(other);
+  return other.fetchedAt >= job.createdAt && isWhole && pageKey(other.finalUrl) === pageKey(finalUrl);
+}
+
+/** Stores the result with what the job knows of its page, unless another serves as well. Returns the id of the job's result. */
+async function writeResult(
+  sql: Sql,
+  attempt: Attempt,
+  extraction: Extraction,
+  settings: BatchSettings,
+): Promise<string> {
+  const jobs = await selectJobs(sql);
+  const job = jobs.find(({ id }) => id === attempt.jobId);
+  if (!job) throw new Cancelled();
+  const isError = isErrorPage(extraction);
+  const versions = job.saving === 'as set' ? [] : await selectVersions(sql, extraction.finalUrl);
+  const others = [...jobs.flatMap(({ state, result }) => (state === 'done' && result) || []), ...versions];
+  const same =
+    !isError && ((job.saving === 'if new' && versions[0]) || others.find((other) => standsFor(job, extraction, other)));
+
+  if (!same) {
+    // A later version is dated by its fetch, so that it stands for the page.
+    const addedAt = versions.length ? null : job.addedAt;
+    await insertExtraction(sql, { ...extraction, importedTitle: job.title, addedAt, tags: job.tags });
+  } else if (job.tags.length) await writeEdit(sql, same.id, { fields: { tags: fitTags([...same.tags, ...job.tags]) } });
+  const id = same ? same.id : attempt.id;
+  await markDone(sql, attempt, id);
+  if (!isError && (settings.autoSave || job.saving !== 'as set')) await writeSave(sql, id, settings);
+  return id;
+}
+
+/** Stores an attempt's result, marks its job done and, if that is called for, saves it: all of that or none. Returns its id. */
 export async function finishJob(
   device: Device,
   attempt: Attempt,
   result: PageResult,
-  autoSave: SaveOptions | null,
-): Promise<void> {
+  settings: BatchSettings,
+): Promise<string> {
   let resultId = attempt.id;
   await storeResult(device, result, async (sql, extraction) => {
-    const isError = isErrorPage(extraction);
-    const samePageId = isError ? undefined : await findSamePage(sql, attempt, extraction);
-    if (samePageId) resultId = samePageId;
-    else await insertExtraction(sql, extraction);
-    await markDone(sql, attempt, resultId);
-    if (autoSave && !isError) await writeSave(sql, resultId, autoSave);
-    return !samePageId;
+    resultId = await writeResult(sql, attempt, extraction, settings);
+    return resultId === attempt.id;
   });
   if (resultId !== attempt.id) device.announce({ type: 'stored', id: resultId });
   device.announce({ type: 'batch' });
-  void startWork(device, resultId);
+  return resultId;
 }

@@ -2,13 +2,15 @@ import type { Device } from '~/lib/device';
 import { messageOf } from '~/lib/errors';
 import type { ExtractOptions, PageResult, Stage } from '~/lib/extraction/extract-page';
 import { NotAPage } from '~/lib/extraction/refusals';
-import type { SaveOptions } from '~/lib/library/save';
+import { startWork } from '~/lib/pending/run';
 import { claimNextJob, endAttempt, releaseJobs, type Attempt } from './attempts';
-import { finishJob } from './finish';
+import { finishJob, type BatchSettings } from './finish';
 import { createHostPauses } from './host-pauses';
 import { removeJobs } from './queue';
 
 const JOBS_AT_ONCE = 2;
+/** Each result whose files are on their way is held in memory, so a long run must not outpace its downloads. */
+const MOST_DOWNLOADING = 20;
 
 export type BatchStatus = 'idle' | 'running' | 'paused';
 
@@ -24,8 +26,7 @@ export interface BatchProgress {
 
 export interface RunnerOptions {
   extract(url: string, options: Omit<ExtractOptions, 'timeoutSec'>): Promise<PageResult>;
-  /** How to save a result that has just arrived, or null not to. */
-  autoSave(): SaveOptions | null;
+  settings(): BatchSettings;
   onProgress(progress: BatchProgress): void;
 }
 
@@ -49,11 +50,12 @@ interface Slot {
   stage?: Stage;
 }
 
-export function createBatchRunner(device: Device, { extract, autoSave, onProgress }: RunnerOptions): BatchRunner {
+export function createBatchRunner(device: Device, { extract, settings, onProgress }: RunnerOptions): BatchRunner {
   const slots = new Set<Slot>();
   let status: BatchStatus = 'idle';
   let failure: string | null = null;
   let online = true;
+  let downloading = 0;
   /** False from a look at the queue that found nothing until its next change. */
   let mayHaveJobs = false;
   let pauses = createHostPauses();
@@ -79,6 +81,13 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
     releaseJobs(device, { paused: false }).catch(() => undefined);
   }
 
+  async function download(resultId: string): Promise<void> {
+    downloading++;
+    await startWork(device, resultId);
+    downloading--;
+    advance();
+  }
+
   async function runJob(slot: Slot, attempt: Attempt): Promise<void> {
     const { signal } = slot.controller;
     function onStage(stage: Stage): void {
@@ -90,7 +99,7 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
       const result = await extract(attempt.url, { id: attempt.id, signal, onStage });
       const { statusCode: status, headers } = result.extraction;
       if (pauses.noteAnswer(attempt.url, { status, headers })) await endAttempt(device, attempt, null);
-      else await finishJob(device, attempt, result, autoSave());
+      else void download(await finishJob(device, attempt, result, settings()));
     } catch (error) {
       if (signal.aborted) return;
       const triesAgain = error instanceof NotAPage && pauses.noteAnswer(attempt.url, error);
@@ -110,7 +119,7 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
   }
 
   async function fill(slot: Slot): Promise<void> {
-    const claim = await claimNextJob(device, pauses.waitFor);
+    const claim = await claimNextJob(device, pauses.waitFor, settings());
     if (slot.controller.signal.aborted) return;
     setWaiting(claim.waiting);
     slot.jobId = claim.attempt?.jobId;
@@ -118,7 +127,7 @@ export function createBatchRunner(device: Device, { extract, autoSave, onProgres
   }
 
   function advance(): void {
-    if (status === 'running' && online && mayHaveJobs && slots.size < JOBS_AT_ONCE) {
+    if (status === 'running' && online && mayHaveJobs && slots.size < JOBS_AT_ONCE && downloading < MOST_DOWNLOADING) {
       // A claim that succeeds is a change to the queue, which leads back here for the next slot.
       mayHaveJobs = false;
       const slot: Slot = { controller: new AbortController() };

@@ -47,6 +47,8 @@ export function assemble(
     sources: rows('sources', page.sources, NOT_DOWNLOADED),
     meta: rows('meta', [...page.meta, status], {}),
     saved: false,
+    importedTitle: null,
+    addedAt: null,
     tags: [],
     updatedAt: origin.fetchedAt,
     deleted: false,

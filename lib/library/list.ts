@@ -1,10 +1,10 @@
 // The Library's list. It has one row for each page: its newest version, or the newest that a search finds.
 import type { Device } from '~/lib/device';
 import { findEntries, isAmong, rankEntries } from '~/lib/search/rank';
-import { tagKey } from '~/lib/storage/library-index';
 import { selectList, selectPairs } from '~/lib/storage/rows';
 import { termsOf, type SearchTerm } from '~/lib/storage/search-tokens';
 import { sortByText } from '~/lib/text/sort-key';
+import { tagKey } from '~/lib/text/tags';
 import type { Sql } from '~/types/platform';
 import { selectLibraryItems, WANTED_ENTRIES, withPassages, type LibraryItem } from './list-items';
 

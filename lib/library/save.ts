@@ -3,9 +3,9 @@ import type { AssetSelection } from '~/lib/downloads/assets';
 import { PlainError } from '~/lib/errors';
 import { insertWork } from '~/lib/pending/record';
 import { writeEdit } from '~/lib/storage/extractions';
+import { uniqueTags } from '~/lib/text/tags';
 import type { ExtractionEdit } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { uniqueTags } from './tags';
 import { selectVersions } from './versions';
 
 export interface SaveOptions {

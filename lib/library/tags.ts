@@ -2,9 +2,9 @@
 import type { Device } from '~/lib/device';
 import { PlainError } from '~/lib/errors';
 import { writeEdit } from '~/lib/storage/extractions';
-import { tagKey } from '~/lib/storage/library-index';
 import { selectList } from '~/lib/storage/rows';
 import { collapseSpaces } from '~/lib/text/spaces';
+import { tagKey, uniqueTags } from '~/lib/text/tags';
 import { changeItems, type BulkOptions } from './change-items';
 import { VERSIONS, withOtherVersions } from './versions';
 
@@ -17,12 +17,6 @@ const SEPARATOR = /[,，、،\n]/;
 /** SQL for the tags of the page in a `library` row, as `tagsOfVersions` reads them. */
 export const TAGS_OF_VERSIONS = `(
   SELECT json_group_array(json((SELECT tags FROM extractions WHERE id = version.extraction_id))) FROM ${VERSIONS})`;
-
-/** Each once, as it is first spelled. */
-export function uniqueTags(tags: string[]): string[] {
-  const keys = tags.map(tagKey);
-  return tags.filter((tag, index) => keys.indexOf(tagKey(tag)) === index);
-}
 
 export function tagsOfVersions(json: string): string[] {
   return uniqueTags((JSON.parse(json) as string[][]).flat());
@@ -45,6 +39,14 @@ export function parseTags(typed: string): string[] {
     throw new PlainError(`A tag can have up to ${MAX_TAG_LENGTH} characters. Put commas between tags.`);
   }
   return tags;
+}
+
+/** Tags from elsewhere, cut down to what could have been typed. */
+export function fitTags(tags: string[]): string[] {
+  const fitted = tags.map((tag) =>
+    [...splitTags(tag).filter(Boolean).join(' ')].slice(0, MAX_TAG_LENGTH).join('').trim(),
+  );
+  return uniqueTags(fitted.filter(Boolean)).slice(0, MAX_TAGS);
 }
 
 /** The tags of each of these items' pages, by id. Unsaved results are left out. */

@@ -1,7 +1,8 @@
 // What may be done with a link. A page can forge its message, so the address decides and not the type alone.
 import { mayRequest } from '~/lib/address/reach';
 import { validateAddress } from '~/lib/address/validate';
-import { enqueue, MAX_BATCH_JOBS, type Enqueued } from '~/lib/batch/queue';
+import { pacer } from '~/lib/async/pacer';
+import { enqueue, type Enqueued } from '~/lib/batch/queue';
 import type { Device } from '~/lib/device';
 import { addressParts, fileTypeOf, type LinkAddress } from './address';
 
@@ -29,21 +30,14 @@ export interface LinksEnqueued extends Enqueued {
   unusable: number;
 }
 
-/** Adds the links' pages to the batch queue, in order, for as long as they fit. */
+/** Adds the links' pages to the batch, in order. */
 export async function enqueueLinks(device: Device, links: LinkAddress[], pageUrl: string): Promise<LinksEnqueued> {
-  const webLinks = links.filter((link) => mayPreview(link) && !fileTypeOf(link));
-  const pages = new Set<string>();
-  let read = 0;
-  let unusable = links.length - webLinks.length;
-  // A queue's worth of addresses always fills it, so the rest need no parsing.
-  for (const link of webLinks) {
-    if (pages.size === MAX_BATCH_JOBS) break;
-    read++;
-    const url = pageAddressOf(link, pageUrl);
-    if (url) pages.add(url);
-    else unusable++;
+  const urls: string[] = [];
+  const pace = pacer();
+  for (const link of links) {
+    const url = mayPreview(link) && !fileTypeOf(link) && pageAddressOf(link, pageUrl);
+    if (url) urls.push(url);
+    await pace();
   }
-  const { added, leftOut } = await enqueue(device, [...pages]);
-  const unfitted = leftOut + webLinks.length - read;
-  return { added, leftOut: unfitted, unusable, merged: links.length - added - unfitted - unusable };
+  return { ...(await enqueue(device, urls)), unusable: links.length - urls.length };
 }

@@ -11,9 +11,9 @@ export interface Summary {
 }
 
 export function summariseEnqueued(outcome: LinksEnqueued): Summary {
-  const { added, leftOut, unusable } = outcome;
+  const { added, unusable } = outcome;
   const skipped = unusable ? ` Skipped ${formatCount(unusable, 'link')} that cannot be extracted.` : '';
-  return { title: 'Batch queue', description: describeEnqueued(outcome) + skipped, isClean: added > 0 && !leftOut };
+  return { title: 'Batch queue', description: describeEnqueued(outcome) + skipped, isClean: added > 0 };
 }
 
 function checkTitle({ broken, unchecked }: CheckTally): string {

@@ -2,6 +2,7 @@
 import { readableDomain } from '~/lib/address/readable';
 import { pageKey } from '~/lib/address/same-page';
 import { sortKey } from '~/lib/text/sort-key';
+import { tagKey } from '~/lib/text/tags';
 import type { ExtractionFields } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { selectPayloads } from './records';
@@ -17,14 +18,12 @@ const STRETCH_LENGTH = 20_000;
 /** A token that nobody types, so that no phrase runs from one tag or note into the next. */
 const SEPARATOR = ' ␞ ';
 
-interface Indexed extends Pick<ExtractionFields, 'title' | 'author' | 'requestedUrl' | 'finalUrl' | 'fetchedAt'> {
+interface Indexed extends Pick<
+  ExtractionFields,
+  'title' | 'importedTitle' | 'author' | 'requestedUrl' | 'finalUrl' | 'fetchedAt'
+> {
   text: string;
   deleted: number;
-}
-
-/** Equal for two spellings of one tag. */
-export function tagKey(tag: string): string {
-  return tag.toLowerCase();
 }
 
 function readableAddress(address: string): string {
@@ -65,11 +64,12 @@ async function insertTokens(sql: Sql, id: string, row: number, text: string): Pr
   );
 }
 
-/** Enters an extraction anew if it is saved, and otherwise takes it out. */
+/** Enters an extraction anew if it is saved, and otherwise takes it out. An imported one is sorted by its bookmark's date. */
 export async function indexItem(sql: Sql, id: string): Promise<void> {
   await sql.query('DELETE FROM library WHERE extraction_id = ?', [id]);
   const [item] = await sql.query<Indexed>(
-    `SELECT title, author, requested_url AS requestedUrl, final_url AS finalUrl, fetched_at AS fetchedAt, text, deleted
+    `SELECT title, author, requested_url AS requestedUrl, final_url AS finalUrl, text, deleted,
+       imported_title AS importedTitle, min(coalesce(added_at, fetched_at), fetched_at) AS fetchedAt
      FROM extractions JOIN captures ON extraction_id = id WHERE id = ? AND saved`,
     [id],
   );
@@ -86,7 +86,12 @@ export async function indexItem(sql: Sql, id: string): Promise<void> {
     read: reading?.payload.read ?? false,
   });
   await indexAnnotations(sql, id);
-  await insertTokens(sql, id, SEARCH_ROWS.heading, [title, author].filter(Boolean).join(SEPARATOR));
+  await insertTokens(
+    sql,
+    id,
+    SEARCH_ROWS.heading,
+    [title, item.importedTitle !== title && item.importedTitle, author].filter(Boolean).join(SEPARATOR),
+  );
   // A query for each stretch, so that the screen is drawn in between.
   for (const [index, stretch] of stretchesOf(searchableText(item)).entries()) {
     await insertTokens(sql, id, SEARCH_ROWS.text + index, stretch);

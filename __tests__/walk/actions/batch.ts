@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { share } from '../../support/app-life';
+import { chooseFile } from '../../support/files-in-and-out';
 import { eventually } from '../../support/until';
 import { addResult, save, savedItems } from '../model';
 import { DEAD_PAGE, PAGES } from '../site';
@@ -35,6 +36,12 @@ async function start({ user }) {
   await user.tap('Start');
 }
 
+async function removeAll({ user, model }) {
+  await user.tap('Queue options');
+  await user.tap('Remove all');
+  model.jobs = [];
+}
+
 export const actions = {
   'add to the batch': {
     weight: 6,
@@ -55,6 +62,47 @@ export const actions = {
       await user.tap('Add to Batch queue');
       model.tab = 'Batch';
       enqueue(model, page);
+    },
+  },
+  'import a bookmark, and save it unless it is saved': {
+    weight: 3,
+    when: (model) => !model.jobs.length && !model.isOffline && savedItems(model).length < MOST_SAVED,
+    async run(walk) {
+      const { app, user, model, random } = walk;
+      const page = random.pick(PAGES);
+      await user.goTo('Batch');
+      await chooseFile(
+        app,
+        () => user.tap('Import a file'),
+        'bookmarks.html',
+        `<H3>xmas</H3><DL><DT><A HREF="${page.address}"></A></DL>`,
+      );
+      if (savedItems(model).some((item) => item.page === page)) {
+        await app.text('1 already saved').waitFor();
+        return user.tap('Close');
+      }
+      await user.tap('Add 1 address');
+      await start(walk);
+      await app.text('1 of 1 done').waitFor();
+      model.clock++;
+      save(model, addResult(model, page, { fromBatch: true })).tags = ['xmas'];
+      await removeAll(walk);
+    },
+  },
+  'import more than fits, and kill the host': {
+    weight: 1,
+    async run(walk) {
+      const { app, user, model } = walk;
+      const list = Array.from({ length: 150 }, (_, index) => DEAD_PAGE.address + index).join('\n');
+      const backlog = app.text(`Backlog · ${model.jobs.length + 50} waiting`);
+      await user.goTo('Batch');
+      await chooseFile(app, () => user.tap('Import a file'), 'list.txt', list);
+      await user.tap('Add 150 addresses');
+      await backlog.waitFor();
+      await user.startAnew(app.restartHost);
+      await user.goTo('Batch');
+      await backlog.waitFor();
+      await removeAll(walk);
     },
   },
   'leave a draft in the batch': {

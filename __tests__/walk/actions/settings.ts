@@ -28,7 +28,7 @@ export const actions = {
       await user.tap('Delete all data');
       await user.tap('Delete everything');
       await app.toast('All data deleted');
-      Object.assign(model, atInstall(), { tab: 'Settings', isOffline: model.isOffline });
+      Object.assign(model, atInstall(), { tab: 'Settings', isOffline: model.isOffline, clock: model.clock });
     },
   },
 };
