@@ -5,6 +5,7 @@ import { fillReserve, releaseReserve } from '~/lib/storage/reserve';
 import { device } from '~/platform/device';
 import { clearPictureCaches } from '~/platform/picture-cache';
 import { FIRST_RUN_SETTINGS } from '~/types/settings';
+import { useBackupOutcome } from './backup';
 import { batch } from './batch';
 import { LISTS_KEY, queryClient } from './query-client';
 import { changeSettings, useSettings } from './settings';
@@ -26,6 +27,7 @@ export async function eraseEverything(): Promise<void> {
   await batch.cancel();
   await cancelAllTasks();
   await deleteAllData(device);
+  useBackupOutcome.setState(null, true);
   void fillReserve(device.platform.files);
   await clearPictureCaches();
   // A list that is out of sight would keep its titles until it is next shown.

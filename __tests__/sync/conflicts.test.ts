@@ -1,9 +1,13 @@
 // Two devices change the same item while apart. Each case runs with either of them reaching the server first.
+import { restoreBackup } from '~/lib/backup/restore';
+import { writeBackup } from '~/lib/backup/write-backup';
 import { finishDelete, hideItems, restoreItems } from '~/lib/library/delete';
 import { deleteHighlight, listHighlights } from '~/lib/library/highlights';
 import { getReadingState, putReadingState } from '~/lib/library/reading-state';
 import { editExtraction } from '~/lib/storage/extractions';
 import { unpair } from '~/lib/sync/pairing';
+import { FIRST_RUN_SETTINGS } from '~/types/settings';
+import { pickedFile } from '../factories/import-files';
 import { titlesFound } from '../support/library';
 import { atTime, openPhone, pairedPhones, syncInTurn } from './support/phone';
 import { startService } from './support/service';
@@ -119,3 +123,18 @@ test('a file is not passed off as the larger one that another device has found s
   expect((await tablet.read(id)).images).toMatchObject([{ src: 'https://journal.example/large.png', localPath: null }]);
   expect((await phone.read(id)).images).toMatchObject([{ localPath: 'large.png' }]);
 });
+
+test.each(['a paired device', 'a device that pairs later'])(
+  'a deleted item that is restored on %s comes back on all',
+  async (place) => {
+    await phone.tag(id, 'fruit');
+    const backup = await phone.device.platform.files.read((await writeBackup(phone.device, FIRST_RUN_SETTINGS)).path);
+    await phone.delete(id);
+    await syncInTurn(phone, tablet);
+    const restorer = place === 'a paired device' ? tablet : openPhone(service);
+    await restoreBackup(restorer.device, pickedFile(restorer.device, backup));
+    if (restorer !== tablet) await restorer.join(phone);
+    await syncInTurn(restorer, phone, tablet, restorer);
+    for (const { device } of [restorer, phone, tablet]) expect(await titlesFound(device, 'fruit')).toEqual(['Shared']);
+  },
+);

@@ -9,6 +9,7 @@ import { fillReserve } from '~/lib/storage/reserve';
 import { restoreAppIcon } from '~/platform/app-icon';
 import { device } from '~/platform/device';
 import { useServiceFailure } from '~/platform/service-failure';
+import { resumeRestore } from '~/stores/backup';
 import { loadSettings, useSettings } from '~/stores/settings';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -22,6 +23,7 @@ async function start(): Promise<true> {
   // A full disk must not keep the user from their library. The next start tries again.
   await recoverStorage(device).catch(() => undefined);
   void fillReserve(device.platform.files);
+  resumeRestore().catch(() => undefined);
   return true;
 }
 

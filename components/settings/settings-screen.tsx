@@ -8,6 +8,7 @@ import type { Choice } from '../ui/choice';
 import { ScreenScroll, TabScreen } from '../ui/screen';
 import { Segmented } from '../ui/segmented';
 import { AccentRow } from './accent-row';
+import { BackupCard } from './backup-card';
 import { DataCard } from './data-card';
 import { IconRow } from './icon-row';
 import { saveSetting } from './save-setting';
@@ -71,6 +72,7 @@ export function SettingsScreen(): ReactElement {
           <LockRow />
         </SettingsCard>
         <SyncCard />
+        <BackupCard />
         <DataCard />
       </ScreenScroll>
     </TabScreen>

@@ -2,7 +2,7 @@
 import type { Device } from '~/lib/device';
 import { cancelDownloads } from '~/lib/downloads/jobs';
 import { resetDatabase } from '~/lib/storage/database';
-import { ITEMS_FOLDER, TEMP_FOLDER } from '~/lib/storage/paths';
+import { ITEMS_FOLDER, RESTORE_FOLDER, TEMP_FOLDER } from '~/lib/storage/paths';
 import { transactionWithReserve, withReserve } from '~/lib/storage/reserve';
 import { selectList } from '~/lib/storage/rows';
 import { pragma, rebuildFile } from '~/lib/storage/vacuum';
@@ -59,7 +59,7 @@ export async function deleteAllData(device: Device): Promise<void> {
   device.live.forEach((result) => result.stopDetails());
   device.live.clear();
   try {
-    for (const folder of [ITEMS_FOLDER, TEMP_FOLDER]) await device.platform.files.remove(folder);
+    for (const folder of [RESTORE_FOLDER, ITEMS_FOLDER, TEMP_FOLDER]) await device.platform.files.remove(folder);
     await withReserve(device, rebuildFile);
   } finally {
     device.announce({ type: 'all' });

@@ -4,6 +4,8 @@
 export const ITEMS_FOLDER = 'items';
 /** Unfinished downloads and files made for sharing. It is emptied at each start. */
 export const TEMP_FOLDER = 'temp';
+/** Holds a backup while it is being restored. */
+export const RESTORE_FOLDER = 'restore';
 /** Space that is held back for deleting on a full disk. */
 export const RESERVE_FOLDER = 'reserve';
 

@@ -1,4 +1,4 @@
-// Puts a record from the server into the library.
+// Puts a record from the server, or from a backup, into the library.
 import type { Change } from '~/lib/device';
 import { totalFiles } from '~/lib/library/file-counts';
 import { storeCapture } from '~/lib/storage/captures';
@@ -98,4 +98,28 @@ export async function applyRecord(sql: Sql, record: SyncRecord): Promise<Applied
   if (opened?.kind === 'tags') await updateRow(sql, 'extractions', { id: itemId }, opened.payload);
   if (kind === 'tags' || kind === 'highlight') await indexAnnotations(sql, itemId);
   return kind === 'highlight' || kind === 'reading' ? kind : 'stored';
+}
+
+/** Whether an earlier copy has rows that ours lacks. */
+async function addsRows(sql: Sql, earlier: SyncRecord, ours: RecordRow): Promise<boolean> {
+  if (!MERGED_KINDS.includes(ours.kind) || !ours.payload || ours.unreadable) return false;
+  const opened = earlier.deleted || earlier.payload === ours.payload ? null : await openEnvelope(sql, earlier);
+  if (!opened) return false;
+  const ourRows = JSON.parse(ours.payload);
+  return JSON.stringify(mergeRows(ourRows, JSON.parse(opened.json), false)) !== JSON.stringify(ourRows);
+}
+
+/** Like `applyRecord`, but at a tie ours stays, and what is taken is still to be sent. Returns whether it was taken. */
+export async function applyBackedUpRecord(sql: Sql, record: SyncRecord): Promise<boolean> {
+  const { itemId, kind, id } = record;
+  const ours = await selectRecord(sql, record);
+  const isEarlier = ours !== undefined && ours.updatedAt >= record.updatedAt;
+  if (isEarlier && !(await addsRows(sql, record, ours))) return false;
+  await applyRecord(sql, record);
+  // Added rows must be later than the copy that the server has from us.
+  await sql.query(
+    'UPDATE records SET sent = 0, updated_at = max(updated_at, ?) WHERE item_id = ? AND kind = ? AND id = ?',
+    [isEarlier ? timeAfter(ours.updatedAt) : '', itemId, kind, id],
+  );
+  return true;
 }
