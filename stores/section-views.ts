@@ -3,19 +3,27 @@ import { create } from 'zustand';
 import { EVERY_IMAGE } from '~/lib/images/view';
 import { EVERY_LINK } from '~/lib/links/select';
 
-const UNFILTERED = { images: EVERY_IMAGE, links: EVERY_LINK };
+const UNFILTERED = {
+  images: EVERY_IMAGE,
+  links: EVERY_LINK,
+  metadata: { search: '' },
+  headers: { search: '' },
+  /** Null while Find is closed. */
+  html: { find: null as string | null },
+};
 type Views = typeof UNFILTERED;
 
 const useViews = create<Record<string, Views | undefined>>(() => ({}));
+
+export function setSectionView<Section extends keyof Views>(id: string, section: Section, view: Views[Section]): void {
+  useViews.setState((all) => ({ [id]: { ...(all[id] ?? UNFILTERED), [section]: view } }));
+}
 
 export function useSectionView<Section extends keyof Views>(
   id: string,
   section: Section,
 ): [view: Views[Section], setView: (view: Views[Section]) => void] {
-  return [
-    useViews((all) => (all[id] ?? UNFILTERED)[section]),
-    (view) => useViews.setState((all) => ({ [id]: { ...(all[id] ?? UNFILTERED), [section]: view } })),
-  ];
+  return [useViews((all) => (all[id] ?? UNFILTERED)[section]), (view) => setSectionView(id, section, view)];
 }
 
 export function forgetSectionViews(id: string): void {
