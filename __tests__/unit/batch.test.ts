@@ -3,6 +3,7 @@ import { enqueue, listJobs, retryJobs } from '~/lib/batch/queue';
 import { NotAPage } from '~/lib/extraction/refusals';
 import { saveToLibrary } from '~/lib/library/save';
 import { listRecent } from '~/lib/storage/recent';
+import { listVersions } from '~/lib/library/versions';
 import { scriptedRunner, settle } from '../support/batch';
 import { openDevice, storeExtraction } from '../support/device';
 import { titlesFound } from '../support/library';
@@ -189,7 +190,7 @@ test('addresses of one page are saved once, and queuing it again adds a version'
   await runner.start();
   await settle(device);
   await finishAll(device, runner);
-  expect(await titlesFound(device)).toHaveLength(2);
+  expect(await listVersions(device, page)).toHaveLength(2);
 });
 
 test('adding an address whose row has ended queues it again, even in a full queue, and keeps its result', async () => {

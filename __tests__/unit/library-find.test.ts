@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { atOnce } from '~/lib/async/steps';
 import { hideItems } from '~/lib/library/delete';
 import { deleteHighlight, putHighlight } from '~/lib/library/highlights';
 import { listFacets, listLibrary, listLibraryIds } from '~/lib/library/list';
@@ -18,7 +19,7 @@ const shown = ({ text, marks }) =>
     text,
     marks.map((mark) => ({ ...mark, text: `[${text.slice(mark.from, mark.to)}]` })),
   );
-const passageIn = (text, typed) => findPassage([{ kind: 'text', text }], termsOf(typed));
+const passageIn = (text, typed) => atOnce(findPassage([{ kind: 'text', text }], termsOf(typed)));
 const rows = async (device, search = '') => (await listLibrary(device, { search, sort: 'relevance' })).items;
 
 test('the best match comes first: in the title, then often, then once', async () => {
@@ -34,6 +35,7 @@ test.each([
   ['They start the art of pruning.', 'art', 'They start the [art] of pruning.', 'art'],
   [`${FILLER}\nDie Straße im Café.`, 'strasse caf', 'Die [Straße] im [Café].', 'Straße im Café'],
   [`Pears. ${FILLER}\n${FILLER} Ripe pears fall.`, 'pear ripe', '[Ripe] [pears] fall.', 'Ripe pears'],
+  [`${FILLER}\nQuinces\n\nThey keep.`, 'quince', '[Quinces] · They keep.', 'Quinces'],
   ['No frosty nights. No frost.', '"no frost"', '[No frost].', 'No frost'],
   ['北京的猫喜欢用iPhone看书。', '猫 iph', '北京的[猫]喜欢用[iPhone]看书。', '猫喜欢用iPhone'],
   [`${'word '.repeat(20)}limpet`, 'limpet', '…word word word word word [limpet]', 'limpet'],

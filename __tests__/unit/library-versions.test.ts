@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { atOnce } from '~/lib/async/steps';
 import { compareText } from '~/lib/compare/compare-text';
 import { compareVersions } from '~/lib/compare/compare-versions';
 import { finishDelete, hideItems, restoreItems } from '~/lib/library/delete';
@@ -9,6 +10,8 @@ import { makeExtraction } from '../factories/extraction';
 import { openDevice } from '../support/device';
 import { saveItem } from '../support/library';
 
+const changesOf = (before, after) => atOnce(compareText(before, after));
+const compare = (before, after) => atOnce(compareVersions(before, after));
 const ADDRESS = 'https://journal.example/prices';
 
 describe('saves of one page', () => {
@@ -73,7 +76,7 @@ describe('comparing', () => {
     ['On top of a rather odd list', 'On top of the list', ['On top of [a rather odd]{the} list']],
     ['We do sell data.', 'We do not sell data.', ['We do {not }sell data.']],
   ])('%j with %j', (before, after, blocks) => {
-    expect(compareText(before, after).blocks.map(shown)).toEqual(blocks);
+    expect(changesOf(before, after).blocks.map(shown)).toEqual(blocks);
   });
 
   test('loses no word of either text', () => {
@@ -86,7 +89,7 @@ describe('comparing', () => {
     fc.assert(
       fc.property(text, text, (before, after) => {
         const without = (left) =>
-          compareText(before, after).blocks.flatMap(
+          changesOf(before, after).blocks.flatMap(
             ({ parts, unchanged }) =>
               unchanged ?? (parts.map((part) => (part.kind === left ? '' : part.text)).join('') || []),
           );
@@ -98,12 +101,12 @@ describe('comparing', () => {
 
   test('stays word by word when each of 3,000 paragraphs has changed', () => {
     const book = (word) => Array.from({ length: 3000 }, (_, row) => `Tree ${row} in the row is ${word}.`).join('\n');
-    expect(compareText(book('bare'), book('green'))).toMatchObject({ wordsAdded: 3000, wordsRemoved: 3000 });
+    expect(changesOf(book('bare'), book('green'))).toMatchObject({ wordsAdded: 3000, wordsRemoved: 3000 });
   });
 
   test('lists links and images added or removed, and not those that differ by tracking or size', () => {
     const at = (path) => `https://z.zz/${path}`;
-    const { links, images } = compareVersions(
+    const { links, images } = compare(
       makeExtraction({
         links: [{ href: at('a?utm_id=1') }, { href: at('b') }],
         images: [{ src: at('small') }, { src: at('old') }],

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { compareVersions, type Comparison, type ListChanges } from '~/lib/compare/compare-versions';
+import type { Comparison, ListChanges } from '~/lib/compare/compare-versions';
 import { formatDateTime } from '~/lib/text/format';
-import { useExtraction } from '~/stores/use-extraction';
+import { useComparison } from '~/stores/use-comparison';
 import { useVersions } from '~/stores/use-versions';
 import { MissingResult } from '../result/missing-result';
 import { StackScreen } from '../ui/screen';
@@ -60,11 +60,10 @@ function VersionChoice({ before, after }: Comparison): ReactElement {
 
 export function CompareScreen(): ReactElement {
   const ids = useLocalSearchParams<{ before: string; after: string }>();
-  const [first, second] = [useExtraction(ids.before), useExtraction(ids.after)];
-  const [before, after] = [first.data, second.data];
-  const comparison = useMemo(() => before && after && compareVersions(before, after), [before, after]);
+  const query = useComparison(ids.before, ids.after);
+  const comparison = query.data;
   const [section, setSection] = useState<SectionName>('Text');
-  if (!comparison) return <MissingResult query={before ? second : first} />;
+  if (!comparison) return <MissingResult query={query} />;
 
   const { Body, count } = SECTIONS[section];
   const choices = Object.entries(SECTIONS).map(([name, one]) => ({

@@ -7,8 +7,8 @@ import { ProgressRow } from '../ui/progress-row';
 export function BulkProgress({ place, children }: { place: BulkPlace; children?: ReactNode }): ReactNode {
   const progress = bulkTask.useProgress(place);
   const isInDialog = place === 'dialog';
-  // Tagging one page is over too soon to show.
-  if (!progress?.total || (isInDialog && progress.total === 1)) return children;
+  // Tagging a few pages is over too soon to show.
+  if (!progress?.total || (isInDialog && !progress.done)) return children;
   const row = <ProgressRow {...progress} onCancel={() => void bulkTask.cancel(place)} />;
   return isInDialog ? row : <BottomBar className="py-2">{row}</BottomBar>;
 }

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Facet, LibraryFacets, LibrarySort, LibraryView } from '~/lib/library/list';
+import { MAX_SEARCH_LENGTH } from '~/lib/storage/search-tokens';
 import { Button } from '../ui/button';
 import type { Choice } from '../ui/choice';
 import { Input } from '../ui/input';
@@ -42,6 +43,11 @@ export function LibraryControls({ view, facets, onChange, onRenameTag }: Library
         returnKeyType="search"
         className="px-4"
         value={view.search}
+        error={
+          view.search.length > MAX_SEARCH_LENGTH
+            ? `Only the first ${MAX_SEARCH_LENGTH} characters are searched for.`
+            : null
+        }
         onChangeText={(search) => onChange({ search })}
         trailing={
           view.search ? (

@@ -1,10 +1,12 @@
 import Layers from 'lucide-react-native/icons/layers';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { LibraryItem } from '~/lib/library/list-items';
 import { formatCount } from '~/lib/text/format';
 import { useIsOffline } from '~/platform/network';
+import { saveAddressTask } from '~/stores/library-tasks';
 import { ExportDialog } from '../bulk-export/export-dialog';
 import { ActionMenu } from '../ui/action-menu';
 import { Dialog } from '../ui/dialog';
@@ -16,13 +18,16 @@ import { TagsDialog } from './tags-dialog';
 
 function MenuDialog({ item, open, onClose }: { item: LibraryItem; open: OpenDialog; onClose(): void }): ReactElement {
   const obstacle = useIsOffline() && 'Offline';
+  const isExtracting = saveAddressTask.useProgress(item.finalUrl);
   return (
     <Dialog title={item.title} onClose={onClose}>
       <ActionMenu
         onClose={onClose}
         actions={[
           item.versionCount > 1 && { label: 'Versions', icon: Layers, run: () => open({ name: 'versions', item }) },
-          { label: 'Extract again', icon: RotateCw, obstacle, run: () => addVersion(item.finalUrl) },
+          isExtracting
+            ? { label: 'Stop extracting', icon: Square, run: () => saveAddressTask.cancel(item.finalUrl) }
+            : { label: 'Extract again', icon: RotateCw, obstacle, run: () => addVersion(item.finalUrl) },
           ...pageActions(asPages(item), open),
         ]}
       />

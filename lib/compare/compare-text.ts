@@ -1,5 +1,6 @@
 // What changed between two texts: first by paragraphs, and then by words within those that differ.
 import { diffArrays } from 'diff';
+import type { Steps } from '~/lib/async/steps';
 import { splitWords } from '~/lib/storage/search-tokens';
 
 /** A diff costs the square of its edits. Texts that need more than this count as replaced whole. */
@@ -88,8 +89,9 @@ function likeness(first: Set<string>, second: Set<string>): number {
 }
 
 /** Each new paragraph beside the old one that it was edited from, in order. One without a partner stands beside ''. */
-function pairParagraphs({ removed, added }: Hunk): [before: string, after: string][] {
-  const oldWords = removed.map((paragraph) => new Set(wordsOf(paragraph)));
+function* pairParagraphs({ removed, added }: Hunk): Steps<[before: string, after: string][]> {
+  const oldWords: Set<string>[] = [];
+  for (const paragraph of removed) yield oldWords.push(new Set(wordsOf(paragraph)));
   const pairs: [string, string][] = [];
   let [oldAt, newAt] = [0, 0];
   function leaveUnpaired(oldEnd: number, newEnd: number): void {
@@ -97,6 +99,7 @@ function pairParagraphs({ removed, added }: Hunk): [before: string, after: strin
     while (newAt < newEnd) pairs.push(['', added[newAt++]!]);
   }
   for (const [index, paragraph] of added.entries()) {
+    yield;
     const words = new Set(wordsOf(paragraph));
     const scores = oldWords.slice(oldAt, oldAt + LOOKAHEAD).map((old) => likeness(old, words));
     const best = Math.max(...scores);
@@ -110,13 +113,17 @@ function pairParagraphs({ removed, added }: Hunk): [before: string, after: strin
 
 const paragraphsOf = (text: string): string[] => text.split('\n').flatMap((line) => line.trim() || []);
 
-export function compareText(before: string, after: string): TextChanges {
-  const blocks = diffHunks(paragraphsOf(before), paragraphsOf(after)).flatMap((hunk): TextBlock[] => [
-    ...pairParagraphs(hunk).map((pair) => ({ parts: compareWords(...pair) })),
-    ...(hunk.same.length ? [{ unchanged: hunk.same }] : []),
-  ]);
-  const parts = blocks.flatMap((block) => ('parts' in block ? block.parts : []));
-  const count = (counted: ChangeKind): number =>
-    parts.reduce((sum, { kind, text }) => sum + (kind === counted ? wordsOf(text).length : 0), 0);
-  return { blocks, wordsAdded: count('added'), wordsRemoved: count('removed') };
+export function* compareText(before: string, after: string): Steps<TextChanges> {
+  const blocks: TextBlock[] = [];
+  const words = { added: 0, removed: 0 };
+  for (const hunk of diffHunks(paragraphsOf(before), paragraphsOf(after))) {
+    for (const pair of yield* pairParagraphs(hunk)) {
+      const parts = compareWords(...pair);
+      for (const { kind, text } of parts) if (kind !== 'same') words[kind] += wordsOf(text).length;
+      blocks.push({ parts });
+      yield;
+    }
+    if (hunk.same.length) blocks.push({ unchanged: hunk.same });
+  }
+  return { blocks, wordsAdded: words.added, wordsRemoved: words.removed };
 }

@@ -1,4 +1,5 @@
 import { pageKey } from '~/lib/address/same-page';
+import type { Steps } from '~/lib/async/steps';
 import { isTrackingPixel } from '~/lib/images/traits';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -37,12 +38,12 @@ function imageKeys({ src, variants }: ImageItem): string[] {
   return [src, ...variants.map((variant) => variant.src)];
 }
 
-export function compareVersions(before: Extraction, after: Extraction): Comparison {
+export function* compareVersions(before: Extraction, after: Extraction): Steps<Comparison> {
   const picturesOf = ({ images }: Extraction): ImageItem[] => images.filter((image) => !isTrackingPixel(image));
   return {
     before,
     after,
-    text: compareText(before.articleText, after.articleText),
+    text: yield* compareText(before.articleText, after.articleText),
     links: compareLists(before.links, after.links, linkKeys),
     images: compareLists(picturesOf(before), picturesOf(after), imageKeys),
   };

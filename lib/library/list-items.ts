@@ -1,4 +1,5 @@
 // What a row of the Library shows.
+import { paced, type Steps } from '~/lib/async/steps';
 import { findPassage, markTerms, type Passage, type PassageSource } from '~/lib/search/passages';
 import { columnsOf } from '~/lib/storage/columns';
 import type { SearchTerm } from '~/lib/storage/search-tokens';
@@ -78,6 +79,16 @@ function sourcesOf({ title, author, text, highlights }: Texts): PassageSource[] 
   ];
 }
 
+function* markItems(items: LibraryItem[], texts: Texts[], terms: SearchTerm[]): Steps<LibraryItem[]> {
+  const marked: LibraryItem[] = [];
+  for (const item of items) {
+    const passage = yield* findPassage(sourcesOf(texts.find(({ id }) => id === item.id)!), terms);
+    marked.push({ ...item, titleMarks: markTerms(item.title, terms).marks, passage });
+    yield;
+  }
+  return marked;
+}
+
 export async function withPassages(sql: Sql, items: LibraryItem[], terms: SearchTerm[]): Promise<LibraryItem[]> {
   const rows = await sql.query<Texts>(
     `SELECT id, title, author, text,
@@ -85,10 +96,5 @@ export async function withPassages(sql: Sql, items: LibraryItem[], terms: Search
      FROM extractions JOIN captures ON extraction_id = id WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(items.map(({ id }) => id))],
   );
-  const passages = new Map(rows.map((row) => [row.id, findPassage(sourcesOf(row), terms)]));
-  return items.map((item) => ({
-    ...item,
-    titleMarks: markTerms(item.title, terms).marks,
-    passage: passages.get(item.id),
-  }));
+  return paced(markItems(items, rows, terms));
 }

@@ -1,4 +1,5 @@
 // What a row of search results shows of why it was found.
+import type { Steps } from '~/lib/async/steps';
 import { isTokenEdge, type SearchTerm } from '~/lib/storage/search-tokens';
 import { cutPoint } from '~/lib/text/cut-point';
 import { foldText } from '~/lib/text/fold';
@@ -12,9 +13,9 @@ const LETTERS_BEFORE = 30;
 /** Enough to fill a tablet's row. */
 const PASSAGE_LENGTH = 300;
 /** So many letters of a text are folded at a time, and so many matches of a term in them are looked at. */
-const SECTION = { length: 1000, matches: 200 };
+const SECTION = { length: 300, matches: 100 };
 /** The search for a better passage ends so many sections after the first match, so that a book costs no more than an essay. */
-const SECTIONS_COMPARED = 20;
+const SECTIONS_COMPARED = 50;
 
 export interface MarkedText {
   text: string;
@@ -42,6 +43,12 @@ interface Match extends Span {
 /** Neighbouring matches of so many different terms. */
 interface Cluster extends Span {
   terms: number;
+}
+
+/** Whole paragraphs of a source. */
+interface Section extends PassageSource {
+  /** What comes next, with which a passage near their end is filled up. */
+  following: string;
 }
 
 function matchesIn(folded: string, terms: SearchTerm[]): Match[] {
@@ -84,22 +91,23 @@ export function markTerms(text: string, terms: SearchTerm[]): MarkedText {
   return { text, marks };
 }
 
-/** Runs of whole paragraphs. */
-function* sectionsOf(text: string): Generator<string> {
+function* sectionsOf(source: PassageSource): Generator<Section> {
+  const { text } = source;
   for (let start = 0, end = 0; start < text.length; start = end) {
     end = text.indexOf('\n', start + SECTION.length) + 1 || text.length;
-    yield text.slice(start, end).trim();
+    yield { ...source, text: text.slice(start, end), following: text.slice(end, end + PASSAGE_LENGTH + 1) };
   }
 }
 
-function bestSection(sources: PassageSource[], terms: SearchTerm[]): PassageSource | undefined {
-  let best: PassageSource | undefined;
+function* bestSection(sources: PassageSource[], terms: SearchTerm[]): Steps<Section | undefined> {
+  let best: Section | undefined;
   let [most, compared] = [0, 0];
   for (const source of sources) {
-    for (const text of sectionsOf(source.text)) {
-      const held = bestCluster(matchesIn(collapseSpaces(foldText(text)), terms)).terms;
-      if (held > most) [best, most] = [{ ...source, text }, held];
+    for (const section of sectionsOf(source)) {
+      const held = bestCluster(matchesIn(collapseSpaces(foldText(section.text)), terms)).terms;
+      if (held > most) [best, most] = [section, held];
       if (most === terms.length || (best && source.kind === 'text' && ++compared > SECTIONS_COMPARED)) return best;
+      yield;
     }
   }
   return best;
@@ -118,12 +126,12 @@ function excerptAt(text: string, offset: number): string {
 }
 
 /** The first passage in which the most terms stand together, or null if the sources hold none. */
-export function findPassage(sources: PassageSource[], terms: SearchTerm[]): Passage | null {
-  const section = bestSection(sources, terms);
+export function* findPassage(sources: PassageSource[], terms: SearchTerm[]): Steps<Passage | null> {
+  const section = yield* bestSection(sources, terms);
   if (!section) return null;
-  const { kind, text, about } = section;
+  const { kind, text, following, about } = section;
   const { folded, toSource } = searchable(text);
   const { from, to } = toSource(toWordEnd(folded, bestCluster(matchesIn(folded, terms))));
   const find = kind === 'author' ? undefined : (about?.slice(0, cutPoint(about, REACH)) ?? text.slice(from, to));
-  return { kind, find: find && collapseSpaces(find), ...markTerms(excerptAt(text, from), terms) };
+  return { kind, find: find && collapseSpaces(find), ...markTerms(excerptAt(text + following, from), terms) };
 }
