@@ -14,6 +14,7 @@ import { makeExtraction } from '../factories/extraction';
 jest.mock('~/platform/services', () => ({
   platform: { ...jest.requireActual('~/platform/sql'), ...jest.requireActual('~/platform/files') },
 }));
+jest.mock('~/platform/network');
 jest.mock('~/platform/picture-cache', () => ({ clearPictureCaches: jest.fn() }));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
 jest.mock('sonner-native', () => ({ toast: { custom: jest.fn(), dismiss: jest.fn(), error: jest.fn() } }));

@@ -10,7 +10,7 @@ import { insertExtraction } from '~/lib/storage/extraction-rows';
 import { readExtraction } from '~/lib/storage/extractions';
 import { makeExtraction } from '../factories/extraction';
 import { storeExtraction } from '../support/device';
-import { filesIn, openItem, pageWithFiles, pathsOf, saveItem } from '../support/library';
+import { filesIn, openItem, pageWithFiles, pathsOf, saveItem, titlesFound } from '../support/library';
 import { beforeEachWithLibrary } from '../support/library-set-up';
 import { png } from '../support/site';
 

@@ -3,20 +3,23 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { tagLine } from '~/lib/library/suggest-tags';
 import { listPageTags, parseTags, sharedTags, splitTags, tagPages } from '~/lib/library/tags';
+import { listVersions } from '~/lib/library/versions';
 import { device } from '~/platform/device';
 import { runBulk } from '~/stores/library-tasks';
 import { useLibraryFacets } from '~/stores/use-library-facets';
+import type { ExtractionSummary } from '~/types/extraction';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { DialogInput } from '../ui/dialog-input';
 import { BulkProgress } from './bulk-progress';
+import { saveFirst } from './save-first';
 import { TagSuggestions } from './tag-suggestions';
 
 export interface TagsDialogProps {
   ids: string[];
   title: string;
-  /** For a result that is not saved yet: the tags that it would get, and how to save it. */
-  unsaved?: { tags: string[]; save(): Promise<void> };
+  /** A result that is saved with its tags. It starts with those of its page's saved versions. */
+  unsaved?: ExtractionSummary;
   onClose(): void;
 }
 
@@ -29,7 +32,7 @@ function TagsForm({ ids, title, unsaved, stored, onClose }: TagsDialogProps & { 
   const saving = useMutation({
     async mutationFn() {
       const tags = parseTags(typed);
-      await unsaved?.save();
+      if (unsaved) await saveFirst(unsaved);
       await runBulk('dialog', 'Tagging', (task) => tagPages(device, ids, tags, task));
     },
   });
@@ -77,11 +80,16 @@ function TagsForm({ ids, title, unsaved, stored, onClose }: TagsDialogProps & { 
   );
 }
 
+async function storedTags({ ids, unsaved }: TagsDialogProps): Promise<string[]> {
+  const saved = unsaved ? (await listVersions(device, unsaved.finalUrl)).map(({ id }) => id) : ids;
+  return sharedTags(await listPageTags(device, saved));
+}
+
 /** Edits the tags of one page, or those that many have in common. */
 export function TagsDialog(props: TagsDialogProps): ReactNode {
   const { data, error } = useQuery({
     queryKey: ['shared tags', props.ids],
-    queryFn: async () => props.unsaved?.tags ?? sharedTags(await listPageTags(device, props.ids)),
+    queryFn: () => storedTags(props),
     // The field opens with the first value that it gets, so that must not be an old one.
     gcTime: 0,
   });

@@ -4,7 +4,7 @@ import type { Device } from '~/lib/device';
 import { exportPath, exportText } from '~/lib/export/export-file';
 import type { ExportedFile } from '~/lib/export/export-job';
 import { gatherPictures } from '~/lib/export/gather-pictures';
-import { writeZip, type ZipEntry } from '~/lib/export/zip';
+import { buildZip, type AddToZip } from '~/lib/export/zip';
 import { highlightsOfPage } from '~/lib/highlights/list';
 import type { BulkOptions } from '~/lib/library/change-items';
 import { readExtraction } from '~/lib/storage/extractions';
@@ -52,6 +52,11 @@ async function writeVault(
   return missingPictures;
 }
 
+/** Deflating takes a phone a second for each MB. */
+function uncompressed(add: AddToZip): VaultSink {
+  return (file) => add('text' in file ? { name: file.name, pieces: [new TextEncoder().encode(file.text)] } : file);
+}
+
 /** Writes a ZIP file of pages, or a CSV file that lists them. If it fails or is cancelled, no file is left. */
 export async function exportPages(device: Device, ids: string[], options: BulkExportOptions): Promise<ExportedFile> {
   const { format, name, signal } = options;
@@ -61,15 +66,10 @@ export async function exportPages(device: Device, ids: string[], options: BulkEx
   try {
     if (format === 'csv')
       return { path: await exportText(platform, name, 'csv', pagesAsCsv(pages)), missingPictures: 0 };
-    const entries: ZipEntry[] = [];
-    const stage: VaultSink = async (file) => {
-      const path = 'path' in file ? file.path : `${folder}/${entries.length}`;
-      if ('text' in file) await platform.files.append(path, new TextEncoder().encode(file.text));
-      entries.push({ name: file.name, path });
-    };
-    const missingPictures = await writeVault(device, pages, stage, { ...options, format, folder });
     const path = exportPath(platform, name, 'zip');
-    await writeZip(platform.files, path, entries, { signal });
+    const fill = (add: AddToZip): Promise<number> =>
+      writeVault(device, pages, uncompressed(add), { ...options, format, folder });
+    const missingPictures = await buildZip(platform.files, path, fill, { signal });
     return { path, missingPictures };
   } catch (error) {
     throw explainFullDisk(error);
