@@ -1,7 +1,7 @@
 const ALIAS = { '^~/(.*)$': '<rootDir>/$1' };
 
 /** Libraries that ship only ES modules. */
-const ES_MODULES = 'p-limit|yocto-queue|birpc|image-meta|marked|@exodus/bytes|jose';
+const ES_MODULES = 'p-limit|yocto-queue|birpc|image-meta|http-link-header|marked|@exodus/bytes|jose';
 
 /** Tests that run in Node, against real files, SQLite, servers and browsers. */
 const inNode = (name) => ({

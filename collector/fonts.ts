@@ -11,12 +11,14 @@ export function readFonts({ rules, unread }: PageRules): PageFonts {
     if (rule instanceof CSSFontFaceRule) fontRules.push({ css: rule.cssText, baseUrl });
   }
 
-  const documentFonts = Array.from(document.fonts, ({ family, weight, style }): FontFace => ({
+  const documentFonts = Array.from(document.fonts, ({ family, weight, style, status }): FontFace => ({
     family: family.replace(/^(["'])(.*)\1$/, '$2'),
     weight,
     style,
     sourceUrl: null,
     format: null,
+    used: status !== 'unloaded',
+    failed: status === 'error',
   }));
   return { fontRules, unreadStylesheets: unread, documentFonts };
 }

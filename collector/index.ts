@@ -11,6 +11,8 @@ import { forgetPictures } from './images/picture-address';
 import { requireHtmlWithinLimit } from './limits';
 import { listLinks } from './links';
 import { faviconUrl, listMeta, referrerPolicy } from './meta';
+import { readMarkup } from './page-markup';
+import { listRequests } from './requests';
 import { listSources } from './sources';
 import { withBuiltins } from './unshadow/builtins';
 import { withoutShadowingNames } from './unshadow/named-elements';
@@ -27,6 +29,7 @@ function readPage(): Omit<CollectedPage, 'lacksRows'> {
   const { article, wall, includes } = readArticle();
   isInArticle = includes;
   const rules = pageRules();
+  const files = { images: listImages(page, rules, includes), sources: listSources() };
   return {
     ...article,
     wall,
@@ -36,12 +39,13 @@ function readPage(): Omit<CollectedPage, 'lacksRows'> {
     faviconUrl: faviconUrl(),
     userAgent: navigator.userAgent,
     referrerPolicy: referrerPolicy(),
-    images: listImages(page, rules, includes),
+    ...files,
     links: listLinks(page.elements, includes),
     unreadFrames: page.unreadFrames,
-    sources: listSources(),
     meta: listMeta(),
     ...readFonts(rules),
+    ...readMarkup(page),
+    requests: listRequests(files),
   };
 }
 

@@ -4,6 +4,7 @@ import { constants } from 'node:os';
 import pLimit from 'p-limit';
 import { validateAddress } from '~/lib/address/validate';
 import { unlessAborted } from '~/lib/async/unless-aborted';
+import { auditAsJson } from '~/lib/audit/audit';
 import { STALL_MS } from '~/lib/downloads/transfer';
 import { messageOf } from '~/lib/errors';
 import { warningsOf } from '~/lib/extraction/condition';
@@ -55,7 +56,7 @@ async function extractOne(address: string, run: Run): Promise<Outcome> {
       });
     }
     await edits.flush();
-    return extraction;
+    return format === 'json' ? { ...extraction, ...auditAsJson(extraction) } : extraction;
   } catch (error) {
     return { requestedUrl: validateAddress(address).url ?? address, error: messageOf(error) };
   }

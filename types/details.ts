@@ -7,6 +7,10 @@ export const fontFaceSchema = z.object({
   style: z.string(),
   sourceUrl: z.string().nullable(),
   format: z.string().nullable(),
+  /** Whether the page asked for it. Null if that is unknown. */
+  used: z.boolean().nullable().default(null),
+  /** The page asked for it, and it did not load. */
+  failed: z.boolean().default(false),
 });
 export type FontFace = z.infer<typeof fontFaceSchema>;
 

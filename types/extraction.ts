@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { articleSchema } from './article';
+import { auditFields } from './audit';
 import { fontItemSchema, headerSchema, metaItemSchema, sourceFileSchema } from './details';
 import { imageItemSchema } from './image';
 import { linkItemSchema } from './link';
@@ -45,6 +46,7 @@ export const extractionFieldsSchema = articleSchema.extend({
   referrerPolicy: z.string(),
   /** Cross-origin frames, whose pictures and links are not listed. */
   unreadFrames: z.int(),
+  ...auditFields,
   saved: z.boolean(),
   tags: z.array(z.string()),
   updatedAt: z.string(),
@@ -59,6 +61,9 @@ export const BODY_FIELDS = {
   articleMarkdown: true,
   pageText: true,
   html: true,
+  structuredData: true,
+  markup: true,
+  requests: true,
 } as const;
 
 export const summarySchema = extractionFieldsSchema.omit(BODY_FIELDS);

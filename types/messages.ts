@@ -1,6 +1,7 @@
 // What the scripts in a page tell the app. A page can forge any of it, so the app checks it all.
 import { z } from 'zod';
 import { articleSchema } from './article';
+import { auditFields } from './audit';
 import { collectedMetaSchema, collectedSourceSchema, fontFaceSchema } from './details';
 import { collectedImageSchema } from './image';
 import { PAGE_LIMITS } from './limits';
@@ -58,6 +59,7 @@ export const collectedPageSchema = articleSchema.extend({
   links: z.array(collectedLinkSchema),
   sources: z.array(collectedSourceSchema),
   meta: z.array(collectedMetaSchema),
+  ...auditFields,
   /** The `@font-face` rules of the stylesheets that the page may read. */
   fontRules: z.array(styleTextSchema),
   /** The cross-origin stylesheets that it may not. */

@@ -6,10 +6,12 @@ import type { OverLimit } from '../limits';
 import { nativeGlobals, withBuiltins } from '../unshadow/builtins';
 import { unshadowed } from '../unshadow/named-elements';
 import { keepBlobs } from './pictures';
+import { logRequests, type RequestLog } from './requests';
 import { watchStatus } from './status';
 
 interface PageWatcher {
   blobs: Record<string, Blob | undefined>;
+  requests: RequestLog;
   /** `requestAnimationFrame` for the collector, whose frames must not count as the page's work. */
   requestFrame(callback: FrameRequestCallback): void;
   /** Posts the page's status now, and again whenever its loading moves on. */
@@ -68,6 +70,7 @@ function createWatcher(): PageWatcher {
 
   return {
     blobs: keepBlobs(),
+    requests: logRequests(),
     requestFrame: requestAnimationFrame.bind(window),
     report,
     async answer(token, callId, produce, meantFor) {

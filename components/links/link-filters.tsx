@@ -26,12 +26,20 @@ export interface LinkFiltersProps {
   view: LinkView;
   selection: LinkSelection;
   hasArticle: boolean;
+  hasNameless: boolean;
   /** Some link of the page has a check result. */
   isChecked: boolean;
   onChange(change: Partial<LinkView>): void;
 }
 
-export function LinkFilters({ view, selection, hasArticle, isChecked, onChange }: LinkFiltersProps): ReactElement {
+export function LinkFilters({
+  view,
+  selection,
+  hasArticle,
+  hasNameless,
+  isChecked,
+  onChange,
+}: LinkFiltersProps): ReactElement {
   const [searching, setSearching] = useState(view.search !== '');
 
   function endSearch(): void {
@@ -77,6 +85,9 @@ export function LinkFilters({ view, selection, hasArticle, isChecked, onChange }
         />
         {hasArticle ? (
           <ToggleChip label="In article" checked={view.inArticle} onChange={(inArticle) => onChange({ inArticle })} />
+        ) : null}
+        {hasNameless ? (
+          <ToggleChip label="No name" checked={view.nameless} onChange={(nameless) => onChange({ nameless })} />
         ) : null}
         {isChecked ? outcomeChip('broken') : null}
         {RARER_OUTCOMES.filter((outcome) => selection.outcomes[outcome] || view.outcome === outcome).map(outcomeChip)}

@@ -37,6 +37,7 @@ function PageLinks({ extraction }: { extraction: Extraction }): ReactElement {
   const [opened, setOpened] = useState<string | null>(null);
   const selection = useMemo(() => selectLinks(links, catalogue, view), [links, catalogue, view]);
   const isChecked = useMemo(() => links.some((link) => link.checkResult), [links]);
+  const hasNameless = useMemo(() => links.some((link) => link.nameMissing), [links]);
   const openedLink = opened ? links.find((link) => link.id === opened) : undefined;
 
   const open = useCallback((target: Pick<LinkItem, 'id'>): void => {
@@ -56,6 +57,7 @@ function PageLinks({ extraction }: { extraction: Extraction }): ReactElement {
         view={view}
         selection={selection}
         hasArticle={articleFound}
+        hasNameless={hasNameless}
         isChecked={isChecked}
         onChange={changeView}
       />

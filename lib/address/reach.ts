@@ -1,11 +1,21 @@
 import ipaddr from 'ipaddr.js';
 import { parseWebUrl } from './parse-url';
 
-/** Whether the host is this device or a literal address outside the public internet. Names are not resolved. */
-function isPrivate({ hostname }: URL): boolean {
+/** Names are not resolved, so all but `localhost` count as public. */
+function rangeOf({ hostname }: URL): string {
   const host = hostname.replace(/^\[|\]$|\.$/g, '');
-  if (host === 'localhost' || host.endsWith('.localhost')) return true;
-  return ipaddr.isValid(host) && ipaddr.process(host).range() !== 'unicast';
+  if (host === 'localhost' || host.endsWith('.localhost')) return 'loopback';
+  return ipaddr.isValid(host) ? ipaddr.process(host).range() : 'unicast';
+}
+
+/** Whether the host is this device or a literal address outside the public internet. */
+function isPrivate(url: URL): boolean {
+  return rangeOf(url) !== 'unicast';
+}
+
+export function isLoopback(address: string): boolean {
+  const url = parseWebUrl(address);
+  return url !== null && rangeOf(url) === 'loopback';
 }
 
 /** Whether we may request `target` for the page at `pageUrl`: http(s) only, and nothing private for a public page. */

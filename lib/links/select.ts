@@ -14,11 +14,19 @@ export interface LinkView {
   side: Side;
   search: string;
   inArticle: boolean;
+  nameless: boolean;
   outcome: CheckFilter | null;
   order: LinkOrder;
 }
 
-export const EVERY_LINK: LinkView = { side: 'all', search: '', inArticle: false, outcome: null, order: 'page' };
+export const EVERY_LINK: LinkView = {
+  side: 'all',
+  search: '',
+  inArticle: false,
+  nameless: false,
+  outcome: null,
+  order: 'page',
+};
 
 export interface LinkGroup {
   name: string;
@@ -62,7 +70,7 @@ export function selectLinks(all: readonly LinkItem[], catalogue: Catalogue, view
   for (let index = 0; index < all.length; index++) {
     const position = positions?.[index] ?? index;
     const link = all[position];
-    if (!link || (view.inArticle && !link.inArticle)) continue;
+    if (!link || (view.inArticle && !link.inArticle) || (view.nameless && !link.nameMissing)) continue;
     if (texts && !words.every((word) => texts[position]?.includes(word))) continue;
 
     const side = link.internal ? 'internal' : 'external';

@@ -5,6 +5,7 @@ import { atOnce, type Steps } from '~/lib/async/steps';
 import type { FontFace } from '~/types/details';
 import type { CollectedPage, StyleText } from '~/types/messages';
 import { fontRulesIn } from './font-rules';
+import { faceName, withUse } from './font-use';
 
 const WEIGHT_NUMBERS: Record<string, string> = { normal: '400', bold: '700' };
 
@@ -48,7 +49,14 @@ function faceOf(declarations: CssNode[], baseUrl: string): FontFace {
   }
   const words = (property: string): string => (values.get(property) ?? []).map(wordOf).join(' ');
   const file = fileOf(values.get('src') ?? [], baseUrl);
-  return tidy({ family: words('font-family'), weight: words('font-weight'), style: words('font-style'), ...file });
+  return tidy({
+    family: words('font-family'),
+    weight: words('font-weight'),
+    style: words('font-style'),
+    ...file,
+    used: null,
+    failed: false,
+  });
 }
 
 function faceOfRule(rule: string, baseUrl: string): FontFace {
@@ -84,8 +92,9 @@ export function importedSheets({ css, baseUrl }: StyleText): string[] {
 /** The candidates that `known` lacks. One without a file adds nothing to a face of the same name, weight and style. */
 export function newFaces(known: FontFace[], candidates: FontFace[]): FontFace[] {
   const seen = new Set<string>();
-  function isNew({ family, weight, style, sourceUrl }: FontFace): boolean {
-    const name = `${family.toLowerCase()}\n${weight}\n${style}\n`;
+  function isNew(face: FontFace): boolean {
+    const { family, sourceUrl } = face;
+    const name = faceName(face);
     const fresh = !seen.has(name + (sourceUrl ?? ''));
     seen.add(name).add(name + (sourceUrl ?? ''));
     return fresh && family !== '';
@@ -96,8 +105,10 @@ export function newFaces(known: FontFace[], candidates: FontFace[]): FontFace[] 
 
 /** The faces known from the page alone. */
 export function fontsOfPage(page: CollectedPage): FontFace[] {
-  const declared = page.fontRules.flatMap((sheet) => atOnce(declaredFaces(sheet)));
-  return newFaces([], page.unreadStylesheets.length ? declared : [...declared, ...page.documentFonts.map(tidy)]);
+  const inDocument = page.documentFonts.map(tidy);
+  const rules = page.fontRules.flatMap((sheet) => atOnce(declaredFaces(sheet)));
+  const declared = withUse(rules, inDocument);
+  return newFaces([], page.unreadStylesheets.length ? declared : [...declared, ...inDocument]);
 }
 
 /** The document's faces whose files may yet turn up in its cross-origin stylesheets. */

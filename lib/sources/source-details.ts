@@ -12,6 +12,7 @@ import type { CollectedSource, FontFace, SourceFile } from '~/types/details';
 import type { StyleText } from '~/types/messages';
 import type { Fetch } from '~/types/platform';
 import { declaredFaces, importedSheets, newFaces } from './font-faces';
+import { withUse } from './font-use';
 import { charsetOf, decodeSource, encodingOf, SOURCE_TIMEOUT_MS } from './source-text';
 
 const CONCURRENT_REQUESTS = 6;
@@ -97,9 +98,11 @@ export async function fillSourceDetails(fetch: Fetch, result: PageResult, option
     start({ kind: 'css', url, fallbackCharset: 'UTF-8', referrerPolicy: null });
   for (const url of unreadFonts.stylesheets) await gather(url, true);
 
-  const fonts = newFaces(extraction.fonts, [...faces, ...unreadFonts.faces]).map((face, index) => ({
-    ...itemKeysFor(extraction.id, 'fonts', extraction.fonts.length + index),
-    ...face,
-  }));
+  const fonts = newFaces(extraction.fonts, [...withUse(faces, unreadFonts.faces), ...unreadFonts.faces]).map(
+    (face, index) => ({
+      ...itemKeysFor(extraction.id, 'fonts', extraction.fonts.length + index),
+      ...face,
+    }),
+  );
   if (sources.length || fonts.length) options.onEdit({ append: { sources, fonts } });
 }
