@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 import { articleHtml } from '~/lib/article/html';
 import { captionsIn, readdress, relabelNotes } from '~/lib/article/rewrite';
+import { atOnce } from '~/lib/async/steps';
 import { escapeMarkdown, linkTitle } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { trickyText } from '../collector/fixtures/writing/tricky-text';
@@ -86,17 +87,12 @@ test('a picture’s title is its caption, and no rewriting touches it', () => {
   fc.assert(
     fc.property(trickyText.map(collapseSpaces).filter(Boolean), (caption) => {
       const at = (address) => `> - ![a](${address} ${linkTitle(caption)})`;
-      expect(captionsIn(at('b'))).toEqual([caption]);
-      expect(
-        relabelNotes(
-          readdress(at('b'), 'image', () => 'c'),
-          () => '9',
-        ),
-      ).toBe(at('c'));
+      expect(atOnce(captionsIn(at('b')))).toEqual([caption]);
+      expect(relabelNotes(atOnce(readdress(at('b'), 'image', () => 'c')), () => '9')).toBe(at('c'));
     }),
   );
 });
 
 test('links are given new addresses apart from the pictures in them', () => {
-  expect(readdress('[![a](b)](b) `[c](b)`', 'link', () => 'd.md')).toBe('[![a](b)](d.md) `[c](b)`');
+  expect(atOnce(readdress('[![a](b)](b) `[c](b)`', 'link', () => 'd.md'))).toBe('[![a](b)](d.md) `[c](b)`');
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { atOnce } from '~/lib/async/steps';
 import { citationAsBibtex } from '~/lib/citations/bibtex';
 import { citationOf } from '~/lib/citations/citation';
 import { addressOfPassage, citedQuotation } from '~/lib/citations/quotation';
@@ -67,7 +68,7 @@ describe.each([
 });
 
 test('front matter has what a paper states of itself', () => {
-  expect(reportAsMarkdown(describeReport(paper, 'article'))).toContain(
+  expect(atOnce(reportAsMarkdown(describeReport(paper, 'article')))).toContain(
     'doi: "10.5555/a_b.1"\njournal: "Orchard Letters"\nvolume: "12"\nissue: "3"\npages: "101-118"\n',
   );
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 import { parse } from 'yaml';
 import { picturesIn, readdress } from '~/lib/article/rewrite';
+import { atOnce } from '~/lib/async/steps';
 import { describeReport } from '~/lib/export/report';
 import { reportAsHtml } from '~/lib/export/report-html';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
@@ -13,8 +14,10 @@ import { makeExtraction } from '../factories/extraction';
 import { PARAGRAPHS } from '../factories/page';
 
 const SECTIONS = ['Article', 'Images', 'Links', 'Fonts', 'Sources', 'Metadata', 'Headers', 'HTML'];
-const asHtml = (report) => reportAsHtml(report, { pictures: new Map(), thumbnails: new Map() });
-const WRITERS = { text: reportAsText, Markdown: reportAsMarkdown, HTML: asHtml };
+const asHtml = (report) => atOnce(reportAsHtml(report, { pictures: new Map(), thumbnails: new Map() }));
+const asText = (report) => atOnce(reportAsText(report));
+const asMarkdown = (report) => atOnce(reportAsMarkdown(report));
+const WRITERS = { text: asText, Markdown: asMarkdown, HTML: asHtml };
 const reportOf = (overrides, content = 'full') => describeReport(makeExtraction(overrides), content);
 const tagsOf = (html) => html.match(/<\/?\w+/g).filter((tag) => !/^<\/?(a|code)$/.test(tag));
 const rendered = (markdown) => new MarkdownIt({ html: true }).render(markdown.slice(markdown.indexOf('\n---\n') + 5));
@@ -81,7 +84,9 @@ describe.each(Object.entries(WRITERS))('as %s', (_name, write) => {
 });
 
 test('a text file opens with the title, once, and the address', () => {
-  const lines = reportAsText(reportOf({ author: 'Orchard desk', publishedAt: '2026-05-14' }, 'article')).split('\n');
+  const lines = atOnce(reportAsText(reportOf({ author: 'Orchard desk', publishedAt: '2026-05-14' }, 'article'))).split(
+    '\n',
+  );
   expect(lines.slice(0, 5)).toEqual([
     'Notes from the orchard',
     'https://journal.example/orchard',
@@ -102,7 +107,7 @@ test('the front matter gives back any title, author and tags, in both versions o
   fc.assert(
     fc.property(anyText, anyText, fc.constantFrom('1.1', '1.2'), (title, author, version) => {
       const [, matter] = /^---\n([^]*?)\n---\n/.exec(
-        reportAsMarkdown(reportOf({ title, author, tags: [title, author] }, 'article')),
+        atOnce(reportAsMarkdown(reportOf({ title, author, tags: [title, author] }, 'article'))),
       );
       const address = 'https://journal.example/orchard';
       expect(parse(matter, { version })).toEqual({
@@ -121,14 +126,16 @@ test('the front matter gives back any title, author and tags, in both versions o
 
 test('under its front matter, the article’s Markdown is as it was written', () => {
   const articleMarkdown = '# Notes from the orchard\n\n## Frost\n\n```sh\n# a comment\n```';
-  expect(reportAsMarkdown(reportOf({ articleMarkdown }, 'article')).split('---\n\n')[1]).toBe(`${articleMarkdown}\n`);
-  expect(reportAsMarkdown(reportOf({ articleMarkdown }))).toContain(
+  expect(atOnce(reportAsMarkdown(reportOf({ articleMarkdown }, 'article'))).split('---\n\n')[1]).toBe(
+    `${articleMarkdown}\n`,
+  );
+  expect(atOnce(reportAsMarkdown(reportOf({ articleMarkdown })))).toContain(
     '## Article\n\n### Frost\n\n```sh\n# a comment\n```',
   );
 });
 
 test.each([
-  ['Markdown', (text) => rendered(reportAsMarkdown(reportOf(filledWith(text))))],
+  ['Markdown', (text) => rendered(atOnce(reportAsMarkdown(reportOf(filledWith(text)))))],
   ['HTML', (text) => asHtml(reportOf(filledWith(text)))],
 ])('in %s, nothing from the page becomes an element or attribute', (_name, htmlWith) => {
   const shape = (html) => [
@@ -150,7 +157,7 @@ test('a long HTML listing is shortened for print only, and says so', () => {
   const report = reportOf({ html: `${'<p>a</p>'.repeat(20_000)}<i>end</i>` });
   expect(asHtml(report)).toContain('Shortened: these are the first 60,000 of 160,010 characters.');
   expect(asHtml(reportOf({}))).not.toContain('Shortened');
-  for (const write of [reportAsText, reportAsMarkdown]) expect(write(report)).toContain('<i>end</i>');
+  for (const write of [asText, asMarkdown]) expect(write(report)).toContain('<i>end</i>');
 });
 
 test('a picture gets its new address whatever its alt text and old address, and code stays as it is', () => {
@@ -159,8 +166,8 @@ test('a picture gets its new address whatever its alt text and old address, and 
       const address = linkDestination(`https://a.example/${path}`);
       const withPicture = (at) =>
         `\`![a](${address})\` Oh![sic] [![${escapeInline(collapseSpaces(alt))}](${at})](https://b.example/) (c)`;
-      expect(picturesIn(withPicture(address))).toHaveLength(1);
-      expect(readdress(withPicture(address), 'image', () => 'images/a.png')).toBe(withPicture('images/a.png'));
+      expect(atOnce(picturesIn(withPicture(address)))).toHaveLength(1);
+      expect(atOnce(readdress(withPicture(address), 'image', () => 'images/a.png'))).toBe(withPicture('images/a.png'));
     }),
     { numRuns: 1000 },
   );

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { articleHtml } from '~/lib/article/html';
 import { textRuns } from '~/lib/article/text-runs';
 import { parseMarkdown } from '~/lib/article/tokens';
+import { atOnce } from '~/lib/async/steps';
 import { describeReport } from '~/lib/export/report';
 import { reportAsHtml } from '~/lib/export/report-html';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
@@ -72,7 +73,7 @@ test.each([
   ['梨は**秋に熟す**です', '秋に', '梨は==**秋に熟す**==です'],
   ['see https://a.example/b. c', 'see https://a.example/b.', '==see <https://a.example/b>.== c'],
 ])('in %j, marking %j', (markdown, words, marked) => {
-  expect(markHighlights(markdown, [highlightOf(markdown, words)], markWithSigns)).toEqual({
+  expect(atOnce(markHighlights(markdown, [highlightOf(markdown, words)], markWithSigns))).toEqual({
     markdown: marked,
     unmarked: [],
   });
@@ -86,7 +87,7 @@ test.each(['blocks', 'inlines', 'lists', 'tables', 'footnotes', 'formulas', 'cod
     fc.assert(
       fc.property(fc.array(spansIn(text), { minLength: 4 }), (spans) => {
         const highlights = spans.map((span) => ({ ...describeQuote(text, span), colour: 'pink', note: '' }));
-        const marked = articleHtml(markHighlights(markdown, highlights, markWithColour).markdown);
+        const marked = articleHtml(atOnce(markHighlights(markdown, highlights, markWithColour)).markdown);
         expect(marked.replace(/<\/?mark[^>]*>/g, '').split('<')).toEqual(html.split('<'));
       }),
       { numRuns: 40 },
@@ -102,17 +103,19 @@ describe('exports', () => {
     highlightOf(B, 'oldest notebook', { note: 'From the first version' }),
   ];
   const reportOf = (content) => describeReport(makeExtraction({ articleMarkdown }), content, highlights);
-  const asHtml = (report) => reportAsHtml(report, { pictures: new Map(), thumbnails: new Map() });
+  const asHtml = (report) => atOnce(reportAsHtml(report, { pictures: new Map(), thumbnails: new Map() }));
 
   test('mark them in the article, with notes as footnotes, and list those that can’t be marked', () => {
-    const markdown = reportAsMarkdown(reportOf('article'));
+    const markdown = atOnce(reportAsMarkdown(reportOf('article')));
     expect(markdown).toContain('where ==frost drains away==[^note-1] before');
     expect(markdown).toContain('[^note-1]: Ask \\*why\\*\n\n    \\<b>soon\\</b>');
     expect(markdown).toMatch(/## Other highlights\n\n> ==weigh\(crop\)==[^]*> ==oldest notebook==.*\n\nFrom the first/);
     expect(asHtml(reportOf('article'))).toContain('<mark class="green">frost drains away</mark>');
   });
 
-  test.each([reportAsText, reportAsMarkdown, asHtml])('give the highlights alone, with %p', (write) => {
+  const asText = (report) => atOnce(reportAsText(report));
+  const asMarkdown = (report) => atOnce(reportAsMarkdown(report));
+  test.each([asText, asMarkdown, asHtml])('give the highlights alone, with %p', (write) => {
     const document = write(reportOf('highlights'));
     expect(document).toMatch(/frost drains away[^]*soon[^]*weigh\(crop\)[^]*#:~:text=weigh[^]*From the first version/);
     expect(document).not.toContain('Forty varieties');

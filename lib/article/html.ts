@@ -1,9 +1,10 @@
 // The article as HTML, for the reader and the PDF alike. All that comes from the page is escaped here.
 import { isOpenable } from '~/lib/address/openable';
+import { atOnce, mapInSteps, type Steps } from '~/lib/async/steps';
 import { formulaText } from '~/lib/text/formula-text';
 import { escapeHtml } from '~/lib/text/html';
 import { collapseSpaces } from '~/lib/text/spaces';
-import { descendants, footnoteMark, parseMarkdown, textOf, type Token } from './tokens';
+import { descendants, footnoteMark, parseMarkdownInSteps, textOf, type Token } from './tokens';
 
 export interface HtmlOptions {
   /** The `data:` address of each picture that could be had, by its own. Without this, pictures get a `data-src`. */
@@ -152,12 +153,16 @@ function tokensHtml(tokens: Token[], options: HtmlOptions): string {
 }
 
 /** The footnotes come last, also those of an article's earlier pages. */
+export function* articleHtmlInSteps(markdown: string, options: HtmlOptions): Steps<string> {
+  const blocks = yield* parseMarkdownInSteps(markdown);
+  function* part(isFootnotes: boolean): Steps<string> {
+    const own = blocks.filter(({ type }) => (type === 'footnote') === isFootnotes);
+    return (yield* mapInSteps(own.entries(), ([index, block]) => tokenHtml(block, own[index - 1], options))).join('');
+  }
+  const [body, footnotes] = [yield* part(false), yield* part(true)];
+  return body + (footnotes && `<div class="footnotes">${footnotes}</div>`);
+}
+
 export function articleHtml(markdown: string, options: HtmlOptions = {}): string {
-  const blocks = parseMarkdown(markdown);
-  const body = blocks.filter(({ type }) => type !== 'footnote');
-  const footnotes = tokensHtml(
-    blocks.filter(({ type }) => type === 'footnote'),
-    options,
-  );
-  return tokensHtml(body, options) + (footnotes && `<div class="footnotes">${footnotes}</div>`);
+  return atOnce(articleHtmlInSteps(markdown, options));
 }

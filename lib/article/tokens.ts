@@ -1,5 +1,6 @@
 // The article's Markdown as a tree of tokens. Each knows its place in the source, so an edit leaves the rest as written.
 import type { TreeCursor } from '@lezer/common';
+import { atOnce, type Steps } from '~/lib/async/steps';
 import type { Span } from '~/lib/text/spans';
 import { markdownParser } from './syntax';
 
@@ -163,8 +164,21 @@ function tokensOf(source: string, node: SyntaxNode): Token[] {
 }
 
 /** The blocks of a document. */
+export function* parseMarkdownInSteps(markdown: string): Steps<Token[]> {
+  const parsing = markdownParser.startParse(markdown);
+  let tree = parsing.advance();
+  for (; !tree; tree = parsing.advance()) yield;
+  const blocks: Token[][] = [];
+  const cursor = tree.cursor();
+  for (let hasBlock = cursor.firstChild(); hasBlock; hasBlock = cursor.nextSibling()) {
+    yield blocks.push(tokensOf(markdown, syntaxNodeAt(cursor)));
+  }
+  return blocks.flat();
+}
+
+/** In one go, which for a long article would hold a phone's screen. */
 export function parseMarkdown(markdown: string): Token[] {
-  return syntaxNodeAt(markdownParser.parse(markdown).cursor()).nodes.flatMap((node) => tokensOf(markdown, node));
+  return atOnce(parseMarkdownInSteps(markdown));
 }
 
 /** The tokens and all that they hold, in the order of the source. */

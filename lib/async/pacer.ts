@@ -1,13 +1,15 @@
 import { Cancelled } from './scope';
 
-/** Short enough that a phone's screen keeps moving. */
-const LONGEST_BUSY_MS = 30;
+/** About a frame. */
+const LONGEST_BUSY_MS = 16;
+
+/** Shared, since jobs that run side by side or one after another hold the same thread. */
+let lastPause = 0;
 
 export type Pace = () => Promise<void>;
 
 /** The function that long work awaits between its steps. It lets the screen be drawn, and throws once cancelled. */
 export function pacer(signal?: AbortSignal): Pace {
-  let lastPause = Date.now();
   return async () => {
     // A phone's file calls are synchronous, so nothing else would run until the end, not even Cancel.
     if (Date.now() - lastPause > LONGEST_BUSY_MS) {

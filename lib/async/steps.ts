@@ -25,3 +25,10 @@ export async function paced<Result>(steps: Steps<Result>, signal?: AbortSignal):
     await pace();
   }
 }
+
+/** `items.map(convert)`, with each item a step. */
+export function* mapInSteps<Item, Result>(items: Iterable<Item>, convert: (item: Item) => Result): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) yield results.push(convert(item));
+  return results;
+}

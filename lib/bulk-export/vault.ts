@@ -1,7 +1,8 @@
 // Many pages as one folder of files that link to each other. It needs no database: the caller brings each page.
 import { pageKey } from '~/lib/address/same-page';
 import { imagesByAddress } from '~/lib/article/pictures';
-import { descendants, parseMarkdown } from '~/lib/article/tokens';
+import { descendants, parseMarkdownInSteps } from '~/lib/article/tokens';
+import { paced } from '~/lib/async/steps';
 import { extensionOf, linkableImageStem, uniqueNames } from '~/lib/downloads/names';
 import { describeReport } from '~/lib/export/report';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
@@ -87,7 +88,9 @@ export function createVault(format: VaultFormat, sink: VaultSink): Vault {
 
     async writePage(page, extras = {}) {
       const { name } = place(page);
-      const tokens = descendants(parseMarkdown(page.articleMarkdown)).filter((token) => 'destination' in token);
+      const tokens = descendants(await paced(parseMarkdownInSteps(page.articleMarkdown))).filter(
+        (token) => 'destination' in token,
+      );
       const addresses = [...new Set(tokens.filter(({ type }) => type === 'image').map(({ href }) => href))];
       const pictures = await addPictures(page, addresses, extras);
       const replacements = tokens.flatMap(({ type, href, destination }) => {
@@ -102,7 +105,7 @@ export function createVault(format: VaultFormat, sink: VaultSink): Vault {
       // Obsidian's tags can't hold spaces.
       const tags = page.tags.map((tag) => tag.replaceAll(' ', '-'));
       const report = describeReport({ ...page, articleMarkdown, tags }, 'article', extras.highlights);
-      await sink({ name, text: FORMATS[format].page(report) });
+      await sink({ name, text: await paced(FORMATS[format].page(report)) });
       written.push(place(page));
       return { name, missingPictures: extras.getPictures ? addresses.length - pictures.size : 0 };
     },

@@ -1,4 +1,5 @@
 import { picturesIn, readdress } from '~/lib/article/rewrite';
+import { paced } from '~/lib/async/steps';
 import { extensionOf, linkableImageStem, uniqueNames } from '~/lib/downloads/names';
 import { exportPath } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
@@ -17,7 +18,7 @@ export async function exportBundle({
   highlights,
   gathering,
 }: ExportJob): Promise<ExportedFile> {
-  const addresses = [...new Set(picturesIn(extraction.articleMarkdown))];
+  const addresses = [...new Set(await paced(picturesIn(extraction.articleMarkdown)))];
   const found = await gatherPictures(device, extraction, addresses, gathering);
   const nameFor = uniqueNames();
   const entries = new Map(
@@ -28,8 +29,10 @@ export async function exportBundle({
   );
 
   const path = exportPath(device.platform, extraction.title, 'zip');
-  const articleMarkdown = readdress(extraction.articleMarkdown, 'image', (address) => entries.get(address)?.name);
-  const text = reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content, highlights));
+  const articleMarkdown = await paced(
+    readdress(extraction.articleMarkdown, 'image', (address) => entries.get(address)?.name),
+  );
+  const text = await paced(reportAsMarkdown(describeReport({ ...extraction, articleMarkdown }, content, highlights)));
   const markdown = { name: path.replace(/^.*\/(.*)zip$/, '$1md'), text };
   await writeZip(device.platform.files, path, [markdown, ...entries.values()], { signal: gathering.signal });
   return { path, missingPictures: addresses.length - found.size };

@@ -1,4 +1,5 @@
 import { Cancelled } from '~/lib/async/scope';
+import { paced } from '~/lib/async/steps';
 import { unlessAborted } from '~/lib/async/unless-aborted';
 import { citationAsBibtex } from '~/lib/citations/bibtex';
 import { citationAsRis } from '~/lib/citations/ris';
@@ -16,21 +17,24 @@ import { describeReport, type Report, type ReportContent } from './report';
 import { reportAsMarkdown } from './report-markdown';
 import { reportAsText } from './report-text';
 
-function asText(extension: string, write: (report: Report) => string): (job: ExportJob) => Promise<ExportedFile> {
+function asText(
+  extension: string,
+  write: (report: Report) => string | Promise<string>,
+): (job: ExportJob) => Promise<ExportedFile> {
   return async ({ device, extraction, content, highlights }) => ({
     path: await exportText(
       device.platform,
       extraction.title,
       extension,
-      write(describeReport(extraction, content, highlights)),
+      await write(describeReport(extraction, content, highlights)),
     ),
     missingPictures: 0,
   });
 }
 
 const WRITERS = {
-  txt: asText('txt', reportAsText),
-  md: asText('md', reportAsMarkdown),
+  txt: asText('txt', (report) => paced(reportAsText(report))),
+  md: asText('md', (report) => paced(reportAsMarkdown(report))),
   zip: exportBundle,
   pdf: exportPdf,
   bib: asText('bib', ({ citation }) => citationAsBibtex(citation)),

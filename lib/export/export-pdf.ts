@@ -1,6 +1,7 @@
 import { captionsOf } from '~/lib/article/pictures';
 import { picturesIn } from '~/lib/article/rewrite';
 import { tally } from '~/lib/article/tally';
+import { paced } from '~/lib/async/steps';
 import { SAVE_BUDGET_BYTES } from '~/lib/downloads/download-assets';
 import { PlainError } from '~/lib/errors';
 import { utf8Length } from '~/lib/text/utf8';
@@ -33,12 +34,13 @@ export async function exportPdf({
   const { platform } = device;
   const report = describeReport(extraction, content, highlights);
   const [pictures, thumbnails] = [new Map<string, string>(), new Map<string, string>()];
-  const write = (): string => reportAsHtml(report, { pictures, thumbnails, captions: captionsOf(extraction.images) });
-  const textOnly = write();
+  const write = (): Promise<string> =>
+    paced(reportAsHtml(report, { pictures, thumbnails, captions: captionsOf(extraction.images) }), gathering.signal);
+  const textOnly = await write();
   const room = PDF_HTML_BYTES - utf8Length(textOnly);
   if (room < 0) throw new PlainError('This is too long for a PDF. Try .md or .txt instead.');
 
-  const inArticle = tally(content === 'highlights' ? [] : picturesIn(extraction.articleMarkdown));
+  const inArticle = tally(content === 'highlights' ? [] : await paced(picturesIn(extraction.articleMarkdown)));
   const listed = tally(thumbnailsIn(report));
   const found = await gatherPictures(device, extraction, [...new Set([...inArticle.keys(), ...listed.keys()])], {
     ...gathering,
@@ -58,6 +60,6 @@ export async function exportPdf({
   wanted.forEach(({ into, address }, index) => inlined[index] && into.set(address, inlined[index]));
 
   const path = exportPath(platform, report.title, 'pdf');
-  await printInTurn(platform, wanted.length ? write() : textOnly, path, gathering.signal);
+  await printInTurn(platform, wanted.length ? await write() : textOnly, path, gathering.signal);
   return { path, missingPictures: inArticle.size - pictures.size };
 }

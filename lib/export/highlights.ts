@@ -1,4 +1,5 @@
 // Highlights in a shared document. The PDF's are made from the same Markdown, with another marker.
+import type { Steps } from '~/lib/async/steps';
 import { addressOfPassage } from '~/lib/citations/quotation';
 import { markHighlights, type Marker } from '~/lib/highlights/mark-markdown';
 import { markdownLink } from '~/lib/text/markdown-escape';
@@ -30,8 +31,8 @@ export function highlightsAsMarkdown({ address, highlights }: Highlighted, mark:
 }
 
 /** The article with its highlights marked. Those that can't be are listed after it, so that none is left out. */
-export function withHighlights(article: string, { address, highlights }: Highlighted, mark: Marker): string {
-  const { markdown, unmarked } = markHighlights(article, highlights, mark);
+export function* withHighlights(article: string, { address, highlights }: Highlighted, mark: Marker): Steps<string> {
+  const { markdown, unmarked } = yield* markHighlights(article, highlights, mark);
   if (!unmarked.length) return markdown;
   return `${markdown}\n\n## Other highlights\n\n${highlightsAsMarkdown({ address, highlights: unmarked }, mark)}`;
 }

@@ -1,5 +1,6 @@
 // The report as a document for printing, which runs nothing and requests nothing.
-import { articleHtml } from '~/lib/article/html';
+import { articleHtmlInSteps } from '~/lib/article/html';
+import { mapInSteps, type Steps } from '~/lib/async/steps';
 import { markWithColour } from '~/lib/highlights/mark-markdown';
 import { HIGHLIGHT_STYLE } from '~/lib/highlights/tints';
 import { formatNumber } from '~/lib/text/format';
@@ -51,20 +52,21 @@ function listingHtml(code: string): string {
   return `${shown.length < code.length ? quiet(notice) : ''}<pre class="listing">${escapeHtml(shown)}</pre>`;
 }
 
-function blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options }: PrintedPictures): string {
-  const rendered = (markdown: string): string =>
-    `<article dir="${report.direction}">${articleHtml(markdown, options)}</article>`;
+function* blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options }: PrintedPictures): Steps<string> {
+  function* rendered(markdown: string): Steps<string> {
+    return `<article dir="${report.direction}">${yield* articleHtmlInSteps(markdown, options)}</article>`;
+  }
   switch (block.type) {
     case 'article':
-      return rendered(withHighlights(block.markdown, report, markWithColour));
+      return yield* rendered(yield* withHighlights(block.markdown, report, markWithColour));
     case 'highlights':
-      return rendered(highlightsAsMarkdown(report, markWithColour));
+      return yield* rendered(highlightsAsMarkdown(report, markWithColour));
     case 'remark':
       return quiet(block.text);
     case 'subheading':
       return `<h3>${escapeHtml(block.text)}</h3>`;
     case 'entries':
-      return block.entries.map((entry) => entryHtml(entry, thumbnails)).join('\n');
+      return (yield* mapInSteps(block.entries, (entry) => entryHtml(entry, thumbnails))).join('\n');
     case 'pairs': {
       const rows = block.pairs.map(
         ({ key, value }) => `<tr><th>${escapeHtml(key)}</th><td dir="auto">${escapeHtml(value)}</td></tr>`,
@@ -76,12 +78,14 @@ function blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options 
   }
 }
 
-export function reportAsHtml(report: Report, pictures: PrintedPictures): string {
+export function* reportAsHtml(report: Report, pictures: PrintedPictures): Steps<string> {
   const title = escapeHtml(report.title);
-  const sections = report.sections.map(({ heading, blocks }) => {
-    const body = blocks.map((block) => blockHtml(block, report, pictures)).join('\n');
-    return `<section>${heading ? `<h2>${heading}</h2>` : ''}${body}</section>`;
-  });
+  const sections: string[] = [];
+  for (const { heading, blocks } of report.sections) {
+    sections.push(`<section>${heading ? `<h2>${heading}</h2>` : ''}`);
+    for (const block of blocks) sections.push(yield* blockHtml(block, report, pictures));
+    sections.push('</section>');
+  }
   // The language picks the right forms of the characters that Chinese and Japanese share.
   return `<!doctype html>
 <html lang="${escapeHtml(report.citation.language)}" data-scheme="light">

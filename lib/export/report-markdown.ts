@@ -1,4 +1,5 @@
 import { demoteHeadings } from '~/lib/article/rewrite';
+import { mapInSteps, type Steps } from '~/lib/async/steps';
 import { markWithSigns } from '~/lib/highlights/mark-markdown';
 import { escapeMarkdown, fencedCode, inlineCode, isLinkable, markdownLink } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
@@ -43,11 +44,11 @@ function entryMarkdown({ name, details, address }: Entry): string {
   return `- ${[escapeMarkdown(name), escapeMarkdown(details), shownAddress].filter(Boolean).join(' · ')}`;
 }
 
-function blockMarkdown(block: ReportBlock, report: Report, isUnderHeading: boolean): string {
+function* blockMarkdown(block: ReportBlock, report: Report, isUnderHeading: boolean): Steps<string> {
   switch (block.type) {
     case 'article': {
-      const markdown = withHighlights(block.markdown, report, markWithSigns);
-      return isUnderHeading ? demoteHeadings(markdown) : markdown;
+      const markdown = yield* withHighlights(block.markdown, report, markWithSigns);
+      return isUnderHeading ? yield* demoteHeadings(markdown) : markdown;
     }
     case 'highlights':
       return highlightsAsMarkdown(report, markWithSigns);
@@ -56,7 +57,7 @@ function blockMarkdown(block: ReportBlock, report: Report, isUnderHeading: boole
     case 'subheading':
       return `### ${escapeMarkdown(block.text)}`;
     case 'entries':
-      return block.entries.map(entryMarkdown).join('\n');
+      return (yield* mapInSteps(block.entries, entryMarkdown)).join('\n');
     case 'pairs': {
       const rows = block.pairs.map(({ key, value }) => `| ${escapeMarkdown(key)} | ${escapeMarkdown(value)} |`);
       return ['| Name | Value |', '| --- | --- |', ...rows].join('\n');
@@ -66,10 +67,11 @@ function blockMarkdown(block: ReportBlock, report: Report, isUnderHeading: boole
   }
 }
 
-export function reportAsMarkdown(report: Report): string {
-  const sections = report.sections.flatMap(({ heading, blocks }) => [
-    heading && `## ${heading}`,
-    ...blocks.map((block) => blockMarkdown(block, report, heading !== null)),
-  ]);
-  return `${[frontMatter(report), `# ${escapeMarkdown(report.title)}`, ...sections].filter(Boolean).join('\n\n')}\n`;
+export function* reportAsMarkdown(report: Report): Steps<string> {
+  const parts = [frontMatter(report), `# ${escapeMarkdown(report.title)}`];
+  for (const { heading, blocks } of report.sections) {
+    if (heading) parts.push(`## ${heading}`);
+    for (const block of blocks) parts.push(yield* blockMarkdown(block, report, heading !== null));
+  }
+  return `${parts.filter(Boolean).join('\n\n')}\n`;
 }

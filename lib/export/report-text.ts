@@ -1,4 +1,5 @@
 import { describeByline } from '~/lib/article/facts';
+import { mapInSteps, type Steps } from '~/lib/async/steps';
 import { formatDateTime } from '~/lib/text/format';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { highlightsAsText } from './highlights';
@@ -13,7 +14,7 @@ function entryText({ name, details, address }: Entry): string {
   return `• ${lines.join('\n  ')}`;
 }
 
-function blockText(block: ReportBlock, report: Report): string {
+function* blockText(block: ReportBlock, report: Report): Steps<string> {
   switch (block.type) {
     case 'article':
       if (!report.highlights.length) return block.text;
@@ -25,7 +26,7 @@ function blockText(block: ReportBlock, report: Report): string {
     case 'subheading':
       return underlined(block.text, '-');
     case 'entries':
-      return block.entries.map(entryText).join('\n');
+      return (yield* mapInSteps(block.entries, entryText)).join('\n');
     case 'pairs':
       return block.pairs.map(({ key, value }) => collapseSpaces(`${key}: ${value}`)).join('\n');
     case 'listing':
@@ -39,11 +40,11 @@ export function provenanceOf({ author, date, fetched }: Report): string {
   return `${byline && `${byline} · `}Fetched ${formatDateTime(fetched)}`;
 }
 
-export function reportAsText(report: Report): string {
-  const sections = report.sections.flatMap(({ heading, blocks }) => [
-    heading && `\n${underlined(heading, '=')}`,
-    ...blocks.map((block) => blockText(block, report)),
-  ]);
-  const opening = [report.title, report.address, provenanceOf(report)].join('\n');
-  return `${[opening, ...sections].filter(Boolean).join('\n\n')}\n`;
+export function* reportAsText(report: Report): Steps<string> {
+  const parts = [[report.title, report.address, provenanceOf(report)].join('\n')];
+  for (const { heading, blocks } of report.sections) {
+    if (heading) parts.push(`\n${underlined(heading, '=')}`);
+    for (const block of blocks) parts.push(yield* blockText(block, report));
+  }
+  return `${parts.filter(Boolean).join('\n\n')}\n`;
 }

@@ -1,6 +1,7 @@
 // Highlights written into an article's Markdown, with their notes as footnotes.
 import { textRuns, type TextRun } from '~/lib/article/text-runs';
-import { descendants, parseMarkdown, type Token } from '~/lib/article/tokens';
+import { descendants, parseMarkdownInSteps, type Token } from '~/lib/article/tokens';
+import { mapInSteps, type Steps } from '~/lib/async/steps';
 import { escapeParagraphs } from '~/lib/text/markdown-paragraphs';
 import { searchable } from '~/lib/text/searchable';
 import { overlapping, replaceSpans, trimSpan, type Replacement, type Span } from '~/lib/text/spans';
@@ -77,25 +78,26 @@ function leafBlocks(blocks: Token[], span: Span): Token[] {
 }
 
 /** `unmarked` are those that the Markdown can't show whole: not found, in a code block, or inside another. */
-export function markHighlights(
+export function* markHighlights(
   markdown: string,
   highlights: Highlight[],
   mark: Marker,
-): { markdown: string; unmarked: Highlight[] } {
+): Steps<{ markdown: string; unmarked: Highlight[] }> {
   if (!highlights.length) return { markdown, unmarked: [] };
-  const blocks = parseMarkdown(markdown);
+  const blocks = yield* parseMarkdownInSteps(markdown);
   const { text, runs } = textRuns(blocks);
+  yield;
   const shown = searchable(text);
-  const placed = highlights.flatMap((highlight) => {
+  const placed = yield* mapInSteps(highlights, (highlight) => {
     const found = locateQuote(shown, highlight);
     const span = found && sourceSpan(runs, found);
-    return span ? { highlight, ...span } : [];
+    return span ? [{ highlight, ...span }] : [];
   });
 
   const unmarked = new Set(highlights);
   const replacements: Replacement[] = [];
   const footnotes: string[] = [];
-  for (const { highlight, from, to } of placed.sort((a, b) => a.from - b.from || b.to - a.to)) {
+  for (const { highlight, from, to } of placed.flat().sort((a, b) => a.from - b.from || b.to - a.to)) {
     const markedTo = replacements.at(-1)?.to ?? 0;
     const span = { from: Math.max(from, markedTo), to };
     const leaves = span.from < to ? leafBlocks(blocks, span) : [];

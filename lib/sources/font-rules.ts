@@ -8,9 +8,8 @@ const TOKEN = `${OPAQUE.source}|(@font-face)|\\}`;
 /** The text of each `@font-face` rule. After every other block it yields null, so that the caller can pause. */
 export function* fontRulesIn(css: string): Generator<string | null> {
   const tokens = new RegExp(TOKEN, 'gi');
-  const lastRule = Array.from(css.matchAll(/@font-face/gi)).pop()?.index ?? -1;
   let start: number | null = null;
-  while (start !== null || tokens.lastIndex <= lastRule) {
+  for (;;) {
     const token = tokens.exec(css);
     if (token?.[1]) start ??= token.index;
     if (token && token[0] !== '}') continue;

@@ -1,5 +1,6 @@
 // A capture is stored as it travels: one JSON document, compressed whole, since its parts repeat each other.
 import { captionsIn } from '~/lib/article/rewrite';
+import { paced } from '~/lib/async/steps';
 import { maskCookies } from '~/lib/text/cookie-mask';
 import type { Sql } from '~/types/platform';
 import type { Capture } from '~/types/records';
@@ -11,7 +12,7 @@ export function packCapture(sql: Sql, capture: Capture): Promise<Uint8Array> {
 }
 
 export async function storeCapture(sql: Sql, id: string, capture: Capture, gzip: Uint8Array): Promise<void> {
-  const text = [capture.articleText, ...captionsIn(capture.articleMarkdown)].join('\n');
+  const text = [capture.articleText, ...(await paced(captionsIn(capture.articleMarkdown)))].join('\n');
   await upsertRow(sql, 'captures', { extractionId: id, text, gzip });
 }
 
