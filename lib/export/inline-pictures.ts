@@ -1,6 +1,6 @@
 // A printed document holds its pictures as `data:` addresses, and only so many bytes of them.
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { pacer } from '~/lib/async/pacer';
+import { pacer, type Pace } from '~/lib/async/pacer';
 import { identifyFile } from '~/lib/downloads/download-file';
 import { identifyImage } from '~/lib/images/identify';
 import type { Platform } from '~/types/platform';
@@ -40,7 +40,7 @@ async function shrunk(platform: Platform, { path }: PictureFile, widest: number)
 }
 
 /** Shrinks the heaviest first, and no more of them than it takes. */
-async function fit(platform: Platform, pictures: Fitted[], room: number, pace: () => Promise<void>): Promise<void> {
+async function fit(platform: Platform, pictures: Fitted[], room: number, pace: Pace): Promise<void> {
   let total = pictures.reduce((sum, picture) => sum + costOf(picture), 0);
   for (const scale of SCALES) {
     for (const picture of [...pictures].sort((first, second) => costOf(second) - costOf(first))) {
@@ -54,7 +54,7 @@ async function fit(platform: Platform, pictures: Fitted[], room: number, pace: (
   }
 }
 
-async function dataAddress(bytes: Uint8Array, pace: () => Promise<void>): Promise<string | null> {
+async function dataAddress(bytes: Uint8Array, pace: Pace): Promise<string | null> {
   const identity = identifyImage(bytes);
   if (!identity) return null;
   const pieces = [`data:${identity.mimeType};base64,`];
