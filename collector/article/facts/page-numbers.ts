@@ -19,9 +19,13 @@ interface Numbered {
 export type Step = 'page' | 'offset' | 'added' | 'bare';
 
 /** Every way to read an address as one page of a work, starting with "the first". */
-function interpretations({ host, pathname, searchParams }: URL): Numbered[] {
+function interpretations({ host, pathname, search }: URL): Numbered[] {
   const path = pathname.replace(/(\/index)?\.\w{3,5}$|\/$/, '');
-  const query = [...searchParams].filter(([key]) => !TRACKING_KEY.test(key));
+  // Where a page shadows `URL`, ours comes from a removed frame, whose `searchParams` can't be iterated.
+  const query = Array.from(
+    search.matchAll(/([^?&=]+)=?([^&]*)/g),
+    ([, key = '', value = '']) => [key, value] as const,
+  ).filter(([key]) => !TRACKING_KEY.test(key));
   const work = (stem: string, without?: string): string =>
     `${host}${stem}?${query.filter(([key]) => key !== without).sort()}`;
   const found: Numbered[] = [{ work: work(path), number: 1, kind: 'none' }];

@@ -62,7 +62,7 @@ function keepWhole({ features, chosen, media }: Draft, regions: Region[], { tabs
   const isAmidText =
     follows && (holdsChosen(to, to + REACH + 1) || passages.some(({ block }) => block.kind === 'code'));
   const isBegun = holdsChosen(from, to) || pictures.some((picture) => media.has(picture));
-  const areTeasers = regions.every(({ linked, size }) => linked > size / 4);
+  const areTeasers = regions.every(({ linked, size }) => linked > (tabs.length ? size / 4 : 0));
   if (areTeasers || !(isBegun || isAmidText)) return isBegun;
   for (const passage of passages) {
     const { block, hints, linkShare } = passage;
