@@ -32,7 +32,7 @@ const isInView = (locator) =>
     expect(await locator.evaluate((one) => Math.abs(one.getBoundingClientRect().top - 400))).toBeLessThan(400),
   );
 
-test('a researcher marks, notes and cites, comes back, shares, and meets the marks in a newer version', async () => {
+test('a researcher follows a link to a saved page, then cites, marks, notes and tags', async () => {
   await app.extract(site.at('/ledger'));
   await app.save();
   await app.back();
@@ -74,7 +74,9 @@ test('a researcher marks, notes and cites, comes back, shares, and meets the mar
   await app.button('Share').click();
   await app.radio('Highlights only').click();
   await app.button('Close').click();
+});
 
+test('after a restart, that work is found, shared, and met again in a newer version of the page', async () => {
   await app.restart();
   await app.openTab('Library');
   await app.page.getByLabel(/^Search/).fill('membrillo');

@@ -62,7 +62,7 @@ test('a view whose process has ended is replaced, and given the article again', 
   await act(async () => mockView.props.onRenderProcessGone());
   await waitFor(() => expect(mockView.mounts).toBe(2));
   await say({ type: 'ready' });
-  const article = { form: 'formatted', text: articleMarkdown };
+  const article = { form: 'formatted', text: articleMarkdown.split('\n\n')[1] };
   expect(mockView.heard.flatMap(({ changed }) => changed?.article ?? [])).toMatchObject([article, article]);
 });
 
