@@ -107,7 +107,9 @@ test('the passage in view stays through another form and size, and is where it o
 test('it asks the app for pictures and links, and loads only from the files folder', async () => {
   const [first, second] = ['/30x20.png', '/40x20.png'].map((path) => site.at(path));
   await open({ articleMarkdown: `# a\n\n![One](${first}) ![Two](${second}) [Ledger](${site.at('/ledger')})` });
-  expect((await heard('wantPictures')).addresses).toEqual([first, second]);
+  await eventually(async () =>
+    expect(await run('return said')).toContainEqual({ type: 'wantPictures', addresses: [first, second] }),
+  );
   await run(`document.querySelector('a').click();
     document.body.insertAdjacentHTML('beforeend', '<i onclick="window.ran = true"></i>');
     document.querySelector('i').click();`);

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { tempFolder } from '../support/temp-folder';
 
@@ -9,6 +9,9 @@ test('builds again exactly when a source or a bundle has changed', () => {
   mkdirSync(join(root, 'collector/watcher'), { recursive: true });
   cpSync('scripts', join(root, 'scripts'), { recursive: true });
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
+  mkdirSync(join(root, 'viewer'));
+  for (const name of readdirSync('viewer'))
+    if (name !== 'dist') symlinkSync(resolve('viewer', name), join(root, 'viewer', name));
   write('collector/watcher/index.ts', '');
   write('collector/index.ts', `import './part';`);
   write('collector/part.ts', `alert('first')`);

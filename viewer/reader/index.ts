@@ -50,6 +50,8 @@ function finishOpening(): void {
 
 function open(): void {
   stage = 'opening';
+  // This view may replace one whose process ended, and has none of its pictures.
+  post({ type: 'wantPictures', addresses: [] });
   document.addEventListener('click', (event) => onTap(event, state.article));
   if (state.opening || state.search.query) return finishOpening();
   layOut({ ...state, article: { ...state.article, text: state.article.text.slice(0, FIRST_SCREEN_LETTERS) } });
