@@ -3,6 +3,7 @@ import { appendPages } from '~/lib/article/append-pages';
 import { Cancelled } from '~/lib/async/scope';
 import { unlessAborted } from '~/lib/async/unless-aborted';
 import { exportDocument, type ExportOptions } from '~/lib/export/export-document';
+import { hasFindings } from '~/lib/export/report';
 import type { ArchiveProgress } from '~/lib/images/archive';
 import { measuredImages } from '~/lib/images/measured';
 import { recordArticlePictures } from '~/lib/library/save';
@@ -63,7 +64,7 @@ export function makeDocument(
 ): ReturnType<typeof exportDocument> {
   return exportTask.run(id, { stage: 'loading' }, async ({ signal, onProgress }) => {
     await unlessAborted(whenStored(id), signal);
-    onProgress({ stage: choice.content === 'full' && device.live.get(id)?.details ? 'measuring' : 'preparing' });
+    onProgress({ stage: hasFindings(choice.content) && device.live.get(id)?.details ? 'measuring' : 'preparing' });
     const file = await exportDocument(device, id, {
       ...choice,
       signal,

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { paced } from '~/lib/async/steps';
+import { readForAudit } from '~/lib/audit/read-page';
 import { compareVersions, type Comparison } from '~/lib/compare/compare-versions';
-import { readExtraction } from '~/lib/storage/extractions';
 import { device } from '~/platform/device';
 
 /** Its data is null if one of the two is no longer stored. */
@@ -9,7 +9,10 @@ export function useComparison(beforeId: string, afterId: string): UseQueryResult
   return useQuery({
     queryKey: ['comparison', beforeId, afterId],
     async queryFn({ signal }) {
-      const [before, after] = [await readExtraction(device, beforeId), await readExtraction(device, afterId)];
+      const [before, after] = [
+        await readForAudit(device, beforeId, signal),
+        await readForAudit(device, afterId, signal),
+      ];
       return before && after && paced(compareVersions(before, after), signal);
     },
     placeholderData: keepPreviousData,

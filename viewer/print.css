@@ -65,6 +65,22 @@ td {
   padding: 0.35em 0.5em;
 }
 
+h3[data-severity] {
+  margin: 14pt 0 3pt;
+  padding-left: 6pt;
+  border-left: 3pt solid hsl(var(--input));
+  font-size: 11.5pt;
+}
+h3[data-severity='error'] {
+  border-color: #b91c1c;
+}
+h3[data-severity='warning'] {
+  border-color: #d97706;
+}
+h3[data-severity] + p {
+  margin: 0 0 3pt;
+}
+
 .quiet {
   color: hsl(var(--muted-foreground));
   font-size: 9pt;

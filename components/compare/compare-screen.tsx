@@ -7,6 +7,7 @@ import type { Comparison, ListChanges } from '~/lib/compare/compare-versions';
 import { formatDateTime } from '~/lib/text/format';
 import { useComparison } from '~/stores/use-comparison';
 import { useVersions } from '~/stores/use-versions';
+import { FindingChanges } from '../audit/finding-changes';
 import { MissingResult } from '../result/missing-result';
 import { StackScreen } from '../ui/screen';
 import { SelectButton } from '../ui/select-button';
@@ -22,6 +23,7 @@ const SECTIONS = {
   Text: { Body: TextChanges, count: ({ text }) => text.blocks.filter((block) => 'parts' in block).length },
   Links: { Body: LinkChanges, count: ({ links }) => countOf(links) },
   Images: { Body: ImageChanges, count: ({ images }) => countOf(images) },
+  Findings: { Body: FindingChanges, count: ({ findings }) => countOf(findings) },
 } satisfies Record<string, { Body: ComponentType<Comparison>; count(comparison: Comparison): number }>;
 
 type SectionName = keyof typeof SECTIONS;

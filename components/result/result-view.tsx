@@ -1,13 +1,16 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share';
 import Tag from 'lucide-react-native/icons/tag';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { auditPage } from '~/lib/audit/audit';
 import type { Stage } from '~/lib/extraction/extract-page';
 import { forgetSectionViews } from '~/stores/section-views';
 import { useDueFiles } from '~/stores/use-due-files';
+import { useWithMarkup } from '~/stores/use-with-markup';
 import type { Extraction, Part } from '~/types/extraction';
 import { ArticleSection } from '../article/article-section';
+import { AuditSection, type AuditSectionProps } from '../audit/audit-section';
 import { ImagesSection } from '../images/images-section';
 import { OfflineFilesDialog } from '../library/offline-files-dialog';
 import { SaveButton } from '../library/save-button';
@@ -27,7 +30,6 @@ import { HtmlSection } from './html-section';
 import { MetadataSection } from './metadata-section';
 import { openOutside } from './navigation';
 import { ResultHeader, ResultTitle } from './result-header';
-import type { SectionProps } from './section';
 import { SourcesSection } from './sources-section';
 import { StageLine } from './stage-line';
 
@@ -40,7 +42,8 @@ const SECTIONS = {
   Metadata: { Body: MetadataSection, counts: null },
   Headers: { Body: HeadersSection, counts: null },
   HTML: { Body: HtmlSection, counts: null },
-} satisfies Record<string, { Body: ComponentType<SectionProps>; counts: Part | null }>;
+  Audit: { Body: AuditSection, counts: 'findings' },
+} satisfies Record<string, { Body: ComponentType<AuditSectionProps>; counts: Part | 'findings' | null }>;
 
 type SectionName = keyof typeof SECTIONS;
 
@@ -53,7 +56,9 @@ export interface ResultViewProps {
   stage: Stage | null;
 }
 
-export function ResultView({ extraction, stage }: ResultViewProps): ReactElement {
+export function ResultView({ extraction: stored, stage }: ResultViewProps): ReactElement {
+  const extraction = useWithMarkup(stored);
+  const audit = useMemo(() => auditPage(extraction), [extraction]);
   const [section, setSection] = useState<SectionName>('Article');
   const [dialog, setDialog] = useState<'share' | 'details' | 'files' | 'tags' | 'versions' | null>(null);
   const close = (): void => setDialog(null);
@@ -66,7 +71,7 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
   const choices = Object.entries(SECTIONS).map(([name, { counts }]) => ({
     value: name as SectionName,
     label: name,
-    count: counts && !provisional ? extraction[counts].length : undefined,
+    count: counts && !provisional ? (counts === 'findings' ? audit.findings : extraction[counts]).length : undefined,
   }));
 
   const badges = {
@@ -110,7 +115,7 @@ export function ResultView({ extraction, stage }: ResultViewProps): ReactElement
             <Skeleton />
           </ScreenScroll>
         ) : (
-          <Body extraction={extraction} provisional={provisional} />
+          <Body extraction={extraction} provisional={provisional} audit={audit} onOpenSection={setSection} />
         )}
       </View>
       {dialog === 'share' ? <ShareDialog extractionId={extraction.id} onClose={close} /> : null}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ExportOptions } from '~/lib/export/export-document';
+import { hasArticle } from '~/lib/export/report';
 import { formatCount } from '~/lib/text/format';
 import type { Settings } from '~/types/settings';
 import { SettingRow } from '../settings/setting-row';
@@ -13,6 +14,7 @@ export type Sharing = NonNullable<Settings['sharing']>;
 const CONTENTS = [
   { value: 'article', label: 'Article only' },
   { value: 'full', label: 'Full report' },
+  { value: 'audit', label: 'Audit' },
   { value: 'highlights', label: 'Highlights only' },
   { value: 'citation', label: 'Citation' },
 ] as const;
@@ -31,12 +33,10 @@ const ABOUT_PICTURES: Record<Sharing['format'], string> = {
   pdf: 'A PDF always has them.',
 };
 
-const hasArticle = ({ content }: Sharing): boolean => content === 'article' || content === 'full';
-
 export function documentFor(sharing: Sharing): Pick<ExportOptions, 'format' | 'content'> {
   const { content, format, citationFormat, withPictures } = sharing;
   if (content === 'citation') return { content: 'article', format: citationFormat };
-  return { content, format: format === 'md' && withPictures && hasArticle(sharing) ? 'zip' : format };
+  return { content, format: format === 'md' && withPictures && hasArticle(content) ? 'zip' : format };
 }
 
 function describeContent(content: Sharing['content'], highlights: number): string {
@@ -44,6 +44,7 @@ function describeContent(content: Sharing['content'], highlights: number): strin
   return {
     article: highlights ? `The article, with ${yours}.` : 'The article, with its title and address.',
     full: `All sections${highlights ? ` and ${yours}` : ''}. Cookie values are masked.`,
+    audit: 'Findings and evidence, without the article.',
     highlights: highlights ? `Only ${yours}, with notes and links.` : 'None yet. Select text to highlight it.',
     citation: 'For a reference manager, such as Zotero.',
   }[content];
@@ -87,12 +88,12 @@ export function ShareChoices({ sharing, highlights, onChange }: ShareChoicesProp
       {/* It stays for every choice, so that those above don't move under a finger. */}
       <SettingRow
         label="Include pictures"
-        description={hasArticle(sharing) ? ABOUT_PICTURES[format] : 'This content has none.'}
+        description={hasArticle(content) ? ABOUT_PICTURES[format] : 'This content has none.'}
         control={
           <Switch
             label="Include pictures"
-            checked={hasArticle(sharing) && (format === 'md' ? withPictures : format === 'pdf')}
-            disabled={!hasArticle(sharing) || format !== 'md'}
+            checked={hasArticle(content) && (format === 'md' ? withPictures : format === 'pdf')}
+            disabled={!hasArticle(content) || format !== 'md'}
             onChange={(withPictures) => onChange({ withPictures })}
           />
         }

@@ -1,5 +1,6 @@
 // Findings are never stored: they follow from an extraction, so they keep up with its sizes and link checks.
 import { PARTIAL_NOTICE } from '~/lib/extraction/condition';
+import { groupBy } from '~/lib/group-by';
 import { formatCount } from '~/lib/text/format';
 import type { Extraction } from '~/types/extraction';
 import { filesOf, type PageFile } from './files';
@@ -66,6 +67,15 @@ export function summariseFindings(findings: Pick<Rule, 'severity'>[]): string {
   return SEVERITIES.map((name) => formatCount(findings.filter(({ severity }) => severity === name).length, name)).join(
     ', ',
   );
+}
+
+export function subjectsOf(rules: Rule[]): string {
+  return rules.map(({ subject }) => subject).join(' · ');
+}
+
+export function unknownByReason(unknown: Audit['unknown']): { subjects: string; reason: string }[] {
+  const byReason = groupBy(unknown, ({ reason }) => reason);
+  return Array.from(byReason, ([reason, rules]) => ({ subjects: subjectsOf(rules), reason }));
 }
 
 /** Why the findings may not be those of the page that was asked for. */

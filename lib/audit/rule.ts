@@ -8,6 +8,7 @@ import type { PageFile } from './files';
 /** The gravest first. */
 export const SEVERITIES = ['error', 'warning', 'note'] as const;
 export type Severity = (typeof SEVERITIES)[number];
+export const SEVERITY_NAMES = { error: 'Error', warning: 'Warning', note: 'Note' };
 
 /** Where in a Result something can be seen. */
 export type Place =

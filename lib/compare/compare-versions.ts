@@ -1,5 +1,6 @@
 import { pageKey } from '~/lib/address/same-page';
 import type { Steps } from '~/lib/async/steps';
+import { auditPage, compareAudits, type FindingChanges } from '~/lib/audit/audit';
 import { isTrackingPixel } from '~/lib/images/traits';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -17,6 +18,7 @@ export interface Comparison {
   text: TextChanges;
   links: ListChanges<LinkItem>;
   images: ListChanges<ImageItem>;
+  findings: FindingChanges;
 }
 
 /** Two items are the same if they share a key. */
@@ -46,5 +48,6 @@ export function* compareVersions(before: Extraction, after: Extraction): Steps<C
     text: yield* compareText(before.articleText, after.articleText),
     links: compareLists(before.links, after.links, linkKeys),
     images: compareLists(picturesOf(before), picturesOf(after), imageKeys),
+    findings: compareAudits(auditPage(before), auditPage(after)),
   };
 }

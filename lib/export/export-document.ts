@@ -1,6 +1,6 @@
 import { Cancelled } from '~/lib/async/scope';
 import { paced } from '~/lib/async/steps';
-import { unlessAborted } from '~/lib/async/unless-aborted';
+import { readForAudit } from '~/lib/audit/read-page';
 import { citationAsBibtex } from '~/lib/citations/bibtex';
 import { citationAsRis } from '~/lib/citations/ris';
 import type { Device } from '~/lib/device';
@@ -13,7 +13,7 @@ import { exportBundle } from './export-bundle';
 import { exportText } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { exportPdf } from './export-pdf';
-import { describeReport, type Report, type ReportContent } from './report';
+import { describeReport, hasFindings, type Report, type ReportContent } from './report';
 import { reportAsMarkdown } from './report-markdown';
 import { reportAsText } from './report-text';
 
@@ -21,15 +21,13 @@ function asText(
   extension: string,
   write: (report: Report) => string | Promise<string>,
 ): (job: ExportJob) => Promise<ExportedFile> {
-  return async ({ device, extraction, content, highlights }) => ({
-    path: await exportText(
-      device.platform,
-      extraction.title,
-      extension,
-      await write(describeReport(extraction, content, highlights)),
-    ),
-    missingPictures: 0,
-  });
+  return async ({ device, extraction, content, highlights }) => {
+    const report = describeReport(extraction, content, highlights);
+    return {
+      path: await exportText(device.platform, report.title, extension, await write(report)),
+      missingPictures: 0,
+    };
+  };
 }
 
 const WRITERS = {
@@ -51,9 +49,7 @@ export interface ExportOptions extends Omit<ExportJob['gathering'], 'folder'> {
 /** Writes a stored extraction to a file for sharing. */
 export async function exportDocument(device: Device, id: string, options: ExportOptions): Promise<ExportedFile> {
   const { format, content, signal, onProgress } = options;
-  const details = content === 'full' && device.live.get(id)?.details?.done;
-  if (details) await unlessAborted(details, signal);
-  const extraction = await readExtraction(device, id);
+  const extraction = await (hasFindings(content) ? readForAudit(device, id, signal) : readExtraction(device, id));
   if (!extraction) throw new PlainError('This result is no longer on the device. Extract the page again.');
   const highlights = await highlightsOfPage(device, id);
 

@@ -10,7 +10,7 @@ import type { ExportedFile, ExportJob } from './export-job';
 import { gatherPictures } from './gather-pictures';
 import { inlinePictures } from './inline-pictures';
 import { printInTurn } from './print-queue';
-import { describeReport, type Report } from './report';
+import { describeReport, hasArticle, type Report } from './report';
 import { reportAsHtml } from './report-html';
 
 /** Android prints a blank page for over 14 MB of HTML. The rest is for the pictures' tags. */
@@ -40,7 +40,7 @@ export async function exportPdf({
   const room = PDF_HTML_BYTES - utf8Length(textOnly);
   if (room < 0) throw new PlainError('This is too long for a PDF. Try .md or .txt instead.');
 
-  const inArticle = tally(content === 'highlights' ? [] : await paced(picturesIn(extraction.articleMarkdown)));
+  const inArticle = tally(hasArticle(content) ? await paced(picturesIn(extraction.articleMarkdown)) : []);
   const listed = tally(thumbnailsIn(report));
   const found = await gatherPictures(device, extraction, [...new Set([...inArticle.keys(), ...listed.keys()])], {
     ...gathering,

@@ -64,7 +64,7 @@ function* blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options
     case 'remark':
       return quiet(block.text);
     case 'subheading':
-      return `<h3>${escapeHtml(block.text)}</h3>`;
+      return `<h3${block.severity ? ` data-severity="${block.severity}"` : ''}>${escapeHtml(block.text)}</h3>`;
     case 'entries':
       return (yield* mapInSteps(block.entries, (entry) => entryHtml(entry, thumbnails))).join('\n');
     case 'pairs': {

@@ -1,19 +1,25 @@
 // What a shared document says. Each format only decides how that looks.
 import { withoutHeadline } from '~/lib/article/facts';
+import type { Severity } from '~/lib/audit/rule';
 import { citationOf, type Citation } from '~/lib/citations/citation';
 import { maskCookies } from '~/lib/text/cookie-mask';
 import { headersNotice, PARTIAL_NOTICE } from '~/lib/extraction/condition';
 import { isSuccess } from '~/lib/http/request';
 import { altLabel, shortAddress, sizeLabel } from '~/lib/images/traits';
-import { linkName } from '~/lib/links/tags';
+import { linkName, outcomeTag, redirectOf } from '~/lib/links/tags';
 import { sourceName, sourceSize } from '~/lib/sources/source-name';
 import { META_GROUP_NAMES, type FontItem, type SourceFile } from '~/types/details';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import type { LinkItem } from '~/types/link';
 import type { Highlight } from '~/types/records';
+import { auditSections, findingsSummary } from './report-audit';
+import { detailsOf, listOf, remark, sectionsOf, subheading } from './report-blocks';
 
-export type ReportContent = 'article' | 'full' | 'highlights';
+export type ReportContent = 'article' | 'full' | 'audit' | 'highlights';
+
+export const hasArticle = (content: string): boolean => content === 'article' || content === 'full';
+export const hasFindings = (content: string): boolean => content === 'audit' || content === 'full';
 
 /** One row of a list. */
 export interface Entry {
@@ -28,7 +34,7 @@ export type ReportBlock =
   | { type: 'article'; text: string; markdown: string }
   | { type: 'highlights' }
   | { type: 'remark'; text: string }
-  | { type: 'subheading'; text: string }
+  | { type: 'subheading'; text: string; severity?: Severity }
   | { type: 'entries'; entries: Entry[] }
   | { type: 'pairs'; pairs: { key: string; value: string }[] }
   | { type: 'listing'; code: string; language: string };
@@ -53,22 +59,22 @@ export interface Report {
   sections: Section[];
 }
 
-const remark = (text: string): ReportBlock => ({ type: 'remark', text });
-const subheading = (text: string): ReportBlock => ({ type: 'subheading', text });
-const detailsOf = (...details: (string | null | false)[]): string => details.filter(Boolean).join(' · ');
-
-function listOf(entries: Entry[], ifEmpty: string): ReportBlock {
-  return entries.length ? { type: 'entries', entries } : remark(ifEmpty);
-}
-
 function imageEntry(image: ImageItem): Entry {
   const details = detailsOf(sizeLabel(image), image.format, image.inArticle && 'in the article');
   return { name: altLabel(image), details, address: shortAddress(image.src), picture: image.src };
 }
 
 function linkEntry(link: LinkItem): Entry {
-  const { href, type, rel, count } = link;
-  const details = detailsOf(type !== 'web' && type, rel && `rel ${rel}`, count > 1 && `${count} times`);
+  const { href, type, rel, count, checkResult } = link;
+  const redirect = redirectOf(link);
+  const details = detailsOf(
+    checkResult && outcomeTag(checkResult).label,
+    checkResult?.status === null && checkResult.reason,
+    redirect && `redirects to ${redirect}`,
+    type !== 'web' && type,
+    rel && `rel ${rel}`,
+    count > 1 && `${count} times`,
+  );
   return { name: linkName(link) || 'No text', details, address: shortAddress(href) };
 }
 
@@ -113,7 +119,8 @@ function allSections(extraction: Extraction): Section[] {
   const { images, links, fonts, sources, statusCode, headers, html } = extraction;
   const notice = headersNotice(extraction);
   const pairs = maskCookies(headers).map(({ name, value }) => ({ key: name, value }));
-  const sections: Record<string, ReportBlock[]> = {
+  return sectionsOf({
+    Findings: findingsSummary(extraction),
     Article: articleBlocks(extraction),
     Images: [listOf(images.map(imageEntry), 'No images.')],
     Links: linkBlocks(links),
@@ -125,19 +132,19 @@ function allSections(extraction: Extraction): Section[] {
       { type: 'pairs', pairs },
     ],
     HTML: [{ type: 'listing', code: html, language: 'html' }],
-  };
-  return Object.entries(sections).map(([heading, blocks]) => ({ heading, blocks }));
+  });
 }
 
 const SECTIONS_OF: Record<ReportContent, (extraction: Extraction) => Section[]> = {
   article: (extraction) => [{ heading: null, blocks: articleBlocks(extraction) }],
   full: allSections,
+  audit: auditSections,
   highlights: () => [{ heading: null, blocks: [{ type: 'highlights' }] }],
 };
 
 export function describeReport(extraction: Extraction, content: ReportContent, highlights: Highlight[] = []): Report {
   const { title, finalUrl, author, publishedAt, fetchedAt, tags, direction } = extraction;
-  return {
+  const report = {
     title,
     address: finalUrl,
     author,
@@ -149,4 +156,7 @@ export function describeReport(extraction: Extraction, content: ReportContent, h
     direction,
     sections: SECTIONS_OF[content](extraction),
   };
+  if (content !== 'audit') return report;
+  // It goes to the page's owner, who should not see the auditor's tags.
+  return { ...report, title: `Audit of ${title}`, author: null, date: null, tags: [], direction: 'ltr' };
 }

@@ -30,7 +30,7 @@ export function shownName(link: LinkItem): string {
   return linkName(link).slice(0, SHOWN_LETTERS) || 'no text';
 }
 
-function outcomeTag({ outcome, status }: LinkCheck): LinkTag {
+export function outcomeTag({ outcome, status }: LinkCheck): LinkTag {
   const name = OUTCOME_NAMES[outcome];
   return { label: status === null ? name : `${name} · ${status}`, tone: OUTCOME_TONES[outcome] };
 }

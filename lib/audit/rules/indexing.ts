@@ -5,8 +5,8 @@ import scripts from 'language-subtag-registry/data/json/script.json';
 import { withoutFragment } from '~/lib/address/parse-url';
 import { pageKey } from '~/lib/address/same-page';
 import { isSuccess } from '~/lib/http/request';
-import type { Extraction, Redirect } from '~/types/extraction';
-import { inHeaders, inMarkup, PASSED, type Evidence, type Outcome, type Place, type Rule } from '../rule';
+import type { Extraction } from '~/types/extraction';
+import { inHeaders, inMarkup, NOT_RECORDED, PASSED, type Evidence, type Outcome, type Place, type Rule } from '../rule';
 import { attributePlace, metaValues, relationsOf } from '../tags';
 
 const VALUED_DIRECTIVE = /\b(max-[a-z-]+|unavailable_after)\s*:\s*[^,\s]*/g;
@@ -76,8 +76,17 @@ function invalidAlternates(page: Extraction): Evidence[] {
   });
 }
 
-export function describeRedirect({ status }: Redirect): string {
-  return status ? `Status ${status}` : 'Refresh, script or unseen status';
+/** Each redirect, and then the page. */
+export function redirectChain({ redirects, finalUrl, statusCode }: Extraction): Evidence[] {
+  return [...redirects, { url: finalUrl, status: statusCode }].map(({ url, status }) => ({
+    value: url,
+    detail: status ? `Status ${status}` : 'Refresh, script or unseen status',
+  }));
+}
+
+function checkRedirects(page: Extraction): Outcome {
+  if (page.redirects.length > 1) return redirectChain(page).slice(0, -1);
+  return page.requests ? PASSED : NOT_RECORDED;
 }
 
 export const INDEXING_RULES: Rule[] = [
@@ -135,7 +144,6 @@ export const INDEXING_RULES: Rule[] = [
     subject: 'Redirects',
     title: 'Chain of redirects',
     message: 'Each redirect delays the page: send the first address straight to the last.',
-    check: ({ redirects }) =>
-      redirects.length > 1 ? redirects.map((hop) => ({ value: hop.url, detail: describeRedirect(hop) })) : PASSED,
+    check: checkRedirects,
   },
 ];
