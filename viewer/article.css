@@ -215,7 +215,7 @@ pre code {
 }
 
 math {
-  font-family: 'STIX Two Math', 'Cambria Math', 'Noto Sans Math', math;
+  font-family: 'STIX Two Math', 'Cambria Math', 'Latin Modern Math', 'DejaVu Math TeX Gyre', math;
   font-size: 1.08em;
 }
 .display {
