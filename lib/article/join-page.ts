@@ -99,6 +99,8 @@ export function joinPage(stored: Extraction, page: Extraction, side: Side = 'nex
   return {
     fields: {
       title: earlier.title,
+      author: earlier.author ?? later.author,
+      publishedAt: earlier.publishedAt ?? later.publishedAt,
       articleText: `${earlier.articleText}\n\n${body.text}`,
       articleMarkdown: `${earlier.articleMarkdown}\n\n${body.markdown}`,
       pageText: `${earlier.pageText}\n\n${later.pageText}`,
