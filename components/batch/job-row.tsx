@@ -23,6 +23,7 @@ import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
 import { TONES, type Tone } from '../ui/tones';
+import { useIsCramped } from '../ui/use-text-room';
 
 const LOOKS: Record<JobState, { label: string; icon: LucideIcon; tone: Tone }> = {
   queued: { label: 'Queued', icon: Clock, tone: 'neutral' },
@@ -51,6 +52,13 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
   const isWaiting = useBatch(({ waiting }) => job.state === 'queued' && waiting.includes(job.id));
   const result = job.state === 'done' ? job.result : null;
   const fellShort = !!result && warningsOf(result).length > 0;
+  const isCramped = useIsCramped();
+  // Several lines, since addresses from one site differ at their ends.
+  const address = (
+    <Text variant="label" className={isCramped ? undefined : 'flex-1'} numberOfLines={isCramped ? 3 : 2}>
+      {readableAddress(job.url).replace(/^https:\/\//, '')}
+    </Text>
+  );
   return (
     <View className="grow">
       <CardButton
@@ -61,12 +69,10 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
       >
         <View className="flex-row items-center gap-2">
           <Icon as={icon} tone={TONES[tone].token} />
-          {/* Two lines, since addresses from one site differ at their ends. */}
-          <Text variant="label" className="flex-1" numberOfLines={2}>
-            {readableAddress(job.url).replace(/^https:\/\//, '')}
-          </Text>
+          {isCramped ? null : address}
           <Badge label={label} tone={tone} />
         </View>
+        {isCramped ? address : null}
         {job.state === 'done' || job.title ? (
           <Text variant="detail" numberOfLines={1}>
             {job.state === 'done' ? resultLine(job) : job.title}
