@@ -118,6 +118,15 @@ test('a comparison lists what is fixed and new, and an unchecked link is not fix
   expect(removed.map(brief)).toEqual([['description-missing'], ['alt-missing', at('a')]]);
 });
 
+test('a link that now works is fixed, though others are unchecked', () => {
+  const [mended, skipped] = ['a', 'b'].map((path) => ({ ...BROKEN, href: at(path) }));
+  const before = makeExtraction({ links: [mended, skipped] });
+  const after = makeExtraction({ links: [{ ...mended, checkResult: { outcome: 'ok' } }, { href: skipped.href }] });
+  expect(compareAudits(auditPage(before), auditPage(after)).removed).toMatchObject([
+    { evidence: [{ value: at('a') }] },
+  ]);
+});
+
 test('the full report opens with findings and has link verdicts; the audit has no article, tags or cookie values', () => {
   const page = makeExtraction({ links: [BROKEN], tags: ['slow payer'], ...header('set-cookie', 'session=hush') });
   const [full, audit] = ['full', 'audit'].map((content) => atOnce(reportAsMarkdown(describeReport(page, content))));

@@ -23,7 +23,7 @@ export interface Finding extends Rule {
 export interface Audit {
   /** Errors first. */
   findings: Finding[];
-  unknown: (Rule & { reason: string })[];
+  unknown: (Rule & { reason: string; unchecked?: string[] })[];
   passed: Rule[];
   files: PageFile[];
 }
@@ -35,8 +35,11 @@ export function auditPage(extraction: Extraction): Audit {
     if (rule.appliesTo?.(page) === false) continue;
     const outcome = rule.check(page);
     if (outcome === 'missing') audit.findings.push({ ...rule, evidence: [] });
-    else if ('unknown' in outcome) audit.unknown.push({ ...rule, reason: outcome.unknown });
-    else if (outcome.length) audit.findings.push({ ...rule, evidence: outcome });
+    else if ('unknown' in outcome) {
+      const { unknown: reason, unchecked, evidence } = outcome;
+      audit.unknown.push({ ...rule, reason, unchecked });
+      if (evidence?.length) audit.findings.push({ ...rule, evidence });
+    } else if (outcome.length) audit.findings.push({ ...rule, evidence: outcome });
     else audit.passed.push(rule);
   }
   return audit;
@@ -90,15 +93,17 @@ export interface FindingChanges {
   removed: Finding[];
 }
 
-/** Each finding keeps only the evidence that changed. A rule that either side could not check is neither fixed nor new. */
+/** Each finding keeps only the evidence that changed. What either side could not check is neither fixed nor new. */
 export function compareAudits(before: Audit, after: Audit): FindingChanges {
   function onlyIn({ findings }: Audit, other: Audit): Finding[] {
     return findings.flatMap((finding) => {
-      if (other.unknown.some(({ rule }) => rule === finding.rule)) return [];
+      const doubt = other.unknown.find(({ rule }) => rule === finding.rule);
+      if (doubt && !doubt.unchecked) return [];
       const counterpart = other.findings.find(({ rule }) => rule === finding.rule);
-      const known = new Set(counterpart?.evidence.map(({ value }) => value));
+      const known = new Set(doubt?.unchecked);
+      counterpart?.evidence.forEach(({ value }) => known.add(value));
       const evidence = finding.evidence.filter(({ value }) => !known.has(value));
-      return !counterpart || evidence.length ? { ...finding, evidence } : [];
+      return evidence.length || (!counterpart && !finding.evidence.length) ? { ...finding, evidence } : [];
     });
   }
   return { added: onlyIn(after, before), removed: onlyIn(before, after) };

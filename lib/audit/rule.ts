@@ -26,8 +26,17 @@ export interface Evidence {
   place?: Place;
 }
 
+export interface Doubt {
+  /** Why the check is incomplete. */
+  unknown: string;
+  /** The values that could not be checked, if the others could. */
+  unchecked?: string[];
+  /** The faults among those others. */
+  evidence?: Evidence[];
+}
+
 /** A list is a fault unless it is empty. `missing` is a fault with nothing to show. */
-export type Outcome = Evidence[] | 'missing' | { unknown: string };
+export type Outcome = Evidence[] | 'missing' | Doubt;
 
 export interface AuditedPage extends Extraction {
   files: PageFile[];

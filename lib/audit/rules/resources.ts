@@ -4,7 +4,7 @@ import { shortAddress } from '~/lib/images/traits';
 import { isCheckable } from '~/lib/links/check-page';
 import { hostOf } from '~/lib/links/polite-fetch';
 import { shownName } from '~/lib/links/tags';
-import { formatByteCount, formatCount, formatNumber } from '~/lib/text/format';
+import { formatByteCount, formatCount } from '~/lib/text/format';
 import type { PageFile } from '../files';
 import { NOT_RECORDED, type AuditedPage, type Evidence, type Outcome, type Rule } from '../rule';
 import { isThirdParty, ownerOf } from '../third-parties';
@@ -15,9 +15,8 @@ export function isPictureOrSource({ kind }: PageFile): boolean {
   return kind === 'image' || kind === 'script' || kind === 'stylesheet';
 }
 
-/** A check that found nothing has not passed if it could not see everything. */
-function unlessIncomplete(evidence: Evidence[], unseen: number, unknown: string): Outcome {
-  return evidence.length || !unseen ? evidence : { unknown };
+function outcomeOf(evidence: Evidence[], unchecked: string[], unknown: string): Outcome {
+  return unchecked.length ? { unknown, unchecked, evidence } : evidence;
 }
 
 function brokenFiles({ files }: AuditedPage): Outcome {
@@ -29,8 +28,8 @@ function brokenFiles({ files }: AuditedPage): Outcome {
       detail: `${status ? `Status ${status}` : 'Did not load'} · ${kind}`,
       place,
     }));
-  const unseen = needed.filter(({ state }) => state === 'unknown').length;
-  return unlessIncomplete(evidence, unseen, `The status of ${formatCount(unseen, 'file')} is unknown.`);
+  const unseen = needed.filter(({ state }) => state === 'unknown').map(({ url }) => url);
+  return outcomeOf(evidence, unseen, `The status of ${formatCount(unseen.length, 'file')} is unknown.`);
 }
 
 function heavyFiles({ files }: AuditedPage): Outcome {
@@ -43,8 +42,8 @@ function heavyFiles({ files }: AuditedPage): Outcome {
       detail: `${formatByteCount(sizeBytes!)} · ${kind}`,
       place,
     }));
-  const unseen = loaded.filter(({ sizeBytes }) => sizeBytes === null).length;
-  return unlessIncomplete(evidence, unseen, `The size of ${formatCount(unseen, 'file')} is unknown.`);
+  const unseen = loaded.filter(({ sizeBytes }) => sizeBytes === null).map(({ url }) => url);
+  return outcomeOf(evidence, unseen, `The size of ${formatCount(unseen.length, 'file')} is unknown.`);
 }
 
 function brokenLinks({ links }: AuditedPage): Outcome {
@@ -53,22 +52,29 @@ function brokenLinks({ links }: AuditedPage): Outcome {
     const { status, reason } = link.checkResult!;
     return { value: link.href, detail: `${status ? `Status ${status}` : reason} · ${shownName(link)}` };
   });
-  const [untried, undecided] = [byOutcome.get(undefined)?.length ?? 0, byOutcome.get('unchecked')?.length ?? 0];
-  const unknown = untried
-    ? `${formatCount(untried, 'link has', 'links have')} not been checked.`
-    : `${formatCount(undecided, 'link')} could not be checked.`;
-  return unlessIncomplete(evidence, untried + undecided, unknown);
+  const [untried, undecided] = [byOutcome.get(undefined) ?? [], byOutcome.get('unchecked') ?? []];
+  const unknown = untried.length
+    ? `${formatCount(untried.length, 'link has', 'links have')} not been checked.`
+    : `${formatCount(undecided.length, 'link')} could not be checked.`;
+  return outcomeOf(
+    evidence,
+    [...untried, ...undecided].map(({ href }) => href),
+    unknown,
+  );
 }
 
 function unusedFonts({ fonts, requests }: AuditedPage): Outcome {
   if (fonts.length && !requests) return NOT_RECORDED;
-  const evidence = fonts
-    .filter(({ used }) => used === false)
-    .map(({ family, weight, style, sourceUrl }) => ({
-      value: `${family} ${weight} ${style}${sourceUrl ? `: ${shortAddress(sourceUrl)}` : ''}`,
-    }));
-  const unseen = fonts.filter(({ used }) => used === null).length;
-  return unlessIncomplete(evidence, unseen, `The use of ${formatNumber(unseen)} of the faces is unknown.`);
+  const facesWith = (use: false | null): string[] =>
+    fonts
+      .filter(({ used }) => used === use)
+      .map(
+        ({ family, weight, style, sourceUrl }) =>
+          `${family} ${weight} ${style}${sourceUrl ? `: ${shortAddress(sourceUrl)}` : ''}`,
+      );
+  const evidence = facesWith(false).map((value) => ({ value }));
+  const unseen = facesWith(null);
+  return outcomeOf(evidence, unseen, `The use of ${formatCount(unseen.length, 'face')} is unknown.`);
 }
 
 function thirdParties({ requests, finalUrl }: AuditedPage): Outcome {
