@@ -1,11 +1,12 @@
 import type { FontFace } from '~/types/details';
 import type { CollectedPage, StyleText } from '~/types/messages';
 import type { PageRules } from './dom/style-rules';
+import { readTextFonts } from './text-fonts';
 
-type PageFonts = Pick<CollectedPage, 'fontRules' | 'unreadStylesheets' | 'documentFonts'>;
+type PageFonts = Pick<CollectedPage, 'fontRules' | 'unreadStylesheets' | 'documentFonts' | 'textFonts'>;
 
 /** Gathers `@font-face` rules as text. The app parses them, as it does the sheets that only it can fetch. */
-export function readFonts({ rules, unread }: PageRules): PageFonts {
+export function readFonts({ rules, unread }: PageRules, elements: Element[]): PageFonts {
   const fontRules: StyleText[] = [];
   for (const { rule, baseUrl } of rules) {
     if (rule instanceof CSSFontFaceRule) fontRules.push({ css: rule.cssText, baseUrl });
@@ -20,5 +21,5 @@ export function readFonts({ rules, unread }: PageRules): PageFonts {
     used: status !== 'unloaded',
     failed: status === 'error',
   }));
-  return { fontRules, unreadStylesheets: unread, documentFonts };
+  return { fontRules, unreadStylesheets: unread, documentFonts, textFonts: readTextFonts(elements, documentFonts) };
 }

@@ -43,7 +43,7 @@ function readPage(): Omit<CollectedPage, 'lacksRows'> {
     links: listLinks(page.elements, includes),
     unreadFrames: page.unreadFrames,
     meta: listMeta(),
-    ...readFonts(rules),
+    ...readFonts(rules, page.elements),
     ...readMarkup(page),
     requests: listRequests(files),
   };

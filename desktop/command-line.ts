@@ -12,6 +12,7 @@ export const USAGE = `Usage: extract [OPTION]... ADDRESS...
   --input FILE       also take the addresses in a list, CSV, bookmark file, sitemap or feed (- for standard input)
   --list             with --input, print each address with its title, tags and date, and extract nothing
   --timeout SECONDS  how long each page may take to load (default ${TIMEOUT_SECONDS.default})
+  --desktop          ask as a desktop browser would, in a view 1,280 wide
   --download DIR     download every listed image into DIR
   --check-links      check each page's links, and give each its checkResult
   --format FORMAT    json (one line per address, the default), or the article as markdown or text
@@ -23,6 +24,7 @@ export interface CommandLine {
   inputs: string[];
   listOnly: boolean;
   timeoutSec: number;
+  desktop: boolean;
   format: (typeof FORMATS)[number];
   downloadFolder: string | null;
   checkLinks: boolean;
@@ -37,6 +39,7 @@ export function readCommandLine(args: string[]): CommandLine | string {
       input: { type: 'string', multiple: true, default: [] },
       list: { type: 'boolean', default: false },
       timeout: { type: 'string', default: String(TIMEOUT_SECONDS.default) },
+      desktop: { type: 'boolean', default: false },
       download: { type: 'string' },
       format: { type: 'string', default: 'json' },
       'check-links': { type: 'boolean', default: false },
@@ -66,6 +69,7 @@ export function readCommandLine(args: string[]): CommandLine | string {
     inputs: values.input.map((path) => (path === '-' ? path : locate(path))),
     listOnly: values.list,
     timeoutSec,
+    desktop: values.desktop,
     format,
     downloadFolder: values.download ? locate(values.download) : null,
     checkLinks: values['check-links'],

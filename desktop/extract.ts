@@ -41,9 +41,9 @@ const viewSlots = pLimit(CONCURRENT_VIEWS);
 const jobSlots = pLimit(CONCURRENT_JOBS);
 
 async function extractOne(address: string, run: Run): Promise<Outcome> {
-  const { browser, timeoutSec, format, download, linkFetch } = run;
+  const { browser, timeoutSec, desktop, format, download, linkFetch } = run;
   try {
-    const result = await viewSlots(extractPage, browser, address, { timeoutSec });
+    const result = await viewSlots(extractPage, browser, address, { timeoutSec, desktop });
     let { extraction } = result;
     const edits = bufferEdits((edit) => void (extraction = applyEdit(extraction, edit)));
     if (format === 'json' || download) await fillDetails(browser.fetch, result, { onEdit: edits.add });

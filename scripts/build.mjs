@@ -51,7 +51,13 @@ const [watcher, collector] = ['watcher', 'collector'].map((name) =>
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
 
 /** Our own web content. Each becomes viewer/dist/<name>.json, with its script and its style. */
-const VIEWERS = { gzip: 'viewer/gzip.ts', reader: 'viewer/reader/index.ts', print: 'viewer/print.css' };
+const VIEWERS = {
+  gzip: 'viewer/gzip.ts',
+  reader: 'viewer/reader/index.ts',
+  code: 'viewer/code/index.ts',
+  specimen: 'viewer/specimen/index.ts',
+  print: 'viewer/print.css',
+};
 await bundle('viewer/dist', () => ({
   entryPoints: VIEWERS,
   target: ['ios16.4', 'chrome100'],

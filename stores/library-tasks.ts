@@ -5,6 +5,7 @@ import { isErrorPage, warningsOf } from '~/lib/extraction/condition';
 import { extractAndStore } from '~/lib/extraction/extract-and-store';
 import type { Stage } from '~/lib/extraction/extract-page';
 import type { BulkOptions } from '~/lib/library/change-items';
+import { listVersions } from '~/lib/library/versions';
 import { device } from '~/platform/device';
 import type { Extraction } from '~/types/extraction';
 import { saveResult } from './library-actions';
@@ -30,11 +31,15 @@ export function runBulk<Result>(
   });
 }
 
-/** Extracts a valid address and saves the result unseen. So a wall or an error page is refused. */
-export function saveAddress(address: string): Promise<Extraction> {
+/**
+ * Extracts a valid address and saves the result unseen. So a wall or an error page is refused. Unless `desktop` says
+ * otherwise, it asks as the newest saved version did, so that the two can be compared.
+ */
+export function saveAddress(address: string, desktop?: boolean): Promise<Extraction> {
   return saveAddressTask.run(address, 'fetching', async ({ signal, onProgress }) => {
     const { timeoutSec } = useSettings.getState();
-    const page = await extractAndStore(device, address, { timeoutSec, signal, onStage: onProgress });
+    desktop ??= (await listVersions(device, address))[0]?.desktop;
+    const page = await extractAndStore(device, address, { timeoutSec, desktop, signal, onStage: onProgress });
     if (isErrorPage(page)) {
       throw new PlainError(`Not saved: ${warningsOf(page).join(', ')}. You can look at it on the Extract tab.`);
     }

@@ -14,6 +14,7 @@ export interface Run {
   /** As the user gave it. */
   address: string;
   url: string;
+  desktop: boolean;
   stage: Stage | 'done';
   /** The provisional result, and then the final one as it was when stored. */
   extraction: Extraction | null;
@@ -35,15 +36,18 @@ const controls = new Map<string, RunControl>();
 const runTask = defineTask<string>();
 
 /** Starts extracting a valid address and returns the run's id. Giving an id starts that run again. */
-export function startRun(address: string, id: string = device.platform.randomId()): string {
+export function startRun(address: string, { desktop = false, id = device.platform.randomId() } = {}): string {
   const url = validateAddress(address).url ?? address;
   const update = (change: Partial<Run>): void =>
     useRuns.setState((runs) => (runs[id] ? { [id]: { ...runs[id], ...change } } : runs));
   const controller = new AbortController();
-  useRuns.setState({ [id]: { address, url, stage: 'fetching', extraction: null, error: null, httpUrl: null } });
+  useRuns.setState({
+    [id]: { address, url, desktop, stage: 'fetching', extraction: null, error: null, httpUrl: null },
+  });
 
   const finished = extractAndStore(device, url, {
     id,
+    desktop,
     timeoutSec: useSettings.getState().timeoutSec,
     signal: controller.signal,
     onStage: (stage) => update({ stage }),

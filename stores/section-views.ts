@@ -2,10 +2,12 @@
 import { create } from 'zustand';
 import { EVERY_IMAGE } from '~/lib/images/view';
 import { EVERY_LINK } from '~/lib/links/select';
+import { EVERY_SOURCE } from '~/lib/sources/select';
 
 const UNFILTERED = {
   images: EVERY_IMAGE,
   links: EVERY_LINK,
+  sources: EVERY_SOURCE,
   metadata: { search: '' },
   headers: { search: '' },
   /** Null while Find is closed. */

@@ -17,6 +17,12 @@ export type FontFace = z.infer<typeof fontFaceSchema>;
 export const fontItemSchema = fontFaceSchema.extend(itemKeys);
 export type FontItem = z.infer<typeof fontItemSchema>;
 
+/** A family that some of the page's text is drawn in. `share` is an estimate, from 0 to 1. */
+const textFontSchema = z.object({ family: z.string(), system: z.boolean(), share: z.number() });
+export type TextFont = z.infer<typeof textFontSchema>;
+/** Null for an item of release 1.0.0. */
+export const textFontsSchema = z.array(textFontSchema).nullable().default(null);
+
 export const collectedSourceSchema = z.object({
   kind: z.enum(['css', 'js']),
   url: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { articleSchema } from './article';
 import { auditFields } from './audit';
-import { fontItemSchema, headerSchema, metaItemSchema, sourceFileSchema } from './details';
+import { fontItemSchema, headerSchema, metaItemSchema, sourceFileSchema, textFontsSchema } from './details';
 import { imageItemSchema } from './image';
 import { linkItemSchema } from './link';
 import { wallSchema } from './wall';
@@ -26,6 +26,8 @@ export const extractionFieldsSchema = articleSchema.extend({
   id: z.string(),
   requestedUrl: z.string(),
   finalUrl: z.string(),
+  /** It was asked for as a desktop browser would, and not as a phone. */
+  desktop: z.boolean().default(false),
   statusCode: z.int(),
   /** The status of the answer that `headers` come from, if it differs from the page's own. */
   headersStatus: z.int().nullable().default(null),
@@ -46,6 +48,7 @@ export const extractionFieldsSchema = articleSchema.extend({
   referrerPolicy: z.string(),
   /** Cross-origin frames, whose pictures and links are not listed. */
   unreadFrames: z.int(),
+  textFonts: textFontsSchema,
   ...auditFields,
   saved: z.boolean(),
   tags: z.array(z.string()),
@@ -61,6 +64,7 @@ export const BODY_FIELDS = {
   articleMarkdown: true,
   pageText: true,
   html: true,
+  textFonts: true,
   structuredData: true,
   markup: true,
   requests: true,

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { articleSchema } from './article';
 import { auditFields } from './audit';
-import { collectedMetaSchema, collectedSourceSchema, fontFaceSchema } from './details';
+import { collectedMetaSchema, collectedSourceSchema, fontFaceSchema, textFontsSchema } from './details';
 import { collectedImageSchema } from './image';
 import { PAGE_LIMITS } from './limits';
 import { collectedLinkSchema } from './link';
@@ -66,6 +66,7 @@ export const collectedPageSchema = articleSchema.extend({
   unreadStylesheets: z.array(z.string()),
   /** Every face that the document knows, also those that scripts added. They have no address. */
   documentFonts: z.array(fontFaceSchema),
+  textFonts: textFontsSchema,
 });
 export type CollectedPage = z.infer<typeof collectedPageSchema>;
 

@@ -23,7 +23,12 @@ export interface ViewSource {
 export interface WebViewOptions extends ViewSource {
   /** Runs before the page's own scripts where the engine can, otherwise later. */
   earlyScript: string;
+  /** Makes the view a computer's, of `VIEW_SIZES.desktop`. */
+  desktop?: { userAgent: string };
 }
+
+/** In points, whatever the device's own screen. */
+export const VIEW_SIZES = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
 
 export interface WebViewHandle {
   /** Runs a script in the main frame's own world. It may be lost while a document is being replaced. */

@@ -40,6 +40,17 @@ test('prints one line for each address in the order given, and fails if any did'
   expect(status).toBe(1);
 });
 
+test('--desktop asks as a computer in every request, in a view 1,280 wide', async () => {
+  site.routes['/wide.js'] = { type: 'text/javascript', body: 'document.documentElement.id = `w${innerWidth}`' };
+  site.routes['/wide'] = articlePage('', { head: '<script src="/wide.js"></script>' });
+  const { stdout } = await extract('--desktop', site.at('/wide'));
+  expect(JSON.parse(stdout)).toMatchObject({ desktop: true, html: expect.stringContaining('id="w1280"') });
+  const agents = site.requests
+    .filter(({ path }) => path.startsWith('/wide'))
+    .map(({ headers }) => headers['user-agent']);
+  expect([...new Set(agents)]).toEqual([expect.not.stringMatching(/Mobile|Android/)]);
+});
+
 test('--input adds a file’s pages, which --list prints with their titles, tags and dates', async () => {
   const [url, file] = [site.at('/quick'), join(tempFolder(), 'export.csv')];
   const input = `URL;Title;Tags;Timestamp\r\n${url};Mine;a|b;1700000000\r\n${url}#again;;;\r\n`;

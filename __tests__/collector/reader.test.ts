@@ -1,7 +1,5 @@
 // The built reader, here because these tests also run in WebKit. The test stands in for the app.
-import { randomUUID } from 'node:crypto';
 import { withoutHeadline } from '~/lib/article/facts';
-import { viewerPage } from '~/lib/viewer/page';
 import { readerEventSchema } from '~/types/reader';
 import bundle from '~/viewer/dist/reader.json';
 import { articlePage } from '../factories/page';
@@ -10,9 +8,10 @@ import { setUpCollector } from '../support/collector';
 import { selecting } from '../support/reader';
 import { startSite } from '../support/site';
 import { eventually } from '../support/until';
+import { driveViewer } from '../support/viewer';
 
 const { collect, run } = setUpCollector();
-const BRIDGE = `<script>said = []; ReactNativeWebView = { postMessage: (text) => said.push(JSON.parse(text)) }</script>`;
+const { load, tell, heard, texts } = driveViewer({ collect, run }, bundle, readerEventSchema);
 let site;
 let rich;
 let long;
@@ -23,19 +22,6 @@ beforeAll(async () => {
 });
 afterAll(() => site.close());
 
-const tell = (message) =>
-  run(`const heard = new Promise((done) => addEventListener('message', done));
-    postMessage(${JSON.stringify(JSON.stringify(message))}, '*');
-    await heard;`);
-/** The last event of a type since the one before was taken. */
-const heard = (type) =>
-  eventually(async () =>
-    readerEventSchema.parse(
-      await run(`const last = said.findLast(({ type }) => type === '${type}');
-        said = said.filter(({ type }) => type !== '${type}');
-        return last;`),
-    ),
-  );
 const inForm = (page, form) => ({
   form,
   text: withoutHeadline(form === 'plain' ? page.articleText : page.articleMarkdown),
@@ -45,11 +31,9 @@ const inForm = (page, form) => ({
   language: 'en',
   captions: [],
 });
-const texts = (selector) => run(`return [...document.querySelectorAll('${selector}')].map((one) => one.textContent)`);
 
 async function open(page, state = {}) {
-  const html = viewerPage(bundle, { randomId: randomUUID, files: { uri: () => site.at('/files/') } });
-  await collect(html.replace('<meta', () => `${BRIDGE}<meta`));
+  await load(site.at('/files/'));
   const intro = { byline: '', length: '', offersWholePage: false };
   const looks = { typeface: { size: 17, serif: false, lineHeight: 1.6 }, bars: { top: 0, bottom: 0, folded: false } };
   const empty = { opening: 0, pictureSizes: {}, highlights: [], search: { query: '' } };

@@ -80,6 +80,8 @@ export function makeExtraction(overrides = {}) {
     finalUrl: 'https://journal.example/orchard',
     statusCode: 200,
     headersStatus: null,
+    desktop: false,
+    textFonts: null,
     redirects: [],
     wall: null,
     title,

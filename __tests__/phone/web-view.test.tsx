@@ -84,6 +84,19 @@ test('gets a result in several messages, with no load event at all, and unmounts
   expect(mountedViews()).toBe(0);
 });
 
+test('the desktop version gets a wide view that names itself as a computer', async () => {
+  const [phone, desktop] = [await start(URL_A), await start(URL_B, { desktop: true })];
+  expect(phone.view.props).toMatchObject({
+    contentMode: 'mobile',
+    containerStyle: { width: 390 },
+    userAgent: undefined,
+  });
+  expect(desktop.view.props).toMatchObject({ contentMode: 'desktop', containerStyle: { width: 1280 } });
+  expect(desktop.view.props.userAgent).toContain('Macintosh');
+  [phone, desktop].forEach((job) => job.load());
+  expect([await phone.outcome, await desktop.outcome]).toMatchObject([{ desktop: false }, { desktop: true }]);
+});
+
 test('takes the status and the redirects from the view, whatever our own request is told', async () => {
   const { view, outcome, load } = await start(URL_A);
   for (const url of isIos ? [URL_A, URL_B] : [URL_B]) view.props.onShouldStartLoadWithRequest({ url });

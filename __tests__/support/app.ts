@@ -67,6 +67,8 @@ export async function openApp(options: AppOptions = {}) {
     checkbox: byRole('checkbox'),
     field: byRole('textbox'),
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
+    /** The document of the viewer with this label. */
+    viewer: (label: string) => page.locator(`iframe[title=${label}]`).filter({ visible: true }).contentFrame(),
     /** Opens one of the four tabs, or a section of a Result. */
     openTab: (name: string) => byRole('tab')(new RegExp(`^${name}`)).click(),
     clipboard: () => page.evaluate<string>('navigator.clipboard.readText()'),

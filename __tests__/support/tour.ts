@@ -62,7 +62,7 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
     Fonts: 'Almanac Serif',
     Metadata: 'Open Graph',
     Headers: 'content-type',
-    HTML: 'DOCTYPE',
+    HTML: /\d lines$/,
     Sources: 'almanac.js',
   };
   for (const [section, text] of Object.entries(plainSections)) {
@@ -70,7 +70,7 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
     await see(section.toLowerCase(), text);
   }
   await app.button(/almanac\.js/).click();
-  await see('source', 'IntersectionObserver');
+  await see('source', /\d lines?$/);
   await app.back();
   await app.save();
   await seeDialog('offline-files', app.button(/\d assets/));

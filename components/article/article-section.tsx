@@ -11,9 +11,9 @@ import type { SectionProps } from '../result/section';
 import { copyArticle } from '../share/copy-article';
 import { Button } from '../ui/button';
 import { HeaderFoldContext } from '../ui/header-fold';
+import { FindBar } from '../viewer/find-bar';
 import { ArticleToolbar } from './article-toolbar';
 import { ContentsDialog } from './contents-dialog';
-import { FindBar } from './find-bar';
 import { Reader, type ReaderRef } from './reader';
 import { ReaderBars } from './reader-bars';
 import { RemainingPages } from './remaining-pages';
@@ -74,6 +74,7 @@ export function ArticleSection({ extraction, provisional }: SectionProps): React
 
   const findBar = search && (
     <FindBar
+      label="Find in the article"
       query={search.query}
       matches={matches}
       onQuery={(query) => changeSearch({ query })}

@@ -6,10 +6,10 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ReadingChoices } from '~/stores/reading';
+import { BarRow } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Segmented } from '../ui/segmented';
 import { useTextRoom } from '../ui/use-text-room';
-import { BarRow } from './reader-bars';
 
 const FORMATS = [
   { value: 'plain', label: 'Plain' },

@@ -36,16 +36,3 @@ export function ReaderBars({ folded, onHeight, onFocus, children }: ReaderBarsPr
     </Animated.View>
   );
 }
-
-/** One row of controls, no wider than the text above it. */
-export function BarRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <View
-      role="toolbar"
-      aria-label={label}
-      className="w-full max-w-[700px] flex-row flex-wrap items-center justify-between self-center p-1.5"
-    >
-      {children}
-    </View>
-  );
-}

@@ -11,6 +11,8 @@ import { extractAndShow } from '../result/navigation';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Input } from '../ui/input';
+import { Switch } from '../ui/switch';
+import { Text } from '../ui/text';
 
 /** A paste that the user denied looks the same as an empty clipboard. */
 const NOTHING_PASTED = 'Nothing was pasted. Copy an address first, and allow pasting if asked.';
@@ -18,6 +20,7 @@ const NOTHING_PASTED = 'Nothing was pasted. Copy an address first, and allow pas
 export function AddressCard({ disabled }: { disabled: boolean }): ReactElement {
   const [address, setAddress] = useState('');
   const [error, setError] = useState<string | null>(null);
+  const [desktop, setDesktop] = useState(false);
 
   function change(text: string): void {
     setAddress(text);
@@ -36,7 +39,7 @@ export function AddressCard({ disabled }: { disabled: boolean }): ReactElement {
     const checked = validateAddress(address);
     if (checked.error !== undefined) return setError(checked.error);
     Keyboard.dismiss();
-    extractAndShow(address);
+    extractAndShow(address, { desktop });
   }
 
   return (
@@ -72,6 +75,12 @@ export function AddressCard({ disabled }: { disabled: boolean }): ReactElement {
         disabled={disabled}
         onPress={submit}
       />
+      <View className="-my-2 flex-row items-center gap-3">
+        <Text variant="detail" className="flex-1">
+          Ask for the desktop version
+        </Text>
+        <Switch label="Ask for the desktop version" checked={desktop} onChange={setDesktop} />
+      </View>
     </Card>
   );
 }

@@ -11,11 +11,10 @@ import { hapticTap } from '~/platform/haptics';
 import { shareFile } from '~/platform/share-file';
 import type { SourceFile } from '~/types/details';
 import type { ExtractionSummary } from '~/types/extraction';
+import { MIME_TYPES } from '../share/share-text';
 import { Button } from '../ui/button';
 import { showFailure } from '../ui/toasts';
 import { downloadFiles } from './save-first';
-
-const MIME_TYPES = { css: 'text/css', js: 'text/javascript' };
 
 /** A linked source is downloaded into its item. One that is on the device already leaves it by the share sheet. */
 async function takeSource(page: ExtractionSummary, source: SourceFile): Promise<void> {
@@ -36,8 +35,8 @@ export function SourceDownload({ page, source }: { page: ExtractionSummary; sour
     <Button
       label={source.localPath ? 'Share' : 'Download'}
       icon={source.localPath ? Share : Download}
-      variant="outline"
-      size="small"
+      variant="ghost"
+      size="icon"
       busy={taking.isPending}
       onPress={() => taking.mutate()}
     />

@@ -52,7 +52,12 @@ export function LinkDialog({ link, page, onClose }: LinkDialogProps): ReactEleme
           mayPreview(link) && { label: 'Preview', icon: Eye, obstacle, run: () => previewPage(href) },
           { label: 'Copy address', icon: Copy, run: () => copyText('Address', href) },
           { label: 'Copy as Markdown', icon: Brackets, run: () => copyText('Markdown', linkAsMarkdown(link), 'md') },
-          url !== null && { label: 'Extract this page', icon: ScanText, obstacle, run: () => extractAndShow(url) },
+          url !== null && {
+            label: 'Extract this page',
+            icon: ScanText,
+            obstacle,
+            run: () => extractAndShow(url, { desktop: page.desktop }),
+          },
           url !== null &&
             !fileTypeOf(link) && { label: 'Add to Batch', icon: ListPlus, run: () => addToBatch(page, [link]) },
         ]}

@@ -34,6 +34,7 @@ export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClo
           { name: 'Fetched', value: formatDateTime(fetchedAt) },
           { name: 'Bookmark', value: importedTitle },
           { name: 'Added', value: addedAt && formatDateTime(addedAt) },
+          { name: 'Asked as', value: props.extraction.desktop ? 'A desktop browser' : 'A phone' },
           { name: 'Tags', value: tags.join(', ') },
         ]}
       />

@@ -1,48 +1,46 @@
 import Type from 'lucide-react-native/icons/type';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { readableAddress } from '~/lib/address/readable';
+import { describeFamily, groupByFamily, type FontFamily } from '~/lib/fonts/families';
 import type { FontItem } from '~/types/details';
-import { copyText } from '../share/copy-text';
-import { Badge } from '../ui/badge';
-import { CardButton } from '../ui/card';
+import { FaceRow } from '../fonts/face-row';
+import { FontDialog } from '../fonts/font-dialog';
+import { TextFontsCard } from '../fonts/text-fonts-card';
 import { EmptyState } from '../ui/empty-state';
-import { CardList } from '../ui/list';
+import { List } from '../ui/list';
 import { Text } from '../ui/text';
 import type { SectionProps } from './section';
 
-function renderFont({ item: { family, weight, style, sourceUrl, format } }: { item: FontItem }): ReactElement {
-  const origin = sourceUrl?.startsWith('data:')
-    ? 'Embedded in its stylesheet'
-    : sourceUrl && readableAddress(sourceUrl);
+function FamilyHeading({ family }: { family: FontFamily }): ReactElement {
   return (
-    <CardButton
-      accessibilityHint={sourceUrl ? 'Copies the address of the font file' : 'Copies the family name'}
-      className="gap-1"
-      onPress={() => copyText(sourceUrl ? 'Address' : 'Family', sourceUrl ?? family)}
-    >
-      <View className="flex-row items-center gap-2">
-        <Text className="flex-1 font-medium" numberOfLines={2}>
-          {family}
-        </Text>
-        {format ? <Badge label={format} /> : null}
-      </View>
-      <Text variant="detail">{`Weight ${weight.replace(' ', '–')} · ${style}`}</Text>
-      <Text variant="caption" numberOfLines={3}>
-        {origin ?? 'No file named: installed, or added by a script'}
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-5">
+      <Text variant="heading" className="shrink text-base" numberOfLines={2}>
+        {family.name}
       </Text>
-    </CardButton>
+      <Text variant="caption">{describeFamily(family)}</Text>
+    </View>
   );
 }
 
 export function FontsSection({ extraction }: SectionProps): ReactElement {
+  const { fonts, textFonts } = extraction;
+  const rows = useMemo(() => groupByFamily(fonts).flatMap((family) => [family, ...family.faces]), [fonts]);
+  const [opened, setOpened] = useState<FontItem | null>(null);
+  const unrecorded = <Text variant="detail">Extract this page again to see which fonts its text is set in.</Text>;
   return (
-    <CardList
-      data={extraction.fonts}
-      renderItem={renderFont}
-      ListEmptyComponent={
-        <EmptyState icon={Type} title="No web fonts" description="This page uses the device’s own fonts." />
-      }
-    />
+    <>
+      <List
+        data={rows}
+        getItemType={(row) => ('faces' in row ? 'family' : 'face')}
+        renderItem={({ item }) =>
+          'faces' in item ? <FamilyHeading family={item} /> : <FaceRow font={item} onPress={() => setOpened(item)} />
+        }
+        ListHeaderComponent={!textFonts ? unrecorded : textFonts.length ? <TextFontsCard fonts={textFonts} /> : null}
+        ListEmptyComponent={
+          <EmptyState icon={Type} title="No web fonts" description="This page uses the device’s own fonts." />
+        }
+      />
+      {opened ? <FontDialog page={extraction} font={opened} onClose={() => setOpened(null)} /> : null}
+    </>
   );
 }

@@ -9,12 +9,14 @@ import type { SectionProps } from './section';
 export function HeadersSection({ extraction, provisional }: SectionProps): ReactElement {
   // Cookie values are only in memory, so after a restart the stored, masked headers show.
   const { headers } = device.live.get(extraction.id) ?? extraction;
-  const pairs = headers.map(({ name, value }) => ({ key: name, value }));
+  const entries = headers.map(({ name, value }) => ({ key: name, value }));
   const notice = provisional ? null : headersNotice(extraction);
   return (
     <KeyValueList
+      extractionId={extraction.id}
+      section="headers"
       header={notice ? <Alert icon={TriangleAlert} tone="warning" className="mx-4 mt-4" {...notice} /> : null}
-      rows={[`Response with status ${extraction.headersStatus ?? extraction.statusCode}`, ...pairs]}
+      groups={[{ heading: `Response with status ${extraction.headersStatus ?? extraction.statusCode}`, entries }]}
     />
   );
 }

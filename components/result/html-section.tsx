@@ -1,18 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import FileDown from 'lucide-react-native/icons/file-down';
 import { useMemo, type ReactElement } from 'react';
-import { PARTIAL_NOTICE } from '~/lib/extraction/condition';
+import { markIfPartial, PARTIAL_NOTICE } from '~/lib/extraction/condition';
 import { formatKilobytes } from '~/lib/text/format';
 import { utf8Length } from '~/lib/text/utf8';
+import { useSectionView } from '~/stores/section-views';
+import { shareText } from '../share/share-text';
+import { Button } from '../ui/button';
+import { showFailure } from '../ui/toasts';
 import type { SectionProps } from './section';
 import { SourcePanel } from './source-panel';
 
-export function HtmlSection({ extraction: { html, partial } }: SectionProps): ReactElement {
+/** The file is UTF-8 whatever its own tags declare, and browsers believe this mark over them. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+export function HtmlSection({ extraction }: SectionProps): ReactElement {
+  const { id, title, html, partial } = extraction;
+  const [{ find }, setView] = useSectionView(id, 'html');
   const size = useMemo(() => formatKilobytes(utf8Length(html)), [html]);
+  const sharing = useMutation({
+    mutationFn: () => shareText(markIfPartial(extraction, title), 'html', BYTE_ORDER_MARK + html),
+    onError: showFailure,
+  });
   return (
     <SourcePanel
-      name="HTML"
+      language="html"
       code={html}
       detail={`As rendered · ${size}`}
+      find={find}
+      onFind={(find) => setView({ find })}
       warning={partial ? PARTIAL_NOTICE : undefined}
+      actions={
+        <Button
+          label="Share the HTML as a file"
+          icon={FileDown}
+          variant="ghost"
+          size="icon"
+          busy={sharing.isPending}
+          onPress={() => sharing.mutate()}
+        />
+      }
     />
   );
 }

@@ -1,12 +1,9 @@
-import type { ReactElement } from 'react';
-import { META_GROUP_NAMES } from '~/types/details';
+import { useMemo, type ReactElement } from 'react';
+import { metadataGroups } from '~/lib/metadata/groups';
 import { KeyValueList } from './key-value-list';
 import type { SectionProps } from './section';
 
 export function MetadataSection({ extraction }: SectionProps): ReactElement {
-  const rows = Object.entries(META_GROUP_NAMES).flatMap(([group, heading]) => {
-    const items = extraction.meta.filter((item) => item.group === group);
-    return items.length ? [heading, ...items] : [];
-  });
-  return <KeyValueList rows={rows} />;
+  const groups = useMemo(() => metadataGroups(extraction), [extraction]);
+  return <KeyValueList extractionId={extraction.id} section="metadata" groups={groups} />;
 }

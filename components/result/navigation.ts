@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { openUrl } from '~/platform/open-url';
 import { startRun } from '~/stores/runs';
+import type { ExtractionSummary } from '~/types/extraction';
 import { showFailure } from '../ui/toasts';
 
 /** With `find`, the article opens at the first match of that phrase, or else of any of its words. */
@@ -9,13 +10,13 @@ export function showResult(id: string, { find }: { find?: string } = {}): void {
 }
 
 /** Starts extracting a valid address. The route holds only an id, so no link from outside can start a request. */
-export function extractAndShow(address: string): void {
-  showResult(startRun(address));
+export function extractAndShow(address: string, options?: { desktop: boolean }): void {
+  showResult(startRun(address, options));
 }
 
-/** Extracts an address again, in place of the Result that is open. */
-export function extractAgain(url: string): void {
-  router.replace({ pathname: '/result/[id]', params: { id: startRun(url) } });
+/** Extracts a page again, in place of the Result that is open. */
+export function extractAgain({ requestedUrl, desktop }: ExtractionSummary): void {
+  router.replace({ pathname: '/result/[id]', params: { id: startRun(requestedUrl, { desktop }) } });
 }
 
 /** Hands an address to the device's browser, or to the app for its scheme. The caller vouches for the scheme. */

@@ -7,6 +7,7 @@ import { OfflineFiles } from '../library/offline-files';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { VersionsBadge } from '../versions/versions-badge';
+import { DesktopBadge } from './desktop-badge';
 import { extractAgain } from './navigation';
 import type { SectionProps } from './section';
 
@@ -20,6 +21,7 @@ export function ResultBadges({ extraction, provisional, onOfflineFiles, onVersio
   const offline = useIsOffline();
   return (
     <>
+      {extraction.desktop ? <DesktopBadge /> : null}
       {provisional ? <Badge label="Still loading" tone="primary" /> : null}
       {warnings.map((warning) => (
         <Badge key={warning} label={warning} tone="warning" icon={TriangleAlert} />
@@ -32,7 +34,7 @@ export function ResultBadges({ extraction, provisional, onOfflineFiles, onVersio
           size="small"
           className="-my-2.5 gap-1 px-1"
           disabled={offline}
-          onPress={() => extractAgain(extraction.requestedUrl)}
+          onPress={() => extractAgain(extraction)}
         />
       ) : null}
       <VersionsBadge page={extraction} onPress={onVersions} />

@@ -12,12 +12,13 @@ import { Card } from '../ui/card';
 import { ScreenScroll, StackScreen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 import { Text } from '../ui/text';
+import { DesktopBadge } from './desktop-badge';
 import { openOutside } from './navigation';
 import { StageLine } from './stage-line';
 
 /** The Result screen before there is a result: its progress, or why it failed. */
 export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
-  const { address, url, stage, error, httpUrl } = run;
+  const { address, url, desktop, stage, error, httpUrl } = run;
   return (
     <StackScreen title={error ? 'Could not extract' : 'Extracting'}>
       <ScreenScroll>
@@ -25,11 +26,17 @@ export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
           <Text className="font-medium" numberOfLines={3} selectable>
             {readableAddress(url)}
           </Text>
+          {desktop ? <DesktopBadge className="self-start" /> : null}
           {error ? (
             <>
               <Alert icon={TriangleAlert} tone="destructive" title={error} />
               <View className="flex-row flex-wrap gap-x-2 gap-y-4">
-                <Button label="Retry" icon={RotateCw} className="grow" onPress={() => startRun(address, id)} />
+                <Button
+                  label="Retry"
+                  icon={RotateCw}
+                  className="grow"
+                  onPress={() => startRun(address, { id, desktop })}
+                />
                 {httpUrl ? (
                   <Button
                     label="Try http://"
@@ -37,7 +44,7 @@ export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
                     icon={LockOpen}
                     variant="outline"
                     className="grow"
-                    onPress={() => startRun(httpUrl, id)}
+                    onPress={() => startRun(httpUrl, { id, desktop })}
                   />
                 ) : null}
               </View>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { readableAddress } from '~/lib/address/readable';
 import { sourceName } from '~/lib/sources/source-name';
 import { formatKilobytes } from '~/lib/text/format';
@@ -21,6 +21,7 @@ import { SourcePanel } from './source-panel';
 
 function SourceView({ extraction, source }: { extraction: Extraction; source: SourceFile }): ReactElement {
   const { data, error, refetch } = useSourceText(extraction, source);
+  const [find, setFind] = useState<string | null>(null);
   return (
     <StackScreen title={sourceName(source)}>
       {source.url?.startsWith('http') ? (
@@ -30,9 +31,11 @@ function SourceView({ extraction, source }: { extraction: Extraction; source: So
       ) : null}
       {data ? (
         <SourcePanel
-          name={source.kind.toUpperCase()}
+          language={source.kind}
           code={data.text}
           detail={`${formatKilobytes(data.sizeBytes)}${source.localPath ? ' · Downloaded' : ''}`}
+          find={find}
+          onFind={setFind}
           actions={<SourceDownload page={extraction} source={source} />}
         />
       ) : (

@@ -1,52 +1,90 @@
-import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Braces from 'lucide-react-native/icons/braces';
-import type { ReactElement } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { readableAddress } from '~/lib/address/readable';
-import { sourceName, sourceSize } from '~/lib/sources/source-name';
-import type { SourceFile } from '~/types/details';
-import { Badge } from '../ui/badge';
-import { CardButton } from '../ui/card';
+import { describeTotal, EVERY_SOURCE, listSources, selectSources, type SourceView } from '~/lib/sources/select';
+import { useSectionView } from '~/stores/section-views';
+import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { CardList } from '../ui/list';
+import { ScreenScroll } from '../ui/screen';
+import { Segmented } from '../ui/segmented';
+import { SelectButton } from '../ui/select-button';
 import { Text } from '../ui/text';
+import { ToggleChip } from '../ui/toggle-chip';
 import type { SectionProps } from './section';
+import { SourceRow } from './source-row';
 
-const PREVIEW_LETTERS = 200;
-
-function renderSource({ item: source }: { item: SourceFile }): ReactElement {
-  const { id, extractionId, kind, url, content, errorStatus, localPath, downloadError } = source;
-  return (
-    <CardButton
-      accessibilityHint="Opens the file"
-      className="gap-1"
-      onPress={() => router.push({ pathname: '/source', params: { id: extractionId, source: id } })}
-    >
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Badge label={kind.toUpperCase()} tone={kind === 'css' ? 'primary' : 'neutral'} />
-        <Text className="shrink grow basis-32 font-medium" numberOfLines={1}>
-          {sourceName(source)}
-        </Text>
-        <Text variant="detail" className={errorStatus ? 'font-medium text-destructive' : undefined}>
-          {sourceSize(source)}
-        </Text>
-      </View>
-      <Text variant="caption" numberOfLines={2}>
-        {(url ? readableAddress(url) : (content ?? '')).slice(0, PREVIEW_LETTERS).replace(/\s+/g, ' ').trim()}
-      </Text>
-      {localPath ? <Badge label="Downloaded" tone="success" className="self-start" /> : null}
-      {downloadError ? <Badge label="not downloaded" tone="warning" className="self-start" /> : null}
-    </CardButton>
-  );
-}
+const KINDS = [
+  { value: 'all', label: 'All' },
+  { value: 'css', label: 'CSS' },
+  { value: 'js', label: 'JS' },
+] as const;
+const ORDERS = [
+  { value: 'page', label: 'Page order' },
+  { value: 'size', label: 'Largest' },
+] as const;
+const FILTERS = [
+  ['thirdParty', 'Third party'],
+  ['broken', 'Broken'],
+] as const;
 
 export function SourcesSection({ extraction }: SectionProps): ReactElement {
+  const [view, setView] = useSectionView(extraction.id, 'sources');
+  const sources = useMemo(() => listSources(extraction), [extraction]);
+  if (!sources.length) {
+    return (
+      <ScreenScroll>
+        <EmptyState icon={Braces} title="No stylesheets or scripts" description="This page is plain HTML." />
+      </ScreenScroll>
+    );
+  }
+  const shown = selectSources(sources, view);
+  const countWith = (change: Partial<SourceView>): number =>
+    selectSources(sources, { ...view, order: 'page', ...change }).length;
+
+  const header = (
+    <View className="gap-2">
+      <Segmented<SourceView['kind']>
+        label="Sources to show"
+        choices={KINDS.map((kind) => ({ ...kind, count: countWith({ kind: kind.value }) }))}
+        value={view.kind}
+        onChange={(kind) => setView({ ...view, kind })}
+      />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <SelectButton<SourceView['order']>
+          label="Order"
+          icon={ArrowUpDown}
+          choices={ORDERS}
+          value={view.order}
+          onChange={(order) => setView({ ...view, order })}
+        />
+        {FILTERS.map(([filter, label]) => {
+          const count = countWith({ [filter]: true });
+          return count || view[filter] ? (
+            <ToggleChip
+              key={filter}
+              label={label}
+              count={count}
+              checked={view[filter]}
+              onChange={(checked) => setView({ ...view, [filter]: checked })}
+            />
+          ) : null;
+        })}
+      </View>
+      <Text variant="caption">{describeTotal(shown)}</Text>
+    </View>
+  );
   return (
     <CardList
-      data={extraction.sources}
-      renderItem={renderSource}
+      data={shown}
+      renderItem={({ item }) => <SourceRow source={item} />}
+      ListHeaderComponent={header}
       ListEmptyComponent={
-        <EmptyState icon={Braces} title="No stylesheets or scripts" description="This page is plain HTML." />
+        <EmptyState icon={SearchX} title="No sources match">
+          <Button label="Show all sources" variant="outline" onPress={() => setView(EVERY_SOURCE)} />
+        </EmptyState>
       }
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 import { classes } from './classes';
@@ -28,5 +28,18 @@ export function BottomBar({ className, ...props }: ViewProps): ReactElement {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       {...props}
     />
+  );
+}
+
+/** One row of controls, no wider than a column of text. */
+export function BarRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View
+      role="toolbar"
+      aria-label={label}
+      className="w-full max-w-[700px] flex-row flex-wrap items-center justify-between self-center p-1.5"
+    >
+      {children}
+    </View>
   );
 }

@@ -6,8 +6,8 @@ import { hapticTap } from '~/platform/haptics';
 import { saveAddress } from '~/stores/library-tasks';
 
 /** Saves the page at an address as it is now, without opening it, and says so. */
-export async function addVersion(address: string): Promise<void> {
-  const { title, finalUrl, partial } = await saveAddress(address);
+export async function addVersion(address: string, desktop?: boolean): Promise<void> {
+  const { title, finalUrl, partial } = await saveAddress(address, desktop);
   const { length } = await listVersions(device, finalUrl);
   hapticTap();
   toast.success(length > 1 ? `Saved as version ${length}` : 'Saved to Library', {

@@ -30,6 +30,7 @@ function VersionRow({ version, isOpen, isDeletable, onPress }: VersionRowProps):
   const time = formatDateTime(version.fetchedAt);
   const facts = [
     formatCount(version.wordCount, 'word'),
+    version.desktop && 'Desktop',
     ...warningsOf(version),
     !version.saved && 'Not saved',
     isOpen && 'Open now',
@@ -99,7 +100,7 @@ export function VersionsDialog({ address, opened, onClose }: VersionsDialogProps
           className="grow"
           disabled={offline}
           busy={isExtracting}
-          onPress={() => addVersion(address).catch(showFailure)}
+          onPress={() => addVersion(address, opened?.desktop).catch(showFailure)}
         />
       </View>
       <View>

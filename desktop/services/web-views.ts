@@ -2,12 +2,17 @@
 import { withoutFragment } from '~/lib/address/parse-url';
 import { mayNavigate } from '~/lib/address/reach';
 import { messageOf } from '~/lib/errors';
-import type { ViewSource, WebViewEvent, WebViewHandle, WebViewOptions } from '~/types/platform';
+import {
+  VIEW_SIZES,
+  type ViewSource,
+  type WebViewEvent,
+  type WebViewHandle,
+  type WebViewOptions,
+} from '~/types/platform';
 import type { Session } from '../chromium/devtools';
 import type { BlankPage, Engine } from '../chromium/engine';
 import { LATE, ON_TIME } from './late-script';
 
-const PHONE_SCREEN = { width: 390, height: 844, screenWidth: 390, screenHeight: 844, deviceScaleFactor: 1 };
 const BINDING = '__postToApp';
 const BRIDGE = `window.ReactNativeWebView = { postMessage: window.${BINDING} };`;
 /** With no display, Chromium finds idle time only between frames, so a page's idle callbacks need some. */
@@ -27,12 +32,17 @@ export function phoneUserAgent({ majorVersion }: Engine): string {
   return `Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${majorVersion}.0.0.0 Mobile Safari/537.36`;
 }
 
+/** The page is laid out at this size, but with no visible size nothing is drawn, and its frames keep to 60 a second. */
+function resize({ send }: Session, { width, height }: typeof VIEW_SIZES.phone): Promise<unknown> {
+  const screen = { width, height, screenWidth: width, screenHeight: height, deviceScaleFactor: 1 };
+  return send('Emulation.setDeviceMetricsOverride', { ...screen, mobile: false, dontSetVisibleSize: true });
+}
+
 async function createBlankView(engine: Engine): Promise<BlankView> {
   const page = await engine.openPage('hidden');
   const { send } = page.session;
   await Promise.all([
-    // The page is laid out at this size, but with no visible size nothing is drawn, and its frames keep to 60 a second.
-    send('Emulation.setDeviceMetricsOverride', { ...PHONE_SCREEN, mobile: false, dontSetVisibleSize: true }),
+    resize(page.session, VIEW_SIZES.phone),
     send('Emulation.setFocusEmulationEnabled', { enabled: true }),
     send('Runtime.enable'),
     send('Runtime.addBinding', { name: BINDING }),
@@ -124,7 +134,7 @@ function prepare(page: BlankView, options: WebViewOptions, emit: (event: WebView
         mainRequestId = networkId;
         emit({ type: 'request', url });
       }),
-      frames.send('Emulation.setUserAgentOverride', { userAgent: page.userAgent }),
+      frames.send('Emulation.setUserAgentOverride', { userAgent: (options.desktop ?? page).userAgent }),
       frames.send('Page.enable'),
       frames.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + HEARTBEAT + options.earlyScript }),
     ]),
@@ -142,6 +152,7 @@ export function openWebView(
   let loading: BlankPage | undefined;
 
   async function load(page: BlankView): Promise<void> {
+    if (options.desktop) await resize(page.session, VIEW_SIZES.desktop);
     await prepare(page, { ...options, earlyScript: timing.early(options.earlyScript) }, emit);
     if (open) page.session.send('Page.navigate', { url: options.url }).catch(ignore);
     loading = page;

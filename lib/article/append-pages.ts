@@ -28,7 +28,11 @@ export function missingPageOf(article: ExtractionSummary): { side: Side; url: st
 
 async function fetchPage(device: Device, first: Extraction, url: string, options: AppendOptions): Promise<Extraction> {
   const { timeoutSec, signal } = options;
-  const { extraction, access } = await extractPage(device.platform, url, { timeoutSec, signal });
+  const { extraction, access } = await extractPage(device.platform, url, {
+    timeoutSec,
+    signal,
+    desktop: first.desktop,
+  });
   if (domainOf(extraction.finalUrl) !== domainOf(first.finalUrl)) throw new PlainError('It leads to another site.');
   if (!isSuccess(extraction.statusCode)) {
     throw new PlainError(`The server answered with status ${extraction.statusCode}.`);

@@ -1,5 +1,5 @@
 // A printed document holds its pictures as `data:` addresses, and only so many bytes of them.
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { pacedBase64 } from '~/lib/async/paced-base64';
 import { pacer, type Pace } from '~/lib/async/pacer';
 import { identifyFile } from '~/lib/downloads/download-file';
 import { identifyImage } from '~/lib/images/identify';
@@ -9,8 +9,6 @@ import type { PictureFile } from './gather-pictures';
 /** Of the width that prints well. Each is tried in turn, until all pictures fit. */
 const SCALES = [1, 0.7, 0.45, 0.25];
 const QUALITY = 0.75;
-/** A multiple of three, so that the pieces' base64 can be joined. */
-const PIECE_BYTES = 3 * 32 * 1024;
 
 export interface PrintedPicture {
   file: PictureFile;
@@ -56,13 +54,7 @@ async function fit(platform: Platform, pictures: Fitted[], room: number, pace: P
 
 async function dataAddress(bytes: Uint8Array, pace: Pace): Promise<string | null> {
   const identity = identifyImage(bytes);
-  if (!identity) return null;
-  const pieces = [`data:${identity.mimeType};base64,`];
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    pieces.push(toBase64(bytes.subarray(start, start + PIECE_BYTES)));
-    await pace();
-  }
-  return pieces.join('');
+  return identity && `data:${identity.mimeType};base64,${await pacedBase64(bytes, pace)}`;
 }
 
 /**

@@ -11,6 +11,7 @@ import type { RenderedPage } from './render';
 export interface ExtractionOrigin {
   id: string;
   requestedUrl: string;
+  desktop: boolean;
   fetchedAt: string;
 }
 
@@ -41,6 +42,7 @@ export function assemble(
     userAgent: page.userAgent,
     referrerPolicy: referrerPolicyOf(headerValue(head.headers, 'referrer-policy'), page.referrerPolicy),
     unreadFrames: page.unreadFrames,
+    textFonts: page.textFonts,
     structuredData: page.structuredData,
     markup: page.markup,
     requests: page.requests,

@@ -10,6 +10,7 @@ import type { FontFace } from '~/types/details';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Browser } from '~/types/platform';
 import { assemble } from './assemble';
+import { asDesktop } from './desktop-version';
 import { createDirectRequests, PATIENCE_MS } from './direct-request';
 import { renderPage, type RenderedPage } from './render';
 import { hasGuessedEncoding, undeclaredUtf8 } from './undeclared-utf8';
@@ -22,6 +23,8 @@ const LONGEST_JOB_MS = 3_600_000;
 
 export interface ExtractOptions {
   timeoutSec: number;
+  /** Asks for the page as a computer's browser would. */
+  desktop?: boolean;
   /** The extraction's id, for a caller that needs it beforehand. */
   id?: string;
   signal?: AbortSignal;
@@ -44,17 +47,18 @@ export function accessOf(extraction: ExtractionSummary, cookies: Cookie[]): Page
 }
 
 async function attempt(
-  browser: Browser,
+  ownBrowser: Browser,
   address: string,
   options: ExtractOptions & { id: string },
 ): Promise<PageResult> {
-  const { onStage, onProvisional } = options;
+  const { id, desktop = false, onStage, onProvisional } = options;
   const { url, error } = validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
-  const origin = { id: options.id, requestedUrl: url, fetchedAt: new Date().toISOString() };
+  const origin = { id, desktop, requestedUrl: url, fetchedAt: new Date().toISOString() };
   const timeoutMs = options.timeoutSec * 1000;
 
   onStage?.('fetching');
+  const browser = desktop ? await asDesktop(ownBrowser) : ownBrowser;
   const userAgent = await browser.userAgent();
   // The engine may have had to start, which is not the page's time.
   const deadline = foregroundNow() + timeoutMs;

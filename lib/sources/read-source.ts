@@ -1,12 +1,10 @@
-import { withRequestScope } from '~/lib/async/interruption';
 import type { Device } from '~/lib/device';
 import { accessFor } from '~/lib/extraction/access';
-import { readBody } from '~/lib/http/body';
-import { accessForFile, isSuccess, request } from '~/lib/http/request';
-import { StatusError } from '~/lib/http/status-error';
+import { accessForFile } from '~/lib/http/request';
 import type { SourceFile } from '~/types/details';
 import type { ExtractionSummary } from '~/types/extraction';
-import { charsetOf, decodeSource, SOURCE_TIMEOUT_MS } from './source-text';
+import { fetchFile } from './fetch-file';
+import { charsetOf, decodeSource } from './source-text';
 import { storedCharset } from './stored-charset';
 
 interface SourceText {
@@ -30,10 +28,7 @@ export async function readSource(
   if (localPath)
     return decoded(await device.platform.files.read(localPath), storedCharset(localPath) ?? source.charset);
 
-  return withRequestScope(SOURCE_TIMEOUT_MS, signal, async (scope) => {
-    const access = accessForFile(accessFor(device, page), source);
-    const response = await request(device.platform.fetch, url, { access, scope });
-    if (!isSuccess(response.status)) throw new StatusError(response.status);
-    return decoded(await readBody(response), charsetOf(response.headers));
-  });
+  const access = accessForFile(accessFor(device, page), source);
+  const { bytes, headers } = await fetchFile(device.platform.fetch, url, access, signal);
+  return decoded(bytes, charsetOf(headers));
 }

@@ -4,18 +4,18 @@ import { WebView } from 'react-native-webview';
 import type { WebViewErrorEvent } from 'react-native-webview/lib/WebViewTypes';
 import { withoutFragment } from '~/lib/address/parse-url';
 import { mayNavigate } from '~/lib/address/reach';
+import { VIEW_SIZES } from '~/types/platform';
 import { nativeAddress } from '../native-address';
 import { GzipView } from './gzip-view';
 import { useOpenViews, type OpenView } from './open-views';
 import { PRIVACY_PROPS } from './privacy';
 
-/** Pages lay themselves out for a phone, on a tablet too. Without `contentMode`, an iPad would pose as a Mac. */
-const PAGE_FRAME = { position: 'absolute', flex: 0, width: 390, height: 844 } as const;
+const PAGE_FRAME = { position: 'absolute', flex: 0 } as const;
 /** Addresses outside this list would open in other apps, without our being asked. */
 const EVERY_ORIGIN = ['*'];
 
 const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }): ReactElement {
-  const { html, earlyScript, onEvent, attach } = view;
+  const { html, earlyScript, desktop, onEvent, attach } = view;
   const url = nativeAddress(view.url);
   const mainUrl = useRef(url);
 
@@ -33,8 +33,10 @@ const HiddenWebView = memo(function HiddenWebView({ view }: { view: OpenView }):
       {...PRIVACY_PROPS}
       ref={attach}
       source={html ? { html, baseUrl: url } : { uri: url }}
-      containerStyle={PAGE_FRAME}
-      contentMode="mobile"
+      containerStyle={{ ...PAGE_FRAME, ...VIEW_SIZES[desktop ? 'desktop' : 'phone'] }}
+      // Left to itself, an iPad would pose as a Mac.
+      contentMode={desktop ? 'desktop' : 'mobile'}
+      userAgent={desktop?.userAgent}
       originWhitelist={EVERY_ORIGIN}
       injectedJavaScriptBeforeContentLoaded={earlyScript}
       injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}

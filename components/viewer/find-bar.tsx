@@ -4,12 +4,13 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { formatNumber } from '~/lib/text/format';
+import { BarRow } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Input } from '../ui/input';
 import { Text } from '../ui/text';
-import { BarRow } from './reader-bars';
 
 export interface FindBarProps {
+  label: string;
   query: string;
   matches: { count: number; current: number };
   onQuery(query: string): void;
@@ -17,12 +18,13 @@ export interface FindBarProps {
   onClose(): void;
 }
 
-export function FindBar({ query, matches: { count, current }, onQuery, onStep, onClose }: FindBarProps): ReactElement {
+export function FindBar({ label, query, matches, onQuery, onStep, onClose }: FindBarProps): ReactElement {
+  const { count, current } = matches;
   const found = count ? `${formatNumber(current + 1)} of ${formatNumber(count)}` : 'No match';
   return (
     <BarRow label="Find">
       <Input
-        label="Find in the article"
+        label={label}
         hideLabel
         icon={Search}
         placeholder="Find"
