@@ -4,6 +4,7 @@ import { auditFields } from './audit';
 import { fontItemSchema, headerSchema, metaItemSchema, sourceFileSchema, textFontsSchema } from './details';
 import { imageItemSchema } from './image';
 import { linkItemSchema } from './link';
+import { resourceSchema, snapshotSchema } from './snapshot';
 import { wallSchema } from './wall';
 
 /** The child rows of an extraction, by the field that lists them. */
@@ -13,6 +14,7 @@ export const partSchemas = {
   fonts: fontItemSchema,
   sources: sourceFileSchema,
   meta: metaItemSchema,
+  resources: resourceSchema,
 };
 export type Part = keyof typeof partSchemas;
 export type PartItem<P extends Part> = z.infer<(typeof partSchemas)[P]>;
@@ -42,6 +44,8 @@ export const extractionFieldsSchema = articleSchema.extend({
   addedAt: z.iso.datetime().nullable().default(null),
   partial: z.boolean(),
   html: z.string(),
+  /** Null for an item of release 1.0.0, and where none could be taken. */
+  snapshot: snapshotSchema.nullable().default(null),
   headers: z.array(headerSchema),
   /** With `referrerPolicy`, lets later downloads ask as the page would have. */
   userAgent: z.string(),
@@ -64,6 +68,7 @@ export const BODY_FIELDS = {
   articleMarkdown: true,
   pageText: true,
   html: true,
+  snapshot: true,
   textFonts: true,
   structuredData: true,
   markup: true,
@@ -91,6 +96,7 @@ export const extractionSchema = extractionFieldsSchema.extend({
   fonts: z.array(fontItemSchema),
   sources: z.array(sourceFileSchema),
   meta: z.array(metaItemSchema),
+  resources: z.array(resourceSchema),
 });
 export type Extraction = z.infer<typeof extractionSchema>;
 

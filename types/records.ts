@@ -19,7 +19,7 @@ function withoutLocalFields<Shape extends z.ZodRawShape>({
 /** A row's id can become part of a file's name. */
 const id = z.string().regex(/^[\w-]+$/);
 const PARENT = { extractionId: true } as const;
-const { images, links, fonts, sources, meta } = partSchemas;
+const { images, links, fonts, sources, meta, resources } = partSchemas;
 
 /** The rows of a capture. They have no parent's id, which is the record's own. */
 export const capturedRowSchemas = {
@@ -32,6 +32,7 @@ export const capturedRowSchemas = {
   fonts: fonts.omit(PARENT).extend({ id }),
   sources: withoutLocalFields(sources.omit(PARENT)).extend({ id }),
   meta: meta.omit(PARENT).extend({ id, group: meta.shape.group.catch('meta') }),
+  resources: withoutLocalFields(resources.omit(PARENT)).extend({ id, kind: resources.shape.kind.catch('media') }),
 };
 
 /** The page as it was read. Parsing an extraction with it drops all that belongs to other records or to one device. */
@@ -48,6 +49,7 @@ export const captureSchema = withoutLocalFields(
   fonts: z.array(capturedRowSchemas.fonts),
   sources: z.array(capturedRowSchemas.sources),
   meta: z.array(capturedRowSchemas.meta),
+  resources: z.array(capturedRowSchemas.resources).default([]),
 });
 export type Capture = z.infer<typeof captureSchema>;
 

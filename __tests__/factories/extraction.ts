@@ -68,7 +68,7 @@ export function makeExtraction(overrides = {}) {
   const id = overrides.id ?? randomUUID();
   const title = overrides.title ?? 'Notes from the orchard';
   const rowsOf = (part) =>
-    (overrides[part] ?? [{}]).map((item, index) => ({
+    (overrides[part] ?? (part === 'resources' ? [] : [{}])).map((item, index) => ({
       ...ITEM_DEFAULTS[part],
       ...DERIVED[part]?.({ ...ITEM_DEFAULTS[part], ...item }),
       ...item,
@@ -100,6 +100,7 @@ export function makeExtraction(overrides = {}) {
     fetchedAt: '2026-10-01T09:30:00.000Z',
     partial: false,
     html: articlePage(),
+    snapshot: null,
     headers: [{ name: 'content-type', value: 'text/html; charset=utf-8' }],
     userAgent: 'TestBrowser/1.0',
     referrerPolicy: 'strict-origin-when-cross-origin',

@@ -1,22 +1,25 @@
-// An extraction's pictures, sources and favicon, as the one kind of thing that a download job handles.
+// An extraction's pictures, sources, resources and favicon, as the one kind of thing that a download job handles.
 import { unlessAborted } from '~/lib/async/unless-aborted';
 import type { ImageMeasurer } from '~/lib/images/measure';
 import { offlineFiles } from '~/lib/library/file-counts';
 import type { SourceFile } from '~/types/details';
 import type { Extraction, ExtractionEdit } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
+import type { Resource } from '~/types/snapshot';
 import {
   downloadImage,
+  downloadResource,
   downloadSource,
   type DownloadedFile,
   type FileDownloadOptions,
   type DownloadServices,
 } from './download-file';
 
-/** Pictures and sources by id. */
+/** Pictures, sources and resources by id. */
 export interface AssetChoice {
   images?: string[];
   sources?: string[];
+  resources?: string[];
   favicon?: boolean;
 }
 
@@ -38,10 +41,10 @@ export const FAVICON_ID = 'favicon';
 
 function choiceOf(extraction: Extraction, which: AssetSelection): AssetChoice {
   if (typeof which === 'object') return which;
-  const { images, sources } = offlineFiles(extraction);
+  const { images, sources, resources } = offlineFiles(extraction);
   const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
   return which === 'offline'
-    ? { images: idsOf(images), sources: idsOf(sources), favicon: true }
+    ? { images: idsOf(images), sources: idsOf(sources), resources: idsOf(resources), favicon: true }
     : { images: idsOf(images.filter((image) => image.inArticle && !image.downloadError)) };
 }
 
@@ -81,6 +84,18 @@ function sourceAsset(source: SourceFile & { url: string }): Asset {
   };
 }
 
+function resourceAsset(resource: Resource): Asset {
+  const { id } = resource;
+  return {
+    id,
+    async download(services, options) {
+      const { localPath, bytes } = await downloadResource(services, resource, options);
+      return { localPath, bytes, edit: { patch: { resources: [{ id, localPath, downloadError: null }] } } };
+    },
+    failed: (downloadError) => ({ patch: { resources: [{ id, downloadError }] } }),
+  };
+}
+
 function faviconAsset(src: string): Asset {
   return {
     id: FAVICON_ID,
@@ -96,7 +111,7 @@ function faviconAsset(src: string): Asset {
 /** The chosen assets that are not on the device, those that matter most to a reader first. */
 export function missingAssets(extraction: Extraction, which: AssetSelection, measure?: ImageMeasurer): Asset[] {
   const choice = choiceOf(extraction, which);
-  const chosen = new Set([...(choice.images ?? []), ...(choice.sources ?? [])]);
+  const chosen = new Set([...(choice.images ?? []), ...(choice.sources ?? []), ...(choice.resources ?? [])]);
   const isMissing = (item: { id: string; localPath: string | null }): boolean => chosen.has(item.id) && !item.localPath;
   const { faviconUrl, faviconPath } = extraction;
   const images = extraction.images.filter(isMissing);
@@ -107,6 +122,7 @@ export function missingAssets(extraction: Extraction, which: AssetSelection, mea
     ...extraction.sources
       .filter(isMissing)
       .flatMap(({ url, ...source }) => (url ? sourceAsset({ ...source, url }) : [])),
+    ...extraction.resources.filter(isMissing).map(resourceAsset),
   ];
 }
 

@@ -1,6 +1,7 @@
 // One picture or source, from its origin to a file. A download that fails rejects with the reason and leaves nothing.
 import { repeatIfInterrupted } from '~/lib/async/interruption';
 import { PlainError } from '~/lib/errors';
+import { identifyFont } from '~/lib/fonts/identify';
 import { isDataUrl } from '~/lib/http/data-url';
 import { contentTypeOf, headerValue } from '~/lib/http/headers';
 import { accessForFile } from '~/lib/http/request';
@@ -11,6 +12,7 @@ import { explainFullDisk } from '~/lib/storage/transaction';
 import type { Header, SourceFile } from '~/types/details';
 import type { ImageItem } from '~/types/image';
 import type { Files, Platform } from '~/types/platform';
+import type { CollectedResource } from '~/types/snapshot';
 import { fileWriter, readInPieces } from './file-pieces';
 import type { DownloadFolder } from './folder';
 import { imageStem, sourceStem } from './names';
@@ -141,4 +143,21 @@ export function downloadSource(
     }
     return { extension: sourceExtension(kind, contentTypeOf(headers)?.parameters.get('charset')) };
   });
+}
+
+/** The original bytes of a stylesheet, picture or font that a page was drawn with. */
+export function downloadResource(
+  services: DownloadServices,
+  { kind, url }: CollectedResource,
+  options: FileDownloadOptions,
+): Promise<DownloadedFile> {
+  if (kind === 'stylesheet') return downloadSource(services, { kind: 'css', url, referrerPolicy: null }, options);
+  const { files } = services;
+  const wanted = { address: url, stem: imageStem({ src: url }) };
+  return download(
+    services,
+    wanted,
+    options,
+    async ({ path }) => identifyFont(await files.read(path, 0, 4)) ?? identifyFile(files, path),
+  );
 }

@@ -81,7 +81,7 @@ export async function cancelDownloads(device: Device, id?: string): Promise<void
 }
 
 function pathsIn({ fields, patch }: ExtractionEdit): string[] {
-  const items = [...(patch?.images ?? []), ...(patch?.sources ?? [])];
+  const items = [...(patch?.images ?? []), ...(patch?.sources ?? []), ...(patch?.resources ?? [])];
   return [fields?.faviconPath, ...items.map((item) => item.localPath)].flatMap((path) => path ?? []);
 }
 

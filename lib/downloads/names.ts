@@ -4,7 +4,7 @@ import type { ImageItem } from '~/types/image';
 
 const PICTURE_ENDING = /\.(a?png|jpe?g|jfif|gif|webp|avif|svgz?|ico|bmp|tiff?|hei[cf]|jxl)$/i;
 /** Only endings that name a type: the dots in `jquery.min` and `photo.2024` belong to the name. */
-const OTHER_ENDING = /\.(css|m?js|php|as[hp]x?|cgi)$/i;
+const OTHER_ENDING = /\.(css|m?js|woff2?|[ot]tf|php|as[hp]x?|cgi)$/i;
 
 /** Hands out `stem.extension`, then `stem-2.extension` and so on. */
 export type NameGiver = (stem: string, extension: string) => string;

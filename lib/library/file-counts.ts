@@ -1,3 +1,4 @@
+import { withoutFragment } from '~/lib/address/parse-url';
 import { isTrackingPixel } from '~/lib/images/traits';
 
 /** A capture from another device has no word of downloads. */
@@ -8,8 +9,9 @@ interface ListedFile {
 }
 
 interface Files {
-  images: (ListedFile & { width: number | null; height: number | null; inArticle: boolean })[];
+  images: (ListedFile & { src: string; width: number | null; height: number | null; inArticle: boolean })[];
   sources: (ListedFile & { url: string | null })[];
+  resources?: (ListedFile & { url: string })[];
 }
 
 export interface FileCounts {
@@ -20,19 +22,27 @@ export interface FileCounts {
   failures: Map<string, number>;
 }
 
-/** What an offline copy needs: the linked sources, and all pictures but tracking pixels. */
-export function offlineFiles({ images, sources }: Files): Files {
-  return { images: images.filter((image) => !isTrackingPixel(image)), sources: sources.filter(({ url }) => url) };
+/** What an offline copy needs: the linked sources, all pictures but tracking pixels, and the resources that are neither. */
+export function offlineFiles({ images, sources, resources = [] }: Files): Required<Files> {
+  const addresses = [...images.map(({ src }) => src), ...sources.map(({ url }) => url ?? '')];
+  const listed = new Set(addresses.filter((address) => address.startsWith('http')).map(withoutFragment));
+  return {
+    images: images.filter((image) => !isTrackingPixel(image)),
+    sources: sources.filter(({ url }) => url),
+    resources: resources.filter(({ url }) => !listed.has(url)),
+  };
 }
 
 export function countFiles(extraction: Files): FileCounts {
-  const { images, sources } = offlineFiles(extraction);
-  const missing = [...images, ...sources].filter(({ localPath }) => !localPath);
+  const { images, sources, resources } = offlineFiles(extraction);
+  const missing = [...images, ...sources, ...resources].filter(({ localPath }) => !localPath);
   const failures = new Map<string, number>();
   for (const { downloadError } of missing) {
     if (downloadError) failures.set(downloadError, (failures.get(downloadError) ?? 0) + 1);
   }
-  const downloaded = [...extraction.images, ...extraction.sources].filter(({ localPath }) => localPath);
+  const downloaded = [...extraction.images, ...extraction.sources, ...(extraction.resources ?? [])].filter(
+    ({ localPath }) => localPath,
+  );
   return { downloaded: downloaded.length, missing: missing.length, failures };
 }
 

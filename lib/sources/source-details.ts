@@ -8,6 +8,7 @@ import { itemKeysFor } from '~/lib/extraction/item-ids';
 import { readBody, streamBody } from '~/lib/http/body';
 import { declaredSize } from '~/lib/http/headers';
 import { accessForFile, isSuccess, request, type PageAccess } from '~/lib/http/request';
+import { fontResources } from '~/lib/snapshot/font-resources';
 import type { CollectedSource, FontFace, SourceFile } from '~/types/details';
 import type { StyleText } from '~/types/messages';
 import type { Fetch } from '~/types/platform';
@@ -104,5 +105,6 @@ export async function fillSourceDetails(fetch: Fetch, result: PageResult, option
       ...face,
     }),
   );
-  if (sources.length || fonts.length) options.onEdit({ append: { sources, fonts } });
+  const resources = fontResources(extraction, fonts);
+  if (sources.length || fonts.length) options.onEdit({ append: { sources, fonts, resources } });
 }

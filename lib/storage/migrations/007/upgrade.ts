@@ -2,7 +2,7 @@
 // with those that are left. Each frees more pages than it takes, so the file hardly grows.
 import { z } from 'zod';
 import { totalFiles } from '~/lib/library/file-counts';
-import { extractionFieldsSchema, PARTS, partSchemas, type Extraction } from '~/types/extraction';
+import { extractionFieldsSchema, partSchemas, type Extraction } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { columnsOf } from '../../columns';
 import { insertContent } from '../../extraction-rows';
@@ -11,7 +11,8 @@ import { selectList, updateRow } from '../../rows';
 import { inTransaction } from '../../transaction';
 import { completeReleasedItem } from './released-item';
 
-const ITEM_TABLES = ['bodies', 'images', 'links', 'fonts', 'sources', 'meta'];
+const PART_TABLES = ['images', 'links', 'fonts', 'sources', 'meta'] as const;
+const ITEM_TABLES = ['bodies', ...PART_TABLES];
 const ITEMS_AT_ONCE = 10;
 
 export interface UpgradeProgress {
@@ -35,7 +36,7 @@ async function itemReader(sql: Sql): Promise<(id: string) => Promise<Extraction>
   const readSummary = await readerOf(sql, 'extractions', extractionFieldsSchema);
   const readBody = await readerOf(sql, 'bodies', extractionFieldsSchema);
   const parts = await Promise.all(
-    PARTS.map(async (part) => ({ part, read: await readerOf(sql, part, partSchemas[part]) })),
+    PART_TABLES.map(async (part) => ({ part, read: await readerOf(sql, part, partSchemas[part]) })),
   );
   return async (id) => {
     const item = Object.assign({}, ...(await readSummary(id)), ...(await readBody(id)));
