@@ -134,6 +134,16 @@ describe('in the middle of a story', () => {
       '<aside class="admonition"><b>Caution</b><p>Wasps nest in the wall.</p></aside>',
       ['Caution', 'Wasps nest'],
     ],
+    [
+      'a paragraph about liability',
+      '<p>The keepers took advice on their liability for falling pears.</p>',
+      ['took advice'],
+    ],
+    [
+      'a heading beside a long permalink',
+      '<div><h2 id="g">Grafting</h2><a href="#g">Kopiera länken till det här avsnittet</a></div>',
+      ['Grafting'],
+    ],
     ['a plain aside', '<aside><p>Never prune a plum in winter.</p></aside>', ['Never prune']],
     ['a linked heading', '<h2 id="related-trees"><a href="#related-trees">Related trees</a></h2>', ['Related trees']],
     ['a heading about comments', '<h2 id="comments">Comments</h2>', ['Comments']],
@@ -211,6 +221,18 @@ describe('in the middle of a story', () => {
     [
       'a pointer to another story',
       '<p><b>Lesen Sie auch:</b> <a href="/a">Ten ladders that every keeper should own</a></p>',
+    ],
+    [
+      'a sponsor’s box',
+      '<div><small>Contenu sponsorisé</small><h3><a rel="sponsored" href="https://shop.example/">Reach higher</a></h3><p>Our ladders fold flat, weigh four kilos and come with a guarantee of ten years.</p></div>',
+    ],
+    [
+      'a row of teasers',
+      `<div><h3>Leggi anche</h3>${each(['oak', 'ash'], (wood) => `<div><a href="/${wood}"><h4>Climbing on ${wood}</h4></a><p>Why keepers of old made their ladders of ${wood}.</p></div>`)}</div>`,
+    ],
+    [
+      'a disclaimer',
+      '<p>Nothing here constitutes professional advice, and we accept no liability for falls from ladders.</p>',
     ],
     ['an advert', '<div class="ad-slot"><p>Buy ladders now.</p></div>'],
     ['a hidden message', '<div hidden><p>Your ladders were ordered.</p></div>'],

@@ -1,4 +1,3 @@
-// On these pages the model has little to go by, so the results must not depend on it.
 import { htmlPage, PARAGRAPHS, paragraphs } from '../factories/page';
 import { setUpCollector } from '../support/collector';
 

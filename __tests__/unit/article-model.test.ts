@@ -1,19 +1,26 @@
 import { statSync } from 'node:fs';
 import fc from 'fast-check';
-import { packTrees } from '~/bench/article/boost';
 import { foldOf } from '~/bench/article/folds';
 import { matchPage, scoreCorpus } from '~/bench/article/metrics';
+import { packNetwork, packTrees } from '~/bench/article/pack';
+import { measurePage } from '~/collector/article/features';
+import { HINTS, hintSet } from '~/collector/article/features/hints';
 import { unpackTrees } from '~/collector/article/model/boosted-trees';
-import { ROW_WIDTH } from '~/collector/article/model/rows';
+import { addContext } from '~/collector/article/model/context';
+import { ROW_WIDTH } from '~/collector/article/model/feature-table';
+import { describePassages } from '~/collector/article/model/features';
+import { unpackNetwork } from '~/collector/article/model/network';
+import { startRun } from '~/collector/article/outline/runs';
+import model from '~/collector/article/trained-model.json';
 
-test('a packed tree gives the probability that the saved one does, early leaves included', () => {
+test('a packed tree gives the log-odds that the saved one does, early leaves included', () => {
   const tree = {
     left_children: [1, -1, 3, -1, -1],
     right_children: [2, -1, 4, -1, -1],
     split_indices: [7, 0, 200, 0, 0],
     split_conditions: [10, -1, 99.5, 0.25, 1],
   };
-  const predict = unpackTrees(packTrees([tree, tree], 3));
+  const predict = unpackTrees(packTrees({ trees: [tree, tree], depth: 3 }));
   const nearForks = fc.constantFrom(0, 9, 10, 99, 100, 255);
   fc.assert(
     fc.property(nearForks, nearForks, (first, second) => {
@@ -21,13 +28,73 @@ test('a packed tree gives the probability that the saved one does, early leaves 
       values[ROW_WIDTH + 7] = first;
       values[ROW_WIDTH + 200] = second;
       const leaf = first < 10 ? -1 : second < 99.5 ? 0.25 : 1;
-      expect(predict({ width: ROW_WIDTH, values }, 1)).toBeCloseTo(1 / (1 + Math.exp(-2 * leaf)), 2);
+      expect(predict(values, 1)).toBeCloseTo(2 * leaf, 2);
     }),
   );
 });
 
-test('the shipped model stays under 300 KB', () => {
-  expect(statSync('collector/article/trained-model.json').size).toBeLessThan(300_000);
+test('a packed network gives the log-odds that the saved one does', () => {
+  const weights = [
+    [1, -0.5],
+    [-0.25, 0.75],
+  ];
+  const predict = unpackNetwork(
+    packNetwork({
+      weights,
+      centres: [100, 20],
+      scales: [0.01, 0.02],
+      biases: [0.3, -0.1],
+      outputWeights: [1, -1.5],
+      outputBias: 0.5,
+    }),
+  );
+  fc.assert(
+    fc.property(fc.nat(255), fc.nat(255), (first, second) => {
+      const [x, y] = [(first - 100) * 0.01, (second - 20) * 0.02];
+      const expected = 0.5 + Math.max(0, 0.3 + x - 0.5 * y) - 1.5 * Math.max(0, -0.1 - 0.25 * x + 0.75 * y);
+      expect(predict(Uint8ClampedArray.of(first, second), 0)).toBeCloseTo(expected, 1);
+    }),
+  );
+});
+
+test('the shipped model was trained on the features that the code computes', () => {
+  const head = {
+    url: 'https://orchard.example/',
+    title: '',
+    socialTitles: [],
+    siteName: '',
+    description: '',
+    type: '',
+  };
+  const block = {
+    ...startRun(null, 0).tally,
+    characters: 6,
+    lines: 1,
+    box: 0,
+    kind: 'text',
+    level: 0,
+    text: 'Pears.',
+    innerName: '',
+    address: '',
+    style: null,
+  };
+  const features = measurePage(
+    { head, boxes: [{ parent: -1, tag: 'body', name: '' }], blocks: [block], media: [] },
+    model.lexicon,
+  );
+  const table = describePassages(features, null, model.lexicon);
+  expect(model.network.scales).toHaveLength(table.width);
+  addContext(table, features, Float32Array.of(0.5));
+  expect(model.features.split(' ')).toEqual(table.names);
+  expect(table.width).toBeLessThanOrEqual(ROW_WIDTH);
+});
+
+test('no two hints share a bit, however many there are', () => {
+  expect(new Set(HINTS.map((hint) => String(hintSet(hint)))).size).toBe(HINTS.length);
+});
+
+test('the shipped model stays under 150 KB', () => {
+  expect(statSync('collector/article/trained-model.json').size).toBeLessThan(150_000);
 });
 
 test('all of a site falls in one fold', () => {

@@ -1,5 +1,5 @@
 // What an author wrote first or last is often too short for the model to believe in.
-import { hasNoCue } from '../features/cues';
+import { NO_CUES } from '../features/cues';
 import { ENDINGS } from '../features/text';
 import type { Passage, Region } from '../features/types';
 import type { ProbabilityOf } from './gaps';
@@ -12,7 +12,7 @@ function isPlainSentence(passage: Passage, edge: Region): boolean {
   const isAlike = region.tag === 'p' && region.name === edge.name;
   // One link makes a plea or a teaser of it, and several a list of sources.
   const isOwn = !block.linked || (block.links > 1 && block.beforeLink > 0);
-  return isAlike && isOwn && !block.italic && shape.ending >= ENDINGS.question && hasNoCue(passage.words);
+  return isAlike && isOwn && !block.italic && shape.ending >= ENDINGS.question && passage.cues === NO_CUES;
 }
 
 /** Code, or a bare list or table. Links to other sites are its sources, and those to this site are suggestions. */
@@ -20,7 +20,7 @@ function isAppendix(passage: Passage): boolean {
   const { block, region, linkShare } = passage;
   if (block.kind === 'code') return true;
   const isOwn = linkShare < 0.6 || block.outLinks === block.links;
-  return (block.kind === 'list' || block.kind === 'table') && !region.name && isOwn && hasNoCue(passage.words);
+  return (block.kind === 'list' || block.kind === 'table') && !region.name && isOwn && passage.cues === NO_CUES;
 }
 
 /** Carries the text on over its plain siblings, until a plea, a credit or anything of another kind. */
@@ -36,7 +36,7 @@ export function extendEnds(passages: Passage[], probabilityOf: ProbabilityOf, ke
       if (passage.region.wider === edge.wider && CORRECTION.test(passage.block.text)) kept.add(passage);
       if (passage.region.parent !== edge.parent) break;
       const next = passages[at + 1];
-      const part = passage.headings && hasNoCue(passage.words) && next?.region.parent === edge.parent ? next : passage;
+      const part = passage.headings && passage.cues === NO_CUES && next?.region.parent === edge.parent ? next : passage;
       const follows = step > 0 && isAppendix(part);
       if (!follows && !(isPlainSentence(passage, edge) && probabilityOf(passage) >= BESIDE)) break;
       kept.add(passage);

@@ -1,7 +1,6 @@
 // Nothing should go missing from the middle of an article, unless it is plainly something else.
 import { commonRegion } from '../features';
-import { hasCue } from '../features/cues';
-import { hintSet } from '../features/hints';
+import { BOILERPLATE, hintSet } from '../features/hints';
 import { ENDINGS } from '../features/text';
 import type { Passage, Region } from '../features/types';
 
@@ -15,17 +14,14 @@ const NEAR = 3;
 const NOTE = hintSet('note');
 const ASIDE = hintSet('sidebar');
 const FORMULA = hintSet('formula');
-const ELSEWHERE = hintSet('comment', 'hidden');
-const BOILERPLATE =
-  hintSet('navigation', 'footer', 'comment', 'related', 'share', 'advert', 'signup') |
-  hintSet('consent', 'overlay', 'hidden', 'author', 'form', 'button', 'contents');
+const COMMENT_OR_HIDDEN = hintSet('comment', 'hidden');
 const QUOTED_POST = /tweet|instagram|tiktok|bluesky|mastodon/;
 
 export type ProbabilityOf = (passage: Passage) => number;
 
-/** Whether a region is named as boilerplate by itself or an ancestor below `holder`. */
+/** Whether a region is named as boilerplate by itself or an ancestor below `holder`. An `<aside>` may be the author's. */
 export function isBoilerplate({ hints }: Region, holder: Region): boolean {
-  return (hints & ~holder.hints & BOILERPLATE) !== 0n;
+  return (hints & ~holder.hints & BOILERPLATE & ~ASIDE) !== 0n;
 }
 
 /** Whether a uncertain passage with content on both sides of it reads as part of that content. */
@@ -35,14 +31,14 @@ function belongsBetween(passage: Passage, before: Passage, holder: Region, proba
   const own = region.hints & ~holder.hints;
   // Code comes wrapped with its toolbar, and a quoted post in names that speak of sharing.
   const isEmbedded = kind === 'code' || (kind === 'quote' && QUOTED_POST.test(region.name));
-  if (own & FORMULA || (isEmbedded && !(own & ELSEWHERE))) return true;
+  if (own & FORMULA || (isEmbedded && !(own & COMMENT_OR_HIDDEN))) return true;
   if (block.control === block.characters || isBoilerplate(region, holder)) return false;
   if (own & NOTE && linkShare < 0.5) return true;
   const isSentence = shape.ending >= ENDINGS.colon;
   if (own & ASIDE && (!isSentence || linkShare > 0.5)) return false;
 
   const wrapper = region.wider?.wider === holder ? region.wider : region;
-  const isAnnounced = before.shape.ending === ENDINGS.colon && !hasCue(before.words, 'onward');
+  const isAnnounced = before.shape.ending === ENDINGS.colon && !before.cues.onward;
   if (isAnnounced && wrapper.first === before.index + 1) return true;
   const isUnit = kind === 'table' || ((kind === 'list' || kind === 'quote') && linkShare < 0.6);
   // An unnamed sibling of the kept paragraphs is what the author wrote between them.

@@ -2,8 +2,7 @@ import type { Wall } from '~/types/wall';
 import type { LiveNodes } from '../outline/types';
 import { commonRegion } from '../features';
 import type { Passage, Region, PageFeatures, PlacedMedium } from '../features/types';
-import { chooseMedia, isPhotoCaption } from './media';
-import { addNotes } from './notes';
+import { chooseMedia } from './media';
 import { choosePassages } from './passages';
 import { hasContent } from './presence';
 import { findWall } from './walls';
@@ -11,8 +10,6 @@ import { findWall } from './walls';
 export interface Choice {
   /** In the order of the page, without the headline. */
   passages: Passage[];
-  /** Those of them that go with a photograph, and stay out of the running text. */
-  photoCaptions: Set<Passage>;
   media: Set<PlacedMedium>;
   /** The innermost region that holds the running text. */
   body: Region;
@@ -37,10 +34,5 @@ export function chooseArticle(
   if (wall || !hasContent(chosen)) return { choice: null, wall: wall === 'missing' ? null : wall };
 
   const media = chooseMedia(features, headline, kept, body);
-  addNotes(features, live, body, kept);
-  const passages = inOrder();
-  const photoCaptions = new Set(
-    passages.filter((passage) => isPhotoCaption(features, passage, probabilities[passage.index] ?? 0)),
-  );
-  return { choice: { passages, photoCaptions, media, body }, wall: null };
+  return { choice: { passages: inOrder(), media, body }, wall: null };
 }

@@ -1,11 +1,11 @@
-// A short post of a thread, or a short part of a split story, is marked up just as the long ones are.
+// A short part of a split story is marked up just as the long ones are.
 import { commonRegion } from '../features';
 import { ENDINGS } from '../features/text';
-import type { Passage, Region } from '../features/types';
+import type { Passage } from '../features/types';
 import { isBoilerplate } from './gaps';
 
-/** The share of some look-alikes that must be kept for the other sentences to follow, and for all the rest. */
-const [MOST_ALIKE, NEARLY_ALL] = [0.7, 0.9];
+/** The share of some look-alikes that must be kept for the other sentences to follow. */
+const MOST_ALIKE = 0.7;
 /** How many passages may part one from the nearest that is kept. */
 const REACH = 6;
 
@@ -14,29 +14,23 @@ function lookOf({ region: { tag, name, parent, path } }: Passage): string {
   return container ? `${container}>${tag} ${name}` : `${path.id}`;
 }
 
-/** Keeps sentences that look like kept ones but stand in a container of their own, and all posts like the first. */
-export function addLookAlikes(passages: Passage[], kept: Set<Passage>, firstPost: Passage | null): void {
+/** Keeps sentences that look like kept ones but stand in a container of their own. */
+export function addLookAlikes(passages: Passage[], kept: Set<Passage>): void {
   const chosen = new Set(kept);
   const judged = new Set(Array.from(chosen, ({ region }) => region.parent));
-  const looks = new Map<string, { all: number; kept: number; containers: Set<Region | null> }>();
+  const looks = new Map<string, { all: number; kept: number }>();
   const candidates = passages.flatMap((passage, at) => {
     const { region, linkShare, headings, size } = passage;
     if (linkShare > 0.5 || headings) return [];
-    if (region.path === firstPost?.region.path) kept.add(passage);
     const key = lookOf(passage);
-    const look = looks.get(key) ?? { all: 0, kept: 0, containers: new Set() };
+    const look = looks.get(key) ?? { all: 0, kept: 0 };
     looks.set(key, look);
     look.all += size;
-    if (chosen.has(passage)) {
-      look.kept += size;
-      look.containers.add(region.parent);
-    }
+    if (chosen.has(passage)) look.kept += size;
     return judged.has(region.parent) ? [] : { passage, at, look };
   });
   for (const { passage, at, look } of candidates) {
-    // "+1" is no sentence, so it takes a named look that is kept all down the page.
-    const isPost = passage.region.name && look.containers.size > 1 && look.kept > NEARLY_ALL * look.all;
-    if (!isPost && (passage.shape.ending < ENDINGS.question || look.kept <= MOST_ALIKE * look.all)) continue;
+    if (passage.shape.ending < ENDINGS.question || look.kept <= MOST_ALIKE * look.all) continue;
     const near = passages.slice(Math.max(0, at - REACH), at + REACH + 1).find((other) => kept.has(other));
     if (near && !isBoilerplate(passage.region, commonRegion(passage.region, near.region))) kept.add(passage);
   }

@@ -2,29 +2,16 @@
 import { commonRegion } from '../features';
 import { hintSet } from '../features/hints';
 import type { Passage, Region, PageFeatures, PlacedMedium } from '../features/types';
-import { isBoilerplate, LIKELY } from './gaps';
+import { isBoilerplate } from './gaps';
 
 const ASIDE = hintSet('sidebar');
 const CAPTION = hintSet('caption');
 const SHOWN = new Set(['rule', 'picture', 'player', 'formula']);
 /** How many dropped passages, such as a byline and its date, may stand between a medium and the text. */
 const REACH = 8;
-const LONGEST_CREDITED = 400;
-const PHOTO_CREDIT =
-  /©|\b(f|ph)oto\w{0,6} ?(:|by\b|via\b|\/)|\b(bild|imagen?|cr[eé]dit)s? ?(:|by\b|via\b|copyright|courtesy)|фото|\b(getty|reuters|dpa|afp|imago|shutterstock|unsplash|pixabay)\b/i;
-/** The text refers to a numbered figure, so its caption is part of the text. */
-const NUMBERED = /^\S{3,10} ?\d+[.:]/;
 
 function isCaption(passage: Passage | undefined): boolean {
   return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0n);
-}
-
-/** A credited caption comes with the photograph and not from the author. Without its picture it only breaks the text. */
-export function isPhotoCaption(features: PageFeatures, passage: Passage, probability: number): boolean {
-  const { block, size } = passage;
-  if (size > LONGEST_CREDITED || !isCaption(passage) || NUMBERED.test(block.text)) return false;
-  const creditAt = block.text.search(PHOTO_CREDIT);
-  return creditAt === 0 || (creditAt > 0 && probability < LIKELY && !features.isSmall);
 }
 
 /** Chooses the media of the article, and adds the figures and captions that go with them to `kept`. */

@@ -1,15 +1,15 @@
 // Lines and boxes in which the site speaks, and not the author.
 import { passagesIn } from '../features';
-import { hasCue } from '../features/cues';
+import { cuesIn } from '../features/cues';
 import { wordsOf } from '../features/text';
 import type { Passage, Region, PageFeatures } from '../features/types';
 import { AGREE, COOKIES } from './wall-words';
-import { PRICE } from './products';
 
-export const LARGEST_ADVERT = 200;
+const LARGEST_NOTICE = 200;
 const LONGEST_LABEL = 60;
 /** The most blocks of each. */
-const [LONGEST_FORM, LONGEST_CONSENT] = [3, 6];
+const [LONGEST_FORM, LONGEST_CONSENT, LONGEST_PROMOTION] = [3, 6, 16];
+const LARGEST_ADVERT = 300;
 const RIGHTS_RESERVED =
   /^(rights|rechten?|droits|derechos|direitos|diritti|prawa|права) (r[eéi]serv|voo?rbeh|zastrz|защищ)/;
 const ADVERT_LABEL = /^([广廣広]告|광고|スポンサー\S*)$|^(story|article|content) continues (below|after)/i;
@@ -21,28 +21,48 @@ function isPager({ block: { text, links }, linkShare }: Passage): boolean {
   return Number(/^[«‹←]/.test(text)) + Number(/[»›→]$/.test(text)) === links && (links > 1 || !/«.*»/.test(text));
 }
 
-/** "Advertisement", a copyright line, "Add to cart", "Was this helpful?", a pager, or "Read also:" and a link. */
+/** One or two legal words may be the article's subject. */
+function isDisclaimer(text: string): boolean {
+  return (
+    text.length < 2 * LARGEST_NOTICE && new Set(wordsOf(text).filter((word) => cuesIn([word]).disclaimer)).size > 2
+  );
+}
+
+/** "Advertisement", a copyright line, a disclaimer, "Add to cart", "Was this helpful?", a pager, or "Read also:" and a link. */
 export function isNotice(passage: Passage): boolean {
-  const { words, block, linkShare } = passage;
-  if (words.length === 1) return hasCue(words, 'advert') && !block.level;
+  const { words, cues, block, linkShare } = passage;
+  if (words.length === 1) return cues.advert > 0 && !block.level;
   if (block.text.length < LONGEST_LABEL && ADVERT_LABEL.test(block.text)) return !block.level;
+  if (cues.disclaimer && block.kind === 'text' && isDisclaimer(block.text)) return true;
   const isLegal = words[0] === '©' || (words.length < 12 && RIGHTS_RESERVED.test(words.slice(-2).join(' ')));
-  if (isLegal) return block.kind === 'text' && !block.pictures && block.text.length < LARGEST_ADVERT;
-  if (block.control === block.characters) return words.length < 5 && hasCue(words, 'price');
+  if (isLegal) return block.kind === 'text' && !block.pictures && block.text.length < LARGEST_NOTICE;
+  if (block.control === block.characters) return words.length < 5 && cues.price > 0;
   if (block.kind === 'text' && block.control && block.text.length < LONGEST_LABEL)
     return QUESTION_AND_ANSWERS.test(block.text);
   if (linkShare < 0.5 || block.lines > 1) return false;
   if (block.kind === 'text' && isPager(passage)) return true;
   const label = /^([^:]{3,28}):/.exec(block.text)?.[1];
-  return !!label && words[0] !== 'see' && hasCue(wordsOf(label), 'onward');
+  return !!label && words[0] !== 'see' && cuesIn(wordsOf(label)).onward > 0;
 }
 
 /** A small form, such as a newsletter's. Products and exercises have fields too, but come in rows or with a price. */
 export function isLoneForm(features: PageFeatures, region: Region): boolean {
   const { blocks, fields, size, alike } = region;
-  if (!fields || alike.fields > 2 * fields || blocks > LONGEST_FORM || size >= LARGEST_ADVERT) return false;
-  return passagesIn(features, region).every(
-    ({ block }) => (block.kind === 'text' || block.level) && !PRICE.test(block.text),
+  if (!fields || alike.fields > 2 * fields || blocks > LONGEST_FORM || size >= LARGEST_NOTICE) return false;
+  return passagesIn(features, region).every(({ block, prices }) => (block.kind === 'text' || block.level) && !prices);
+}
+
+/** A box with links that opens with a label such as "Sponsored", or with "Read also" above linked headings. */
+export function isPromotion(features: PageFeatures, region: Region): boolean {
+  const label = features.passages[region.first];
+  if (!label || !region.linked || region.blocks > LONGEST_PROMOTION || label.linked || label.words.length > 4)
+    return false;
+  if (label.advertLabels)
+    return !label.headings && region.size < LARGEST_ADVERT && label.region.depth <= region.depth + 1;
+  return (
+    !!label.onwardLabels &&
+    passagesIn(features, region).filter(({ headings, linkShare, block }) => headings && linkShare > 0.9 && !block.jumps)
+      .length > 1
   );
 }
 

@@ -1,19 +1,18 @@
-// The model judges blocks one at a time. These rules make a whole article of its verdicts.
+// The model scores blocks one at a time. These rules make a whole article of them.
+import type { PageFeatures, Passage } from '../features/types';
 import { uncertaintyOf } from '../model/uncertainty';
-import { openingPost } from '../features/threads';
-import type { Passage, PageFeatures } from '../features/types';
 import { extendEnds } from './ends';
 import { excludedPassages } from './exclusions';
-import { fillGaps, type ProbabilityOf } from './gaps';
+import { fillGaps, LIKELY, type ProbabilityOf } from './gaps';
 import { settleHeadings } from './headings';
 import { addLookAlikes } from './look-alikes';
 import { addPlainBoxes } from './plain-boxes';
 import { completeRows } from './rows';
-import { addPlainParagraphs, ledeOf } from './sentences';
-import { addProductFacts } from './products';
 
 /** The probability that a passage needs: the less sure the model is of a page, the more of it is kept. */
-const THRESHOLD = { whenSure: 0.55, perUncertainty: 0.75, lowest: 0.22, ofBest: 0.8 };
+const THRESHOLD = { whenSure: 0.57, perUncertainty: 0.9, lowest: 0.15, ofBest: 0.8 };
+/** Among fewer passages, a single uncertain one would lower the threshold for all. */
+const ENOUGH_PASSAGES = 50;
 
 /** The passages that make the running text of the article, without the headline. */
 export function choosePassages(
@@ -21,23 +20,18 @@ export function choosePassages(
   headline: Passage | null,
   probabilities: Float32Array,
 ): Set<Passage> {
-  const lede = headline && ledeOf(features, headline);
-  const probabilityOf: ProbabilityOf = (passage) => (passage === lede ? 1 : (probabilities[passage.index] ?? 0));
+  const probabilityOf: ProbabilityOf = ({ index }) => probabilities[index] ?? 0;
   const excluded = excludedPassages(features, headline, probabilityOf);
   const passages = features.passages.filter((passage) => passage !== headline && !excluded.has(passage));
   const best = passages.reduce(
     (most, passage) => (passage.headings ? most : Math.max(most, probabilityOf(passage))),
     0,
   );
-  const byUncertainty = Math.max(
-    THRESHOLD.lowest,
-    THRESHOLD.whenSure - THRESHOLD.perUncertainty * uncertaintyOf(passages, probabilities),
-  );
-  const threshold = Math.min(THRESHOLD.ofBest * best, byUncertainty);
+  const uncertainty = uncertaintyOf(passages, probabilities) * Math.min(1, probabilities.length / ENOUGH_PASSAGES);
+  const byUncertainty = Math.max(THRESHOLD.lowest, THRESHOLD.whenSure - THRESHOLD.perUncertainty * uncertainty);
+  const threshold = Math.min(LIKELY, THRESHOLD.ofBest * best, byUncertainty);
   const kept = new Set(passages.filter((passage) => probabilityOf(passage) > threshold));
-  if (headline && features.isSmall) addPlainParagraphs(passages, headline, probabilityOf, kept);
-  addLookAlikes(passages, kept, headline && openingPost(features, headline));
-  if (headline) addProductFacts(passages, headline, kept);
+  addLookAlikes(passages, kept);
   extendEnds(passages, probabilityOf, kept);
   fillGaps(passages, probabilityOf, kept);
   addPlainBoxes(features, kept, excluded);

@@ -1,6 +1,6 @@
 // What a site adds to a story has something to follow, fill in or press. A box with only words in it is the author's.
 import { holds, passagesIn } from '../features';
-import { hasNoCue } from '../features/cues';
+import { NO_CUES } from '../features/cues';
 import { hintSet } from '../features/hints';
 import type { Passage, Region, PageFeatures } from '../features/types';
 import { isBoilerplate } from './gaps';
@@ -10,13 +10,11 @@ const LARGEST_BOX = 8;
 const TOLD_BY_TAG = /^(details|aside|table|ol|ul|dl|li)$/;
 
 function isOnlyWriting(features: PageFeatures, box: Region, holder: Region): boolean {
-  // On a small page, a bare paragraph of links is a source and no teaser.
-  const mayLink = features.isSmall && box.tag === 'p' && !box.name;
-  if (box.fields || (!mayLink && box.linked > box.size / 2) || /pull-?quote/.test(box.name)) return false;
+  if (box.fields || box.linked > box.size / 2 || /pull-?quote/.test(box.name)) return false;
   return passagesIn(features, box).every((passage) => {
     const { block, region, linkShare, hints } = passage;
-    const isActive = (!mayLink && linkShare > 0.9) || (block.control && !block.level);
-    return !isActive && !isBoilerplate(region, holder) && !(hints & ~holder.hints & FILING) && hasNoCue(passage.words);
+    const isActive = linkShare > 0.9 || (block.control && !block.level);
+    return !isActive && !isBoilerplate(region, holder) && !(hints & ~holder.hints & FILING) && passage.cues === NO_CUES;
   });
 }
 
@@ -28,14 +26,13 @@ function isAttached({ tag, name, first, end }: Region, holder: Region, before?: 
   return mayEnd && ((!!follows && before?.index === first - 1) || (!!leads && after?.index === end));
 }
 
-/** Keeps warnings, folded sections and the rest of a list, however short. In an `<article>` or a small page, any box amid the text. */
+/** Keeps warnings, folded sections and the rest of a list, however short. In an `<article>`, any box amid the text. */
 export function addPlainBoxes(features: PageFeatures, kept: Set<Passage>, excluded: Set<Passage>): void {
   const { passages, regions } = features;
   const isKept = (passage: Passage): boolean => kept.has(passage);
   for (const box of regions) {
     const { wider, tag, blocks, first, end } = box;
-    if (!wider || blocks > LARGEST_BOX || !(features.isSmall || wider.tag === 'article' || TOLD_BY_TAG.test(tag)))
-      continue;
+    if (!wider || blocks > LARGEST_BOX || !(wider.tag === 'article' || TOLD_BY_TAG.test(tag))) continue;
     if (passagesIn(features, box).every(isKept)) continue;
     const before = passages.slice(Math.max(0, first - LARGEST_BOX), first).findLast(isKept);
     const after = passages.slice(end, end + LARGEST_BOX).find(isKept);

@@ -1,8 +1,7 @@
-import { hintSet } from '../features/hints';
+import { SITE_FRAME } from '../features/hints';
 import type { Region } from '../features/types';
 import { LONGEST_WALL, sizeOf, SURELY_CONTENT, type Chosen } from './walls';
 
-const FURNITURE = hintSet('footer', 'navigation', 'consent');
 const LEAST_TEXT = 25;
 /** Links with this many pictures are a grid of products or stories, and no bare menu. */
 const LEAST_CARDS = 6;
@@ -18,7 +17,7 @@ export function hasContent({ kept, body }: Chosen): boolean {
   if (size > SURELY_CONTENT) return true;
   const isLong = size > LONGEST_WALL;
   const running = kept.filter(({ headings, block, hints, region }) => {
-    return !headings && block.control < block.characters && (isLong || !(hints & FURNITURE || isInFooter(region)));
+    return !headings && block.control < block.characters && (isLong || !(hints & SITE_FRAME || isInFooter(region)));
   });
   const isGrid = kept.length >= LEAST_CARDS && body.pictures >= LEAST_CARDS;
   return isGrid || running.reduce((sum, passage) => sum + passage.size - passage.linked, 0) >= LEAST_TEXT;

@@ -13,35 +13,42 @@ const WORDS = {
   credit: `© copyright photo photograph image credit credits getty shutterstock unsplash pixabay istock foto fotos bild
     bildquelle titelbild quelle dpa imago crédit crédits crédito imagen imagem fot źródło фото`,
   advert: `advertisement advertising sponsored affiliate commission anzeige werbung publicité publicidad publicidade
+    patrocinado sponsorisé sponsorizzato gesponsert gesponsord sponsorowany
     pubblicità advertentie reklama reklam reklame annons annonse mainos hirdetés iklan διαφήμιση реклама إعلان`,
   comment: `comment comments reply replies responses reactions kommentar kommentare leserkommentare antworten commentaire commentaires réactions répondre comentario
     comentarios comentários responder commenti rispondi reacties komentarze odpowiedz kommentarer svara kommentit yorumlar
     komentáře komentar hozzászólások σχόλια комментарии комментариев ответить коментарі تعليقات التعليقات תגובות`,
   legal: `cookie cookies privacy consent javascript browser reserved terms datenschutz datenschutzerklärung impressum
     vorbehalten confidentialité réservés privacidad reservados riservata prywatności zastrzeżone`,
+  disclaimer: `disclaimer disclosure advice liability warranty necessarily redistributed constitute constitutes informational
+    haftungsausschluss haftung gewähr anlageberatung avertissement responsabilité responsabilidad asesoramiento responsabilità
+    aansprakelijk дисклеймер ответственности 責`,
   contact: `@ contact email phone tel fax kontakt telefon pressekontakt ansprechpartner contacto contatti`,
   filing: `posted published updated tags tagged category categories filed author veröffentlicht aktualisiert schlagwörter
     kategorie autor autorin uhr publié auteur publicado actualizado etiquetas pubblicato tagi`,
   price: `€ £ $ price cart basket preis warenkorb prix panier precio carrito prezzo`,
 };
 
-const CUES = indexWords(WORDS);
-const KINDS = Object.keys(WORDS);
-
-export function hasCue(words: string[], kind: keyof typeof WORDS): boolean {
-  return words.some((word) => KINDS[CUES.get(word) ?? -1] === kind);
-}
-
-export function hasNoCue(words: string[]): boolean {
-  return !words.some((word) => CUES.has(word));
-}
-
+export type Cue = keyof typeof WORDS;
 /** For each kind of cue, how early its first word comes: higher is earlier, and 0 is never. */
-export function cuesIn(words: string[]): number[] {
-  const earliness = new Array<number>(KINDS.length).fill(0);
+export type Cues = Readonly<Record<Cue, number>>;
+
+const CUE_OF = indexWords(WORDS);
+export const NO_CUES = Object.fromEntries(Object.keys(WORDS).map((cue) => [cue, 0])) as Cues;
+/** These scripts have no spaces, so each sign counts as a word. */
+const UNSPACED: [Cue, RegExp][] = [
+  ['comment', /コメント|返信|评论|評論|留言|댓글/],
+  ['advert', /[广廣広]告|광고|スポンサ/],
+];
+
+export function cuesIn(words: string[]): Cues {
+  let cues = NO_CUES;
   for (let index = words.length - 1; index >= 0; index--) {
-    const kind = CUES.get(words[index] as string);
-    if (kind !== undefined) earliness[kind] = Math.max(1, 12 - index);
+    const cue = CUE_OF.get(words[index] as string);
+    if (cue) cues = { ...cues, [cue]: Math.max(1, 12 - index) };
   }
-  return earliness;
+  if ((words[1] ?? '') < '\u3040') return cues;
+  const text = words.join('');
+  const cue = UNSPACED.find(([, pattern]) => pattern.test(text))?.[0];
+  return cue ? { ...cues, [cue]: 12 } : cues;
 }

@@ -1,11 +1,10 @@
-import { hintSet } from './hints';
+import { hintSet, OUTSIDE_ARTICLE } from './hints';
 import { overlap, wordsOf } from './text';
 import { isStated, LONGEST_HEADLINE, siteNameTest, statedTitles, type StatedTitle } from './titles';
 import type { Passage, PageFeatures } from './types';
 
 const TITLE_NAME = /title|headline|heading|titel|subject|p-name/i;
 const SITE_NAME = /logo|brand|(site|blog)[-_]?(title|name|header)/i;
-const AWAY = hintSet('navigation', 'footer', 'sidebar', 'comment', 'related', 'consent', 'overlay', 'signup');
 const BANNER = hintSet('header');
 const IN_STORY = hintSet('article', 'main');
 const LEAST_SCORE = 2.5;
@@ -13,10 +12,14 @@ const LEAST_SCORE = 2.5;
 /** The title may have two parts that are both headings. The one in the page's banner is then the name of the site. */
 function headingUnderBanner({ passages }: PageFeatures, banner: Passage, titles: StatedTitle[]): Passage | undefined {
   if (!(banner.hints & BANNER) || banner.hints & IN_STORY || !isStated(banner.block.text, titles)) return undefined;
-  const end = passages.findIndex(({ index, prose, hints }) => index > banner.index && prose > 80 && !(hints & AWAY));
+  const end = passages.findIndex(
+    ({ index, prose, hints }) => index > banner.index && prose > 80 && !(hints & OUTSIDE_ARTICLE),
+  );
   return passages.slice(Math.max(banner.index + 1, end - 5), Math.max(end, 0)).find(({ block, hints, words }) => {
     const isAnother = overlap(words, new Set(banner.words)) < 0.5;
-    return block.level > 0 && block.level < 4 && !(hints & AWAY) && isAnother && isStated(block.text, titles);
+    return (
+      block.level > 0 && block.level < 4 && !(hints & OUTSIDE_ARTICLE) && isAnother && isStated(block.text, titles)
+    );
   });
 }
 
@@ -53,7 +56,7 @@ export function findHeadline(features: PageFeatures): Passage | null {
     let score = 5 * agreement * agreement + ([-1.5, 4, 1, 0.5][block.level] ?? 0) - 2 * lateness;
     if (isNamed) score += 0.5;
     if (hints & IN_STORY) score += 0.5;
-    if (hints & AWAY) score -= 1.5;
+    if (hints & OUTSIDE_ARTICLE) score -= 1.5;
     if (linkShare > 0.9) score -= 0.7;
     if (block.homeLinks || SITE_NAME.test(name) || (score > bestScore && isSiteName(block.text))) score -= 6;
     if (score > bestScore && words.length) [best, bestScore, bestAgreement] = [passage, score, agreement];

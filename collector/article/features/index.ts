@@ -1,14 +1,13 @@
 import type { Block, Outline } from '../outline/types';
-import { nameReader, scoreWords, type Lexicon, type NameFeatures } from './lexicon';
-import { ENDINGS, openingWords, shapeOf } from './text';
+import { cuesIn, NO_CUES } from './cues';
+import { nameReader, scoreWords, TOP_SCORE, type Lexicon, type NameFeatures } from './lexicon';
+import { ENDINGS, LONGEST_LABEL, openingWords, shapeOf } from './text';
 import type { Passage, Peers, Region, PageFeatures, Totals } from './types';
 
 /** Lines of this size and over count wholly as prose. */
 const FULL_LINE = 100;
 /** A region with more of the page's text than this is a wrapper, whatever it is called. */
 const WRAPPER_SHARE = 0.85;
-/** The most blocks of a small page: in all, or besides its links and headings. */
-const SMALL_PAGE = { blocks: 30, texts: 12 };
 /** Starts a sum of fractions. From a plain 0, V8 would rebuild every object at its first addition. */
 const ZERO = -0;
 
@@ -20,12 +19,23 @@ function addTo(sum: Totals, part: Totals): void {
   sum.headings += part.headings;
   sum.pictures += part.pictures;
   sum.fields += part.fields;
+  sum.sponsored += part.sponsored;
+  sum.controls += part.controls;
+  sum.prices += part.prices;
+  sum.dates += part.dates;
+  sum.commentLabels += part.commentLabels;
+  sum.advertLabels += part.advertLabels;
+  sum.onwardLabels += part.onwardLabels;
+  sum.score += part.score;
 }
 
 function measure(block: Block, index: number, region: Region, inner: NameFeatures, lexicon: Lexicon): Passage {
   const shape = shapeOf(block.text);
   const { size } = shape;
   const words = openingWords(block.text);
+  const wording = scoreWords(words, lexicon.words);
+  const cues = cuesIn(words);
+  const label = size < LONGEST_LABEL ? cues : NO_CUES;
   const linkShare = block.linked / block.characters;
   const fullness = Math.min(1, size / block.lines / FULL_LINE + (shape.ending >= ENDINGS.question ? 0.3 : 0));
   return {
@@ -34,7 +44,8 @@ function measure(block: Block, index: number, region: Region, inner: NameFeature
     region,
     shape,
     words,
-    wording: scoreWords(words, lexicon.words),
+    wording,
+    cues,
     inner,
     linkShare,
     hints: 0n,
@@ -45,11 +56,37 @@ function measure(block: Block, index: number, region: Region, inner: NameFeature
     headings: block.level && 1,
     pictures: block.pictures,
     fields: block.fields,
+    sponsored: block.sponsored,
+    controls: block.control && 1,
+    prices: +shape.hasPrice,
+    dates: +shape.hasDate,
+    commentLabels: label.comment && 1,
+    advertLabels: label.advert && 1,
+    onwardLabels: label.onward && 1,
+    score: size * (wording.mean || TOP_SCORE / 2),
   };
 }
 
 function newPeers(id: number): Peers {
-  return { id, members: 0, blocks: 0, size: ZERO, linked: ZERO, prose: ZERO, headings: 0, pictures: 0, fields: 0 };
+  return {
+    id,
+    members: 0,
+    blocks: 0,
+    size: ZERO,
+    linked: ZERO,
+    prose: ZERO,
+    headings: 0,
+    pictures: 0,
+    fields: 0,
+    sponsored: 0,
+    controls: 0,
+    prices: 0,
+    dates: 0,
+    commentLabels: 0,
+    advertLabels: 0,
+    onwardLabels: 0,
+    score: ZERO,
+  };
 }
 
 /** Links each region to its look-alikes, among its siblings and across the page. Returns how many groups there are. */
@@ -101,6 +138,14 @@ export function measurePage({ head, boxes, blocks, media }: Outline, lexicon: Le
       headings: 0,
       pictures: 0,
       fields: 0,
+      sponsored: 0,
+      controls: 0,
+      prices: 0,
+      dates: 0,
+      commentLabels: 0,
+      advertLabels: 0,
+      onwardLabels: 0,
+      score: ZERO,
     });
   }
   const regionAt = (index: number): Region => regions[index] as Region;
@@ -135,9 +180,7 @@ export function measurePage({ head, boxes, blocks, media }: Outline, lexicon: Le
     passage.hints = passage.region.hints | (passage.size < FULL_LINE ? passage.inner.hints : 0n);
   }
   const placed = media.map(({ box, kind, next }) => ({ region: regionAt(box), kind, next }));
-  const texts = passages.filter(({ linkShare, headings }) => linkShare < 0.9 && !headings).length;
-  const isSmall = passages.length <= SMALL_PAGE.blocks || texts <= SMALL_PAGE.texts;
-  return { head, page, regions, passages, isSmall, media: placed, peerCount: findPeers(regions, passages) };
+  return { head, page, regions, passages, media: placed, peerCount: findPeers(regions, passages) };
 }
 
 export function passagesIn({ passages }: PageFeatures, { first, end }: Region): Passage[] {

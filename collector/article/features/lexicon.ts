@@ -1,4 +1,4 @@
-import { hintsOfWord, nameWords } from './hints';
+import { hintSet, hintsOfWord, nameWords, type Hint } from './hints';
 
 /**
  * How often each word went with main content in training, from 1 (never) to `TOP_SCORE` (always). Words are filed
@@ -9,6 +9,8 @@ export type WordScores = Record<string, string | undefined>;
 export interface Lexicon {
   names: WordScores;
   words: WordScores;
+  /** The words in the addresses of links. */
+  addresses: WordScores;
 }
 
 export const TOP_SCORE = 40;
@@ -22,6 +24,7 @@ export interface Scores {
 
 export interface NameFeatures extends Scores {
   hints: bigint;
+  hintList: Hint[];
 }
 
 export function fileScores(scored: [word: string, score: number][]): WordScores {
@@ -60,19 +63,19 @@ export function scoreWords(words: string[], scores: WordScores): Scores {
 /** Reads names, each distinct name and word only once. */
 export function nameReader({ names }: Lexicon): (name: string) => NameFeatures {
   const namings = new Map<string, NameFeatures>();
-  const wordHints = new Map<string, bigint>();
+  const wordHints = new Map<string, Hint[]>();
   return (name) => {
     let naming = namings.get(name);
     if (naming) return naming;
     const words = nameWords(name);
-    let hints = 0n;
+    const hintList: Hint[] = [];
     for (const word of words) {
       let own = wordHints.get(word);
       if (own === undefined) wordHints.set(word, (own = hintsOfWord(word)));
-      hints |= own;
+      hintList.push(...own);
     }
     const { mean, least, most } = scoreWords(words, names);
-    namings.set(name, (naming = { mean, least, most, hints }));
+    namings.set(name, (naming = { mean, least, most, hints: hintSet(...hintList), hintList }));
     return naming;
   };
 }

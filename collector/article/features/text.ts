@@ -2,6 +2,10 @@
 
 const WORD = /[a-z\d\u00c0-\u1fff]+|[\u3040-\ud7ff]|[©@€£$»›→|]/g;
 export const SOFT_HYPHEN = '\u00ad';
+const PRICE = /[$€£¥₹₽₩] ?\d|\d ?([$€£₽円元]|zł|kr|CHF|EUR|USD)/;
+const DATE = /\d[./:-]\d\d?[./:-]\d|\b20\d\d\b|\d \w+ ago\b/;
+/** In a longer text a price, a date or a cue is only a subject. */
+export const LONGEST_LABEL = 70;
 const OPENING_LENGTH = 160;
 /** Only so much of a block is looked at letter by letter. */
 const SAMPLE_LENGTH = 400;
@@ -14,12 +18,10 @@ export function wordsOf(text: string): string[] {
 }
 
 /** For each word of some lists, which list it is in. */
-export function indexWords(lists: Record<string, string>): Map<string, number> {
-  const places = new Map<string, number>();
-  Object.values(lists).forEach((list, place) => {
-    for (const word of list.match(/\S+/g) ?? []) places.set(word, place);
-  });
-  return places;
+export function indexWords<Name extends string>(lists: Record<Name, string>): Map<string, Name> {
+  const names = new Map<string, Name>();
+  for (const name in lists) lists[name].split(/\s+/).forEach((word) => names.set(word, name));
+  return names;
 }
 
 /** The words that a block opens with, numbers reduced to their length. Boilerplate gives itself away in these. */
@@ -36,6 +38,8 @@ export interface TextShape {
   commas: number;
   stops: number;
   ending: Ending;
+  hasPrice: boolean;
+  hasDate: boolean;
 }
 
 export const ENDINGS = { other: 0, ellipsis: 1, colon: 2, question: 3, stop: 4 };
@@ -73,6 +77,8 @@ export function shapeOf(text: string): TextShape {
     commas: commas / sampleSize,
     stops: stops / sampleSize,
     ending: endingOf(text),
+    hasPrice: digits > 0 && text.length < LONGEST_LABEL && PRICE.test(text),
+    hasDate: digits > 0 && text.length < LONGEST_LABEL && DATE.test(text),
   };
 }
 
@@ -81,4 +87,15 @@ export function overlap(words: string[], others: Set<string>): number {
   let shared = 0;
   for (const word of words) if (others.has(word)) shared++;
   return words.length && shared / words.length;
+}
+
+/** The first words of a link's address, which tell a tag, a profile or a share button from a source. */
+export function addressWords(address: string): string[] {
+  return (
+    address
+      .toLowerCase()
+      .replace(/^https?:..(www\.)?/, '')
+      .match(/[a-z]{2,}|[#?]/g)
+      ?.slice(0, 5) ?? []
+  );
 }

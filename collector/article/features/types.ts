@@ -1,4 +1,5 @@
 import type { Block, Head, MediumKind } from '../outline/types';
+import type { Cues } from './cues';
 import type { NameFeatures, Scores } from './lexicon';
 import type { TextShape } from './text';
 
@@ -12,6 +13,16 @@ export interface Totals {
   headings: number;
   pictures: number;
   fields: number;
+  sponsored: number;
+  /** Blocks with a button, and short ones with a price, a date, or a word for comments, adverts or further reading. */
+  controls: number;
+  prices: number;
+  dates: number;
+  commentLabels: number;
+  advertLabels: number;
+  onwardLabels: number;
+  /** The mean lexicon score of each block, times its size. */
+  score: number;
 }
 
 /** A box, with its relations and the sums over what it holds. */
@@ -50,6 +61,7 @@ export interface Passage extends Totals {
   shape: TextShape;
   words: string[];
   wording: Scores;
+  cues: Cues;
   inner: NameFeatures;
   linkShare: number;
   /** The hints of its region, with those of the elements inside it if it is short. */
@@ -67,8 +79,6 @@ export interface PageFeatures {
   page: Region;
   regions: Region[];
   passages: Passage[];
-  /** On a page that says so little the model has little to compare, and plain markup can be taken at its word. */
-  isSmall: boolean;
   media: PlacedMedium[];
   /** How many groups of peers there are. */
   peerCount: number;

@@ -2,7 +2,8 @@
 import { distanceFrom } from '../features';
 import type { Passage, Region, PageFeatures } from '../features/types';
 import { uncertaintyOf } from './uncertainty';
-import { amount, offset, ROW_WIDTH, share, type Rows } from './rows';
+import type { FeatureGroup, FeatureTable } from './feature-table';
+import { amount, offset, share } from './scales';
 
 /** Outside these, the first stage's word is final, as it is for most of a page's passages. */
 const HOPELESS = 0.01;
@@ -34,7 +35,7 @@ function sectionEnds(passages: Passage[]): Int32Array {
 }
 
 /** Adds to each uncertain row how likely its neighbours, containers and look-alikes are to be content. */
-export function addContext(rows: Rows, features: PageFeatures, probabilities: Float32Array): Rows {
+export function addContext(table: FeatureTable, features: PageFeatures, probabilities: Float32Array): void {
   const { page, regions, passages, peerCount } = features;
   const probabilityAt = (index: number): number => probabilities[index] ?? 0;
   // Sums before each passage: of size, and of the size expected to be content.
@@ -43,11 +44,13 @@ export function addContext(rows: Rows, features: PageFeatures, probabilities: Fl
   const pathMasses = new Float64Array(peerCount);
   const uncertainty = uncertaintyOf(passages, probabilities);
   let best = 0;
-  for (const { index, size, region } of passages) {
+  let linkedMass = 0;
+  for (const { index, size, linked, region } of passages) {
     const probability = probabilityAt(index);
     sizes[index + 1] = (sizes[index] ?? 0) + size;
     masses[index + 1] = (masses[index] ?? 0) + size * probability;
     pathMasses[region.path.id] = (pathMasses[region.path.id] ?? 0) + size * probability;
+    linkedMass += linked * probability;
     best = Math.max(best, probability);
   }
   const between = (sums: Float64Array, first: number, end: number): number => (sums[end] ?? 0) - (sums[first] ?? 0);
@@ -56,14 +59,33 @@ export function addContext(rows: Rows, features: PageFeatures, probabilities: Fl
   const total = between(masses, 0, passages.length);
   const innermostWith = (part: number): Region =>
     regions.findLast(({ first, end }) => end - first > 1 && between(masses, first, end) >= part * total) ?? page;
-  const bodies = [innermostWith(0.6), innermostWith(0.9)];
+  const [mostOfText, allOfText] = [innermostWith(0.6), innermostWith(0.9)];
   const backwards = [...passages].reverse();
-  const fading = [150, 1000].flatMap((reach) =>
-    [passages, backwards].map((order) => fadingMeans(order, probabilities, reach)),
-  );
+  const [justBefore, before] = [fadingMeans(passages, probabilities, 150), fadingMeans(passages, probabilities, 1000)];
+  const [justAfter, after] = [fadingMeans(backwards, probabilities, 150), fadingMeans(backwards, probabilities, 1000)];
   const ends = sectionEnds(passages);
+  const ofPage = {
+    expectedSize: amount(total),
+    uncertainty: share(uncertainty),
+    linkedContent: share(linkedMass, total),
+  };
 
-  let width = rows.width;
+  function bodyFeatures(body: Region, passage: Passage): FeatureGroup {
+    return {
+      distance: offset(distanceFrom(body, passage)),
+      mean: meanOver(body.first, body.end),
+      depth: offset(passage.region.depth - body.depth),
+    };
+  }
+  function ancestorFeatures({ first, end, size }: Region, passage: Passage): FeatureGroup {
+    const held = between(masses, first, end);
+    return {
+      meanOfOthers: share(held - passage.size * probabilityAt(passage.index), size - passage.size),
+      contentShare: share(held, total),
+    };
+  }
+
+  const setRow = table.addColumns();
   let heading = 0;
   for (const passage of passages) {
     const { index, size, region } = passage;
@@ -71,38 +93,44 @@ export function addContext(rows: Rows, features: PageFeatures, probabilities: Fl
     if (passage.headings) heading = index;
     if (!isUncertain(probability)) continue;
     const mass = size * probability;
-    const row = [
-      share(probability, 0.4),
-      share(probability, best),
-      share(probabilityAt(index - 1)),
-      share(probabilityAt(index + 1)),
-      share(probabilityAt(index - 2)),
-      share(probabilityAt(index + 2)),
-      share(probabilityAt(heading)),
-      meanOver(heading, ends[index] ?? 0),
-      meanOver(index + 1, ends[index] ?? 0),
-      share(between(masses, 0, index), total),
-      share(between(masses, index + 1, passages.length), total),
-      amount(between(masses, 0, index)),
-      amount(between(masses, index + 1, passages.length)),
-      share(mass, total),
-      amount(total),
-      share(uncertainty),
-      region.path.blocks > 1 ? 1 + share((pathMasses[region.path.id] ?? 0) - mass, region.path.size - size) : 0,
-      share(pathMasses[region.path.id] ?? 0, total),
-    ];
-    for (const means of fading) row.push(share(means[index] ?? 0));
-    for (const body of bodies) {
-      row.push(offset(distanceFrom(body, passage)), meanOver(body.first, body.end));
-      row.push(offset(region.depth - body.depth));
-    }
-    let holder = region.blocks > 1 ? region : (region.wider ?? page);
-    for (let level = 0; level < 4; level++, holder = holder.wider ?? page) {
-      const held = between(masses, holder.first, holder.end);
-      row.push(share(held - mass, holder.size - size), share(held, total));
-    }
-    rows.values.set(row, index * ROW_WIDTH + rows.width);
-    width = rows.width + row.length;
+    const pathMass = pathMasses[region.path.id] ?? 0;
+    const parent = region.blocks > 1 ? region : (region.wider ?? page);
+    const second = parent.wider ?? page;
+    const third = second.wider ?? page;
+    setRow(index, {
+      probability: {
+        own: share(probability, 0.4),
+        ofBest: share(probability, best),
+        previous: share(probabilityAt(index - 1)),
+        next: share(probabilityAt(index + 1)),
+        secondPrevious: share(probabilityAt(index - 2)),
+        secondNext: share(probabilityAt(index + 2)),
+        heading: share(probabilityAt(heading)),
+        section: meanOver(heading, ends[index] ?? 0),
+        restOfSection: meanOver(index + 1, ends[index] ?? 0),
+        samePath: region.path.blocks > 1 ? 1 + share(pathMass - mass, region.path.size - size) : 0,
+        justBefore: share(justBefore[index] ?? 0),
+        justAfter: share(justAfter[index] ?? 0),
+        before: share(before[index] ?? 0),
+        after: share(after[index] ?? 0),
+        bothSides: share(Math.min(justBefore[index] ?? 0, justAfter[index] ?? 0)),
+      },
+      content: {
+        shareBefore: share(between(masses, 0, index), total),
+        shareAfter: share(between(masses, index + 1, passages.length), total),
+        before: amount(between(masses, 0, index)),
+        after: amount(between(masses, index + 1, passages.length)),
+        beforeInParent: amount(between(masses, parent.first, index)),
+        afterInParent: amount(between(masses, index + 1, parent.end)),
+        ownShare: share(mass, total),
+        pathShare: share(pathMass, total),
+      },
+      expected: ofPage,
+      mostOfText: bodyFeatures(mostOfText, passage),
+      allOfText: bodyFeatures(allOfText, passage),
+      ancestor1: ancestorFeatures(parent, passage),
+      ancestor2: ancestorFeatures(second, passage),
+      ancestor3: ancestorFeatures(third, passage),
+    });
   }
-  return { width, values: rows.values };
 }

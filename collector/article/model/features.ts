@@ -1,120 +1,189 @@
 // What the first stage knows of a passage. Any change here needs `npm run train:article`.
-import type { BlockKind } from '../outline/types';
-import { commonRegion } from '../features';
-import { cuesIn } from '../features/cues';
+import { commonRegion, distanceFrom, holds } from '../features';
 import { hintSet } from '../features/hints';
+import { scoreWords, type Lexicon } from '../features/lexicon';
+import { addressWords } from '../features/text';
 import { isForum } from '../features/threads';
-import type { Passage, Region, PageFeatures, Totals } from '../features/types';
-import { PositionFeatures } from './position';
+import type { PageFeatures, Passage, Region, Totals } from '../features/types';
+import type { BlockKind, TextStyle } from '../outline/types';
+import { FeatureTable, type FeatureGroup } from './feature-table';
 import { findCore, traceLineages, type Lineage } from './landmarks';
-import { amount, flag, offset, ROW_WIDTH, SCORE_SCALE, share, type Rows } from './rows';
+import { PositionFeatures } from './position';
+import { amount, flag, offset, SCORE_SCALE, share } from './scales';
 
 const KINDS: BlockKind[] = ['heading', 'text', 'quote', 'list', 'table', 'code', 'figure'];
 const TAGS = ['p', 'li', 'td', 'div', 'span', 'a'];
 const MENU = hintSet('navigation', 'footer');
-const INNER_HINTS = [hintSet('author', 'meta'), hintSet('button', 'share', 'signup'), hintSet('product')];
+const BUTTON = hintSet('button', 'share', 'signup');
 
-function ownFeatures({ block, region, shape, size, linkShare, wording, inner }: Passage): number[] {
+function ownFeatures(passage: Passage, lexicon: Lexicon): FeatureGroup {
+  const { block, region, shape, size, linkShare, wording, inner } = passage;
   const { characters, lines, links } = block;
-  return [
-    amount(size),
-    amount(size / lines),
-    amount(lines),
-    share(linkShare),
-    amount(links),
-    share(block.jumps, links),
-    share(block.outLinks, links),
-    links && amount(block.beforeLink + 1),
-    links && amount(characters - block.beforeLink - block.linked + 1),
-    share(block.bold, characters),
-    share(block.italic, characters),
-    share(block.control, characters),
-    amount(block.pictures),
-    share(shape.digits),
-    share(shape.capitals),
-    share(shape.commas, 0.1),
-    share(shape.stops, 0.1),
-    shape.ending,
-    KINDS.indexOf(block.kind),
-    block.level,
-    TAGS.indexOf(region.tag) + 1,
-    wording.mean * SCORE_SCALE,
-    wording.least,
-    wording.most,
-    inner.least,
-    ...INNER_HINTS.map((hints) => flag(inner.hints & hints)),
-  ];
+  const address = scoreWords(addressWords(block.address), lexicon.addresses);
+  return {
+    size: amount(size),
+    lineSize: amount(size / lines),
+    lines: amount(lines),
+    linked: share(linkShare),
+    links: amount(links),
+    jumps: share(block.jumps, links),
+    outLinks: share(block.outLinks, links),
+    beforeLink: links && amount(block.beforeLink + 1),
+    afterLink: links && amount(characters - block.beforeLink - block.linked + 1),
+    addressScore: address.mean * SCORE_SCALE,
+    addressLeastScore: address.least,
+    bold: share(block.bold, characters),
+    italic: share(block.italic, characters),
+    control: share(block.control, characters),
+    pictures: amount(block.pictures),
+    digits: share(shape.digits),
+    capitals: share(shape.capitals),
+    commas: share(shape.commas, 0.1),
+    stops: share(shape.stops, 0.1),
+    ending: shape.ending,
+    price: passage.prices,
+    date: passage.dates,
+    kind: KINDS.indexOf(block.kind),
+    level: block.level,
+    isCode: flag(block.kind === 'code'),
+    tag: TAGS.indexOf(region.tag) + 1,
+    hasName: flag(region.name),
+    wrappers: region.depth - (region.wider?.depth ?? 0),
+    score: wording.mean * SCORE_SCALE,
+    leastScore: wording.least,
+    innerScore: inner.least,
+    innerButton: flag(inner.hints & BUTTON),
+  };
 }
 
-function totalsFeatures(totals: Totals, page: Region): number[] {
+const NO_STYLE = { fontSize: 0, sameColour: 0, indent: 0, width: 0 };
+
+/** How a block is drawn, compared with the running text. */
+function styleFeatures(own: TextStyle | null, usual: TextStyle | null): FeatureGroup {
+  if (!own || !usual) return NO_STYLE;
+  return {
+    fontSize: share(own.fontSize, usual.fontSize),
+    sameColour: 1 + flag(own.colour === usual.colour),
+    indent: offset(own.left - usual.left),
+    width: 1 + share(own.width, usual.width),
+  };
+}
+
+/** The style of the paragraph of the core that has most prose. */
+function usualStyle({ passages }: PageFeatures, core: Region): TextStyle | null {
+  const weight = ({ block, prose, region }: Passage): number => (block.kind === 'text' ? prose + region.path.prose : 0);
+  return passages.slice(core.first, core.end).reduce((best, other) => (weight(other) > weight(best) ? other : best))
+    .block.style;
+}
+
+function totalsFeatures(totals: Totals, page: Region): FeatureGroup {
   const { blocks, size, prose } = totals;
-  return [
-    share(prose, page.prose),
-    share(totals.linked, size),
-    share(prose, size),
-    amount(blocks),
-    share(totals.headings, blocks),
-    share(totals.pictures, blocks),
-  ];
+  return {
+    proseShare: share(prose, page.prose),
+    linked: share(totals.linked, size),
+    prose: share(prose, size),
+    blocks: amount(blocks),
+    headings: share(totals.headings, blocks),
+    pictures: share(totals.pictures, blocks),
+    score: size && (SCORE_SCALE * totals.score) / size,
+  };
 }
 
-function lineageFeatures(lineage: Lineage, passage: Passage, { page, passages }: PageFeatures): number[] {
-  const { named, outerNamed, withHeadline, withCore, branch, repeated, article } = lineage;
+/** What tells an advert, a form or comments from a box of the author's. */
+function branchFeatures(branch: Region, { passages }: PageFeatures): FeatureGroup {
+  const { blocks } = branch;
+  const opening = passages[branch.first];
+  return {
+    nameScore: branch.naming.mean * SCORE_SCALE,
+    siblings: amount(branch.alike.members),
+    openingScore: (opening?.wording.mean ?? 0) * SCORE_SCALE,
+    openingLevel: opening?.block.level ?? 0,
+    fields: amount(branch.fields),
+    sponsored: share(branch.sponsored, blocks),
+    controls: share(branch.controls, blocks),
+    prices: share(branch.prices, blocks),
+    dates: share(branch.dates, blocks),
+    commentLabels: share(branch.commentLabels, blocks),
+    advertLabels: share(branch.advertLabels, blocks),
+    onwardLabels: share(branch.onwardLabels, blocks),
+  };
+}
+
+function lineageFeatures(
+  lineage: Lineage,
+  passage: Passage,
+  core: Region,
+  { page, passages }: PageFeatures,
+): FeatureGroup {
+  const { named, outerNamed, withHeadline, withCore, repeated, article } = lineage;
   const { region } = passage;
-  return [
-    (named?.naming.mean ?? 0) * SCORE_SCALE,
-    named?.naming.least ?? 0,
-    named?.naming.most ?? 0,
-    (outerNamed?.naming.mean ?? 0) * SCORE_SCALE,
-    lineage.leastScore,
-    lineage.leastMeanScore * SCORE_SCALE,
-    lineage.bestMeanScore * SCORE_SCALE,
-    share(withHeadline.prose, page.prose),
-    share(withHeadline.blocks, page.blocks),
-    region.depth - withHeadline.depth,
-    share(withCore.size, page.size),
-    region.depth - withCore.depth,
-    offset(withHeadline.depth - withCore.depth),
-    branch.naming.mean * SCORE_SCALE,
-    amount(branch.fields),
-    amount(branch.alike.members),
-    (passages[branch.first]?.wording.mean ?? 0) * SCORE_SCALE,
-    article ? 1 + share(article.prose, page.prose) : 0,
-    amount(repeated?.alike.members ?? 0),
-    amount(repeated?.rank ?? 0),
-    amount(repeated?.size ?? 0),
-    share(repeated?.alike.prose ?? 0, page.prose),
-    share(repeated?.alike.linked ?? 0, repeated?.alike.size),
-    share(passage.size, repeated?.size ?? 0),
-    share(passages[repeated?.first ?? -1]?.linkShare ?? 0),
-  ];
+  return {
+    nameScore: (named?.naming.mean ?? 0) * SCORE_SCALE,
+    nameLeastScore: named?.naming.least ?? 0,
+    nameMostScore: named?.naming.most ?? 0,
+    outerNameScore: (outerNamed?.naming.mean ?? 0) * SCORE_SCALE,
+    leastScore: lineage.leastScore,
+    leastMeanScore: lineage.leastMeanScore * SCORE_SCALE,
+    bestMeanScore: lineage.bestMeanScore * SCORE_SCALE,
+    withHeadlineProse: share(withHeadline.prose, page.prose),
+    withHeadlineBlocks: share(withHeadline.blocks, page.blocks),
+    belowHeadline: region.depth - withHeadline.depth,
+    withCoreSize: share(withCore.size, page.size),
+    belowCore: region.depth - withCore.depth,
+    aboveCore: core.depth - withCore.depth,
+    nearerHeadline: offset(withHeadline.depth - withCore.depth),
+    articleProse: article ? 1 + share(article.prose, page.prose) : 0,
+    articleHasHeadline: article ? 1 + flag(article.depth <= withHeadline.depth) : 0,
+    inMain: flag(lineage.isInMain),
+    repeats: amount(repeated?.alike.members ?? 0),
+    repeatRank: amount(repeated?.rank ?? 0),
+    repeatSize: amount(repeated?.size ?? 0),
+    repeatsProse: share(repeated?.alike.prose ?? 0, page.prose),
+    repeatsSize: share(repeated?.alike.size ?? 0, page.size),
+    repeatsLinked: share(repeated?.alike.linked ?? 0, repeated?.alike.size),
+    repeatPrices: amount(repeated?.prices ?? 0),
+    repeatDates: amount(repeated?.dates ?? 0),
+    shareOfRepeat: share(passage.size, repeated?.size ?? 0),
+    repeatOpensLinked: share(passages[repeated?.first ?? -1]?.linkShare ?? 0),
+  };
 }
 
-function neighbourFeatures(passage: Passage, other: Passage | undefined): number[] {
-  if (!other) return [0, 0, 0, 0, 0];
-  const distance = passage.region.depth - commonRegion(passage.region, other.region).depth;
-  return [amount(other.size), share(other.linkShare), other.block.level, other.wording.mean * SCORE_SCALE, distance];
+function neighbourFeatures(passage: Passage, other: Passage | undefined): FeatureGroup {
+  return {
+    size: amount(other?.size ?? 0),
+    linked: share(other?.linkShare ?? 0),
+    level: other?.block.level ?? 0,
+    ending: other?.shape.ending ?? 0,
+    score: (other?.wording.mean ?? 0) * SCORE_SCALE,
+    distance: other ? passage.region.depth - commonRegion(passage.region, other.region).depth : 0,
+  };
 }
 
-function wholePageFeatures(features: PageFeatures, headline: Passage | null, core: Region): number[] {
+function wholePageFeatures(features: PageFeatures, headline: Passage | null, core: Region): FeatureGroup {
   const { head, page, passages } = features;
   const proseUnder = (hints: bigint): number =>
     share(
       passages.reduce((sum, passage) => sum + (passage.hints & hints ? passage.prose : 0), 0),
       page.prose,
     );
-  return [
-    amount(page.prose),
-    share(page.linked, page.size),
-    share(core.prose, page.prose),
-    amount(core.prose),
-    flag(headline),
-    flag(head.type === 'article'),
-    flag(isForum(features)),
-    proseUnder(hintSet('thread')),
-    proseUnder(hintSet('product')),
-    proseUnder(hintSet('comment')),
-  ];
+  const { pathname } = new URL(head.url);
+  return {
+    prose: amount(page.prose),
+    blocks: amount(page.blocks),
+    linked: share(page.linked, page.size),
+    prices: amount(page.prices),
+    dates: amount(page.dates),
+    coreShare: share(core.prose, page.prose),
+    coreProse: amount(core.prose),
+    headlineSize: amount(headline?.size ?? 0),
+    statedType: ['website', '', 'product', 'article'].indexOf(head.type) + 1,
+    pathSize: amount(pathname.length),
+    isListing: flag(/\/(collections?|categor\w+|c|shop|tags?|topics)\/|\/(news|blog)\/?$/.test(pathname)),
+    isForum: flag(isForum(features)),
+    threadProse: proseUnder(hintSet('thread')),
+    productProse: proseUnder(hintSet('product')),
+    commentProse: proseUnder(hintSet('comment')),
+  };
 }
 
 /** Nothing but links, in a menu or footer. These are a third of a page, and need no judging. */
@@ -122,51 +191,72 @@ export function isMenuItem({ linkShare, region }: Passage): boolean {
   return linkShare > 0.95 && (region.hints & MENU) !== 0n;
 }
 
+function remembered<Key>(describe: (key: Key) => FeatureGroup): (key: Key) => FeatureGroup {
+  const known = new Map<Key, FeatureGroup>();
+  return (key) => {
+    let group = known.get(key);
+    if (!group) known.set(key, (group = describe(key)));
+    return group;
+  };
+}
+
+/** The innermost region that holds the headline and the first sentence under it. */
+function findStory({ passages, page }: PageFeatures, headline: Passage | null): Region {
+  const opening =
+    headline && passages.find(({ index, prose, headings }) => index > headline.index && prose > 15 && !headings);
+  return opening ? commonRegion(headline.region, opening.region) : page;
+}
+
 /** Describes every passage by itself, its ancestors, its neighbours and its place in the page. */
-export function describePassages(features: PageFeatures, headline: Passage | null): Rows {
+export function describePassages(features: PageFeatures, headline: Passage | null, lexicon: Lexicon): FeatureTable {
   const { page, passages } = features;
   const core = findCore(features);
+  const story = findStory(features, headline);
   const lineages = traceLineages(features, headline, core);
   const ofPage = wholePageFeatures(features, headline, core);
+  const ofStory = { proseShare: share(story.prose, page.prose), tag: ['main', 'article'].indexOf(story.tag) + 1 };
+  const style = usualStyle(features, core);
   const position = new PositionFeatures(features, headline, core);
-  const values = new Uint8ClampedArray(passages.length * ROW_WIDTH);
-  const known = new Map<Totals, number[]>();
-  function sharedFeatures(totals: Totals): number[] {
-    let features = known.get(totals);
-    if (!features) known.set(totals, (features = totalsFeatures(totals, page)));
-    return features;
-  }
-
-  let width = 0;
+  const ofTotals = remembered((totals: Totals) => totalsFeatures(totals, page));
+  const ofBranch = remembered((branch: Region) => branchFeatures(branch, features));
+  const table = new FeatureTable(passages.length);
+  const setRow = table.addColumns();
   for (const passage of passages) {
     if (!isMenuItem(passage)) {
       const { index, region } = passage;
       const lineage = lineages[region.index] as Lineage;
-      const near = region.blocks > 1 ? region : (region.wider ?? page);
-      const middle = near.wider ?? page;
-      const groups = [
-        ownFeatures(passage),
-        cuesIn(passage.words),
-        lineage.hints,
-        lineageFeatures(lineage, passage, features),
-        sharedFeatures(near),
-        sharedFeatures(middle),
-        sharedFeatures(middle.wider ?? page),
-        sharedFeatures(lineage.branch),
-        sharedFeatures(region.path),
-        neighbourFeatures(passage, passages[index - 1]),
-        neighbourFeatures(passage, passages[index + 1]),
-        [core.depth - lineage.withCore.depth, share(index - near.first, near.blocks - 1), amount(near.fields)],
-        position.describe(passage),
-        ofPage,
-      ];
-      width = 0;
-      for (const group of groups) {
-        values.set(group, index * ROW_WIDTH + width);
-        width += group.length;
-      }
+      const parent = region.blocks > 1 ? region : (region.wider ?? page);
+      const second = parent.wider ?? page;
+      setRow(index, {
+        own: ownFeatures(passage, lexicon),
+        style: styleFeatures(passage.block.style, style),
+        cue: passage.cues,
+        hint: lineage.hints,
+        lineage: lineageFeatures(lineage, passage, core, features),
+        ancestor1: ofTotals(parent),
+        ancestor2: ofTotals(second),
+        ancestor3: ofTotals(second.wider ?? page),
+        samePath: ofTotals(region.path),
+        branch: ofTotals(lineage.branch),
+        inBranch: ofBranch(lineage.branch),
+        previous: neighbourFeatures(passage, passages[index - 1]),
+        next: neighbourFeatures(passage, passages[index + 1]),
+        place: {
+          inParent: share(index - parent.first, parent.blocks - 1),
+          parentFields: amount(parent.fields),
+          parentSponsored: share(parent.sponsored, parent.blocks),
+          parentAdvertLabels: share(parent.advertLabels, parent.blocks),
+          parentControls: share(parent.controls, parent.blocks),
+          inStory: flag(holds(story, passage)),
+          fromStory: offset(distanceFrom(story, passage)),
+        },
+        position: position.describe(passage),
+        after: position.closedAt,
+        story: ofStory,
+        page: ofPage,
+      });
     }
     position.pass(passage);
   }
-  return { width, values };
+  return table;
 }

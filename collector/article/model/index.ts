@@ -1,41 +1,54 @@
 import type { Lexicon } from '../features/lexicon';
-import type { Passage, PageFeatures } from '../features/types';
+import type { PageFeatures, Passage } from '../features/types';
+import { unpackTrees, type PackedTrees } from './boosted-trees';
 import { addContext, isUncertain } from './context';
+import type { Classifier, FeatureTable } from './feature-table';
 import { describePassages, isMenuItem } from './features';
-import { unpackTrees, type BoostedTrees, type PackedTrees } from './boosted-trees';
-import type { Rows } from './rows';
+import { unpackNetwork, type PackedNetwork } from './network';
+
+/** The first stage's part in the final log-odds. The two stages err differently, so their mean beats either. */
+const NETWORK_SHARE = 0.35;
 
 /** The form of trained-model.json. */
 export interface PackedModel {
+  /** The names of the features, between spaces. The model refers to a feature by its place here. */
+  features: string;
+  network: PackedNetwork;
+  trees: PackedTrees;
   lexicon: Lexicon;
-  first: PackedTrees;
-  second: PackedTrees;
 }
 
 export interface Model {
+  network: Classifier;
+  trees: Classifier;
   lexicon: Lexicon;
-  first: BoostedTrees;
-  second: BoostedTrees;
 }
 
-export function unpackModel(packed: PackedModel): Model {
-  return { lexicon: packed.lexicon, first: unpackTrees(packed.first), second: unpackTrees(packed.second) };
+const sigmoid = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
+
+export function unpackModel({ network, trees, lexicon }: PackedModel): Model {
+  return { network: unpackNetwork(network), trees: unpackTrees(trees), lexicon };
 }
 
-export function firstProbabilities({ passages }: PageFeatures, rows: Rows, predict: BoostedTrees): Float32Array {
-  const probabilities = new Float32Array(passages.length);
-  for (const passage of passages) if (!isMenuItem(passage)) probabilities[passage.index] = predict(rows, passage.index);
-  return probabilities;
+export function firstProbabilities(
+  { passages }: PageFeatures,
+  { values }: FeatureTable,
+  network: Classifier,
+): Float32Array {
+  return Float32Array.from(passages, (passage) => (isMenuItem(passage) ? 0 : sigmoid(network(values, passage.index))));
 }
 
-/** The probability that each passage is main content: judged alone first, and then in the light of the others. */
+/** The probability that each passage is main content: by itself first, and then given the others' probabilities. */
 export function predictContent(
   features: PageFeatures,
   headline: Passage | null,
-  { first, second }: Model,
+  { network, trees, lexicon }: Model,
 ): Float32Array {
-  const rows = describePassages(features, headline);
-  const probabilities = firstProbabilities(features, rows, first);
-  addContext(rows, features, probabilities);
-  return probabilities.map((probability, index) => (isUncertain(probability) ? second(rows, index) : probability));
+  const table = describePassages(features, headline, lexicon);
+  const probabilities = firstProbabilities(features, table, network);
+  addContext(table, features, probabilities);
+  return probabilities.map((first, index) => {
+    if (!isUncertain(first)) return first;
+    return sigmoid(NETWORK_SHARE * Math.log(first / (1 - first)) + (1 - NETWORK_SHARE) * trees(table.values, index));
+  });
 }

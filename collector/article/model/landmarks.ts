@@ -1,9 +1,7 @@
 import { holds } from '../features';
-import { HINTS, hintSet } from '../features/hints';
+import { HINTS, OUTSIDE_ARTICLE, type Hint } from '../features/hints';
 import type { Passage, Region, PageFeatures } from '../features/types';
-import { share } from './rows';
-
-const ASIDE = hintSet('comment', 'footer', 'sidebar', 'consent', 'overlay', 'related', 'navigation', 'review');
+import { share } from './scales';
 
 /** The region that most directly holds the most prose, outside parts named as something else. */
 export function findCore({ page, regions, passages }: PageFeatures): Region {
@@ -11,7 +9,7 @@ export function findCore({ page, regions, passages }: PageFeatures): Region {
   let core = page;
   let most = 0;
   for (const { region, prose, hints } of passages) {
-    let weight = hints & ASIDE ? prose / 5 : prose;
+    let weight = hints & OUTSIDE_ARTICLE ? prose / 5 : prose;
     let holder = region.blocks > 1 ? region : region.wider;
     for (let level = 0; holder && level < 3; level++, holder = holder.wider, weight /= 2) {
       const sum = (weights[holder.index] = (weights[holder.index] ?? 0) + weight);
@@ -23,8 +21,8 @@ export function findCore({ page, regions, passages }: PageFeatures): Region {
 
 /** What a region takes over from its ancestors. */
 export interface Lineage {
-  /** For each hint, how little of the page's prose its nearest bearer holds: a small bearer means what it says. */
-  hints: Uint8ClampedArray;
+  /** For each hint, how little of the page's prose the nearest region so named holds. The names of wrappers mislead. */
+  hints: Record<Hint, number>;
   /** The two nearest regions with a known name. */
   named: Region | null;
   outerNamed: Region | null;
@@ -40,11 +38,12 @@ export interface Lineage {
   repeated: Region | null;
   /** The nearest `article` element. */
   article: Region | null;
+  isInMain: boolean;
 }
 
 export function traceLineages({ page, regions }: PageFeatures, headline: Passage | null, core: Region): Lineage[] {
   const top: Lineage = {
-    hints: new Uint8ClampedArray(HINTS.length),
+    hints: Object.fromEntries(HINTS.map((hint) => [hint, 0])) as Lineage['hints'],
     named: null,
     outerNamed: null,
     leastScore: 50,
@@ -55,17 +54,14 @@ export function traceLineages({ page, regions }: PageFeatures, headline: Passage
     branch: page,
     repeated: null,
     article: null,
+    isInMain: false,
   };
   const lineages: Lineage[] = [];
   for (const region of regions) {
     const outer = (region.parent && lineages[region.parent.index]) ?? top;
-    const { hints: own, mean, least } = region.naming;
+    const { hintList, mean, least } = region.naming;
     let { hints } = outer;
-    if (own) {
-      hints = hints.slice();
-      const trust = 110 - share(region.prose, page.prose);
-      for (let bit = 0; bit < hints.length; bit++) if (own & (1n << BigInt(bit))) hints[bit] = trust;
-    }
+    for (const hint of hintList) hints = { ...hints, [hint]: 110 - share(region.prose, page.prose) };
     const isNamed = mean > 0 && region.name !== '';
     const holdsCore = region.first <= core.first && region.end >= core.end;
     const counts = mean > 0 && !holdsCore;
@@ -81,6 +77,7 @@ export function traceLineages({ page, regions }: PageFeatures, headline: Passage
       branch: holdsCore || outer.branch === outer.withCore ? region : outer.branch,
       repeated: region.blocks > 1 && region.alike.members > 1 ? region : outer.repeated,
       article: region.tag === 'article' ? region : outer.article,
+      isInMain: outer.isInMain || region.tag === 'main',
     });
   }
   return lineages;

@@ -20,16 +20,18 @@ const HOME_ADDRESS = /^((https?:)?\/\/[^/]+\/?|\/)(index\.\w+)?$/;
 const INNER_ELEMENTS = 3;
 
 /** Cuts what is visible under `root` into runs. It goes by tags, so a page is cut alike without its stylesheets. */
-export function cutIntoRuns(root: Element): { runs: Run[]; texts: Text[] } {
+export function cutIntoRuns(root: Element, url: string): { runs: Run[]; texts: Text[] } {
   const runs: Run[] = [];
   const texts: Text[] = [];
   const census = emptyCensus();
-  const site = location.hostname.replace(/^www\./, '');
+  const site = new URL(url).hostname.replace(/^www\./, '');
   let open: Run | null = null;
   let place: Place = { element: root, tag: root.localName, parent: null, depth: 0, box: -1 };
   /** The outermost place that the walk has been in since the open run began. */
   let reach = place;
   let [style, level, lineBreaks] = [0, 0, 0];
+  /** Of the link that was entered last. */
+  let address = '';
 
   function close(blockTag: string): void {
     if (open?.tally.characters && blockTag === 'div') census.looseBlocks++;
@@ -61,6 +63,7 @@ export function cutIntoRuns(root: Element): { runs: Run[]; texts: Text[] } {
     tally.characters += length;
     if (style & LINKED) tally.linked += length;
     else if (!tally.linked) tally.beforeLink += length;
+    if (style & LINKED) run.address ||= address;
     if (style & BOLD) tally.bold += length;
     if (style & ITALIC) tally.italic += length;
     if (style & CONTROL) tally.control += length;
@@ -93,6 +96,7 @@ export function cutIntoRuns(root: Element): { runs: Run[]; texts: Text[] } {
     const runCount = runs.length;
     const nodeCount = open?.nodes.length ?? 0;
     const href = tag === 'a' ? element.getAttribute('href') : null;
+    address = href ?? address;
     style |= href === null ? (STYLES.get(tag) ?? 0) : LINKED;
     forEachFlatChild(element, visit);
     style = outerStyle;

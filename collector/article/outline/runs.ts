@@ -18,6 +18,7 @@ export interface Run {
   level: number;
   medium: MediumKind;
   text: string;
+  address: string;
   nodes: Node[];
   inner: Element[];
   tally: Tally;
@@ -40,7 +41,17 @@ export function startRun(place: Place, level: number): Run {
     fields: 0,
     lines: 0,
   };
-  return { place, kind: level ? 'heading' : 'text', level, medium: 'rule', text: '', nodes: [], inner: [], tally };
+  return {
+    place,
+    kind: level ? 'heading' : 'text',
+    level,
+    medium: 'rule',
+    text: '',
+    address: '',
+    nodes: [],
+    inner: [],
+    tally,
+  };
 }
 
 export function addMedium(run: Run, kind: MediumKind): void {
@@ -51,7 +62,7 @@ export function addMedium(run: Run, kind: MediumKind): void {
 export function joinRuns(parts: Run[], place: Place, kind: BlockKind): Run {
   const whole = startRun(place, 0);
   const sum = whole.tally;
-  for (const { tally, text, medium } of parts) {
+  for (const { tally, text, address, medium } of parts) {
     sum.characters += tally.characters;
     sum.linked += tally.linked;
     sum.bold += tally.bold;
@@ -66,6 +77,7 @@ export function joinRuns(parts: Run[], place: Place, kind: BlockKind): Run {
     sum.fields += tally.fields;
     sum.lines += tally.lines;
     whole.text += ` ${text}`;
+    whole.address ||= address;
     addMedium(whole, medium);
   }
   const first = parts[0];

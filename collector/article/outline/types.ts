@@ -36,6 +36,14 @@ export interface Tally {
   lines: number;
 }
 
+/** How a block's box is drawn, in CSS pixels. */
+export interface TextStyle {
+  fontSize: number;
+  colour: string;
+  left: number;
+  width: number;
+}
+
 export interface Block extends Tally {
   /** The innermost box that holds all of it. */
   box: number;
@@ -45,6 +53,10 @@ export interface Block extends Tally {
   text: string;
   /** The tags and classes of the first few elements inside it. */
   innerName: string;
+  /** The `href` of its first link. */
+  address: string;
+  /** Null on a page without stylesheets, and for a block that is all links or is not drawn. */
+  style: TextStyle | null;
 }
 
 /** In rising order of weight: a medium with several parts takes the kind of the weightiest. */

@@ -1,5 +1,4 @@
 // Replies under an opening post are marked up just as comments under a story are. The rest of the page tells them apart.
-import { hasCue } from '../../features/cues';
 import { hintSet } from '../../features/hints';
 import type { PageFeatures, Passage, Region } from '../../features/types';
 
@@ -39,8 +38,7 @@ export function isDiscussion({ features, headline, first, opening, posts, askerR
   const types = declaredTypes();
   if (DISCUSSION_TYPE.test(types)) return true;
   const above = features.passages.slice(Math.max(0, first.index - 2), first.index);
-  const areResponses =
-    first.hints & RESPONSES || above.some(({ headings, words }) => headings && hasCue(words, 'comment'));
+  const areResponses = first.hints & RESPONSES || above.some(({ headings, cues }) => headings && cues.comment);
   const evidence: [holds: unknown, weight: number][] = [
     [opening < SHORTEST_OPENING, 3],
     [DISCUSSION_PLACE.test(`${features.head.url} ${features.page.name}`), 2],

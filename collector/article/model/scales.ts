@@ -1,11 +1,4 @@
-/** One row of features per passage, each a byte. Shares and counts are scaled to fit, so trees compare whole numbers. */
-export interface Rows {
-  width: number;
-  values: Uint8ClampedArray;
-}
-
-/** A tree names a feature in one byte. */
-export const ROW_WIDTH = 256;
+// A feature is one byte, so shares and counts are scaled to fit.
 
 /** Mean lexicon scores are multiplied by this, to keep their fractions. */
 export const SCORE_SCALE = 4;
