@@ -1,8 +1,10 @@
 import { statSync } from 'node:fs';
 import fc from 'fast-check';
 import { foldOf } from '~/bench/article/folds';
+import { fitNetwork } from '~/bench/article/learn/network';
+import { packNetwork, packTrees } from '~/bench/article/learn/pack';
+import { fitTrees } from '~/bench/article/learn/trees';
 import { matchPage, scoreCorpus } from '~/bench/article/metrics';
-import { packNetwork, packTrees } from '~/bench/article/pack';
 import { measurePage } from '~/collector/article/features';
 import { HINTS, hintSet } from '~/collector/article/features/hints';
 import { unpackTrees } from '~/collector/article/model/boosted-trees';
@@ -13,14 +15,16 @@ import { unpackNetwork } from '~/collector/article/model/network';
 import { startRun } from '~/collector/article/outline/runs';
 import model from '~/collector/article/trained-model.json';
 
-test('a packed tree gives the log-odds that the saved one does, early leaves included', () => {
+test('a packed tree gives the log-odds that the fitted one does, early leaves included', () => {
   const tree = {
-    left_children: [1, -1, 3, -1, -1],
-    right_children: [2, -1, 4, -1, -1],
-    split_indices: [7, 0, 200, 0, 0],
-    split_conditions: [10, -1, 99.5, 0.25, 1],
+    forks: [
+      [7, 9],
+      [0, 255],
+      [200, 99],
+    ],
+    leaves: [-1, 0, 0.25, 1],
   };
-  const predict = unpackTrees(packTrees({ trees: [tree, tree], depth: 3 }));
+  const predict = unpackTrees(packTrees([tree, tree]));
   const nearForks = fc.constantFrom(0, 9, 10, 99, 100, 255);
   fc.assert(
     fc.property(nearForks, nearForks, (first, second) => {
@@ -33,7 +37,7 @@ test('a packed tree gives the log-odds that the saved one does, early leaves inc
   );
 });
 
-test('a packed network gives the log-odds that the saved one does', () => {
+test('a packed network gives the log-odds that the fitted one does', () => {
   const weights = [
     [1, -0.5],
     [-0.25, 0.75],
@@ -55,6 +59,22 @@ test('a packed network gives the log-odds that the saved one does', () => {
       expect(predict(Uint8ClampedArray.of(first, second), 0)).toBeCloseTo(expected, 1);
     }),
   );
+});
+
+test.each([
+  ['trees', (rows) => unpackTrees(packTrees(fitTrees(rows, { trees: 30, featureShare: 1 })))],
+  ['a network', (rows) => unpackNetwork(packNetwork(fitNetwork(rows, { steps: 600, batch: 32 })))],
+])('%s can learn a rule that no one feature tells, from the rows with most weight', (_, fit) => {
+  const points = fc.sample(fc.uint8Array({ minLength: 3, maxLength: 3 }), { seed: 1, numRuns: 1200, unbiased: true });
+  const rule = ([first, second]) => first > 100 !== second > 150;
+  const predict = fit(
+    points.slice(200).flatMap((features) => [
+      { features, value: Number(rule(features)), weight: 20 },
+      { features, value: Number(!rule(features)), weight: 1 },
+    ]),
+  );
+  const right = points.slice(0, 200).filter((features) => predict(features, 0) > 0 === rule(features));
+  expect(right.length).toBeGreaterThan(180);
 });
 
 test('the shipped model was trained on the features that the code computes', () => {

@@ -24,7 +24,7 @@ export interface Model {
   lexicon: Lexicon;
 }
 
-const sigmoid = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
+export const sigmoid = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
 
 export function unpackModel({ network, trees, lexicon }: PackedModel): Model {
   return { network: unpackNetwork(network), trees: unpackTrees(trees), lexicon };
