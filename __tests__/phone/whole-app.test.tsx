@@ -10,29 +10,36 @@ import { Platform } from 'react-native';
 import { insertRecent } from '~/lib/storage/recent';
 import { device } from '~/platform/device';
 import { preferences } from '~/platform/preferences';
+import { eraseEverything } from '~/stores/erase';
 import { queryClient } from '~/stores/query-client';
 import { makeExtraction } from '../factories/extraction';
 import { jpegHead } from '../factories/picture';
-import '../support/app-state';
 import { cannedDocument } from '../support/canned-page';
 import { loadNativeStyles, nativeFaults } from '../support/native-styles';
+import { phoneLine, takePhoneWalk } from '../walk/phone';
 
 const SHARED = 'https://journal.example/shared';
+const WALK_STEPS = Number(process.env.WALK_STEPS ?? 12);
 const mockPhone = {
   link: `pageextractor://share?url=${SHARED}`,
   answerPrompt: null,
+  line: phoneLine(),
   open: (url, post) => cannedDocument(() => ({ html: '<p>Canned</p>' }), url, post, Platform.OS),
-  reply(url) {
+  async reply(url) {
+    await mockPhone.line.pass();
     const isPicture = url.endsWith('.png');
     const pieces = [isPicture ? Uint8Array.from(jpegHead(800, 600)) : new TextEncoder().encode('p {}')];
-    const headers = [{ name: 'content-type', value: 'text/html' }];
+    const headers = [
+      { name: 'content-type', value: 'text/html' },
+      { name: 'content-length', value: String(pieces[0].length) },
+    ];
     return { status: 200, headers, read: async () => pieces.pop() ?? null };
   },
 };
 
 jest.mock('~/collector/dist/scripts.json', () => ({ watcher: '', collector: '' }));
 jest.mock('~/platform/fetch', () => ({ fetch: async ({ url }) => mockPhone.reply(url) }));
-jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
+jest.mock('~/platform/network', () => ({ useIsOffline: () => false, isOffline: async () => false }));
 jest.mock('~/platform/user-agent', () => ({ readUserAgent: async () => 'Test' }));
 jest.mock('~/platform/web-views/privacy', () => ({ forgetBrowsing() {} }));
 jest.mock('react-native-webview', () => ({
@@ -54,6 +61,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `pageextractor://${path}`,
   getLinkingURL: () => mockPhone.link,
+  clearInitialURL: () => (mockPhone.link = null),
   useLinkingURL: () => mockPhone.link,
   addEventListener: () => ({ remove() {} }),
 }));
@@ -127,7 +135,7 @@ test('a share on a cold start waits behind the lock, and then every screen and e
     Fonts: 'Field Serif',
     Sources: 'site.css',
     Metadata: 'language',
-    HTML: /<p>|<html/,
+    HTML: /^As rendered/,
   };
   for (const [section, text] of Object.entries({ ...sections, Images: /×/ })) {
     await press(section, 'tab');
@@ -157,7 +165,7 @@ test('a share on a cold start waits behind the lock, and then every screen and e
 
   for (const [tab, text] of Object.entries({
     Batch: 'The queue is empty',
-    Library: '2 assets',
+    Library: /2 assets$/,
     Settings: 'Cloud sync',
   })) {
     fireEvent.press(await screen.findByLabelText(tab));
@@ -168,3 +176,15 @@ test('a share on a cold start waits behind the lock, and then every screen and e
 
   expect([...new Set(complaints)]).toEqual([]);
 }, 300_000);
+
+test(
+  `the screens show what the user did after each of ${WALK_STEPS} random steps`,
+  async () => {
+    mockPhone.link = null;
+    await eraseEverything();
+    render(<ExpoRoot context={routes} location="/" />);
+    await takePhoneWalk(mockPhone.line, process.env.WALK_SEED ?? '1', WALK_STEPS);
+    expect([...new Set(complaints)]).toEqual([]);
+  },
+  120_000 + WALK_STEPS * 20_000,
+);
