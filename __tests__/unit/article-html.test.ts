@@ -4,7 +4,7 @@ import MarkdownIt from 'markdown-it';
 import { articleHtml } from '~/lib/article/html';
 import { captionsIn, readdress, relabelNotes } from '~/lib/article/rewrite';
 import { atOnce } from '~/lib/async/steps';
-import { escapeMarkdown, linkTitle } from '~/lib/text/markdown-escape';
+import { escapeMarkdown } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { trickyText } from '../collector/fixtures/writing/tricky-text';
 
@@ -82,6 +82,11 @@ test('captions and the authors of posts are set apart', () => {
     '<p class="post-byline">',
   ]);
 });
+
+/** A caption as release 1.0.0 stored it. */
+function linkTitle(text) {
+  return `"${text.replace(/[\\"<`$[\]]/g, '\\$&').replace(/&(?=#?\w+;)/g, '&amp;')}"`;
+}
 
 test('a picture’s title is its caption, and no rewriting touches it', () => {
   fc.assert(

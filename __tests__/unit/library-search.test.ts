@@ -3,7 +3,6 @@ import { hideItems, restoreItems } from '~/lib/library/delete';
 import { setTags } from '~/lib/library/tags';
 import { emptyLog } from '~/lib/storage/vacuum';
 import { insertExtraction, updateExtraction } from '~/lib/storage/extraction-rows';
-import { linkTitle } from '~/lib/text/markdown-escape';
 import { makeExtraction } from '../factories/extraction';
 import { openDevice, storeExtraction } from '../support/device';
 import { databaseHolds, rowsOf, saveItem, titlesFound } from '../support/library';
@@ -169,7 +168,7 @@ test('a word or phrase is found exactly where its tokens stand in a row', async 
 
 test('a caption that is its picture’s title is found, and nothing else of the Markdown', async () => {
   const device = openDevice();
-  const articleMarkdown = `![Boats](https://z.zz/trawler.png ${linkTitle('The [harbour] at dawn. © Smith&Sons')})`;
+  const articleMarkdown = '![Boats](https://z.zz/trawler.png "The \\[harbour\\] at dawn. © Smith&Sons")';
   await saveItem(device, { title: 'it', articleMarkdown });
   expect(await titlesFound(device, '[harbour] dawn smith&sons')).toEqual(['it']);
   expect(await titlesFound(device, 'trawler')).toEqual([]);

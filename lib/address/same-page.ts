@@ -6,6 +6,11 @@ const TRACKING_PARAMETER =
 /** The route of a single-page app, which names a page of its own. An empty route is the app's first page. */
 const ROUTE = /^#(!\/?|\/)[^/]/;
 
+/** Without its fragment, unless that is a route. */
+export function withoutAnchor(address: string): string {
+  return address.replace(/#.*/s, (fragment) => (ROUTE.test(fragment) ? fragment : ''));
+}
+
 /** Equal for two addresses of one page: it leaves out tracking parameters, and a fragment that is not a route. */
 export function pageKey(address: string): string {
   const url = parseWebUrl(address);
@@ -15,5 +20,5 @@ export function pageKey(address: string): string {
     .split('&')
     .filter((parameter) => parameter && !TRACKING_PARAMETER.test(parameter))
     .join('&');
-  return `${url.origin}${url.pathname}${query && `?${query}`}${ROUTE.test(url.hash) ? url.hash : ''}`;
+  return `${url.origin}${url.pathname}${query && `?${query}`}${withoutAnchor(url.hash)}`;
 }

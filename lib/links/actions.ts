@@ -1,13 +1,11 @@
 // What may be done with a link. A page can forge its message, so the address decides and not the type alone.
 import { mayRequest } from '~/lib/address/reach';
+import { withoutAnchor } from '~/lib/address/same-page';
 import { validateAddress } from '~/lib/address/validate';
 import { pacer } from '~/lib/async/pacer';
 import { enqueue, type Enqueued } from '~/lib/batch/queue';
 import type { Device } from '~/lib/device';
 import { addressParts, fileTypeOf, type LinkAddress } from './address';
-
-/** Any fragment but the route of a single-page app, which names a page of its own. */
-const PLACE_IN_PAGE = /^([^#]*)#(?![/!]).*/;
 
 export function mayPreview(link: LinkAddress): boolean {
   return addressParts(link) !== null;
@@ -21,7 +19,7 @@ export function mayOpen(link: LinkAddress): boolean {
 /** The address at which to extract a link's page, or null if it may not be requested for the page at `pageUrl`. */
 export function pageAddressOf(link: LinkAddress, pageUrl: string): string | null {
   if (!mayPreview(link)) return null;
-  const { url } = validateAddress(link.href.replace(PLACE_IN_PAGE, '$1'));
+  const { url } = validateAddress(withoutAnchor(link.href));
   return url && mayRequest(pageUrl, url) ? url : null;
 }
 

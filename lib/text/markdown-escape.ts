@@ -90,11 +90,6 @@ export function linkDestination(href: string): string {
   return isBalanced ? encoded : encoded.replace(/[()]/g, '\\$&');
 }
 
-/** Text as it stands after the address of a link or picture. */
-export function linkTitle(text: string): string {
-  return `"${text.replace(/[\\"<`$[\]]/g, '\\$&').replace(/&(?=#?\w+;)/g, '&amp;')}"`;
-}
-
 /** A link to an absolute address, named by the address if `text` is empty. One that isn't linkable gives its text. */
 export function markdownLink(text: string, href: string): string {
   const name = escapeMarkdown(text.trim() || href);
