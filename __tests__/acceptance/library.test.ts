@@ -60,7 +60,12 @@ async function expectAccessible() {
 }
 
 async function lookAtEverySection() {
-  await app.text(/^The orchard was planted/).waitFor();
+  await app
+    .viewer('Article')
+    .getByText(/^The orchard was planted/)
+    .waitFor();
+  await app.openTab('HTML');
+  await app.viewer('HTML').getByText('<html').first().waitFor();
   await app.openTab('Images');
   await app.page.waitForFunction('[...document.images].some((image) => image.naturalWidth === 320)');
   const sections = {
@@ -68,7 +73,6 @@ async function lookAtEverySection() {
     Fonts: 'Field Serif',
     Metadata: 'Ninety years of harvests',
     Headers: 'content-type',
-    HTML: '<html',
     Sources: 'site.css',
   };
   for (const [section, text] of Object.entries(sections)) {
@@ -76,7 +80,7 @@ async function lookAtEverySection() {
     await app.text(text).first().waitFor();
   }
   await app.button(/site\.css/).click();
-  await app.text('body { margin: 0 }').waitFor();
+  await app.viewer('CSS').getByText('body { margin: 0 }').waitFor();
 }
 
 test('check 7: a saved item opens offline with every section and its pictures, and makes no request', async () => {

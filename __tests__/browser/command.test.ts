@@ -101,7 +101,11 @@ test('has two pages open at a time, and loads the next while details fill in', a
     return { type: 'text/javascript', body: '// four' };
   };
   const { stdout } = await extract(...paths.map(site.at));
-  expect(stdout.match(/"sizeBytes":7/g)).toHaveLength(4);
+  const results = stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(results.map(({ sources }) => sources[0].sizeBytes)).toEqual([7, 7, 7, 7]);
   expect(mostOpen).toBe(2);
 });
 
