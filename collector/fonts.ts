@@ -19,7 +19,7 @@ export function readFonts({ rules, unread }: PageRules, elements: Element[]): Pa
     sourceUrl: null,
     format: null,
     used: status !== 'unloaded',
-    failed: status === 'error',
+    failed: status === 'loading' ? null : status === 'error',
   }));
   return { fontRules, unreadStylesheets: unread, documentFonts, textFonts: readTextFonts(elements, documentFonts) };
 }

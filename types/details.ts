@@ -9,8 +9,8 @@ export const fontFaceSchema = z.object({
   format: z.string().nullable(),
   /** Whether the page asked for it. Null if that is unknown. */
   used: z.boolean().nullable().default(null),
-  /** The page asked for it, and it did not load. */
-  failed: z.boolean().default(false),
+  /** The page asked for it, and it did not load. Null if it was still loading. */
+  failed: z.boolean().nullable().default(false),
 });
 export type FontFace = z.infer<typeof fontFaceSchema>;
 

@@ -65,20 +65,44 @@ td {
   padding: 0.35em 0.5em;
 }
 
+[data-severity='error'] {
+  --tone: #b91c1c;
+}
+[data-severity='warning'] {
+  --tone: #b45309;
+}
+[data-severity='note'] {
+  --tone: hsl(var(--muted-foreground));
+}
 h3[data-severity] {
-  margin: 14pt 0 3pt;
-  padding-left: 6pt;
-  border-left: 3pt solid hsl(var(--input));
+  margin: 14pt 0 2pt;
+  color: var(--tone);
   font-size: 11.5pt;
-}
-h3[data-severity='error'] {
-  border-color: #b91c1c;
-}
-h3[data-severity='warning'] {
-  border-color: #d97706;
 }
 h3[data-severity] + p {
   margin: 0 0 3pt;
+  color: inherit;
+  font-size: 10pt;
+}
+h3[data-severity] + p:has(+ .entry) {
+  break-after: avoid;
+}
+h3[data-severity] ~ .entry {
+  margin-left: 12pt;
+  font-size: 9pt;
+}
+.pairs [data-severity] th {
+  width: 48%;
+  color: var(--tone);
+}
+.pairs .bar {
+  width: 34%;
+  vertical-align: middle;
+}
+.bar div {
+  height: 5pt;
+  border-radius: 3pt;
+  background: var(--tone, currentColor);
 }
 
 .quiet {
@@ -88,7 +112,7 @@ h3[data-severity] + p {
 .entry {
   display: flex;
   gap: 8pt;
-  padding: 3pt 0;
+  padding: 3pt 0 3pt calc(var(--depth, 0) * 12pt);
   border-bottom: 0.5pt solid hsl(var(--border));
   font-size: 9.5pt;
 }

@@ -66,7 +66,11 @@ test('finds every planted fault, and from what 1.0.0 stored all that need no rec
 
   const released = { ...page, requests: null, redirects: [], ...(await readStoredMarkup(page)) };
   expect(found(released)).toEqual(storable);
-  expect(auditAsJson(released).unknownRules.map(({ rule }) => rule)).toEqual(['link-broken', ...Object.keys(live)]);
+  expect(
+    auditAsJson(released)
+      .unknownRules.map(({ rule }) => rule)
+      .sort(),
+  ).toEqual(['link-broken', 'file-heavy', ...Object.keys(live)].sort());
 });
 
 test('a sound https page has no finding, and the same on plain http has one', async () => {
@@ -110,16 +114,23 @@ test('a file that refuses only our request is not broken, nor is a larger one he
   expect(found(page)).toEqual({});
 });
 
-test('tells which subset of a font from another origin was used, and which font failed', async () => {
+test('tells which subset of a font from another origin was used, and which font failed late', async () => {
   const face = (family, file, range = 'U+0-FF') =>
     `@font-face { font-family: ${family}; src: url(/${file}.woff2); unicode-range: ${range} }`;
   const body = `${face('Pear', 'greek', 'U+370-3FF')} ${face('Pear', 'latin')} ${face('Gone', 'gone')} p { font-family: Pear } h1 { font-family: Gone }`;
   const page = await extractWith(
     { head: `<link rel="stylesheet" href="${site.elsewhere('/fonts.css')}">` },
-    { '/fonts.css': { type: 'text/css', body }, '/latin.woff2': FONT },
+    {
+      '/fonts.css': { type: 'text/css', body, delayMs: 50 },
+      '/latin.woff2': FONT,
+      '/gone.woff2': { status: 404, delayMs: 200 },
+    },
   );
   expect(page.fonts.map(({ used }) => used)).toEqual([false, true, true]);
   expect(found(page)['file-broken']).toEqual([site.elsewhere('/gone.woff2')]);
+  expect(auditAsJson(page).findings).toContainEqual(
+    expect.objectContaining({ rule: 'third-parties', details: ['3 requests'] }),
+  );
 });
 
 test('keeps requests past the 250th, those that the page clears, and those that never end', async () => {

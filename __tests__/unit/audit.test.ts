@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { atOnce } from '~/lib/async/steps';
 import { auditAsCsv, pageAuditOf } from '~/lib/audit/across-pages';
-import { auditPage, compareAudits, RULES } from '~/lib/audit/audit';
+import { auditPage, RULES } from '~/lib/audit/audit';
+import { compareFindings } from '~/lib/audit/compare';
 import { readStoredMarkup } from '~/lib/audit/stored-markup';
 import { describeShare, weightOf } from '~/lib/audit/weight';
 import { describeReport } from '~/lib/export/report';
@@ -46,6 +47,7 @@ test.each([
   ['link-broken', {}],
   ['file-broken', { sources: [{ errorStatus: 403, sizeBytes: null }] }],
   ['file-heavy', { requests: [{ url: at('pear.png'), initiator: 'img', status: null, sizeBytes: null }] }],
+  ['file-broken', { fonts: [{ sourceUrl: at('a.woff2'), used: true, failed: null }] }],
   ['h1-missing', { markup: null }],
 ])('%s is unknown, not passed, with %j', (rule, overrides) => expect(outcome(rule, overrides)).toBe('unknown'));
 
@@ -110,9 +112,10 @@ test('a comparison lists what is fixed and new, and an unchecked link is not fix
   const before = makeExtraction({ images: unnamed('a', 'b'), links: [BROKEN] });
   const after = makeExtraction({
     images: unnamed('b', 'c'),
+    links: [{ href: BROKEN.href }],
     meta: [{ group: 'meta', key: 'description', value: 'Pears' }],
   });
-  const { added, removed } = compareAudits(auditPage(before), auditPage(after));
+  const { added, removed } = compareFindings(before, after);
   const brief = ({ rule, evidence }) => [rule, ...evidence.map(({ value }) => value)];
   expect(added.map(brief)).toEqual([['lang-missing'], ['alt-missing', at('c')]]);
   expect(removed.map(brief)).toEqual([['description-missing'], ['alt-missing', at('a')]]);
@@ -122,9 +125,14 @@ test('a link that now works is fixed, though others are unchecked', () => {
   const [mended, skipped] = ['a', 'b'].map((path) => ({ ...BROKEN, href: at(path) }));
   const before = makeExtraction({ links: [mended, skipped] });
   const after = makeExtraction({ links: [{ ...mended, checkResult: { outcome: 'ok' } }, { href: skipped.href }] });
-  expect(compareAudits(auditPage(before), auditPage(after)).removed).toMatchObject([
-    { evidence: [{ value: at('a') }] },
-  ]);
+  expect(compareFindings(before, after).removed).toMatchObject([{ evidence: [{ value: at('a') }] }]);
+});
+
+test('a chain of redirects is fixed only if the same address was asked for', () => {
+  const redirects = ['older', 'old'].map((path) => ({ url: at(path), status: 301 }));
+  const before = makeExtraction({ requestedUrl: at('older'), redirects });
+  const fixedFrom = (path) => compareFindings(before, makeExtraction({ requestedUrl: at(path) })).removed;
+  expect([fixedFrom('older'), fixedFrom('new')]).toMatchObject([[{ rule: 'redirect-chain' }], []]);
 });
 
 test('the full report opens with findings and has link verdicts; the audit has no article, tags or cookie values', () => {
@@ -145,7 +153,7 @@ test('across pages, a title is repeated only between different pages that search
     page('c', 'Plums'),
     page('c?utm_source=mail', 'Plums'),
   ];
-  const { data } = Papa.parse(auditAsCsv(pages.map(pageAuditOf)), { header: true });
+  const { data } = Papa.parse(atOnce(auditAsCsv(pages.map(pageAuditOf))), { header: true });
   const rows = (rule) =>
     data.filter((row) => row.rule === rule && row.severity !== 'unknown').map((row) => [row.page, row.evidence]);
   expect(rows('title-repeated')).toEqual(['a', 'b'].map((path) => [at(path), "'=Pears"]));

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Cancelled } from '~/lib/async/scope';
-import { checkLinks } from '~/lib/links/check-links';
+import { checkLinks, checkLinksOfPages } from '~/lib/links/check-links';
 import { pauseAskedBy } from '~/lib/links/polite-fetch';
 import { summariseCheck } from '~/lib/links/summaries';
 import { readExtraction } from '~/lib/storage/extractions';
@@ -217,4 +217,15 @@ describe('a check that stops', () => {
     await device.db.transaction((sql) => sql.query('DELETE FROM extractions'));
     await expect(run()).rejects.toThrow(Cancelled);
   });
+});
+
+test('many pages ask once for each address, and a second run asks for nothing', async () => {
+  site.routes['/a'] = 'A';
+  const { device, page, stored } = await prepare(['/a', '/gone']);
+  const other = await storeExtraction(device, { finalUrl: site.at('/b'), links: [{ href: site.at('/gone#top') }] });
+  const ids = [other.id, 'deleted', page.id];
+  for (let run = 0; run < 2; run++)
+    await checkLinksOfPages(device, ids, { timeoutMs: PATIENCE_MS, isOffline: async () => false });
+  expect(asked()).toEqual(['GET /gone', 'GET /a']);
+  expect(await stored()).toMatchObject([{ outcome: 'ok' }, { outcome: 'broken', status: 404 }]);
 });

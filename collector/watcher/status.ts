@@ -5,6 +5,7 @@ import { isElement, isText } from '../dom/flat-tree';
 import { nativeGlobals } from '../unshadow/builtins';
 import { unshadowed } from '../unshadow/named-elements';
 import { watchHeadStart } from './head-start';
+import { watchPhase } from './phase';
 import { watchScrollInterest } from './pictures';
 import { watchWork, type WorkWatch } from './work';
 
@@ -97,6 +98,7 @@ export function watchStatus(documentId: string): () => PageStatus {
   const watchedLate = headStart !== null;
   const work = watchWork();
   const watchesScroll = watchScrollInterest();
+  const readPhase = watchPhase();
   let scanned = scan();
   let scanDue = 0;
   let changed = true;
@@ -136,6 +138,7 @@ export function watchStatus(documentId: string): () => PageStatus {
     if (isStale && (performance.now() >= scanDue || page.readyState === 'complete')) refresh();
     const { textLength, nodes, ...found } = scanned;
     const [timing] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+    const overLimit = textLength > MAX_HTML_BYTES ? 'html' : nodes > MAX_NODES ? 'nodes' : null;
     return {
       ...found,
       documentId,
@@ -144,7 +147,8 @@ export function watchStatus(documentId: string): () => PageStatus {
       responseStatus: timing?.responseStatus || null,
       contentType: page.contentType,
       documentCookie: documentCookie(),
-      phase: page.readyState,
+      // A layout would delay the refusal.
+      phase: overLimit ? page.readyState : readPhase(),
       // A script may have removed its own element.
       hasScripts: found.hasScripts || watchedLate || work.pending + work.finished > 0,
       watchedLate,
@@ -152,7 +156,7 @@ export function watchStatus(documentId: string): () => PageStatus {
       pendingWork: work.pending + (headStart?.mayBeWorking() ? 1 : 0),
       activity: work.finished + growths + (headStart?.finishedRequests() ?? 0),
       grewByScript: growths > growthsWhenParsed,
-      overLimit: textLength > MAX_HTML_BYTES ? 'html' : nodes > MAX_NODES ? 'nodes' : null,
+      overLimit,
     };
   };
 }

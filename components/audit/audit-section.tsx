@@ -68,7 +68,7 @@ export function AuditSection({ extraction, audit, onOpenSection }: AuditSectionP
         data={cards}
         keyExtractor={({ key }) => key ?? ''}
         renderItem={({ item }) => item}
-        ListHeaderComponent={<AuditSummary extraction={extraction} findings={findings} />}
+        ListHeaderComponent={<AuditSummary extraction={extraction} audit={audit} />}
       />
       {openedFinding ? <EvidenceDialog finding={openedFinding} onShow={show} onClose={close} /> : null}
       {opened === 'outline' && headings ? <OutlineDialog headings={headings} onClose={close} /> : null}

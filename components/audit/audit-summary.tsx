@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { auditCaveat, type Finding } from '~/lib/audit/audit';
+import { auditCaveat, type Audit } from '~/lib/audit/audit';
 import { groupBy } from '~/lib/group-by';
 import { isCheckable } from '~/lib/links/check-page';
 import { formatCount } from '~/lib/text/format';
@@ -20,7 +20,8 @@ import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
 import { SEVERITY_LOOKS } from './severity';
 
-export function AuditSummary({ extraction, findings }: { extraction: Extraction; findings: Finding[] }): ReactElement {
+export function AuditSummary({ extraction, audit }: { extraction: Extraction; audit: Audit }): ReactElement {
+  const { findings, unknown } = audit;
   const { id, links } = extraction;
   const isOffline = useIsOffline();
   const isMeasuring = useAreSizesComing(id);
@@ -42,6 +43,7 @@ export function AuditSummary({ extraction, findings }: { extraction: Extraction;
               <Badge key={severity} tone={SEVERITY_LOOKS[severity].tone} label={formatCount(length, severity)} />
             ),
           )}
+          {isSound && unknown.length ? <Badge label={`${unknown.length} not known`} /> : null}
         </View>
         {links.some(isCheckable) ? (
           <Button

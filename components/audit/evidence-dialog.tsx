@@ -14,7 +14,8 @@ import { EvidenceText } from './finding-summary';
 
 export interface EvidenceDialogProps {
   finding: Finding;
-  onShow(place: Place): void;
+  /** Without it, evidence can only be copied. */
+  onShow?(place: Place): void;
   onClose(): void;
 }
 
@@ -25,20 +26,23 @@ export function EvidenceDialog({
 }: EvidenceDialogProps): ReactElement {
   function show(target: Place): void {
     onClose();
-    onShow(target);
+    onShow?.(target);
   }
 
-  const renderRow = ({ item }: { item: Evidence }): ReactElement => (
-    <GuardedPressable
-      role="button"
-      accessibilityHint={item.place ? 'Shows it' : 'Copies it'}
-      className="min-h-11 flex-row items-center gap-2 rounded-md px-2 py-2 active:bg-muted"
-      onPress={() => (item.place ? show(item.place) : copyText('Value', item.value))}
-    >
-      <EvidenceText {...item} lines={5} />
-      <Icon as={item.place ? ChevronRight : Copy} size={16} tone="muted-foreground" />
-    </GuardedPressable>
-  );
+  const renderRow = ({ item }: { item: Evidence }): ReactElement => {
+    const target = onShow && item.place;
+    return (
+      <GuardedPressable
+        role="button"
+        accessibilityHint={target ? 'Shows it' : 'Copies it'}
+        className="min-h-11 flex-row items-center gap-2 rounded-md px-2 py-2 active:bg-muted"
+        onPress={() => (target ? show(target) : copyText('Value', item.value))}
+      >
+        <EvidenceText {...item} lines={5} />
+        <Icon as={target ? ChevronRight : Copy} size={16} tone="muted-foreground" />
+      </GuardedPressable>
+    );
+  };
 
   return (
     <Dialog title={title} onClose={onClose} scrolls={false}>
@@ -47,7 +51,7 @@ export function EvidenceDialog({
         renderItem={renderRow}
         ListHeaderComponent={
           <View className="flex-row flex-wrap gap-2 px-2 pb-2">
-            {place && 'section' in place ? (
+            {onShow && place && 'section' in place ? (
               <Button label={`Show in ${place.section}`} variant="outline" size="small" onPress={() => show(place)} />
             ) : null}
             <Button

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { describeTextShare } from '~/lib/fonts/families';
 import type { TextFont } from '~/types/details';
 import { Card } from '../ui/card';
+import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
 
 export function TextFontsCard({ fonts }: { fonts: TextFont[] }): ReactElement {
@@ -19,9 +20,7 @@ export function TextFontsCard({ fonts }: { fonts: TextFont[] }): ReactElement {
             </Text>
             <Text variant="caption">{`${system ? 'System' : 'Web'} font · ${describeTextShare(share)}`}</Text>
           </View>
-          <View className="h-1.5 overflow-hidden rounded-full bg-muted">
-            <View className="h-full bg-primary" style={{ width: `${share * 100}%` }} />
-          </View>
+          <Progress label={`Share of ${family}`} fraction={share} />
         </View>
       ))}
       <Text variant="caption">Shares are estimates. System fonts are those of the device that loaded the page.</Text>

@@ -14,7 +14,11 @@ const PREVIEW_LETTERS = 200;
 
 export function SourceRow({ source }: { source: ListedSource }): ReactElement {
   const { id, extractionId, kind, url, content, status, broken, thirdParty, localPath, downloadError } = source;
-  const facts = [source.sizeBytes !== null && status && `Status ${status}`, thirdParty && url && ownerOf(domainOf(url))]
+  // A file that has a size was answered with success, even where the engine hides the number.
+  const facts = [
+    url?.startsWith('http') && source.sizeBytes !== null && `Status ${status ?? 'OK'}`,
+    thirdParty && url && ownerOf(domainOf(url)),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

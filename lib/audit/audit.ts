@@ -86,25 +86,3 @@ export function auditCaveat({ wall, partial }: Pick<Extraction, 'wall' | 'partia
   if (wall) return 'A sign-in, consent or bot check stood in place of the page, and the findings describe that.';
   return partial ? PARTIAL_NOTICE : null;
 }
-
-export interface FindingChanges {
-  added: Finding[];
-  /** Those that are fixed. */
-  removed: Finding[];
-}
-
-/** Each finding keeps only the evidence that changed. What either side could not check is neither fixed nor new. */
-export function compareAudits(before: Audit, after: Audit): FindingChanges {
-  function onlyIn({ findings }: Audit, other: Audit): Finding[] {
-    return findings.flatMap((finding) => {
-      const doubt = other.unknown.find(({ rule }) => rule === finding.rule);
-      if (doubt && !doubt.unchecked) return [];
-      const counterpart = other.findings.find(({ rule }) => rule === finding.rule);
-      const known = new Set(doubt?.unchecked);
-      counterpart?.evidence.forEach(({ value }) => known.add(value));
-      const evidence = finding.evidence.filter(({ value }) => !known.has(value));
-      return evidence.length || (!counterpart && !finding.evidence.length) ? { ...finding, evidence } : [];
-    });
-  }
-  return { added: onlyIn(after, before), removed: onlyIn(before, after) };
-}

@@ -45,7 +45,7 @@ function stateOf({ errorStatus, works }: Measured, request?: PageRequest): PageF
   return works ? 'ok' : 'unknown';
 }
 
-export function filesOf({ images, sources, fonts, requests }: Extraction): PageFile[] {
+export function filesOf({ images, sources, fonts, requests, markup }: Extraction): PageFile[] {
   const requested = new Map(requests?.map((request) => [request.url, request]));
   const files = new Map<string, PageFile>();
 
@@ -64,13 +64,15 @@ export function filesOf({ images, sources, fonts, requests }: Extraction): PageF
     });
   }
 
+  // The engine records nothing that another origin's stylesheet asks for, so imports and used fonts count as loaded.
+  const linked = new Set(markup?.linkTags.map(({ url }) => url));
   for (const { id, url, kind, errorStatus, sizeBytes } of sources) {
     if (!url) continue;
     const file = { url, errorStatus, sizeBytes, works: sizeBytes !== null || undefined, place: { source: id } };
     add({
       ...file,
       kind: kind === 'js' ? 'script' : 'stylesheet',
-      use: requests && kind === 'js' ? 'named' : 'loaded',
+      use: requests && (kind === 'js' || linked.has(url)) ? 'named' : 'loaded',
     });
   }
   for (const { id, src, kind, variants, errorStatus, width, bytes } of images) {
@@ -81,10 +83,12 @@ export function filesOf({ images, sources, fonts, requests }: Extraction): PageF
     add({ ...image, url: src, use, errorStatus, sizeBytes: bytes, works: width !== null });
     for (const variant of variants) if (requested.has(variant.src)) add({ ...image, url: variant.src, use: 'loaded' });
   }
-  const font = { kind: 'font', use: 'named', place: { section: 'Fonts' } } as const;
+  const font = { kind: 'font', use: 'loaded', place: { section: 'Fonts' } } as const;
   for (const { sourceUrl: url, used, failed } of fonts) {
+    if (!url || !used) continue;
+    if (failed === null) add({ ...font, url });
     // Another origin's error hides its status, and WebKit tells none.
-    if (url && used) add({ ...font, url, works: true }, failed && !requested.get(url)?.status ? 'broken' : undefined);
+    else add({ ...font, url, works: true }, failed && !requested.get(url)?.status ? 'broken' : undefined);
   }
   // A face that is only preloaded breaks nothing.
   for (const { sourceUrl: url, used } of fonts)

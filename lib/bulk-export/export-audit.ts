@@ -1,5 +1,5 @@
 import { pacer } from '~/lib/async/pacer';
-import { paced } from '~/lib/async/steps';
+import { paced, type Steps } from '~/lib/async/steps';
 import { pageAuditOf, auditAsCsv, type PageAudit } from '~/lib/audit/across-pages';
 import { readForAudit } from '~/lib/audit/read-page';
 import { citationOf } from '~/lib/citations/citation';
@@ -18,7 +18,7 @@ import type { Extraction } from '~/types/extraction';
 
 export type AuditFormat = 'pdf' | 'md' | 'csv';
 
-function describeAudit(pages: PageAudit[], newest: Extraction): Report {
+function* describeAudit(pages: PageAudit[], newest: Extraction): Steps<Report> {
   const site = new URL('/', newest.finalUrl).href;
   return {
     title: `Audit of ${formatCount(pages.length, 'page')}`,
@@ -30,7 +30,7 @@ function describeAudit(pages: PageAudit[], newest: Extraction): Report {
     citation: citationOf({ ...newest, meta: [] }),
     highlights: [],
     direction: 'ltr',
-    sections: auditSectionsAcross(pages),
+    sections: yield* auditSectionsAcross(pages),
   };
 }
 
@@ -55,10 +55,10 @@ export async function exportAudit(
   }
   if (!newest) throw new PlainError('These results are no longer on the device. Extract the pages again.');
 
-  const report = describeAudit(pages, newest);
+  const report = await paced(describeAudit(pages, newest), signal);
   try {
     if (format !== 'pdf') {
-      const text = format === 'csv' ? auditAsCsv(pages) : await paced(reportAsMarkdown(report), signal);
+      const text = await paced(format === 'csv' ? auditAsCsv(pages) : reportAsMarkdown(report), signal);
       return await exportText(platform, report.title, format, text);
     }
     const path = exportPath(platform, report.title, format);

@@ -1,6 +1,6 @@
 import { pageKey } from '~/lib/address/same-page';
 import type { Steps } from '~/lib/async/steps';
-import { auditPage, compareAudits, type FindingChanges } from '~/lib/audit/audit';
+import { compareFindings, type FindingChanges } from '~/lib/audit/compare';
 import { isTrackingPixel } from '~/lib/images/traits';
 import type { Extraction } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
@@ -48,6 +48,6 @@ export function* compareVersions(before: Extraction, after: Extraction): Steps<C
     text: yield* compareText(before.articleText, after.articleText),
     links: compareLists(before.links, after.links, linkKeys),
     images: compareLists(picturesOf(before), picturesOf(after), imageKeys),
-    findings: compareAudits(auditPage(before), auditPage(after)),
+    findings: compareFindings(before, after),
   };
 }

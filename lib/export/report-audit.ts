@@ -1,5 +1,6 @@
 // What a report says of the findings of one page, or of many.
-import { findingsAcross, type PageAudit, type SharedFinding } from '~/lib/audit/across-pages';
+import { mapInSteps, type Steps } from '~/lib/async/steps';
+import { findingsAcross, type Occurrence, type PageAudit } from '~/lib/audit/across-pages';
 import { auditCaveat, auditPage, subjectsOf, summariseFindings, unknownByReason, type Audit } from '~/lib/audit/audit';
 import { searchPreview, socialPreview } from '~/lib/audit/previews';
 import { SEVERITY_NAMES, type Evidence, type Rule } from '~/lib/audit/rule';
@@ -10,15 +11,15 @@ import { groupBy } from '~/lib/group-by';
 import { shortAddress } from '~/lib/images/traits';
 import { formatCount, formatNumber } from '~/lib/text/format';
 import type { Extraction } from '~/types/extraction';
-import type { Entry, ReportBlock, Section } from './report';
+import type { Entry, Pair, ReportBlock, Section } from './report';
 import { detailsOf, remark, sectionsOf, subheading } from './report-blocks';
 
 const SUMMARY_ENTRIES = 5;
 const MAX_ENTRIES = 200;
 const MAX_PAGES_PER_VALUE = 10;
 
-function table(rows: [key: string, value: string][]): ReportBlock[] {
-  return rows.length ? [{ type: 'pairs', pairs: rows.map(([key, value]) => ({ key, value })) }] : [];
+function table(rows: [key: string, value: string, look?: Pick<Pair, 'share' | 'severity'>][]): ReportBlock[] {
+  return rows.length ? [{ type: 'pairs', pairs: rows.map(([key, value, look]) => ({ key, value, ...look })) }] : [];
 }
 
 function firstOf(entries: Entry[], most = MAX_ENTRIES): ReportBlock[] {
@@ -34,7 +35,9 @@ function introduce({ severity, title, message }: Pick<Rule, 'severity' | 'title'
 
 function findingBlocks(page: Extraction, { findings }: Audit, most?: number): ReportBlock[] {
   return [
-    remark(`${summariseFindings(findings)}. ${auditCaveat(page) ?? ''}`.trim()),
+    remark(
+      `${summariseFindings(findings)} in the page’s ${page.desktop ? 'desktop' : 'phone'} version. ${auditCaveat(page) ?? ''}`.trim(),
+    ),
     ...findings.flatMap((finding) => [...introduce(finding), ...firstOf(finding.evidence.map(entryOf), most)]),
   ];
 }
@@ -53,7 +56,8 @@ export function findingsSummary(page: Extraction): ReportBlock[] {
 export function auditSections(page: Extraction): Section[] {
   const audit = auditPage(page);
   const { total, byKind, byHost, note } = weightOf(page, audit.files);
-  const shares = (list: Share[]): ReportBlock[] => table(list.map((share) => [share.name, describeShare(share)]));
+  const shares = (list: Share[]): ReportBlock[] =>
+    table(list.map((share) => [share.name, describeShare(share), { share: share.bytes / (total.bytes || 1) }]));
   const [search, social] = [searchPreview(page), socialPreview(page)];
   const headings = page.markup ? outlineOf(page.markup) : [];
   return sectionsOf({
@@ -68,7 +72,12 @@ export function auditSections(page: Extraction): Section[] {
       subheading('By host'),
       ...shares(byHost),
     ],
-    Outline: firstOf(headings.map(({ level, text }) => entryOf({ value: `H${level} ${text || '(blank)'}` }))),
+    Outline: firstOf(
+      headings.map(({ level, text }) => ({
+        ...entryOf({ value: `H${level} ${text || '(blank)'}` }),
+        depth: level - 1,
+      })),
+    ),
     'Search result and social card': table([
       ['Title', search.title || 'None'],
       ['Description', search.description || 'None'],
@@ -79,26 +88,27 @@ export function auditSections(page: Extraction): Section[] {
   });
 }
 
-function occurrenceEntries({ occurrences }: SharedFinding): Entry[] {
-  return [...groupBy(occurrences, ({ value }) => value)].flatMap(([value, group]): Entry[] => {
-    const urls = [...new Set(group.map(({ url }) => url))];
-    if (!value) return urls.map((url) => entryOf({ value: url }));
-    const more =
-      urls.length > MAX_PAGES_PER_VALUE ? ` and ${formatNumber(urls.length - MAX_PAGES_PER_VALUE)} more` : '';
-    return [
-      entryOf({
-        value,
-        detail: detailsOf(group[0]?.detail, `on ${urls.slice(0, MAX_PAGES_PER_VALUE).join(', ')}${more}`),
-      }),
-    ];
-  });
+function occurrenceEntries([value, occurrences]: [string, Occurrence[]]): Entry[] {
+  const urls = [...new Set(occurrences.map(({ url }) => url))];
+  if (!value) return urls.map((url) => entryOf({ value: url }));
+  const more = urls.length > MAX_PAGES_PER_VALUE ? ` and ${formatNumber(urls.length - MAX_PAGES_PER_VALUE)} more` : '';
+  const note = `On ${urls.slice(0, MAX_PAGES_PER_VALUE).join(', ')}${more}`;
+  return [{ ...entryOf({ value, detail: occurrences[0]?.detail }), note }];
 }
 
-export function auditSectionsAcross(pages: PageAudit[]): Section[] {
-  const findings = findingsAcross(pages);
+export function* auditSectionsAcross(pages: PageAudit[]): Steps<Section[]> {
+  const findings = yield* findingsAcross(pages);
+  const blocks: ReportBlock[] = [];
+  for (const finding of findings) {
+    const entries = yield* mapInSteps(finding.occurrences, occurrenceEntries);
+    blocks.push(...introduce(finding), ...firstOf(entries.flat()));
+  }
   const unknown = groupBy(
     pages.flatMap((page) => page.unknown),
     ({ subject }) => subject,
+  );
+  const pageEntries = yield* mapInSteps(pages, (page) =>
+    entryOf({ value: page.url, detail: detailsOf(summariseFindings(page.findings), page.caveat) }),
   );
   return sectionsOf({
     Summary: [
@@ -107,20 +117,16 @@ export function auditSectionsAcross(pages: PageAudit[]): Section[] {
       ),
       ...table(
         findings.map(({ severity, title, pageCount }) => [
-          SEVERITY_NAMES[severity],
-          `${title} · ${formatCount(pageCount, 'page')}`,
+          `${SEVERITY_NAMES[severity]}: ${title}`,
+          formatCount(pageCount, 'page'),
+          { severity, share: pageCount / pages.length },
         ]),
       ),
     ],
-    Findings: findings.flatMap((finding) => [...introduce(finding), ...firstOf(occurrenceEntries(finding))]),
+    Findings: blocks,
     'Not known': table(
       Array.from(unknown, ([subject, { length }]) => [subject, `Not fully checked on ${formatCount(length, 'page')}`]),
     ),
-    Pages: firstOf(
-      pages.map((page) =>
-        entryOf({ value: page.url, detail: detailsOf(summariseFindings(page.findings), page.caveat) }),
-      ),
-      Infinity,
-    ),
+    Pages: firstOf(pageEntries, Infinity),
   });
 }

@@ -7,7 +7,7 @@ import { formatNumber } from '~/lib/text/format';
 import { escapeHtml } from '~/lib/text/html';
 import print from '~/viewer/dist/print.json';
 import { highlightsAsMarkdown, withHighlights } from './highlights';
-import type { Entry, ReportBlock, Report } from './report';
+import type { Entry, Pair, ReportBlock, Report } from './report';
 import { provenanceOf } from './report-text';
 
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
@@ -33,14 +33,22 @@ function addressHtml(address: string): string {
   return /^https?:/.test(address) ? `<a href="${text}">${text}</a>` : text;
 }
 
-function entryHtml({ name, details, address, picture }: Entry, pictures: InlinedPictures): string {
+function entryHtml({ name, details, address, picture, note, depth }: Entry, pictures: InlinedPictures): string {
   const data = picture && pictures.get(picture);
   const thumbnail = picture ? `<div class="thumbnail">${data ? `<img src="${data}" alt="">` : ''}</div>` : '';
   const lines = [
     `<bdi>${escapeHtml(name)}</bdi> <span class="quiet">${details && `· ${escapeHtml(details)}`}</span>`,
+    ...(note ? [`<span class="quiet">${escapeHtml(note)}</span>`] : []),
     ...(address ? [`<span class="quiet">${addressHtml(address)}</span>`] : []),
   ];
-  return `<div class="entry">${thumbnail}<div>${lines.join('<br>')}</div></div>`;
+  return `<div class="entry"${depth ? ` style="--depth: ${depth}"` : ''}>${thumbnail}<div>${lines.join('<br>')}</div></div>`;
+}
+
+const marked = (severity?: string): string => (severity ? ` data-severity="${severity}"` : '');
+
+function pairHtml({ key, value, share, severity }: Pair): string {
+  const bar = share === undefined ? '' : `<td class="bar"><div style="width: ${Math.ceil(share * 100)}%"></div></td>`;
+  return `<tr${marked(severity)}><th>${escapeHtml(key)}</th><td dir="auto">${escapeHtml(value)}</td>${bar}</tr>`;
 }
 
 function listingHtml(code: string): string {
@@ -64,15 +72,11 @@ function* blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options
     case 'remark':
       return quiet(block.text);
     case 'subheading':
-      return `<h3${block.severity ? ` data-severity="${block.severity}"` : ''}>${escapeHtml(block.text)}</h3>`;
+      return `<h3${marked(block.severity)}>${escapeHtml(block.text)}</h3>`;
     case 'entries':
       return (yield* mapInSteps(block.entries, (entry) => entryHtml(entry, thumbnails))).join('\n');
-    case 'pairs': {
-      const rows = block.pairs.map(
-        ({ key, value }) => `<tr><th>${escapeHtml(key)}</th><td dir="auto">${escapeHtml(value)}</td></tr>`,
-      );
-      return `<table class="pairs">${rows.join('\n')}</table>`;
-    }
+    case 'pairs':
+      return `<table class="pairs">${block.pairs.map(pairHtml).join('\n')}</table>`;
     case 'listing':
       return listingHtml(block.code);
   }

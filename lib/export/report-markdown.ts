@@ -38,10 +38,10 @@ function frontMatter({ title, address, author, date, fetched, tags, citation }: 
   ].join('\n');
 }
 
-function entryMarkdown({ name, details, address }: Entry): string {
+function entryMarkdown({ name, details, note = '', address }: Entry): string {
   const shownAddress =
     address && (isLinkable(address) ? markdownLink('', address) : inlineCode(collapseSpaces(address)));
-  return `- ${[escapeMarkdown(name), escapeMarkdown(details), shownAddress].filter(Boolean).join(' · ')}`;
+  return `- ${[escapeMarkdown(name), escapeMarkdown(details), escapeMarkdown(note), shownAddress].filter(Boolean).join(' · ')}`;
 }
 
 function* blockMarkdown(block: ReportBlock, report: Report, isUnderHeading: boolean): Steps<string> {

@@ -9,8 +9,8 @@ function underlined(text: string, sign: string): string {
   return `${text}\n${sign.repeat(text.length)}`;
 }
 
-function entryText({ name, details, address }: Entry): string {
-  const lines = [name, details, address ?? ''].map(collapseSpaces).filter(Boolean);
+function entryText({ name, details, note = '', address }: Entry): string {
+  const lines = [name, details, note, address ?? ''].map(collapseSpaces).filter(Boolean);
   return `• ${lines.join('\n  ')}`;
 }
 

@@ -28,6 +28,18 @@ export interface Entry {
   address: string | null;
   /** The address of a picture to show beside it, where the format can. */
   picture?: string;
+  /** A line of its own below. */
+  note?: string;
+  /** How far a printed page indents it. */
+  depth?: number;
+}
+
+export interface Pair {
+  key: string;
+  value: string;
+  /** From 0 to 1. A printed page draws it as a bar. */
+  share?: number;
+  severity?: Severity;
 }
 
 export type ReportBlock =
@@ -36,7 +48,7 @@ export type ReportBlock =
   | { type: 'remark'; text: string }
   | { type: 'subheading'; text: string; severity?: Severity }
   | { type: 'entries'; entries: Entry[] }
-  | { type: 'pairs'; pairs: { key: string; value: string }[] }
+  | { type: 'pairs'; pairs: Pair[] }
   | { type: 'listing'; code: string; language: string };
 
 export interface Section {

@@ -19,6 +19,8 @@ export interface PageCheckOptions {
   signal?: AbortSignal;
   /** Called when a request gets no answer. It rejects if the fault is this device's, which ends the check. */
   onNoAnswer?(): Promise<void>;
+  /** The verdicts so far, by address. Pages that share it ask once for what they all link to. */
+  verdicts?: Map<string, Verdict>;
   onResults(results: { id: string; checkResult: LinkCheck }[]): void;
 }
 
@@ -56,7 +58,7 @@ export async function checkPageLinks(
   fetch: Fetch,
   page: Extraction,
   links: LinkItem[],
-  { signal, onNoAnswer, onResults }: PageCheckOptions,
+  { signal, verdicts, onNoAnswer, onResults }: PageCheckOptions,
 ): Promise<CheckTally> {
   const { finalUrl: pageUrl, userAgent } = page;
   const access: PageAccess = { pageUrl, userAgent, referrerPolicy: 'no-referrer', cookies: [] };
@@ -80,9 +82,10 @@ export async function checkPageLinks(
   const hosts = idsByHostAndAddress(links.filter((link) => isCheckable(link) && !isInPage(link)));
   await withScope(A_WEEK_MS, signal, (scope) => {
     async function checkOne([address, ids]: [string, string[]]): Promise<void> {
-      const verdict = await checkAddress(fetch, address, access, scope);
+      const verdict = verdicts?.get(address) ?? (await checkAddress(fetch, address, access, scope));
       if (verdict.status === null) await onNoAnswer?.();
       if (scope.signal.aborted) throw new Cancelled();
+      verdicts?.set(address, verdict);
       record(ids, verdict);
     }
     return inTurns(hosts.values(), HOSTS_AT_ONCE, (addresses) =>

@@ -8,11 +8,12 @@ import type { Entry, EntryGroup } from './rows';
 const LINK_HEADINGS = { language: 'Languages', feed: 'Feeds', other: 'Link relations' };
 const FEED_TYPE = /^application\/((rss|atom)\+xml|feed\+json)/i;
 
-/** An object goes by its type and name, as in "Person · Ada". */
+/** An object goes by its type and name, as in "Person · Ada", and a graph by the types in it. */
 function summaryOf(data: object): string {
   if (Array.isArray(data)) return formatCount(data.length, 'item');
-  const { '@type': type, name, headline } = data as Record<string, unknown>;
-  const words = [type, name ?? headline].flat().filter((word) => typeof word === 'string');
+  const { '@type': type, '@graph': graph, name, headline } = data as Record<string, unknown>;
+  const types = type ?? (Array.isArray(graph) && graph.flatMap((node) => node?.['@type']));
+  const words = [...new Set([types, name ?? headline].flat())].filter((word) => typeof word === 'string');
   return words.join(' · ') || formatCount(Object.keys(data).length, 'property', 'properties');
 }
 

@@ -11,7 +11,8 @@ export function faceName({ family, weight, style }: FontFace): string {
 function sharedUse(faces: FontFace[]): Use {
   const used = faces.filter((face) => face.used);
   if (!used.length) return { used: false, failed: false };
-  return { used: used.length === faces.length || null, failed: faces.every(({ failed }) => failed) };
+  const isLoading = used.some(({ failed }) => failed === null);
+  return { used: used.length === faces.length || null, failed: isLoading ? null : faces.every(({ failed }) => failed) };
 }
 
 /**

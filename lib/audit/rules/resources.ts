@@ -77,9 +77,9 @@ function unusedFonts({ fonts, requests }: AuditedPage): Outcome {
   return outcomeOf(evidence, unseen, `The use of ${formatCount(unseen.length, 'face')} is unknown.`);
 }
 
-function thirdParties({ requests, finalUrl }: AuditedPage): Outcome {
+function thirdParties({ requests, files, finalUrl }: AuditedPage): Outcome {
   if (!requests) return NOT_RECORDED;
-  const elsewhere = requests.filter(({ url }) => isThirdParty(url, finalUrl));
+  const elsewhere = files.filter(({ url, use }) => use === 'loaded' && isThirdParty(url, finalUrl));
   const byHost = groupBy(elsewhere, ({ url }) => hostOf(url));
   return Array.from(byHost, ([host, { length }]) => ({
     value: host,
