@@ -33,6 +33,7 @@ const filledWith = (text) => ({
   images: [{ alt: text, src: text }],
   links: [{ text, href: text, rel: text }],
   fonts: [{ family: text, weight: text, sourceUrl: text }],
+  sources: [],
   meta: [{ value: text }, { group: 'meta', key: text, value: text }],
 });
 

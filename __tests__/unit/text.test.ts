@@ -65,6 +65,8 @@ test('font rules are read from a damaged, minified sheet, past comments and Inte
       style: 'normal',
       sourceUrl: 'https://journal.example/css/a%20b.woff2',
       format: 'woff2',
+      used: null,
+      failed: false,
     },
   ]);
 });

@@ -4,7 +4,8 @@ import { siteOf } from '~/lib/text/site';
 
 /** As with links, another subdomain is another host. */
 export function isThirdParty(address: string, pageUrl: string): boolean {
-  return address.startsWith('http') && siteOf(hostOf(address)) !== siteOf(hostOf(pageUrl));
+  const host = hostOf(address);
+  return host !== '' && siteOf(host) !== siteOf(hostOf(pageUrl));
 }
 
 /** Who runs a host and what for, such as "Google Analytics · analytics". */
