@@ -27,7 +27,7 @@ const onPhone = (system) => ({
   },
   transform: { '\\.mjs$': '<rootDir>/__tests__/support/transform.js' },
   transformIgnorePatterns: [
-    `/node_modules/(?!(\\.pnpm|(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|@rn-primitives|sonner-native|@shopify/flash-list|${ES_MODULES}))`,
+    `/node_modules/(?!(\\.pnpm|(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|@rn-primitives|@preeternal|sonner-native|@shopify/flash-list|${ES_MODULES}))`,
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts', '<rootDir>/__tests__/support/phone-setup.ts'],
 });

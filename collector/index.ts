@@ -3,6 +3,7 @@ import type { CollectedPage } from '~/types/messages';
 import { readArticle } from './article';
 import { fetchSource, parseAgain } from './blocked-parser';
 import { pageElements } from './dom/elements';
+import { withoutFormValues } from './dom/form-values';
 import { pageRules } from './dom/style-rules';
 import { readFonts } from './fonts';
 import { readHtml } from './html';
@@ -49,7 +50,10 @@ function readPage(): Omit<CollectedPage, 'lacksRows'> {
   };
 }
 
-const collect = (): CollectedPage => ({ lacksRows: lacksRows(), ...withGatheredRows(readPage) });
+const collect = (): CollectedPage => ({
+  lacksRows: lacksRows(),
+  ...withGatheredRows(() => withoutFormValues(readPage)),
+});
 
 /** Up to its first `await`, a call sees the engine's own DOM and built-ins, whatever the page has named. */
 function guarded(call: (...parameters: never[]) => unknown): typeof call {

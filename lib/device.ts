@@ -3,6 +3,7 @@ import type { ExtractionEdit } from '~/types/extraction';
 import type { ImageItem } from '~/types/image';
 import type { Platform } from '~/types/platform';
 import type { Cookie } from './http/cookies';
+import { createSignIns, type SignIns } from './sign-in/sign-ins';
 import { openDatabase, type Database } from './storage/database';
 
 /** A committed change to what is stored. */
@@ -38,6 +39,7 @@ export interface Device {
   platform: Platform;
   db: Database;
   live: Map<string, LiveResult>;
+  signIns: SignIns;
   /** The results that are on screen, which are not pruned. One may be there more than once. */
   shown: string[];
   announce(change: Change): void;
@@ -51,6 +53,7 @@ export function createDevice(platform: Platform): Device {
     platform,
     db: openDatabase(platform),
     live: new Map(),
+    signIns: createSignIns(platform),
     shown: [],
     announce: (change) => listeners.forEach((listener) => listener(change)),
     onChange(listener) {

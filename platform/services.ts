@@ -7,13 +7,16 @@ import { printToPdf } from './print';
 import { shrinkPicture } from './shrink-picture';
 import { sql } from './sql';
 import { readUserAgent } from './user-agent';
-import { openWebView } from './web-views/open-views';
+import { openLiveView, openWebView } from './web-views/open-views';
+import { signInStore } from './web-views/sign-in-store';
 
 let userAgent: Promise<string> | undefined;
 
 export const platform: Platform = {
   scripts,
   openWebView,
+  openLiveView,
+  signInStore,
   userAgent: () => (userAgent ??= readUserAgent()),
   fetch,
   randomId: randomUUID,

@@ -1,29 +1,42 @@
 import scripts from '~/collector/dist/scripts.json';
 import { Cancelled } from '~/lib/async/scope';
 import { HOST_FILES_PATH } from '~/types/host';
-import type { Platform, SqlValue } from '~/types/platform';
-import { host, secret, viewListeners } from './host/connection';
+import type { LiveViewHandle, Platform, SqlValue, WebViewEvent, WebViewOptions } from '~/types/platform';
+import { host, secret, send, viewListeners } from './host/connection';
 
 let lastId = 0;
 
-/** A lost connection is reported once, by `useServiceFailure`. */
-function send(call: Promise<unknown>): void {
-  call.catch(() => undefined);
+function openView(
+  open: typeof host.openView,
+  options: WebViewOptions,
+  onEvent: (event: WebViewEvent) => void,
+): LiveViewHandle {
+  const id = ++lastId;
+  viewListeners.set(id, onEvent);
+  send(open(id, options));
+  return {
+    id,
+    inject: (script) => send(host.injectIntoView(id, script)),
+    goBack: () => send(host.sendToLiveView(id, { type: 'back' })),
+    reload: () => send(host.sendToLiveView(id, { type: 'reload' })),
+    close() {
+      viewListeners.delete(id);
+      send(host.closeView(id));
+    },
+  };
 }
 
 export const platform: Platform = {
   scripts,
-  openWebView(options, onEvent) {
-    const id = ++lastId;
-    viewListeners.set(id, onEvent);
-    send(host.openView(id, options));
-    return {
-      inject: (script) => send(host.injectIntoView(id, script)),
-      close() {
-        viewListeners.delete(id);
-        send(host.closeView(id));
-      },
-    };
+  openWebView: (options, onEvent) => openView(host.openView, options, onEvent),
+  openLiveView: (options, onEvent) => openView(host.openLiveView, options, onEvent),
+  signInStore: {
+    isSeparate: true,
+    cookieHeader: host.cookieHeader,
+    setCookie: host.setCookie,
+    keep: host.keep,
+    readNote: host.readNote,
+    clear: host.clear,
   },
   userAgent: host.userAgent,
   async fetch(request, signal) {

@@ -10,11 +10,14 @@ const withoutReplyCache = addingLine(
   '    URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0, directory: nil)',
 );
 
-/** No JavaScript reaches pages' localStorage, IndexedDB and service workers. At launch no web view has them open yet. */
+/**
+ * No call removes all that pages store, and at launch no web view has it open yet.
+ * The note is that of platform/web-views/sign-in-store.ts: with it, the user stays signed in.
+ */
 const withoutPageStorage = addingLine(
   TAG,
   /super\.onCreate\(\)/,
-  '    getDir("webview", MODE_PRIVATE).deleteRecursively()',
+  '    if (!filesDir.resolve("sign-ins.json").exists()) getDir("webview", MODE_PRIVATE).deleteRecursively()',
 );
 
 module.exports = (config) => withMainApplication(withAppDelegate(config, withoutReplyCache), withoutPageStorage);

@@ -41,14 +41,20 @@ async function bundle(outdir, readOptions) {
   publish(record, JSON.stringify(Object.fromEntries([...sources, ...outputs])));
 }
 
+const PAGE_SCRIPTS = {
+  watcher: 'collector/watcher/index.ts',
+  collector: 'collector/index.ts',
+  signIn: 'collector/sign-in.ts',
+};
 await bundle('collector/dist', async () => ({
-  entryPoints: { watcher: 'collector/watcher/index.ts', collector: 'collector/index.ts' },
+  entryPoints: PAGE_SCRIPTS,
   ...(await import('./page-script.mjs')).PAGE_SCRIPT,
 }));
-const [watcher, collector] = ['watcher', 'collector'].map((name) =>
+const scripts = Object.keys(PAGE_SCRIPTS).map((name) => [
+  name,
   readFileSync(join(root, `collector/dist/${name}.js`), 'utf8'),
-);
-publish(join(root, 'collector/dist/scripts.json'), JSON.stringify({ watcher, collector }));
+]);
+publish(join(root, 'collector/dist/scripts.json'), JSON.stringify(Object.fromEntries(scripts)));
 
 /** Our own web content. Each becomes viewer/dist/<name>.json, with its script and its style. */
 const VIEWERS = {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { createBatchRunner, type BatchProgress, type BatchRunner } from '~/lib/batch/runner';
-import { extractPage } from '~/lib/extraction/extract-page';
+import { extractOnDevice } from '~/lib/sign-in/extract';
 import { device } from '~/platform/device';
 import { saveOptions } from './library-actions';
 import { useSettings } from './settings';
@@ -13,7 +13,7 @@ const batchTask = defineTask<BatchProgress>();
 /** Settings are read for each job, so a change applies to the rest of a run. */
 export const batch: BatchRunner = createBatchRunner(device, {
   extract: (url, options) =>
-    extractPage(device.platform, url, { ...options, timeoutSec: useSettings.getState().timeoutSec }),
+    extractOnDevice(device, url, { ...options, timeoutSec: useSettings.getState().timeoutSec }),
   settings: () => ({ ...saveOptions(), autoSave: useSettings.getState().batchAutoSave }),
   onProgress(progress) {
     useBatch.setState(progress);

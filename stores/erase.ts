@@ -26,6 +26,8 @@ export async function eraseEverything(): Promise<void> {
   await unpairThisDevice();
   await batch.cancel();
   await cancelAllTasks();
+  await device.signIns.signOut();
+  await device.signIns.setStays(false);
   await deleteAllData(device);
   useBackupOutcome.setState(null, true);
   void fillReserve(device.platform.files);

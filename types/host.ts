@@ -1,6 +1,15 @@
 // The calls between the app's web build and the desktop host, which stands in for a phone's services.
 import type { Biometrics } from './biometrics';
-import type { Files, HttpRequest, HttpResponse, Platform, Sql, WebViewEvent, WebViewOptions } from './platform';
+import type {
+  Files,
+  HttpRequest,
+  HttpResponse,
+  Platform,
+  SignInStore,
+  Sql,
+  WebViewEvent,
+  WebViewOptions,
+} from './platform';
 
 export const HOST_SOCKET_PATH = '/host';
 export const HOST_FILES_PATH = '/files';
@@ -14,15 +23,36 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+/** What the user does in a live view. Places and sizes are in the page's own pixels. */
+export type LiveInput =
+  | { type: 'back' | 'reload' }
+  | { type: 'size'; width: number; height: number; scale: number }
+  /** The last picture is on the screen, and the next may come. */
+  | { type: 'drawn' }
+  | { type: 'mousePressed' | 'mouseReleased' | 'mouseMoved'; x: number; y: number; buttons: number; clickCount: number }
+  | { type: 'mouseWheel'; x: number; y: number; deltaX: number; deltaY: number }
+  | { type: 'keyDown' | 'keyUp'; key: string; code: string; keyCode: number; modifiers: number; text: string }
+  | { type: 'text'; text: string }
+  /** Closes the page's dialog. Null cancels it. */
+  | { type: 'answer'; text: string | null };
+
+/** What a live view shows. */
+export type LiveOutput =
+  | { type: 'picture'; jpeg: Uint8Array<ArrayBuffer> }
+  | { type: 'dialog'; kind: 'alert' | 'confirm' | 'prompt'; message: string };
+
 export interface HostCalls
   extends
     Sql,
     Biometrics,
     Omit<Files, 'uri'>,
     KeyValueStore,
+    Omit<SignInStore, 'isSeparate'>,
     Pick<Platform, 'userAgent' | 'printToPdf' | 'shrinkPicture'> {
   deviceName(): string;
   openView(id: number, options: WebViewOptions): void;
+  openLiveView(id: number, options: WebViewOptions): void;
+  sendToLiveView(id: number, input: LiveInput): void;
   injectIntoView(id: number, script: string): void;
   closeView(id: number): void;
   startRequest(id: number, request: HttpRequest): Promise<Omit<HttpResponse, 'read'>>;
@@ -32,4 +62,5 @@ export interface HostCalls
 
 export interface AppCalls {
   onViewEvent(id: number, event: WebViewEvent): void;
+  onLiveOutput(id: number, output: LiveOutput): void;
 }

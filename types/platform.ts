@@ -11,6 +11,12 @@ export type WebViewEvent =
   | { type: 'navigation'; url: string }
   /** A navigation turned out to be a download, which was refused. */
   | { type: 'download' }
+  /** The page asked for a window of its own, and got none. */
+  | { type: 'popup'; url: string }
+  /** The main frame was kept from this address. */
+  | { type: 'refused'; url: string }
+  /** Only a live view reports this. */
+  | { type: 'history'; canGoBack: boolean }
   | { type: 'error'; description: string }
   | { type: 'crash' };
 
@@ -25,6 +31,10 @@ export interface WebViewOptions extends ViewSource {
   earlyScript: string;
   /** Makes the view a computer's, of `VIEW_SIZES.desktop`. */
   desktop?: { userAgent: string };
+  /** Gives the view the `SignInStore`, in place of an empty one of its own. */
+  signedIn?: boolean;
+  /** Sites that the view may not go to. */
+  barredSites?: string[];
 }
 
 /** In points, whatever the device's own screen. */
@@ -34,6 +44,29 @@ export interface WebViewHandle {
   /** Runs a script in the main frame's own world. It may be lost while a document is being replaced. */
   inject(script: string): void;
   close(): void;
+}
+
+/** A view that the user sees and works in. It loads once a `LiveFrame` with its id is on the screen. */
+export interface LiveViewHandle extends WebViewHandle {
+  id: number;
+  goBack(): void;
+  reload(): void;
+}
+
+/** The cookies and page storage that all signed-in views share. */
+export interface SignInStore {
+  /** False where the other views use it too, as on Android. */
+  isSeparate: boolean;
+  /** The Cookie header that a view would send to `url`, with the HttpOnly ones. */
+  cookieHeader(url: string): Promise<string>;
+  /** Takes a Set-Cookie header of a response from `url`. */
+  setCookie(url: string, header: string): Promise<void>;
+  /** From now on it keeps what it has: until the app closes, or with a note beyond that. */
+  keep(note: string | null): Promise<void>;
+  /** The note with which it was last kept. */
+  readNote(): Promise<string | null>;
+  /** Empties it, and drops the note. */
+  clear(): Promise<void>;
 }
 
 export interface HttpRequest {
@@ -92,6 +125,8 @@ export interface Files {
 export interface PageScripts {
   watcher: string;
   collector: string;
+  /** Runs first in a signed-in view. */
+  signIn: string;
 }
 
 /** What extracting a page needs. */
@@ -115,6 +150,8 @@ export interface ShrinkOptions {
 export interface Platform extends Browser {
   sql: Sql;
   files: Files;
+  signInStore: SignInStore;
+  openLiveView(options: WebViewOptions, onEvent: (event: WebViewEvent) => void): LiveViewHandle;
   /** Prints a document that needs no network to a PDF in the files folder. */
   printToPdf(html: string, path: string): Promise<void>;
   /** The bytes of a smaller copy of a picture in the files folder. */

@@ -12,6 +12,7 @@ export const storedSettingsSchema = z.object({
     .catch('#18181b'),
   iconName: z.string().catch('Default'),
   lockEnabled: z.boolean().catch(false),
+  staySignedIn: z.boolean().catch(false),
   syncEnabled: z.boolean().catch(false),
   lastSyncAt: z.string().nullable().catch(null),
   defaultFormat: z.enum(['plain', 'markdown']).catch('markdown'),

@@ -99,6 +99,7 @@ export function makeExtraction(overrides = {}) {
     faviconPath: null,
     fetchedAt: '2026-10-01T09:30:00.000Z',
     partial: false,
+    signIn: null,
     html: articlePage(),
     snapshot: null,
     headers: [{ name: 'content-type', value: 'text/html; charset=utf-8' }],

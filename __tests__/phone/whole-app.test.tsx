@@ -41,7 +41,7 @@ jest.mock('~/collector/dist/scripts.json', () => ({ watcher: '', collector: '' }
 jest.mock('~/platform/fetch', () => ({ fetch: async ({ url }) => mockPhone.reply(url) }));
 jest.mock('~/platform/network', () => ({ useIsOffline: () => false, isOffline: async () => false }));
 jest.mock('~/platform/user-agent', () => ({ readUserAgent: async () => 'Test' }));
-jest.mock('~/platform/web-views/privacy', () => ({ forgetBrowsing() {} }));
+jest.mock('~/platform/web-views/privacy', () => ({ forgetBrowsing() {}, privacyProps() {} }));
 jest.mock('react-native-webview', () => ({
   WebView({ ref, source, onMessage }) {
     const injectJavaScript = source.uri.startsWith('file:')

@@ -53,3 +53,8 @@ jest.mock('~/platform/web-views/gzip-view', () => {
   const gzip = async (text) => Uint8Array.from(gzipSync(text));
   return { GzipView: () => null, viewGzip: { gzip, gunzip: async (bytes) => gunzipSync(bytes).toString() } };
 });
+jest.mock('../../node_modules/@preeternal/react-native-cookie-manager/lib/module/NativeCookieManager', () => ({
+  __esModule: true,
+  default: jest.requireActual('./native-cookies').cookieManager,
+}));
+jest.mock('~/platform/web-views/site-data', () => ({ siteData: jest.requireActual('./native-cookies').siteData }));

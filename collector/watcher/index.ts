@@ -5,6 +5,7 @@ import type { Reply } from '~/types/messages';
 import type { OverLimit } from '../limits';
 import { nativeGlobals, withBuiltins } from '../unshadow/builtins';
 import { unshadowed } from '../unshadow/named-elements';
+import { silenceDialogs } from './dialogs';
 import { keepBlobs } from './pictures';
 import { logRequests, type RequestLog } from './requests';
 import { watchStatus } from './status';
@@ -25,12 +26,6 @@ declare global {
     ReactNativeWebView?: { postMessage(message: string): void };
     __pageWatcher?: PageWatcher;
   }
-}
-
-function silenceDialogs(): void {
-  window.alert = window.print = (): void => undefined;
-  window.confirm = (): boolean => false;
-  window.prompt = window.open = (): null => null;
 }
 
 function replyToError(error: unknown): Reply {
@@ -87,6 +82,6 @@ function createWatcher(): PageWatcher {
 }
 
 if (!window.__pageWatcher?.report) {
-  silenceDialogs();
+  if (!window.__signInPage?.isLive) silenceDialogs();
   if (window === window.top) nativeGlobals().Object.defineProperty(window, '__pageWatcher', { value: createWatcher() });
 }

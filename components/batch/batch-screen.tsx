@@ -12,6 +12,7 @@ import { ExportDialog } from '../bulk-export/export-dialog';
 import { OfflineBanner } from '../extract/offline-banner';
 import { BulkProgress } from '../library/bulk-progress';
 import { SettingSwitch } from '../settings/setting-switch';
+import { WalledSitesCard } from '../sign-in/walled-sites-card';
 import { Card } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { CardList } from '../ui/list';
@@ -60,6 +61,7 @@ export function BatchScreen(): ReactElement {
           description={mustSave ? 'Imported pages, and a run with a backlog, are always saved.' : undefined}
         />
       </Card>
+      <WalledSitesCard />
       <BacklogCard {...backlog} />
       {tally.total ? (
         <View className="flex-row items-center gap-3 pt-2">

@@ -1,3 +1,4 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
 import Copy from 'lucide-react-native/icons/copy';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
@@ -5,7 +6,9 @@ import { View } from 'react-native';
 import { domainOf } from '~/lib/address/parse-url';
 import { readableAddress } from '~/lib/address/readable';
 import { formatDateTime } from '~/lib/text/format';
+import { useIsOffline } from '~/platform/network';
 import { copyText } from '../share/copy-text';
+import { showLivePageOf } from '../sign-in/navigation';
 import { ActionMenu } from '../ui/action-menu';
 import { Dialog } from '../ui/dialog';
 import { FactTable } from '../ui/fact-table';
@@ -18,6 +21,7 @@ const OTHER_REDIRECT = 'Other: a refresh, a script, or a redirect whose status i
 export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClose(): void }): ReactElement {
   const { title, finalUrl, requestedUrl, redirects, statusCode, fetchedAt, tags, importedTitle, addedAt } =
     props.extraction;
+  const offline = useIsOffline();
   const domain = domainOf(finalUrl);
   return (
     <Dialog title="Page details" onClose={onClose}>
@@ -35,6 +39,7 @@ export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClo
           { name: 'Bookmark', value: importedTitle },
           { name: 'Added', value: addedAt && formatDateTime(addedAt) },
           { name: 'Asked as', value: props.extraction.desktop ? 'A desktop browser' : 'A phone' },
+          { name: 'Cookies', value: props.extraction.signIn === 'used' ? 'Yours, from Open page' : null },
           { name: 'Tags', value: tags.join(', ') },
         ]}
       />
@@ -56,6 +61,12 @@ export function DetailsDialog({ onClose, ...props }: ResultBadgesProps & { onClo
       <ActionMenu
         onClose={onClose}
         actions={[
+          {
+            label: 'Open page',
+            icon: AppWindow,
+            obstacle: offline && 'Offline',
+            run: () => showLivePageOf(props.extraction),
+          },
           { label: 'Copy title', icon: Copy, run: () => copyText('Title', title) },
           { label: 'Copy address', icon: Copy, run: () => copyText('Address', finalUrl) },
           props.extraction.saved && { label: 'Versions', icon: Layers, run: props.onVersions },

@@ -1,3 +1,4 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -6,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
 import { startRun, type Run } from '~/stores/runs';
+import { showLivePage } from '../sign-in/navigation';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -48,6 +50,12 @@ export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
                   />
                 ) : null}
               </View>
+              <Button
+                label="Open page"
+                icon={AppWindow}
+                variant="outline"
+                onPress={() => showLivePage(url, { desktop })}
+              />
               <Button label="Open in Browser" icon={ExternalLink} variant="outline" onPress={() => openOutside(url)} />
             </>
           ) : (

@@ -19,6 +19,8 @@ void preventAutoHideAsync();
 
 async function start(): Promise<true> {
   await Promise.all([loadSettings(), device.db.ready]);
+  // If the last run's sign-ins can't be removed now, that is tried again before a page is opened.
+  device.signIns.start(useSettings.getState().staySignedIn).catch(() => undefined);
   restoreAppIcon(useSettings.getState().iconName);
   // A full disk must not keep the user from their library. The next start tries again.
   await recoverStorage(device).catch(() => undefined);

@@ -67,7 +67,7 @@ function DeleteAllRow(): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <SettingRow label="All data" description="The library, files, batch queue and settings on this device.">
+      <SettingRow label="All data" description="The library, files, batch queue, sign-ins and settings on this device.">
         <Button
           label="Delete all data"
           icon={Trash}
@@ -79,7 +79,7 @@ function DeleteAllRow(): ReactElement {
       {asking ? (
         <ConfirmDialog
           title="Delete all data?"
-          description="This deletes every saved page, downloaded file and batch job on this device, resets the settings and stops syncing. Your other devices keep their libraries. It can’t be undone."
+          description="This deletes every saved page, downloaded file and batch job on this device, signs out of all sites, resets the settings and stops syncing. Your other devices keep their libraries. It can’t be undone."
           action="Delete everything"
           destructive
           onConfirm={deleteEverything}

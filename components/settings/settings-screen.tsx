@@ -3,6 +3,7 @@ import { useSettings } from '~/stores/settings';
 import { MAX_FILE_BYTES, MEGABYTE } from '~/types/limits';
 import type { Settings } from '~/types/settings';
 import { LockRow } from '../lock/lock-row';
+import { SignInsCard } from '../sign-in/sign-ins-card';
 import { SyncCard } from '../sync/sync-card';
 import type { Choice } from '../ui/choice';
 import { ScreenScroll, TabScreen } from '../ui/screen';
@@ -71,6 +72,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsCard title="Privacy">
           <LockRow />
         </SettingsCard>
+        <SignInsCard />
         <SyncCard />
         <BackupCard />
         <DataCard />

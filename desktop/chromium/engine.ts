@@ -10,7 +10,7 @@ const CLOSE_AGAIN_MS = 1500;
 
 const ignore = (): void => undefined;
 
-/** An empty page with a store of its own in memory, as a web view has on iOS. */
+/** An empty page. Unless a `Store` opened it, it has a store of its own, as a web view has on iOS. */
 export interface BlankPage {
   session: Session;
   mainFrameId: string;
@@ -21,18 +21,38 @@ export interface BlankPage {
   close(): void;
 }
 
+/** A hidden page costs a third less. One in a window can be printed, and only one on a screen is drawn. */
+export type Place = 'hidden' | 'window' | 'screen';
+
+const SHAPES = {
+  hidden: { hidden: true, background: true },
+  window: { newWindow: true, windowState: 'minimized', background: true },
+  screen: { newWindow: true },
+} as const;
+
+/** Cookies and page storage in memory, which its pages share. */
+export interface Store {
+  /** For the browser's commands. */
+  context: { browserContextId: string };
+  openPage(place: Place): Promise<BlankPage>;
+  /** Closes its pages too. */
+  dispose(): Promise<void>;
+}
+
 /** One running Chromium. */
 export interface Engine {
   majorVersion: string;
-  /** A page with no window costs a third less, but can't be printed. */
-  openPage(place: 'hidden' | 'window'): Promise<BlankPage>;
+  browser: Session;
+  openPage(place: Place): Promise<BlankPage>;
+  openStore(): Promise<Store>;
   ended: Promise<void>;
   close(): Promise<void>;
 }
 
 /** With no click, Chromium lets pages call on another app once, and for `mailto:` it would not ask. No app takes this. */
-async function spendAppLaunch({ session }: BlankPage): Promise<void> {
-  await session.send('Page.navigate', { url: 'page-extractor-nothing:' });
+async function spendAppLaunch(page: BlankPage): Promise<BlankPage> {
+  await page.session.send('Page.navigate', { url: 'page-extractor-nothing:' });
+  return page;
 }
 
 export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
@@ -45,6 +65,7 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
   const version = await browser.send('Browser.getVersion').catch(ignore);
   if (!version) throw new PlainError(`${program} did not start. ${await gone}`.trim());
 
+  let popupGuard: Promise<void> | undefined;
   const pages = new Map<string, BlankPage>();
   browser.on('Browser.downloadWillBegin', ({ frameId }) => pages.get(frameId)?.onDownload?.());
 
@@ -63,21 +84,37 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
     return Promise.all([prepare(session), session.send('Target.setAutoAttach', attaching)]);
   }
 
-  async function openPage(place: 'hidden' | 'window'): Promise<BlankPage> {
-    const hidden = place === 'hidden' && (await firstPage.then(() => true));
-    const context = await browser.send('Target.createBrowserContext');
-    // Nobody looks at a window either, and a minimized one is not drawn.
-    const shape = hidden ? { hidden } : ({ newWindow: true, windowState: 'minimized' } as const);
+  /** Only a click lets a page open a window, so this is not needed until one is on a screen. */
+  async function closePopups(): Promise<void> {
+    browser.on('Target.attachedToTarget', ({ sessionId, targetInfo: { targetId, openerId }, waitingForDebugger }) => {
+      if (openerId) {
+        // While it waits, so does its opener. It goes on with all its requests held.
+        const { send } = openSession(sessionId);
+        Promise.allSettled([send('Fetch.enable'), send('Runtime.runIfWaitingForDebugger')])
+          .then(() => browser.send('Target.closeTarget', { targetId }))
+          .catch(ignore);
+      } else if (waitingForDebugger) browser.send('Target.detachFromTarget', { sessionId }).catch(ignore);
+    });
+    const filter = [{ type: 'page' }];
+    await browser.send('Target.setAutoAttach', {
+      autoAttach: true,
+      waitForDebuggerOnStart: true,
+      flatten: true,
+      filter,
+    });
+  }
+
+  async function openPageIn(context: Store['context'], place: Place): Promise<BlankPage> {
+    if (place !== 'window') await firstPage;
+    if (place === 'screen') await (popupGuard ??= closePopups());
     const [{ targetId }] = await Promise.all([
-      browser.send('Target.createTarget', { ...context, ...shape, url: 'about:blank', background: true }),
+      browser.send('Target.createTarget', { ...context, ...SHAPES[place], url: 'about:blank' }),
       browser.send('Browser.setDownloadBehavior', { ...context, behavior: 'deny', eventsEnabled: true }),
     ]);
     const session = openSession((await browser.send('Target.attachToTarget', { targetId, flatten: true })).sessionId);
-    // Not before the page has gone: a hidden one would outlive its store, and take the browser down.
-    session.ended
-      .then(() => pages.delete(targetId))
-      .then(() => browser.send('Target.disposeBrowserContext', context))
-      .catch(ignore);
+    void session.ended.then(() => pages.delete(targetId));
+    // A click gives all pages that one call back.
+    if (place === 'screen') session.ended.then(() => firstPage.then(spendAppLaunch)).catch(ignore);
     function close(): void {
       if (!pages.has(targetId)) return;
       browser.send('Target.closeTarget', { targetId }).catch(ignore);
@@ -94,7 +131,39 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
     return page;
   }
 
+  async function openStore(): Promise<Store> {
+    const context = await browser.send('Target.createBrowserContext');
+    const own = new Set<Promise<BlankPage>>();
+    let isDisposed = false;
+    return {
+      context,
+      async openPage(place) {
+        if (isDisposed) throw new Error('its store is closed');
+        const page = openPageIn(context, place);
+        own.add(page);
+        void page.then(({ session }) => session.ended, ignore).then(() => own.delete(page));
+        return page;
+      },
+      async dispose() {
+        isDisposed = true;
+        for (const page of own) page.then(({ close }) => close(), ignore);
+        // Not before the pages have gone: a hidden one would outlive its store, and take the browser down.
+        await Promise.allSettled([...own].map(async (page) => (await page).session.ended));
+        await browser.send('Target.disposeBrowserContext', context).catch(ignore);
+      },
+    };
+  }
+
+  async function openPage(place: Place): Promise<BlankPage> {
+    const store = await openStore();
+    const page = await store.openPage(place);
+    void page.session.ended.then(store.dispose);
+    return page;
+  }
+
   return {
+    browser,
+    openStore,
     majorVersion: /\d+/.exec(version.product)?.[0] ?? '',
     openPage,
     ended: browser.ended,

@@ -6,6 +6,7 @@ import type { AppCalls, HostCalls } from '~/types/host';
 import type { HttpResponse, WebViewHandle } from '~/types/platform';
 import type { DesktopBrowser } from '../services/browser';
 import { openKeyValues } from '../services/key-values';
+import type { Screencast } from '../services/live-view';
 import { createDesktopPlatform } from '../services/platform';
 
 interface Equipment {
@@ -19,12 +20,14 @@ export function serveConnection(socket: WebSocket, { browser, dataFolder, biomet
   const platform = createDesktopPlatform(browser, dataFolder);
   const { close: closeKeyValues, ...keyValues } = openKeyValues(dataFolder);
   const { uri: _uri, ...fileCalls } = platform.files;
-  const views = new Map<number, WebViewHandle>();
+  const { isSeparate: _isSeparate, ...signInCalls } = platform.signInStore;
+  const views = new Map<number, WebViewHandle & Partial<Screencast>>();
   const requests = new Map<number, { controller: AbortController; response: Promise<HttpResponse> }>();
 
   const calls: HostCalls = {
     ...keyValues,
     ...fileCalls,
+    ...signInCalls,
     exec: platform.sql.exec,
     query: platform.sql.query,
     gzip: platform.sql.gzip,
@@ -41,6 +44,12 @@ export function serveConnection(socket: WebSocket, { browser, dataFolder, biomet
         platform.openWebView(options, (event) => void app.onViewEvent.asEvent(id, event)),
       );
     },
+    openLiveView(id, options) {
+      const view = platform.openLiveView(options, (event) => void app.onViewEvent.asEvent(id, event));
+      view.onOutput = (output) => void app.onLiveOutput.asEvent(id, output);
+      views.set(id, view);
+    },
+    sendToLiveView: (id, input) => views.get(id)?.send?.(input),
     injectIntoView: (id, script) => views.get(id)?.inject(script),
     closeView(id) {
       views.get(id)?.close();

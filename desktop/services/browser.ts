@@ -12,6 +12,7 @@ import { blankViews, openWebView, phoneUserAgent, type BlankView } from './web-v
 export type NetworkOptions = Partial<Network>;
 
 export interface DesktopBrowser extends Browser {
+  engine(): Promise<Engine>;
   printPdf(html: string): Promise<Uint8Array>;
   shrink(picture: Uint8Array, options: ShrinkOptions): Promise<Uint8Array>;
   close(): Promise<void>;
@@ -39,6 +40,7 @@ export function createDesktopBrowser(options: NetworkOptions = {}, expectedViews
 
   return {
     scripts,
+    engine: async () => (await chromium()).engine,
     openWebView: (options, onEvent) => openWebView(blankView(), options, onEvent),
     userAgent: async () => phoneUserAgent((await chromium()).engine),
     fetch: adaptFetch(network.fetch),

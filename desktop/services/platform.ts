@@ -1,11 +1,15 @@
 import { join } from 'node:path';
-import type { Platform } from '~/types/platform';
+import type { Platform, WebViewEvent, WebViewOptions } from '~/types/platform';
 import type { DesktopBrowser } from './browser';
 import { folderFiles } from './files';
+import { openLiveView, type Screencast } from './live-view';
+import { openSignInStore } from './sign-in-store';
 import { openSqlite } from './sql';
+import { openWebView } from './web-views';
 
 export interface DesktopPlatform extends Platform {
-  /** Closes the database, which rolls back whatever was left open. */
+  openLiveView(options: WebViewOptions, onEvent: (event: WebViewEvent) => void): Screencast;
+  /** Closes the database, which rolls back whatever was left open, and ends the sign-ins that don't stay. */
   closeStorage(): void;
 }
 
@@ -17,8 +21,13 @@ export function filesFolderOf(dataFolder: string): string {
 export function createDesktopPlatform(browser: DesktopBrowser, dataFolder: string): DesktopPlatform {
   const sql = openSqlite(join(dataFolder, 'library.db'));
   const files = folderFiles(filesFolderOf(dataFolder));
+  const { blankView, close, ...signInStore } = openSignInStore(browser.engine, join(dataFolder, 'sign-ins.json'));
   return {
     ...browser,
+    signInStore,
+    openWebView: (options, onEvent) =>
+      options.signedIn ? openWebView(blankView('hidden'), options, onEvent) : browser.openWebView(options, onEvent),
+    openLiveView: (options, onEvent) => openLiveView(blankView('screen'), options, onEvent),
     sql,
     files,
     async printToPdf(html, path) {
@@ -27,6 +36,9 @@ export function createDesktopPlatform(browser: DesktopBrowser, dataFolder: strin
       await files.append(path, pdf);
     },
     shrinkPicture: async (path, options) => browser.shrink(await files.read(path), options),
-    closeStorage: sql.close,
+    closeStorage() {
+      close();
+      sql.close();
+    },
   };
 }

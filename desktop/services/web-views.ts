@@ -1,16 +1,10 @@
 // Hidden Chromium pages with the powers of react-native-webview and no more.
 import { withoutFragment } from '~/lib/address/parse-url';
-import { mayNavigate } from '~/lib/address/reach';
+import { mayLoad } from '~/lib/address/reach';
 import { messageOf } from '~/lib/errors';
-import {
-  VIEW_SIZES,
-  type ViewSource,
-  type WebViewEvent,
-  type WebViewHandle,
-  type WebViewOptions,
-} from '~/types/platform';
+import { VIEW_SIZES, type WebViewEvent, type WebViewHandle, type WebViewOptions } from '~/types/platform';
 import type { Session } from '../chromium/devtools';
-import type { BlankPage, Engine } from '../chromium/engine';
+import type { BlankPage, Engine, Place, Store } from '../chromium/engine';
 import { LATE, ON_TIME } from './late-script';
 
 const BINDING = '__postToApp';
@@ -24,7 +18,12 @@ const GIVEN_DOCUMENT = {
   responseHeaders: [{ name: 'content-type', value: 'text/html; charset=utf-8' }],
 };
 
-export type BlankView = BlankPage & { userAgent: string };
+export interface BlankView extends BlankPage {
+  userAgent: string;
+  isHidden: boolean;
+  /** The host's own script, which runs first in every frame. */
+  ownScript: string;
+}
 
 const ignore = (): void => undefined;
 
@@ -38,18 +37,19 @@ function resize({ send }: Session, { width, height }: typeof VIEW_SIZES.phone): 
   return send('Emulation.setDeviceMetricsOverride', { ...screen, mobile: false, dontSetVisibleSize: true });
 }
 
-async function createBlankView(engine: Engine): Promise<BlankView> {
-  const page = await engine.openPage('hidden');
+export async function createBlankView(engine: Engine, store?: Store, place: Place = 'hidden'): Promise<BlankView> {
+  const page = await (store ?? engine).openPage(place);
+  const isHidden = place === 'hidden';
   const { send } = page.session;
   await Promise.all([
-    resize(page.session, VIEW_SIZES.phone),
+    isHidden && resize(page.session, VIEW_SIZES.phone),
     send('Emulation.setFocusEmulationEnabled', { enabled: true }),
     send('Runtime.enable'),
     send('Runtime.addBinding', { name: BINDING }),
     // Only to hear why a page failed to load, so no bodies are kept.
     send('Network.enable', { maxTotalBufferSize: 0, maxResourceBufferSize: 0 }),
   ]);
-  return Object.assign(page, { userAgent: phoneUserAgent(engine) });
+  return Object.assign(page, { userAgent: phoneUserAgent(engine), isHidden, ownScript: HEARTBEAT });
 }
 
 /**
@@ -77,11 +77,12 @@ export function blankViews(engine: Engine, expected: number): () => Promise<Blan
 /** Holds the frames of one session to the navigation rule. `onRequest` hears of what it lets through. */
 function guardNavigation(
   session: Session,
-  { url, html }: ViewSource,
+  options: WebViewOptions,
   onRequest: (request: { url: string; frameId: string; networkId?: string }) => void,
 ): Promise<unknown> {
+  const { url, html } = options;
   session.on('Fetch.requestPaused', ({ requestId, networkId, request, frameId }) => {
-    if (!mayNavigate(url, request.url)) {
+    if (!mayLoad(options, request.url)) {
       session.send('Fetch.failRequest', { requestId, errorReason: 'Aborted' }).catch(ignore);
       return;
     }
@@ -104,7 +105,7 @@ function guardNavigation(
 
 /** Sets the page up to load `options`, and to report as a web view does. */
 function prepare(page: BlankView, options: WebViewOptions, emit: (event: WebViewEvent) => void): Promise<unknown> {
-  const { session, mainFrameId } = page;
+  const { session, mainFrameId, isHidden } = page;
   let mainRequestId: string | undefined;
 
   session.on('Runtime.bindingCalled', ({ payload }) => emit({ type: 'message', data: payload }));
@@ -121,6 +122,7 @@ function prepare(page: BlankView, options: WebViewOptions, emit: (event: WebView
     if (requestId === mainRequestId && !NO_FAILURE.test(errorText)) emit({ type: 'error', description: errorText });
   });
   session.on('Page.javascriptDialogOpening', ({ type }) => {
+    if (!isHidden && type !== 'beforeunload') return;
     session.send('Page.handleJavaScriptDialog', { accept: type === 'beforeunload' }).catch(ignore);
   });
   page.onDownload = () => emit({ type: 'download' });
@@ -136,7 +138,7 @@ function prepare(page: BlankView, options: WebViewOptions, emit: (event: WebView
       }),
       frames.send('Emulation.setUserAgentOverride', { userAgent: (options.desktop ?? page).userAgent }),
       frames.send('Page.enable'),
-      frames.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + HEARTBEAT + options.earlyScript }),
+      frames.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + page.ownScript + options.earlyScript }),
     ]),
   );
 }
@@ -152,7 +154,7 @@ export function openWebView(
   let loading: BlankPage | undefined;
 
   async function load(page: BlankView): Promise<void> {
-    if (options.desktop) await resize(page.session, VIEW_SIZES.desktop);
+    if (options.desktop && page.isHidden) await resize(page.session, VIEW_SIZES.desktop);
     await prepare(page, { ...options, earlyScript: timing.early(options.earlyScript) }, emit);
     if (open) page.session.send('Page.navigate', { url: options.url }).catch(ignore);
     loading = page;

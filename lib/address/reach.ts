@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
-import { parseWebUrl } from './parse-url';
+import type { WebViewOptions } from '~/types/platform';
+import { domainOf, parseWebUrl } from './parse-url';
 
 /** Names are not resolved, so all but `localhost` count as public. */
 function rangeOf({ hostname }: URL): string {
@@ -30,4 +31,9 @@ export function mayRequest(pageUrl: string, target: string): boolean {
 /** Whether a view opened at `pageUrl` may load `target` in any frame. Other schemes would open apps or read files. */
 export function mayNavigate(pageUrl: string, target: string): boolean {
   return /^(about:(blank|srcdoc)|blob:|data:)/i.test(target) || mayRequest(pageUrl, target);
+}
+
+/** The rule to which an adapter holds each frame of a view. */
+export function mayLoad({ url, barredSites }: WebViewOptions, target: string): boolean {
+  return mayNavigate(url, target) && !barredSites?.includes(domainOf(target));
 }

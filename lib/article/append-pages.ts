@@ -3,9 +3,10 @@ import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { messageOf, PlainError } from '~/lib/errors';
 import { applyEdit } from '~/lib/extraction/edit';
-import { extractPage, type ExtractOptions } from '~/lib/extraction/extract-page';
+import type { ExtractOptions } from '~/lib/extraction/extract-page';
 import { isSuccess } from '~/lib/http/request';
 import { measureImages } from '~/lib/images/measure';
+import { extractOnDevice } from '~/lib/sign-in/extract';
 import { editExtraction, readExtraction } from '~/lib/storage/extractions';
 import type { Extraction, ExtractionEdit, ExtractionSummary } from '~/types/extraction';
 import { isRepeat, joinPage, type Side } from './join-page';
@@ -28,10 +29,11 @@ export function missingPageOf(article: ExtractionSummary): { side: Side; url: st
 
 async function fetchPage(device: Device, first: Extraction, url: string, options: AppendOptions): Promise<Extraction> {
   const { timeoutSec, signal } = options;
-  const { extraction, access } = await extractPage(device.platform, url, {
+  const { extraction, access } = await extractOnDevice(device, url, {
     timeoutSec,
     signal,
     desktop: first.desktop,
+    anonymous: first.signIn === 'withheld',
   });
   if (domainOf(extraction.finalUrl) !== domainOf(first.finalUrl)) throw new PlainError('It leads to another site.');
   if (!isSuccess(extraction.statusCode)) {

@@ -1,7 +1,7 @@
 import { FIRST_RUN_SETTINGS, storedSettingsSchema, type Settings } from '~/types/settings';
 
 /** These belong to one device. A file must not turn the lock off, and Android closes the app to change its icon. */
-const STAYS_ON_DEVICE: (keyof Settings)[] = ['lockEnabled', 'syncEnabled', 'lastSyncAt', 'iconName'];
+const STAYS_ON_DEVICE: (keyof Settings)[] = ['lockEnabled', 'staySignedIn', 'syncEnabled', 'lastSyncAt', 'iconName'];
 
 function only(settings: Settings, test: (name: keyof Settings) => boolean): Partial<Settings> {
   return Object.fromEntries(Object.entries(settings).filter(([name]) => test(name as keyof Settings)));

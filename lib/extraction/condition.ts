@@ -2,7 +2,7 @@
 import { isSuccess } from '~/lib/http/request';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 
-const WALL_NAMES = { 'sign-in': 'Sign-in wall', consent: 'Consent wall', 'bot-check': 'Bot check' };
+export const WALL_NAMES = { 'sign-in': 'Sign-in wall', consent: 'Consent wall', 'bot-check': 'Bot check' };
 
 /** Whether something else stands in place of the page's content. Such a result is never saved automatically. */
 export function isErrorPage({ statusCode, wall }: Pick<ExtractionSummary, 'statusCode' | 'wall'>): boolean {

@@ -4,7 +4,7 @@ import { Cancelled, withScope, type Scope } from '~/lib/async/scope';
 import { joinBytes } from '~/lib/http/body';
 import { pageCookies, type Cookie } from '~/lib/http/cookies';
 import { contentTypeOf, declaredSize, headerValue } from '~/lib/http/headers';
-import { isSuccess, RefusedAddress, request, type PageResponse } from '~/lib/http/request';
+import { isSuccess, RefusedAddress, request, type PageResponse, type SignInCookies } from '~/lib/http/request';
 import { MAX_HTML_BYTES } from '~/types/limits';
 import type { Fetch } from '~/types/platform';
 import { isNoContent, pageHead, type Answer, type PageHead } from './page-head';
@@ -39,6 +39,9 @@ export interface DirectOptions {
   userAgent: string;
   timeoutMs: number;
   signal: AbortSignal;
+  signIn?: SignInCookies;
+  /** The page is open in a live view, and must not be loaded again. Its headers come from a HEAD. */
+  isLive?: boolean;
 }
 
 function isAttachment({ headers }: Answer): boolean {
@@ -63,6 +66,7 @@ function refusalOf(answer: Answer): Error | null {
 }
 
 export function createDirectRequests(fetch: Fetch, url: string, options: DirectOptions): DirectRequests {
+  const { userAgent, signIn, isLive } = options;
   const answers: (Answer & { method: string })[] = [];
   const repeats = new Map<string, Promise<void>>();
   let jar: Cookie[] = [];
@@ -74,31 +78,36 @@ export function createDirectRequests(fetch: Fetch, url: string, options: DirectO
   };
 
   function send(scope: Scope, method: 'GET' | 'HEAD', address: string, cookies: Cookie[]): Promise<PageResponse> {
-    const access = { pageUrl: url, userAgent: options.userAgent, referrerPolicy: 'no-referrer', cookies };
+    const access = { pageUrl: url, userAgent, referrerPolicy: 'no-referrer', cookies, signIn };
     return request(recordedFetch, address, { access, scope, method, headers: ACCEPT_PAGE });
   }
 
   async function getHeaders(address: string, cookies: Cookie[]): Promise<Answer> {
     const response = await withScope(options.timeoutMs, options.signal, (scope) =>
-      send(scope, 'GET', address, cookies),
+      send(scope, isLive ? 'HEAD' : 'GET', address, cookies),
     );
     jar = response.cookies;
     return response;
   }
 
-  const headOf = (document: LoadedDocument): PageHead => pageHead(document, answers);
+  /** The user's way to a live page is no chain of redirects. */
+  const asReached = (document: LoadedDocument): LoadedDocument =>
+    isLive ? { ...document, url: document.shownUrl, trail: [document.shownUrl] } : document;
+  const headOf = (document: LoadedDocument): PageHead => pageHead(asReached(document), answers);
   const cookiesOf = (document: LoadedDocument): Cookie[] =>
     pageCookies(jar, new URL(document.url), document.documentCookie);
 
   async function repeat(document: LoadedDocument): Promise<void> {
     await Promise.all(repeats.values());
-    for (const [index, address] of document.trail.entries()) {
+    const { trail } = asReached(document);
+    // A sign-in's hops hold codes that work once, and a site may end the session of one that comes twice.
+    for (const [index, address] of (signIn ? trail.slice(-1) : trail).entries()) {
       if (answers.some((answer) => answer.method === 'GET' && isSameAddress(answer.url, address))) continue;
       // The view began with no cookies. With them, the server would leave out its Set-Cookie headers.
       await getHeaders(address, index === 0 ? [] : cookiesOf(document)).catch(() => null);
     }
     // A check that sets a cookie by script, and then loads the same address again.
-    if (headOf(document).headersStatus !== null && document.documentCookie) {
+    if (!signIn && headOf(document).headersStatus !== null && document.documentCookie) {
       await getHeaders(document.url, cookiesOf(document)).catch(() => null);
     }
   }
@@ -107,6 +116,7 @@ export function createDirectRequests(fetch: Fetch, url: string, options: DirectO
     headOf,
     cookiesOf,
     async precheck(patienceMs) {
+      if (isLive) return true;
       const head = await withScope(patienceMs, options.signal, (scope) => send(scope, 'HEAD', url, [])).catch(
         (error: unknown) =>
           error instanceof RefusedAddress || error instanceof Cancelled ? Promise.reject(error) : null,
@@ -129,6 +139,7 @@ export function createDirectRequests(fetch: Fetch, url: string, options: DirectO
         error instanceof RefusedAddress ? error : null,
       ),
     async readSource(document, signal) {
+      if (isLive) return null;
       let size = 0;
       const source = await withScope(options.timeoutMs, signal, async (scope) => {
         const response = await send(scope, 'GET', document.url, cookiesOf(document));

@@ -1,10 +1,11 @@
 import type { Device } from '~/lib/device';
 import { insertWork } from '~/lib/pending/record';
 import { runDetails } from '~/lib/pending/run';
+import { extractOnDevice } from '~/lib/sign-in/extract';
 import { insertRecent, pruneUnsaved } from '~/lib/storage/recent';
 import type { Extraction } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { extractPage, type ExtractOptions, type PageResult } from './extract-page';
+import type { ExtractOptions, PageResult } from './extract-page';
 
 /**
  * Stores a result, whose slow details then arrive as edits. `insert` writes it, and may resolve to false if there is
@@ -34,7 +35,7 @@ export async function storeResult(
 
 /** Extracts a page and stores it as the most recent unsaved result. */
 export async function extractAndStore(device: Device, address: string, options: ExtractOptions): Promise<Extraction> {
-  const result = await extractPage(device.platform, address, options);
+  const result = await extractOnDevice(device, address, options);
   await storeResult(device, result, insertRecent);
   return result.extraction;
 }

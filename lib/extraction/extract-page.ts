@@ -4,7 +4,7 @@ import { repeatIfInterrupted } from '~/lib/async/interruption';
 import { Cancelled, openScope, TimedOut } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import type { Cookie } from '~/lib/http/cookies';
-import type { PageAccess } from '~/lib/http/request';
+import type { PageAccess, SignInCookies } from '~/lib/http/request';
 import { fontsAwaitingStylesheets } from '~/lib/sources/font-faces';
 import type { FontFace } from '~/types/details';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
@@ -25,12 +25,22 @@ export interface ExtractOptions {
   timeoutSec: number;
   /** Asks for the page as a computer's browser would. */
   desktop?: boolean;
+  /** Uses no sign-in, now or for its files. For a crawl, whose links may sign out or delete. */
+  anonymous?: boolean;
   /** The extraction's id, for a caller that needs it beforehand. */
   id?: string;
   signal?: AbortSignal;
   onStage?(stage: Stage): void;
   /** Gets an early result, under the final one's id, if the page has its article well before it settles. */
   onProvisional?(extraction: Extraction): void;
+}
+
+/** A browser, which may be signed in. */
+export interface PageBrowser extends Browser {
+  /** What our own requests send, since its views do. */
+  signIn?: SignInCookies;
+  /** Its view is a live one, which has the page open already. */
+  isLive?: boolean;
 }
 
 export interface PageResult {
@@ -41,20 +51,21 @@ export interface PageResult {
   unreadFonts: { stylesheets: string[]; faces: FontFace[] };
 }
 
-export function accessOf(extraction: ExtractionSummary, cookies: Cookie[]): PageAccess {
+export function accessOf(extraction: ExtractionSummary, cookies: Cookie[], signIn?: SignInCookies): PageAccess {
   const { finalUrl, userAgent, referrerPolicy } = extraction;
-  return { pageUrl: finalUrl, userAgent, referrerPolicy, cookies };
+  return { pageUrl: finalUrl, userAgent, referrerPolicy, cookies, signIn };
 }
 
 async function attempt(
-  ownBrowser: Browser,
+  ownBrowser: PageBrowser,
   address: string,
   options: ExtractOptions & { id: string },
 ): Promise<PageResult> {
   const { id, desktop = false, onStage, onProvisional } = options;
-  const { url, error } = validateAddress(address);
+  const { signIn, isLive } = ownBrowser;
+  const { url, error } = isLive ? { url: address } : validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
-  const origin = { id, desktop, requestedUrl: url, fetchedAt: new Date().toISOString() };
+  const origin = { id, desktop, signIn: null, requestedUrl: url, fetchedAt: new Date().toISOString() };
   const timeoutMs = options.timeoutSec * 1000;
 
   onStage?.('fetching');
@@ -65,14 +76,14 @@ async function attempt(
   // Ends the requests that are still under way when the job does.
   const job = openScope(LONGEST_JOB_MS, options.signal);
   const { signal } = job;
-  const direct = createDirectRequests(browser.fetch, url, { userAgent, timeoutMs, signal });
+  const direct = createDirectRequests(browser.fetch, url, { userAgent, timeoutMs, signal, signIn, isLive });
   const extractionOf = (rendered: RenderedPage): Extraction =>
     assemble(origin, rendered, direct.headOf(rendered.document));
 
   try {
     const isKnownPage = await direct.precheck(Math.min(PATIENCE_MS, timeoutMs / 4));
     onStage?.('rendering');
-    const rendering = { direct, isKnownPage, signal, onParsing: () => onStage?.('parsing') };
+    const rendering = { direct, isKnownPage, isLive, signal, onParsing: () => onStage?.('parsing') };
     let rendered = await renderPage(browser, url, {
       ...rendering,
       timeoutMs: deadline - foregroundNow(),
@@ -88,7 +99,7 @@ async function attempt(
     const extraction = extractionOf(rendered);
     return {
       extraction,
-      access: accessOf(extraction, direct.cookiesOf(document)),
+      access: accessOf(extraction, direct.cookiesOf(document), signIn),
       unreadFonts: { stylesheets: page.unreadStylesheets, faces: fontsAwaitingStylesheets(page) },
     };
   } catch (failure) {
@@ -105,7 +116,7 @@ function fuller(first: PageResult, second: PageResult): PageResult {
 }
 
 /** Takes an address as typed to one extraction. Rejects with a message for the user. */
-export function extractPage(browser: Browser, address: string, options: ExtractOptions): Promise<PageResult> {
+export function extractPage(browser: PageBrowser, address: string, options: ExtractOptions): Promise<PageResult> {
   const withId = { ...options, id: options.id ?? browser.randomId() };
   return repeatIfInterrupted(() => attempt(browser, address, withId), options.signal, fuller);
 }

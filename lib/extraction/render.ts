@@ -9,7 +9,7 @@ import type { Browser } from '~/types/platform';
 import { PATIENCE_MS, type DirectRequests } from './direct-request';
 import type { PageHead } from './page-head';
 import { NotAPage } from './refusals';
-import { createSettling } from './settling';
+import { createLiveSettling, createSettling } from './settling';
 import { unblockParser } from './unblock';
 import type { LoadedDocument } from './view-history';
 import { Navigated, openViewSession } from './view-session';
@@ -27,6 +27,8 @@ export interface RenderOptions {
   direct: DirectRequests;
   /** Whether the HEAD showed that the address is a page. */
   isKnownPage: boolean;
+  /** The view is a live one, in which the user has the page open. */
+  isLive?: boolean;
   timeoutMs: number;
   /** The document to show in place of the server's. */
   html?: string;
@@ -64,7 +66,7 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
   const { direct, signal, onPreview } = options;
   const loading = openScope(options.timeoutMs, signal);
   const sizeCheck = new AbortController();
-  const judge = createSettling();
+  const judge = options.isLive ? createLiveSettling() : createSettling();
   const openedAt = foregroundNow();
   const headerWaits: Record<string, Promise<unknown>> = {};
   let sizeTimer: ReturnType<typeof setTimeout> | undefined;

@@ -65,3 +65,10 @@ export function createSettling(): (observation: Observation) => Verdict {
     return 'preview';
   };
 }
+
+/** The same for a live page, which the user has found ready. Only one that is still loading gets a little longer. */
+export function createLiveSettling(): (observation: Observation) => Verdict {
+  let since: number | undefined;
+  return ({ status, now, isLeaving }) =>
+    (status.phase === 'complete' && !isLeaving) || now - (since ??= now) >= CEILING_MS ? 'settled' : 'wait';
+}

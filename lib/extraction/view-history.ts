@@ -7,6 +7,8 @@ export interface LoadedDocument {
   /** Every address that the view requested on the way, with the document's own last. */
   trail: string[];
   url: string;
+  /** Its address now, which `history` may have changed. */
+  shownUrl: string;
   /** Null where the engine names only error statuses, and this is none. */
   status: number | null;
   documentCookie: string;
@@ -52,6 +54,7 @@ export function createViewHistory(start: string): ViewHistory {
         id: report?.documentId ?? '',
         trail: [...before.map((made) => made.url), url],
         url,
+        shownUrl: report?.url ?? url,
         status: report?.responseStatus ?? requests[index]?.status ?? null,
         documentCookie: report?.documentCookie ?? '',
       };

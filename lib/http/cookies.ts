@@ -29,21 +29,41 @@ function reaches({ host, subdomains }: Pick<Cookie, 'host' | 'subdomains'>, { ho
   return hostname === host || (subdomains && hostname.endsWith(`.${host}`) && /\.\D/.test(host));
 }
 
+/** A cookie with all that a browser's store keeps of it. */
+export interface SetCookie extends Cookie {
+  httpOnly: boolean;
+  sameSite?: 'lax' | 'strict' | 'none';
+  /** In milliseconds since 1970. Without it, the cookie ends with the browser's session. */
+  expiresAt?: number;
+}
+
+/** The longest life that browsers give a cookie. */
+export const MAX_COOKIE_AGE_MS = 400 * 24 * 3_600_000;
+
+/** Reads a Set-Cookie header of a response from `url`. Null if a browser would ignore it. */
+export function parseSetCookie(url: URL, header: string): SetCookie | null {
+  const parsed = parseString(header, { decodeValues: false });
+  if (!parsed?.name) return null;
+  const { name, value, maxAge, expires, secure = false, httpOnly = false } = parsed;
+  const domain = parsed.domain?.trim().toLowerCase().replace(/^\./, '');
+  const reach = { host: domain || url.hostname, subdomains: Boolean(domain) };
+  if (!reaches(reach, url)) return null;
+  const path = parsed.path?.startsWith('/') ? parsed.path : url.pathname.replace(/\/[^/]*$/, '') || '/';
+  const sameSite = (['lax', 'strict', 'none'] as const).find((policy) => policy === parsed.sameSite?.toLowerCase());
+  const end = maxAge === undefined ? (expires?.getTime() ?? NaN) : Date.now() + maxAge * 1000;
+  const expiresAt = Number.isNaN(end) ? undefined : Math.min(Math.max(end, 0), Date.now() + MAX_COOKIE_AGE_MS);
+  return { name, value, ...reach, path, secure, httpOnly, sameSite, expiresAt };
+}
+
 /** The jar after a response from `url`. */
 export function receiveCookies(jar: Cookie[], url: URL, headers: Header[]): Cookie[] {
   let cookies = jar;
   for (const header of headers) {
-    if (header.name !== 'set-cookie') continue;
-    const parsed = parseString(header.value, { decodeValues: false });
-    if (!parsed?.name) continue;
-    const { name, value, maxAge, expires, secure = false } = parsed;
-    const domain = parsed.domain?.trim().toLowerCase().replace(/^\./, '');
-    const reach = { host: domain || url.hostname, subdomains: Boolean(domain) };
-    if (!reaches(reach, url)) continue;
-    const path = parsed.path?.startsWith('/') ? parsed.path : url.pathname.replace(/\/[^/]*$/, '') || '/';
-    const expired = maxAge === undefined ? expires !== undefined && expires.getTime() <= Date.now() : maxAge <= 0;
-    cookies = cookies.filter((old) => old.name !== name || old.host !== reach.host || old.path !== path);
-    if (!expired) cookies.push({ name, value, ...reach, path, secure });
+    const cookie = header.name === 'set-cookie' && parseSetCookie(url, header.value);
+    if (!cookie) continue;
+    const { name, value, host, subdomains, path, secure, expiresAt = Infinity } = cookie;
+    cookies = cookies.filter((old) => old.name !== name || old.host !== host || old.path !== path);
+    if (expiresAt > Date.now()) cookies.push({ name, value, host, subdomains, path, secure });
   }
   return cookies;
 }
@@ -59,12 +79,17 @@ export function pageCookies(jar: Cookie[], page: URL, documentCookie: string): C
   return [...own.filter((cookie) => !visible.some(({ name }) => name === cookie.name)), ...visible];
 }
 
+/** A header that is not ASCII would fail the whole request. */
+export function isSendable(pair: string): boolean {
+  return /^[\x20-\x7e]+$/.test(pair);
+}
+
 /** The Cookie header for a request to `url`, or "" for none. */
 export function cookieHeader(jar: Cookie[], url: URL): string {
   return jar
     .filter((cookie) => reaches(cookie, url) && (!cookie.secure || url.protocol === 'https:'))
     .filter(({ path }) => `${url.pathname}/`.startsWith(path.endsWith('/') ? path : `${path}/`))
     .map(({ name, value }) => `${name}=${value}`)
-    .filter((pair) => /^[\x20-\x7e]+$/.test(pair))
+    .filter(isSendable)
     .join('; ');
 }

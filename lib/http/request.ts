@@ -2,6 +2,7 @@ import { parseWebUrl, withoutFragment } from '~/lib/address/parse-url';
 import { mayRequest } from '~/lib/address/reach';
 import type { Scope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
+import type { Header } from '~/types/details';
 import type { Fetch, HttpResponse } from '~/types/platform';
 import { cookieHeader, receiveCookies, type Cookie } from './cookies';
 import { dataUrlResponse, isDataUrl } from './data-url';
@@ -12,12 +13,21 @@ import { overridePolicy, referrerFor } from './referrer';
 const MAX_REDIRECTS = 20;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
+/** The cookies of the sites that the user has signed in to, for the requests of the page at `pageUrl`. */
+export interface SignInCookies {
+  /** The Cookie header for `target`, or "" if no sign-in goes there. */
+  headerFor(pageUrl: string, target: URL): Promise<string>;
+  /** Takes the cookies that a response sets, if they are a sign-in's. Resolves to whether they are. */
+  receive(pageUrl: string, from: URL, headers: Header[]): Promise<boolean>;
+}
+
 /** What it takes to ask for something as a page would. */
 export interface PageAccess {
   pageUrl: string;
   userAgent: string;
   referrerPolicy: string;
   cookies: Cookie[];
+  signIn?: SignInCookies;
 }
 
 export interface RequestOptions {
@@ -65,15 +75,16 @@ function permitted(pageUrl: string, address: string, base?: string): URL {
  */
 export async function request(fetch: Fetch, address: string, options: RequestOptions): Promise<PageResponse> {
   const { access, scope, method = 'GET' } = options;
+  const { pageUrl, signIn } = access;
   let { cookies, referrerPolicy, pageUrl: referer } = access;
   if (isDataUrl(address)) return { ...dataUrlResponse(address), url: address, cookies };
-  let url = permitted(access.pageUrl, address);
+  let url = permitted(pageUrl, address);
 
   for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
     const current = url;
     const guard = <T>(work: Promise<T>): Promise<T> =>
       scope.race(work).catch((failure: unknown) => Promise.reject(networkError(failure, current)));
-    const cookie = cookieHeader(cookies, url);
+    const cookie = (signIn && (await guard(signIn.headerFor(pageUrl, url)))) || cookieHeader(cookies, url);
     // What one hop was not told, no later one is.
     referer &&= referrerFor(new URL(referer), url, referrerPolicy);
     const sent = {
@@ -84,12 +95,13 @@ export async function request(fetch: Fetch, address: string, options: RequestOpt
     };
     const response = await guard(fetch({ url: withoutFragment(url.href), method, headers: sent }, scope.signal));
     const { status, headers } = response;
-    cookies = receiveCookies(cookies, url, headers);
+    const isTaken = signIn && (await guard(signIn.receive(pageUrl, url, headers)));
+    if (!isTaken) cookies = receiveCookies(cookies, url, headers);
 
     const location = locationOf(response);
     if (!location) return { url: url.href, status, headers, cookies, read: () => guard(response.read()) };
     referrerPolicy = overridePolicy(referrerPolicy, headerValue(headers, 'referrer-policy'));
-    url = permitted(access.pageUrl, location, url.href);
+    url = permitted(pageUrl, location, url.href);
   }
   throw networkError('too many redirects', url);
 }

@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import { PlainError } from '~/lib/errors';
 import { openChannel } from '~/lib/host-channel';
-import { HOST_SOCKET_PATH, HOST_TAKEN_OVER, type AppCalls, type HostCalls } from '~/types/host';
+import { HOST_SOCKET_PATH, HOST_TAKEN_OVER, type AppCalls, type HostCalls, type LiveOutput } from '~/types/host';
 import type { WebViewEvent } from '~/types/platform';
 
 const SECRET_KEY = 'host-secret';
@@ -21,6 +21,7 @@ function takeSecret(): string {
 
 export const secret = takeSecret();
 export const viewListeners = new Map<number, (event: WebViewEvent) => void>();
+export const outputListeners = new Map<number, (output: LiveOutput) => void>();
 export const useHostFailure = create<string | null>(() => null);
 
 const socket = new WebSocket(`ws://${location.host}${HOST_SOCKET_PATH}?secret=${secret}`);
@@ -28,12 +29,20 @@ socket.binaryType = 'arraybuffer';
 const opened = new Promise((resolve) => socket.addEventListener('open', resolve));
 
 export const host = openChannel<HostCalls, AppCalls>(
-  { onViewEvent: (id, event) => viewListeners.get(id)?.(event) },
+  {
+    onViewEvent: (id, event) => viewListeners.get(id)?.(event),
+    onLiveOutput: (id, output) => outputListeners.get(id)?.(output),
+  },
   {
     send: (bytes) => void opened.then(() => socket.send(bytes)),
     onMessage: (listener) => socket.addEventListener('message', ({ data }) => listener(new Uint8Array(data))),
   },
 );
+
+/** For a call whose answer nobody waits for. A lost connection is reported once, by `useServiceFailure`. */
+export function send(call: Promise<unknown>): void {
+  call.catch(() => undefined);
+}
 
 socket.addEventListener('close', ({ code }) => {
   const reason = code === HOST_TAKEN_OVER ? TAKEN_OVER : GONE;

@@ -2,6 +2,7 @@
 import { collapseSpaces } from '~/lib/text/spaces';
 import { classOf, names } from '../../dom/attributes';
 import { flatAncestors } from '../../dom/flat-tree';
+import { showsQuantity } from '../../dom/form-values';
 import { matchesIn } from '../../dom/matching';
 import { decodedFragmentOf } from './notes/marks';
 import type { ElementRule, Parser } from './parser';
@@ -116,10 +117,8 @@ function readControl(control: Element, parser: Parser): boolean {
   return true;
 }
 
-/** A number that the reader can adjust, such as a recipe's servings, is part of its line. */
 function readField(field: Element, { flow, style }: Parser): boolean {
-  const { type, value } = field as HTMLInputElement;
-  if (/^(number|text|select-one)$/.test(type) && /^\d{1,3}$/.test(value)) flow.addText(` ${value} `, style);
+  if (showsQuantity(field)) flow.addText(` ${(field as HTMLInputElement).value} `, style);
   return true;
 }
 

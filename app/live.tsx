@@ -1,0 +1,1 @@
+export { LiveScreen as default } from '~/components/sign-in/live-screen';

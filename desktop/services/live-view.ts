@@ -1,0 +1,126 @@
+// A web view that the app's screen shows as pictures, and to which it passes the user's input back.
+import type { LiveInput, LiveOutput } from '~/types/host';
+import type { LiveViewHandle, WebViewEvent, WebViewOptions } from '~/types/platform';
+import type { Session } from '../chromium/devtools';
+import { openWebView, type BlankView } from './web-views';
+
+const POPUP = '__popup:';
+const REFUSED = '__refused:';
+const FRAME_PAUSE_MS = 25;
+
+/** What a phone's view does by itself: it opens no window and no other app. A list's own window would not be in the picture. */
+const AS_ON_A_PHONE = `{
+  const post = window.ReactNativeWebView.postMessage ?? (() => {});
+  window.open = (url = '', target) => {
+    if (/^_(self|top)$/.test(target)) window[target.slice(1)].location = url;
+    else post('${POPUP}' + (url && URL.parse(url, document.baseURI)));
+    return null;
+  };
+  window.print = () => {};
+  window.navigation?.addEventListener('navigate', (event) => {
+    if (/^(https?|about|blob|data):/.test(event.destination.url)) return;
+    event.preventDefault();
+    post('${REFUSED}' + event.destination.url);
+  });
+  const lists = new CSSStyleSheet();
+  lists.replaceSync('select, ::picker(select) { appearance: base-select !important }');
+  addEventListener('pointerdown', ({ target }) => {
+    if (target.localName === 'select' && !document.adoptedStyleSheets.includes(lists)) document.adoptedStyleSheets.push(lists);
+  }, true);
+}`;
+
+export interface Screencast extends LiveViewHandle {
+  /** Resolves once the input is on its way to the page. Pictures begin with the first `size`. */
+  send(input: LiveInput): Promise<void>;
+  onOutput?(output: LiveOutput): void;
+}
+
+const ignore = (): void => undefined;
+let lastId = 0;
+
+function dispatch({ send }: Session, input: Exclude<LiveInput, { type: 'drawn' }>): Promise<unknown> {
+  switch (input.type) {
+    case 'back':
+      return send('Page.getNavigationHistory').then(({ currentIndex, entries }) =>
+        currentIndex > 1 ? send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id }) : null,
+      );
+    case 'reload':
+      return send('Page.reload');
+    case 'size': {
+      const { width, height, scale } = input;
+      return send('Emulation.setDeviceMetricsOverride', {
+        width,
+        height,
+        deviceScaleFactor: scale,
+        mobile: false,
+      }).then(() => send('Page.startScreencast', { format: 'jpeg', quality: 85 }));
+    }
+    case 'text':
+      return send('Input.insertText', input);
+    case 'answer':
+      return send('Page.handleJavaScriptDialog', { accept: input.text !== null, promptText: input.text ?? '' });
+    case 'keyDown':
+    case 'keyUp':
+      return send('Input.dispatchKeyEvent', { ...input, windowsVirtualKeyCode: input.keyCode });
+    case 'mouseWheel':
+      return send('Input.dispatchMouseEvent', input);
+    default:
+      return send('Input.dispatchMouseEvent', {
+        ...input,
+        button: input.buttons || input.clickCount ? 'left' : 'none',
+      });
+  }
+}
+
+export function openLiveView(
+  blank: Promise<BlankView>,
+  options: WebViewOptions,
+  onEvent: (event: WebViewEvent) => void,
+): Screencast {
+  const undrawn: number[] = [];
+
+  function translate(event: WebViewEvent): void {
+    const text = event.type === 'message' ? event.data : '';
+    if (text.startsWith(POPUP)) onEvent({ type: 'popup', url: text.slice(POPUP.length) });
+    else if (text.startsWith(REFUSED)) onEvent({ type: 'refused', url: text.slice(REFUSED.length) });
+    else onEvent(event);
+    if (event.type === 'navigation') reportHistory().catch(ignore);
+  }
+
+  /** The first entry is the blank page's. */
+  async function reportHistory(): Promise<void> {
+    const { currentIndex } = await (await blank).session.send('Page.getNavigationHistory');
+    onEvent({ type: 'history', canGoBack: currentIndex > 1 });
+  }
+
+  const shown = blank.then((page) => {
+    page.ownScript = AS_ON_A_PHONE;
+    page.session.on('Page.windowOpen', ({ url }) => onEvent({ type: 'popup', url }));
+    page.session.on('Page.screencastFrame', ({ data, sessionId }) => {
+      undrawn.push(sessionId);
+      screencast.onOutput?.({ type: 'picture', jpeg: Buffer.from(data, 'base64') });
+    });
+    page.session.on('Page.javascriptDialogOpening', ({ type: kind, message }) => {
+      if (kind !== 'beforeunload') screencast.onOutput?.({ type: 'dialog', kind, message });
+    });
+    page.session.send('Page.setInterceptFileChooserDialog', { enabled: true, cancel: true }).catch(ignore);
+    return page;
+  });
+  const view = openWebView(shown, options, translate);
+
+  const screencast: Screencast = {
+    ...view,
+    id: ++lastId,
+    goBack: () => void screencast.send({ type: 'back' }),
+    reload: () => void screencast.send({ type: 'reload' }),
+    send: (input) =>
+      shown.then(({ session }) => {
+        if (input.type !== 'drawn') return void dispatch(session, input).catch(ignore);
+        const sessionId = undrawn.shift();
+        // This Chromium draws as fast as it can, so an animation would take a whole core to send.
+        if (sessionId)
+          setTimeout(() => session.send('Page.screencastFrameAck', { sessionId }).catch(ignore), FRAME_PAUSE_MS);
+      }, ignore),
+  };
+  return screencast;
+}
