@@ -31,7 +31,7 @@ export const extractionFieldsSchema = articleSchema.extend({
   /** It was asked for as a desktop browser would, and not as a phone. */
   desktop: z.boolean().default(false),
   /** Whether it was read with its site's sign-in, or must never be, as a crawl's page. */
-  signIn: z.enum(['used', 'withheld']).nullable().default(null).optional(),
+  signIn: z.enum(['used', 'withheld']).nullable().default(null),
   statusCode: z.int(),
   /** The status of the answer that `headers` come from, if it differs from the page's own. */
   headersStatus: z.int().nullable().default(null),

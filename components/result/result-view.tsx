@@ -17,6 +17,7 @@ import { SaveButton } from '../library/save-button';
 import { ResultTagsDialog } from '../library/result-tags-dialog';
 import { LinksSection } from '../links/links-section';
 import { ShareDialog } from '../share/share-dialog';
+import { WallNotice } from '../sign-in/wall-notice';
 import { Button } from '../ui/button';
 import { FoldingScreen } from '../ui/folding-screen';
 import { ScreenScroll } from '../ui/screen';
@@ -103,6 +104,7 @@ export function ResultView({ extraction: stored, stage }: ResultViewProps): Reac
       header={
         <>
           {hasHeader ? <ResultHeader {...header} /> : null}
+          {provisional ? null : <WallNotice page={extraction} />}
           <Tabs<SectionName> label="Parts of the page" choices={choices} value={section} onChange={setSection} />
         </>
       }

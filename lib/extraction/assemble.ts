@@ -54,6 +54,7 @@ export function assemble(
     meta: rows('meta', [...page.meta, status], {}),
     resources: [],
     saved: false,
+    signIn: null,
     importedTitle: null,
     addedAt: null,
     tags: [],

@@ -65,7 +65,7 @@ async function attempt(
   const { signIn, isLive } = ownBrowser;
   const { url, error } = isLive ? { url: address } : validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
-  const origin = { id, desktop, signIn: null, requestedUrl: url, fetchedAt: new Date().toISOString() };
+  const origin = { id, desktop, requestedUrl: url, fetchedAt: new Date().toISOString() };
   const timeoutMs = options.timeoutSec * 1000;
 
   onStage?.('fetching');
