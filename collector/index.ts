@@ -14,6 +14,9 @@ import { listLinks } from './links';
 import { faviconUrl, listMeta, referrerPolicy } from './meta';
 import { readMarkup } from './page-markup';
 import { listRequests } from './requests';
+import { takeSnapshot } from './snapshot';
+import { describeMotion } from './snapshot/pictures';
+import { loadLinkedSheets } from './snapshot/stylesheets';
 import { listSources } from './sources';
 import { withBuiltins } from './unshadow/builtins';
 import { withoutShadowingNames } from './unshadow/named-elements';
@@ -21,6 +24,8 @@ import { gatherRows, lacksRows, planRows, withGatheredRows } from './virtual-lis
 
 /** As of the last `collect()`. */
 let isInArticle = (_element: Element): boolean => false;
+/** The HTML of each `collect()`. The app chooses which to keep. */
+const readings: string[] = [];
 
 function readPage(): Omit<CollectedPage, 'lacksRows'> {
   const page = pageElements();
@@ -37,6 +42,7 @@ function readPage(): Omit<CollectedPage, 'lacksRows'> {
     url: location.href,
     contentType: document.contentType,
     html,
+    reading: readings.push(html) - 1,
     faviconUrl: faviconUrl(),
     userAgent: navigator.userAgent,
     referrerPolicy: referrerPolicy(),
@@ -61,5 +67,10 @@ function guarded(call: (...parameters: never[]) => unknown): typeof call {
 }
 
 const rowCalls = { planRows: () => planRows(isInArticle), gatherRows };
-const calls = Object.entries({ collect, fetchSource, parseAgain, ...rowCalls, ...imageCalls });
+const snapshotCalls = {
+  loadLinkedSheets,
+  describeMotion,
+  snapshot: (reading: number) => withoutFormValues(() => takeSnapshot(readings[reading]!)),
+};
+const calls = Object.entries({ collect, fetchSource, parseAgain, ...rowCalls, ...imageCalls, ...snapshotCalls });
 Object.assign(window, { pageCollector: Object.fromEntries(calls.map(([name, call]) => [name, guarded(call)])) });

@@ -36,6 +36,11 @@ function isOwnPage(url: string, source: Source): boolean {
   return url.startsWith('file:') && url.endsWith(source.uri.slice(source.uri.lastIndexOf(`/${TEMP_FOLDER}/`)));
 }
 
+/** iOS asks about a captured page's frames too. They hold their own content, and inherit the page's policy. */
+function isOwnFrame({ url, isTopFrame }: { url: string; isTopFrame: boolean }): boolean {
+  return !isTopFrame && /^(about:(blank|srcdoc)$|data:text\/html)/.test(url);
+}
+
 export function ViewerFrame({
   ref,
   bundle,
@@ -63,7 +68,7 @@ export function ViewerFrame({
       source={source}
       style={CLEAR}
       originWhitelist={EVERY_ORIGIN}
-      onShouldStartLoadWithRequest={({ url }) => isOwnPage(url, source)}
+      onShouldStartLoadWithRequest={(request) => isOwnPage(request.url, source) || isOwnFrame(request)}
       onOpenWindow={() => undefined}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       onContentProcessDidTerminate={replace}

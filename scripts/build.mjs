@@ -62,6 +62,7 @@ const VIEWERS = {
   reader: 'viewer/reader/index.ts',
   code: 'viewer/code/index.ts',
   specimen: 'viewer/specimen/index.ts',
+  snapshot: 'viewer/snapshot/index.ts',
   print: 'viewer/print.css',
 };
 await bundle('viewer/dist', () => ({

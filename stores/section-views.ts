@@ -10,8 +10,8 @@ const UNFILTERED = {
   sources: EVERY_SOURCE,
   metadata: { search: '' },
   headers: { search: '' },
-  /** Null while Find is closed. */
-  html: { find: null as string | null },
+  /** `find` is null while Find is closed. */
+  html: { find: null } as { find: string | null; form?: 'source' | 'captured' },
 };
 type Views = typeof UNFILTERED;
 

@@ -5,3 +5,7 @@ declare module 'css-tree/parser' {
   const parser: typeof parse;
   export default parser;
 }
+
+declare module 'css-tree/utils' {
+  export const ident: { decode(escaped: string): string };
+}

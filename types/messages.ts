@@ -49,6 +49,8 @@ export const collectedPageSchema = articleSchema.extend({
   url: z.string(),
   contentType: z.string(),
   html: z.string(),
+  /** Which of the collector's readings of the document this is, counted from 0. */
+  reading: z.int().default(0),
   faviconUrl: z.string().nullable(),
   userAgent: z.string(),
   referrerPolicy: z.string().nullable(),

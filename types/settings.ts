@@ -22,7 +22,7 @@ export const storedSettingsSchema = z.object({
   /** What was chosen in the Share dialog last time. */
   sharing: z
     .object({
-      content: z.enum(['article', 'full', 'audit', 'highlights', 'citation']),
+      content: z.enum(['article', 'full', 'captured', 'audit', 'highlights', 'citation']),
       format: z.enum(['txt', 'md', 'pdf']),
       citationFormat: z.enum(['bib', 'ris']),
       withPictures: z.boolean(),

@@ -23,13 +23,12 @@ export const collectedSnapshotSchema = z.object({
 });
 export type CollectedSnapshot = z.infer<typeof collectedSnapshotSchema>;
 
-/** Marks a custom element that no script had defined. With no script, `:defined` would match none of them. */
-export const UNDEFINED_ATTRIBUTE = 'data-undefined-element';
-
 export interface SnapshotState {
   html: string;
   /** The width of the view that it was captured in, if that was not a phone's. */
   width: number | null;
+  /** The place to open at, without its `#`. */
+  fragment: string;
 }
 
 export const snapshotEventSchema = z.discriminatedUnion('type', [

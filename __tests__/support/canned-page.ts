@@ -64,6 +64,7 @@ export function cannedDocument(fetchPage, url, post, system = 'ios') {
   const rest = { direction: 'ltr', contentType: 'text/html', userAgent: 'Test', unreadFrames: 0 };
   const collector = {
     collect: () => ({ ...text, ...unknown, ...lists, ...rest, url, html: fetchPage(url).html }),
+    snapshot: () => ({ snapshot: { added: '', pieces: [0, fetchPage(url).html.length] }, resources: [] }),
     probeScroll: () => false,
     planScroll: () => false,
     planRows: () => false,

@@ -73,6 +73,9 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await see('source', /\d lines?$/);
   await app.back();
   await app.save();
+  await app.openTab('HTML');
+  await app.radio('As captured').click();
+  await see('captured', 'As it looked');
   await seeDialog('offline-files', app.button(/\d assets/));
   await app.back();
   await see('extract', 'Recent');

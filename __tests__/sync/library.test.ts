@@ -6,6 +6,7 @@ import { TimedOut } from '~/lib/async/scope';
 import { hideItems, restoreItems } from '~/lib/library/delete';
 import { listLibrary } from '~/lib/library/list';
 import { deleteAllData } from '~/lib/library/space';
+import { composeForView } from '~/lib/snapshot/view';
 import { listRecent } from '~/lib/storage/recent';
 import { unpair } from '~/lib/sync/pairing';
 import { hasWaitingChanges } from '~/lib/sync/push';
@@ -199,4 +200,20 @@ describe('large pages', () => {
     expect((await readSyncStatus(phone.device)).refused).toEqual([{ title: 'Huge', refusal: RECORD_TOO_LARGE }]);
     expect(sentLength()).toBeLessThan(100_000);
   });
+});
+
+test('a snapshot travels, and the files that it was drawn with are fetched again when it is opened', async () => {
+  const site = await startSite({ '/face': { type: 'font/woff2', body: 'wOF2' } });
+  const added = `<style>@font-face { src: url(${site.at('/face')}) }</style>`;
+  const id = await shared({
+    finalUrl: site.at('/'),
+    html: '<p>Tides',
+    snapshot: { added, pieces: [8, added.length, 0, 8] },
+    resources: [{ url: site.at('/face'), kind: 'media' }],
+    images: [],
+    sources: [],
+  });
+  await openItem(tablet.device, id).finally(site.close);
+  const { html } = await composeForView(tablet.device, await tablet.read(id));
+  expect(html).toContain('url("data:font/woff2;base64,d09GMg==") }</style><p>Tides');
 });

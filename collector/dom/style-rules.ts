@@ -26,7 +26,7 @@ function isForeign({ href, ownerNode }: CSSStyleSheet): boolean {
   return isElsewhere && !(ownerNode as HTMLLinkElement | null)?.crossOrigin;
 }
 
-function rulesOf(sheet: CSSStyleSheet): CSSRuleList | null {
+export function rulesOf(sheet: CSSStyleSheet): CSSRuleList | null {
   try {
     return isForeign(sheet) ? null : sheet.cssRules;
   } catch {

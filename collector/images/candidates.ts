@@ -1,3 +1,4 @@
+import { splitSrcset } from '~/lib/text/srcset';
 import type { CollectedImage } from '~/types/image';
 
 export type Candidate = CollectedImage['variants'][number];
@@ -9,8 +10,6 @@ export type Occurrence = Pick<CollectedImage, 'src' | 'kind'> &
     linksTo?: string | null;
   };
 
-/** An address runs to the next space, so commas inside it don't split it. */
-const SRCSET_CANDIDATE = /[\s,]*(\S*[^\s,])(?:,+(?=\s|$)|\s+([^,]*))?/g;
 /** Sizes as servers put them in addresses: `-800x600.jpg`, `?width=800`, `/w_800,`. */
 const WIDTH_IN_ADDRESS = /\b(?:w|width)[=_](\d{2,5})\b|(?:\b|_)(\d{2,5})x\d{2,5}(?:\b|_)/i;
 
@@ -48,7 +47,7 @@ export function unsized(src: string): Candidate {
 
 export function parseSrcset(srcset: string | null, base: string): Candidate[] {
   const candidates: Candidate[] = [];
-  for (const [, address, descriptors = ''] of srcset?.matchAll(SRCSET_CANDIDATE) ?? []) {
+  for (const { address, descriptors } of splitSrcset(srcset ?? '')) {
     const src = absolute(address, base);
     const width = Number(/(\d{1,6})w\b/.exec(descriptors)?.[1]) || null;
     const density = Number(/([\d.]{1,6})x\b/.exec(descriptors)?.[1]) || null;

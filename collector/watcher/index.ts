@@ -6,12 +6,14 @@ import type { OverLimit } from '../limits';
 import { nativeGlobals, withBuiltins } from '../unshadow/builtins';
 import { unshadowed } from '../unshadow/named-elements';
 import { silenceDialogs } from './dialogs';
-import { keepBlobs } from './pictures';
+import { keepFontSources } from './fonts';
+import { keepBlobs, keepDrawings } from './pictures';
 import { logRequests, type RequestLog } from './requests';
 import { watchStatus } from './status';
 
 interface PageWatcher {
   blobs: Record<string, Blob | undefined>;
+  fontSources: ReturnType<typeof keepFontSources>;
   requests: RequestLog;
   /** `requestAnimationFrame` for the collector, whose frames must not count as the page's work. */
   requestFrame(callback: FrameRequestCallback): void;
@@ -60,11 +62,13 @@ function createWatcher(): PageWatcher {
     }
   }
 
+  keepDrawings();
   if (location.protocol.startsWith('http')) window.ReactNativeWebView?.postMessage(ARRIVED);
   page.addEventListener('readystatechange', () => later(() => listener && report(listener)));
 
   return {
     blobs: keepBlobs(),
+    fontSources: keepFontSources(),
     requests: logRequests(),
     requestFrame: requestAnimationFrame.bind(window),
     report,

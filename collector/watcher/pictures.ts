@@ -35,3 +35,15 @@ export function keepBlobs(): Record<string, Blob | undefined> {
   );
   return blobs;
 }
+
+/** Without this, a WebGL canvas reads as blank once it has been shown. */
+export function keepDrawings(): void {
+  intercept(nativeGlobals().HTMLCanvasElement.prototype, 'getContext', (getContext, canvas, parameters) => {
+    const [type, options] = parameters;
+    const isWebGl = /webgl/.test(`${type}`);
+    return getContext.apply(
+      canvas,
+      isWebGl ? [type, { ...(options as object), preserveDrawingBuffer: true }] : parameters,
+    );
+  });
+}

@@ -4,9 +4,15 @@ import { startRun } from '~/stores/runs';
 import type { ExtractionSummary } from '~/types/extraction';
 import { showFailure } from '../ui/toasts';
 
-/** With `find`, the article opens at the first match of that phrase, or else of any of its words. */
-export function showResult(id: string, { find }: { find?: string } = {}): void {
-  router.push({ pathname: '/result/[id]', params: find ? { id, find } : { id } });
+export interface ResultPlace {
+  /** The article opens at the first match of this phrase, or else of any of its words. */
+  find?: string;
+  /** The page opens as captured, at this fragment, which begins with `#`. */
+  captured?: string;
+}
+
+export function showResult(id: string, { find, captured }: ResultPlace = {}): void {
+  router.push({ pathname: '/result/[id]', params: { id, ...(find && { find }), ...(captured && { captured }) } });
 }
 
 /** Starts extracting a valid address. The route holds only an id, so no link from outside can start a request. */

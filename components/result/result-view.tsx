@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share';
 import Tag from 'lucide-react-native/icons/tag';
@@ -11,6 +12,7 @@ import { useWithMarkup } from '~/stores/use-with-markup';
 import type { Extraction, Part } from '~/types/extraction';
 import { ArticleSection } from '../article/article-section';
 import { AuditSection, type AuditSectionProps } from '../audit/audit-section';
+import { HtmlSection } from '../html/html-section';
 import { ImagesSection } from '../images/images-section';
 import { OfflineFilesDialog } from '../library/offline-files-dialog';
 import { SaveButton } from '../library/save-button';
@@ -27,7 +29,6 @@ import { VersionsDialog } from '../versions/versions-dialog';
 import { DetailsDialog } from './details-dialog';
 import { FontsSection } from './fonts-section';
 import { HeadersSection } from './headers-section';
-import { HtmlSection } from './html-section';
 import { MetadataSection } from './metadata-section';
 import { openOutside } from './navigation';
 import { ResultHeader, ResultTitle } from './result-header';
@@ -60,7 +61,8 @@ export interface ResultViewProps {
 export function ResultView({ extraction: stored, stage }: ResultViewProps): ReactElement {
   const extraction = useWithMarkup(stored);
   const audit = useMemo(() => auditPage(extraction), [extraction]);
-  const [section, setSection] = useState<SectionName>('Article');
+  const { captured } = useLocalSearchParams<{ captured?: string }>();
+  const [section, setSection] = useState<SectionName>(captured ? 'HTML' : 'Article');
   const [dialog, setDialog] = useState<'share' | 'details' | 'files' | 'tags' | 'versions' | null>(null);
   const close = (): void => setDialog(null);
   useEffect(() => () => forgetSectionViews(extraction.id), [extraction.id]);

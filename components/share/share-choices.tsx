@@ -14,6 +14,7 @@ export type Sharing = NonNullable<Settings['sharing']>;
 const CONTENTS = [
   { value: 'article', label: 'Article only' },
   { value: 'full', label: 'Full report' },
+  { value: 'captured', label: 'As captured' },
   { value: 'audit', label: 'Audit' },
   { value: 'highlights', label: 'Highlights only' },
   { value: 'citation', label: 'Citation' },
@@ -23,6 +24,7 @@ const FORMATS = [
   { value: 'md', label: '.md' },
   { value: 'pdf', label: 'PDF' },
 ] as const;
+const CAPTURED_FORMATS = [{ value: 'html', label: '.html' }] as const;
 const CITATION_FORMATS = [
   { value: 'bib', label: 'BibTeX' },
   { value: 'ris', label: 'RIS' },
@@ -36,6 +38,7 @@ const ABOUT_PICTURES: Record<Sharing['format'], string> = {
 export function documentFor(sharing: Sharing): Pick<ExportOptions, 'format' | 'content'> {
   const { content, format, citationFormat, withPictures } = sharing;
   if (content === 'citation') return { content: 'article', format: citationFormat };
+  if (content === 'captured') return { content: 'article', format: 'html' };
   return { content, format: format === 'md' && withPictures && hasArticle(content) ? 'zip' : format };
 }
 
@@ -44,10 +47,22 @@ function describeContent(content: Sharing['content'], highlights: number): strin
   return {
     article: highlights ? `The article, with ${yours}.` : 'The article, with its title and address.',
     full: `All sections${highlights ? ` and ${yours}` : ''}. Cookie values are masked.`,
+    captured: 'The page as it looked, in one offline file.',
     audit: 'Findings and evidence, without the article.',
     highlights: highlights ? `Only ${yours}, with notes and links.` : 'None yet. Select text to highlight it.',
     citation: 'For a reference manager, such as Zotero.',
   }[content];
+}
+
+function picturesOf({ content, format, withPictures }: Sharing): {
+  description: string;
+  included: boolean;
+  optional?: boolean;
+} {
+  if (content === 'captured') return { description: 'They are in the file, with its fonts.', included: true };
+  if (!hasArticle(content)) return { description: 'This content has none.', included: false };
+  const optional = format === 'md';
+  return { description: ABOUT_PICTURES[format], included: optional ? withPictures : format === 'pdf', optional };
 }
 
 export interface ShareChoicesProps {
@@ -58,7 +73,8 @@ export interface ShareChoicesProps {
 }
 
 export function ShareChoices({ sharing, highlights, onChange }: ShareChoicesProps): ReactElement {
-  const { content, format, citationFormat, withPictures } = sharing;
+  const { content, format, citationFormat } = sharing;
+  const pictures = picturesOf(sharing);
   return (
     <>
       <View className="gap-1.5">
@@ -74,7 +90,9 @@ export function ShareChoices({ sharing, highlights, onChange }: ShareChoicesProp
       </View>
       <View className="gap-1.5">
         <Text variant="label">Format</Text>
-        {content === 'citation' ? (
+        {content === 'captured' ? (
+          <Segmented label="File format" choices={CAPTURED_FORMATS} value="html" onChange={() => undefined} />
+        ) : content === 'citation' ? (
           <Segmented
             label="File format"
             choices={CITATION_FORMATS}
@@ -88,12 +106,12 @@ export function ShareChoices({ sharing, highlights, onChange }: ShareChoicesProp
       {/* It stays for every choice, so that those above don't move under a finger. */}
       <SettingRow
         label="Include pictures"
-        description={hasArticle(content) ? ABOUT_PICTURES[format] : 'This content has none.'}
+        description={pictures.description}
         control={
           <Switch
             label="Include pictures"
-            checked={hasArticle(content) && (format === 'md' ? withPictures : format === 'pdf')}
-            disabled={!hasArticle(content) || format !== 'md'}
+            checked={pictures.included}
+            disabled={!pictures.optional}
             onChange={(withPictures) => onChange({ withPictures })}
           />
         }

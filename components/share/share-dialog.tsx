@@ -44,7 +44,8 @@ export function ShareDialog({ extractionId, onClose }: { extractionId: string; o
     mutationFn: () => makeDocument(extractionId, { format, content }),
     onSuccess({ path, missingPictures }) {
       onClose();
-      if (missingPictures) toast.warning(`${formatCount(missingPictures, 'picture')} could not be included.`);
+      if (missingPictures)
+        toast.warning(`${formatCount(missingPictures, format === 'html' ? 'file' : 'picture')} could not be included.`);
       shareFile(path, MIME_TYPES[format]).catch(showFailure);
     },
   });

@@ -27,7 +27,7 @@ export interface BlankView extends BlankPage {
 
 const ignore = (): void => undefined;
 
-export function phoneUserAgent({ majorVersion }: Engine): string {
+export function phoneUserAgent({ majorVersion }: Pick<Engine, 'majorVersion'>): string {
   return `Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${majorVersion}.0.0.0 Mobile Safari/537.36`;
 }
 

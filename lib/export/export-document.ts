@@ -10,6 +10,7 @@ import { explainFullDisk } from '~/lib/storage/transaction';
 import { readExtraction } from '~/lib/storage/extractions';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import { exportBundle } from './export-bundle';
+import { exportCaptured } from './export-captured';
 import { exportText } from './export-file';
 import type { ExportedFile, ExportJob } from './export-job';
 import { exportPdf } from './export-pdf';
@@ -35,6 +36,7 @@ const WRITERS = {
   md: asText('md', (report) => paced(reportAsMarkdown(report))),
   zip: exportBundle,
   pdf: exportPdf,
+  html: exportCaptured,
   bib: asText('bib', ({ citation }) => citationAsBibtex(citation)),
   ris: asText('ris', ({ citation }) => citationAsRis(citation)),
 };

@@ -20,7 +20,7 @@ const NOT_DOWNLOADED = { localPath: null, downloadError: null };
 /** Joins what the view and the direct request found into one extraction. */
 export function assemble(
   origin: ExtractionOrigin,
-  { page, partial }: Pick<RenderedPage, 'page' | 'partial'>,
+  { page, partial, look }: Omit<RenderedPage, 'document'>,
   head: PageHead,
 ): Extraction {
   function rows<Item, Extra>(part: Part, items: Item[], extra: Extra) {
@@ -39,7 +39,7 @@ export function assemble(
     faviconPath: null,
     partial,
     html: page.html,
-    snapshot: null,
+    snapshot: look?.snapshot ?? null,
     userAgent: page.userAgent,
     referrerPolicy: referrerPolicyOf(headerValue(head.headers, 'referrer-policy'), page.referrerPolicy),
     unreadFrames: page.unreadFrames,
@@ -52,7 +52,7 @@ export function assemble(
     fonts: rows('fonts', fontsOfPage(page), {}),
     sources: rows('sources', page.sources, NOT_DOWNLOADED),
     meta: rows('meta', [...page.meta, status], {}),
-    resources: [],
+    resources: rows('resources', look?.resources ?? [], NOT_DOWNLOADED),
     saved: false,
     signIn: null,
     importedTitle: null,

@@ -27,11 +27,13 @@ export interface ExtractOptions {
   desktop?: boolean;
   /** Uses no sign-in, now or for its files. For a crawl, whose links may sign out or delete. */
   anonymous?: boolean;
+  /** False leaves out what only the page as captured needs. */
+  snapshot?: boolean;
   /** The extraction's id, for a caller that needs it beforehand. */
   id?: string;
   signal?: AbortSignal;
   onStage?(stage: Stage): void;
-  /** Gets an early result, under the final one's id, if the page has its article well before it settles. */
+  /** Gets the result as soon as it has an article, under the final one's id. */
   onProvisional?(extraction: Extraction): void;
 }
 
@@ -61,7 +63,7 @@ async function attempt(
   address: string,
   options: ExtractOptions & { id: string },
 ): Promise<PageResult> {
-  const { id, desktop = false, onStage, onProvisional } = options;
+  const { id, desktop = false, snapshot = true, onStage, onProvisional } = options;
   const { signIn, isLive } = ownBrowser;
   const { url, error } = isLive ? { url: address } : validateAddress(address);
   if (error !== undefined) throw new PlainError(error);
@@ -83,7 +85,7 @@ async function attempt(
   try {
     const isKnownPage = await direct.precheck(Math.min(PATIENCE_MS, timeoutMs / 4));
     onStage?.('rendering');
-    const rendering = { direct, isKnownPage, isLive, signal, onParsing: () => onStage?.('parsing') };
+    const rendering = { direct, isKnownPage, isLive, snapshot, signal, onParsing: () => onStage?.('parsing') };
     let rendered = await renderPage(browser, url, {
       ...rendering,
       timeoutMs: deadline - foregroundNow(),

@@ -3,9 +3,11 @@ import { openScope, TimedOut, within, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { declaredSize, headerValue } from '~/lib/http/headers';
 import { collectWithPictures } from '~/lib/images/capture';
+import { takeSnapshot } from '~/lib/snapshot/take';
 import { MAX_HTML_BYTES } from '~/types/limits';
 import { collectedPageSchema, type CollectedPage, type PageStatus } from '~/types/messages';
 import type { Browser } from '~/types/platform';
+import type { CollectedSnapshot } from '~/types/snapshot';
 import { PATIENCE_MS, type DirectRequests } from './direct-request';
 import type { PageHead } from './page-head';
 import { NotAPage } from './refusals';
@@ -17,8 +19,6 @@ import { Navigated, openViewSession } from './view-session';
 /** Reading a page has its own allowance, so that one that loaded just in time is not lost. */
 const PARSE_ALLOWANCE_MS = 20_000;
 const SIZE_CHECK_AFTER_MS = 1000;
-/** How long a finished article waits for its headers before it shows as provisional. */
-const PREVIEW_AFTER_MS = 60;
 
 const TOO_BUSY = 'Timed out: the page is too large, or its own scripts kept it too busy, to be read.';
 const STILL_BLANK = 'Timed out: the page arrived but stayed blank. A script or file that it needs did not load.';
@@ -32,6 +32,7 @@ export interface RenderOptions {
   timeoutMs: number;
   /** The document to show in place of the server's. */
   html?: string;
+  snapshot: boolean;
   signal: AbortSignal;
   onParsing(): void;
   onPreview?(rendered: RenderedPage): void;
@@ -41,6 +42,8 @@ export interface RenderedPage {
   page: CollectedPage;
   partial: boolean;
   document: LoadedDocument;
+  /** Only a final result has it. */
+  look?: CollectedSnapshot | null;
 }
 
 /** A Refresh header redirects as the tag does, but the page can't see it. */
@@ -154,10 +157,13 @@ export async function renderPage(browser: Browser, url: string, options: RenderO
     for (;;) {
       try {
         const rendered = await collect(await settle());
-        const headers = awaitHeaders(rendered.document).then(() => true);
-        if (!(await within(PREVIEW_AFTER_MS, headers)) && rendered.page.articleFound) onPreview?.(rendered);
-        await headers;
-        return rendered;
+        // The article waits for neither its headers nor the snapshot.
+        if (rendered.page.articleFound) onPreview?.(rendered);
+        const [look] = await Promise.all([
+          options.snapshot ? takeSnapshot(view, rendered.page, signal) : null,
+          awaitHeaders(rendered.document),
+        ]);
+        return { ...rendered, look };
       } catch (error) {
         if (error instanceof NotAPage) throw await explain(error, view.document(), options);
         if (!(error instanceof Navigated)) throw error;

@@ -27,6 +27,11 @@ export function isTrackingPixel(image: Sized): boolean {
   return Math.max(...sidesOf(image)) <= 1;
 }
 
+/** A single pixel that a stylesheet tiles, to colour a box. */
+export function isTint(image: Sized & { kind: string }): boolean {
+  return image.kind === 'background' && isTrackingPixel(image);
+}
+
 export function isTiny(image: Sized): boolean {
   return Math.max(...sidesOf(image)) <= TINY_SIDE || Math.min(...sidesOf(image)) <= SLIVER_SIDE;
 }

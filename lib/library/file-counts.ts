@@ -1,5 +1,5 @@
 import { withoutFragment } from '~/lib/address/parse-url';
-import { isTrackingPixel } from '~/lib/images/traits';
+import { isTint, isTrackingPixel } from '~/lib/images/traits';
 
 /** A capture from another device has no word of downloads. */
 interface ListedFile {
@@ -9,7 +9,13 @@ interface ListedFile {
 }
 
 interface Files {
-  images: (ListedFile & { src: string; width: number | null; height: number | null; inArticle: boolean })[];
+  images: (ListedFile & {
+    src: string;
+    kind: string;
+    width: number | null;
+    height: number | null;
+    inArticle: boolean;
+  })[];
   sources: (ListedFile & { url: string | null })[];
   resources?: (ListedFile & { url: string })[];
 }
@@ -24,7 +30,10 @@ export interface FileCounts {
 
 /** What an offline copy needs: the linked sources, all pictures but tracking pixels, and the resources that are neither. */
 export function offlineFiles({ images, sources, resources = [] }: Files): Required<Files> {
-  const addresses = [...images.map(({ src }) => src), ...sources.map(({ url }) => url ?? '')];
+  const addresses = [
+    ...images.filter((image) => !isTint(image)).map(({ src }) => src),
+    ...sources.map(({ url }) => url ?? ''),
+  ];
   const listed = new Set(addresses.filter((address) => address.startsWith('http')).map(withoutFragment));
   return {
     images: images.filter((image) => !isTrackingPixel(image)),

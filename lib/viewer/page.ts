@@ -2,7 +2,7 @@ import { escapeHtml } from '~/lib/text/html';
 import type { Platform } from '~/types/platform';
 import type { ViewerBundle } from '~/types/viewer';
 
-/** A viewer's document. Its policy allows our one script, pictures and fonts from the files folder, and nothing else. */
+/** A viewer's document. Its policy allows our one script, pictures and fonts from the files folder, and no request. */
 export function viewerPage(
   { name, script, style }: ViewerBundle,
   platform: Pick<Platform, 'files' | 'randomId'>,
@@ -11,7 +11,7 @@ export function viewerPage(
   // A policy can't name a folder of `file:` addresses.
   const files = `data: ${folder.startsWith('file:') ? 'file:' : folder}`;
   const nonce = platform.randomId();
-  const policy = `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'unsafe-inline'; img-src ${files}; font-src ${files}; base-uri 'none'; form-action 'none'`;
+  const policy = `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'unsafe-inline' data:; frame-src data:; img-src ${files}; font-src ${files}; base-uri 'none'; form-action 'none'`;
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
