@@ -7,6 +7,7 @@ import { startSite } from '../support/site';
 import { eventually } from '../support/until';
 
 const LOFT = 'Pears keep for ten weeks in a dry loft.';
+const APPLE = 'Apples go to the cellar, wrapped one by one in newspaper.';
 const QUINCE = 'Nobody has yet thought of a use for the quinces.';
 const story = (...sentences) =>
   articlePage(
@@ -16,7 +17,7 @@ const story = (...sentences) =>
 let app;
 let site;
 beforeAll(async () => {
-  site = await startSite({ '/': story(LOFT, QUINCE), '/ledger': articlePage('', { headline: 'The ledger' }) });
+  site = await startSite({ '/': story(LOFT, APPLE, QUINCE), '/ledger': articlePage('', { headline: 'The ledger' }) });
   app = await openApp();
 });
 afterAll(async () => {
@@ -89,7 +90,7 @@ test('after a restart, that work is found, shared, and met again in a newer vers
   expect(shared).toMatch(/tags: \["pears", "to cite"\][^]*> ==Pears keep[^]*> ==Nobody[^]*Try membrillo/);
   expect(shared).not.toContain(PARAGRAPHS[0]);
 
-  site.routes['/'] = story('A new opening.', LOFT.replace('ten', 'twelve'));
+  site.routes['/'] = story(LOFT.replace('ten', 'twelve'), APPLE);
   await app.back();
   await app.openTab('Extract');
   await app.extract(site.at('/'));

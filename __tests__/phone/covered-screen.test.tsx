@@ -14,7 +14,6 @@ import { Button } from '~/components/ui/button';
 import { setSharedText } from '~/stores/shared-text';
 
 jest.mock('~/platform/network', () => ({ useIsOffline: () => false }));
-jest.mock('~/platform/device', () => ({ device: {} }));
 jest.mock('~/stores/runs', () => ({ startRun: () => 'new' }));
 jest.mock('~/lib/batch/queue', () => ({ enqueue: async () => ({ added: 1, merged: 0 }) }));
 
@@ -48,7 +47,7 @@ function Home() {
     <>
       <Button label="Tag" onPress={() => setTagging(true)} />
       <Button label={selection.isActive ? 'Selecting' : 'Select'} onPress={() => selection.set([])} />
-      {isTagging ? <TagsDialog page={{ title: 'Pears', tags: ['fruit'] }} onClose={() => setTagging(false)} /> : null}
+      {isTagging ? <TagsDialog ids={['pears']} title="Pears" onClose={() => setTagging(false)} /> : null}
     </>
   );
 }
@@ -68,7 +67,7 @@ test.each(['Extract now', 'Add to Batch queue'])(
   'after "%s", a dialog waits with its screen, and comes back with what was typed',
   async (choice) => {
     press('Tag');
-    fireEvent.changeText(tagsField(), 'fruit, to re');
+    fireEvent.changeText(await screen.findByLabelText(/^Tags, with/), 'fruit, to re');
     share(choice);
     await screen.findByText('In front');
     await waitFor(() => expect(tagsField()).toBeNull());

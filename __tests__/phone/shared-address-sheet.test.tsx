@@ -54,7 +54,7 @@ test('Extract now opens a new Result, and only then is anything fetched', () => 
   shareOverResult('https://a.org/1');
   expect(startRun).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole('button', { name: 'Extract now' }));
-  expect(startRun).toHaveBeenCalledWith('https://a.org/1');
+  expect(startRun).toHaveBeenCalledWith('https://a.org/1', undefined);
   expect(screen).toHavePathname('/result/new');
   expect(screen.queryByText('Shared address')).toBeNull();
 });
