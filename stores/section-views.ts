@@ -5,6 +5,8 @@ import { EVERY_LINK } from '~/lib/links/select';
 import { EVERY_SOURCE } from '~/lib/sources/select';
 
 const UNFILTERED = {
+  /** The rule whose evidence was last shown. */
+  audit: { followed: null as string | null },
   images: EVERY_IMAGE,
   links: EVERY_LINK,
   sources: EVERY_SOURCE,

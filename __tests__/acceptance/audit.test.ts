@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { faultyRoutes } from '../factories/audited-site';
+import { faultyRoutes, soundPage } from '../factories/audited-site';
 import { seriousFaults } from '../support/accessibility';
 import { openApp } from '../support/app';
 import { startSite } from '../support/site';
@@ -32,4 +32,20 @@ test('an auditor checks links, follows the evidence, and shares the audit', asyn
   expect(download.suggestedFilename()).toBe('Audit of Notes from the orchard.md');
   expect(readFileSync(await download.path(), 'utf8')).toMatch(/4 errors[^]*Status 404 · Old notebooks/);
   expect(app.pageErrors).toEqual([]);
+});
+
+test('the audit of a batch checks its links first, and says where each broken one stands', async () => {
+  site.routes['/other'] = soundPage({ body: '<a href="/gone">Old notebooks</a>' });
+  await app.restart();
+  await app.openTab('Batch');
+  await app.field(/^Web addresses/).fill(['/faulty', '/other'].map(site.at).join('\n'));
+  await app.button('Add').click();
+  await app.button('Start').click();
+  await app.button(/ Done/).nth(1).waitFor();
+  await app.button(/^Export/).click();
+  await app.page.getByRole('switch', { name: 'Check links first' }).click();
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.button('Audit as .md').dblclick()]);
+  const report = readFileSync(await download.path(), 'utf8');
+  expect(report).toMatch(/gone · Status 404 · Old notebooks · On .*faulty, .*other/);
+  expect(report).toContain('| Error: Broken links | 2 pages |');
 });

@@ -59,6 +59,7 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await see('links', 'Shore Almanac');
   await seeDialog('link-actions', app.button(/^Tides/));
   const plainSections = {
+    Audit: /^\d notes?$/,
     Fonts: 'Almanac Serif',
     Metadata: 'Open Graph',
     Headers: 'content-type',

@@ -4,12 +4,16 @@ import { atOnce } from '~/lib/async/steps';
 import { auditAsCsv, pageAuditOf } from '~/lib/audit/across-pages';
 import { auditPage, RULES } from '~/lib/audit/audit';
 import { compareFindings } from '~/lib/audit/compare';
+import { readForAudit } from '~/lib/audit/read-page';
 import { readStoredMarkup } from '~/lib/audit/stored-markup';
 import { describeShare, weightOf } from '~/lib/audit/weight';
 import { describeReport } from '~/lib/export/report';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
 import { makeExtraction } from '../factories/extraction';
 import { PARAGRAPHS } from '../factories/page';
+import { openDevice } from '../support/device';
+import { released, unpackReleasedDevice } from '../support/released-data';
+import { tempFolder } from '../support/temp-folder';
 
 const at = (path) => `https://journal.example/${path}`;
 const header = (name, value) => ({ headers: [{ name, value }] });
@@ -105,6 +109,15 @@ test('reads stored HTML as a browser would', async () => {
     markup: { headings: [{ level: 1, text: 'Field Journal' }], linkTags: [{ rel: 'canonical', url: at('en/a?b&c') }] },
     structuredData: [{ a: '<b>&amp;' }],
   });
+});
+
+test('an item that 1.0.0 stored is audited from its HTML, and what it did not record is unknown', async () => {
+  const device = openDevice({ folder: unpackReleasedDevice(tempFolder()) });
+  const audit = auditPage(await readForAudit(device, released.items.find(({ tags }) => tags.length).id));
+  const rulesIn = (list) => audit[list].map(({ rule }) => rule);
+  expect(rulesIn('findings')).toContain('alt-missing');
+  expect(rulesIn('passed')).toEqual(expect.arrayContaining(['title-missing', 'h1-missing', 'noindex']));
+  expect(rulesIn('unknown')).toEqual(expect.arrayContaining(['redirect-chain', 'font-unused', 'third-parties']));
 });
 
 test('a comparison lists what is fixed and new, and an unchecked link is not fixed', () => {

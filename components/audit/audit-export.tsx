@@ -8,7 +8,6 @@ import { isOffline, useIsOffline } from '~/platform/network';
 import { shareFile } from '~/platform/share-file';
 import { runBulk, type BulkPlace } from '~/stores/library-tasks';
 import { useSettings } from '~/stores/settings';
-import { SettingRow } from '../settings/setting-row';
 import { MIME_TYPES } from '../share/share-text';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -63,13 +62,13 @@ export function AuditExport({ ids, place, onStart }: AuditExportProps): ReactEle
           <Text variant="detail">Each finding with its pages, repeated titles and broken links</Text>
         </View>
       </View>
-      <SettingRow
-        label="Check links first"
-        description={canCheck ? 'Contacts each linked site.' : 'Not while offline.'}
-        control={
-          <Switch label="Check links first" checked={checksLinks} disabled={!canCheck} onChange={setWantsCheck} />
-        }
-      />
+      <View className="flex-row items-center gap-3 border-t border-border pt-2">
+        <View className="flex-1">
+          <Text variant="label">Check links first</Text>
+          <Text variant="caption">{canCheck ? 'Contacts each linked site' : 'Not while offline'}</Text>
+        </View>
+        <Switch label="Check links first" checked={checksLinks} disabled={!canCheck} onChange={setWantsCheck} />
+      </View>
       <View className="flex-row flex-wrap gap-2">
         {FORMATS.map(({ format, label }) => (
           <Button

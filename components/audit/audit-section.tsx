@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import type { Audit, Finding } from '~/lib/audit/audit';
 import type { Place } from '~/lib/audit/rule';
 import { outlineOf } from '~/lib/audit/rules/content';
+import { useSectionView } from '~/stores/section-views';
 import type { SectionProps } from '../result/section';
 import { CardButton } from '../ui/card';
 import { Icon } from '../ui/icon';
-import { CardList } from '../ui/list';
+import { AuditList } from './audit-list';
 import { AuditSummary } from './audit-summary';
 import { EvidenceDialog } from './evidence-dialog';
 import { FindingSummary, PREVIEWED_EVIDENCE } from './finding-summary';
@@ -33,9 +34,14 @@ export function AuditSection({ extraction, audit, onOpenSection }: AuditSectionP
   /** The rule whose evidence is listed, or `outline`. */
   const [opened, setOpened] = useState<string | null>(null);
   const close = (): void => setOpened(null);
-  const show = (place: Place): void => showPlace(extraction.id, place, onOpenSection);
+  const [{ followed }, setView] = useSectionView(extraction.id, 'audit');
   const openedFinding = findings.find(({ rule }) => rule === opened);
   const headings = extraction.markup && outlineOf(extraction.markup);
+
+  function show({ rule }: Finding, place: Place): void {
+    setView({ followed: rule });
+    showPlace(extraction.id, place, onOpenSection);
+  }
 
   function findingCard(finding: Finding): ReactElement {
     const place = directPlace(finding);
@@ -44,7 +50,7 @@ export function AuditSection({ extraction, audit, onOpenSection }: AuditSectionP
         key={finding.rule}
         accessibilityHint="Shows the evidence"
         className="grow"
-        onPress={() => (place ? show(place) : setOpened(finding.rule))}
+        onPress={() => (place ? show(finding, place) : setOpened(finding.rule))}
       >
         <FindingSummary finding={finding} trailing={<Icon as={ChevronRight} size={16} tone="muted-foreground" />} />
       </CardButton>
@@ -64,13 +70,10 @@ export function AuditSection({ extraction, audit, onOpenSection }: AuditSectionP
 
   return (
     <>
-      <CardList
-        data={cards}
-        keyExtractor={({ key }) => key ?? ''}
-        renderItem={({ item }) => item}
-        ListHeaderComponent={<AuditSummary extraction={extraction} audit={audit} />}
-      />
-      {openedFinding ? <EvidenceDialog finding={openedFinding} onShow={show} onClose={close} /> : null}
+      <AuditList header={<AuditSummary extraction={extraction} audit={audit} />} cards={cards} openAt={followed} />
+      {openedFinding ? (
+        <EvidenceDialog finding={openedFinding} onShow={(place) => show(openedFinding, place)} onClose={close} />
+      ) : null}
       {opened === 'outline' && headings ? <OutlineDialog headings={headings} onClose={close} /> : null}
     </>
   );

@@ -16,7 +16,7 @@ export function RecentExtractions(): ReactElement {
       <EmptyState
         icon={Layers}
         title="Take a page apart"
-        description="Enter an address to get its article, images, links, fonts, sources, metadata, headers and HTML. It all happens on this device."
+        description="Enter an address to get its article, images, links, fonts, sources, metadata, headers and HTML, with an audit. It all happens on this device."
       />
     );
   }

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { withSelection } from './selection';
+
 export const actions = {
   'follow a finding': {
     weight: 10,
@@ -10,4 +13,11 @@ export const actions = {
       await app.page.getByRole('tabpanel', { name: 'HTML' }).filter({ visible: true }).waitFor();
     },
   },
+  'audit a selection': withSelection(async ({ app, user }, rows) => {
+    await user.tap('Export');
+    const [download] = await Promise.all([app.page.waitForEvent('download'), user.tap('Audit as CSV')]);
+    expect(readFileSync(await download.path(), 'utf8').match(/^warning,description-missing,/gm)).toHaveLength(
+      rows.length,
+    );
+  }),
 };

@@ -16,7 +16,7 @@ async function selectRows(walk) {
   return rows;
 }
 
-const withSelection = (act) => ({
+export const withSelection = (act) => ({
   weight: 2,
   when: hasRows,
   async run(walk) {
