@@ -82,3 +82,8 @@ export function within<T>(milliseconds: number, work: Promise<T>, parent?: Abort
     error instanceof TimedOut ? null : Promise.reject(error),
   );
 }
+
+/** Rejects with `Cancelled` if `parent` is aborted first. */
+export async function sleep(milliseconds: number, parent?: AbortSignal): Promise<void> {
+  await within(milliseconds, new Promise(() => undefined), parent);
+}

@@ -1,7 +1,10 @@
-// The hosts that have answered a batch with 429 or 503, and are left alone for a while.
+// The hosts that are left alone for a while: they have answered with 429 or 503, or have a `Crawl-delay`.
 import { PlainError } from '~/lib/errors';
+import type { PageResult } from '~/lib/extraction/extract-page';
+import { NotAPage } from '~/lib/extraction/refusals';
 import { isBusyStatus } from '~/lib/http/status-error';
 import { hostOf, pauseAskedBy } from '~/lib/links/polite-fetch';
+import { AskedToRetry } from '~/lib/site/visit';
 import { formatDateTime } from '~/lib/text/format';
 import type { HttpResponse } from '~/types/platform';
 
@@ -15,34 +18,59 @@ const A_YEAR_MS = 365 * 24 * 3_600_000;
 export interface HostPauses {
   /** How long the address must wait before it is requested. */
   waitFor(url: string): number;
-  /** Throws if its host has asked for a longer pause than a run waits. */
-  requireWilling(url: string): void;
-  /** Pauses the host if its answer asks for that. Returns whether the address should be tried again. */
-  noteAnswer(url: string, answer: Pick<HttpResponse, 'status' | 'headers'>): boolean;
+  /** Keeps the host for one page, and for `delayMs` after the function that it returns is called. */
+  reserve(url: string, delayMs: number): () => void;
+  /** Runs `extract`, and pauses the host if its answer asks for that. Null if the address should be tried again. */
+  attempt(url: string, extract: () => Promise<PageResult>): Promise<PageResult | null>;
 }
 
 export function createHostPauses(): HostPauses {
   const resumeTimes = new Map<string, number>();
+  const reserved = new Map<string, number>();
   const refusals = new Map<string, number>();
   const pauseOf = (url: string): number => Math.max(0, (resumeTimes.get(hostOf(url)) ?? 0) - Date.now());
   const isTooLong = (url: string): boolean => pauseOf(url) > LONGEST_WAIT_MS;
 
+  function pause(url: string, milliseconds: number): void {
+    resumeTimes.set(hostOf(url), Date.now() + Math.max(milliseconds, pauseOf(url)));
+  }
+
+  function asksForRetry(url: string, answer: Pick<HttpResponse, 'status' | 'headers'>): boolean {
+    if (!isBusyStatus(answer.status)) return false;
+    const earlier = refusals.get(url) ?? 0;
+    // Read as a 503, an answer gives only the pause that it states.
+    pause(url, pauseAskedBy({ status: 503, headers: answer.headers }) ?? FIRST_PAUSE_MS * 2 ** earlier);
+    const triesAgain = earlier + 1 < TRIES && !isTooLong(url);
+    refusals.set(url, triesAgain ? earlier + 1 : 0);
+    return triesAgain;
+  }
+
   return {
-    waitFor: (url) => (!resumeTimes.size || isTooLong(url) ? 0 : pauseOf(url)),
-    requireWilling(url) {
-      if (!isTooLong(url)) return;
-      const end = new Date(Date.now() + Math.min(pauseOf(url), A_YEAR_MS));
-      throw new PlainError(`The site asked for no requests until ${formatDateTime(end.toISOString())}.`);
+    waitFor(url) {
+      if (!(resumeTimes.size || reserved.size) || isTooLong(url)) return 0;
+      return Math.max(pauseOf(url), Math.min(reserved.get(hostOf(url)) ?? 0, LONGEST_WAIT_MS));
     },
-    noteAnswer(url, answer) {
-      if (!isBusyStatus(answer.status)) return false;
-      const earlier = refusals.get(url) ?? 0;
-      // Read as a 503, an answer gives only the pause that it states.
-      const pause = pauseAskedBy({ status: 503, headers: answer.headers }) ?? FIRST_PAUSE_MS * 2 ** earlier;
-      resumeTimes.set(hostOf(url), Date.now() + Math.max(pause, pauseOf(url)));
-      const triesAgain = earlier + 1 < TRIES && !isTooLong(url);
-      refusals.set(url, triesAgain ? earlier + 1 : 0);
-      return triesAgain;
+    reserve(url, delayMs) {
+      if (!delayMs) return () => undefined;
+      reserved.set(hostOf(url), delayMs);
+      return () => {
+        reserved.delete(hostOf(url));
+        pause(url, delayMs);
+      };
+    },
+    async attempt(url, extract) {
+      if (isTooLong(url)) {
+        const end = new Date(Date.now() + Math.min(pauseOf(url), A_YEAR_MS));
+        throw new PlainError(`The site asked for no requests until ${formatDateTime(end.toISOString())}.`);
+      }
+      try {
+        const result = await extract();
+        const { statusCode: status, headers } = result.extraction;
+        return asksForRetry(url, { status, headers }) ? null : result;
+      } catch (error) {
+        if ((error instanceof NotAPage || error instanceof AskedToRetry) && asksForRetry(url, error)) return null;
+        throw error;
+      }
     },
   };
 }

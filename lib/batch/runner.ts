@@ -1,7 +1,6 @@
 import type { Device } from '~/lib/device';
 import { messageOf } from '~/lib/errors';
 import type { ExtractOptions, PageResult, Stage } from '~/lib/extraction/extract-page';
-import { NotAPage } from '~/lib/extraction/refusals';
 import { startWork } from '~/lib/pending/run';
 import { claimNextJob, endAttempt, releaseJobs, type Attempt } from './attempts';
 import { finishJob, type BatchSettings } from './finish';
@@ -95,15 +94,12 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
       report();
     }
     try {
-      pauses.requireWilling(attempt.url);
-      const result = await extract(attempt.url, { id: attempt.id, signal, onStage });
-      const { statusCode: status, headers } = result.extraction;
-      if (pauses.noteAnswer(attempt.url, { status, headers })) await endAttempt(device, attempt, null);
+      const result = await pauses.attempt(attempt.url, () => extract(attempt.url, { id: attempt.id, signal, onStage }));
+      if (!result) await endAttempt(device, attempt, null);
       else void download(await finishJob(device, attempt, result, settings()));
     } catch (error) {
       if (signal.aborted) return;
-      const triesAgain = error instanceof NotAPage && pauses.noteAnswer(attempt.url, error);
-      await endAttempt(device, attempt, triesAgain ? null : messageOf(error));
+      await endAttempt(device, attempt, messageOf(error));
     }
   }
 

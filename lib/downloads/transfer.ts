@@ -16,13 +16,14 @@ export interface TransferOptions {
   signal?: AbortSignal;
   /** How long the server may send nothing. */
   stallMs?: number;
+  maxBytes?: number;
 }
 
 /** Asks for a file as its page would, and hands each piece of it to `take`. Rejects unless all of it came. */
 export function transfer(
   fetch: Fetch,
   address: string,
-  { access, signal, stallMs = STALL_MS }: TransferOptions,
+  { access, signal, stallMs = STALL_MS, maxBytes }: TransferOptions,
   take: (piece: Uint8Array) => void | Promise<void>,
 ): Promise<{ bytes: number; headers: Header[] }> {
   return withScope(stallMs, signal, async (scope) => {
@@ -38,7 +39,7 @@ export function transfer(
       if (foregroundNow() > deadline) throw new PlainError('The server sent the file too slowly.');
       await take(piece);
       scope.restart();
-    });
+    }, maxBytes);
     return { bytes, headers: response.headers };
   });
 }

@@ -35,3 +35,13 @@ export class NotAPage extends PlainError {
 export function isPageType(type: string): boolean {
   return PAGE_TYPES.includes(type);
 }
+
+/** Whether a sitemap or a feed may come with this type. */
+export function isListType(type: string): boolean {
+  return /^(text|application)\/((x-)?(rss\+|atom\+|rdf\+)?xml|(x-)?gzip|feed\+json)\b/.test(type);
+}
+
+/** Whether a failure's message, which is all that a batch row keeps, may be about a sitemap or a feed. */
+export function isAboutList(message: string): boolean {
+  return isListType(/^This address is not a web page \(type: (.*)/.exec(message)?.[1] ?? '');
+}

@@ -3,21 +3,22 @@ import { MAX_FILE_BYTES, MEGABYTE } from '~/types/limits';
 import type { HttpResponse } from '~/types/platform';
 import { declaredSize } from './headers';
 
-function requireWithinLimit(size: number): void {
-  if (size > MAX_FILE_BYTES) throw new PlainError(`The file is over ${MAX_FILE_BYTES / MEGABYTE} MB.`);
+function requireWithinLimit(size: number, maxBytes: number): void {
+  if (size > maxBytes) throw new PlainError(`The file is over ${maxBytes / MEGABYTE} MB.`);
 }
 
 /** Hands each piece of a body to `take` and returns the total size. Stops at the size limit for files. */
 export async function streamBody(
   response: HttpResponse,
   take: (piece: Uint8Array) => void | Promise<void>,
+  maxBytes = MAX_FILE_BYTES,
 ): Promise<number> {
   const declared = declaredSize(response.headers) ?? 0;
-  requireWithinLimit(declared);
+  requireWithinLimit(declared, maxBytes);
   let size = 0;
   for (let piece = await response.read(); piece; piece = await response.read()) {
     size += piece.length;
-    requireWithinLimit(size);
+    requireWithinLimit(size, maxBytes);
     await take(piece);
   }
   // On Android, a connection that is cut before the first read looks like a whole body.

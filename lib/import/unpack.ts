@@ -9,7 +9,7 @@ import { MEGABYTE } from '~/types/limits';
 import type { ReadableFile } from '~/types/picked-file';
 
 /** As much as a sitemap may hold. */
-const MAX_IMPORT_BYTES = 50 * MEGABYTE;
+export const MAX_IMPORT_BYTES = 50 * MEGABYTE;
 const HEAD_BYTES = 1024;
 const DECODED_PIECE_BYTES = 64 * 1024;
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*encoding=["']([\w-]+)|<meta[^>]*charset=["']?([\w-]+)/i;

@@ -1,6 +1,6 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import { withRequestScope } from '~/lib/async/interruption';
-import { Cancelled, withScope } from '~/lib/async/scope';
+import { Cancelled, sleep } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { headerValue } from '~/lib/http/headers';
 import type { Fetch, HttpResponse } from '~/types/platform';
@@ -46,10 +46,6 @@ export function pauseAskedBy({ status, headers }: Pick<HttpResponse, 'status' | 
 
 export function hostOf(webAddress: string): string {
   return addressParts({ href: webAddress, type: 'web' })?.host ?? '';
-}
-
-function sleep(milliseconds: number, signal: AbortSignal): Promise<unknown> {
-  return withScope(milliseconds, signal, (scope) => scope.race(new Promise(() => undefined)).catch(() => undefined));
 }
 
 /**
