@@ -1,10 +1,13 @@
+import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import MarkdownIt from 'markdown-it';
 import Papa from 'papaparse';
+import { sha256 } from '~/desktop/services/sha256';
 import { Cancelled } from '~/lib/async/scope';
 import { exportPages } from '~/lib/bulk-export/export-pages';
 import { createVault } from '~/lib/bulk-export/vault';
+import { indexAsMarkdown } from '~/lib/bulk-export/vault-index';
 import { putHighlight } from '~/lib/library/highlights';
 import { makeExtraction } from '../factories/extraction';
 import { makeHighlight } from '../factories/highlight';
@@ -47,6 +50,7 @@ test('a vault has each page with its highlights, each picture once, relative lin
     'Pears (ripe) a guide.md',
     'images/pear-40x30.png',
     'index.md',
+    'manifest.json',
   ]);
   const pears = files['Pears (ripe) a guide.md'];
   expect(pears).toMatch(/^---\ntitle: "Pears \(ripe\): a guide"[^]*tags: \["to-read"\]\n---[^]*Pick ==them hard==/);
@@ -62,12 +66,29 @@ test('an unsaved result gets its pictures fetched, and one that is gone is left 
   ids = ['gone', (await storeExtraction(device, { title: 'Plums', finalUrl: site.at('/plums'), articleMarkdown })).id];
   const { files, missingPictures } = await exported('md');
   expect(files['Plums.md']).toContain(`![](images/plum-9x9.png) ![](${site.at('/lost.png')})`);
-  expect([Object.keys(files).length, missingPictures]).toEqual([3, 1]);
+  expect([Object.keys(files).length, missingPictures]).toEqual([4, 1]);
+});
+
+test('the manifest has each page, each failure, and the SHA-256 of every other file', async () => {
+  const failed = [{ requestedUrl: site.at('/down'), error: 'Timed out.' }];
+  const { path } = await exportPages(device, ids, { format: 'md', name: 'Pages', failed });
+  const { 'manifest.json': manifest, ...others } = unzipSync(await device.platform.files.read(path));
+  expect(JSON.parse(strFromU8(manifest))).toMatchObject({
+    pages: [
+      { finalUrl: site.at('/orchard'), statusCode: 200, fetchedAt: expect.stringMatching(/Z$/) },
+      { requestedUrl: site.at('/moved'), finalUrl: site.at('/index'), path: 'Index-2.md' },
+    ],
+    files: Object.entries(others).map(([name, bytes]) => ({
+      path: name,
+      sha256: createHash('sha256').update(bytes).digest('hex'),
+    })),
+    failed,
+  });
 });
 
 test('text files and the list', async () => {
   const { files } = await exported('txt');
-  expect(Object.keys(files)).toEqual(['Pears (ripe) a guide.txt', 'Index-2.txt', 'index.txt']);
+  expect(Object.keys(files)).toEqual(['Pears (ripe) a guide.txt', 'Index-2.txt', 'index.txt', 'manifest.json']);
   expect(files['Pears (ripe) a guide.txt']).toContain('“them hard”');
   expect(Papa.parse((await exported('csv')).trim(), { header: true }).data).toMatchObject([
     { title: 'Pears (ripe): a guide', url: site.at('/orchard'), tags: 'to read', highlights: '1', read: 'false' },
@@ -96,17 +117,17 @@ test('whatever the titles, each page has a file of its own, and every link leads
   await fc.assert(
     fc.asyncProperty(fc.array(title, { minLength: 2, maxLength: 4 }), async (titles) => {
       const files = new Map();
-      const vault = createVault('md', async ({ name, text }) => void files.set(name.toLowerCase(), text));
+      const vault = createVault('md', { sha256, write: async ({ path }, bytes) => void files.set(path.toLowerCase(), strFromU8(bytes)) });
       const articleMarkdown = `# T\n\n${titles.map((_, index) => `[to](https://z.zz/${index})`).join(' ')}`;
       const pages = titles.map((text, index) =>
         makeExtraction({ title: text, finalUrl: `https://z.zz/${index}`, articleMarkdown }),
       );
       const names = pages.map(vault.place);
-      for (const page of pages) await vault.writePage(page);
-      await vault.writeIndex();
-      expect([files.size, names.filter((name) => /[/\\]|^\./.test(name))]).toEqual([pages.length + 1, []]);
+      const placed = pages.map((page, index) => ({ ...page, name: names[index] }));
+      for (const page of placed) await vault.write(page.name, (await vault.compose(page, 'md')).text);
+      expect([files.size, names.filter((name) => /[/\\]|^\./.test(name))]).toEqual([pages.length, []]);
       expect(linksIn(files.get(names[0].toLowerCase()))).toEqual(names);
-      expect(linksIn(files.get('index.md')).sort()).toEqual(names.sort());
+      expect(linksIn(indexAsMarkdown(placed)).sort()).toEqual(names.sort());
     }),
   );
 });

@@ -1,5 +1,6 @@
 // Stored pages as one file for sharing.
 import { pacer } from '~/lib/async/pacer';
+import { mapInSteps, paced } from '~/lib/async/steps';
 import type { Device } from '~/lib/device';
 import { exportPath, exportText } from '~/lib/export/export-file';
 import type { ExportedFile } from '~/lib/export/export-job';
@@ -11,8 +12,12 @@ import { readExtraction } from '~/lib/storage/extractions';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import { explainFullDisk } from '~/lib/storage/transaction';
 import { pagesAsCsv } from './list-csv';
+import { MANIFEST_NAME, manifestPageOf, type ExportManifest, type Failure, type ManifestFile } from './manifest';
 import { selectExportedPages, type ExportedPage } from './select-pages';
-import { createVault, type PageExtras, type VaultFormat, type VaultSink } from './vault';
+import { createVault, type PageExtras, type VaultFormat } from './vault';
+import { indexAsMarkdown, indexAsText, type PlacedPage } from './vault-index';
+
+const INDEX_WRITERS = { md: indexAsMarkdown, txt: indexAsText };
 
 export type BulkFormat = VaultFormat | 'csv';
 
@@ -20,23 +25,38 @@ export interface BulkExportOptions extends BulkOptions {
   format: BulkFormat;
   /** Of the file, without its extension. */
   name: string;
+  /** For the manifest: the addresses of the same batch that gave no page. */
+  failed?: Failure[];
 }
 
 /** Holds one page in memory at a time. `folder` takes the pictures that must be fetched. Returns how many are missing. */
 async function writeVault(
   device: Device,
   pages: ExportedPage[],
-  sink: VaultSink,
-  { format, folder, signal, onProgress }: BulkOptions & { format: VaultFormat; folder: string },
+  add: AddToZip,
+  { format, folder, failed = [], signal, onProgress }: BulkExportOptions & { format: VaultFormat; folder: string },
 ): Promise<number> {
-  const vault = createVault(format, sink);
+  const manifest: ExportManifest = { pages: [], files: [], failed };
+  const files = new Map<string, ManifestFile>();
+  const indexName = `index.${format}`;
+  const vault = createVault(format, {
+    ...device.platform,
+    earlier: { paths: [indexName], files: [] },
+    async write(file, bytes) {
+      files.set(file.path, file);
+      // As bytes it is stored. Deflating takes a phone a second for each MB.
+      if (bytes) await add({ name: file.path, pieces: [bytes] });
+    },
+  });
+  const placed = await paced(
+    mapInSteps(pages, (page) => ({ ...page, name: vault.place(page) })),
+    signal,
+  );
   const pace = pacer(signal);
-  for (const page of pages) {
-    vault.place(page);
-    await pace();
-  }
+  const written: PlacedPage[] = [];
   let missingPictures = 0;
-  for (const [done, { id, tags, highlightCount }] of pages.entries()) {
+  for (const [done, listed] of placed.entries()) {
+    const { id, name, tags, highlightCount } = listed;
     onProgress?.(done, pages.length);
     await pace();
     const page = await readExtraction(device, id);
@@ -46,15 +66,16 @@ async function writeVault(
       extras.getPictures = (addresses) =>
         gatherPictures(device, page, addresses, { folder: `${folder}/${id}`, signal });
     }
-    missingPictures += (await vault.writePage({ ...page, tags }, extras)).missingPictures;
+    const composed = await vault.compose({ ...page, tags }, format, extras);
+    await vault.write(name, composed.text);
+    missingPictures += composed.missingPictures;
+    manifest.pages.push(manifestPageOf(listed, name));
+    written.push(listed);
   }
-  await vault.writeIndex();
+  await vault.write(indexName, INDEX_WRITERS[format](written));
+  manifest.files = [...files.values()];
+  await add({ name: MANIFEST_NAME, text: JSON.stringify(manifest, null, 2) });
   return missingPictures;
-}
-
-/** Deflating takes a phone a second for each MB. */
-function uncompressed(add: AddToZip): VaultSink {
-  return (file) => add('text' in file ? { name: file.name, pieces: [new TextEncoder().encode(file.text)] } : file);
 }
 
 /** Writes a ZIP file of pages, or a CSV file that lists them. If it fails or is cancelled, no file is left. */
@@ -68,7 +89,7 @@ export async function exportPages(device: Device, ids: string[], options: BulkEx
       return { path: await exportText(platform, name, 'csv', pagesAsCsv(pages)), missingPictures: 0 };
     const path = exportPath(platform, name, 'zip');
     const fill = (add: AddToZip): Promise<number> =>
-      writeVault(device, pages, uncompressed(add), { ...options, format, folder });
+      writeVault(device, pages, add, { ...options, format, folder });
     const missingPictures = await buildZip(platform.files, path, fill, { signal });
     return { path, missingPictures };
   } catch (error) {

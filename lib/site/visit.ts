@@ -7,8 +7,8 @@ import { headerValue } from '~/lib/http/headers';
 import { isSuccess, locationOf, RefusedAddress } from '~/lib/http/request';
 import { isBusyStatus } from '~/lib/http/status-error';
 import type { Header } from '~/types/details';
-import type { Browser, HttpResponse } from '~/types/platform';
-import type { SkipReason } from '~/types/site';
+import type { Browser, Fetch, HttpResponse } from '~/types/platform';
+import type { Site, SkipReason } from '~/types/site';
 import { inSite, prohibitionOf } from './addresses';
 import type { Frontier } from './frontier';
 
@@ -30,6 +30,15 @@ export class AskedToRetry extends RefusedAddress {
   ) {
     super(`The server answered with status ${status}.`);
   }
+}
+
+/** For checking a crawled page's links, which must not request what the crawl may not. */
+export function keepToRules(fetch: Fetch, { robots }: Site): Fetch {
+  return async (request, signal) => {
+    const reason = prohibitionOf(robots, request.url);
+    if (reason) throw new RefusedAddress(reason === 'robots' ? 'robots.txt forbids it.' : 'It signs out.');
+    return fetch(request, signal);
+  };
 }
 
 function confine(browser: Browser, frontier: Frontier, url: string): Browser {

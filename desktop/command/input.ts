@@ -10,7 +10,7 @@ import { fileOfBytes } from '~/lib/import/picked-file';
 import type { FoundPages, ImportedPage } from '~/types/import';
 import type { ReadableFile } from '~/types/picked-file';
 import type { CommandLine } from './command-line';
-import { folderFiles } from './services/files';
+import { folderFiles } from '../services/files';
 
 const REFUSALS_SHOWN = 10;
 

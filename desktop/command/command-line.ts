@@ -1,16 +1,25 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { PlainError } from '~/lib/errors';
+import { PAGE_LIMIT_RULE, readPageLimit } from '~/lib/site/describe';
 import { version } from '~/package.json';
 import { TIMEOUT_SECONDS } from '~/types/settings';
+import { PAGE_LIMIT } from '~/types/site';
 
-const FORMATS = ['json', 'markdown', 'text'] as const;
+/** Of the files that `--out` writes. */
+export const EXTENSIONS = { json: 'json', markdown: 'md', text: 'txt' };
+export type Format = keyof typeof EXTENSIONS;
+
+const FORMATS = Object.keys(EXTENSIONS) as Format[];
 const MAX_TIMEOUT_SECONDS = 3600;
 
 export const USAGE = `Usage: extract [OPTION]... ADDRESS...
 
   --input FILE       also take the addresses in a list, CSV, bookmark file, sitemap or feed (- for standard input)
   --list             with --input, print each address with its title, tags and date, and extract nothing
+  --site             extract every page at or under each address's folder, as robots.txt allows
+  --max-pages N      with --site, stop each site after N pages (default ${PAGE_LIMIT.default})
+  --out DIR          write a file for each page, its pictures and a manifest; run it again to go on
   --timeout SECONDS  how long each page may take to load (default ${TIMEOUT_SECONDS.default})
   --desktop          ask as a desktop browser would, in a view 1,280 wide
   --download DIR     download every listed image into DIR
@@ -23,9 +32,12 @@ export interface CommandLine {
   /** Paths, or `-`. */
   inputs: string[];
   listOnly: boolean;
+  isSite: boolean;
+  maxPages: number;
+  outFolder: string | null;
   timeoutSec: number;
   desktop: boolean;
-  format: (typeof FORMATS)[number];
+  format: Format;
   downloadFolder: string | null;
   checkLinks: boolean;
 }
@@ -38,6 +50,9 @@ export function readCommandLine(args: string[]): CommandLine | string {
     options: {
       input: { type: 'string', multiple: true, default: [] },
       list: { type: 'boolean', default: false },
+      site: { type: 'boolean', default: false },
+      'max-pages': { type: 'string' },
+      out: { type: 'string' },
       timeout: { type: 'string', default: String(TIMEOUT_SECONDS.default) },
       desktop: { type: 'boolean', default: false },
       download: { type: 'string' },
@@ -58,6 +73,12 @@ export function readCommandLine(args: string[]): CommandLine | string {
   }
   const format = FORMATS.find((name) => name === values.format);
   if (!format) throw new PlainError(`--format takes ${FORMATS.join(', ')}, not "${values.format}".`);
+  const limit = values['max-pages'];
+  const maxPages = limit === undefined ? PAGE_LIMIT.default : readPageLimit(limit);
+  if (maxPages === null) throw new PlainError(`--max-pages takes ${PAGE_LIMIT_RULE}, not "${limit}".`);
+  if (limit && !values.site) throw new PlainError('--max-pages needs --site.');
+  if (values.list && (values.site || values.out)) throw new PlainError('--list goes with neither --site nor --out.');
+  if (values.out === '') throw new PlainError('--out takes a folder.');
   if (values.download === '') throw new PlainError('--download takes a folder.');
   if (values.input.includes('')) throw new PlainError('--input takes a file, or - for standard input.');
   if (values.list && !values.input.length) throw new PlainError('--list needs --input.');
@@ -68,6 +89,9 @@ export function readCommandLine(args: string[]): CommandLine | string {
     addresses: positionals,
     inputs: values.input.map((path) => (path === '-' ? path : locate(path))),
     listOnly: values.list,
+    isSite: values.site,
+    maxPages,
+    outFolder: values.out ? locate(values.out) : null,
     timeoutSec,
     desktop: values.desktop,
     format,

@@ -5,7 +5,7 @@ import type { DownloadFolder } from '~/lib/downloads/folder';
 import { uniqueNames } from '~/lib/downloads/names';
 import { messageOf, PlainError } from '~/lib/errors';
 import type { Files } from '~/types/platform';
-import { folderFiles } from './services/files';
+import { folderFiles } from '../services/files';
 
 export interface UserFolder extends DownloadFolder {
   files: Files;
