@@ -1,5 +1,6 @@
 import type { ExtractionSummary } from './extraction';
 import type { ImportedPage } from './import';
+import type { ListedCrawl } from './site';
 
 export const MAX_BATCH_JOBS = 100;
 
@@ -8,6 +9,8 @@ export type JobState = 'queued' | 'running' | 'done' | 'failed';
 export interface NewJob extends ImportedPage {
   /** Whether its result is saved: as the Auto-save switch is set, always, or unless the Library has its page. */
   saving: 'as set' | 'always' | 'if new';
+  /** The crawl that found it. Such a job keeps to the site's rules, and never carries a sign-in. */
+  crawlId: string | null;
 }
 
 export interface BatchJob extends NewJob {
@@ -32,6 +35,7 @@ export type Backlog = Record<Exclude<JobState, 'running'>, number>;
 export interface Batch {
   jobs: ListedJob[];
   backlog: Backlog;
+  crawls: ListedCrawl[];
 }
 
-export const EMPTY_BATCH: Batch = { jobs: [], backlog: { queued: 0, done: 0, failed: 0 } };
+export const EMPTY_BATCH: Batch = { jobs: [], backlog: { queued: 0, done: 0, failed: 0 }, crawls: [] };

@@ -31,12 +31,10 @@ async function openFrontier(run: Run, address: string): Promise<Frontier> {
   const { site, seeds, warnings } = await openSite(run.browser, address, run);
   warnings.forEach(say);
   const isSettled = ({ state, url }: CrawlEntry): boolean => state === 'skipped' || (state === 'done' && !!out?.holds(url));
-  const earlier = out?.state.entriesOf(site.root) ?? [];
-  const frontier = createFrontier(
-    site,
-    maxPages,
-    earlier.map((entry) => (isSettled(entry) ? entry : { ...entry, state: 'waiting', fingerprint: undefined })),
-  );
+  const frontier = createFrontier(site, maxPages);
+  for (const entry of out?.state.entriesOf(site.root) ?? []) {
+    frontier.restore(isSettled(entry) ? entry : { ...entry, state: 'waiting', fingerprint: undefined });
+  }
   atOnce(frontier.seed(seeds));
   return frontier;
 }

@@ -10,13 +10,14 @@ import { NEW_JOB_COLUMNS, selectJobs } from './jobs';
 
 /** Returns how many of them were not waiting already. */
 export async function insertWaiting(sql: Sql, jobs: (NewJob & { key: string })[]): Promise<number> {
-  const rows = jobs.map(({ key, url, title, tags, addedAt, saving }) => [key, url, title, tags, addedAt, saving]);
+  const rows = jobs.map((job) => [job.key, job.url, job.title, job.tags, job.addedAt, job.saving, job.crawlId]);
   const before = await countWaiting(sql);
   await sql.query(
-    `INSERT INTO batch_backlog (page_key, url, title, tags, added_at, saving, state, created_at)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, 'queued', ?
+    `INSERT INTO batch_backlog (page_key, url, title, tags, added_at, saving, crawl_id, state, created_at)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, 'queued', ?
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET state = 'queued', error = NULL, saving = excluded.saving,
+       crawl_id = coalesce(excluded.crawl_id, iif(state = 'queued', crawl_id, NULL)),
        created_at = excluded.created_at, title = coalesce(excluded.title, title),
        added_at = coalesce(excluded.added_at, added_at), tags = iif(excluded.tags = '[]', tags, excluded.tags)`,
     [new Date().toISOString(), JSON.stringify(rows)],

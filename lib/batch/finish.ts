@@ -1,5 +1,6 @@
 import { pageKey } from '~/lib/address/same-page';
 import { Cancelled } from '~/lib/async/scope';
+import { paced } from '~/lib/async/steps';
 import type { Device } from '~/lib/device';
 import { isErrorPage } from '~/lib/extraction/condition';
 import { storeResult } from '~/lib/extraction/extract-and-store';
@@ -7,12 +8,16 @@ import type { PageResult } from '~/lib/extraction/extract-page';
 import { writeSave, type SaveOptions } from '~/lib/library/save';
 import { fitTags } from '~/lib/library/tags';
 import { selectVersions } from '~/lib/library/versions';
+import type { Survey } from '~/lib/site/frontier';
 import { insertExtraction } from '~/lib/storage/extraction-rows';
 import { writeEdit } from '~/lib/storage/extractions';
+import { updateRow } from '~/lib/storage/rows';
 import type { BatchJob } from '~/types/batch';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { markDone, type Attempt } from './attempts';
+import { dropJob, markDone, type Attempt } from './attempts';
+import { changeFrontier } from './crawl-rows';
+import { feedFromCrawls } from './feed';
 import { selectJobs } from './jobs';
 
 export interface BatchSettings extends SaveOptions {
@@ -52,19 +57,34 @@ async function writeResult(
   return id;
 }
 
-/** Stores an attempt's result, marks its job done and, if that is called for, saves it: all of that or none. Returns its id. */
+/** Tells the attempt's crawl of its page. False if the crawl has that page under another address. */
+async function advanceCrawl(sql: Sql, { crawl, url }: Attempt, survey: Survey | null): Promise<boolean> {
+  if (!crawl) return true;
+  const isNew = await changeFrontier(sql, crawl.id, (frontier) => (survey ? frontier.complete(url, survey) : frontier.fail(url)));
+  return isNew !== false;
+}
+
+/**
+ * Stores an attempt's result, marks its job done, saves it if that is called for, and queues the pages that a crawl
+ * finds in it: all of that or none. Returns its id, or null if the crawl has the page already.
+ */
 export async function finishJob(
   device: Device,
   attempt: Attempt,
   result: PageResult,
   settings: BatchSettings,
-): Promise<string> {
-  let resultId = attempt.id;
+): Promise<string | null> {
+  const { crawl } = attempt;
+  const survey = crawl && !isErrorPage(result.extraction) ? await paced(crawl.frontier.survey(result.extraction)) : null;
+  let resultId: string | null = null;
   await storeResult(device, result, async (sql, extraction) => {
-    resultId = await writeResult(sql, attempt, extraction, settings);
+    if (await advanceCrawl(sql, attempt, survey)) resultId = await writeResult(sql, attempt, extraction, settings);
+    else if (!(await dropJob(sql, attempt))) throw new Cancelled();
+    if (crawl) await updateRow(sql, 'extractions', { id: attempt.id }, { crawlId: crawl.id });
+    await feedFromCrawls(sql, device.platform.randomId);
     return resultId === attempt.id;
   });
-  if (resultId !== attempt.id) device.announce({ type: 'stored', id: resultId });
+  if (resultId && resultId !== attempt.id) device.announce({ type: 'stored', id: resultId });
   device.announce({ type: 'batch' });
   return resultId;
 }

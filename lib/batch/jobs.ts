@@ -3,7 +3,7 @@ import { summaryColumns } from '~/lib/storage/extraction-rows';
 import type { BatchJob, ListedJob } from '~/types/batch';
 import type { Sql } from '~/types/platform';
 
-export const NEW_JOB_COLUMNS = 'url, title, tags, added_at AS addedAt, saving';
+export const NEW_JOB_COLUMNS = 'url, title, tags, added_at AS addedAt, saving, crawl_id AS crawlId';
 
 export async function selectJobs(sql: Sql): Promise<ListedJob[]> {
   const jobs = await sql.query<Omit<BatchJob, 'tags'> & { tags: string }>(

@@ -1,18 +1,19 @@
 // The queue as the user sees and changes it.
 import { pageKey } from '~/lib/address/same-page';
 import { pacer } from '~/lib/async/pacer';
+import type { Failure } from '~/lib/bulk-export/manifest';
 import type { Device } from '~/lib/device';
 import type { BulkOptions } from '~/lib/library/change-items';
-import { fitTags } from '~/lib/library/tags';
 import { pruneUnsaved } from '~/lib/storage/recent';
-import { insertRow, selectList, updateRow } from '~/lib/storage/rows';
+import { selectList } from '~/lib/storage/rows';
 import type { Backlog, Batch, ListedJob, NewJob } from '~/types/batch';
 import type { ImportedPage } from '~/types/import';
 import type { Sql } from '~/types/platform';
 import { admitWaiting, insertWaiting, selectBacklog, settleBacklog } from './backlog';
+import { selectCrawls } from './crawl-rows';
+import { feedFromCrawls } from './feed';
 import { selectJobs } from './jobs';
-
-const JOBS_PER_QUERY = 500;
+import { inGroups, ROWS_PER_QUERY, writeJobs, type KeyedJob } from './write-jobs';
 
 export interface Enqueued {
   /** Also those whose row had ended, and is queued again. */
@@ -25,31 +26,32 @@ export interface Enqueued {
   waiting: number;
 }
 
-type KeyedJob = NewJob & { key: string };
-
 /** Runs one transaction on the queue, and announces it. */
 export async function changeQueue<T>(device: Device, work: (sql: Sql) => Promise<T>): Promise<T> {
-  const outcome = await device.db.transaction(work);
+  const outcome = await device.db.transaction(async (sql) => {
+    const result = await work(sql);
+    await feedFromCrawls(sql, device.platform.randomId);
+    return result;
+  });
   device.announce({ type: 'batch' });
   return outcome;
 }
 
-/** Each page once, in groups that suit one query. */
-async function groupByPage<Job extends { url: string }>(
-  jobs: Job[],
+/** One job for each page. */
+async function jobsFor(
+  pages: ImportedPage[],
+  saving: NewJob['saving'],
   { signal, onProgress }: BulkOptions,
-): Promise<(Job & { key: string })[][]> {
+): Promise<KeyedJob[]> {
   const pace = pacer(signal);
-  const keys = new Set<string>();
-  const groups: (Job & { key: string })[][] = [];
-  for (const [done, job] of jobs.entries()) {
-    if (done % JOBS_PER_QUERY === 0) onProgress?.(done, jobs.length);
-    const key = pageKey(job.url);
-    if (!keys.has(key)) (groups[Math.floor(keys.size / JOBS_PER_QUERY)] ??= []).push({ ...job, key });
-    keys.add(key);
+  const jobs = new Map<string, KeyedJob>();
+  for (const [done, page] of pages.entries()) {
+    if (done % ROWS_PER_QUERY === 0) onProgress?.(done, pages.length);
+    const key = pageKey(page.url);
+    if (!jobs.has(key)) jobs.set(key, { ...page, key, saving, crawlId: null });
     await pace();
   }
-  return groups;
+  return [...jobs.values()];
 }
 
 /** Those that are not in the Library, neither as an item's page nor as the address that led to one. */
@@ -64,34 +66,6 @@ async function withoutSaved<Page extends { url: string; key: string }>(sql: Sql,
   return places.map((place) => pages[place]!);
 }
 
-/**
- * Gives a row what is now known of its page. One that has ended becomes a new job, which keeps its place, and the
- * earlier result until it has its own. Returns whether it had ended.
- */
-async function renewRow(
-  sql: Sql,
-  { result: _result, ...row }: ListedJob,
-  job: NewJob,
-  newId: string,
-): Promise<boolean> {
-  const hasEnded = row.state === 'done' || row.state === 'failed';
-  // Asking for a page again asks for a new version, also if it was imported.
-  const rowSaving = hasEnded && row.saving === 'if new' ? 'always' : row.saving;
-  const details = {
-    title: job.title ?? row.title,
-    tags: job.tags.length ? job.tags : row.tags,
-    addedAt: job.addedAt ?? row.addedAt,
-    saving: job.saving === 'as set' ? rowSaving : job.saving,
-  };
-  if (!hasEnded) await updateRow(sql, 'batch_jobs', { id: row.id }, details);
-  else {
-    const anew = { id: newId, url: job.url, state: 'queued', error: null, createdAt: new Date().toISOString() };
-    await sql.query('DELETE FROM batch_jobs WHERE id = ?', [row.id]);
-    await insertRow(sql, 'batch_jobs', { ...row, ...details, ...anew });
-  }
-  return hasEnded;
-}
-
 async function addJobs(
   device: Device,
   pages: ImportedPage[],
@@ -99,25 +73,11 @@ async function addJobs(
   options: BulkOptions = {},
 ): Promise<Enqueued> {
   const { randomId } = device.platform;
-  const groups = await groupByPage(pages, options);
+  const jobs = await jobsFor(pages, saving, options);
   return changeQueue(device, async (sql) => {
-    const rows = await selectJobs(sql);
-    // A queue written by release 1.0.0 can hold several addresses of one page.
-    const rowsByUrl = new Map(rows.map((row) => [row.url, row]));
-    const rowsByPage = new Map(rows.map((row) => [pageKey(row.url), row]));
-    let [added, skipped] = [0, 0];
-    for (const group of groups) {
-      const wanted = saving === 'if new' ? await withoutSaved(sql, group) : group;
-      const fresh: KeyedJob[] = [];
-      for (const page of wanted) {
-        const job = { ...page, tags: fitTags(page.tags), saving };
-        const row = rowsByUrl.get(job.url) ?? rowsByPage.get(job.key);
-        if (!row) fresh.push(job);
-        else if (await renewRow(sql, row, job, randomId())) added++;
-      }
-      added += await insertWaiting(sql, fresh);
-      skipped += group.length - wanted.length;
-    }
+    const wanted: KeyedJob[] = [];
+    for (const group of inGroups(jobs)) wanted.push(...(saving === 'if new' ? await withoutSaved(sql, group) : group));
+    const [added, skipped] = [await writeJobs(sql, wanted, randomId), jobs.length - wanted.length];
     return { added, skipped, merged: pages.length - added - skipped, waiting: await settleBacklog(sql, randomId) };
   });
 }
@@ -136,7 +96,7 @@ export function enqueueToSave(device: Device, pages: ImportedPage[], options?: B
 /** How many of these pages `enqueueToSave` would skip. */
 export async function countSaved({ db }: Device, pages: ImportedPage[], options: BulkOptions = {}): Promise<number> {
   let saved = 0;
-  for (const group of await groupByPage(pages, options)) {
+  for (const group of inGroups(await jobsFor(pages, 'if new', options))) {
     saved += group.length - (await db.read((sql) => withoutSaved(sql, group))).length;
   }
   return saved;
@@ -148,7 +108,7 @@ export function listJobs({ db }: Device): Promise<ListedJob[]> {
 
 /** The queue and its backlog at one moment, so that their counts add up. */
 export function readBatch({ db }: Device): Promise<Batch> {
-  return db.read(async (sql) => ({ jobs: await selectJobs(sql), backlog: await selectBacklog(sql) }));
+  return db.read(async (sql) => ({ jobs: await selectJobs(sql), backlog: await selectBacklog(sql), crawls: await selectCrawls(sql) }));
 }
 
 /** The results of the whole run, also of the rows that have left the queue. */
@@ -157,6 +117,14 @@ export function listResultIds({ db }: Device): Promise<string[]> {
     SELECT extraction_id FROM batch_jobs UNION ALL SELECT extraction_id FROM batch_backlog WHERE state = 'done')
     ORDER BY fetched_at`;
   return db.read((sql) => selectList(sql, results));
+}
+
+/** The addresses of the whole run that gave no result. */
+export function listFailures({ db }: Device): Promise<Failure[]> {
+  return db.read((sql) =>
+    sql.query(`SELECT url AS requestedUrl, error FROM batch_backlog WHERE state = 'failed'
+      UNION ALL SELECT url, error FROM batch_jobs WHERE state = 'failed'`),
+  );
 }
 
 /** Moves those of the jobs that have failed back to Queued. */
@@ -179,9 +147,11 @@ export async function retryEarlierFailures(device: Device): Promise<void> {
 }
 
 export async function clearBacklog(device: Device, states: (keyof Backlog)[]): Promise<void> {
-  await changeQueue(device, (sql) =>
-    sql.query('DELETE FROM batch_backlog WHERE state IN (SELECT value FROM json_each(?))', [JSON.stringify(states)]),
-  );
+  await changeQueue(device, async (sql) => {
+    await sql.query('DELETE FROM batch_backlog WHERE state IN (SELECT value FROM json_each(?))', [JSON.stringify(states)]);
+    // They would fill it again.
+    if (states.includes('queued')) await sql.exec(`UPDATE crawls SET stopped = 1 WHERE counts ->> 'taken' > 0`);
+  });
 }
 
 /** Removes jobs, and the unsaved results that only they kept. */

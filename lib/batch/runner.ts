@@ -2,10 +2,12 @@ import type { Device } from '~/lib/device';
 import { messageOf } from '~/lib/errors';
 import type { ExtractOptions, PageResult, Stage } from '~/lib/extraction/extract-page';
 import { startWork } from '~/lib/pending/run';
-import { claimNextJob, endAttempt, releaseJobs, type Attempt } from './attempts';
+import { Skipped, visitPage } from '~/lib/site/visit';
+import { claimNextJob, endAttempt, releaseJobs, skipJob, type Attempt } from './attempts';
 import { finishJob, type BatchSettings } from './finish';
 import { createHostPauses } from './host-pauses';
 import { removeJobs } from './queue';
+import { removeCrawl } from './sites';
 
 const JOBS_AT_ONCE = 2;
 /** Each result whose files are on their way is held in memory, so a long run must not outpace its downloads. */
@@ -29,7 +31,7 @@ export interface RunnerOptions {
   onProgress(progress: BatchProgress): void;
 }
 
-/** None of these rejects, except `remove`: a failure ends the run and shows in its progress. */
+/** None of these rejects, except removing: a failure ends the run and shows in its progress. */
 export interface BatchRunner {
   /** For the app's start: requeues what was running, and goes on if the last run was paused. */
   recover(): Promise<void>;
@@ -40,12 +42,14 @@ export interface BatchRunner {
   /** Offline, running jobs take their course and the others wait. */
   setOnline(online: boolean): void;
   remove(jobIds: string[]): Promise<void>;
+  removeSite(crawlId: string): Promise<void>;
 }
 
 /** One of the places for a running job. It stays taken until a stopped job has closed its view. */
 interface Slot {
   controller: AbortController;
   jobId?: string;
+  crawlId?: string;
   stage?: Stage;
 }
 
@@ -93,13 +97,20 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
       slot.stage = stage;
       report();
     }
+    const { id, url, crawl } = attempt;
+    const options = { id, signal, onStage };
+    const load = (): Promise<PageResult> =>
+      crawl
+        ? visitPage(crawl.frontier, url, (confine) => extract(url, { ...options, confine, anonymous: true }))
+        : extract(url, options);
     try {
-      const result = await pauses.attempt(attempt.url, () => extract(attempt.url, { id: attempt.id, signal, onStage }));
-      if (!result) await endAttempt(device, attempt, null);
-      else void download(await finishJob(device, attempt, result, settings()));
+      const result = await pauses.attempt(url, load).finally(attempt.releaseHost);
+      if (!result) return await endAttempt(device, attempt, null);
+      const resultId = await finishJob(device, attempt, result, settings());
+      if (resultId) void download(resultId);
     } catch (error) {
       if (signal.aborted) return;
-      await endAttempt(device, attempt, messageOf(error));
+      await (error instanceof Skipped ? skipJob(device, attempt, error) : endAttempt(device, attempt, messageOf(error)));
     }
   }
 
@@ -116,9 +127,10 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
 
   async function fill(slot: Slot): Promise<void> {
     const claim = await claimNextJob(device, pauses.waitFor, settings());
-    if (slot.controller.signal.aborted) return;
+    if (slot.controller.signal.aborted) return claim.attempt?.releaseHost();
     setWaiting(claim.waiting);
     slot.jobId = claim.attempt?.jobId;
+    slot.crawlId = claim.attempt?.crawl?.id;
     if (claim.attempt) await runJob(slot, claim.attempt);
   }
 
@@ -170,6 +182,10 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
     async remove(jobIds) {
       await removeJobs(device, jobIds);
       slots.forEach(({ jobId, controller }) => jobId && jobIds.includes(jobId) && controller.abort());
+    },
+    async removeSite(id) {
+      await removeCrawl(device, id);
+      slots.forEach(({ crawlId, controller }) => crawlId === id && controller.abort());
     },
   };
 }

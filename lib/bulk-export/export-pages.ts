@@ -13,7 +13,7 @@ import { TEMP_FOLDER } from '~/lib/storage/paths';
 import { explainFullDisk } from '~/lib/storage/transaction';
 import { pagesAsCsv } from './list-csv';
 import { MANIFEST_NAME, manifestPageOf, type ExportManifest, type Failure, type ManifestFile } from './manifest';
-import { selectExportedPages, type ExportedPage } from './select-pages';
+import { selectExportedPages, selectRedirects, type ExportedPage } from './select-pages';
 import { createVault, type PageExtras, type VaultFormat } from './vault';
 import { indexAsMarkdown, indexAsText, type PlacedPage } from './vault-index';
 
@@ -52,6 +52,8 @@ async function writeVault(
     mapInSteps(pages, (page) => ({ ...page, name: vault.place(page) })),
     signal,
   );
+  const redirects = await device.db.read(selectRedirects);
+  await paced(mapInSteps(redirects, ({ url, target }) => vault.names.addRedirect(url, target)), signal);
   const pace = pacer(signal);
   const written: PlacedPage[] = [];
   let missingPictures = 0;

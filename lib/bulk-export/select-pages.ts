@@ -36,3 +36,8 @@ export async function selectExportedPages(sql: Sql, ids: string[]): Promise<Expo
   );
   return rows.map((row) => ({ ...row, tags: tagsOfVersions(row.tags), read: Boolean(row.read) }));
 }
+
+/** The addresses that crawls have found to lead to saved pages. */
+export function selectRedirects(sql: Sql): Promise<{ url: string; target: string }[]> {
+  return sql.query('SELECT url, page_key AS target FROM redirects');
+}

@@ -27,6 +27,8 @@ export interface Survey {
 
 export interface Frontier {
   site: Site;
+  /** Takes back an entry that was stored. */
+  restore(entry: CrawlEntry): void;
   /** Adds pages that the user or a sitemap has named. */
   seed(urls: string[]): Steps<void>;
   /** The next page to extract. Undefined at the limit, or if none should start before a taken one has ended. */
@@ -46,7 +48,7 @@ export interface Frontier {
   drainChanges(): CrawlEntry[];
 }
 
-export function createFrontier(site: Site, maxPages: number, known: Iterable<CrawlEntry> = []): Frontier {
+export function createFrontier(site: Site, maxPages: number): Frontier {
   const entries = new Map<string, CrawlEntry>();
   const changes = new Map<string, CrawlEntry>();
   const open = { waiting: new Set<CrawlEntry>(), taken: new Set<CrawlEntry>() };
@@ -134,13 +136,14 @@ export function createFrontier(site: Site, maxPages: number, known: Iterable<Cra
 
   const skip: Frontier['skip'] = (url, reason, target) => update(url, { state: 'skipped', reason, target });
 
-  for (const entry of known) put(entry);
-  changes.clear();
-
   return {
     site,
     isCovered,
     skip,
+    restore(entry) {
+      put(entry);
+      changes.delete(entry.key);
+    },
     fail: (url) => update(url, { state: 'failed' }),
     counts: () => ({ ...counts, skipped: { ...counts.skipped } }),
     *seed(urls) {
@@ -176,12 +179,9 @@ export function createFrontier(site: Site, maxPages: number, known: Iterable<Cra
       return true;
     },
     *setTaken(urls) {
-      const dropped = new Set([...open.taken].map(({ url }) => url));
-      for (const url of urls) {
-        if (!dropped.delete(url)) update(url, { state: 'taken' });
-        yield;
-      }
-      for (const entry of open.taken) if (dropped.has(entry.url)) put({ ...entry, state: 'skipped' });
+      const dropped = new Map([...open.taken].map((entry) => [entry.url, entry]));
+      for (const url of urls) yield dropped.delete(url) || update(url, { state: 'taken' });
+      for (const entry of dropped.values()) yield open.taken.has(entry) && put({ ...entry, state: 'skipped' });
     },
     drainChanges() {
       const changed = [...changes.values()];
