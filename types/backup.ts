@@ -12,6 +12,7 @@ export const BACKUP_FILES = {
   item: 'item.json',
   capture: 'capture.json.gz',
   downloads: 'files/',
+  shared: 'shared/',
 };
 
 /** The part of the manifest that every version keeps. */
@@ -19,7 +20,8 @@ export const backupKindSchema = z.object({ format: z.literal(BACKUP_FORMAT), ver
 export const manifestSchema = backupKindSchema.extend({ createdAt: timeSchema, items: z.int().min(0) });
 export type Manifest = z.infer<typeof manifestSchema>;
 
-const fileNameSchema = z.string().regex(/^(?!\.\.?$)[^/\\\0]{1,255}$/);
+/** A name in the item's own folder, or a path under `shared/`. */
+const fileNameSchema = z.string().regex(/^(shared\/\d+\/)?(?!\.\.?$)[^/\\\0]{1,255}$/);
 
 export const backedUpItemSchema = z.object({
   /** When the capture last changed. */

@@ -48,5 +48,7 @@ export interface ListedCrawl {
   start: string;
   tags: string[];
   counts: CrawlCounts;
+  /** Its `Crawl-delay`. */
+  delayMs: number;
   isStopped: boolean;
 }

@@ -1,14 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import FileInput from 'lucide-react-native/icons/file-input';
+import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { findAddresses, type RefusedLine } from '~/lib/address/find';
+import { validateAddress } from '~/lib/address/validate';
 import { Cancelled } from '~/lib/async/scope';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
 import { messageOf } from '~/lib/errors';
+import { siteName } from '~/lib/site/describe';
+import { EMPTY_SITE_FORM } from '~/lib/site/form';
+import type { OpenedSite } from '~/lib/site/open-site';
 import { formatCount } from '~/lib/text/format';
 import { device } from '~/platform/device';
 import { pickFile } from '~/platform/pick-file';
@@ -21,6 +26,7 @@ import { ProgressRow } from '../ui/progress-row';
 import { Text } from '../ui/text';
 import { ImportDialog } from './import-dialog';
 import { RefusalList } from './refusal-list';
+import { SiteDialog } from './site-dialog';
 
 type Outcome = { summary: string; refused: RefusedLine[] } | { importError: string };
 
@@ -50,6 +56,8 @@ export function AddCard(): ReactElement {
   const [text, setText] = useState('');
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const [siteForm, setSiteForm] = useState(EMPTY_SITE_FORM);
+  const [isAddingSite, setIsAddingSite] = useState(false);
   const isReading = importTask.useIsRunning();
   const adding = useMutation({
     async mutationFn(): Promise<void> {
@@ -71,6 +79,19 @@ export function AddCard(): ReactElement {
     } catch (error) {
       if (!(error instanceof Cancelled)) setOutcome({ importError: messageOf(error) });
     }
+  }
+
+  function openSiteDialog(): void {
+    if (!siteForm.address && validateAddress(text).url) setSiteForm({ ...siteForm, address: text.trim() });
+    setIsAddingSite(true);
+  }
+
+  function onSiteAdded({ site, warnings }: OpenedSite): void {
+    if (text.trim() === siteForm.address) setText('');
+    setIsAddingSite(false);
+    setSiteForm(EMPTY_SITE_FORM);
+    const more = warnings.length > 1 ? `Nor ${formatCount(warnings.length - 1, 'other sitemap')}.` : '';
+    setOutcome({ summary: [`Added ${siteName(site.root)} to the queue.`, warnings[0], more].join(' ').trim(), refused: [] });
   }
 
   return (
@@ -103,8 +124,12 @@ export function AddCard(): ReactElement {
             onPress={() => adding.mutate()}
           />
           <Button label="Import a file" icon={FileInput} variant="outline" className="grow" onPress={importFile} />
+<Button label="Add a whole site" icon={Globe} variant="outline" className="grow" onPress={openSiteDialog} />
         </View>
       )}
+      {isAddingSite ? (
+        <SiteDialog form={siteForm} onChange={(change) => setSiteForm((now) => ({ ...now, ...change }))} onAdded={onSiteAdded} onClose={() => setIsAddingSite(false)} />
+      ) : null}
       {preview ? (
         <ImportDialog
           preview={preview}

@@ -26,6 +26,7 @@ import { JobDialog } from './job-dialog';
 import { JobRow } from './job-row';
 import { QueueMenu } from './queue-menu';
 import { RunBar } from './run-bar';
+import { SiteCard } from './site-card';
 
 function NoJobs({ isPending, error }: { isPending: boolean; error: Error | null }): ReactElement {
   if (isPending) return <Skeleton lines={3} />;
@@ -34,14 +35,14 @@ function NoJobs({ isPending, error }: { isPending: boolean; error: Error | null 
     <EmptyState
       icon={ListChecks}
       title="The queue is empty"
-      description="Paste addresses and tap Add, or share pages here from your browser. You can also import bookmarks, a CSV file, a sitemap or a feed."
+      description="Paste addresses and tap Add, or share pages here from your browser. You can also add a whole site, or import bookmarks, a CSV file, a sitemap or a feed."
     />
   );
 }
 
 export function BatchScreen(): ReactElement {
   const { data = EMPTY_BATCH, isPending, error } = useBatchJobs();
-  const { jobs, backlog } = data;
+  const { jobs, backlog, crawls } = data;
   const tally = tallyBatch(data);
   const mustSave = !backlog.queued && jobs.some(({ saving, state }) => saving !== 'as set' && state === 'queued');
   const offline = useIsOffline();
@@ -58,10 +59,13 @@ export function BatchScreen(): ReactElement {
         <SettingSwitch
           name="batchAutoSave"
           label="Auto-save results to Library"
-          description={mustSave ? 'Imported pages, and a run with a backlog, are always saved.' : undefined}
+          description={mustSave ? 'Sites, imported pages and a run with a backlog are always saved.' : undefined}
         />
       </Card>
       <WalledSitesCard />
+      {crawls.map((crawl) => (
+<SiteCard key={crawl.root} crawl={crawl} />
+))}
       <BacklogCard {...backlog} />
       {tally.total ? (
         <View className="flex-row items-center gap-3 pt-2">

@@ -10,8 +10,9 @@ import { readableAddress } from '~/lib/address/readable';
 import { enqueue } from '~/lib/batch/queue';
 import { warningsOf } from '~/lib/extraction/condition';
 import { STAGES } from '~/lib/extraction/extract-page';
+import { isAboutList } from '~/lib/extraction/refusals';
 import { device } from '~/platform/device';
-import { useBatch } from '~/stores/batch';
+import { batch, useBatch } from '~/stores/batch';
 import type { JobState, ListedJob } from '~/types/batch';
 import { showResult } from '../result/navigation';
 import { Badge } from '../ui/badge';
@@ -24,6 +25,7 @@ import { Text } from '../ui/text';
 import { showFailure } from '../ui/toasts';
 import { TONES, type Tone } from '../ui/tones';
 import { useIsCramped } from '../ui/use-text-room';
+import { ListOffer } from './list-offer';
 
 const LOOKS: Record<JobState, { label: string; icon: LucideIcon; tone: Tone }> = {
   queued: { label: 'Queued', icon: Clock, tone: 'neutral' },
@@ -49,9 +51,11 @@ export interface JobRowProps {
 
 export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): ReactElement {
   const { label, icon, tone } = LOOKS[job.state];
-  const isWaiting = useBatch(({ waiting }) => job.state === 'queued' && waiting.includes(job.id));
+  // A `Crawl-delay` would put the note on every row of its site.
+  const isWaiting = useBatch(({ waiting }) => job.state === 'queued' && !job.crawlId && waiting.includes(job.id));
   const result = job.state === 'done' ? job.result : null;
   const fellShort = !!result && warningsOf(result).length > 0;
+  const isList = job.state === 'failed' && isAboutList(job.error ?? '');
   const isCramped = useIsCramped();
   // Several lines, since addresses from one site differ at their ends.
   const address = (
@@ -62,7 +66,7 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
   return (
     <View className="grow">
       <CardButton
-        className={classes('grow justify-center gap-1', fellShort && 'rounded-b-none border-b-0')}
+        className={classes('grow justify-center gap-1', (fellShort || isList) && 'rounded-b-none border-b-0')}
         accessibilityHint={result ? 'Opens the result. Hold for options.' : 'Shows options'}
         onPress={() => (result ? showResult(result.id) : onOptions(job.id))}
         onLongPress={() => onOptions(job.id)}
@@ -96,6 +100,9 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
           className="rounded-none rounded-b-xl"
           onPress={() => enqueue(device, [job.url]).catch(showFailure)}
         />
+      ) : null}
+      {isList ? (
+        <ListOffer key={job.id} url={job.url} variant="outline" size="small" className="rounded-none rounded-b-xl" onAdded={() => batch.remove([job.id]).catch(showFailure)} />
       ) : null}
     </View>
   );

@@ -14,14 +14,15 @@ import { ActionMenu } from '../ui/action-menu';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 
-/** The backlog goes first, since it would fill the places that come free. */
-async function removeAll(): Promise<void> {
+/** The backlog and the sites go first, since they would fill the places that come free. */
+async function removeAll(crawls: Batch['crawls']): Promise<void> {
   await clearBacklog(device, ['queued', 'done', 'failed']);
+  for (const { id } of crawls) await batch.removeSite(id);
   await batch.remove((await listJobs(device)).map(({ id }) => id));
 }
 
 /** Retry and Remove for many rows at once, without which a full queue would take 100 taps to empty. */
-export function QueueMenu({ jobs, backlog }: Batch): ReactElement {
+export function QueueMenu({ jobs, backlog, crawls }: Batch): ReactElement {
   const [open, setOpen] = useState(false);
   const { done, failed } = idsByState(jobs);
   const unsaved = jobs.filter(({ result }) => result && !result.saved).length;
@@ -57,7 +58,7 @@ export function QueueMenu({ jobs, backlog }: Batch): ReactElement {
                 label: 'Remove all',
                 icon: Trash,
                 destructive: true,
-                run: removeAll,
+                run: () => removeAll(crawls),
               },
             ]}
           />

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { PlainError } from '~/lib/errors';
-import { PAGE_LIMIT_RULE, readPageLimit } from '~/lib/site/describe';
+import { PAGE_LIMIT_RULE, readPageLimit } from '~/lib/site/page-limit';
 import { version } from '~/package.json';
 import { TIMEOUT_SECONDS } from '~/types/settings';
 import { PAGE_LIMIT } from '~/types/site';

@@ -7,7 +7,7 @@ import type { PageResult } from '~/lib/extraction/extract-page';
 import { isSuccess } from '~/lib/http/request';
 import { StatusError } from '~/lib/http/status-error';
 import { crawlKey } from '~/lib/site/addresses';
-import { countFound, describeCounts, describeLeftOut, describeLimit } from '~/lib/site/describe';
+import { countFound, describeCounts, describeDelay, describeLeftOut, describeLimit } from '~/lib/site/describe';
 import { createFrontier, type Frontier } from '~/lib/site/frontier';
 import { openSite } from '~/lib/site/open-site';
 import { crawlDelayMs } from '~/lib/site/robots';
@@ -95,7 +95,7 @@ async function crawl(run: Run, frontier: Frontier, { pauses, delivered }: Shared
   }
 
   let reported = frontier.counts().done;
-  if (delayMs) say(`robots.txt asks for ${delayMs / 1000} s between pages.`);
+  if (delayMs) say(`${site.root}: ${describeDelay(delayMs)}`);
   for (;;) {
     const wait = pauses.waitFor(site.root);
     const hasRoom = !wait && views.size < CONCURRENT_VIEWS && jobs.size < CONCURRENT_JOBS;

@@ -18,6 +18,7 @@ import type { ReadableFile } from '~/types/picked-file';
 import { idSchema, MAX_RECORD_BYTES } from '~/types/sync';
 
 const NOT_A_BACKUP = 'This is not a Page Extractor backup. To add the addresses in a file, import it in Batch.';
+const SHARED_FILE = /(?:^|\/)(shared\/\d+\/[^/]+)$/;
 const LEAVES_ITS_FOLDER = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
 
 export interface ZippedItem extends BackedUpItem {
@@ -54,7 +55,7 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   return result.data;
 }
 
-async function readItem(zip: ZipReader, id: string, entries: Map<string, ZippedFile>): Promise<ZippedItem> {
+async function readItem(zip: ZipReader, id: string, entries: Map<string, ZippedFile>, top: Map<string, ZippedFile>): Promise<ZippedItem> {
   const item = checked(backedUpItemSchema, await readJson(zip, entries.get(BACKUP_FILES.item)));
   // A record of the kind `item` could delete one.
   if (item.records.some(({ itemId, kind }) => itemId !== id || kind === 'item')) throw new DamagedFile();
@@ -62,11 +63,11 @@ async function readItem(zip: ZipReader, id: string, entries: Map<string, ZippedF
     ...item,
     id: checked(idSchema, id),
     capture: required(entries.get(BACKUP_FILES.capture)),
-    fileNamed: (name) => required(entries.get(BACKUP_FILES.downloads + name.normalize())),
+    fileNamed: (name) => required(name.includes('/') ? top.get(name.normalize()) : entries.get(BACKUP_FILES.downloads + name.normalize())),
   };
 }
 
-/** The manifest and the settings. A backup that was unpacked and packed again has them inside one folder. */
+/** The manifest, the settings and the shared files. A backup that was packed again has them inside one folder. */
 async function findTopFiles(zip: ZipReader): Promise<Map<string, ZippedFile>> {
   const found = new Map<string, ZippedFile>();
   await zip.forEach((entry) => {
@@ -75,6 +76,8 @@ async function findTopFiles(zip: ZipReader): Promise<Map<string, ZippedFile>> {
     }
     const name = entry.name.slice(entry.name.indexOf('/') + 1);
     if (name === BACKUP_FILES.manifest || name === BACKUP_FILES.settings) found.set(name, entry);
+    const [, shared] = SHARED_FILE.exec(entry.name) ?? [];
+    if (shared) found.set(shared.normalize(), entry);
   });
   return found;
 }
@@ -100,7 +103,7 @@ export async function openBackup(file: ReadableFile, { signal, onProgress }: Bul
     async function finishFolder(): Promise<void> {
       if (!folder.id) return;
       onProgress?.(done++, manifest.items);
-      await visit(await readItem(zip, folder.id, folder.entries));
+      await visit(await readItem(zip, folder.id, folder.entries, top));
     }
     await zip.forEach(async (entry) => {
       const [, id, name] =

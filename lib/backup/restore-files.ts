@@ -71,7 +71,7 @@ export async function restoreFiles(device: Device, zip: ZipReader, item: ZippedI
     const writer = fileWriter(files, temporary);
     await zip.stream(item.fileNamed(name), writer.write);
     await writer.finish();
-    return folder.keep(temporary, name.replace(/\.[^.]*$/, ''), extensionOf(name));
+    return folder.keep(temporary, name.replace(/^.*\/|\.[^.]*$/g, ''), extensionOf(name));
   }
 
   async function unpackAll(job: Job): Promise<number> {

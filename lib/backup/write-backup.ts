@@ -60,20 +60,36 @@ async function selectItem(sql: Sql, id: string): Promise<StoredItem | null> {
   };
 }
 
-/** Returns how many of its files could not be read. */
+/** `sharedNames` has the files of several items that are in the backup by now. Returns how many files could not be read. */
 async function addItem(
-  { platform }: Device,
+  { db, platform }: Device,
   add: AddToZip,
+  sharedNames: Map<string, string>,
   id: string,
   { capture, ...item }: StoredItem,
 ): Promise<number> {
   const folder = itemFolder(id);
+  const usedByOthers = await db.read((sql) =>
+    selectList<string>(
+      sql,
+      `SELECT path AS value FROM file_uses AS own WHERE extraction_id = ?
+       AND EXISTS (SELECT 1 FROM file_uses WHERE path = own.path AND rowid != own.rowid)`,
+      [id],
+    ),
+  );
   let missing = 0;
 
   async function addFile(path: string): Promise<string | null> {
+    if (sharedNames.has(path)) return sharedNames.get(path)!;
     const pieces = await readPieces(platform.files, path).catch(() => void missing++);
     if (!pieces) return null;
     const name = path.slice(path.lastIndexOf('/') + 1);
+    if (usedByOthers.includes(path) || !path.startsWith(`${folder}/`)) {
+      const sharedName = `${BACKUP_FILES.shared}${sharedNames.size}/${name}`;
+      sharedNames.set(path, sharedName);
+      await add({ name: sharedName, pieces });
+      return sharedName;
+    }
     await add({ name: `${folder}/${BACKUP_FILES.downloads}${name}`, pieces });
     return name;
   }
@@ -103,11 +119,12 @@ export async function writeBackup(
   );
 
   async function addAll(add: AddToZip): Promise<void> {
+    const sharedNames = new Map<string, string>();
     for (const [done, id] of ids.entries()) {
       onProgress?.(done, ids.length);
       const item = await db.read((sql) => selectItem(sql, id));
       if (!item) continue;
-      written.missingFiles += await addItem(device, add, id, item);
+      written.missingFiles += await addItem(device, add, sharedNames, id, item);
       written.items++;
     }
     const manifest: Manifest = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, items: written.items };

@@ -62,13 +62,13 @@ export async function claimNextJob(
 }
 
 /** For the transaction that stores the result. It throws if the attempt has lost its job, so that nothing is stored. */
+export async function requireHeld(sql: Sql, attempt: Attempt): Promise<void> {
+  const held = await sql.query(`SELECT 1 FROM batch_jobs WHERE state = 'running' AND attempt_id = ?`, [attempt.id]);
+  if (!held.length) throw new Cancelled();
+}
+
 export async function markDone(sql: Sql, attempt: Attempt, resultId: string): Promise<void> {
-  const done = await sql.query(
-    `UPDATE batch_jobs SET state = 'done', extraction_id = ?
-     WHERE state = 'running' AND attempt_id = ? RETURNING id`,
-    [resultId, attempt.id],
-  );
-  if (!done.length) throw new Cancelled();
+  await sql.query(`UPDATE batch_jobs SET state = 'done', extraction_id = ? WHERE state = 'running' AND attempt_id = ?`, [resultId, attempt.id]);
 }
 
 /** Fails the job with an error, or with none returns it to Queued, if the attempt still holds it. */

@@ -71,8 +71,8 @@ export async function deleteCrawl(sql: Sql, id: string): Promise<void> {
 }
 
 export async function selectCrawls(sql: Sql): Promise<ListedCrawl[]> {
-  const rows = await sql.query<Record<'id' | 'root' | 'start' | 'tags' | 'counts', string> & { stopped: number }>(
-    'SELECT id, root, start, tags, counts, stopped FROM crawls ORDER BY rowid',
+  const rows = await sql.query<Record<'id' | 'root' | 'start' | 'tags' | 'counts', string> & { stopped: number; delayMs: number }>(
+    'SELECT id, root, start, tags, counts, stopped, delay_ms AS delayMs FROM crawls ORDER BY rowid',
   );
   return rows.map(({ tags, counts, stopped, ...crawl }) => ({
     ...crawl,

@@ -15,7 +15,7 @@ import { updateRow } from '~/lib/storage/rows';
 import type { BatchJob } from '~/types/batch';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
-import { dropJob, markDone, type Attempt } from './attempts';
+import { dropJob, markDone, requireHeld, type Attempt } from './attempts';
 import { changeFrontier } from './crawl-rows';
 import { feedFromCrawls } from './feed';
 import { selectJobs } from './jobs';
@@ -78,8 +78,9 @@ export async function finishJob(
   const survey = crawl && !isErrorPage(result.extraction) ? await paced(crawl.frontier.survey(result.extraction)) : null;
   let resultId: string | null = null;
   await storeResult(device, result, async (sql, extraction) => {
+    await requireHeld(sql, attempt);
     if (await advanceCrawl(sql, attempt, survey)) resultId = await writeResult(sql, attempt, extraction, settings);
-    else if (!(await dropJob(sql, attempt))) throw new Cancelled();
+    else await dropJob(sql, attempt);
     if (crawl) await updateRow(sql, 'extractions', { id: attempt.id }, { crawlId: crawl.id });
     await feedFromCrawls(sql, device.platform.randomId);
     return resultId === attempt.id;

@@ -126,7 +126,7 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
   }
 
   async function fill(slot: Slot): Promise<void> {
-    const claim = await claimNextJob(device, pauses.waitFor, settings());
+    const claim = await claimNextJob(device, pauses, settings());
     if (slot.controller.signal.aborted) return claim.attempt?.releaseHost();
     setWaiting(claim.waiting);
     slot.jobId = claim.attempt?.jobId;

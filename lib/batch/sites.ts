@@ -2,6 +2,7 @@
 import { paced } from '~/lib/async/steps';
 import type { Device } from '~/lib/device';
 import type { OpenedSite } from '~/lib/site/open-site';
+import { crawlDelayMs } from '~/lib/site/robots';
 import { upsertRow } from '~/lib/storage/rows';
 import { admitWaiting } from './backlog';
 import { changeFrontier, deleteCrawl, selectCrawls } from './crawl-rows';
@@ -22,7 +23,7 @@ export async function enqueueSite(device: Device, { site, seeds }: OpenedSite, c
     const goesOn = earlier && !earlier.isStopped && waiting + taken > 0 && done + Math.max(1, taken) <= maxPages;
     if (earlier && !goesOn) await deleteCrawl(sql, earlier.id);
     const id = goesOn ? earlier.id : device.platform.randomId();
-    await upsertRow(sql, 'crawls', { id, ...site, tags, counts: { maxPages } });
+    await upsertRow(sql, 'crawls', { id, ...site, tags, delayMs: crawlDelayMs(site.robots), counts: { maxPages } });
     await sql.query('UPDATE crawls SET revision = revision + 1 WHERE id = ?', [id]);
     await changeFrontier(sql, id, (frontier) => paced(frontier.seed(seeds)));
   });

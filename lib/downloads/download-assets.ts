@@ -7,7 +7,8 @@ import { isBusyStatus, StatusError } from '~/lib/http/status-error';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
 import { FAVICON_ID, localBytes, missingAssets, type Asset, type AssetSelection } from './assets';
-import type { FileDownloadOptions } from './download-file';
+import { fetchForFilesOf } from './crawl-fetch';
+import type { DownloadServices, FileDownloadOptions } from './download-file';
 import { CONCURRENT_DOWNLOADS, downloadsOn, inJob, publishProgress, type Job } from './jobs';
 import { optionsFor } from './previews';
 
@@ -36,6 +37,7 @@ export interface DownloadAssetsOptions {
 /** One call of `downloadAssets`. */
 interface Run {
   device: Device;
+  services: DownloadServices;
   job: Job;
   options: FileDownloadOptions & { signal: AbortSignal };
   budgetBytes: number;
@@ -48,12 +50,12 @@ function isTemporary(failure: Error | null): boolean {
 }
 
 async function attempt(run: Run, asset: Asset): Promise<void> {
-  const { device, job, options, budgetBytes } = run;
+  const { services, job, options, budgetBytes } = run;
   const overBudget = (): PlainError =>
     new PlainError(`Saving stops at ${Math.round(budgetBytes / MEGABYTE)} MB of files for one page.`);
   if (options.signal.aborted) throw new Cancelled();
   if (run.usedBytes >= budgetBytes) throw overBudget();
-  const { localPath, bytes, edit } = await asset.download(device.platform, options);
+  const { localPath, bytes, edit } = await asset.download(services, options);
   // A file that is never recorded goes when the job ends.
   job.unrecorded.add(localPath);
   run.usedBytes += bytes;
@@ -131,7 +133,8 @@ export function downloadAssets(
     publishProgress(device, extractionId);
 
     const asPage = { ...optionsFor(device, extraction), folder: job.folder, signal };
-    const run = { device, job, options: asPage, budgetBytes, usedBytes: localBytes(extraction) };
+    const services = { ...device.platform, fetch: fetchForFilesOf(device, extractionId) };
+    const run = { device, services, job, options: asPage, budgetBytes, usedBytes: localBytes(extraction) };
     const summary = await obtainAll(run, assets, options);
     if (signal.aborted) throw new Cancelled();
     return summary;

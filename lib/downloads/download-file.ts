@@ -85,12 +85,14 @@ async function download<Type extends { extension: string }>(
   const { files, randomId } = services;
   const path = `${options.folder.tempPath}/${randomId()}.part`;
   try {
+    const stored = await options.folder.find?.(file.address);
+    if (stored) return { ...(await inspect(stored)), localPath: stored.path, bytes: stored.bytes };
     const arrival = await receive(services, file.address, path, {
       ...options,
       access: accessForFile(options.access, file),
     });
     const type = await inspect(arrival);
-    const localPath = await options.folder.keep(path, file.stem, type.extension);
+    const localPath = await options.folder.keep(path, file.stem, type.extension, file.address);
     return { ...type, localPath, bytes: arrival.bytes };
   } catch (error) {
     await files.remove(path).catch(() => undefined);

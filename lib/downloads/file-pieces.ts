@@ -53,3 +53,10 @@ export function fileWriter(files: Files, path: string): FileWriter {
     finish,
   };
 }
+
+export function isOnDevice(files: Pick<Files, 'read'>, path: string): Promise<boolean> {
+  return files.read(path, 0, 0).then(
+    () => true,
+    () => false,
+  );
+}

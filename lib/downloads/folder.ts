@@ -6,8 +6,10 @@ import { uniqueNames, type NameGiver } from './names';
 export interface DownloadFolder {
   /** Holds files until they are whole. */
   tempPath: string;
-  /** Moves a whole file in, under a name that no other file has, and returns its new path. */
-  keep(from: string, stem: string, extension: string): Promise<string>;
+  /** Takes a whole file in, under a name that no different file has, and returns its new path. */
+  keep(from: string, stem: string, extension: string, address?: string): Promise<string>;
+  /** A stored file that can stand for what is at an address, so that it need not be asked for. */
+  find?(address: string): Promise<{ path: string; bytes: number } | undefined>;
 }
 
 /** A folder in the app's files folder, to which nothing else writes meanwhile. */

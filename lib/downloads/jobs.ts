@@ -3,9 +3,10 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { Device } from '~/lib/device';
 import { bufferEdits, type EditBuffer } from '~/lib/extraction/edit';
 import { editExtraction } from '~/lib/storage/extractions';
-import { itemFolder } from '~/lib/storage/paths';
+import { dropUnrecorded } from '~/lib/storage/item-folders';
 import type { ExtractionEdit } from '~/types/extraction';
-import { downloadFolder, type DownloadFolder } from './folder';
+import type { DownloadFolder } from './folder';
+import { itemDownloadFolder } from './shared-files';
 
 export const CONCURRENT_DOWNLOADS = 8;
 
@@ -98,7 +99,7 @@ function createJob(device: Device, id: string): Job {
   }
 
   const job: Job = {
-    folder: downloadFolder(device.platform.files, itemFolder(id)),
+    folder: itemDownloadFolder(device, id),
     controller: new AbortController(),
     attempts: new Map(),
     states: new Map(),
@@ -118,8 +119,7 @@ function abandon(job: Job): void {
 
 async function closeJob(device: Device, id: string, job: Job): Promise<void> {
   downloadsOn(device).jobs.delete(id);
-  const leftovers = job.isGone ? [itemFolder(id)] : job.unrecorded;
-  for (const path of leftovers) await device.platform.files.remove(path).catch(() => undefined);
+  if (job.isGone || job.unrecorded.size) await dropUnrecorded(device, id).catch(() => undefined);
 }
 
 /** Runs `work` in the extraction's job, and resolves once its edits are stored. */

@@ -4,13 +4,13 @@ import { imagesByAddress } from '~/lib/article/pictures';
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { downloadImage } from '~/lib/downloads/download-file';
+import { isOnDevice } from '~/lib/downloads/file-pieces';
 import { downloadFolder } from '~/lib/downloads/folder';
 import { CONCURRENT_DOWNLOADS } from '~/lib/downloads/jobs';
 import { optionsFor } from '~/lib/downloads/previews';
 import { messageOf, PlainError } from '~/lib/errors';
 import { isTrackingPixel } from '~/lib/images/traits';
 import { adequateAddress, type PictureInfo } from '~/lib/images/variants';
-import { itemFolder } from '~/lib/storage/paths';
 import type { Extraction, ExtractionSummary } from '~/types/extraction';
 
 export interface PictureFile {
@@ -41,16 +41,13 @@ export async function gatherFiles<Item extends Wanted>(
   { folder, budgetBytes = Infinity, signal, onProgress }: GatherOptions,
 ): Promise<(Item & ({ file: PictureFile } | { reason: string }))[]> {
   const { platform } = device;
-  const ownFolder = itemFolder(page.id);
-  // iOS lists a name with its accents taken apart.
-  const onDevice = new Set((await platform.files.list(ownFolder)).map((name) => `${ownFolder}/${name.normalize()}`));
   const options = { ...optionsFor(device, page), folder: downloadFolder(platform.files, folder), signal };
   let [done, usedBytes] = [0, 0];
 
   async function fileOf({ image, width = Infinity }: Wanted): Promise<PictureFile> {
     if (signal?.aborted) throw new Cancelled();
     if (usedBytes >= budgetBytes) throw new PlainError('There was no room for it.');
-    if (image.localPath && onDevice.has(image.localPath)) return { path: image.localPath, bytes: image.bytes ?? 0 };
+    if (image.localPath && (await isOnDevice(platform.files, image.localPath))) return { path: image.localPath, bytes: image.bytes ?? 0 };
     const src = adequateAddress(image, width);
     const { localPath, bytes } = await downloadImage(platform, { ...image, src }, options).catch((failure: unknown) =>
       src === image.src ? Promise.reject(failure) : downloadImage(platform, image, options),

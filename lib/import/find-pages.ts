@@ -64,8 +64,8 @@ async function dayOrderIn(entries: RawEntry[], pace: Pace): Promise<DayOrder> {
 
 const clean = (text = ''): string => collapseSpaces(text).normalize();
 
-/** Reads a file of any supported format. A page that is listed again adds its tags to its first entry. */
-export async function findPages(file: ReadableFile, signal?: AbortSignal): Promise<FoundPages> {
+/** A page that is listed again adds its tags to its first entry. */
+export async function pagesOf(lists: ParsedFile[], signal?: AbortSignal): Promise<FoundPages> {
   const pace = pacer(signal);
   const found: FoundPages = { format: 'list', pages: [], repeats: 0, refused: [], warnings: [] };
   const pages = new Map<string, ImportedPage>();
@@ -88,8 +88,7 @@ export async function findPages(file: ReadableFile, signal?: AbortSignal): Promi
     });
   }
 
-  for (const text of await unpackTexts(file, signal)) {
-    const { format, entries } = await parseText(text, pace);
+  for (const { format, entries } of lists) {
     const order = await dayOrderIn(entries, pace);
     found.format = format;
     for (const entry of entries) {
@@ -107,4 +106,11 @@ export async function findPages(file: ReadableFile, signal?: AbortSignal): Promi
     );
   }
   return { ...found, pages: [...pages.values()] };
+}
+
+/** Reads a file of any supported format. */
+export async function findPages(file: ReadableFile, signal?: AbortSignal): Promise<FoundPages> {
+  const lists: ParsedFile[] = [];
+  for (const text of await unpackTexts(file, signal)) lists.push(await parseText(text, pacer(signal)));
+  return pagesOf(lists, signal);
 }

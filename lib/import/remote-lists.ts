@@ -3,6 +3,7 @@ import { parseWebUrl } from '~/lib/address/parse-url';
 import { pacer } from '~/lib/async/pacer';
 import { Cancelled, sleep } from '~/lib/async/scope';
 import { transfer, type TransferOptions } from '~/lib/downloads/transfer';
+import { messageOf } from '~/lib/errors';
 import { joinBytes } from '~/lib/http/body';
 import type { PageAccess } from '~/lib/http/request';
 import type { ParsedFile } from '~/types/import';
@@ -20,6 +21,10 @@ export interface ListOptions extends TransferOptions {
   delayMs?: number;
   mayRead?(url: string): boolean;
   onFailure(url: string, error: unknown): void;
+}
+
+export function describeUnread(url: string, error: unknown): string {
+  return `The sitemap ${url} was not read. ${messageOf(error)}`;
 }
 
 /** For a request that no page makes. */

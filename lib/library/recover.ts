@@ -1,5 +1,6 @@
 import type { Device } from '~/lib/device';
-import { itemFolder, ITEMS_FOLDER, TEMP_FOLDER, tempFolderFor } from '~/lib/storage/paths';
+import { dropUnrecorded, tidyFolder, tidyReleased } from '~/lib/storage/item-folders';
+import { ITEMS_FOLDER, TEMP_FOLDER, tempFolderFor } from '~/lib/storage/paths';
 import { releaseFreeSpace, withReserve } from '~/lib/storage/reserve';
 import { selectList } from '~/lib/storage/rows';
 import { rebuildFile } from '~/lib/storage/vacuum';
@@ -18,20 +19,13 @@ async function removeStrayFolders(device: Device): Promise<void> {
       names,
     ]),
   );
-  for (const { value } of strays) await device.platform.files.remove(itemFolder(value));
+  for (const { value } of strays) await tidyFolder(device, value);
 }
 
 /** Files that arrived but were never recorded. Only the items that downloaded in the last run can have any. */
 async function removeStrayFiles(device: Device): Promise<void> {
-  for (const id of await device.platform.files.list(tempFolderFor(ITEMS_FOLDER))) {
-    const rows = await device.db.read((sql) => sql.query<{ path: string }>(recordedPaths('?'), [id, id]));
-    // iOS lists a name with its accents taken apart.
-    const recorded = new Set(rows.map(({ path }) => path.normalize()));
-    for (const name of await device.platform.files.list(itemFolder(id))) {
-      const path = `${itemFolder(id)}/${name}`;
-      if (!recorded.has(path.normalize())) await device.platform.files.remove(path);
-    }
-  }
+  for (const id of await device.platform.files.list(tempFolderFor(ITEMS_FOLDER))) await dropUnrecorded(device, id);
+  await tidyReleased(device);
 }
 
 async function resumeDeletes(device: Device): Promise<void> {

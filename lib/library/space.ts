@@ -39,7 +39,7 @@ export async function clearDownloadedFiles(device: Device): Promise<void> {
     await sql.exec(
       `UPDATE extractions SET favicon_path = NULL, files_due = 0 WHERE EXISTS (${recordedPaths('extractions.id')})`,
     );
-    await sql.exec(`DELETE FROM pending_work WHERE kind = 'files'`);
+    await sql.exec(`DELETE FROM pending_work WHERE kind = 'files'; DELETE FROM file_uses; DELETE FROM untidy_folders`);
     // With a reason on its row, a picture is not fetched to be shown either.
     await sql.query('UPDATE downloads SET local_path = NULL, download_error = ? WHERE local_path IS NOT NULL', [
       CLEARED,

@@ -1,6 +1,7 @@
 // The slow details of a stored extraction, which arrive as edits.
 import { Cancelled } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
+import { fetchForFilesOf } from '~/lib/downloads/crawl-fetch';
 import { downloadAssets } from '~/lib/downloads/download-assets';
 import { accessFor } from '~/lib/extraction/access';
 import { bufferEdits } from '~/lib/extraction/edit';
@@ -20,10 +21,11 @@ export async function storeDetails(
   const { id } = extraction;
   const controller = new AbortController();
   const { signal } = controller;
+  const fetchFile = fetchForFilesOf(device, id);
   let unanswered = 0;
   const fetch: Fetch = async (request, requestSignal) => {
     unanswered++;
-    const response = await device.platform.fetch(request, requestSignal);
+    const response = await fetchFile(request, requestSignal);
     unanswered--;
     return response;
   };

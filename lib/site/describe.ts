@@ -1,5 +1,6 @@
+import { readableAddress } from '~/lib/address/readable';
 import { formatCount, formatNumber } from '~/lib/text/format';
-import { PAGE_LIMIT, type CrawlCounts, type SkipReason } from '~/types/site';
+import type { CrawlCounts, SkipReason } from '~/types/site';
 
 /** Redirects to known pages, and files, are not worth a word. */
 const LEFT_OUT: Partial<Record<SkipReason, [one: string, many: string]>> = {
@@ -9,12 +10,12 @@ const LEFT_OUT: Partial<Record<SkipReason, [one: string, many: string]>> = {
   repeats: ['address of a calendar or filter that only repeats', 'addresses of calendars or filters that only repeat'],
 };
 
-export const PAGE_LIMIT_RULE = `a whole number from 1 to ${formatNumber(PAGE_LIMIT.most)}`;
+export function siteName(root: string): string {
+  return readableAddress(root).replace(/^https:\/\//, '');
+}
 
-/** Reads a limit as people type it, with or without a thousands separator. Null if it breaks `PAGE_LIMIT_RULE`. */
-export function readPageLimit(typed: string): number | null {
-  const digits = typed.normalize('NFKC').trim().replace(/[,.' ](?=\d{3}$)/, '');
-  return /^\d+$/.test(digits) && Number(digits) >= 1 && Number(digits) <= PAGE_LIMIT.most ? Number(digits) : null;
+export function describeDelay(delayMs: number): string | null {
+  return delayMs ? `Its robots.txt asks for ${delayMs / 1000} s between pages.` : null;
 }
 
 export function countFound({ waiting, taken, done, failed }: CrawlCounts): number {

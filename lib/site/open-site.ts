@@ -4,13 +4,13 @@ import { validateAddress } from '~/lib/address/validate';
 import { pacer } from '~/lib/async/pacer';
 import { Cancelled, withScope } from '~/lib/async/scope';
 import type { TransferOptions } from '~/lib/downloads/transfer';
-import { messageOf, PlainError } from '~/lib/errors';
+import { PlainError } from '~/lib/errors';
 import { isListType } from '~/lib/extraction/refusals';
 import { contentTypeOf } from '~/lib/http/headers';
 import { patientFetch } from '~/lib/http/patient-fetch';
 import { isSuccess, RefusedAddress, request } from '~/lib/http/request';
 import { isBusyStatus, StatusError } from '~/lib/http/status-error';
-import { accessWithoutPage, fetchBytes, readLists } from '~/lib/import/remote-lists';
+import { accessWithoutPage, describeUnread, fetchBytes, readLists } from '~/lib/import/remote-lists';
 import type { Browser, Fetch } from '~/types/platform';
 import type { RobotsFile, Site } from '~/types/site';
 import { folderOf, inSite, onSiteHost, prohibitionOf } from './addresses';
@@ -113,7 +113,7 @@ export async function openSite(browser: Browser, address: string, options: OpenO
     delayMs: crawlDelayMs(site.robots),
     mayRead: (sitemap: string) => named.includes(sitemap) || !forbids(site.robots, sitemap),
     onFailure(sitemap: string, failure: unknown) {
-      if (!guessed.flat().includes(sitemap)) warnings.push(`The sitemap ${sitemap} was not read. ${messageOf(failure)}`);
+      if (!guessed.flat().includes(sitemap)) warnings.push(describeUnread(sitemap, failure));
     },
   };
   for (const places of [named, ...guessed]) {

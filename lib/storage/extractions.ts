@@ -3,7 +3,7 @@ import type { Device } from '~/lib/device';
 import type { Extraction, ExtractionEdit } from '~/types/extraction';
 import type { Sql } from '~/types/platform';
 import { selectExtraction, updateExtraction } from './extraction-rows';
-import { itemFolder } from './paths';
+import { tidyFolder, tidyReleased } from './item-folders';
 import { releaseFreeSpace } from './reserve';
 
 export async function readExtraction({ db }: Device, id: string): Promise<Extraction | null> {
@@ -31,6 +31,7 @@ export async function forgetExtraction(device: Device, id: string): Promise<void
   device.live.get(id)?.stopDetails();
   device.live.delete(id);
   device.announce({ type: 'removed', id });
-  await device.platform.files.remove(itemFolder(id));
+  await tidyFolder(device, id);
+  await tidyReleased(device);
   await releaseFreeSpace(device);
 }

@@ -3,5 +3,6 @@ import downloads from './downloads';
 import library from './library';
 import page from './page';
 import records from './records';
+import sites from './sites';
 
-export default [page, batch, downloads, library, records].join(';');
+export default [page, batch, downloads, library, records, sites].join(';');

@@ -5,6 +5,7 @@ export default `
     start TEXT NOT NULL,
     tags TEXT NOT NULL,
     counts TEXT NOT NULL,
+    delay_ms REAL NOT NULL,
     stopped INTEGER NOT NULL DEFAULT 0,
     -- Tells whether the copy in memory is current, which after a rollback it is not.
     revision INTEGER NOT NULL DEFAULT 0,
