@@ -12,7 +12,7 @@ const LABEL = new RegExp(`^(${WORDS})( (now|here|everywhere|\\(.*\\)|(of|from|as
 
 function readable(address: string): string {
   try {
-    return decodeURI(address);
+    return decodeURIComponent(address);
   } catch {
     return address;
   }
