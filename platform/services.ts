@@ -1,5 +1,6 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import scripts from '~/collector/dist/scripts.json';
+import { toHex } from '~/lib/text/hex';
 import type { Platform } from '~/types/platform';
 import { fetch } from './fetch';
 import { files } from './files';
@@ -22,6 +23,7 @@ export const platform: Platform = {
   randomId: randomUUID,
   sql,
   files,
+  sha256: async (bytes) => toHex(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource)),
   printToPdf,
   shrinkPicture,
 };

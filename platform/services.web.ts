@@ -1,5 +1,6 @@
 import scripts from '~/collector/dist/scripts.json';
 import { Cancelled } from '~/lib/async/scope';
+import { toHex } from '~/lib/text/hex';
 import { HOST_FILES_PATH } from '~/types/host';
 import type { LiveViewHandle, Platform, SqlValue, WebViewEvent, WebViewOptions } from '~/types/platform';
 import { host, secret, send, viewListeners } from './host/connection';
@@ -61,6 +62,7 @@ export const platform: Platform = {
     size: host.size,
     uri: (path) => `${location.origin}${HOST_FILES_PATH}?${new URLSearchParams({ secret, path })}`,
   },
+  sha256: async (bytes) => toHex(await crypto.subtle.digest('SHA-256', bytes as BufferSource)),
   printToPdf: host.printToPdf,
   shrinkPicture: host.shrinkPicture,
 };

@@ -1,5 +1,6 @@
 // The device's services. Adapters only translate: every decision is made in lib/.
 import type { Header } from './details';
+import type { RobotsFile } from './site';
 
 export type WebViewEvent =
   | { type: 'message'; data: string }
@@ -35,6 +36,8 @@ export interface WebViewOptions extends ViewSource {
   signedIn?: boolean;
   /** Sites that the view may not go to. */
   barredSites?: string[];
+  /** For a crawl: no frame loads what this forbids, or an address that signs out. */
+  robots?: RobotsFile;
 }
 
 /** In points, whatever the device's own screen. */
@@ -152,6 +155,8 @@ export interface Platform extends Browser {
   files: Files;
   signInStore: SignInStore;
   openLiveView(options: WebViewOptions, onEvent: (event: WebViewEvent) => void): LiveViewHandle;
+  /** In lower-case hexadecimal. The system computes it, since Hermes is far too slow at that. */
+  sha256(bytes: Uint8Array): Promise<string>;
   /** Prints a document that needs no network to a PDF in the files folder. */
   printToPdf(html: string, path: string): Promise<void>;
   /** The bytes of a smaller copy of a picture in the files folder. */

@@ -16,7 +16,15 @@ export interface Site {
   robots: RobotsFile;
 }
 
-export const skipReasonSchema = z.enum(['same page', 'not a page', 'outside', 'robots', 'sign-out', 'repeats']);
+export const skipReasonSchema = z.enum([
+  'same page',
+  'not a page',
+  'outside',
+  'robots',
+  'sign-out',
+  'repeats',
+  'nofollow',
+]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 /** What a crawl knows of one address. */

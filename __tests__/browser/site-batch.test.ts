@@ -29,10 +29,24 @@ test('a site in the batch is saved page by page, with each shared file fetched o
   expect([jobs.length, crawls[0].counts]).toMatchObject([7, { done: 6, failed: 1, waiting: 0, taken: 0 }]);
   expect(site.requests.map(({ path }) => path).filter((path) => FORBIDDEN.test(path))).toEqual([]);
   const ownRequests = site.requests.filter(({ headers }) => !headers['sec-fetch-dest']).map(({ path }) => path);
-  expect(ownRequests.filter((path) => /\.(css|png|ico)$/.test(path)).sort()).toEqual(['/favicon.ico', '/logo-320x200.png', '/site.css']);
-  expect(filesIn(device.folder).map((path) => path.split('/').pop()).sort()).toEqual(['logo-320x200.png', 'site.css']);
+  expect(ownRequests.filter((path) => /\.(css|png|ico)$/.test(path)).sort()).toEqual([
+    '/favicon.ico',
+    '/logo-320x200.png',
+    '/site.css',
+  ]);
+  expect(
+    filesIn(device.folder)
+      .map((path) => path.split('/').pop())
+      .sort(),
+  ).toEqual(['logo-320x200.png', 'site.css']);
 
-  const { path, missingPictures } = await exportPages(device, await listResultIds(device), { format: 'md', name: 'Guide' });
+  const { path, missingPictures } = await exportPages(device, await listResultIds(device), {
+    format: 'md',
+    name: 'Guide',
+  });
   const grafting = strFromU8(unzipSync(await device.platform.files.read(path))['Grafting.md']);
-  expect([missingPictures, grafting]).toEqual([0, expect.stringContaining('[this chapter](Pruning.md) and [this chapter](Grafting.md)')]);
+  expect([missingPictures, grafting]).toEqual([
+    0,
+    expect.stringContaining('[this chapter](Pruning.md) and [this chapter](Grafting.md)'),
+  ]);
 });

@@ -31,19 +31,34 @@ test('a site becomes Markdown: each page and picture once, links that resolve, a
   const { manifest, links, pictures, faults } = inspectExport(out);
   expect([filesUnder(out), faults, stdout, status]).toEqual([WHOLE, [], '', 1]);
   expect(manifest.failed).toEqual([{ requestedUrl: site.at('/guide/gone'), error: expect.stringContaining('404') }]);
-  expect(links.filter((link) => !link.startsWith('http')).sort()).toEqual(
-    ['Allowed.md', 'Grafting.md', 'Grafting.md', 'Grafting.md', 'Guide.md', 'Guide.md', 'Pruning.md', 'Pruning.md', 'Pruning.md#winter']);
+  expect(links.filter((link) => !link.startsWith('http')).sort()).toEqual([
+    'Allowed.md',
+    'Grafting.md',
+    'Grafting.md',
+    'Grafting.md',
+    'Guide.md',
+    'Guide.md',
+    'Pruning.md',
+    'Pruning.md',
+    'Pruning.md#winter',
+  ]);
   expect(pictures).toEqual(TANGLED_TITLES.map(() => 'images/logo-320x200.png'));
   expect(site.requests.map(({ path }) => path).filter((path) => FORBIDDEN.test(path))).toEqual([]);
   for (const { finalUrl } of manifest.pages) expect(gets(new URL(finalUrl).pathname)).toHaveLength(1);
   expect(gets('/logo-320x200.png').filter(({ headers }) => headers['sec-fetch-dest'] !== 'image')).toHaveLength(1);
-  expect(stderr).toContain('7 found · 6 done · 1 failed\nLeft out: 2 addresses that robots.txt forbids, 2 sign-out links');
+  expect(stderr).toContain(
+    '7 found · 6 done · 1 failed\nLeft out: 2 addresses that robots.txt forbids; 2 sign-out links',
+  );
 });
 
 test('a second run goes on after the limit, a kill or a deleted file, and replaces nothing of the user’s', async () => {
   writeFileSync(join(out, 'guide.md'), 'Mine');
   expect((await toMarkdown('--max-pages', '2')).stderr).toContain('Reached the limit of 2 pages');
-  expect(inspectExport(out).manifest.pages.map(({ path }) => path).sort()).toEqual(['Guide-2.md', 'Listed.md']);
+  expect(
+    inspectExport(out)
+      .manifest.pages.map(({ path }) => path)
+      .sort(),
+  ).toEqual(['Guide-2.md', 'Listed.md']);
 
   const held = (site.routes['/guide/scripted'] = heldRoute(site.routes['/guide/scripted']));
   const killed = toMarkdown();
@@ -56,7 +71,11 @@ test('a second run goes on after the limit, a kill or a deleted file, and replac
   await toMarkdown();
 
   const { manifest, links, faults } = inspectExport(out);
-  expect([manifest.pages.length, faults, readFileSync(join(out, 'guide.md'), 'utf8')]).toEqual([6, ['guide.md'], 'Mine']);
+  expect([manifest.pages.length, faults, readFileSync(join(out, 'guide.md'), 'utf8')]).toEqual([
+    6,
+    ['guide.md'],
+    'Mine',
+  ]);
   expect(links.filter((link) => !link.startsWith('http'))).toHaveLength(9);
   expect(['/guide/', '/guide/pruning', '/guide/listed'].map((path) => gets(path).length)).toEqual([1, 1, 2]);
 });
@@ -65,12 +84,17 @@ test('it keeps to Crawl-delay and Retry-After, and prints a line for each page',
   const times = [];
   const timed = (reply) => (request) => {
     times.push({ path: request.url, at: Date.now() });
-    return times.filter(({ path }) => path === '/b').length === 1 ? { status: 429, headers: { 'retry-after': '2' } } : reply;
+    return times.filter(({ path }) => path === '/b').length === 1
+      ? { status: 429, headers: { 'retry-after': '2' } }
+      : reply;
   };
   site.routes['/robots.txt'].body = 'User-agent: *\nCrawl-delay: 0.7\nDisallow: /archive';
   for (const path of ['/', '/a', '/b']) site.routes[path] = timed(articlePage(linksTo('a', 'b')));
   const { status, stdout } = await extract('--site', site.at('/'));
-  const pages = stdout.trim().split('\n').map((line) => JSON.parse(line));
+  const pages = stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
   expect([status, pages.map(({ finalUrl }) => finalUrl)]).toEqual([0, ['/', '/a', '/b'].map(site.at)]);
   expect(pages[0].headers).toContainEqual(expect.objectContaining({ name: 'content-type' }));
   const gapBefore = (index) => times[index].at - times[index - 1].at;
@@ -86,7 +110,10 @@ test('a list goes into a folder too, where two addresses of a page share its fil
   site.requests.length = 0;
   await extract('--format', 'text', '--out', out, ...addresses);
   expect([inspectExport(out).manifest.pages.length, site.requests]).toEqual([2, []]);
-  expect(await extract('--out', out, ...addresses)).toMatchObject({ status: 2, stderr: expect.stringContaining('--format text') });
+  expect(await extract('--out', out, ...addresses)).toMatchObject({
+    status: 2,
+    stderr: expect.stringContaining('--format text'),
+  });
 });
 
 test.each([

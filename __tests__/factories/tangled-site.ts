@@ -3,7 +3,8 @@ import { gzipSync } from 'node:zlib';
 import { startSite } from '../support/site';
 import { articlePage } from './page';
 
-export const linksTo = (...hrefs) => `<p>Read on in ${hrefs.map((href) => `<a href="${href}">this chapter</a>`).join(' and ')}.</p>`;
+export const linksTo = (...hrefs) =>
+  `<p>Read on in ${hrefs.map((href) => `<a href="${href}">this chapter</a>`).join(' and ')}.</p>`;
 
 export const sitemapOf = (addresses, root = 'urlset', entry = 'url') => ({
   type: 'application/xml',
@@ -16,7 +17,8 @@ export const FORBIDDEN = /^\/(blog|guide\/(private\/(?!open)|logout|leave))/;
 export async function startTangledSite() {
   const site = await startSite();
   const head = '<link rel="stylesheet" href="/site.css">';
-  const page = (headline, middle = '') => articlePage(`${middle}<img src="/logo-320x200.png" alt="The orchard">`, { headline, head });
+  const page = (headline, middle = '') =>
+    articlePage(`${middle}<img src="/logo-320x200.png" alt="The orchard">`, { headline, head });
   const redirect = (location) => ({ status: 302, headers: { location } });
   Object.assign(site.routes, {
     '/robots.txt': {

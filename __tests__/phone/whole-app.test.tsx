@@ -56,7 +56,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-alternate-app-icons', () => ({}));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, subtle } = jest.requireActual('node:crypto');
+  return { randomUUID, CryptoDigestAlgorithm: { SHA256: 'SHA-256' }, digest: subtle.digest.bind(subtle) };
+});
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `pageextractor://${path}`,

@@ -15,16 +15,22 @@ export function inspectExport(folder: string) {
   const [links, pictures]: [string[], string[]] = [[], []];
   const parser = new MarkdownIt().use(footnotes);
   for (const { path } of manifest.pages.filter((page) => page.path.endsWith('.md'))) {
-    const markdown = read(path).toString().replace(/^---[^]*?\n---/, '');
+    const markdown = read(path)
+      .toString()
+      .replace(/^---[^]*?\n---/, '');
     for (const token of parser.parse(markdown, {}).flatMap(({ children }) => children ?? [])) {
       if (token.type === 'link_open') links.push(token.attrGet('href')!);
       if (token.type === 'image') pictures.push(token.attrGet('src')!);
     }
   }
-  const targets = [...links, ...pictures].filter((href) => !/^(\w+:|#)/.test(href)).map((href) => decodeURIComponent(href.replace(/#.*/, '')));
+  const targets = [...links, ...pictures]
+    .filter((href) => !/^(\w+:|#)/.test(href))
+    .map((href) => decodeURIComponent(href.replace(/#.*/, '')));
   const faults = [
     ...[...targets, ...hashes.keys()].filter((path) => !present.has(path)),
-    ...[...present].filter((path) => path !== 'manifest.json' && hashes.get(path) !== createHash('sha256').update(read(path)).digest('hex')),
+    ...[...present].filter(
+      (path) => path !== 'manifest.json' && hashes.get(path) !== createHash('sha256').update(read(path)).digest('hex'),
+    ),
   ];
   return { manifest, links, pictures, faults };
 }

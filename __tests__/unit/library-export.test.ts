@@ -117,7 +117,10 @@ test('whatever the titles, each page has a file of its own, and every link leads
   await fc.assert(
     fc.asyncProperty(fc.array(title, { minLength: 2, maxLength: 4 }), async (titles) => {
       const files = new Map();
-      const vault = createVault('md', { sha256, write: async ({ path }, bytes) => void files.set(path.toLowerCase(), strFromU8(bytes)) });
+      const vault = createVault('md', {
+        sha256,
+        write: async ({ path }, bytes) => void files.set(path.toLowerCase(), strFromU8(bytes)),
+      });
       const articleMarkdown = `# T\n\n${titles.map((_, index) => `[to](https://z.zz/${index})`).join(' ')}`;
       const pages = titles.map((text, index) =>
         makeExtraction({ title: text, finalUrl: `https://z.zz/${index}`, articleMarkdown }),

@@ -17,26 +17,43 @@ beforeAll(async () => (site = await startSite()));
 afterAll(() => site.close());
 
 async function save(device, paths) {
-  const { id } = await saveItem(device, { finalUrl: site.at('/'), faviconUrl: null, sources: [], images: paths.map((path) => ({ src: site.at(path) })) });
+  const { id } = await saveItem(device, {
+    finalUrl: site.at('/'),
+    faviconUrl: null,
+    sources: [],
+    images: paths.map((path) => ({ src: site.at(path) })),
+  });
   await startWork(device, id);
   return id;
 }
 const remove = (device, id) => hideItems(device, [id]).then(() => finishDelete(device, id));
-const itemsOn = async (device) => Promise.all((await rowsOf(device, 'SELECT id FROM extractions ORDER BY rowid')).map(({ id }) => readExtraction(device, id)));
-const contentsOf = (device, { images }) => Promise.all(images.map(async ({ localPath }) => Buffer.from(await device.platform.files.read(localPath))));
+const itemsOn = async (device) =>
+  Promise.all(
+    (await rowsOf(device, 'SELECT id FROM extractions ORDER BY rowid')).map(({ id }) => readExtraction(device, id)),
+  );
+const contentsOf = (device, { images }) =>
+  Promise.all(images.map(async ({ localPath }) => Buffer.from(await device.platform.files.read(localPath))));
 
 test('through saves, deletes beside them, clearing and kills, the device has each file in use once, and no other', async () => {
   const pictures = fc.subarray(['/a-9x9.png', '/b-8x8.png', '/c-7x7.png']);
-  const step = fc.tuple(fc.constantFrom('save', 'save', 'save', 'delete', 'both', 'kill in a delete', 'clear'), pictures, fc.nat());
+  const step = fc.tuple(
+    fc.constantFrom('save', 'save', 'save', 'delete', 'both', 'kill in a delete', 'clear'),
+    pictures,
+    fc.nat(),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 9 }), async (steps) => {
       const device = openDevice();
       for (const [name, paths, choice] of steps) {
         const before = await itemsOn(device);
         const id = before[choice % before.length]?.id ?? '';
-        await Promise.all([['save', 'both'].includes(name) && save(device, paths), ['delete', 'both'].includes(name) && remove(device, id)]);
+        await Promise.all([
+          ['save', 'both'].includes(name) && save(device, paths),
+          ['delete', 'both'].includes(name) && remove(device, id),
+        ]);
         if (name === 'clear') await clearDownloadedFiles(device);
-        if (name === 'kill in a delete') await rowsOf(device, 'DELETE FROM extractions WHERE id = ?', [id]).then(() => recoverStorage(device));
+        if (name === 'kill in a delete')
+          await rowsOf(device, 'DELETE FROM extractions WHERE id = ?', [id]).then(() => recoverStorage(device));
         const inUse = [...new Set((await itemsOn(device)).flatMap(pathsOf))].sort();
         expect(filesIn(device.folder)).toEqual(inUse);
         expect(new Set(inUse.map((path) => path.split('/').pop())).size).toBe(inUse.length);

@@ -18,7 +18,9 @@ const addSite = (device, maxPages, listed = [], text = '') =>
 /** Finishes a page of a binary tree of `size` pages. */
 function succeed(page, size) {
   const number = Number(/\d+/.exec(page.url) ?? 0);
-  const links = [0, 2 * number + 1, 2 * number + 2].filter((to) => to < size).map((to) => ({ href: at(to), internal: true }));
+  const links = [0, 2 * number + 1, 2 * number + 2]
+    .filter((to) => to < size)
+    .map((to) => ({ href: at(to), internal: true }));
   page.succeed({ links, articleText: `Variety${number}` });
 }
 
@@ -31,14 +33,19 @@ async function runToEnd(device, runner, size, afterEach = () => undefined) {
   }
 }
 
-const savedOn = (device) => rowsOf(device, 'SELECT final_url AS url, tags FROM extractions WHERE saved ORDER BY length(url), url');
+const savedOn = (device) =>
+  rowsOf(device, 'SELECT final_url AS url, tags FROM extractions WHERE saved ORDER BY length(url), url');
 const crawlOn = async (device) => (await readBatch(device)).crawls[0];
 const wholeSite = (size) => Array.from({ length: size }, (_, number) => ({ url: at(number), tags: '["trees"]' }));
 
 test('a site larger than the queue goes through the backlog, stops at its limit, and goes on when that is raised', async () => {
   const device = openDevice();
   const runner = scriptedRunner(device);
-  await addSite(device, 110, wholeSite(120).map(({ url }) => url));
+  await addSite(
+    device,
+    110,
+    wholeSite(120).map(({ url }) => url),
+  );
   expect((await readBatch(device)).backlog.queued).toBe(10);
   await runToEnd(device, runner, 130, async () => {
     expect([runner.pages.length <= 2, (await readBatch(device)).jobs.length]).toEqual([true, 100]);
@@ -55,7 +62,13 @@ test('whatever fails, is cancelled, rolled back or killed on the way, each page 
     fc.asyncProperty(fc.array(step, { maxLength: 10 }), async (steps) => {
       let isFull = false;
       const adapt = ({ sql }) => ({
-        sql: { ...sql, query: (text, values) => (isFull && text.startsWith('UPDATE crawls') ? Promise.reject(new Error('database or disk is full')) : sql.query(text, values)) },
+        sql: {
+          ...sql,
+          query: (text, values) =>
+            isFull && text.startsWith('UPDATE crawls')
+              ? Promise.reject(new Error('database or disk is full'))
+              : sql.query(text, values),
+        },
       });
       let device = openDevice({ adapt });
       let runner = scriptedRunner(device);
@@ -75,7 +88,10 @@ test('whatever fails, is cancelled, rolled back or killed on the way, each page 
         isFull = false;
       }
       await runToEnd(device, runner, 9);
-      await retryJobs(device, (await readBatch(device)).jobs.map(({ id }) => id));
+      await retryJobs(
+        device,
+        (await readBatch(device)).jobs.map(({ id }) => id),
+      );
       await retryEarlierFailures(device);
       await runToEnd(device, runner, 9);
       expect(await savedOn(device)).toEqual(wholeSite(9));

@@ -20,10 +20,10 @@ function crawl(pageAt, maxPages, restartEvery = Infinity) {
     for (let url; running.length < 2 && (url = frontier.take());) running.push(url);
     const url = running.shift();
     if (!url) return { paths, counts: frontier.counts() };
-    const { links = [], text = '', movesTo = url } = pageAt(url.slice(ROOT.length));
+    const { links = [], text = '', movesTo = url, html = '', rel } = pageAt(url.slice(ROOT.length));
     const finalUrl = new URL(movesTo, ROOT).href;
-    const listed = links.map((href) => ({ href: new URL(href, ROOT).href, internal: true, texts: [] }));
-    const survey = atOnce(frontier.survey({ finalUrl, links: listed, articleText: text, images: [] }));
+    const listed = links.map((href) => ({ href: new URL(href, ROOT).href, internal: true, texts: [], rel }));
+    const survey = atOnce(frontier.survey({ finalUrl, links: listed, articleText: text, html, images: [] }));
     if (frontier.complete(url, survey)) paths.push(finalUrl.slice(ROOT.length));
     for (const entry of frontier.drainChanges()) stored.set(entry.key, JSON.parse(JSON.stringify(entry)));
     if (step % restartEvery) continue;
@@ -39,12 +39,16 @@ test('whatever its links, redirects and restarts, each page that can be reached 
     fc.property(graph, fc.integer({ min: 1, max: 15 }), fc.integer({ min: 1, max: 5 }), (pages, limit, every) => {
       const pageAt = (path) => {
         const number = /\d+/.exec(path)?.[0];
-        return number ? { movesTo: `p${number}/`, links: pages[number].map(([to, form]) => `p${to}${form}`) } : { links: ['p0/'] };
+        return number
+          ? { movesTo: `p${number}/`, links: pages[number].map(([to, form]) => `p${to}${form}`) }
+          : { links: ['p0/'] };
       };
       const reached = new Set([0]);
       for (const page of reached) for (const [to] of pages[page]) reached.add(to);
       const { paths, counts } = crawl(pageAt, limit, every);
-      expect([paths.length, new Set(paths).size, counts.done]).toEqual(Array(3).fill(Math.min(limit, reached.size + 1)));
+      expect([paths.length, new Set(paths).size, counts.done]).toEqual(
+        Array(3).fill(Math.min(limit, reached.size + 1)),
+      );
       if (limit <= reached.size) expect(describeLimit(counts)).toMatch(/^Reached the limit/);
     }),
   );
@@ -76,17 +80,48 @@ describe.each(Object.entries(TRAPS))('%s', (_name, trapLinks) => {
     const pageAt = (path) => {
       if (path.startsWith('trap')) return { links: trapLinks(path), text: `Nothing found for ${path}` };
       const number = numberIn(path);
-      return { links: path ? next(number).filter((to) => to < 200).map(pathOf) : ['trap', pathOf(0)], text: `About variety${number}` };
+      return {
+        links: path
+          ? next(number)
+              .filter((to) => to < 200)
+              .map(pathOf)
+          : ['trap', pathOf(0)],
+        text: `About variety${number}`,
+      };
     };
     expect(crawl(pageAt, 260).paths.filter((path) => !path.startsWith('trap'))).toHaveLength(201);
   });
 });
 
 test('an empty calendar is given up, and a dated series with something to say is not', () => {
-  const withText = (textOf) => (path) => ({ links: path ? TRAPS['a calendar by path'](path) : ['trap'], text: textOf(path) });
-  const empty = crawl(withText((path) => `No events on Monday, ${path}`), 1000);
+  const withText = (textOf) => (path) => ({
+    links: path ? TRAPS['a calendar by path'](path) : ['trap'],
+    text: textOf(path),
+  });
+  const empty = crawl(
+    withText((path) => `No events on Monday, ${path}`),
+    1000,
+  );
   expect([empty.paths.length < 60, empty.counts.waiting, empty.counts.skipped.repeats > 0]).toEqual([true, 0, true]);
-  expect(crawl(withText((path) => `Strip${path.replaceAll('/', 'x')}`), 500).paths).toHaveLength(500);
+  expect(
+    crawl(
+      withText((path) => `Strip${path.replaceAll('/', 'x')}`),
+      500,
+    ).paths,
+  ).toHaveLength(500);
+});
+
+test.each([
+  ['places in a route', { links: ['#/?id=frost', '#/pears?id=ripe'], html: '<h2 id="frost">' }, ['#/pears']],
+  ['routes with a query', { links: ['#/?id=frost', '#/pears?id=7'] }, ['#/?id=frost', '#/pears?id=7']],
+  ['one text under three spellings', { links: ['pears', 'pears/', 'pears.html'] }, ['pears']],
+  ['a wiki’s tools', { links: ['?id=a', '?id=a&do=edit', 'plums'], rel: 'nofollow' }, ['?id=a', 'plums']],
+])('the pages among %s', (_name, page, expected) => {
+  expect(
+    crawl(() => page, 100)
+      .paths.slice(1)
+      .sort(),
+  ).toEqual(expected);
 });
 
 test.each([
@@ -97,13 +132,28 @@ test.each([
   expect(crawlKey(inSite(SITE, address))).toBe(crawlKey(`${ROOT}(a)~/`));
 });
 
-test.each(['https://orchard.test/guidebook', 'https://orchard.test:8443/guide/', 'https://a.orchard.test/guide/', 'ftp://orchard.test/guide/', `${ROOT}%2e%2e/blog`])(
-  '%s is outside the site',
-  (address) => expect(inSite(SITE, address)).toBeNull(),
-);
+test.each([
+  'https://orchard.test/guidebook',
+  'https://orchard.test:8443/guide/',
+  'https://a.orchard.test/guide/',
+  'ftp://orchard.test/guide/',
+  `${ROOT}%2e%2e/blog`,
+])('%s is outside the site', (address) => expect(inSite(SITE, address)).toBeNull());
 
 test('links that sign out are told from pages about it', () => {
-  const signingOut = ['logout', 'users/sign_out', 'Account/LogOff', 'wp-login.php?action=logout&n=1', 'index.php?title=Special:UserLogout', 'doku.php?do=logout', 'logout.php', 'd%C3%A9connexion', 'session/destroy', '#/signout', 'index.php?title=Special%3AUserLogout'];
+  const signingOut = [
+    'logout',
+    'users/sign_out',
+    'Account/LogOff',
+    'wp-login.php?action=logout&n=1',
+    'index.php?title=Special:UserLogout',
+    'doku.php?do=logout',
+    'logout.php',
+    'd%C3%A9connexion',
+    'session/destroy',
+    '#/signout',
+    'index.php?title=Special%3AUserLogout',
+  ];
   const others = ['how-to-log-out', 'catalogout', 'api#logout', 'logo', 'signoff-process'];
   expect([...signingOut, ...others].filter((path) => isSignOutAddress(ROOT + path))).toEqual(signingOut);
   const labels = ['Sign out', 'Log-off', '⏻ Logout (ann)', 'Sign out of your account', 'Abmelden', 'ログアウト'];
@@ -116,6 +166,10 @@ test('the form takes a limit as people type it, and names each fault', () => {
     expect(parse({ maxPages }).data).toMatchObject({ maxPages: 3000, tags: ['a', 'b'] });
   }
   for (const maxPages of ['', '0', '2.5', '-1', '100001', 'all']) {
-    expect(parse({ maxPages, address: 'no', tags: 'x'.repeat(41) }).error.issues.map(({ path }) => path[0])).toEqual(['address', 'maxPages', 'tags']);
+    expect(parse({ maxPages, address: 'no', tags: 'x'.repeat(41) }).error.issues.map(({ path }) => path[0])).toEqual([
+      'address',
+      'maxPages',
+      'tags',
+    ]);
   }
 });

@@ -28,7 +28,10 @@ test.each([
 
 test('a site that has moved is crawled by its new host’s rules', async () => {
   site.routes['/old'] = redirect(site.elsewhere('/guide/'));
-  expect((await open('/old')).site).toMatchObject({ root: site.elsewhere('/guide/'), robots: { url: site.elsewhere('/robots.txt') } });
+  expect((await open('/old')).site).toMatchObject({
+    root: site.elsewhere('/guide/'),
+    robots: { url: site.elsewhere('/robots.txt') },
+  });
 });
 
 test('sitemaps are found through robots.txt, an index and gzip, or in the usual places', async () => {
@@ -54,10 +57,20 @@ test.each([
 });
 
 test('the pages of a sitemap index or a feed are read from its address', async () => {
-  const types = ['application/xml', 'text/xml', 'application/rss+xml', 'application/gzip', 'image/svg+xml', 'application/pdf'];
+  const types = [
+    'application/xml',
+    'text/xml',
+    'application/rss+xml',
+    'application/gzip',
+    'image/svg+xml',
+    'application/pdf',
+  ];
   expect(types.filter((type) => isAboutList(new NotAPage(type).message))).toEqual(types.slice(0, 4));
   expect((await fetchListedPages(browser, site.at('/maps.xml'))).pages).toHaveLength(3);
   site.routes['/feed'] = '<feed><entry><title>Frost</title><link href="frost"/></entry></feed>';
-  expect(await fetchListedPages(browser, site.at('/feed'))).toMatchObject({ format: 'feed', pages: [{ url: site.at('/frost'), title: 'Frost' }] });
+  expect(await fetchListedPages(browser, site.at('/feed'))).toMatchObject({
+    format: 'feed',
+    pages: [{ url: site.at('/frost'), title: 'Frost' }],
+  });
   await expect(fetchListedPages(browser, site.at('/guide/'))).rejects.toThrow('not a sitemap or a feed');
 });

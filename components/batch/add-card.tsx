@@ -91,7 +91,10 @@ export function AddCard(): ReactElement {
     setIsAddingSite(false);
     setSiteForm(EMPTY_SITE_FORM);
     const more = warnings.length > 1 ? `Nor ${formatCount(warnings.length - 1, 'other sitemap')}.` : '';
-    setOutcome({ summary: [`Added ${siteName(site.root)} to the queue.`, warnings[0], more].join(' ').trim(), refused: [] });
+    setOutcome({
+      summary: [`Added ${siteName(site.root)} to the queue.`, warnings[0], more].join(' ').trim(),
+      refused: [],
+    });
   }
 
   return (
@@ -124,11 +127,16 @@ export function AddCard(): ReactElement {
             onPress={() => adding.mutate()}
           />
           <Button label="Import a file" icon={FileInput} variant="outline" className="grow" onPress={importFile} />
-<Button label="Add a whole site" icon={Globe} variant="outline" className="grow" onPress={openSiteDialog} />
+          <Button label="Add a whole site" icon={Globe} variant="outline" className="grow" onPress={openSiteDialog} />
         </View>
       )}
       {isAddingSite ? (
-        <SiteDialog form={siteForm} onChange={(change) => setSiteForm((now) => ({ ...now, ...change }))} onAdded={onSiteAdded} onClose={() => setIsAddingSite(false)} />
+        <SiteDialog
+          form={siteForm}
+          onChange={(change) => setSiteForm((now) => ({ ...now, ...change }))}
+          onAdded={onSiteAdded}
+          onClose={() => setIsAddingSite(false)}
+        />
       ) : null}
       {preview ? (
         <ImportDialog

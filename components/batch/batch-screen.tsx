@@ -64,8 +64,8 @@ export function BatchScreen(): ReactElement {
       </Card>
       <WalledSitesCard />
       {crawls.map((crawl) => (
-<SiteCard key={crawl.root} crawl={crawl} />
-))}
+        <SiteCard key={crawl.root} crawl={crawl} />
+      ))}
       <BacklogCard {...backlog} />
       {tally.total ? (
         <View className="flex-row items-center gap-3 pt-2">

@@ -102,7 +102,14 @@ export const JobRow = memo(function JobRow({ job, onOptions }: JobRowProps): Rea
         />
       ) : null}
       {isList ? (
-        <ListOffer key={job.id} url={job.url} variant="outline" size="small" className="rounded-none rounded-b-xl" onAdded={() => batch.remove([job.id]).catch(showFailure)} />
+        <ListOffer
+          key={job.id}
+          url={job.url}
+          variant="outline"
+          size="small"
+          className="rounded-none rounded-b-xl"
+          onAdded={() => batch.remove([job.id]).catch(showFailure)}
+        />
       ) : null}
     </View>
   );

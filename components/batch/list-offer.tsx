@@ -16,7 +16,13 @@ export function ListOffer({ url, onAdded, ...look }: ListOfferProps): ReactEleme
   const reading = useMutation({ mutationFn: () => previewList(url), onError: showFailure });
   return (
     <>
-      <Button {...look} label="Add its pages to Batch" icon={ListPlus} busy={reading.isPending} onPress={() => reading.mutate()} />
+      <Button
+        {...look}
+        label="Add its pages to Batch"
+        icon={ListPlus}
+        busy={reading.isPending}
+        onPress={() => reading.mutate()}
+      />
       {reading.data ? (
         <ImportDialog
           preview={reading.data}

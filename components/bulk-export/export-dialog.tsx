@@ -5,6 +5,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
+import { listFailures } from '~/lib/batch/queue';
 import { exportPages, type BulkFormat } from '~/lib/bulk-export/export-pages';
 import { formatCount, formatDate } from '~/lib/text/format';
 import { device } from '~/platform/device';
@@ -31,8 +32,9 @@ const FORMATS: { format: BulkFormat; label: string; detail: string; icon: Lucide
 
 async function sharePages(ids: string[], format: BulkFormat, place: BulkPlace): Promise<void> {
   const name = `${formatCount(ids.length, 'page')}, ${formatDate(new Date().toISOString())}`;
+  const failed = place === 'batch' ? await listFailures(device) : [];
   const { path, missingPictures } = await runBulk(place, 'Exporting', (task) =>
-    exportPages(device, ids, { ...task, format, name }),
+    exportPages(device, ids, { ...task, format, name, failed }),
   );
   if (missingPictures) toast.warning(`${formatCount(missingPictures, 'picture')} could not be included.`);
   await shareFile(path, MIME_TYPES[format === 'csv' ? 'csv' : 'zip']);

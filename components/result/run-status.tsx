@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -6,7 +7,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { readableAddress } from '~/lib/address/readable';
+import { isAboutList } from '~/lib/extraction/refusals';
 import { startRun, type Run } from '~/stores/runs';
+import { ListOffer } from '../batch/list-offer';
 import { showLivePage } from '../sign-in/navigation';
 import { Alert } from '../ui/alert';
 import { Button } from '../ui/button';
@@ -21,6 +24,7 @@ import { StageLine } from './stage-line';
 /** The Result screen before there is a result: its progress, or why it failed. */
 export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
   const { address, url, desktop, stage, error, httpUrl } = run;
+  const isList = isAboutList(error ?? '');
   return (
     <StackScreen title={error ? 'Could not extract' : 'Extracting'}>
       <ScreenScroll>
@@ -32,10 +36,12 @@ export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
           {error ? (
             <>
               <Alert icon={TriangleAlert} tone="destructive" title={error} />
+              {isList ? <ListOffer url={url} onAdded={() => router.dismissTo('/batch')} /> : null}
               <View className="flex-row flex-wrap gap-x-2 gap-y-4">
                 <Button
                   label="Retry"
                   icon={RotateCw}
+                  variant={isList ? 'outline' : 'primary'}
                   className="grow"
                   onPress={() => startRun(address, { id, desktop })}
                 />
@@ -50,12 +56,14 @@ export function RunStatus({ id, run }: { id: string; run: Run }): ReactElement {
                   />
                 ) : null}
               </View>
-              <Button
-                label="Open page"
-                icon={AppWindow}
-                variant="outline"
-                onPress={() => showLivePage(url, { desktop })}
-              />
+              {isList ? null : (
+                <Button
+                  label="Open page"
+                  icon={AppWindow}
+                  variant="outline"
+                  onPress={() => showLivePage(url, { desktop })}
+                />
+              )}
               <Button label="Open in Browser" icon={ExternalLink} variant="outline" onPress={() => openOutside(url)} />
             </>
           ) : (

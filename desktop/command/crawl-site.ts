@@ -30,7 +30,8 @@ async function openFrontier(run: Run, address: string): Promise<Frontier> {
   showStatus('Reading robots.txt and sitemaps');
   const { site, seeds, warnings } = await openSite(run.browser, address, run);
   warnings.forEach(say);
-  const isSettled = ({ state, url }: CrawlEntry): boolean => state === 'skipped' || (state === 'done' && !!out?.holds(url));
+  const isSettled = ({ state, url }: CrawlEntry): boolean =>
+    state === 'skipped' || (state === 'done' && !!out?.holds(url));
   const frontier = createFrontier(site, maxPages);
   for (const entry of out?.state.entriesOf(site.root) ?? []) {
     frontier.restore(isSettled(entry) ? entry : { ...entry, state: 'waiting', fingerprint: undefined });
@@ -52,7 +53,7 @@ async function crawl(run: Run, frontier: Frontier, { pauses, delivered }: Shared
     const release = pauses.reserve(url, delayMs);
     try {
       const result = await pauses.attempt(url, () =>
-        visitPage(frontier, url, (confine) => loadPage(run, confine(run.browser), url)),
+        visitPage(frontier, url, (confine) => loadPage(run, url, confine)),
       );
       if (!result) {
         retries.push(url);

@@ -14,7 +14,7 @@ export async function extractList(run: Run): Promise<void> {
 
   /** Resolves to the step that is left for its turn. */
   async function extractOne(address: string): Promise<(() => Promise<void>) | void> {
-    const outcome = await viewSlots(loadPage, run, run.browser, address)
+    const outcome = await viewSlots(loadPage, run, address)
       .then((loaded) => completePage(run, loaded))
       .catch((error: unknown) => failureOf(address, error));
     async function finish(): Promise<void> {

@@ -17,6 +17,13 @@ export async function lockFolder(root: string): Promise<boolean> {
   if (await succeeds(once(connect(path).unref(), 'connect'))) return false;
   if (!prefix) rmSync(path, { force: true });
   // Where no socket can be made, the run goes on without a lock.
-  await succeeds(once(createServer((socket) => socket.end()).unref().listen(path), 'listening'));
+  await succeeds(
+    once(
+      createServer((socket) => socket.end())
+        .unref()
+        .listen(path),
+      'listening',
+    ),
+  );
   return true;
 }

@@ -52,7 +52,9 @@ export function openOutState(root: string, journalPath: string, format: string):
 
   function apply(change: StateChange): void {
     if (change.format && change.format !== format) {
-      throw new BadInput(`${root} holds an export with --format ${change.format}. Give that format, or another folder.`);
+      throw new BadInput(
+        `${root} holds an export with --format ${change.format}. Give that format, or another folder.`,
+      );
     }
     for (const file of change.files ?? []) files.set(file.path, file);
     for (const page of change.pages ?? []) {
@@ -89,7 +91,8 @@ export function openOutState(root: string, journalPath: string, format: string):
     pages,
     files,
     entriesOf,
-    redirects: () => [...crawls.keys()].flatMap(entriesOf).flatMap(({ url, target }) => (target ? { url, target } : [])),
+    redirects: () =>
+      [...crawls.keys()].flatMap(entriesOf).flatMap(({ url, target }) => (target ? { url, target } : [])),
     record(change) {
       appendFileSync(journalPath, `\n${JSON.stringify(change)}`);
       apply(change);

@@ -36,9 +36,16 @@ function reportLinks({ links }: Extraction): string {
   return `. ${title}; ${description}${lines.join('')}`;
 }
 
-export function reportPage(page: Extraction, missingFiles: number, { downloadFolder, checkLinks }: CommandLine): string {
+export function reportPage(
+  page: Extraction,
+  missingFiles: number,
+  { downloadFolder, checkLinks }: CommandLine,
+): string {
   // Markdown and text have no field that would say so.
-  const warnings = [...warningsOf(page), ...(missingFiles ? [`${formatCount(missingFiles, 'file')} not downloaded`] : [])];
+  const warnings = [
+    ...warningsOf(page),
+    ...(missingFiles ? [`${formatCount(missingFiles, 'file')} not downloaded`] : []),
+  ];
   const done = warnings.length ? `done (${warnings.join(', ')})` : 'done';
   return `${done}${downloadFolder ? reportDownloads(page) : ''}${checkLinks ? reportLinks(page) : ''}`;
 }

@@ -5,13 +5,13 @@ import { auditAsJson } from '~/lib/audit/audit';
 import { STALL_MS } from '~/lib/downloads/transfer';
 import { messageOf } from '~/lib/errors';
 import { applyEdit, bufferEdits } from '~/lib/extraction/edit';
-import { extractPage, type PageResult } from '~/lib/extraction/extract-page';
+import { extractPage, type ExtractOptions, type PageResult } from '~/lib/extraction/extract-page';
 import { fillDetails } from '~/lib/extraction/fill-details';
 import { cachingFetch } from '~/lib/http/caching-fetch';
 import { patientFetch } from '~/lib/http/patient-fetch';
 import { checkPageLinks } from '~/lib/links/check-page';
 import { politeFetch } from '~/lib/links/polite-fetch';
-import type { Browser, Fetch } from '~/types/platform';
+import type { Fetch } from '~/types/platform';
 import { createDesktopBrowser, type DesktopBrowser } from '../services/browser';
 import type { CommandLine } from './command-line';
 import { imageDownloader, type ImageDownloader } from './download-images';
@@ -55,8 +55,12 @@ export async function prepareRun(commandLine: CommandLine): Promise<Run> {
   };
 }
 
-export function loadPage({ timeoutSec, desktop, ending }: Run, browser: Browser, address: string): Promise<PageResult> {
-  return extractPage(browser, address, { timeoutSec, desktop, signal: ending.signal });
+export function loadPage(
+  { browser, timeoutSec, desktop, ending }: Run,
+  address: string,
+  confine?: ExtractOptions['confine'],
+): Promise<PageResult> {
+  return extractPage(browser, address, { timeoutSec, desktop, confine, signal: ending.signal });
 }
 
 async function contentOf({ format }: Run, { extraction }: PageResult): Promise<string> {

@@ -4,6 +4,7 @@ import type { DesktopBrowser } from './browser';
 import { folderFiles } from './files';
 import { openLiveView, type Screencast } from './live-view';
 import { openSignInStore } from './sign-in-store';
+import { sha256 } from './sha256';
 import { openSqlite } from './sql';
 import { openWebView } from './web-views';
 
@@ -30,6 +31,7 @@ export function createDesktopPlatform(browser: DesktopBrowser, dataFolder: strin
     openLiveView: (options, onEvent) => openLiveView(blankView('screen'), options, onEvent),
     sql,
     files,
+    sha256,
     async printToPdf(html, path) {
       const pdf = await browser.printPdf(html);
       await files.remove(path);

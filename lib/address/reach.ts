@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+import { prohibitionOf } from '~/lib/site/addresses';
 import type { WebViewOptions } from '~/types/platform';
 import { domainOf, parseWebUrl } from './parse-url';
 
@@ -34,6 +35,7 @@ export function mayNavigate(pageUrl: string, target: string): boolean {
 }
 
 /** The rule to which an adapter holds each frame of a view. */
-export function mayLoad({ url, barredSites }: WebViewOptions, target: string): boolean {
+export function mayLoad({ url, barredSites, robots }: WebViewOptions, target: string): boolean {
+  if (robots && prohibitionOf(robots, target)) return false;
   return mayNavigate(url, target) && !barredSites?.includes(domainOf(target));
 }

@@ -55,7 +55,12 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   return result.data;
 }
 
-async function readItem(zip: ZipReader, id: string, entries: Map<string, ZippedFile>, top: Map<string, ZippedFile>): Promise<ZippedItem> {
+async function readItem(
+  zip: ZipReader,
+  id: string,
+  entries: Map<string, ZippedFile>,
+  top: Map<string, ZippedFile>,
+): Promise<ZippedItem> {
   const item = checked(backedUpItemSchema, await readJson(zip, entries.get(BACKUP_FILES.item)));
   // A record of the kind `item` could delete one.
   if (item.records.some(({ itemId, kind }) => itemId !== id || kind === 'item')) throw new DamagedFile();
@@ -63,7 +68,8 @@ async function readItem(zip: ZipReader, id: string, entries: Map<string, ZippedF
     ...item,
     id: checked(idSchema, id),
     capture: required(entries.get(BACKUP_FILES.capture)),
-    fileNamed: (name) => required(name.includes('/') ? top.get(name.normalize()) : entries.get(BACKUP_FILES.downloads + name.normalize())),
+    fileNamed: (name) =>
+      required(name.includes('/') ? top.get(name.normalize()) : entries.get(BACKUP_FILES.downloads + name.normalize())),
   };
 }
 

@@ -68,17 +68,19 @@ export async function requireHeld(sql: Sql, attempt: Attempt): Promise<void> {
 }
 
 export async function markDone(sql: Sql, attempt: Attempt, resultId: string): Promise<void> {
-  await sql.query(`UPDATE batch_jobs SET state = 'done', extraction_id = ? WHERE state = 'running' AND attempt_id = ?`, [resultId, attempt.id]);
+  await sql.query(
+    `UPDATE batch_jobs SET state = 'done', extraction_id = ? WHERE state = 'running' AND attempt_id = ?`,
+    [resultId, attempt.id],
+  );
 }
 
 /** Fails the job with an error, or with none returns it to Queued, if the attempt still holds it. */
 export async function endAttempt(device: Device, attempt: Attempt, error: string | null): Promise<void> {
   await changeQueue(device, async (sql) => {
-    const held = await sql.query(`UPDATE batch_jobs SET state = ?, error = ? WHERE state = 'running' AND attempt_id = ? RETURNING id`, [
-      error === null ? 'queued' : 'failed',
-      error,
-      attempt.id,
-    ]);
+    const held = await sql.query(
+      `UPDATE batch_jobs SET state = ?, error = ? WHERE state = 'running' AND attempt_id = ? RETURNING id`,
+      [error === null ? 'queued' : 'failed', error, attempt.id],
+    );
     if (held.length && error !== null && attempt.crawl) {
       await changeFrontier(sql, attempt.crawl.id, (frontier) => frontier.fail(attempt.url));
     }

@@ -20,7 +20,9 @@ async function load(sql: Sql, id: string): Promise<{ frontier: Frontier; revisio
   );
   const { root, start, robots, maxPages } = row!;
   const frontier = createFrontier({ root, start, robots: JSON.parse(robots) }, maxPages);
-  const rows = await sql.query<{ entry: string }>('SELECT entry FROM crawl_entries WHERE crawl_id = ? ORDER BY rowid', [id]);
+  const rows = await sql.query<{ entry: string }>('SELECT entry FROM crawl_entries WHERE crawl_id = ? ORDER BY rowid', [
+    id,
+  ]);
   await paced(mapInSteps(rows, ({ entry }) => frontier.restore(JSON.parse(entry))));
   return cache.set(id, { frontier, revision }).get(id);
 }
@@ -71,9 +73,9 @@ export async function deleteCrawl(sql: Sql, id: string): Promise<void> {
 }
 
 export async function selectCrawls(sql: Sql): Promise<ListedCrawl[]> {
-  const rows = await sql.query<Record<'id' | 'root' | 'start' | 'tags' | 'counts', string> & { stopped: number; delayMs: number }>(
-    'SELECT id, root, start, tags, counts, stopped, delay_ms AS delayMs FROM crawls ORDER BY rowid',
-  );
+  const rows = await sql.query<
+    Record<'id' | 'root' | 'start' | 'tags' | 'counts', string> & { stopped: number; delayMs: number }
+  >('SELECT id, root, start, tags, counts, stopped, delay_ms AS delayMs FROM crawls ORDER BY rowid');
   return rows.map(({ tags, counts, stopped, ...crawl }) => ({
     ...crawl,
     tags: JSON.parse(tags),

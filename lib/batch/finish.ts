@@ -60,7 +60,9 @@ async function writeResult(
 /** Tells the attempt's crawl of its page. False if the crawl has that page under another address. */
 async function advanceCrawl(sql: Sql, { crawl, url }: Attempt, survey: Survey | null): Promise<boolean> {
   if (!crawl) return true;
-  const isNew = await changeFrontier(sql, crawl.id, (frontier) => (survey ? frontier.complete(url, survey) : frontier.fail(url)));
+  const isNew = await changeFrontier(sql, crawl.id, (frontier) =>
+    survey ? frontier.complete(url, survey) : frontier.fail(url),
+  );
   return isNew !== false;
 }
 
@@ -75,7 +77,8 @@ export async function finishJob(
   settings: BatchSettings,
 ): Promise<string | null> {
   const { crawl } = attempt;
-  const survey = crawl && !isErrorPage(result.extraction) ? await paced(crawl.frontier.survey(result.extraction)) : null;
+  const survey =
+    crawl && !isErrorPage(result.extraction) ? await paced(crawl.frontier.survey(result.extraction)) : null;
   let resultId: string | null = null;
   await storeResult(device, result, async (sql, extraction) => {
     await requireHeld(sql, attempt);

@@ -108,7 +108,11 @@ export function listJobs({ db }: Device): Promise<ListedJob[]> {
 
 /** The queue and its backlog at one moment, so that their counts add up. */
 export function readBatch({ db }: Device): Promise<Batch> {
-  return db.read(async (sql) => ({ jobs: await selectJobs(sql), backlog: await selectBacklog(sql), crawls: await selectCrawls(sql) }));
+  return db.read(async (sql) => ({
+    jobs: await selectJobs(sql),
+    backlog: await selectBacklog(sql),
+    crawls: await selectCrawls(sql),
+  }));
 }
 
 /** The results of the whole run, also of the rows that have left the queue. */
@@ -148,7 +152,9 @@ export async function retryEarlierFailures(device: Device): Promise<void> {
 
 export async function clearBacklog(device: Device, states: (keyof Backlog)[]): Promise<void> {
   await changeQueue(device, async (sql) => {
-    await sql.query('DELETE FROM batch_backlog WHERE state IN (SELECT value FROM json_each(?))', [JSON.stringify(states)]);
+    await sql.query('DELETE FROM batch_backlog WHERE state IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(states),
+    ]);
     // They would fill it again.
     if (states.includes('queued')) await sql.exec(`UPDATE crawls SET stopped = 1 WHERE counts ->> 'taken' > 0`);
   });

@@ -110,7 +110,9 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
       if (resultId) void download(resultId);
     } catch (error) {
       if (signal.aborted) return;
-      await (error instanceof Skipped ? skipJob(device, attempt, error) : endAttempt(device, attempt, messageOf(error)));
+      await (error instanceof Skipped
+        ? skipJob(device, attempt, error)
+        : endAttempt(device, attempt, messageOf(error)));
     }
   }
 

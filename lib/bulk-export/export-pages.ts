@@ -53,7 +53,10 @@ async function writeVault(
     signal,
   );
   const redirects = await device.db.read(selectRedirects);
-  await paced(mapInSteps(redirects, ({ url, target }) => vault.names.addRedirect(url, target)), signal);
+  await paced(
+    mapInSteps(redirects, ({ url, target }) => vault.names.addRedirect(url, target)),
+    signal,
+  );
   const pace = pacer(signal);
   const written: PlacedPage[] = [];
   let missingPictures = 0;
@@ -90,8 +93,7 @@ export async function exportPages(device: Device, ids: string[], options: BulkEx
     if (format === 'csv')
       return { path: await exportText(platform, name, 'csv', pagesAsCsv(pages)), missingPictures: 0 };
     const path = exportPath(platform, name, 'zip');
-    const fill = (add: AddToZip): Promise<number> =>
-      writeVault(device, pages, add, { ...options, format, folder });
+    const fill = (add: AddToZip): Promise<number> => writeVault(device, pages, add, { ...options, format, folder });
     const missingPictures = await buildZip(platform.files, path, fill, { signal });
     return { path, missingPictures };
   } catch (error) {

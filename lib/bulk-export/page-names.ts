@@ -1,7 +1,7 @@
 // Which file of an export an address leads to.
 import { pageKey } from '~/lib/address/same-page';
 import { uniqueNames } from '~/lib/downloads/names';
-import { crawlKey } from '~/lib/site/addresses';
+import { crawlKey, splitRoutePlace } from '~/lib/site/addresses';
 import { fileStem } from '~/lib/text/file-name';
 
 /** Obsidian can't link to a note with one of these in its name. */
@@ -25,7 +25,8 @@ export function createPageNames(extension: string, taken: string[]): PageNames {
   return {
     nameFor: (title) => nextName(fileStem(title.replace(NOT_IN_NOTE_NAMES, ' '), 'page'), extension),
     add(name, addresses) {
-      for (const key of [...addresses.map(pageKey), ...addresses.map(crawlKey)]) if (!names.has(key)) names.set(key, name);
+      for (const key of [...addresses.map(pageKey), ...addresses.map(crawlKey)])
+        if (!names.has(key)) names.set(key, name);
     },
     addRedirect: (url, target) => void redirects.set(crawlKey(url), crawlKey(target)),
     find(address) {
@@ -34,7 +35,8 @@ export function createPageNames(extension: string, taken: string[]): PageNames {
       if (exact) return exact;
       let key = crawlKey(address);
       for (let hops = 0; hops < MOST_REDIRECTS && !names.has(key); hops++) key = redirects.get(key) ?? key;
-      return names.get(key);
+      const [page, place] = splitRoutePlace(address);
+      return names.get(key) ?? (place ? names.get(crawlKey(page)) : undefined);
     },
   };
 }

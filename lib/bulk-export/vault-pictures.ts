@@ -62,6 +62,8 @@ export function vaultPictures({ files, sha256, write, earlier }: VaultOutput): A
     // Pages that are written side by side share a download.
     await Promise.all([...sources.keys()].map((src) => underWay.get(src)));
     const pathOf = (src: string): string => added.get(src) ?? bySource.get(src) ?? '';
-    return new Map(addresses.map((address) => [address, pathOf(sourceOf(address))] as const).filter(([, path]) => path));
+    return new Map(
+      addresses.map((address) => [address, pathOf(sourceOf(address))] as const).filter(([, path]) => path),
+    );
   };
 }

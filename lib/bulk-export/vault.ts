@@ -24,7 +24,11 @@ export interface Vault {
   /** Gives a page the name of its file. Links to it are relative in every page that is composed afterwards. */
   place(page: Pick<VaultPage, 'title' | 'requestedUrl' | 'finalUrl'>): string;
   /** Writes an article's pictures, and returns the text of its file. A picture that can't be had keeps its address. */
-  compose(page: Extraction, format: VaultFormat, extras?: PageExtras): Promise<{ text: string; missingPictures: number }>;
+  compose(
+    page: Extraction,
+    format: VaultFormat,
+    extras?: PageExtras,
+  ): Promise<{ text: string; missingPictures: number }>;
   write(path: string, text: string): Promise<void>;
 }
 

@@ -9,7 +9,11 @@ const latest = new WeakMap<Device, { crawlId: string; fetch: Fetch }>();
 
 async function chooseFetch(device: Device, extractionId: string): Promise<Fetch> {
   const [crawlId] = await device.db.read((sql) =>
-    selectList<string | null>(sql, 'SELECT crawl_id AS value FROM extractions JOIN crawls ON crawls.id = crawl_id WHERE extractions.id = ?', [extractionId]),
+    selectList<string | null>(
+      sql,
+      'SELECT crawl_id AS value FROM extractions JOIN crawls ON crawls.id = crawl_id WHERE extractions.id = ?',
+      [extractionId],
+    ),
   );
   if (!crawlId) return device.platform.fetch;
   if (latest.get(device)?.crawlId !== crawlId) {

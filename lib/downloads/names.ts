@@ -29,7 +29,8 @@ export function extensionOf(path: string): string {
   return path.slice(path.lastIndexOf('.') + 1);
 }
 
-function decoded(text: string): string {
+/** A part of an address as people read it, or as it is if its escapes are broken. */
+export function decoded(text: string): string {
   try {
     return decodeURIComponent(text);
   } catch {

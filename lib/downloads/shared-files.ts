@@ -24,13 +24,19 @@ export function itemDownloadFolder({ db, platform }: Device, extractionId: strin
   const own = downloadFolder(files, itemFolder(extractionId));
 
   async function selectFile(sql: Sql, condition: string, parameters: string[]): Promise<StoredFile | undefined> {
-    const [file] = await sql.query<StoredFile>(`SELECT path, identity, bytes FROM file_uses WHERE ${condition} LIMIT 1`, parameters);
+    const [file] = await sql.query<StoredFile>(
+      `SELECT path, identity, bytes FROM file_uses WHERE ${condition} LIMIT 1`,
+      parameters,
+    );
     return file && (await isOnDevice(files, file.path)) ? file : undefined;
   }
 
   /** Pages of one crawl share what is at an address. At another time, or after a sign-in, it may be another file. */
   async function sourceOf(sql: Sql, address = ''): Promise<string | null> {
-    const [item] = await sql.query<{ crawlId: string | null }>('SELECT crawl_id AS crawlId FROM extractions WHERE id = ?', [extractionId]);
+    const [item] = await sql.query<{ crawlId: string | null }>(
+      'SELECT crawl_id AS crawlId FROM extractions WHERE id = ?',
+      [extractionId],
+    );
     if (!item) throw new Cancelled();
     return item.crawlId && address.startsWith('http') ? `${item.crawlId} ${address}` : null;
   }
@@ -53,10 +59,12 @@ export function itemDownloadFolder({ db, platform }: Device, extractionId: strin
         const source = await sourceOf(sql, address);
         const twin = await selectFile(sql, 'identity = ?', [identity]);
         const path = twin?.path ?? (await own.keep(from, stem, extension));
-        await insertRow(sql, 'file_uses', { extractionId, path, identity, bytes, source }).catch(async (error: unknown) => {
-          if (!twin) await files.remove(path);
-          throw error;
-        });
+        await insertRow(sql, 'file_uses', { extractionId, path, identity, bytes, source }).catch(
+          async (error: unknown) => {
+            if (!twin) await files.remove(path);
+            throw error;
+          },
+        );
         return { path, isTwin: Boolean(twin) };
       });
       if (kept.isTwin) await files.remove(from);

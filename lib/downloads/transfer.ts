@@ -35,11 +35,15 @@ export function transfer(
       throw new StatusError(response.status);
     }
     scope.restart();
-    const bytes = await streamBody(response, async (piece) => {
-      if (foregroundNow() > deadline) throw new PlainError('The server sent the file too slowly.');
-      await take(piece);
-      scope.restart();
-    }, maxBytes);
+    const bytes = await streamBody(
+      response,
+      async (piece) => {
+        if (foregroundNow() > deadline) throw new PlainError('The server sent the file too slowly.');
+        await take(piece);
+        scope.restart();
+      },
+      maxBytes,
+    );
     return { bytes, headers: response.headers };
   });
 }

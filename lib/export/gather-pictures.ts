@@ -47,7 +47,8 @@ export async function gatherFiles<Item extends Wanted>(
   async function fileOf({ image, width = Infinity }: Wanted): Promise<PictureFile> {
     if (signal?.aborted) throw new Cancelled();
     if (usedBytes >= budgetBytes) throw new PlainError('There was no room for it.');
-    if (image.localPath && (await isOnDevice(platform.files, image.localPath))) return { path: image.localPath, bytes: image.bytes ?? 0 };
+    if (image.localPath && (await isOnDevice(platform.files, image.localPath)))
+      return { path: image.localPath, bytes: image.bytes ?? 0 };
     const src = adequateAddress(image, width);
     const { localPath, bytes } = await downloadImage(platform, { ...image, src }, options).catch((failure: unknown) =>
       src === image.src ? Promise.reject(failure) : downloadImage(platform, image, options),

@@ -29,6 +29,8 @@ export interface ExtractOptions {
   anonymous?: boolean;
   /** False leaves out what only the page as captured needs. */
   snapshot?: boolean;
+  /** Holds the browser to a crawl's rules. */
+  confine?(browser: Browser): Browser;
   /** The extraction's id, for a caller that needs it beforehand. */
   id?: string;
   signal?: AbortSignal;
@@ -71,7 +73,8 @@ async function attempt(
   const timeoutMs = options.timeoutSec * 1000;
 
   onStage?.('fetching');
-  const browser = desktop ? await asDesktop(ownBrowser) : ownBrowser;
+  const confined = options.confine?.(ownBrowser) ?? ownBrowser;
+  const browser = desktop ? await asDesktop(confined) : confined;
   const userAgent = await browser.userAgent();
   // The engine may have had to start, which is not the page's time.
   const deadline = foregroundNow() + timeoutMs;

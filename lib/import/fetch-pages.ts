@@ -19,7 +19,8 @@ export async function fetchListedPages(browser: Browser, url: string, signal?: A
   const options = { access: await accessWithoutPage(browser, url), signal, onFailure };
   await readLists(patientFetch(browser.fetch), [url], options, async (list) => {
     const isFull = count >= PAGE_LIMIT.most;
-    if (isFull) warnings.push(`Only the first ${formatNumber(count)} addresses were read. Add the other sitemaps one by one.`);
+    if (isFull)
+      warnings.push(`Only the first ${formatNumber(count)} addresses were read. Add the other sitemaps one by one.`);
     else lists.push(list);
     count += list.entries.length;
     return !isFull;

@@ -64,7 +64,8 @@ export async function readLists(
     try {
       const { format, entries } = await fetchList(fetch, url, options);
       for (const entry of entries) {
-        if (/^(?!https?:)./i.test(entry.address)) entry.address = parseWebUrl(entry.address, url)?.href ?? entry.address;
+        if (/^(?!https?:)./i.test(entry.address))
+          entry.address = parseWebUrl(entry.address, url)?.href ?? entry.address;
       }
       if (format === 'sitemap index') entries.forEach(({ address }) => queue.size < MOST_LISTS && queue.add(address));
       else if (!(await take({ format, entries }))) return;

@@ -30,17 +30,18 @@ export interface WalledSite {
   urls: string[];
 }
 
-/** The batch's rows that met a wall, by site. Those that have left the queue count too. */
+/** The batch's rows that met a wall, by site. Those that have left the queue count too, and a crawl's don't. */
 export async function listWalledSites({ db }: Device): Promise<WalledSite[]> {
   const rows = await db.read((sql) =>
     sql.query<{ url: string; obstacle: Obstacle }>(
       `SELECT url, obstacle FROM (
          SELECT url, coalesce(wall, 'refusal') AS obstacle, 0 AS has_left, position FROM batch_jobs
          JOIN extractions ON extractions.id = extraction_id
-         WHERE state = 'done' AND NOT deleted AND (wall NOT NULL OR status_code IN (${REFUSALS.join()}))
+         WHERE state = 'done' AND NOT deleted AND batch_jobs.crawl_id IS NULL
+           AND (wall NOT NULL OR status_code IN (${REFUSALS.join()}))
          UNION ALL
          SELECT url, (SELECT value ->> 0 FROM json_each(?) WHERE instr(error, value ->> 1)), 1, position
-         FROM batch_backlog WHERE state = 'failed')
+         FROM batch_backlog WHERE state = 'failed' AND crawl_id IS NULL)
        WHERE obstacle NOT NULL ORDER BY has_left, position`,
       [JSON.stringify(WARNINGS)],
     ),

@@ -24,7 +24,9 @@ function plainAddress(address: string): string {
 /** `crawlKey`, for an address that `onSiteHost` has given. */
 export function keyOfPlain(address: string): string {
   return address
-    .replace(/%[\da-f]{2}/gi, (escape) => (/[\w.~()!*',:@-]/.test(unescape(escape)) ? unescape(escape) : escape.toUpperCase()))
+    .replace(/%[\da-f]{2}/gi, (escape) =>
+      /[\w.~()!*',:@-]/.test(unescape(escape)) ? unescape(escape) : escape.toUpperCase(),
+    )
     .replace(/^([^?#]*\/)index\.html?(?=$|[?#])/, '$1')
     .replace(ORIGIN, (_origin, host: string, port = '') => siteOf(host) + port);
 }
@@ -60,4 +62,18 @@ export function namesAFile(url: string): boolean {
 export function prohibitionOf(robots: RobotsFile, url: string): SkipReason | null {
   if (isSignOutAddress(url)) return 'sign-out';
   return forbids(robots, url) ? 'robots' : null;
+}
+
+/** A route has no fragment of its own, so docsify names a place in its page with `?id=`. */
+export function splitRoutePlace(address: string): [page: string, place: string | undefined] {
+  const [, page = address, place] = /^([^#]*#[!/][^?]*)\?id=([^&]*)$/.exec(address) ?? [];
+  return [page, place];
+}
+
+/** The other keys under which servers often give the same page without a redirect. */
+export function twinKeys(key: string): string[] {
+  const base = key.replace(/\/(index\.php)?$|\.html$/, '');
+  return /[?#]/.test(key)
+    ? []
+    : ['', '/', '.html', '/index.php'].map((end) => base + end).filter((twin) => twin !== key);
 }

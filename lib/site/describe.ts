@@ -6,6 +6,7 @@ import type { CrawlCounts, SkipReason } from '~/types/site';
 const LEFT_OUT: Partial<Record<SkipReason, [one: string, many: string]>> = {
   robots: ['address that robots.txt forbids', 'addresses that robots.txt forbids'],
   'sign-out': ['sign-out link', 'sign-out links'],
+  nofollow: ['link to a tool or filter, marked nofollow', 'links to tools or filters, marked nofollow'],
   outside: ['redirect out of the site', 'redirects out of the site'],
   repeats: ['address of a calendar or filter that only repeats', 'addresses of calendars or filters that only repeat'],
 };
@@ -36,5 +37,5 @@ export function describeLeftOut({ skipped }: CrawlCounts): string | null {
     const count = skipped[reason as SkipReason];
     return count ? formatCount(count, ...names) : [];
   });
-  return parts.length ? `Left out: ${parts.join(', ')}.` : null;
+  return parts.length ? `Left out: ${parts.join('; ')}.` : null;
 }

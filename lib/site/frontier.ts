@@ -1,9 +1,10 @@
 // What a crawl has found, and which page comes next. It stores nothing: the caller keeps `drainChanges`.
+import { decoded } from '~/lib/downloads/names';
 import type { Steps } from '~/lib/async/steps';
 import type { Extraction } from '~/types/extraction';
 import { MAX_ADDRESS_LENGTH } from '~/types/limits';
 import type { CrawlCounts, CrawlEntry, Site, SkipReason } from '~/types/site';
-import { crawlKey, inSite, keyOfPlain, namesAFile, prohibitionOf } from './addresses';
+import { crawlKey, inSite, keyOfPlain, namesAFile, prohibitionOf, splitRoutePlace, twinKeys } from './addresses';
 import { isSignOutLabel } from './sign-out';
 import { fingerprintOf, traitsOf, weightOf, type AddressTraits } from './traps';
 
@@ -48,6 +49,22 @@ export interface Frontier {
   drainChanges(): CrawlEntry[];
 }
 
+/** Whether no further link can change what becomes of it. robots.txt may forbid `/index.html` and allow `/`. */
+function isSettled(entry?: CrawlEntry): boolean {
+  if (entry?.state === 'skipped') return !['repeats', 'robots', 'nofollow'].includes(entry.reason ?? '');
+  return entry !== undefined && !(entry.state === 'waiting' && entry.rank);
+}
+
+function isPlaceIn({ finalUrl, html }: Extraction, href: string): boolean {
+  const [page, place] = splitRoutePlace(href);
+  return (
+    !!place &&
+    /\D/.test(place) &&
+    crawlKey(page) === crawlKey(splitRoutePlace(finalUrl)[0]) &&
+    html.includes(` id="${decoded(place)}"`)
+  );
+}
+
 export function createFrontier(site: Site, maxPages: number): Frontier {
   const entries = new Map<string, CrawlEntry>();
   const changes = new Map<string, CrawlEntry>();
@@ -87,9 +104,9 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
 
   /** Null for an address outside the site, a file, or a page that needs no further link to it. */
   function candidateOf(address: string, labels: string[] = []): Candidate | null {
-    const isSettled = (entry?: CrawlEntry): boolean => !!entry && !(entry.rank && entry.state === 'waiting') && entry.reason !== 'repeats';
     // Most links of a page are known, and parsing an address takes a phone 0.2 ms.
-    if (address.length > MAX_ADDRESS_LENGTH || isSettled(entries.get(keyOfPlain(address.replace(/#[^!/].*/, ''))))) return null;
+    if (address.length > MAX_ADDRESS_LENGTH || isSettled(entries.get(keyOfPlain(address.replace(/#[^!/].*/, '')))))
+      return null;
     const url = inSite(site, address);
     if (!url || namesAFile(url)) return null;
     const key = keyOfPlain(url);
@@ -100,8 +117,8 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
 
   function add({ key, url, family, prohibition }: Candidate, weight: number, isDoubtful = false): void {
     const earlier = entries.get(key);
-    const mayMoveUp = earlier?.state === 'waiting' || earlier?.reason === 'repeats';
-    if (earlier && !(mayMoveUp && (prohibition || !weight))) return;
+    const isRanked = earlier?.state === 'waiting' || earlier?.reason === 'repeats';
+    if (isSettled(earlier) || (earlier && prohibition !== 'sign-out' && (prohibition || (isRanked && weight)))) return;
     if (prohibition) return put({ key, url, family, rank: 0, state: 'skipped', reason: prohibition });
     const rank = weight * (familyOf({ family }).ranked + 1);
     put({ key, url, family, rank, state: 'waiting', ...(isDoubtful && { isDoubtful }) });
@@ -161,8 +178,12 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
     },
     *survey(page) {
       const links: Candidate[] = [];
-      for (const { href, internal, texts } of page.links) {
-        const candidate = internal && candidateOf(href, texts);
+      const hasPlacesInRoutes = page.links.some(({ href }) => isPlaceIn(page, href));
+      for (const { href, internal, texts, rel } of page.links) {
+        const candidate = internal && candidateOf(hasPlacesInRoutes ? splitRoutePlace(href)[0] : href, texts);
+        // Such are a wiki's edit, history and print views. Elsewhere, nofollow doesn't say that a link leads to no page.
+        if (candidate && candidate.isTrapLike && candidate.parameters && rel?.includes('nofollow'))
+          candidate.prohibition ??= 'nofollow';
         if (candidate) links.push(candidate);
         yield;
       }
@@ -173,6 +194,13 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
       const isNew = !isCovered(url, finalUrl) && entries.get(key)?.state !== 'done';
       if (key !== crawlKey(url)) skip(url, 'same page', finalUrl);
       if (!isNew) return false;
+      const twin = twinKeys(key)
+        .map((other) => entries.get(other))
+        .find((entry) => entry?.fingerprint === fingerprint);
+      if (twin) {
+        skip(finalUrl, 'same page', twin.url);
+        return false;
+      }
       const isRepeat = fingerprints.has(fingerprint);
       update(finalUrl, { state: 'done', fingerprint, reason: undefined, target: undefined });
       follow({ ...traitsAt(key), isRepeat }, links);

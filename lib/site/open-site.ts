@@ -50,11 +50,17 @@ async function fetchRobots(fetch: Fetch, url: string, options: TransferOptions):
 function rootOf(typed: string, final: string): string {
   const asked = onSiteHost({ root: final }, typed.replace(/[?#].*/, ''));
   const folders = asked ? [`${asked}/`, folderOf(asked)] : [];
-  return folders.find((folder) => final.startsWith(folder) || `${final}/` === asked && folder === asked) ?? folderOf(final);
+  return (
+    folders.find((folder) => final.startsWith(folder) || (`${final}/` === asked && folder === asked)) ?? folderOf(final)
+  );
 }
 
 /** Follows the address's redirects, each as its host's robots.txt allows. */
-async function locate(fetch: Fetch, url: string, options: TransferOptions & { stallMs: number }): Promise<Site & { list?: string }> {
+async function locate(
+  fetch: Fetch,
+  url: string,
+  options: TransferOptions & { stallMs: number },
+): Promise<Site & { list?: string }> {
   let robots: RobotsFile | undefined;
   let final = url;
   let isAsking = false;

@@ -5,7 +5,9 @@ export const PAGE_LIMIT_RULE = `a whole number from 1 to ${formatNumber(PAGE_LIM
 
 /** Reads a limit as people type it, with or without a thousands separator. Null if it breaks `PAGE_LIMIT_RULE`. */
 export function readPageLimit(typed: string): number | null {
-  const digits = typed.normalize('NFKC').trim().replace(/[,.' ](?=\d{3}$)/, '');
+  const digits = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/[,.' ](?=\d{3}$)/, '');
   return /^\d+$/.test(digits) && Number(digits) >= 1 && Number(digits) <= PAGE_LIMIT.most ? Number(digits) : null;
 }
-

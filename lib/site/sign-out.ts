@@ -1,3 +1,5 @@
+import { decoded } from '~/lib/downloads/names';
+
 const WORDS = [
   '(log|sign)( me)? ?(out|off)',
   'end ?session|sessions? (destroy|end)',
@@ -10,16 +12,8 @@ const WORDS = [
 const PART = new RegExp(`^((do|user|account|auth|session|member|customer|sso|wp) ?)?(${WORDS})( ?(all|now|user))?$`);
 const LABEL = new RegExp(`^(${WORDS})( (now|here|everywhere|\\(.*\\)|(of|from|as)( \\S+){1,3}))?$`);
 
-function readable(address: string): string {
-  try {
-    return decodeURIComponent(address);
-  } catch {
-    return address;
-  }
-}
-
 export function isSignOutAddress(address: string): boolean {
-  const parts = readable(address.replace(/^\w+:\/\/[^/]*|#(?![!/]).*/g, ''))
+  const parts = decoded(address.replace(/^\w+:\/\/[^/]*|#(?![!/]).*/g, ''))
     .toLowerCase()
     .replace(/(sessions?)\/(?=destroy|end)/, '$1 ')
     .split(/[/?&=#;:.]/);

@@ -59,7 +59,12 @@ function confine(browser: Browser, frontier: Frontier, url: string): Browser {
       const { status, headers } = response;
       if (request.method !== 'HEAD') return response;
       if (isBusyStatus(status) && headerValue(headers, 'retry-after')) throw new AskedToRetry(status, headers);
-      if (isSuccess(status) && request.url !== withoutFragment(url) && !url.includes('#') && frontier.isCovered(url, request.url)) {
+      if (
+        isSuccess(status) &&
+        request.url !== withoutFragment(url) &&
+        !url.includes('#') &&
+        frontier.isCovered(url, request.url)
+      ) {
         throw new Skipped('same page', request.url);
       }
       if (isSuccess(status) || locationOf(response)) heads.set(request.url, response);
@@ -85,7 +90,8 @@ export async function visitPage(
     if (!inSite(site, result.extraction.finalUrl)) throw new Skipped('outside', result.extraction.finalUrl);
     return result;
   } catch (error) {
-    if (url !== site.start) throw error instanceof NotAPage && isSuccess(error.status) ? new Skipped('not a page') : error;
+    if (url !== site.start)
+      throw error instanceof NotAPage && isSuccess(error.status) ? new Skipped('not a page') : error;
     // A crawl that skipped its first page would end with no word of why.
     if (!(error instanceof Skipped) || error.reason === 'same page') throw error;
     throw new PlainError(`This address leads out of its folder, to ${error.target}. Start from there instead.`);
