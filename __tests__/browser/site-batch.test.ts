@@ -31,14 +31,14 @@ test('a site in the batch is saved page by page, with each shared file fetched o
   const ownRequests = site.requests.filter(({ headers }) => !headers['sec-fetch-dest']).map(({ path }) => path);
   expect(ownRequests.filter((path) => /\.(css|png|ico)$/.test(path)).sort()).toEqual([
     '/favicon.ico',
-    '/logo-320x200.png',
+    '/rows-320x200.png',
     '/site.css',
   ]);
   expect(
     filesIn(device.folder)
       .map((path) => path.split('/').pop())
       .sort(),
-  ).toEqual(['logo-320x200.png', 'site.css']);
+  ).toEqual(['rows-320x200.png', 'site.css']);
 
   const { path, missingPictures } = await exportPages(device, await listResultIds(device), {
     format: 'md',

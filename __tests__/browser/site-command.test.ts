@@ -24,7 +24,7 @@ function extract(...args) {
 }
 const toMarkdown = (...args) => extract('--site', '--format', 'markdown', '--out', out, ...args, site.at('/guide'));
 const gets = (path) => site.requests.filter((request) => request.method === 'GET' && request.path === path);
-const WHOLE = [...TANGLED_TITLES.map((title) => `${title}.md`), 'images/logo-320x200.png', 'manifest.json'];
+const WHOLE = [...TANGLED_TITLES.map((title) => `${title}.md`), 'images/rows-320x200.png', 'manifest.json'];
 
 test('a site becomes Markdown: each page and picture once, links that resolve, and no forbidden request', async () => {
   const { status, stdout, stderr } = await toMarkdown();
@@ -42,10 +42,10 @@ test('a site becomes Markdown: each page and picture once, links that resolve, a
     'Pruning.md',
     'Pruning.md#winter',
   ]);
-  expect(pictures).toEqual(TANGLED_TITLES.map(() => 'images/logo-320x200.png'));
+  expect(pictures).toEqual(TANGLED_TITLES.map(() => 'images/rows-320x200.png'));
   expect(site.requests.map(({ path }) => path).filter((path) => FORBIDDEN.test(path))).toEqual([]);
   for (const { finalUrl } of manifest.pages) expect(gets(new URL(finalUrl).pathname)).toHaveLength(1);
-  expect(gets('/logo-320x200.png').filter(({ headers }) => headers['sec-fetch-dest'] !== 'image')).toHaveLength(1);
+  expect(gets('/rows-320x200.png').filter(({ headers }) => headers['sec-fetch-dest'] !== 'image')).toHaveLength(1);
   expect(stderr).toContain(
     '7 found · 6 done · 1 failed\nLeft out: 2 addresses that robots.txt forbids; 2 sign-out links',
   );
@@ -106,7 +106,7 @@ test('it keeps to Crawl-delay and Retry-After, and prints a line for each page',
 test('a list goes into a folder too, where two addresses of a page share its file', async () => {
   const addresses = ['/guide/old', '/guide/pruning'].map(site.at);
   expect((await extract('--format', 'text', '--out', out, ...addresses)).status).toBe(0);
-  expect(filesUnder(out)).toEqual(['Pruning.txt', 'images/logo-320x200.png', 'manifest.json']);
+  expect(filesUnder(out)).toEqual(['Pruning.txt', 'images/rows-320x200.png', 'manifest.json']);
   site.requests.length = 0;
   await extract('--format', 'text', '--out', out, ...addresses);
   expect([inspectExport(out).manifest.pages.length, site.requests]).toEqual([2, []]);

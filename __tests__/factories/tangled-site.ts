@@ -1,7 +1,7 @@
 // A small site with each of the things that trip a crawler.
 import { gzipSync } from 'node:zlib';
 import { startSite } from '../support/site';
-import { articlePage } from './page';
+import { articlePage, paragraphs } from './page';
 
 export const linksTo = (...hrefs) =>
   `<p>Read on in ${hrefs.map((href) => `<a href="${href}">this chapter</a>`).join(' and ')}.</p>`;
@@ -18,7 +18,7 @@ export async function startTangledSite() {
   const site = await startSite();
   const head = '<link rel="stylesheet" href="/site.css">';
   const page = (headline, middle = '') =>
-    articlePage(`${middle}<img src="/logo-320x200.png" alt="The orchard">`, { headline, head });
+    articlePage(`<img src="/rows-320x200.png" alt="The orchard">${paragraphs(0, 1)}${middle}`, { headline, head });
   const redirect = (location) => ({ status: 302, headers: { location } });
   Object.assign(site.routes, {
     '/robots.txt': {

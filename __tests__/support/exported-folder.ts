@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import MarkdownIt from 'markdown-it';
+import MarkdownIt, { type PluginSimple } from 'markdown-it';
 import footnotes from 'markdown-it-footnote';
 import type { ExportManifest } from '~/lib/bulk-export/manifest';
 import { filesUnder } from './files-under';
@@ -13,7 +13,7 @@ export function inspectExport(folder: string) {
   const present = new Set(filesUnder(folder));
   const hashes = new Map(manifest.files.map(({ path, sha256 }) => [path, sha256]));
   const [links, pictures]: [string[], string[]] = [[], []];
-  const parser = new MarkdownIt().use(footnotes);
+  const parser = new MarkdownIt().use(footnotes as unknown as PluginSimple);
   for (const { path } of manifest.pages.filter((page) => page.path.endsWith('.md'))) {
     const markdown = read(path)
       .toString()

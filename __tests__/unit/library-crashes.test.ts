@@ -64,7 +64,7 @@ async function outcomesOf(copies, judge) {
     await recoverStorage(device);
     const ids = await rowsOf(device, 'SELECT id FROM extractions');
     const items = await Promise.all(ids.map(({ id }) => readExtraction(device, id)));
-    for (const item of items) expect(PARTS.map((part) => item[part].length)).toEqual([2, 1, 1, 2, 1]);
+    for (const item of items) expect(PARTS.map((part) => item[part].length)).toEqual([2, 1, 1, 2, 1, 0]);
     expect(items.filter(({ deleted }) => deleted)).toEqual([]);
     expect(filesIn(folder)).toEqual(items.flatMap(pathsOf).sort());
     expect(await titlesFound(device, 'orchard')).toHaveLength(items.filter(({ saved }) => saved).length);

@@ -7,7 +7,7 @@ import { recoverStorage } from '~/lib/library/recover';
 import { clearDownloadedFiles } from '~/lib/library/space';
 import { startWork } from '~/lib/pending/run';
 import { readExtraction } from '~/lib/storage/extractions';
-import { DEFAULT_SETTINGS } from '~/types/settings';
+import { FIRST_RUN_SETTINGS } from '~/types/settings';
 import { openDevice } from '../support/device';
 import { filesIn, pathsOf, rowsOf, saveItem } from '../support/library';
 import { png, startSite } from '../support/site';
@@ -71,7 +71,7 @@ test('a new version gets the picture as it is now, and a backup holds and restor
     await save(device, ['/a-9x9.png', '/today/a-9x9.png']);
     expected.push([png(9, 9), png(9, 9, grey)]);
   }
-  const backup = await device.platform.files.read((await writeBackup(device, DEFAULT_SETTINGS)).path);
+  const backup = await device.platform.files.read((await writeBackup(device, FIRST_RUN_SETTINGS)).path);
   expect(Object.keys(unzipSync(backup)).filter((name) => name.endsWith('.png'))).toHaveLength(3);
   await restoreBackup(other, { name: 'backup.zip', copyTo: (path) => other.platform.files.append(path, backup) });
   for (const each of [device, other]) {

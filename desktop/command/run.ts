@@ -60,7 +60,7 @@ export function loadPage(
   address: string,
   confine?: ExtractOptions['confine'],
 ): Promise<PageResult> {
-  return extractPage(browser, address, { timeoutSec, desktop, confine, signal: ending.signal });
+  return extractPage(browser, address, { timeoutSec, desktop, confine, snapshot: false, signal: ending.signal });
 }
 
 async function contentOf({ format }: Run, { extraction }: PageResult): Promise<string> {

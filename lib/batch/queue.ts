@@ -9,7 +9,7 @@ import { selectList } from '~/lib/storage/rows';
 import type { Backlog, Batch, ListedJob, NewJob } from '~/types/batch';
 import type { ImportedPage } from '~/types/import';
 import type { Sql } from '~/types/platform';
-import { admitWaiting, insertWaiting, selectBacklog, settleBacklog } from './backlog';
+import { admitWaiting, selectBacklog, settleBacklog } from './backlog';
 import { selectCrawls } from './crawl-rows';
 import { feedFromCrawls } from './feed';
 import { selectJobs } from './jobs';

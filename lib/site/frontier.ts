@@ -36,7 +36,7 @@ export interface Frontier {
   take(): string | undefined;
   /** Whether `target` is another page than `url`, and is or will be extracted under its own address. */
   isCovered(url: string, target: string): boolean;
-  /** It changes nothing, so it can run before the transaction that completes the page. */
+  /** It changes no entry, so it can run before the transaction that completes the page. */
   survey(page: Extraction): Steps<Survey>;
   /** False if the page turned out to be one that `isCovered`. */
   complete(url: string, survey: Survey): boolean;
@@ -72,6 +72,7 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
   const counts: CrawlCounts = { waiting: 0, taken: 0, done: 0, failed: 0, skipped: {}, maxPages };
   const families = new Map<string, { ranked: number; repeats: number }>();
   const fingerprints = new Set<number>();
+  let hasPlacesInRoutes = false;
   const rootLength = keyOfPlain(site.root).length;
   const traitsAt = (key: string): AddressTraits => traitsOf(key.slice(rootLength));
 
@@ -178,7 +179,7 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
     },
     *survey(page) {
       const links: Candidate[] = [];
-      const hasPlacesInRoutes = page.links.some(({ href }) => isPlaceIn(page, href));
+      hasPlacesInRoutes ||= page.links.some(({ href }) => isPlaceIn(page, href));
       for (const { href, internal, texts, rel } of page.links) {
         const candidate = internal && candidateOf(hasPlacesInRoutes ? splitRoutePlace(href)[0] : href, texts);
         // Such are a wiki's edit, history and print views. Elsewhere, nofollow doesn't say that a link leads to no page.
