@@ -11,6 +11,7 @@ export const actions = {
       await app.text('3 warnings').waitFor();
       await user.tap(/No description Search results/);
       await app.page.getByRole('tabpanel', { name: 'HTML' }).filter({ visible: true }).waitFor();
+      await user.tap('Close Find');
     },
   },
   'audit a selection': withSelection(async ({ app, user }, rows) => {

@@ -1,4 +1,16 @@
+import { actions as extracting } from './extract';
+
 export const actions = {
+  'ask for the desktop version': {
+    ...extracting.extract,
+    weight: 2,
+    async run(walk) {
+      await walk.user.goTo('Extract');
+      await walk.app.page.getByRole('switch', { name: 'Ask for the desktop version' }).check();
+      await extracting.extract.run(walk);
+      await walk.app.text(/^Desktop version$/).waitFor();
+    },
+  },
   'find in the HTML': {
     weight: 6,
     when: (model) => model.opened,
