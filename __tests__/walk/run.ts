@@ -11,7 +11,7 @@ import { startWalkSite } from './site';
 import { createUser, PAGE_SCRIPT } from './user';
 
 /** Tall enough for every row to be drawn, clear of the toasts. */
-const VIEWPORT = { width: 390, height: 2000 };
+const VIEWPORT = { width: 390, height: 2600 };
 const FIRST_TIME_WEIGHT = 15;
 const LOG_LINES_SHOWN = 60;
 
