@@ -4,6 +4,7 @@ import { composeForView, type ViewedPage } from '~/lib/snapshot/view';
 import { device } from '~/platform/device';
 import type { Extraction } from '~/types/extraction';
 import { downloadTask } from './downloads';
+import { extractionKey, queryClient } from './query-client';
 
 /** The page as captured. It waits for downloads under way, and is made again after them only if it lacked files. */
 export function useSnapshot(page: Extraction): UseQueryResult<ViewedPage> {
@@ -11,7 +12,9 @@ export function useSnapshot(page: Extraction): UseQueryResult<ViewedPage> {
   const query = useQuery({
     // Cross-origin stylesheets add their imports and fonts later.
     queryKey: ['snapshot', page.id, page.sources.length, page.resources.length],
-    queryFn: ({ signal }) => composeForView(device, page, signal),
+    // The end of a download is heard a moment before its last edit reaches `page`.
+    queryFn: ({ signal }) =>
+      composeForView(device, queryClient.getQueryData<Extraction>(extractionKey(page.id)) ?? page, signal),
     enabled: !isDownloading,
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -50,7 +50,7 @@ test('one file shows all that outerHTML loses, and holds nothing that was typed 
   const file = await fetchSingleFile(device.platform.fetch, result);
   await expectLookOf('/', file);
   expect(JSON.stringify([result, file])).not.toMatch(/typed-(password|note)/);
-  expect(site.requests.filter(({ path }) => /unused|eot|77x77/.test(path))).toEqual([]);
+  expect(site.requests.filter(({ path }) => /unused|eot|77x77|50x5|999x99/.test(path))).toEqual([]);
 });
 
 test('a saved item gives that file from its own files, also after a backup is restored elsewhere', async () => {
@@ -84,6 +84,12 @@ test('a sprite sheet that many rules use is in the file once', async () => {
   const file = await fetchSingleFile(device.platform.fetch, await extract('/icons'));
   expect(file.pieces.join('').length).toBeLessThan(2 * sheet.length);
   await expectLookOf('/icons', file);
+});
+
+test('no character is cut between the pieces of a file', async () => {
+  const text = `a${'🌊'.repeat(100_000)}`;
+  const { pieces } = await storedSingleFile(device, makeExtraction({ html: text }));
+  expect(Buffer.concat(pieces.map((piece) => Buffer.from(piece))).includes(text)).toBe(true);
 });
 
 test('the snapshot is taken after the article has shown, and the result stands if it fails', async () => {

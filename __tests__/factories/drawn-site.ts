@@ -41,6 +41,7 @@ const SCRIPT = `
   outer.append(Object.assign(document.createElement('div'), { textContent: 'A block in a paragraph' }), 'and after it');
   code.textContent = '\\nA first empty line';
   written.contentDocument.body.innerHTML = '<h3>Written frame</h3>';
+  menu.scrollTo(0, 45);
   tab.checked = true;
   moved.animate({ marginLeft: '80px' }, { fill: 'forwards' });
   new FontFace('Scripted', 'url(/fonts/scripted.woff2)').load().then((face) => document.fonts.add(face));
@@ -70,10 +71,12 @@ export function drawnSite(elsewhere: (path: string) => string): Record<string, R
       <iframe src="/frames/inner.html" height="70"></iframe><iframe id="written" height="60"></iframe>
       <p id="outer" style="background: silver"></p><pre id="code"></pre>
       <input id="tab" type="radio" hidden><p>The chosen tab</p><p id="moved">Moved</p>
+      <nav id="menu" style="height: 40px; overflow: auto">${Array.from('ABCDEFG', (letter) => `<p>Entry ${letter}`).join('')}</nav>
       <noscript><p>Scripts are off</p></noscript>
       <p><a href="next.html#low">Next</a> <a href="${elsewhere('/away')}">Away</a> <a href="javascript:go()" onclick="go()">Go</a> <a href="#end">End</a></p>
       <form hidden><input id="word" type="password"><textarea id="note"></textarea></form>
       <p id="end" style="margin-top: 1500px">The end</p>
+      <img loading="lazy" style="margin-top: 9000px" srcset="/50x5.png 50w, /200x20.png 200w, /999x99.png 999w" sizes="(min-width: 5000px) 900px, 150px" alt="">
       <script>${SCRIPT}</script></body></html>`,
     '/next.html':
       '<!doctype html><title>Low water</title><h1>Low water</h1><p id="low" style="margin: 2000px 0">At noon',

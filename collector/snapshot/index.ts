@@ -8,7 +8,7 @@ import { deltaWriter } from './delta';
 import { keepPictures } from './pictures';
 import { frameDocument, serialize } from './serialize';
 import { keepSprites } from './sprites';
-import { keepState } from './state';
+import { keepScrolling, keepState } from './state';
 import { keepBase, keepStructure } from './structure';
 import { keepScriptFonts, needStyleFiles } from './style-files';
 import { keepStylesheets } from './stylesheets';
@@ -28,6 +28,7 @@ export function takeSnapshot(html: string): CollectedSnapshot {
     if ('head' in root) keepBase(root, changes);
     for (const keep of [keepStructure, keepStylesheets, keepPictures, keepSprites, keepState]) keep(root, changes);
   }
+  keepScrolling(elements, changes);
   keepScriptFonts(changes);
   needStyleFiles(roots, elements, changes);
 

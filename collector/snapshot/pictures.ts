@@ -1,8 +1,6 @@
 // The files that the browser chose, and the pixels that only the live page has.
-import { splitSrcset } from '~/lib/text/srcset';
 import { MEGABYTE } from '~/types/limits';
-import { MARKS } from '~/types/snapshot-marks';
-import { absolute } from '../images/candidates';
+import { keepChosenFile } from './candidates';
 import { pinned, type Changes, type Root } from './changes';
 
 /** A larger drawing is tried in a lossy format too. */
@@ -34,32 +32,6 @@ function shownFrame(video: HTMLVideoElement): string | null {
   });
   canvas.getContext('2d')?.drawImage(video, 0, 0);
   return pixelsOf(canvas);
-}
-
-/** Marks the candidate that shows. The others stay, for when its file is missing. */
-function keepChosenFile(image: HTMLImageElement, { change, need }: Changes): void {
-  const { currentSrc, parentElement, baseURI } = image;
-  // A lazy picture that was never near the screen has chosen none.
-  if (!currentSrc) return image.srcset ? undefined : need(image.src);
-  if (image.complete && !image.naturalWidth && !/\.svg/i.test(currentSrc)) return;
-  need(currentSrc);
-  const sources = parentElement?.localName === 'picture' ? Array.from(parentElement.querySelectorAll('source')) : [];
-  if (!sources.length && !image.srcset) {
-    if (image.src !== currentSrc) change(image, { attributes: { src: currentSrc } });
-    return;
-  }
-  const view = image.ownerDocument.defaultView;
-  let isFound = false;
-  for (const element of [...sources, image]) {
-    const applies: boolean = !isFound && (!('media' in element) || !!view?.matchMedia(element.media).matches);
-    const chosen: number = applies
-      ? splitSrcset(element.srcset).findIndex(({ address }) => absolute(address, baseURI) === currentSrc)
-      : -1;
-    if (chosen >= 0) change(element, { attributes: { [MARKS.chosenCandidate]: `${chosen}`, media: null } });
-    else if (!isFound) change(element, { attributes: { srcset: null } });
-    isFound ||= chosen >= 0;
-  }
-  if (!isFound) change(image, { attributes: { src: currentSrc } });
 }
 
 /** Changes while a script is still drawing a chart or fading something in. Empty if the page has neither. */

@@ -57,7 +57,8 @@ export function serialize(writer: Writer, { byElement }: Changes): void {
     if (content !== undefined) {
       to.skip(element.innerHTML);
       to.add(content);
-    } else if (/^(style|xmp)$/.test(element.localName)) write(to, element.innerHTML);
+    } else if (/^(style|xmp)$/.test(element.localName))
+      write(to, 'ownerSVGElement' in element ? element.innerHTML : element.textContent);
     else writeChildren(to, element);
   }
 

@@ -3,6 +3,7 @@ import { pinned, type Changes, type Root } from './changes';
 
 const PLACE = ['position', 'inset', 'margin', 'width', 'height', 'max-width', 'max-height', 'display', 'overflow'];
 const POPOVER_LOOK = ['padding', 'border', 'color', 'background-color', 'opacity', 'transform'];
+const MOST_TARGETS = 50;
 const NO_PROPERTY = /^(offset|computedOffset|easing|composite)$/;
 
 function keepTopLayer(root: Root, { change }: Changes): void {
@@ -35,6 +36,33 @@ function keepAnimations(root: Root, { change }: Changes): void {
       NO_PROPERTY.test(name) ? [] : name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`),
     );
     change(effect.target, { style: pinned(effect.target, properties) });
+  }
+}
+
+function scrollsWith(box: Element, element: Element): boolean {
+  return (
+    element === box ||
+    (/static|relative/.test(getComputedStyle(element).position) && scrollsWith(box, element.parentElement!))
+  );
+}
+
+/** Sidebars scroll to the current page's entry. Engines that lack `scroll-initial-target` show them from their start. */
+export function keepScrolling(elements: Element[], { change }: Changes): void {
+  for (const box of elements) {
+    if (!box.firstElementChild || !box.scrollTop || box === box.ownerDocument.scrollingElement) continue;
+    const edge = box.getBoundingClientRect().top + box.clientTop;
+    const [nearest] = Array.from(box.querySelectorAll('*'))
+      .filter((element) => element.clientHeight)
+      .map((element) => ({ element, gap: element.getBoundingClientRect().top - edge }))
+      .sort((a, b) => Math.abs(a.gap) - Math.abs(b.gap))
+      .slice(0, MOST_TARGETS)
+      .filter(({ element }) => scrollsWith(box, element));
+    if (!nearest) continue;
+    // The initial target takes no margin, so a snap point covers the last pixels.
+    change(box, { style: 'scroll-padding:0;scroll-snap-type:y proximity;' });
+    change(nearest.element, {
+      style: `scroll-initial-target:nearest;scroll-snap-align:start;scroll-margin-top:${nearest.gap}px;`,
+    });
   }
 }
 

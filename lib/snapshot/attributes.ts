@@ -9,7 +9,7 @@ import type { PictureWriter } from './pictures';
 import type { StartTag } from './tokens';
 
 const DROPPED =
-  /^(on.+|src|srcset|srcdoc|data|ping|action|formaction|manifest|attributionsrc|code|codebase|archive|nonce|autofocus|autoplay|sandbox|csp|loading|target|download|xml:base|http-equiv|charset)$/;
+  /^(on.+|src|srcset|srcdoc|data|ping|action|formaction|manifest|attributionsrc|code|codebase|archive|nonce|autofocus|autoplay|sandbox|csp|xml:base|http-equiv|charset)$/;
 const PLAIN_NAME = /^[a-z_][^\s"'<>/=]*$/;
 const HOLDS_CSS = /^(style|fill|stroke|filter|mask|clip-path|cursor|marker(-\w+)?)$/;
 const SCRIPT_ADDRESS = /^[\0- ]*(java|vb)script:/i;
@@ -53,7 +53,12 @@ function sourcesOf(tag: StartTag, { pictures, base }: Place): Record<string, Out
   if (name === 'input') return src ? { src: pictures.address(src, base) } : {};
   if (name !== 'img' && name !== 'source') return {};
   const isPlain = src && !/^\s*(data|blob):/i.test(src) && !SCRIPT_ADDRESS.test(src);
-  return { ...pictures.choose(tag, base), ...(isPlain && { [MARKS.writtenSrc]: src }) };
+  // Lazy loaders hide `img:not([src])`. An empty one adds no candidate to a `srcset`.
+  return {
+    ...(name === 'img' && src !== undefined && { src: '' }),
+    ...pictures.choose(tag, base),
+    ...(isPlain && { [MARKS.writtenSrc]: src }),
+  };
 }
 
 /** The start tag. `extra` holds attributes of our own. */
@@ -61,6 +66,7 @@ export function writeStartTag(tag: StartTag, place: Place, extra: Record<string,
   const kept: [string, Output][] = Object.entries({ ...sourcesOf(tag, place), ...extra });
   for (const [key, value] of tag.attributes) {
     if (key === 'href' || key === 'xlink:href') kept.push(...rewriteHref(tag, key, value, place));
+    else if (key === 'target' && place.depth) continue;
     else if (DROPPED.test(key) || !PLAIN_NAME.test(key) || SCRIPT_ADDRESS.test(value)) continue;
     // An SVG animation can set a link's address, or a handler.
     else if (key === 'attributename' && /href|^\s*on/i.test(value)) continue;

@@ -4,6 +4,8 @@ import type { Pace } from '~/lib/async/pacer';
 export type Output = string | Promise<Output[]> | Output[];
 
 const PIECE_LENGTH = 64 * 1024;
+/** Half of a surrogate pair can't be encoded by itself. */
+const ENDS_WHOLE = /[^\ud800-\udbff]/;
 
 export function mapOutput(output: Output, convert: (text: string) => string): Output {
   if (typeof output === 'string') return convert(output);
@@ -20,7 +22,7 @@ export async function finishOutput(output: Output, pace: Pace): Promise<string[]
     const next = waiting.pop()!;
     if (Array.isArray(next)) for (let index = next.length; index--;) waiting.push(next[index]!);
     else if (typeof next !== 'string') waiting.push(await next);
-    else if ((piece += next).length >= PIECE_LENGTH) {
+    else if ((piece += next).length >= PIECE_LENGTH && ENDS_WHOLE.test(next.slice(-1))) {
       pieces.push(piece);
       piece = '';
       await pace();

@@ -6,8 +6,11 @@ const post: (event: SnapshotEvent) => void = postToApp;
 /** The page's elements can take the place of the document's members by their names. */
 const { createElement, getElementById, getElementsByName, querySelector } = Document.prototype;
 const find = (selector: string): HTMLElement | null => querySelector.call(document, selector) as HTMLElement | null;
+/** Only the reader's own scrolling folds the app's header away. */
+let isByHand = false;
 
 function showFragment(fragment: string): void {
+  isByHand = false;
   // As a query, since that is decoded whatever stray `%` it holds.
   const decoded = new URLSearchParams(`=${fragment.replace(/[+&]/g, encodeURIComponent)}`).get('')!;
   const [target] = [fragment, decoded].flatMap(
@@ -50,9 +53,12 @@ function show({ html, width, fragment }: SnapshotState): void {
   }
 
   window.addEventListener('click', onClick, true);
-  window.addEventListener('scroll', () =>
-    post({ type: 'scroll', offset: window.scrollY, range: root.scrollHeight - window.innerHeight }),
-  );
+  for (const type of ['touchmove', 'wheel', 'keydown'])
+    window.addEventListener(type, () => (isByHand = true), { passive: true });
+  window.addEventListener('scroll', () => {
+    if (isByHand || !window.scrollY)
+      post({ type: 'scroll', offset: window.scrollY, range: root.scrollHeight - window.innerHeight });
+  });
   if (document.readyState === 'complete') onLoad();
   else window.addEventListener('load', onLoad);
 }
