@@ -3,7 +3,7 @@
 import { constants } from 'node:os';
 import { unlessAborted } from '~/lib/async/unless-aborted';
 import { messageOf } from '~/lib/errors';
-import { readCommandLine, USAGE } from './command/command-line';
+import { readCommandLine, requireFolderForHtml, USAGE } from './command/command-line';
 import { crawlSites } from './command/crawl-site';
 import { extractList } from './command/extract-list';
 import { BadInput, readInputs } from './command/input';
@@ -48,6 +48,7 @@ async function main(): Promise<void> {
       }
       commandLine.addresses = pages.map(({ url }) => url);
     }
+    requireFolderForHtml(commandLine);
     return runAndExit(await prepareRun(commandLine));
   } catch (error) {
     console.error(error instanceof BadInput ? error.message : `${messageOf(error)}\n\n${USAGE}`);

@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { copyFileSync, mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve as absolute } from 'node:path';
 import packing from '~/clean-package.config';
 import { version } from '~/package.json';
@@ -38,6 +38,19 @@ test('prints one line for each address in the order given, and fails if any did'
     expect.objectContaining({ title: 'Quick' }),
   ]);
   expect(status).toBe(1);
+});
+
+test('--format html prints one file, and with --out writes files that link to each other', async () => {
+  site.routes['/drawn'] = articlePage('<img src="/9x9.png"><a href="quick#a&amp;b">On</a><script>1</script>', {
+    headline: 'Drawn',
+  });
+  const { stdout } = await extract('--format', 'html', site.at('/drawn'));
+  expect(stdout).toMatch(/^<!DOCTYPE html>[^]*<img src="data:image\/png;base64,/);
+  expect(stdout).not.toContain('<script');
+
+  const folder = tempFolder();
+  await extract('--format', 'html', '--out', folder, site.at('/drawn'), site.at('/quick'));
+  expect(readFileSync(join(folder, 'Drawn.html'), 'utf8')).toMatch(/<a href="Quick.html#a&#38;b" [^<>]*>On</);
 });
 
 test('--desktop asks as a computer in every request, in a view 1,280 wide', async () => {
@@ -120,6 +133,7 @@ test.each([
 test.each([
   [[], /at least one address/],
   [['--timeout', 'soon', 'localhost'], /--timeout takes a number/],
+  [['--format', 'html', 'localhost', 'localhost/a'], /give --out/],
   [['--format', 'pdf', 'localhost'], /--format takes/],
 ])('explains the wrong arguments %j', async (args, message) => {
   expect(await extract(...args)).toEqual({ status: 2, stdout: '', stderr: expect.stringMatching(message) });

@@ -134,3 +134,13 @@ test('whatever the titles, each page has a file of its own, and every link leads
     }),
   );
 });
+
+test('pages as captured are .html files with their pictures, relative links and an index', async () => {
+  const html = '<img src="pear-40x30.png"><a href="/moved#frost">Frost</a>';
+  ids.push((await saveWithFiles(device, site, { title: 'A <b> #1', finalUrl: site.at('/a'), html })).id);
+  site.requests.length = 0;
+  const { files } = await exported('html');
+  const [, name] = /href="([^"]*)">A &lt;b&gt; #1</.exec(files['index.html']);
+  expect(files[decodeURIComponent(name)]).toMatch(/src="data:image\/png;base64,.*<a href="Index-2.html#frost"/);
+  expect([JSON.parse(files['manifest.json']).files.length, site.requests]).toEqual([4, []]);
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AppWindow from 'lucide-react-native/icons/app-window';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Sheet from 'lucide-react-native/icons/sheet';
@@ -26,6 +27,12 @@ const FORMATS: { format: BulkFormat; label: string; detail: string; icon: Lucide
     detail: 'A ZIP for Obsidian, with pictures, highlights, links between the pages and an index',
     icon: FolderArchive,
   },
+  {
+    format: 'html',
+    label: 'Pages as captured',
+    detail: 'A ZIP with an .html file of each page as it looked',
+    icon: AppWindow,
+  },
   { format: 'txt', label: 'Plain text', detail: 'A ZIP with a .txt file for each page', icon: FileText },
   { format: 'csv', label: 'The list as CSV', detail: 'Titles, addresses, authors, dates and tags', icon: Sheet },
 ];
@@ -36,7 +43,8 @@ async function sharePages(ids: string[], format: BulkFormat, place: BulkPlace): 
   const { path, missingPictures } = await runBulk(place, 'Exporting', (task) =>
     exportPages(device, ids, { ...task, format, name, failed }),
   );
-  if (missingPictures) toast.warning(`${formatCount(missingPictures, 'picture')} could not be included.`);
+  if (missingPictures)
+    toast.warning(`${formatCount(missingPictures, format === 'html' ? 'file' : 'picture')} could not be included.`);
   await shareFile(path, MIME_TYPES[format === 'csv' ? 'csv' : 'zip']);
 }
 

@@ -7,7 +7,7 @@ import { TIMEOUT_SECONDS } from '~/types/settings';
 import { PAGE_LIMIT } from '~/types/site';
 
 /** Of the files that `--out` writes. */
-export const EXTENSIONS = { json: 'json', markdown: 'md', text: 'txt' };
+export const EXTENSIONS = { json: 'json', markdown: 'md', text: 'txt', html: 'html' };
 export type Format = keyof typeof EXTENSIONS;
 
 const FORMATS = Object.keys(EXTENSIONS) as Format[];
@@ -24,7 +24,8 @@ export const USAGE = `Usage: extract [OPTION]... ADDRESS...
   --desktop          ask as a desktop browser would, in a view 1,280 wide
   --download DIR     download every listed image into DIR
   --check-links      check each page's links, and give each its checkResult
-  --format FORMAT    json (one line per address, the default), or the article as markdown or text
+  --format FORMAT    json (one line per address, the default), the article as markdown or text,
+                     or html: the page as it looked, in one file
   --version          print the version`;
 
 export interface CommandLine {
@@ -40,6 +41,13 @@ export interface CommandLine {
   format: Format;
   downloadFolder: string | null;
   checkLinks: boolean;
+}
+
+/** Call it once `addresses` has those of the inputs too. */
+export function requireFolderForHtml({ format, outFolder, isSite, addresses }: CommandLine): void {
+  if (format === 'html' && !outFolder && (isSite || addresses.length > 1)) {
+    throw new PlainError('--format html prints one page. For several, give --out DIR.');
+  }
 }
 
 /** For `--help` and `--version`, the text to print. */

@@ -11,6 +11,7 @@ import { cachingFetch } from '~/lib/http/caching-fetch';
 import { patientFetch } from '~/lib/http/patient-fetch';
 import { checkPageLinks } from '~/lib/links/check-page';
 import { politeFetch } from '~/lib/links/polite-fetch';
+import { fetchSingleFile } from '~/lib/snapshot/single-file';
 import type { Fetch } from '~/types/platform';
 import { createDesktopBrowser, type DesktopBrowser } from '../services/browser';
 import type { CommandLine } from './command-line';
@@ -35,14 +36,23 @@ export interface Run extends CommandLine {
   ending: AbortController;
 }
 
-/** `content` is the page in the chosen format. */
-export type Outcome = { requestedUrl: string } & ({ result: PageResult; content: string } | { error: string });
+interface Content {
+  /** The page in the chosen format. */
+  content: string;
+  missingFiles?: number;
+}
+
+export type Outcome = { requestedUrl: string } & (({ result: PageResult } & Content) | { error: string });
 
 export async function prepareRun(commandLine: CommandLine): Promise<Run> {
   const { addresses, isSite, downloadFolder, outFolder, format, timeoutSec, checkLinks } = commandLine;
   const browser = createDesktopBrowser({}, isSite ? Infinity : addresses.length);
   const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
-  const fileFetch = isSite ? cachingFetch(patientFetch(browser.fetch)) : browser.fetch;
+  const fileFetch = isSite
+    ? cachingFetch(patientFetch(browser.fetch))
+    : format === 'html'
+      ? cachingFetch(browser.fetch)
+      : browser.fetch;
   const forFiles = { ...browser, fetch: fileFetch };
   return {
     ...commandLine,
@@ -56,16 +66,27 @@ export async function prepareRun(commandLine: CommandLine): Promise<Run> {
 }
 
 export function loadPage(
-  { browser, timeoutSec, desktop, ending }: Run,
+  { browser, timeoutSec, desktop, format, ending }: Run,
   address: string,
   confine?: ExtractOptions['confine'],
 ): Promise<PageResult> {
-  return extractPage(browser, address, { timeoutSec, desktop, confine, snapshot: false, signal: ending.signal });
+  return extractPage(browser, address, {
+    timeoutSec,
+    desktop,
+    confine,
+    snapshot: format === 'html',
+    signal: ending.signal,
+  });
 }
 
-async function contentOf({ format }: Run, { extraction }: PageResult): Promise<string> {
-  if (format === 'json') return `${JSON.stringify({ ...extraction, ...auditAsJson(extraction) })}\n`;
-  return `${format === 'markdown' ? extraction.articleMarkdown : extraction.articleText}\n\n`;
+async function contentOf({ format, fileFetch, ending }: Run, result: PageResult): Promise<Content> {
+  const { extraction } = result;
+  if (format === 'html') {
+    const { pieces, missingFiles } = await fetchSingleFile(fileFetch, result, { signal: ending.signal });
+    return { content: pieces.join(''), missingFiles };
+  }
+  if (format === 'json') return { content: `${JSON.stringify({ ...extraction, ...auditAsJson(extraction) })}\n` };
+  return { content: `${format === 'markdown' ? extraction.articleMarkdown : extraction.articleText}\n\n` };
 }
 
 /** Adds what takes further requests. */
@@ -84,7 +105,7 @@ export async function completePage(run: Run, loaded: PageResult): Promise<Outcom
   }
   await edits.flush();
   const result = { ...loaded, extraction };
-  return { requestedUrl: extraction.requestedUrl, result, content: await contentOf(run, result) };
+  return { requestedUrl: extraction.requestedUrl, result, ...(await contentOf(run, result)) };
 }
 
 export function failureOf(address: string, error: unknown): Outcome {
@@ -106,7 +127,7 @@ export async function deliver(run: Run, outcome: Outcome): Promise<string> {
     process.exitCode ??= 1;
     return outcome.error;
   }
-  const { result, content } = outcome;
+  const { result, content, missingFiles = 0 } = outcome;
   if (!out) await print(content);
-  return reportPage(result.extraction, (await out?.write(result, content)) ?? 0, run);
+  return reportPage(result.extraction, missingFiles + ((await out?.write(result, content)) ?? 0), run);
 }

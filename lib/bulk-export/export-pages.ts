@@ -8,18 +8,22 @@ import { gatherPictures } from '~/lib/export/gather-pictures';
 import { buildZip, type AddToZip } from '~/lib/export/zip';
 import { highlightsOfPage } from '~/lib/highlights/list';
 import type { BulkOptions } from '~/lib/library/change-items';
+import { storedSingleFile } from '~/lib/snapshot/single-file';
 import { readExtraction } from '~/lib/storage/extractions';
 import { TEMP_FOLDER } from '~/lib/storage/paths';
 import { explainFullDisk } from '~/lib/storage/transaction';
+import type { Extraction } from '~/types/extraction';
 import { pagesAsCsv } from './list-csv';
 import { MANIFEST_NAME, manifestPageOf, type ExportManifest, type Failure, type ManifestFile } from './manifest';
+import { relativeHref } from './relink';
 import { selectExportedPages, selectRedirects, type ExportedPage } from './select-pages';
-import { createVault, type PageExtras, type VaultFormat } from './vault';
-import { indexAsMarkdown, indexAsText, type PlacedPage } from './vault-index';
+import { createVault, type PageExtras } from './vault';
+import { indexAsHtml, indexAsMarkdown, indexAsText, type PlacedPage } from './vault-index';
 
-const INDEX_WRITERS = { md: indexAsMarkdown, txt: indexAsText };
+const INDEX_WRITERS = { md: indexAsMarkdown, txt: indexAsText, html: indexAsHtml };
 
-export type BulkFormat = VaultFormat | 'csv';
+type FolderFormat = keyof typeof INDEX_WRITERS;
+export type BulkFormat = FolderFormat | 'csv';
 
 export interface BulkExportOptions extends BulkOptions {
   format: BulkFormat;
@@ -34,7 +38,7 @@ async function writeVault(
   device: Device,
   pages: ExportedPage[],
   add: AddToZip,
-  { format, folder, failed = [], signal, onProgress }: BulkExportOptions & { format: VaultFormat; folder: string },
+  { format, folder, failed = [], signal, onProgress }: BulkExportOptions & { format: FolderFormat; folder: string },
 ): Promise<number> {
   const manifest: ExportManifest = { pages: [], files: [], failed };
   const files = new Map<string, ManifestFile>();
@@ -57,21 +61,33 @@ async function writeVault(
     mapInSteps(redirects, ({ url, target }) => vault.names.addRedirect(url, target)),
     signal,
   );
-  const pace = pacer(signal);
-  const written: PlacedPage[] = [];
-  let missingPictures = 0;
-  for (const [done, listed] of placed.entries()) {
-    const { id, name, tags, highlightCount } = listed;
-    onProgress?.(done, pages.length);
-    await pace();
-    const page = await readExtraction(device, id);
-    if (!page) continue;
+
+  async function compose(
+    page: Extraction,
+    { id, tags, highlightCount }: ExportedPage,
+  ): Promise<{ text: string | string[]; missingPictures: number }> {
+    if (format === 'html') {
+      const file = await storedSingleFile(device, page, { signal, linkTo: (href) => relativeHref(href, vault.names) });
+      return { text: file.pieces, missingPictures: file.missingFiles };
+    }
     const extras: PageExtras = { highlights: highlightCount ? await highlightsOfPage(device, id) : [] };
     if (format === 'md') {
       extras.getPictures = (addresses) =>
         gatherPictures(device, page, addresses, { folder: `${folder}/${id}`, signal });
     }
-    const composed = await vault.compose({ ...page, tags }, format, extras);
+    return vault.compose({ ...page, tags }, format, extras);
+  }
+
+  const pace = pacer(signal);
+  const written: PlacedPage[] = [];
+  let missingPictures = 0;
+  for (const [done, listed] of placed.entries()) {
+    const { id, name } = listed;
+    onProgress?.(done, pages.length);
+    await pace();
+    const page = await readExtraction(device, id);
+    if (!page) continue;
+    const composed = await compose(page, listed);
     await vault.write(name, composed.text);
     missingPictures += composed.missingPictures;
     manifest.pages.push(manifestPageOf(listed, name));

@@ -54,7 +54,8 @@ export function* relinkMarkdown(file: string, names: PageNames): Steps<string> {
 /** The relative address of a link in HTML, if the export has its page. */
 export function relativeHref(href: string, names: PageNames): string | undefined {
   const page = names.find(href);
-  return page && encodeURIComponent(page) + placeIn(href);
+  // An .html file has all of the page's ids, whatever characters they hold.
+  return page && encodeURIComponent(page) + href.replace(/^[^#]*/, '');
 }
 
 export function relinkHtml(file: string, names: PageNames): string {

@@ -1,6 +1,7 @@
 // The file that lists a vault's pages, by domain and then by title.
 import { readableDomain } from '~/lib/address/readable';
 import { formatCount, formatDate } from '~/lib/text/format';
+import { escapeText } from '~/lib/text/html';
 import { escapeMarkdown, linkDestination } from '~/lib/text/markdown-escape';
 import { sortByText } from '~/lib/text/sort-key';
 import type { ExtractionSummary } from '~/types/extraction';
@@ -36,6 +37,22 @@ export function indexAsMarkdown(pages: PlacedPage[]): string {
     own.map(lineOf).join('\n'),
   ]);
   return `${[`# Index of ${formatCount(pages.length, 'page')}`, ...lists].join('\n\n')}\n`;
+}
+
+export function indexAsHtml(pages: PlacedPage[]): string {
+  const heading = `Index of ${formatCount(pages.length, 'page')}`;
+  const itemOf = ({ name, title, fetchedAt }: PlacedPage): string =>
+    `<li><a href="${encodeURIComponent(name)}">${escapeText(title)}</a> · ${formatDate(fetchedAt)}</li>\n`;
+  const lists = byDomain(pages).map(
+    ([domain, own]) => `<h2>${escapeText(domain)}</h2>\n<ul>\n${own.map(itemOf).join('')}</ul>\n`,
+  );
+  return `<!doctype html>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${heading}</title>
+<style>:root { color-scheme: light dark; font: 1rem/1.6 system-ui }</style>
+<h1>${heading}</h1>
+${lists.join('')}`;
 }
 
 export function indexAsText(pages: PlacedPage[]): string {

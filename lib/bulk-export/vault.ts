@@ -1,8 +1,9 @@
 // Many pages as one folder of files that link to each other. It needs no database: the caller brings each page.
-import { paced } from '~/lib/async/steps';
+import { mapInSteps, paced } from '~/lib/async/steps';
 import { describeReport } from '~/lib/export/report';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
 import { reportAsText } from '~/lib/export/report-text';
+import { joinBytes } from '~/lib/http/body';
 import type { Extraction } from '~/types/extraction';
 import type { Highlight } from '~/types/records';
 import { MANIFEST_NAME } from './manifest';
@@ -29,7 +30,8 @@ export interface Vault {
     format: VaultFormat,
     extras?: PageExtras,
   ): Promise<{ text: string; missingPictures: number }>;
-  write(path: string, text: string): Promise<void>;
+  /** A long text may come in pieces. */
+  write(path: string, text: string | string[]): Promise<void>;
 }
 
 export function createVault(extension: string, output: VaultOutput): Vault {
@@ -57,7 +59,7 @@ export function createVault(extension: string, output: VaultOutput): Vault {
       };
     },
     async write(path, text) {
-      const bytes = new TextEncoder().encode(text);
+      const bytes = joinBytes(await paced(mapInSteps([text].flat(), (piece) => new TextEncoder().encode(piece))));
       await output.write({ path, sha256: await output.sha256(bytes) }, bytes);
     },
   };

@@ -4,7 +4,10 @@ import type { FontFace } from '~/types/details';
 import type { Extraction } from '~/types/extraction';
 import type { Resource } from '~/types/snapshot';
 
-/** The rows to add for those of these faces that the page may have used. It can't see a cross-origin stylesheet's files. */
+/**
+ * The rows to add for those of these faces that the page may have used. It is told neither of a cross-origin
+ * stylesheet's files nor of those still on their way.
+ */
 export function fontResources({ id, snapshot, resources }: Extraction, faces: FontFace[]): Resource[] {
   const urls = new Set<string>();
   for (const { sourceUrl, used, failed } of snapshot ? faces : []) {

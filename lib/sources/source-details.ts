@@ -105,6 +105,6 @@ export async function fillSourceDetails(fetch: Fetch, result: PageResult, option
       ...face,
     }),
   );
-  const resources = fontResources(extraction, fonts);
-  if (sources.length || fonts.length) options.onEdit({ append: { sources, fonts, resources } });
+  const resources = fontResources(extraction, [...extraction.fonts.filter(({ used }) => used), ...fonts]);
+  if (sources.length || fonts.length || resources.length) options.onEdit({ append: { sources, fonts, resources } });
 }
