@@ -90,6 +90,11 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await app.button(/ Done/).nth(1).waitFor();
   await see('batch', 'Failed');
   await seeDialog('batch-job', app.button(/curve\.svg/));
+  await app.button('Add a whole site').click();
+  await app.field('Site address').fill(sampleUrl);
+  await visit('add-site');
+  await app.button('Add site').click();
+  await see('batch-site', '1 found');
   await app.openTab('Library');
   await see('library', /\d assets/);
   await app

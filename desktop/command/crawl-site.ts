@@ -4,8 +4,6 @@ import { within } from '~/lib/async/scope';
 import { atOnce } from '~/lib/async/steps';
 import { createHostPauses, type HostPauses } from '~/lib/batch/host-pauses';
 import type { PageResult } from '~/lib/extraction/extract-page';
-import { isSuccess } from '~/lib/http/request';
-import { StatusError } from '~/lib/http/status-error';
 import { crawlKey } from '~/lib/site/addresses';
 import { countFound, describeCounts, describeDelay, describeLeftOut, describeLimit } from '~/lib/site/describe';
 import { createFrontier, type Frontier } from '~/lib/site/frontier';
@@ -52,15 +50,12 @@ async function crawl(run: Run, frontier: Frontier, { pauses, delivered }: Shared
   async function visit(url: string): Promise<PageResult | null> {
     const release = pauses.reserve(url, delayMs);
     try {
-      const result = await pauses.attempt(url, () =>
-        visitPage(frontier, url, (confine) => loadPage(run, url, confine)),
-      );
+      const result = await visitPage(frontier, pauses, url, (confine) => loadPage(run, url, confine));
       if (!result) {
         retries.push(url);
         return null;
       }
-      const { statusCode, finalUrl } = result.extraction;
-      if (!isSuccess(statusCode)) throw new StatusError(statusCode);
+      const { finalUrl } = result.extraction;
       const isNew = frontier.complete(url, atOnce(frontier.survey(result.extraction)));
       if (!isNew || delivered.has(crawlKey(finalUrl))) return null;
       delivered.add(crawlKey(finalUrl));

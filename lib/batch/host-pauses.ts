@@ -2,9 +2,9 @@
 import { PlainError } from '~/lib/errors';
 import type { PageResult } from '~/lib/extraction/extract-page';
 import { NotAPage } from '~/lib/extraction/refusals';
+import { RefusedAddress } from '~/lib/http/request';
 import { isBusyStatus } from '~/lib/http/status-error';
 import { hostOf, pauseAskedBy } from '~/lib/links/polite-fetch';
-import { AskedToRetry } from '~/lib/site/visit';
 import { formatDateTime } from '~/lib/text/format';
 import type { HttpResponse } from '~/types/platform';
 
@@ -14,6 +14,16 @@ const FIRST_PAUSE_MS = 2000;
 /** A run waits no longer than this for one host. */
 const LONGEST_WAIT_MS = 10 * 60_000;
 const A_YEAR_MS = 365 * 24 * 3_600_000;
+
+/** The HEAD was answered with `Retry-After`, so the view must not ask. */
+export class AskedToRetry extends RefusedAddress {
+  constructor(
+    readonly status: number,
+    readonly headers: Header[],
+  ) {
+    super(`The server answered with status ${status}.`);
+  }
+}
 
 export interface HostPauses {
   /** How long the address must wait before it is requested. */

@@ -99,12 +99,11 @@ export function createBatchRunner(device: Device, { extract, settings, onProgres
     }
     const { id, url, crawl } = attempt;
     const options = { id, signal, onStage };
-    const load = (): Promise<PageResult> =>
-      crawl
-        ? visitPage(crawl.frontier, url, (confine) => extract(url, { ...options, confine, anonymous: true }))
-        : extract(url, options);
+    const loading = crawl
+      ? visitPage(crawl.frontier, pauses, url, (confine) => extract(url, { ...options, confine, anonymous: true }))
+      : pauses.attempt(url, () => extract(url, options));
     try {
-      const result = await pauses.attempt(url, load).finally(attempt.releaseHost);
+      const result = await loading.finally(attempt.releaseHost);
       if (!result) return await endAttempt(device, attempt, null);
       const resultId = await finishJob(device, attempt, result, settings());
       if (resultId) void download(resultId);

@@ -1,11 +1,12 @@
 // One page of a crawl: the usual extraction, in a browser that keeps to the site's rules.
 import { withoutFragment } from '~/lib/address/parse-url';
+import { AskedToRetry, type HostPauses } from '~/lib/batch/host-pauses';
 import { PlainError } from '~/lib/errors';
 import type { PageResult } from '~/lib/extraction/extract-page';
 import { NotAPage } from '~/lib/extraction/refusals';
 import { headerValue } from '~/lib/http/headers';
 import { isSuccess, locationOf, RefusedAddress } from '~/lib/http/request';
-import { isBusyStatus } from '~/lib/http/status-error';
+import { isBusyStatus, StatusError } from '~/lib/http/status-error';
 import type { Header } from '~/types/details';
 import type { Browser, Fetch, HttpResponse } from '~/types/platform';
 import type { Site, SkipReason } from '~/types/site';
@@ -19,16 +20,6 @@ export class Skipped extends RefusedAddress {
     readonly target?: string,
   ) {
     super('This address is not a page of the site.');
-  }
-}
-
-/** The HEAD was answered with `Retry-After`, so the view must not ask. */
-export class AskedToRetry extends RefusedAddress {
-  constructor(
-    readonly status: number,
-    readonly headers: Header[],
-  ) {
-    super(`The server answered with status ${status}.`);
   }
 }
 
@@ -78,16 +69,20 @@ function confine(browser: Browser, frontier: Frontier, url: string): Browser {
   };
 }
 
-/** Rejects with `Skipped` if the address leads to no new page of the site. */
+/** Null if the site asks us to come back. Rejects with `Skipped` if the address leads to no new page of the site. */
 export async function visitPage(
   frontier: Frontier,
+  pauses: HostPauses,
   url: string,
   extract: (confine: (browser: Browser) => Browser) => Promise<PageResult>,
-): Promise<PageResult> {
+): Promise<PageResult | null> {
   const { site } = frontier;
   try {
-    const result = await extract((browser) => confine(browser, frontier, url));
-    if (!inSite(site, result.extraction.finalUrl)) throw new Skipped('outside', result.extraction.finalUrl);
+    const result = await pauses.attempt(url, () => extract((browser) => confine(browser, frontier, url)));
+    if (!result) return null;
+    const { finalUrl, statusCode } = result.extraction;
+    if (!inSite(site, finalUrl)) throw new Skipped('outside', finalUrl);
+    if (!isSuccess(statusCode)) throw new StatusError(statusCode);
     return result;
   } catch (error) {
     if (url !== site.start)
