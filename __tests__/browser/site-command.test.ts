@@ -47,7 +47,7 @@ test('a site becomes Markdown: each page and picture once, links that resolve, a
   for (const { finalUrl } of manifest.pages) expect(gets(new URL(finalUrl).pathname)).toHaveLength(1);
   expect(gets('/rows-320x200.png').filter(({ headers }) => headers['sec-fetch-dest'] !== 'image')).toHaveLength(1);
   expect(stderr).toContain(
-    '7 found · 6 done · 1 failed\nLeft out: 2 addresses that robots.txt forbids; 2 sign-out links',
+    '7 found · 6 done · 1 failed\nLeft out: 3 addresses that robots.txt forbids; 2 sign-out links',
   );
 });
 
@@ -101,6 +101,18 @@ test('it keeps to Crawl-delay and Retry-After, and prints a line for each page',
   const [a, b] = ['/a', '/b'].map((wanted) => times.findIndex(({ path }) => path === wanted));
   expect(Math.min(gapBefore(a), gapBefore(b))).toBeGreaterThanOrEqual(700);
   expect(gapBefore(b + 1)).toBeGreaterThanOrEqual(2000);
+});
+
+test('a page that only its view is refused comes back later, and --download keeps a shared picture once', async () => {
+  const times = [];
+  const page = site.routes['/guide/listed'];
+  site.routes['/guide/listed'] = ({ method }) =>
+    method === 'GET' && times.push(Date.now()) === 1
+      ? { status: 429, body: 'Later', headers: { 'retry-after': '1' } }
+      : page;
+  const { status } = await extract('--site', '--max-pages', '2', '--download', out, site.at('/guide/'));
+  expect([status, times.length, filesUnder(out)]).toEqual([0, 2, ['rows-320x200.png']]);
+  expect(times[1] - times[0]).toBeGreaterThanOrEqual(1000);
 });
 
 test('a list goes into a folder too, where two addresses of a page share its file', async () => {

@@ -34,7 +34,17 @@ export async function startTangledSite() {
     '/guide': redirect('/guide/'),
     '/guide/': page(
       'Guide',
-      linksTo('index.html', 'pruning?utm_source=x#winter', 'old', 'moved', 'out', 'sneak', 'notes.txt', 'gone') +
+      linksTo(
+        'index.html',
+        'pruning?utm_source=x#winter',
+        'old',
+        'moved',
+        'out',
+        'sneak',
+        'stub',
+        'notes.txt',
+        'gone',
+      ) +
         linksTo('private/plans', 'private/open', 'logout?next=/', '/blog/', '/guidebook') +
         '<a href="leave">Sign out</a>',
     ),
@@ -46,6 +56,7 @@ export async function startTangledSite() {
     '/guide/moved': redirect('/guide/grafting/'),
     '/guide/out': redirect('/blog/'),
     '/guide/sneak': redirect('/guide/private/plans'),
+    '/guide/stub': '<meta http-equiv="refresh" content="0; url=private/plans">Moved',
     '/guide/notes.txt': { type: 'text/plain', body: 'Notes. '.repeat(100), headers: { 'content-length': '700' } },
     '/guide/grafting/': page('Grafting', linksTo('../old', 'index.html')),
     '/guide/scripted': page('Scripted', '<iframe src="private/plans"></iframe>'),

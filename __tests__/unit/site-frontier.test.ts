@@ -24,7 +24,7 @@ function crawl(pageAt, maxPages, restartEvery = Infinity) {
     const finalUrl = new URL(movesTo, ROOT).href;
     const listed = links.map((href) => ({ href: new URL(href, ROOT).href, internal: true, texts: [], rel }));
     const survey = atOnce(frontier.survey({ finalUrl, links: listed, articleText: text, html, images: [] }));
-    if (frontier.complete(url, survey)) paths.push(finalUrl.slice(ROOT.length));
+    if (atOnce(frontier.complete(url, survey))) paths.push(finalUrl.slice(ROOT.length));
     for (const entry of frontier.drainChanges()) stored.set(entry.key, JSON.parse(JSON.stringify(entry)));
     if (step % restartEvery) continue;
     frontier = createFrontier(SITE, maxPages);
@@ -91,6 +91,10 @@ describe.each(Object.entries(TRAPS))('%s', (_name, trapLinks) => {
     };
     expect(crawl(pageAt, 260).paths.filter((path) => !path.startsWith('trap'))).toHaveLength(201);
   });
+});
+
+test('a page number is not taken for a year', () => {
+  expect(crawl((path) => ({ links: [`page-${numberIn(path) + 1}`] }), 2100).paths).toHaveLength(2100);
 });
 
 test('an empty calendar is given up, and a dated series with something to say is not', () => {

@@ -56,7 +56,7 @@ async function crawl(run: Run, frontier: Frontier, { pauses, delivered }: Shared
         return null;
       }
       const { finalUrl } = result.extraction;
-      const isNew = frontier.complete(url, atOnce(frontier.survey(result.extraction)));
+      const isNew = atOnce(frontier.complete(url, atOnce(frontier.survey(result.extraction))));
       if (!isNew || delivered.has(crawlKey(finalUrl))) return null;
       delivered.add(crawlKey(finalUrl));
       return result;

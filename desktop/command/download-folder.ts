@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accessSync, appendFileSync, constants, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { accessSync, appendFileSync, constants, mkdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DownloadFolder } from '~/lib/downloads/folder';
 import { uniqueNames } from '~/lib/downloads/names';
@@ -13,8 +13,11 @@ export interface UserFolder extends DownloadFolder {
   tidy(): void;
 }
 
-/** A folder of the user's, which may hold anything, and to which other runs of the command may be writing. */
-export function openUserFolder(root: string): UserFolder {
+/**
+ * A folder of the user's, which may hold anything, and to which other runs of the command may be writing. With
+ * `sharesFiles`, each address gets one file.
+ */
+export function openUserFolder(root: string, sharesFiles = false): UserFolder {
   try {
     mkdirSync(root, { recursive: true });
     accessSync(root, constants.W_OK);
@@ -22,6 +25,7 @@ export function openUserFolder(root: string): UserFolder {
     throw new PlainError(`Can't download into ${root} (${messageOf(error)}).`);
   }
   const nextName = uniqueNames();
+  const byAddress = new Map<string | undefined, { path: string; bytes: number }>();
   // Inside the folder, since a file can't be moved in one step from another disk.
   const tempPath = `.unfinished-${randomUUID()}`;
 
@@ -43,7 +47,9 @@ export function openUserFolder(root: string): UserFolder {
   }
 
   /** In one synchronous step, so that an interrupted run never leaves a claimed name empty. */
-  async function keep(from: string, stem: string, extension: string): Promise<string> {
+  async function keep(from: string, stem: string, extension: string, address?: string): Promise<string> {
+    const twin = byAddress.get(address);
+    if (twin) return twin.path;
     let name = nextName(stem, extension);
     while (!claim(name)) name = nextName(stem, extension);
     try {
@@ -52,6 +58,8 @@ export function openUserFolder(root: string): UserFolder {
       rmSync(join(root, name));
       throw error;
     }
+    if (sharesFiles && address?.startsWith('http'))
+      byAddress.set(address, { path: name, bytes: statSync(join(root, name)).size });
     return name;
   }
 
@@ -59,6 +67,7 @@ export function openUserFolder(root: string): UserFolder {
     files: { ...folderFiles(root), append },
     tempPath,
     keep,
+    find: async (address) => byAddress.get(address),
     tidy: () => rmSync(join(root, tempPath), { recursive: true, force: true }),
   };
 }

@@ -5,13 +5,12 @@ import { messageOf } from '~/lib/errors';
 import type { PageResult } from '~/lib/extraction/extract-page';
 import type { ExtractionEdit } from '~/types/extraction';
 import type { Browser } from '~/types/platform';
-import { openUserFolder } from './download-folder';
+import type { UserFolder } from './download-folder';
 
 export type ImageDownloader = (result: PageResult, onEdit: (edit: ExtractionEdit) => void) => Promise<void>;
 
-/** Downloads every picture of each page that it is given into `root`. Nothing unfinished outlives the process. */
-export function imageDownloader({ fetch, randomId }: Browser, root: string, stallMs: number): ImageDownloader {
-  const folder = openUserFolder(root);
+/** Downloads every picture of each page that it is given. Nothing unfinished outlives the process. */
+export function imageDownloader({ fetch, randomId }: Browser, folder: UserFolder, stallMs: number): ImageDownloader {
   const services = { fetch, randomId, files: folder.files };
   process.on('exit', folder.tidy);
 

@@ -15,6 +15,7 @@ import { fetchSingleFile } from '~/lib/snapshot/single-file';
 import type { Fetch } from '~/types/platform';
 import { createDesktopBrowser, type DesktopBrowser } from '../services/browser';
 import type { CommandLine } from './command-line';
+import { openUserFolder } from './download-folder';
 import { imageDownloader, type ImageDownloader } from './download-images';
 import { openOutFolder, type OutFolder } from './out-folder';
 import { writeOutput } from './output';
@@ -59,7 +60,7 @@ export async function prepareRun(commandLine: CommandLine): Promise<Run> {
     browser,
     fileFetch,
     ending: new AbortController(),
-    download: downloadFolder ? imageDownloader(forFiles, downloadFolder, stallMs) : undefined,
+    download: downloadFolder ? imageDownloader(forFiles, openUserFolder(downloadFolder, isSite), stallMs) : undefined,
     linkFetch: checkLinks ? politeFetch(browser.fetch, timeoutSec * 1000) : undefined,
     out: outFolder ? await openOutFolder(outFolder, format, forFiles, stallMs) : undefined,
   };

@@ -79,12 +79,13 @@ function guardNavigation(
   session: Session,
   options: WebViewOptions,
   onRequest: (request: { url: string; frameId: string; networkId?: string }) => void,
+  onRefused: (request: { url: string; frameId: string }) => void,
 ): Promise<unknown> {
   const { url, html } = options;
   session.on('Fetch.requestPaused', ({ requestId, networkId, request, frameId }) => {
     if (!mayLoad(options, request.url)) {
       session.send('Fetch.failRequest', { requestId, errorReason: 'Aborted' }).catch(ignore);
-      return;
+      return onRefused({ url: request.url, frameId });
     }
     onRequest({ url: request.url, frameId, networkId });
     if (html && request.url === withoutFragment(url)) {
@@ -131,11 +132,16 @@ function prepare(page: BlankView, options: WebViewOptions, emit: (event: WebView
 
   return page.prepareFrames((frames) =>
     Promise.all([
-      guardNavigation(frames, options, ({ url, frameId, networkId }) => {
-        if (frameId !== mainFrameId) return;
-        mainRequestId = networkId;
-        emit({ type: 'request', url });
-      }),
+      guardNavigation(
+        frames,
+        options,
+        ({ url, frameId, networkId }) => {
+          if (frameId !== mainFrameId) return;
+          mainRequestId = networkId;
+          emit({ type: 'request', url });
+        },
+        ({ url, frameId }) => frameId === mainFrameId && emit({ type: 'refused', url }),
+      ),
       frames.send('Emulation.setUserAgentOverride', { userAgent: (options.desktop ?? page).userAgent }),
       frames.send('Page.enable'),
       frames.send('Page.addScriptToEvaluateOnNewDocument', { source: BRIDGE + page.ownScript + options.earlyScript }),

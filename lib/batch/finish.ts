@@ -60,8 +60,8 @@ async function writeResult(
 /** Tells the attempt's crawl of its page. False if the crawl has that page under another address. */
 async function advanceCrawl(sql: Sql, { crawl, url }: Attempt, survey: Survey | null): Promise<boolean> {
   if (!crawl) return true;
-  const isNew = await changeFrontier(sql, crawl.id, (frontier) =>
-    survey ? frontier.complete(url, survey) : frontier.fail(url),
+  const isNew = await changeFrontier(sql, crawl.id, async (frontier) =>
+    survey ? paced(frontier.complete(url, survey)) : frontier.fail(url),
   );
   return isNew !== false;
 }

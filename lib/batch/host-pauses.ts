@@ -6,11 +6,14 @@ import { RefusedAddress } from '~/lib/http/request';
 import { isBusyStatus } from '~/lib/http/status-error';
 import { hostOf, pauseAskedBy } from '~/lib/links/polite-fetch';
 import { formatDateTime } from '~/lib/text/format';
+import type { Header } from '~/types/details';
 import type { HttpResponse } from '~/types/platform';
 
 const TRIES = 3;
 /** For an answer that does not say how long. It doubles with each try. */
 const FIRST_PAUSE_MS = 2000;
+/** About how long it takes to learn what pause an answer asked for. */
+const HEADERS_WAIT_MS = 1000;
 /** A run waits no longer than this for one host. */
 const LONGEST_WAIT_MS = 10 * 60_000;
 const A_YEAR_MS = 365 * 24 * 3_600_000;
@@ -30,6 +33,8 @@ export interface HostPauses {
   waitFor(url: string): number;
   /** Keeps the host for one page, and for `delayMs` after the function that it returns is called. */
   reserve(url: string, delayMs: number): () => void;
+  /** Holds the host back at the first word that it is busy. Returns how often the address was refused before. */
+  noteBusy(url: string): number;
   /** Runs `extract`, and pauses the host if its answer asks for that. Null if the address should be tried again. */
   attempt(url: string, extract: () => Promise<PageResult>): Promise<PageResult | null>;
 }
@@ -67,6 +72,10 @@ export function createHostPauses(): HostPauses {
         reserved.delete(hostOf(url));
         pause(url, delayMs);
       };
+    },
+    noteBusy(url) {
+      pause(url, HEADERS_WAIT_MS);
+      return refusals.get(url) ?? 0;
     },
     async attempt(url, extract) {
       if (isTooLong(url)) {

@@ -5,6 +5,7 @@ import type { Extraction } from '~/types/extraction';
 import { MAX_ADDRESS_LENGTH } from '~/types/limits';
 import type { CrawlCounts, CrawlEntry, Site, SkipReason } from '~/types/site';
 import { crawlKey, inSite, keyOfPlain, namesAFile, prohibitionOf, splitRoutePlace, twinKeys } from './addresses';
+import { enoughFor } from './page-limit';
 import { isSignOutLabel } from './sign-out';
 import { fingerprintOf, traitsOf, weightOf, type AddressTraits } from './traps';
 
@@ -39,7 +40,7 @@ export interface Frontier {
   /** It changes no entry, so it can run before the transaction that completes the page. */
   survey(page: Extraction): Steps<Survey>;
   /** False if the page turned out to be one that `isCovered`. */
-  complete(url: string, survey: Survey): boolean;
+  complete(url: string, survey: Survey): Steps<boolean>;
   fail(url: string): void;
   skip(url: string, reason?: SkipReason, target?: string): void;
   /** Makes these the taken pages, and gives up the others that were. */
@@ -116,19 +117,21 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
     return { key, url, prohibition, ...traitsAt(key) };
   }
 
-  function add({ key, url, family, prohibition }: Candidate, weight: number, isDoubtful = false): void {
+  function add({ key, url, family, isTrapLike, prohibition }: Candidate, weight: number, isDoubtful = false): void {
     const earlier = entries.get(key);
     const isRanked = earlier?.state === 'waiting' || earlier?.reason === 'repeats';
     if (isSettled(earlier) || (earlier && prohibition !== 'sign-out' && (prohibition || (isRanked && weight)))) return;
+    const { ranked } = familyOf({ family });
     if (prohibition) return put({ key, url, family, rank: 0, state: 'skipped', reason: prohibition });
-    const rank = weight * (familyOf({ family }).ranked + 1);
+    if (weight && isTrapLike && ranked > enoughFor(maxPages)) return;
+    const rank = weight * (ranked + 1);
     put({ key, url, family, rank, state: 'waiting', ...(isDoubtful && { isDoubtful }) });
   }
 
-  function follow(from: AddressTraits & { isRepeat: boolean }, links: Candidate[]): void {
+  function* follow(from: AddressTraits & { isRepeat: boolean }, links: Candidate[]): Steps<void> {
     const bringsNothing = from.isRepeat && links.every((link) => link.isTrapLike || entries.has(link.key));
     for (const link of links) {
-      add(link, weightOf(link, from), from.isRepeat && link.isTrapLike && link.family === from.family);
+      yield add(link, weightOf(link, from), from.isRepeat && link.isTrapLike && link.family === from.family);
     }
     const family = familyOf(from);
     family.repeats = bringsNothing ? family.repeats + 1 : 0;
@@ -190,7 +193,7 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
       }
       return { finalUrl: page.finalUrl, fingerprint: fingerprintOf(page), links };
     },
-    complete(url, { finalUrl, fingerprint, links }) {
+    *complete(url, { finalUrl, fingerprint, links }) {
       const key = crawlKey(finalUrl);
       const isNew = !isCovered(url, finalUrl) && entries.get(key)?.state !== 'done';
       if (key !== crawlKey(url)) skip(url, 'same page', finalUrl);
@@ -204,7 +207,7 @@ export function createFrontier(site: Site, maxPages: number): Frontier {
       }
       const isRepeat = fingerprints.has(fingerprint);
       update(finalUrl, { state: 'done', fingerprint, reason: undefined, target: undefined });
-      follow({ ...traitsAt(key), isRepeat }, links);
+      yield* follow({ ...traitsAt(key), isRepeat }, links);
       return true;
     },
     *setTaken(urls) {

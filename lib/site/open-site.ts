@@ -14,6 +14,7 @@ import { accessWithoutPage, describeUnread, fetchBytes, readLists } from '~/lib/
 import type { Browser, Fetch } from '~/types/platform';
 import type { RobotsFile, Site } from '~/types/site';
 import { folderOf, inSite, onSiteHost, prohibitionOf } from './addresses';
+import { enoughFor } from './page-limit';
 import { crawlDelayMs, forbids, sitemapsNamedBy } from './robots';
 
 /** As much as RFC 9309 asks a crawler to read. */
@@ -111,8 +112,6 @@ export async function openSite(browser: Browser, address: string, options: OpenO
 
   const { named, guessed } = sitemapPlaces(site, list);
   const [listed, warnings] = [new Set<string>(), [] as string[]];
-  // Some will turn out to be forbidden, gone or redirects.
-  const enough = 2 * maxPages + 1000;
   const pace = pacer(signal);
   const reading = {
     ...asking,
@@ -127,7 +126,7 @@ export async function openSite(browser: Browser, address: string, options: OpenO
     await readLists(fetch, places, reading, async ({ entries }) => {
       for (const entry of entries) {
         const page = inSite(site, entry.address);
-        if (page && listed.add(page).size >= enough) return false;
+        if (page && listed.add(page).size >= enoughFor(maxPages)) return false;
         await pace();
       }
       return true;

@@ -11,3 +11,8 @@ export function readPageLimit(typed: string): number | null {
     .replace(/[,.' ](?=\d{3}$)/, '');
   return /^\d+$/.test(digits) && Number(digits) >= 1 && Number(digits) <= PAGE_LIMIT.most ? Number(digits) : null;
 }
+
+/** How many addresses of one source are worth keeping. Some will turn out to be forbidden, gone or redirects. */
+export function enoughFor(maxPages: number): number {
+  return 2 * maxPages + 1000;
+}

@@ -3,7 +3,7 @@ import { str as crc32 } from 'crc-32';
 import type { Extraction } from '~/types/extraction';
 
 const DATED =
-  /(^|[/=_-])(1[89]|2\d)\d\d([-/_.]?(0?[1-9]|1[0-2]|w\d\d?)([-/_.]?[0-3]?\d)?)?(\/|\.\w+)?($|[?&#])|(^|[/?&=_-])([ck]alend[ae]r\w*|calendrier|cal|agenda|year|month|week|day|date)[/=?.].*\d/i;
+  /(^|[/=_-])([12]\d{3}[-/_.](0?[1-9]|1[0-2]|w\d\d?)([-/_.][0-3]?\d)?|(19|20)\d\d(0[1-9]|1[0-2])([0-3]\d)?)(\/|\.\w+)?($|[?&#])|(^|[/?&=_-])([ck]alend[ae]r\w*|calendrier|cal|agenda|year|month|week|day|date)[/=?.].*\d/i;
 const FILTERED =
   /[/?&;](filters?|facets?|sort(_?by)?|order(_?by)?|colou?r|size|brand|price|search)([/=_[%-]).|[?&](q|s|f|view|limit|per_?page|do|action|rev|oldid|diff|replytocom|share|print\w*)[=[%]|\?[^&]*&[^&]*&/i;
 /** A relative link on a page that the server gives for any path. */
