@@ -6,7 +6,6 @@ import { NotAPage } from '~/lib/extraction/refusals';
 import { headerValue } from '~/lib/http/headers';
 import { isSuccess, locationOf, RefusedAddress } from '~/lib/http/request';
 import { isBusyStatus, StatusError } from '~/lib/http/status-error';
-import type { Header } from '~/types/details';
 import type { Browser, Fetch, HttpResponse } from '~/types/platform';
 import type { Site, SkipReason } from '~/types/site';
 import { inSite, prohibitionOf } from './addresses';
