@@ -11,7 +11,6 @@ import { Cancelled } from '~/lib/async/scope';
 import { describeEnqueued } from '~/lib/batch/describe';
 import { enqueue } from '~/lib/batch/queue';
 import { messageOf } from '~/lib/errors';
-import { siteName } from '~/lib/site/describe';
 import { EMPTY_SITE_FORM } from '~/lib/site/form';
 import type { OpenedSite } from '~/lib/site/open-site';
 import { formatCount } from '~/lib/text/format';
@@ -86,15 +85,12 @@ export function AddCard(): ReactElement {
     setIsAddingSite(true);
   }
 
-  function onSiteAdded({ site, warnings }: OpenedSite): void {
+  function onSiteAdded({ warnings }: OpenedSite): void {
     if (text.trim() === siteForm.address) setText('');
     setIsAddingSite(false);
     setSiteForm(EMPTY_SITE_FORM);
     const more = warnings.length > 1 ? `Nor ${formatCount(warnings.length - 1, 'other sitemap')}.` : '';
-    setOutcome({
-      summary: [`Added ${siteName(site.root)} to the queue.`, warnings[0], more].join(' ').trim(),
-      refused: [],
-    });
+    setOutcome(warnings.length ? { summary: `${warnings[0]} ${more}`.trim(), refused: [] } : null);
   }
 
   return (

@@ -54,6 +54,9 @@ export function BatchScreen(): ReactElement {
   const header = (
     <View className="gap-2">
       {offline ? <OfflineBanner /> : null}
+      {crawls.map((crawl) => (
+        <SiteCard key={crawl.root} crawl={crawl} />
+      ))}
       <AddCard />
       <Card className={mustSave ? 'py-3' : 'py-1'}>
         <SettingSwitch
@@ -63,9 +66,6 @@ export function BatchScreen(): ReactElement {
         />
       </Card>
       <WalledSitesCard />
-      {crawls.map((crawl) => (
-        <SiteCard key={crawl.root} crawl={crawl} />
-      ))}
       <BacklogCard {...backlog} />
       {tally.total ? (
         <View className="flex-row items-center gap-3 pt-2">

@@ -69,7 +69,7 @@ export function SiteCard({ crawl }: { crawl: ListedCrawl }): ReactElement {
       ) : null}
       {isAsking ? (
         <Dialog
-          title={`Remove ${siteName(root)}?`}
+          title="Remove this site?"
           description={`${formatCount(left, 'page')} will not be extracted. Those that are saved stay in the Library.`}
           onClose={() => setIsAsking(false)}
         >

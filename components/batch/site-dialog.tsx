@@ -57,7 +57,7 @@ export function SiteDialog({ form, onChange, onAdded, onClose }: SiteDialogProps
   return (
     <Dialog
       title="Add a whole site"
-      description="Saves every page in the address’s folder and below it, as far as the site’s robots.txt allows."
+      description="Saves every page in the address’s folder and below it."
       onClose={() => {
         cancel();
         onClose();
