@@ -72,6 +72,7 @@ test('a page is saved from a share, found at its passage, extracted again and co
       'The stall.md',
       'images/crate-300x200.png',
       'index.md',
+      'manifest.json',
     ]);
     expect(files['The stall.md']).toContain('[prices](Farm%20prices.md)');
     await app.button(/Farm prices/).click();
