@@ -5,15 +5,14 @@ import { until } from './until';
 export async function openLive(device, url: string) {
   let view;
   const outputs = [];
+  const answers = new Set();
   function openLiveView(options, onEvent) {
-    view = device.platform.openLiveView(options, onEvent);
+    view = device.platform.openLiveView(options, (event) => (answers.add(event.data), onEvent(event)));
     view.onOutput = (output) => (outputs.push(output), view.send({ type: 'drawn' }));
     view.send({ type: 'size', width: 390, height: 700, scale: 1 });
     return view;
   }
-  const answers = new Set();
-  const listening = (options, onEvent) => openLiveView(options, (event) => (answers.add(event.data), onEvent(event)));
-  const page = await openLivePage({ ...device, platform: { ...device.platform, openLiveView: listening } }, url);
+  const page = await openLivePage({ ...device, platform: { ...device.platform, openLiveView } }, url);
   const user = {
     page,
     outputs,
@@ -38,4 +37,22 @@ export async function openLive(device, url: string) {
     },
   };
   return user;
+}
+
+/** The live page on the app's screen, as a person works in it. */
+export function livePageOf(app) {
+  const area = app.field('Live page');
+  return {
+    area,
+    /** Clicks once the picture shows a control of the walled site there, which is known by its outline. */
+    async click(position) {
+      await app.page.waitForFunction(`{
+        const canvas = document.querySelector('[aria-label="Live page"]')?.previousSibling;
+        const scale = canvas?.width / canvas?.clientWidth;
+        const column = scale && canvas.getContext('2d').getImageData(30 * scale, ${position.y - 22} * scale, 1, 8 * scale).data;
+        column && column[3] && column.some((value) => value < 200);
+      }`);
+      await area.click({ position });
+    },
+  };
 }

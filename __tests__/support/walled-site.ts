@@ -22,7 +22,7 @@ export const article = (extra = '', title = HEADLINE) => `<!doctype html><title>
   <img src="/private.png" alt="The press" width="320" height="200">${extra}</article>`;
 
 export const signInForm = (action: string) => `<!doctype html><title>Sign in</title>${STYLE}<h1>Sign in</h1>
-  <form method="post" action="${action}"><input type="hidden" name="form" value="${FORM_TOKEN}">
+  <form method="post" action="${action}">
   <input class="control" type="password" name="password" placeholder="Password" oninput="this.setAttribute('value', this.value)">
   <button class="control" style="--row: 1">Sign in</button></form>
   <button class="control" style="--row: 2" onclick="window.open('http://id.example/popup')">Sign in with Orchard ID</button>`;

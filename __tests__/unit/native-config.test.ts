@@ -29,6 +29,11 @@ beforeAll(async () => {
   plist = read('ios/PageExtractor/Info.plist');
 }, 600_000);
 
+test.each(['apple', 'android'])('the module that clears sites’ data is linked on %s', async (system) => {
+  const command = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', system, '--json'];
+  expect((await promisify(execFile)(process.execPath, command)).stdout).toContain('SiteDataModule');
+});
+
 describe('Android', () => {
   test.each(['', ...ALTERNATES])('MainActivity%s is a launcher, a share target and the scheme’s handler', (icon) => {
     const entry = new RegExp(`<activity(?:-alias)? android:name="\\.MainActivity${icon}"(.*?)</activity`).exec(
@@ -60,6 +65,10 @@ describe('Android', () => {
 
   test('what pages have stored is removed at launch, before anything can open a web view', () => {
     expect(application).toMatch(/super\.onCreate\(\).*getDir\("webview".*deleteRecursively\(\).*loadReactNative\(/s);
+  });
+
+  test('it is not removed for a user who stays signed in', () => {
+    expect(application).toContain('if (!filesDir.resolve("sign-ins.json").exists()) getDir("webview"');
   });
 
   test('the screens are not mirrored on a phone whose language runs from right to left', () => {

@@ -18,9 +18,11 @@ export const atLaunch = () => ({
   highlighted: false,
   /** The deletes whose Undo is on offer, oldest first, each with its `items` and what its toast calls them. */
   undoable: [],
+  /** The domains opened live in this run. With `keptSites` set, those in it stay too. */
+  sites: [],
 });
 
-export const atInstall = () => ({ ...atLaunch(), results: [], jobs: [], autoSave: false, clock: 0 });
+export const atInstall = () => ({ ...atLaunch(), results: [], jobs: [], autoSave: false, keptSites: null, clock: 0 });
 
 /** Results with the same `time` were fetched side by side, so in any order. */
 export function addResult(model, page, fields = {}) {

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { LivePage } from '~/lib/sign-in/live-page';
@@ -139,6 +139,7 @@ function OpenPage({ id, page, batchSite }: LiveOptions & { id: string; page: Liv
 export function LiveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const live = useLivePages((pages) => pages[id]);
-  useEffect(() => () => leaveLivePage(id), [id]);
+  // While the view is still mounted, since Android clears its cache through it.
+  useLayoutEffect(() => () => leaveLivePage(id), [id]);
   return live?.page ? <OpenPage id={id} {...live} /> : <Redirect href="/" />;
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { toast } from 'sonner-native';
@@ -18,11 +19,12 @@ const STAY = 'Stay signed in to sites';
 
 function StayRow(): ReactElement {
   const stays = useSettings((settings) => settings.staySignedIn);
+  const { mutate, isPending } = useMutation({ mutationFn: setStaySignedIn, onError: showFailure });
   return (
     <SettingRow
       label={STAY}
       description={stays ? 'Sign-ins stay on this device until you sign out.' : 'Sign-ins end when the app closes.'}
-      control={<Switch label={STAY} checked={stays} onChange={(value) => setStaySignedIn(value).catch(showFailure)} />}
+      control={<Switch label={STAY} checked={stays} disabled={isPending} onChange={mutate} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { WalledSite } from '~/lib/sign-in/walls';
@@ -17,33 +18,37 @@ const SITES_SHOWN = { first: 3, more: 20 };
 
 function WalledSiteRow({ site, obstacle, urls }: WalledSite): ReactElement {
   const wasOpened = useVisits().sites.includes(site);
-  const button = { variant: 'outline', size: 'small', disabled: useIsOffline() } as const;
-  const open = (
-    <Button
-      label="Open page"
-      aria-label={`Open page of ${site}`}
-      {...button}
-      onPress={() => showLivePage(urls[0]!, { batchSite: site })}
-    />
+  const offline = useIsOffline();
+  const buttons = (
+    <View className="flex-row gap-2">
+      {wasOpened ? (
+        <Button
+          label={`Extract again from ${site}`}
+          icon={RotateCw}
+          variant="outline"
+          size="icon"
+          disabled={offline}
+          onPress={() => retryWalledSite(site).catch(showFailure)}
+        />
+      ) : null}
+      <Button
+        label="Open page"
+        aria-label={`Open page of ${site}`}
+        variant="outline"
+        size="small"
+        disabled={offline}
+        onPress={() => showLivePage(urls[0]!, { batchSite: site })}
+      />
+    </View>
   );
   return (
-    <SettingRow
-      label={site}
-      description={`${formatCount(urls.length, 'page')} · ${OBSTACLES[obstacle].demand}`}
-      control={wasOpened ? null : open}
-    >
-      {wasOpened ? (
-        <View className="flex-row flex-wrap gap-2">
-          {open}
-          <Button
-            label="Extract again"
-            aria-label={`Extract again from ${site}`}
-            {...button}
-            onPress={() => retryWalledSite(site).catch(showFailure)}
-          />
-        </View>
-      ) : null}
-    </SettingRow>
+    <View className="border-t border-border pt-3">
+      <SettingRow
+        label={site}
+        description={`${formatCount(urls.length, 'page')} · ${OBSTACLES[obstacle].demand}`}
+        control={buttons}
+      />
+    </View>
   );
 }
 

@@ -2,11 +2,11 @@
 import type { LiveInput, LiveOutput } from '~/types/host';
 import type { LiveViewHandle, WebViewEvent, WebViewOptions } from '~/types/platform';
 import type { Session } from '../chromium/devtools';
+import { watchPictures, type Pictures } from '../chromium/screencast';
 import { openWebView, type BlankView } from './web-views';
 
 const POPUP = '__popup:';
 const REFUSED = '__refused:';
-const FRAME_PAUSE_MS = 25;
 
 /** What a phone's view does by itself: it opens no window and no other app. A list's own window would not be in the picture. */
 const AS_ON_A_PHONE = `{
@@ -38,7 +38,7 @@ export interface Screencast extends LiveViewHandle {
 const ignore = (): void => undefined;
 let lastId = 0;
 
-function dispatch({ send }: Session, input: Exclude<LiveInput, { type: 'drawn' }>): Promise<unknown> {
+function dispatch({ send }: Session, input: Exclude<LiveInput, { type: 'drawn' | 'size' }>): Promise<unknown> {
   switch (input.type) {
     case 'back':
       return send('Page.getNavigationHistory').then(({ currentIndex, entries }) =>
@@ -46,15 +46,6 @@ function dispatch({ send }: Session, input: Exclude<LiveInput, { type: 'drawn' }
       );
     case 'reload':
       return send('Page.reload');
-    case 'size': {
-      const { width, height, scale } = input;
-      return send('Emulation.setDeviceMetricsOverride', {
-        width,
-        height,
-        deviceScaleFactor: scale,
-        mobile: false,
-      }).then(() => send('Page.startScreencast', { format: 'jpeg', quality: 85 }));
-    }
     case 'text':
       return send('Input.insertText', input);
     case 'answer':
@@ -77,7 +68,7 @@ export function openLiveView(
   options: WebViewOptions,
   onEvent: (event: WebViewEvent) => void,
 ): Screencast {
-  const undrawn: number[] = [];
+  let pictures: Pictures;
 
   function translate(event: WebViewEvent): void {
     const text = event.type === 'message' ? event.data : '';
@@ -96,10 +87,7 @@ export function openLiveView(
   const shown = blank.then((page) => {
     page.ownScript = AS_ON_A_PHONE;
     page.session.on('Page.windowOpen', ({ url }) => onEvent({ type: 'popup', url }));
-    page.session.on('Page.screencastFrame', ({ data, sessionId }) => {
-      undrawn.push(sessionId);
-      screencast.onOutput?.({ type: 'picture', jpeg: Buffer.from(data, 'base64') });
-    });
+    pictures = watchPictures(page.session, (jpeg) => screencast.onOutput?.({ type: 'picture', jpeg }));
     page.session.on('Page.javascriptDialogOpening', ({ type: kind, message }) => {
       if (kind !== 'beforeunload') screencast.onOutput?.({ type: 'dialog', kind, message });
     });
@@ -115,11 +103,9 @@ export function openLiveView(
     reload: () => void screencast.send({ type: 'reload' }),
     send: (input) =>
       shown.then(({ session }) => {
-        if (input.type !== 'drawn') return void dispatch(session, input).catch(ignore);
-        const sessionId = undrawn.shift();
-        // This Chromium draws as fast as it can, so an animation would take a whole core to send.
-        if (sessionId)
-          setTimeout(() => session.send('Page.screencastFrameAck', { sessionId }).catch(ignore), FRAME_PAUSE_MS);
+        if (input.type === 'drawn') pictures.noteDrawn();
+        else if (input.type === 'size') pictures.resize(input.width, input.height, input.scale).catch(ignore);
+        else dispatch(session, input).catch(ignore);
       }, ignore),
   };
   return screencast;

@@ -3,7 +3,7 @@ import type { Steps } from '~/lib/async/steps';
 
 const CREDENTIAL_NAME = /sess|sid$|token|auth|[cx]srf|jwt|secret|login|logged|clearance/i;
 const SECRET_PARAMETER =
-  /[?&#;][^=&#;]*?(?:pass(?:word|wd|code)?|pwd?|otp|(?:access|id|refresh)_token)(?:%5D|\])?=([^&#;]+)/gi;
+  /[?&#;](?:[^=&#;]*pass(?:word|wd|code)|pass|pwd?|otp|(?:access|id|refresh)_token)(?:%5D|\])?=([^&#;]+)/gi;
 /** Anything shorter would be found in ordinary text. */
 const SHORTEST = { typed: 6, credential: 8, other: 12 };
 const LONGEST_PATTERN = 4096;

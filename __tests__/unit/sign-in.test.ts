@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { atOnce } from '~/lib/async/steps';
+import { addressSecrets, cookieSecrets, maskSecrets } from '~/lib/sign-in/secrets';
+import { createSignIns } from '~/lib/sign-in/sign-ins';
+import { listWalledSites } from '~/lib/sign-in/walls';
+import { escapeHtml } from '~/lib/text/html';
+import { openDevice } from '../support/device';
+
+function masked(data, secrets) {
+  atOnce(maskSecrets(data, secrets));
+  return data;
+}
+
+test('a secret is masked however it is escaped, and nothing around it moves', () => {
+  const inQuery = (text) => new URLSearchParams({ '': text }).toString().slice(1);
+  const inJson = (text) => JSON.stringify(text).slice(1, -1);
+  const inMarkdown = (text) => text.replace(/[*_[\]`\\]/g, '\\$&');
+  const passwords = fc.oneof(fc.string({ minLength: 4 }), fc.string({ minLength: 4, unit: 'grapheme' }));
+  fc.assert(
+    fc.property(passwords, (middle) => {
+      const secret = `Q${middle}7`;
+      const spellings = [String, encodeURIComponent, inQuery, escapeHtml, inJson, inMarkdown].map((spell) =>
+        spell(secret),
+      );
+      const { rows } = masked({ rows: spellings.map((text) => ({ text: `<p>${text}</p>` })) }, [secret]);
+      expect(rows).toEqual(spellings.map(({ length }) => ({ text: `<p>${'x'.repeat(length)}</p>` })));
+    }),
+  );
+});
+
+test('a password that is one of the app’s own words spoils no row', () => {
+  expect(masked({ kind: 'background', alt: 'background' }, ['background'])).toEqual({
+    kind: 'background',
+    alt: 'xxxxxxxxxx',
+  });
+});
+
+test.each([
+  ['PHPSESSID=8f14e45fceea167a', true],
+  ['member=8f14e45fceea167a', true],
+  ['script_csrf=8f14e45fceea167a', true],
+  ['script_seen=SKU-123456789012', false],
+  ['workspace=team-pear-orchard', false],
+  ['auth_state=authenticated', false],
+  ['login_next=%2Fwiki%2Fpears-and-quinces', false],
+  ['lang=en-GB', false],
+])('%s is a secret: %s', (pair, isSecret) => {
+  const found = cookieSecrets([pair], ['script_csrf', 'script_seen'], 'https://club.example/team-pear-orchard/');
+  expect(found.includes(pair.split('=')[1])).toBe(isSecret);
+});
+
+test('an address gives up its passwords and tokens, and nothing else', () => {
+  const url =
+    'https://club.example/?q=quinces&compass=north-east&user%5Bpassword%5D=pear+tree&pw=russet#access_token=abc123def';
+  expect(new Set(addressSecrets(url))).toEqual(new Set(['pear+tree', 'pear tree', 'russet', 'abc123def']));
+});
+
+test('a store that could not be emptied is not used, and a failed sign-out still names its sites', async () => {
+  const signInStore = { keep: jest.fn(), clear: jest.fn().mockRejectedValue(new Error('Busy')) };
+  const signIns = createSignIns({ signInStore });
+  await expect(signIns.start(false)).rejects.toThrow('Busy');
+  await expect(signIns.add('https://club.example/')).rejects.toThrow('Busy');
+  signInStore.clear.mockResolvedValueOnce();
+  await signIns.add('https://www.club.example/');
+  await expect(signIns.signOut()).rejects.toThrow('Busy');
+  expect(signIns.visits.getState().sites).toEqual(['club.example']);
+});
+
+test('walled rows that have left the queue are gathered too', async () => {
+  const device = openDevice();
+  const rows = [
+    ['https://club.example/1', 'Not saved: Status 403, Bot check.'],
+    ['https://club.example/2', 'Not saved: Status 404.'],
+    ['https://news.example/', 'Not saved: Status 401.'],
+    ['http://www.club.example/3', 'Not saved: Sign-in wall.'],
+  ];
+  const insert = `INSERT INTO batch_backlog (page_key, url, error, state, created_at) VALUES (?, ?, ?, 'failed', '')`;
+  for (const [url, error] of rows) await device.db.transaction((sql) => sql.query(insert, [url, url, error]));
+  expect(await listWalledSites(device)).toEqual([
+    { site: 'club.example', obstacle: 'bot-check', urls: [rows[0][0], rows[3][0]] },
+    { site: 'news.example', obstacle: 'refusal', urls: [rows[2][0]] },
+  ]);
+});
