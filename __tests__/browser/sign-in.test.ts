@@ -15,7 +15,7 @@ import { filesUnder } from '../support/files-under';
 import { openLive } from '../support/live-page';
 import { loopbackOnly } from '../support/network';
 import { tempFolder } from '../support/temp-folder';
-import { until } from '../support/until';
+import { eventually, until } from '../support/until';
 import { article, CONTROLS, HEADLINE, PASSWORD, startWalledSite } from '../support/walled-site';
 
 const OPTIONS = { timeoutSec: 60 };
@@ -131,7 +131,7 @@ test('a cookie of the whole domain reaches its picture host, and one that is ren
     };
   });
   (await signIn('http://club.example/enter', () => {})).page.close();
-  for (const _ of [1, 2]) {
+  for (let visit = 0; visit < 2; visit++) {
     const saved = await save(await extract('http://club.example/rolling'));
     expect(saved).toMatchObject({ title: HEADLINE, images: [{ localPath: expect.any(String) }] });
   }
@@ -179,6 +179,11 @@ test('a pop-up, another app and a dead address get a message, and dialogs, new t
   user.page.goBack();
   await until(() => user.state().url === 'http://club.example/tries');
   expect(user.outputs.some(({ type }) => type === 'picture')).toBe(true);
+
+  site.routes['/framed'] =
+    '<iframe src="http://id.example/login" style="position: fixed; inset: 0; height: 300px; border: 0"></iframe>';
+  user.page.open('http://club.example/framed');
+  await eventually(() => user.tap(CONTROLS[2]).then(() => expect(user.state().notice?.kind).toBe('popup')));
 
   user.page.open('http://nowhere.example/');
   await expect(user.page.extract(OPTIONS)).rejects.toThrow('Could not find the server nowhere.example');

@@ -47,7 +47,7 @@ jest.mock('expo-router', () => ({
 }));
 jest.mock('react-native-webview', () => ({
   WebView(props) {
-    const { useImperativeHandle, useState } = jest.requireActual('react');
+    const { useEffect, useImperativeHandle, useState } = jest.requireActual('react');
     const [view] = useState(() => ({
       url: props.source.uri,
       goBack: jest.fn(),
@@ -57,6 +57,10 @@ jest.mock('react-native-webview', () => ({
     if (!mockPhone.views.includes(view)) mockPhone.views.push(view);
     const post = (data) => props.onMessage({ nativeEvent: { data } });
     Object.assign(view, { props, injectJavaScript: (script) => mockPhone.open(view.url, post)(script) });
+    useEffect(() => {
+      if (view.url === 'https://short.example/')
+        props.onLoad({ nativeEvent: { url: (view.url = 'https://www.club.example/') } });
+    });
     useImperativeHandle(props.ref, () => view, [view]);
     return null;
   },
@@ -104,7 +108,7 @@ async function openLive() {
 
 async function signIn() {
   await device.signIns.add(CLUB);
-  for (const origin of ['https://www.club.example', 'https://id.example']) await device.signIns.noteOrigin(origin);
+  for (const origin of ['https://www.club.example', 'https://id.example']) device.signIns.noteOrigin(origin);
   receiveCookie(CLUB, `member=${KEY}; HttpOnly; Secure`);
   viewStore.localStorage.set('token', KEY);
 }
@@ -198,6 +202,14 @@ test('later views of the site are signed in, and others are kept apart as far as
   await extract('https://other.example/', { anonymous: true });
   expect(mockPhone.views.at(-1).props.onShouldStartLoadWithRequest({ url: CLUB })).toBe(isIos);
   expect(mockPhone.requests.filter(({ headers }) => headers.cookie)).toEqual([]);
+});
+
+test('a short link to a signed-in site stores none of its cookies, though Android sends them', async () => {
+  await renderOnPhone(<HiddenWebViews />);
+  await signIn();
+  const { html, signIn: use } = await extract('https://short.example/');
+  // The canned page holds the key for any view.
+  expect([use, html.includes(KEY)]).toEqual(isIos ? [null, true] : ['used', false]);
 });
 
 test('downloads send the views’ HttpOnly cookies to their own hosts, and hand new ones back', async () => {

@@ -87,10 +87,11 @@ export async function startWalledSite() {
     '/minutes': forMembers((session, request) =>
       article(
         `<img src="http://other.example/200x100.png" alt="A pear"><a href="/logout?key=${session}">Leave</a>
-        <form><input type="hidden" name="form" value="${FORM_TOKEN}"></form><script>var session = "${session}"</script>`,
+        <form><input type="hidden" name="form" value="${FORM_TOKEN}"></form><script>var session = "${session}"</script><script src="/session.js"></script>`,
         `${HEADLINE} ${query(request, 'part')}`.trim(),
       ),
     ),
+    '/session.js': (request) => ({ type: 'text/javascript', body: `var key = '${sessionOf(request)}'` }),
     '/login': async (request) =>
       request.method === 'POST' && (await knowsPassword(request))
         ? redirect(query(request, 'next'), cookie())

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { atOnce } from '~/lib/async/steps';
+import { readBody } from '~/lib/http/body';
+import { maskedBody } from '~/lib/http/masked-body';
 import { addressSecrets, cookieSecrets, maskSecrets } from '~/lib/sign-in/secrets';
 import { createSignIns } from '~/lib/sign-in/sign-ins';
 import { listWalledSites } from '~/lib/sign-in/walls';
@@ -28,6 +30,21 @@ test('a secret is masked however it is escaped, and nothing around it moves', ()
   );
 });
 
+test('a secret is masked in a script, wherever its pieces are cut', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.constantFrom('k3y01234', 'k3y', 'é;')),
+      fc.integer({ min: 1, max: 20 }),
+      async (words, size) => {
+        const bytes = [...Buffer.from(words.join(''))];
+        const headers = [{ name: 'content-type', value: 'text/javascript' }];
+        const response = { headers, read: async () => (bytes.length ? Uint8Array.from(bytes.splice(0, size)) : null) };
+        const body = await readBody({ headers, read: maskedBody(response, ['k3y01234']) });
+        expect(Buffer.from(body).toString()).toBe(words.join('').replaceAll('k3y01234', 'xxxxxxxx'));
+      },
+    ),
+  ));
+
 test('a password that is one of the app’s own words spoils no row', () => {
   expect(masked({ kind: 'background', alt: 'background' }, ['background'])).toEqual({
     kind: 'background',
@@ -43,9 +60,16 @@ test.each([
   ['workspace=team-pear-orchard', false],
   ['auth_state=authenticated', false],
   ['login_next=%2Fwiki%2Fpears-and-quinces', false],
+  ['script_author=ann-lee-1980', false],
+  ['site_user=ann-lee-1980', false],
+  ['auth_team=team-pear-orchard', false],
   ['lang=en-GB', false],
 ])('%s is a secret: %s', (pair, isSecret) => {
-  const found = cookieSecrets([pair], ['script_csrf', 'script_seen'], 'https://club.example/team-pear-orchard/');
+  const found = cookieSecrets(
+    [pair],
+    ['script_csrf', 'script_seen', 'script_author'],
+    'https://club.example/team-pear-orchard/',
+  );
   expect(found.includes(pair.split('=')[1])).toBe(isSecret);
 });
 

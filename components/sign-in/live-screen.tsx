@@ -61,9 +61,8 @@ function OpenPage({ id, page, batchSite }: LiveOptions & { id: string; page: Liv
   const { viewId, canGoBack, failure, notice } = state;
   const isExtracting = Boolean(liveExtractionTask.useProgress(id));
   const navigation = useNavigation();
-  const cover = useCover();
-  // Not for the blur, which also shows while a password manager asks for a face.
-  const isCovered = cover === 'lock' || cover === 'blank';
+  // The other covers also show while a password manager is in front, which needs the field's focus.
+  const isCovered = useCover() === 'lock';
   useEffect(() => page.cover(isCovered), [page, isCovered]);
   const takesBack = useIsInFront() && canGoBack && !isCovered && !isExtracting && !failure;
   useEffect(() => (takesBack ? takeBackButton(page.goBack) : undefined), [page, takesBack]);

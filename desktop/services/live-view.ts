@@ -10,7 +10,9 @@ const REFUSED = '__refused:';
 
 /** What a phone's view does by itself: it opens no window and no other app. A list's own window would not be in the picture. */
 const AS_ON_A_PHONE = `{
-  const post = window.ReactNativeWebView.postMessage ?? (() => {});
+  // A frame of another site has no line to the app.
+  const post = window.ReactNativeWebView.postMessage ?? ((forApp) => top.postMessage({ forApp }, '*'));
+  if (window === top) addEventListener('message', ({ data }) => data?.forApp && post(String(data.forApp)));
   window.open = (url = '', target) => {
     if (/^_(self|top)$/.test(target)) window[target.slice(1)].location = url;
     else post('${POPUP}' + (url && URL.parse(url, document.baseURI)));

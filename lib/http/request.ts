@@ -8,6 +8,7 @@ import { cookieHeader, receiveCookies, type Cookie } from './cookies';
 import { dataUrlResponse, isDataUrl } from './data-url';
 import { networkError } from './failure';
 import { headerValue } from './headers';
+import { maskedBody } from './masked-body';
 import { overridePolicy, referrerFor } from './referrer';
 
 const MAX_REDIRECTS = 20;
@@ -17,6 +18,8 @@ const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 export interface SignInCookies {
   /** The Cookie header for `target`, or "" if no sign-in goes there. */
   headerFor(pageUrl: string, target: URL): Promise<string>;
+  /** The values in such a header that no stored file may hold. */
+  secretsIn(header: string, pageUrl: string): string[];
   /** Takes the cookies that a response sets, if they are a sign-in's. Resolves to whether they are. */
   receive(pageUrl: string, from: URL, headers: Header[]): Promise<boolean>;
 }
@@ -84,7 +87,8 @@ export async function request(fetch: Fetch, address: string, options: RequestOpt
     const current = url;
     const guard = <T>(work: Promise<T>): Promise<T> =>
       scope.race(work).catch((failure: unknown) => Promise.reject(networkError(failure, current)));
-    const cookie = (signIn && (await guard(signIn.headerFor(pageUrl, url)))) || cookieHeader(cookies, url);
+    const signedIn = signIn && (await guard(signIn.headerFor(pageUrl, url)));
+    const cookie = signedIn || cookieHeader(cookies, url);
     // What one hop was not told, no later one is.
     referer &&= referrerFor(new URL(referer), url, referrerPolicy);
     const sent = {
@@ -99,7 +103,10 @@ export async function request(fetch: Fetch, address: string, options: RequestOpt
     if (!isTaken) cookies = receiveCookies(cookies, url, headers);
 
     const location = locationOf(response);
-    if (!location) return { url: url.href, status, headers, cookies, read: () => guard(response.read()) };
+    if (!location) {
+      const answer = { url: url.href, status, headers, cookies, read: () => guard(response.read()) };
+      return signedIn ? { ...answer, read: maskedBody(answer, signIn.secretsIn(signedIn, pageUrl)) } : answer;
+    }
     referrerPolicy = overridePolicy(referrerPolicy, headerValue(headers, 'referrer-policy'));
     url = permitted(pageUrl, location, url.href);
   }

@@ -4,6 +4,7 @@ import { isSendable } from '~/lib/http/cookies';
 import type { SignInCookies } from '~/lib/http/request';
 import { siteOf } from '~/lib/text/site';
 import type { SignInStore } from '~/types/platform';
+import { cookieSecrets } from './secrets';
 
 /** Each `name=value` that a signed-in view would send to `url`. */
 export async function cookiePairs(store: SignInStore, url: string): Promise<string[]> {
@@ -33,6 +34,8 @@ export function signInCookies(store: SignInStore, openedSites: () => Promise<str
       const pairs = where === 'own site' ? cookiePairs(store, target.href) : sharedCookies(store, target.href, pageUrl);
       return (await pairs).join('; ');
     },
+    // Which of them are HttpOnly is unknown here, and one of mere words may be a class name too.
+    secretsIn: (header, pageUrl) => cookieSecrets(header.split('; '), [], pageUrl).filter((value) => /\d/.test(value)),
     // A site that renews its cookie at each request would otherwise sign the views out.
     async receive(pageUrl, from, headers) {
       if ((await reach(pageUrl, from)) !== 'own site') return false;

@@ -91,6 +91,11 @@ export async function extractOnDevice(device: Device, address: string, options: 
     result.extraction.signIn = 'withheld';
     return result;
   }
-  if (!(await device.signIns.reaches(url))) return extractPage(device.platform, url, options);
+  const { platform, signIns } = device;
+  if (!(await signIns.reaches(url))) {
+    const result = await extractPage(platform, url, options);
+    // Where all views share the store, a redirect can lead to a signed-in page. It is read again, for its secrets' sake.
+    if (!(await signIns.reaches(result.extraction.finalUrl)) || platform.signInStore.isSeparate) return result;
+  }
   return extractSignedIn(device, url, options, { openWebView: hiddenSignedInView(device) });
 }

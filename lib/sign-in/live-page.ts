@@ -12,6 +12,8 @@ import { extractSignedIn } from './extract';
 import { liveChange, opening, type LiveState } from './live-state';
 
 const ARRIVAL_WAIT_MS = 3000;
+/** The app may be ended with the page still open. */
+const SAVE_AFTER_MS = 1500;
 
 export interface LivePage {
   state: StoreApi<LiveState>;
@@ -47,6 +49,7 @@ export async function openLivePage(device: Device, address: string, isDesktop = 
   const listeners = new Set<(event: WebViewEvent) => void>();
   let view: LiveViewHandle | undefined;
   let isCovered = false;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   const applyCover = (): void => view?.inject(inPage(`__signInPage.cover(${isCovered})`));
 
@@ -54,7 +57,9 @@ export async function openLivePage(device: Device, address: string, isDesktop = 
     if (event.type !== 'message') state.setState(liveChange(state.getState(), event));
     if (event.type === 'request' || event.type === 'navigation') {
       const origin = parseWebUrl(event.url)?.origin;
-      if (origin) signIns.noteOrigin(origin).catch(() => undefined);
+      if (origin) signIns.noteOrigin(origin);
+      clearTimeout(saveTimer);
+      if (event.type === 'navigation') saveTimer = setTimeout(signIns.save, SAVE_AFTER_MS);
     }
     // Android can lose the early script.
     if (event.type === 'navigation') applyCover();
@@ -73,6 +78,7 @@ export async function openLivePage(device: Device, address: string, isDesktop = 
   });
 
   function close(): void {
+    clearTimeout(saveTimer);
     view?.close();
     untrack();
   }

@@ -1,7 +1,8 @@
 // Pages repeat a session's secrets in their scripts, links and addresses. None may be stored with them.
 import type { Steps } from '~/lib/async/steps';
 
-const CREDENTIAL_NAME = /sess|sid$|token|auth|[cx]srf|jwt|secret|login|logged|clearance/i;
+const CREDENTIAL_NAME = /sess|sid$|token|auth(?!or(?!i))|[cx]srf|jwt|secret|login|logged|clearance/i;
+const PREFERENCE_NAME = /name|mail|_user$|lang|locale|zone|^tz$|theme|country/i;
 const SECRET_PARAMETER =
   /[?&#;](?:[^=&#;]*pass(?:word|wd|code)|pass|pwd?|otp|(?:access|id|refresh)_token)(?:%5D|\])?=([^&#;]+)/gi;
 /** Anything shorter would be found in ordinary text. */
@@ -23,13 +24,17 @@ function decoded(text: string): string {
  * are also the page's own text. `scriptNames` names the cookies that are not HttpOnly.
  */
 export function cookieSecrets(pairs: string[], scriptNames: string[], pageUrl: string): string[] {
+  const [place = ''] = pageUrl.split(/[;?#]/);
   return pairs.flatMap((pair) => {
     const [, name = '', value = ''] = /^([^=]*)="?(.*?)"?$/.exec(pair) ?? [];
-    if (/^(https?:)?\//.test(decoded(value)) || /^[A-Z]?[a-z]{0,15}$/.test(value)) return [];
+    if (/^(https?:)?\//.test(decoded(value)) || /^[A-Z]?[a-z]{0,15}$/.test(value) || place.includes(value)) return [];
     const isSecret = CREDENTIAL_NAME.test(name)
       ? value.length >= SHORTEST.credential
-      : value.length >= SHORTEST.other && !scriptNames.includes(name) && !pageUrl.includes(value);
-    return isSecret ? [value, decoded(value)] : [];
+      : value.length >= SHORTEST.other &&
+        !scriptNames.includes(name) &&
+        !PREFERENCE_NAME.test(name) &&
+        !pageUrl.includes(value);
+    return isSecret ? [...new Set([value, decoded(value)])] : [];
   });
 }
 

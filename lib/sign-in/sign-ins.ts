@@ -26,7 +26,9 @@ export interface SignIns {
   /** From now on, this address's site uses the sign-in store. */
   add(url: string): Promise<void>;
   /** A live view has been at this origin. */
-  noteOrigin(origin: string): Promise<void>;
+  noteOrigin(origin: string): void;
+  /** Has the store keep what it has got since, if sign-ins stay. */
+  save(): void;
   /** Whether a view opened at `url` gets a sign-in, as it should or because the system can't keep it from one. */
   reaches(url: string): Promise<boolean>;
   /** Registers a view of the store, which `end` closes at a sign-out. Returns the function to call when it has closed. */
@@ -64,15 +66,13 @@ export function createSignIns({ signInStore: store }: Pick<Platform, 'signInStor
   }
 
   async function keep(next = visits.getState()): Promise<void> {
-    // To keep a cookie, iOS writes it again, which could undo what an open view has just been sent.
-    const mustWait = stays && views.size > 0;
-    if (next.sites.length && !mustWait) await store.keep(stays ? JSON.stringify(next) : null);
+    if (next.sites.length) await store.keep(stays ? JSON.stringify(next) : null);
     visits.setState(next);
   }
 
-  async function include(list: keyof Visits, entry: string): Promise<void> {
-    const known = visits.getState();
-    if (!known[list].includes(entry)) await keep({ ...known, [list]: [...known[list], entry].sort() });
+  /** If they can't be kept, they still last for this run. */
+  function save(): void {
+    if (stays) inTurn(() => keep()).catch(() => undefined);
   }
 
   return {
@@ -92,12 +92,14 @@ export function createSignIns({ signInStore: store }: Pick<Platform, 'signInStor
     add: (url) =>
       inTurn(async () => {
         if (isStale) await clear();
-        await include('sites', domainOf(url));
+        const { sites, origins } = visits.getState();
+        if (!sites.includes(domainOf(url))) await keep({ sites: [...sites, domainOf(url)].sort(), origins });
       }),
-    noteOrigin: (origin) =>
-      inTurn(async () => {
-        if (visits.getState().sites.length) await include('origins', origin);
-      }),
+    noteOrigin(origin) {
+      const { sites, origins } = visits.getState();
+      if (sites.length && !origins.includes(origin)) visits.setState({ origins: [...origins, origin] });
+    },
+    save,
     async reaches(url) {
       const { sites, origins } = await settled();
       if (!sites.length) return false;
@@ -110,8 +112,8 @@ export function createSignIns({ signInStore: store }: Pick<Platform, 'signInStor
     },
     trackView(end) {
       views.add(end);
-      // The view may have got new cookies. If they can't be kept, they still last for this run.
-      return () => void (views.delete(end) && stays && inTurn(() => keep()).catch(() => undefined));
+      // To keep a cookie, iOS writes it again, which could undo what another view has just been sent.
+      return () => void (views.delete(end) && !views.size && save());
     },
     signOut: () =>
       inTurn(async () => {
