@@ -7,13 +7,11 @@ import { gunzipSync } from 'node:zlib';
 import { PARAGRAPHS } from '../factories/page';
 import { openApp } from '../support/app';
 import { filesUnder } from '../support/files-under';
-import { livePageOf } from '../support/live-page';
 import { png } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
 import { until } from '../support/until';
 
 const PASSWORD = 'quince-jelly-77';
-const USER_FIELD = { x: 100, y: 374 };
 const folder = tempFolder();
 const FILES = {
   'prepend.php': `<?php define('DOKU_CONF', '${folder}/'); define('DOKU_FARM', 'virtual');`,
@@ -31,6 +29,7 @@ const FILES = {
 };
 
 let php, app;
+let log = '';
 beforeAll(async () => {
   for (const name of 'attic cache index locks log media media_attic media_meta meta pages sessions tmp'.split(' ')) {
     mkdirSync(join(folder, name));
@@ -38,7 +37,6 @@ beforeAll(async () => {
   for (const [path, content] of Object.entries(FILES)) writeFileSync(join(folder, path), content);
   const settings = ['-d', `auto_prepend_file=${folder}/prepend.php`, '-d', `session.save_path=${folder}/sessions`];
   php = spawn('php', [...settings, '-S', '127.0.0.1:0', '-t', '/usr/share/dokuwiki']);
-  let log = '';
   php.stderr.on('data', (text) => (log += text));
   await until(() => log.includes('started'));
   app = await openApp({ hosts: { 'wiki.example': { port: Number(/127.0.0.1:(\d+)/.exec(log)[1]) } } });
@@ -51,11 +49,15 @@ afterAll(async () => {
 test('a private wiki gives its articles and pictures after one sign-in, and none of its secrets are stored', async () => {
   await app.extract('http://wiki.example/doku.php?id=pears');
   await app.text('This site asks you to sign in.').waitFor();
+  await until(async () => !(await app.query('SELECT 1 FROM pending_work')).length);
+  log = '';
   await app.button('Open page').click();
-  await livePageOf(app).click(USER_FIELD);
-  await app.page.keyboard.type('reader');
-  await app.page.keyboard.press('Tab');
-  await app.page.keyboard.type(`${PASSWORD}\n`);
+  // The wiki puts the focus in its first field before the browser asks for its icon.
+  await until(() => log.includes('favicon.ico'));
+    await app.field('Live page').pressSequentially('reader');
+    await app.page.keyboard.press('Tab');
+    await app.page.keyboard.type(`${PASSWORD}\n`);
+  await until(() => log.includes('POST'));
   await app.button('Extract this page').click();
   await app.button('Details of Pears').waitFor();
   await app.save();

@@ -78,7 +78,7 @@ test('one sign-in and one tap extract a batch’s walled rows again', async () =
     .getByRole('textbox')
     .filter({ visible: true })
     .fill(`${CLUB}?part=1\n${CLUB}?part=2\nhttp://news.example/minutes`);
-  await app.button(/^Add/).click();
+  await app.button('Add').click();
   await app.button('Start').click();
   await app.text('3 of 3 done').waitFor();
   await app.text('2 pages · asks you to sign in').waitFor();

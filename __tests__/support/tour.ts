@@ -47,6 +47,10 @@ async function walk(app: App, visit: (screen: string) => Promise<unknown>): Prom
   await app.button('Text settings').click();
   await see('text-settings', 'Line spacing');
   await app.button('Text settings').click();
+  await app.button(/^Details of/).click();
+  await app.button('Open page').click();
+  await see('live-page', 'Not encrypted');
+  await app.button('Close').click();
   await seeDialog('contents', app.button('Contents'));
   await seeDialog('share', app.button('Share'));
   await app.openTab('Images');
