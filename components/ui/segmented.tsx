@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatNumber } from '~/lib/text/format';
 import type { ChoiceProps } from './choice';
+import { ChoiceLabel } from './choice-label';
 import { classes } from './classes';
-import { Text } from './text';
 import { useIsCramped } from './use-text-room';
 
 /** A few choices side by side, or in so many `columns`. */
@@ -35,10 +34,7 @@ export function Segmented<Value extends string>(
                 chosen ? 'border-border bg-background' : 'border-transparent',
               )}
             >
-              <Text variant="label" className={chosen ? 'text-primary' : 'text-muted-foreground'}>
-                {choice.label}
-              </Text>
-              {choice.count === undefined ? null : <Text variant="caption">{formatNumber(choice.count)}</Text>}
+              <ChoiceLabel choice={choice} chosen={chosen} />
             </View>
           </Pressable>
         );

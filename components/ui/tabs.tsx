@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatNumber } from '~/lib/text/format';
 import type { Choice, ChoiceProps } from './choice';
+import { ChoiceLabel } from './choice-label';
 import { classes } from './classes';
-import { Text } from './text';
 import { useTextRoom } from './use-text-room';
 
 /** Room for an average label and its count. */
@@ -30,10 +29,7 @@ export function Tabs<Value extends string>({ label, choices, value, onChange }: 
             chosen ? 'border-primary' : 'border-transparent',
           )}
         >
-          <Text variant="label" className={chosen ? 'text-primary' : 'text-muted-foreground'}>
-            {choice.label}
-          </Text>
-          {choice.count === undefined ? null : <Text variant="caption">{formatNumber(choice.count)}</Text>}
+          <ChoiceLabel choice={choice} chosen={chosen} />
         </View>
       </Pressable>
     );
