@@ -2,7 +2,7 @@
 import { classOf } from './attributes';
 
 const SOURCE_ATTRIBUTE =
-  /^(video-?id|src|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo))/;
+  /^(video-?id|src|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo|content$))/;
 const VIDEO_NAME = /video|player|embed|youtube|vimeo|(^|[^a-z])yt/i;
 const VIDEO_ADDRESS = /[/.](embed|player|videos?|youtu\.?be|vimeo)[/.-]|\.(mp4|webm|m3u8)(\?|$)/i;
 const OTHER_FILE = /\.(jpe?g|png|gif|webp|avif|svg|js|json|css)(\?|$)/i;
@@ -15,8 +15,13 @@ const HOSTS = [
 /** Room for a consent note. */
 const LONGEST_TEXT = 500;
 
+/** Some consent tools keep the player's markup in Base64, where a tag begins with "PG" or "PH". */
+function decoded(value: string): string {
+  return /^P[GH][\dA-Za-z+/]+={0,2}$/.test(value) && value.length % 4 === 0 ? atob(value) : value;
+}
+
 function addressIn(value: string, element: Element, name: string): string | undefined {
-  const framed = FRAME_SOURCE.exec(value)?.[1]?.replaceAll('&amp;', '&');
+  const framed = FRAME_SOURCE.exec(decoded(value))?.[1]?.replaceAll('&amp;', '&');
   if (framed) return framed;
   if (/^(https?:)?\/\S+$/.test(value))
     return !OTHER_FILE.test(value) && (VIDEO_ADDRESS.test(value) || VIDEO_NAME.test(name)) ? value : undefined;
@@ -29,9 +34,15 @@ function addressIn(value: string, element: Element, name: string): string | unde
   return host && host.address + value;
 }
 
+function isInert(element: Element): boolean {
+  const tag = element.localName;
+  return tag === 'template' || tag === 'noscript' || (tag === 'script' && element.matches('[type="text/template"]'));
+}
+
 function statedAddress(element: Element): string | undefined {
-  for (const inert of [element.firstElementChild, element.lastElementChild]) {
-    const address = inert && /^(template|noscript)$/.test(inert.localName) && addressIn(inert.innerHTML, element, '');
+  const last = element.lastElementChild;
+  for (const inert of [element.firstElementChild, last?.childElementCount === 1 ? last.firstElementChild : last]) {
+    const address = inert && isInert(inert) && addressIn(inert.innerHTML, element, '');
     // Tag managers keep a frame in a `<noscript>` too.
     if (address && (inert.localName === 'template' || VIDEO_ADDRESS.test(address))) return address;
   }

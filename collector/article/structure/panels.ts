@@ -81,7 +81,7 @@ function groupsInUnit({ region }: { region: Region }, live: LiveNodes): PanelGro
   const unit = /^(ul|ol|dl|figure)$/.test(region.tag) && live.boxes[region.index];
   if (!unit) return [];
   const maySlide = unit.querySelectorAll('img').length > 2;
-  return Array.from(unit.querySelectorAll(maySlide ? 'div, li, figure, img' : 'div, section')).flatMap(
+  return Array.from(unit.querySelectorAll(maySlide ? 'div, li, figure, img' : 'div, section, :scope > li:first-child')).flatMap(
     (one) => panelGroupOf(one) ?? ((maySlide && !one.previousElementSibling && slidingGroupOf(one)) || []),
   );
 }

@@ -15,6 +15,8 @@ const SHOWABLE_PICTURE = /^(https?:|blob:|data:image\/(png|gif|jpeg|webp);)/i;
 const EMOJI = /^[\u{1f000}-\u{1faff}\u2190-\u2bff™©®\u200d\ufe0f]+$/u;
 const LOWEST_FIGURE_PX = 100;
 const PLAYER_ADDRESSES = ['data-src', 'data-lazy-src', 'src', 'data'];
+/** Consent tools move a frame's address to an attribute of their own. */
+const MOVED_ADDRESS = /src|^data-.*(url|href)/;
 const PLAYER_TITLES = ['title', 'data-title', 'videotitle', 'aria-label', 'playlabel'];
 const PLAYER_NAMES: Record<string, string> = { video: 'Video', audio: 'Audio' };
 
@@ -75,8 +77,10 @@ const titleOf = (player: Element): string | null | undefined =>
 
 function readPlayer(player: Element, parser: Parser): boolean {
   parser.includeWhole(player);
+  const moved = player.getAttributeNames().filter((name) => MOVED_ADDRESS.test(name) && name !== 'srcdoc');
+  const attributes = [...PLAYER_ADDRESSES, ...(player.localName === 'iframe' ? moved : [])];
   const address = [player, ...player.querySelectorAll('source, embed')]
-    .flatMap((source) => PLAYER_ADDRESSES.map((name) => webAddress(source.getAttribute(name), source)))
+    .flatMap((source) => attributes.map((name) => webAddress(source.getAttribute(name), source)))
     .find(Boolean);
   if (address && !isSpacer(player)) addPlayer(player, address, titleOf(player), parser);
   return true;

@@ -43,7 +43,7 @@ function slotOf(node: Node, side: string): string {
 
 const isShown = (node: Node): boolean => !isElement(node) || !isHidden(node);
 
-const isSignature = (node: Node): boolean => isElement(node) && SIGNATURE.test(classOf(node));
+const isSignature = (node: Node): boolean => isElement(node) && SIGNATURE.test(`${classOf(node)} ${node.getAttribute('data-role')}`);
 
 function partsOf({ box, fields }: PostTemplate, posts: Set<Node>, holders: Set<Node>): Part[] {
   const parts: Part[] = [];

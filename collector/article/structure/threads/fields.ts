@@ -20,14 +20,14 @@ export const CLOCK = /\d[:h]\d\d|\d\.\d\d ?([ap]m|[A-Z]{3}|Uhr)|\d ?[AaPp]\.?[Mm
 const CALENDAR_DATE =
   /\d[/-]\d\d?[/-]\d|\d\d\. ?\d\d\. ?\d\d|20\d\d\. ?\d\d?\.|\d[月월] ?\d|(^|\D)\d\d?\D{1,17}(19|20)\d\d(?!\d)|^\d\d[.:]\d\d$/;
 const TIME_AGO =
-  /(^| )(vor|il y a|hace|há|před|acum|πριν|منذ|قبل|לפני) \S+ \S|\S (ago|fa|atrás|geleden|temu|sedan|siden|sitten|önce|lalu|trước|назад|тому|پیش|पहले)( |$)|\d ?\S{1,3} ?[前전]$|ที่แล้ว$/;
+  /(^| )(vor|il y a|hace|há|před|acum|πριν|منذ|قبل|לפני) \S+ \S|\S (ago|fa|atrás|geleden|temu|sedan|siden|sitten|önce|lalu|trước|назад|тому|پیش|पहले)( |$)|\d ?\S{1,3} ?[前전]$|ที่แล้ว$|^\d\d?[hdwy]$/;
 const DATE_NAME = /(^|[^a-z])(date|time|age|ago|when|ts)|[a-z](Date|Time)|timestamp|postdate/;
 const OTHER_DATE_NAME = /profile|extras|stats|join|regist|edited|lastedit|modified/i;
 const AUTHOR_NAME =
   /author|aut(o|eu)r|user|nick|display-?name|poster|sender|speaker|creator|member|(^|[^a-z])(fn|who|from)\b/i;
 const NOT_AUTHOR_NAME = /avatar|initials|rank|badge|role|flair|label|user-?title|status|count/i;
 const PROFILE_ADDRESS = /(^|[/?&_-])(u|users?|members?|memberlist|profiles?|people|author)[/.?=]|\/[@~]/i;
-const EDGE_SEPARATORS = /^[\s,:|·•»—–<[(-]+|[\s,:：|·•—–>\](-]+$/g;
+const EDGE_SEPARATORS = /^[\s,:|·•»—–<[(-]+|[\s,:：|·•»—–>\](-]+$/g;
 
 /** A node's tag and first class, without numbers. The same part of each post has the same signature. */
 export function signatureOf(element: Element | null): string {
@@ -53,8 +53,16 @@ const isTimeElement = (element: Element): boolean => element.localName === 'time
 
 export const endsSentence = (text: string): boolean => /([^\s.]{4}\.|[!?。！？])$/.test(text);
 
+/** The whole of "3 days ago" or "vor 3 Tagen", where only the amount has an element of its own. */
+function splitTimeAgo({ data, parentNode }: Text): string | undefined {
+  if (!/^\D{0,12}\d+ \S+$/.test(data)) return undefined;
+  const before = /(il y a|\S+) $/.exec(parentNode?.previousSibling?.nodeValue?.slice(-10) ?? '')?.[0] ?? '';
+  const after = /^ [^\s.,]+/.exec(parentNode?.nextSibling?.nodeValue ?? '')?.[0] ?? '';
+  return [data, before + data, data + after].find((phrase) => TIME_AGO.test(phrase));
+}
+
 export function dateAt(text: Text): Field | null {
-  const shown = textOf(text);
+  const shown = splitTimeAgo(text) ?? textOf(text);
   const hasClock = CLOCK.test(shown);
   const readsAsDate = (hasClock || CALENDAR_DATE.test(shown) || TIME_AGO.test(shown)) && !endsSentence(shown);
   const wrappers = wrappersOf(text);
@@ -97,7 +105,7 @@ function mayBeField(text: Text, parent: Element, outer: Element | null): 'date' 
     DATE_NAME.test(names) ||
     CLOCK.test(data) ||
     CALENDAR_DATE.test(data) ||
-    TIME_AGO.test(data);
+    TIME_AGO.test(data) || splitTimeAgo(text);
   if (mayBeDate && dateAt(text)) return 'date';
   const mayBeAuthor = AUTHOR_NAME.test(names) || PROFILE_ADDRESS.test(parent.getAttribute('href') ?? '');
   return mayBeAuthor && data.trim().length <= LONGEST_NAME ? 'author' : null;

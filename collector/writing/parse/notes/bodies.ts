@@ -26,7 +26,7 @@ export class NoteBodies {
 
   constructor(marks: Iterable<Mark>) {
     for (const target of new Set(Array.from(marks, (mark) => mark.target))) {
-      for (let holder: Element | null = target; holder; holder = holder.parentElement) {
+      for (let holder: Node | null = target; holder; holder = holder.parentElement) {
         this.targetsWithin.set(holder, (this.targetsWithin.get(holder) ?? 0) + 1);
       }
     }
@@ -34,6 +34,7 @@ export class NoteBodies {
 
   /** The nodes that make the note, or none if the target turns out to be a part of the page. */
   nodesOf({ target, label }: Mark, link: Element): Node[] {
+    if (!isElement(target)) return this.runFrom(target);
     let holder = target;
     for (let parent = holder.parentElement; parent; parent = holder.parentElement) {
       const isOwn = this.targetsWithin.get(parent) === 1 && !parent.contains(link) && opensParent(holder, label);
@@ -65,11 +66,11 @@ export class NoteBodies {
   }
 
   /** A label and what follows it, up to the next note or the end of the paragraph. */
-  private runFrom(label: Element): Node[] {
+  private runFrom(label: Node): Node[] {
     const nodes: Node[] = [label];
     const { previousSibling } = label;
     if (previousSibling?.nodeValue?.trim() === '[') nodes.unshift(previousSibling);
-    let hasWords = false;
+    let hasWords = !isElement(label);
     let breaks = 0;
     for (let node = label.nextSibling; node && !this.targetsWithin.has(node); node = node.nextSibling) {
       const isBlock = isElement(node) && node.localName !== 'dd' && !isInline(node);

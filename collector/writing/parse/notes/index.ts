@@ -21,7 +21,7 @@ const LONGEST_BACKLINK = 50;
 
 export class Footnotes {
   private readonly pending: Pending[] = [];
-  private readonly noteOfTarget = new Map<Element, Note | null>();
+  private readonly noteOfTarget = new Map<Node, Note | null>();
   private readonly keys = new Set<string>();
   private readonly roots = new Map<Node, { marks: Map<Element, Mark>; bodies: NoteBodies }>();
   /** Headings that had notes under them. */

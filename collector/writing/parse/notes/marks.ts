@@ -4,7 +4,8 @@ import { classOf } from '../../../dom/attributes';
 
 export interface Mark {
   label: string;
-  target: Element;
+  /** A text node, for a note that is only a line after a `<br>`. */
+  target: Element | Text;
 }
 
 const LABEL =

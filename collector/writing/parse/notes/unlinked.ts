@@ -1,5 +1,6 @@
 // Footnotes without links: bare superscripts in the text, and notes at the end that open with the same labels.
 import { BLOCK_TAGS } from '../../../dom/block-tags';
+import { isText } from '../../../dom/flat-tree';
 import { labelIn, type Mark } from './marks';
 
 /** An exponent follows a number, a bracket, a variable or a unit. A mark follows a word or punctuation. */
@@ -18,12 +19,21 @@ function opensLine(node: Node): boolean {
 const follows = (later: Node, earlier: Node): boolean =>
   earlier.compareDocumentPosition(later) === Node.DOCUMENT_POSITION_FOLLOWING;
 
-/** The first element under each label. */
-function byLabel(
-  elements: Element[],
-  labelOf: (element: Element, index: number) => string | undefined,
-): Map<string | undefined, Element> {
-  return new Map(elements.map((element, index) => [labelOf(element, index), element] as const).reverse());
+const leadingLabel = (node: Node | null): string | undefined =>
+  LEADING_LABEL.exec(`${node?.textContent?.trimStart().slice(0, 20)} `)?.[1];
+
+/** The first node under each label. */
+function byLabel<Target>(
+  nodes: Target[],
+  labelOf: (node: Target, index: number) => string | undefined,
+): Map<string | undefined, Target> {
+  return new Map(nodes.map((node, index) => [labelOf(node, index), node] as const).reverse());
+}
+
+/** The texts that open a line, in the boxes that hold these line breaks. */
+function lineOpenings(breaks: Element[]): Text[] {
+  const boxes = new Set(breaks.flatMap(({ parentNode }) => parentNode ?? []));
+  return [...boxes].flatMap(({ childNodes }) => Array.from(childNodes).filter(isText).filter(opensLine));
 }
 
 /** The superscripts in `article` that are marks. Every label must have its note, since a few may match by chance. */
@@ -47,16 +57,14 @@ export function findUnlinkedMarks(article: Element): Map<Element, Mark> {
   const list = after('ol:not([class*="comment"], nav *)').pop();
   const notes = [
     byLabel(after('sup').filter(opensLine), labelOf),
-    byLabel(
-      after('p, li, small, div').reverse(),
-      (one) => LEADING_LABEL.exec(one.firstChild?.textContent?.slice(0, 20).concat(' ') ?? '')?.[1],
-    ),
+    byLabel(lineOpenings(after('br')).reverse(), leadingLabel),
+    byLabel(after('p, li, small, div').reverse(), ({ firstChild }) => leadingLabel(firstChild)),
     // Steps or a ranking have text after them.
     byLabel(list && !list.nextElementSibling?.matches('p, h2, h3') ? Array.from(list.children) : [], (_item, index) =>
       String(index + 1),
     ),
   ].find((found) => labels.every((label) => found.has(label)));
   return new Map(
-    notes && marks.map((mark) => [mark, { label: labelOf(mark) ?? '', target: notes.get(labelOf(mark)) as Element }]),
+    notes && marks.map((mark) => [mark, { label: labelOf(mark) ?? '', target: notes.get(labelOf(mark)) as Mark['target'] }]),
   );
 }
