@@ -1,8 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
-import type { MarkedText, Passage } from '~/lib/search/passages';
+import type { MarkedText, MatchedPassage } from '~/lib/search/passages';
 import { Text } from '../ui/text';
 
-const SOURCES: Record<Passage['kind'], string> = { author: 'By ', highlight: 'Highlight: ', note: 'Note: ', text: '' };
+const SOURCES: Record<MatchedPassage['kind'], string> = {
+  author: 'By ',
+  highlight: 'Highlight: ',
+  note: 'Note: ',
+  text: '',
+};
 
 /** For inside a `Text` of the same variant. */
 export function Marked({ text, marks, variant }: MarkedText & { variant: 'body' | 'detail' }): ReactElement {
@@ -21,7 +26,7 @@ export function Marked({ text, marks, variant }: MarkedText & { variant: 'body' 
   );
 }
 
-export function SearchPassage({ passage }: { passage: Passage }): ReactElement {
+export function SearchPassage({ passage }: { passage: MatchedPassage }): ReactElement {
   return (
     <Text variant="detail" numberOfLines={3} className="my-0.5">
       <Text variant="label">{SOURCES[passage.kind]}</Text>

@@ -1,6 +1,6 @@
 // What a row of the Library shows.
 import { paced, type Steps } from '~/lib/async/steps';
-import { findPassage, markTerms, type Passage, type PassageSource } from '~/lib/search/passages';
+import { findPassage, markTerms, type MatchedPassage, type PassageSource } from '~/lib/search/passages';
 import { columnsOf } from '~/lib/storage/columns';
 import type { SearchTerm } from '~/lib/storage/search-tokens';
 import type { Span } from '~/lib/text/spans';
@@ -25,7 +25,7 @@ export interface LibraryItem extends ListedPage {
   progress: number;
   /** Where a search has found it. */
   titleMarks?: Span[];
-  passage?: Passage | null;
+  passage?: MatchedPassage | null;
 }
 
 /** SQL for after FROM: the entries in a JSON list, each with its `place` there. */

@@ -30,7 +30,7 @@ export interface PassageSource {
   about?: string;
 }
 
-export interface Passage extends MarkedText {
+export interface MatchedPassage extends MarkedText {
   kind: PassageSource['kind'];
   /** The words of the article at which to open it. */
   find?: string;
@@ -126,7 +126,7 @@ function excerptAt(text: string, offset: number): string {
 }
 
 /** The first passage in which the most terms stand together, or null if the sources hold none. */
-export function* findPassage(sources: PassageSource[], terms: SearchTerm[]): Steps<Passage | null> {
+export function* findPassage(sources: PassageSource[], terms: SearchTerm[]): Steps<MatchedPassage | null> {
   const section = yield* bestSection(sources, terms);
   if (!section) return null;
   const { kind, text, following, about } = section;
