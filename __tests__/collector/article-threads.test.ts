@@ -44,6 +44,29 @@ testThread(
 );
 
 testThread(
+  'a board that has each author’s panel twice',
+  'en',
+  underTitle,
+  (author, date, text, i) =>
+    `<article class="cPost"><div class="pane_mobile"><h3><a class="user-avatar" href="/profile/${author}">${author}</a></h3></div><aside class="pane"><h3><strong><a href="/profile/${author}">${author}</a></strong></h3><ul><li>Members<li>${i}12 posts</ul></aside><div class="column"><div class="meta"><time><span>${date}</span></time></div><div class="wrap"><div class="richText"><p>${text}</p><a role="button">Click to expand</a></div>${i === 1 ? '<div data-role="memberSignature"><p>Bake every day as though the queen were coming to tea, and never trust a thin cook.</p></div>' : ''}</div></div></article>`,
+  { dropped: ['Members', 'queen', 'expand'] },
+);
+
+test.each([
+  ['<span class="date">06-12-2023, <span class="time">04:10 PM</span></span>', '06-12-2023, 04:10 PM'],
+  ['<a href="/activity">20 days</a> ago', '20 days ago'],
+  ['<time><span>April 2, 2024</span><span>1 yr</span></time>', 'April 2, 2024'],
+])('reads the date %s whole', async (markup, date) => {
+  const [title, posts] = THREADS.en;
+  const all = posts.map(
+    ([author, , text]) =>
+      `<div class="post"><div><a class="user" href="/users/${author}">${author}</a> ${markup}</div><div class="text"><p>${text}</p></div></div>`,
+  );
+  const { articleText } = await collect(htmlPage(MENU + underTitle(title, all.join('')), { title }));
+  expect(articleText).toContain(`Rye Fan · ${date}\n`);
+});
+
+testThread(
   'a table with a row for each post',
   'de',
   (title, all) => `<h1>${title}</h1><table width="100%"><tr><th>Autor<th>Nachricht</tr>${all}</table>`,

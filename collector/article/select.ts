@@ -68,9 +68,11 @@ export function selectArticle(analysis: PageAnalysis | null, title: string): Sel
   const draft = new Draft(features, live, analysis.headline, new Set(choice?.passages), new Set(choice?.media));
   const thread = findThread(draft);
   if (!choice && !thread) return wholePage({ title, headline });
-  if (!thread?.opening) keepLabels(draft);
+  if (!thread?.posts[0]?.author) keepLabels(draft);
   const body = choice?.body ?? features.page;
   const panels = findPanels(draft, rootRegion(draft, body));
-  const root = live.boxes[rootRegion(draft, body).index] as Element;
+  const holder = live.boxes[rootRegion(draft, body).index] as Element;
+  // An opening post may wrap its replies, and so the whole article.
+  const root = thread?.posts.find(({ nodes }) => nodes[0].contains(holder))?.nodes[0] ?? holder;
   return { found: true, title, headline, root, keeps: keepsTest(draft, { thread, panels }), thread, panels };
 }

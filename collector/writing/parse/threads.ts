@@ -1,6 +1,6 @@
 // A thread: each post under its author and date, a rule between posts, and replies as nested quotations.
 import type { Byline, Post, Thread } from '../../article/selection';
-import { flatAncestors } from '../../dom/flat-tree';
+import { flatAncestors, isElement } from '../../dom/flat-tree';
 import { PLAIN, plainRun, type BlockNode } from '../tree';
 import { readAs } from './element-rules';
 import type { ElementRule, Parser } from './parser';
@@ -8,6 +8,7 @@ import { unwrapQuote } from './quotes';
 
 /** Deeper replies are written at this depth, or they would have no width left. */
 const DEEPEST_REPLY = 8;
+const BUTTONS = 'button, a[role="button"]:not([href])';
 
 export function bylineBlocks({ author, date }: Byline): BlockNode[] {
   if (!author && !date) return [];
@@ -37,7 +38,7 @@ function readPost(post: Post, parser: Parser): true {
   const { flow, keeps } = parser;
   const last = flow.finish().at(-1);
   if (last && last.kind !== 'rule' && last.kind !== 'heading') flow.addBlock({ kind: 'rule' });
-  parser.keeps = (node) => node.nodeName !== 'BUTTON' || !!(node as Element).querySelector('img');
+  parser.keeps = (node) => !isElement(node) || !node.matches(BUTTONS) || !!node.querySelector('img');
   for (const block of postBlocks(post, 0, parser)) flow.addBlock(block);
   parser.keeps = keeps;
   parser.noteLeftOut();

@@ -43,7 +43,8 @@ function slotOf(node: Node, side: string): string {
 
 const isShown = (node: Node): boolean => !isElement(node) || !isHidden(node);
 
-const isSignature = (node: Node): boolean => isElement(node) && SIGNATURE.test(`${classOf(node)} ${node.getAttribute('data-role')}`);
+const isSignature = (node: Node): boolean =>
+  isElement(node) && SIGNATURE.test(`${classOf(node)} ${node.getAttribute('data-role')}`);
 
 function partsOf({ box, fields }: PostTemplate, posts: Set<Node>, holders: Set<Node>): Part[] {
   const parts: Part[] = [];
@@ -93,6 +94,12 @@ function isExtra({ node, slot }: Part, { weightOf, isTemplateText, isChosen }: B
   return weightOf(node) > SHORTEST_EXTRA && isChosen(node);
 }
 
+/** Boards show the author's panel twice, for narrow and for wide screens. */
+function repeatsField(node: Node, { fields }: PostTemplate): boolean {
+  const textOf = ({ textContent }: Node): string | undefined => textContent?.trim();
+  return matchesIn([node], 'a:not(p a)').some((link) => fields.some((field) => textOf(field) === textOf(link)));
+}
+
 /** "Reply" and "Share" may stand in the body's own box. */
 function withoutClosingLinks(node: Node, { isTemplateText, weightOf }: BodyMeasures): Node[] {
   const children = WRAPPER.test(node.nodeName.toLowerCase()) ? flatChildren(node) : [];
@@ -115,7 +122,7 @@ export function findBodies(posts: PostTemplate[], measures: BodyMeasures): Node[
   const hasShared = (parts: Part[]): boolean => parts.some(({ slot }) => slot === shared);
   if (all.filter(hasShared).length <= posts.length / 2) return null;
 
-  return all.map((parts) => {
+  return all.map((parts, post) => {
     const own = hasShared(parts)
       ? shared
       : heaviestSlot(
@@ -139,7 +146,8 @@ export function findBodies(posts: PostTemplate[], measures: BodyMeasures): Node[
       const inner = starts.has(part.node)
         ? matchesIn([part.node], '[class]').filter((one) => signatureOf(one) === shared)
         : [];
-      return inner.length ? inner : isExtra(part, measures) ? part.node : [];
+      if (inner.length) return inner;
+      return isExtra(part, measures) && !repeatsField(part.node, posts[post] as PostTemplate) ? part.node : [];
     });
   });
 }

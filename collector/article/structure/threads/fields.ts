@@ -25,7 +25,8 @@ const DATE_NAME = /(^|[^a-z])(date|time|age|ago|when|ts)|[a-z](Date|Time)|timest
 const OTHER_DATE_NAME = /profile|extras|stats|join|regist|edited|lastedit|modified/i;
 const AUTHOR_NAME =
   /author|aut(o|eu)r|user|nick|display-?name|poster|sender|speaker|creator|member|(^|[^a-z])(fn|who|from)\b/i;
-const NOT_AUTHOR_NAME = /avatar|initials|rank|badge|role|flair|label|user-?title|status|count/i;
+const NOT_AUTHOR_NAME = /rank|badge|role|flair|label|user-?title|status|count/i;
+const AVATAR_NAME = /avatar|initials/i;
 const PROFILE_ADDRESS = /(^|[/?&_-])(u|users?|members?|memberlist|profiles?|people|author)[/.?=]|\/[@~]/i;
 const EDGE_SEPARATORS = /^[\s,:|·•»—–<[(-]+|[\s,:：|·•»—–>\](-]+$/g;
 
@@ -51,6 +52,11 @@ const nameOf = (element: Element): string =>
 
 const isTimeElement = (element: Element): boolean => element.localName === 'time' || element.hasAttribute('datetime');
 
+/** The day and the time of day may each have an element of their own. */
+const joinsDayAndClock = (element: Element): boolean =>
+  /^([\d./-]{6,10},?|\S+,) \d\d?:\d\d( ?[AP]M)?$/i.test(textOf(element).replace('\u200e', '')) &&
+  /date/i.test(nameOf(element));
+
 export const endsSentence = (text: string): boolean => /([^\s.]{4}\.|[!?。！？])$/.test(text);
 
 /** The whole of "3 days ago" or "vor 3 Tagen", where only the amount has an element of its own. */
@@ -66,13 +72,16 @@ export function dateAt(text: Text): Field | null {
   const hasClock = CLOCK.test(shown);
   const readsAsDate = (hasClock || CALENDAR_DATE.test(shown) || TIME_AGO.test(shown)) && !endsSentence(shown);
   const wrappers = wrappersOf(text);
-  const time = wrappers.find(isTimeElement);
+  const time = wrappers.find(isTimeElement) ?? (readsAsDate ? wrappers.slice(1).find(joinsDayAndClock) : undefined);
   const named = wrappers.find((one) => DATE_NAME.test(nameOf(one)) && textOf(one) === shown);
   if (!shown || shown.length > LONGEST_FIELD || !(time || readsAsDate || (named && !endsSentence(shown)))) return null;
   const around = flatParent(wrappers.at(-1) ?? text);
-  const isOtherDate = [...wrappers, around].some((one) => one && OTHER_DATE_NAME.test(classOf(one)));
+  const isOtherDate =
+    /^(regist|join)/i.test(shown) || [...wrappers, around].some((one) => one && OTHER_DATE_NAME.test(classOf(one)));
   const score = (time || (named && readsAsDate) ? DECLARED : readsAsDate ? 2 : 1) + Number(hasClock);
-  return { node: time ?? text, text: (time && textOf(time)) || shown, score: isOtherDate ? 0.5 : score };
+  // A `<time>` may hold a long and a short form of its date.
+  const isWhole = CALENDAR_DATE.test(shown) && !CLOCK.test(time?.textContent ?? '');
+  return { node: time ?? text, text: (time && !isWhole && textOf(time)) || shown, score: isOtherDate ? 0.5 : score };
 }
 
 export function authorAt(text: Text): Field | null {
@@ -83,7 +92,9 @@ export function authorAt(text: Text): Field | null {
   // A name may also stand bare, just before its date.
   const innermost = own[0] ?? (text.previousSibling ? undefined : wrappers[0]);
   const link = own.find(({ localName }) => localName === 'a');
-  if (!innermost || NOT_AUTHOR_NAME.test(`${classOf(innermost)} ${link && classOf(link)}`) || dateAt(text)) return null;
+  const classes = `${innermost && classOf(innermost)} ${link && classOf(link)}`;
+  const areInitials = name.length < 4 && AVATAR_NAME.test(classes);
+  if (!innermost || areInitials || NOT_AUTHOR_NAME.test(classes) || dateAt(text)) return null;
   const href = link?.getAttribute('href');
   const isDeclared = own.some((one) => one.localName === 'cite' || AUTHOR_NAME.test(nameOf(one)));
   if (!isDeclared && own.some(({ localName }) => localName === 'button')) return null;
@@ -105,7 +116,8 @@ function mayBeField(text: Text, parent: Element, outer: Element | null): 'date' 
     DATE_NAME.test(names) ||
     CLOCK.test(data) ||
     CALENDAR_DATE.test(data) ||
-    TIME_AGO.test(data) || splitTimeAgo(text);
+    TIME_AGO.test(data) ||
+    splitTimeAgo(text);
   if (mayBeDate && dateAt(text)) return 'date';
   const mayBeAuthor = AUTHOR_NAME.test(names) || PROFILE_ADDRESS.test(parent.getAttribute('href') ?? '');
   return mayBeAuthor && data.trim().length <= LONGEST_NAME ? 'author' : null;
@@ -118,7 +130,7 @@ function withHalves(fields: Text[]): Text[][] {
     const path = flatAncestors(field).slice(2, 7).map(signatureOf).join();
     if (!paths.get(path)?.push(field)) paths.set(path, [field]);
   }
-  const halves = [...paths.values()].filter(({ length }) => length > 0.3 * fields.length);
+  const halves = [...paths.values()].filter(({ length }) => length > Math.max(1, 0.2 * fields.length));
   return halves.length > 1 ? [fields, ...halves] : [fields];
 }
 
@@ -137,8 +149,10 @@ export function fieldGroups(texts: Text[]): Text[][] {
     slot.all.push(text);
   });
   // Where nearly all of a slot's texts are dates, the rest are dates in words that we don't know.
+  // Names count only from the first known one, since a breadcrumb may share their markup.
+  const widen = (some: Text[], all: Text[]): Text[] => (some.length > 0.6 * all.length ? all : some);
   return [...slots.values()]
-    .flatMap(({ date, author, all }) => [date, author].map((some) => (some.length > 0.6 * all.length ? all : some)))
+    .flatMap(({ date, author, all }) => [widen(date, all), widen(author, all.slice(all.indexOf(author[0] as Text)))])
     .flatMap(withHalves)
     .filter(({ length }) => length);
 }

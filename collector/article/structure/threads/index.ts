@@ -1,10 +1,11 @@
 // Threads and live reports: boxes that repeat down the page, each with a body and an author or a time.
 import { flatAncestors } from '../../../dom/flat-tree';
 import { hintSet } from '../../features/hints';
+import { ENDINGS } from '../../features/text';
 import type { Byline, Thread } from '../../selection';
 import type { Passage } from '../../features/types';
 import type { Draft } from '../draft';
-import { authorAt, bestField, dateAt, DECLARED, fieldGroups } from './fields';
+import { authorAt, bestField, dateAt, DECLARED, fieldGroups, LONGEST_FIELD } from './fields';
 import {
   BYLINE_REACH,
   findLoneReply,
@@ -30,6 +31,7 @@ function remarksIn({ posts, written }: Series, draft: Draft, groups: Text[][], i
   const isRemark = ({ author, date, body }: FoundPost): boolean =>
     author?.score === DECLARED &&
     (date?.score ?? 0) > 1 &&
+    body.every((node) => index.textsIn(node).every((text) => rest.has(text))) &&
     body.some((node) => /\S \S+ \S|[。！？]/.test(node.textContent ?? ''));
   const limits = new Set(own.flatMap(flatAncestors));
   return findSeries(draft, fields, index, limits, (series) => isMostly(series.posts, isRemark))?.posts ?? [];
@@ -64,6 +66,13 @@ function takeOpening(draft: Draft, series: Series, index: TextIndex): Byline | n
   return bylineOf({ author, date });
 }
 
+/** Above its first post, a board counts posts, pages and visitors. */
+function dropStatusLines({ chosen }: Draft, { first }: Series): void {
+  const above = [...chosen].filter(({ index }) => index < first.index);
+  if (above.some(({ size }) => size > LONGEST_FIELD)) return;
+  for (const line of above) if (line.shape.digits && line.shape.ending !== ENDINGS.question) chosen.delete(line);
+}
+
 /** Finds the page's thread, if it has one, and adds its passages to the draft. */
 export function findThread(draft: Draft): Thread | null {
   if (isPlainStory(draft)) return null;
@@ -75,10 +84,12 @@ export function findThread(draft: Draft): Thread | null {
   const index = new TextIndex(draft.live.texts);
   const repeated = candidates.filter(({ length }) => length > 1);
   const main =
-    findSeries(draft, repeated, index, new Set(), (series) => isMainContent(draft, series)) ??
-    findLoneReply(draft, candidates.filter(({ length }) => length === 1).flat(), index);
+    findSeries(draft, repeated, index, new Set(draft.live.boxes.slice(0, 1)), (series) =>
+      isMainContent(draft, series),
+    ) ?? findLoneReply(draft, candidates.filter(({ length }) => length === 1).flat(), index);
   if (!main) return null;
   const opening = takeOpening(draft, main, index);
+  if (main.hasAuthors && !opening) dropStatusLines(draft, main);
   draft.chosen.add(main.first).add(main.last);
   const posts = [...main.posts, ...remarksIn(main, draft, groups, index)];
   return { opening, posts: nestPosts(posts.sort((a, b) => index.positionOf(a.box[0]) - index.positionOf(b.box[0]))) };

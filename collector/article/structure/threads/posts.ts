@@ -34,9 +34,12 @@ function measuresOf(posts: FoundPost[], index: TextIndex, isChosen: (text: Text)
   const isRepeated = (text: Text, share = 1 / 3): boolean =>
     text.length < FULL_LINE * 2 && (uses.get(wordingOf(text)) ?? 0) > Math.max(1, share * posts.length);
   const weights = new Map<Text, number>();
+  const seen = new Set<string>();
   for (const text of posts.flatMap(({ texts }) => texts)) {
+    const isQuoted = text.length > FULL_LINE && seen.has(text.data);
+    seen.add(text.data);
     const size = isWithin(text, 'a[href], button, h1') ? 0 : shapeOf(text.data.trim()).size;
-    weights.set(text, size * Math.min(1, size / FULL_LINE) * (isRepeated(text) ? 0.1 : 1));
+    weights.set(text, size * Math.min(1, size / FULL_LINE) * (isQuoted ? 0.01 : isRepeated(text) ? 0.1 : 1));
   }
   return {
     weightOf: (node) => index.textsIn(node).reduce((sum, text) => sum + (weights.get(text) ?? 0), 0),

@@ -32,13 +32,19 @@ export function findSeries(
     const boxes = postBoxes(fields, index, limits);
     return { fields, boxes, fit: fitOf(boxes, index) };
   });
-  for (const { fields, boxes } of candidates.sort((a, b) => b.fit - a.fit).slice(0, MOST_TRIES)) {
+  // A post's name and date lead to the same boxes, which need judging only once.
+  const refused = new Set<number>();
+  let tries = 0;
+  for (const { fields, boxes, fit } of candidates.sort((a, b) => b.fit - a.fit)) {
+    if (refused.has(fit)) continue;
+    if (++tries > MOST_TRIES) break;
     const posts = readPosts(boxes, fields, index, (text) => draft.isChosen(text));
     const [first, last] = [draft.passageOf(posts[0]?.texts[0]), draft.passageOf(posts.at(-1)?.texts.at(-1))];
     if (posts.length < Math.min(2, fields.length) || !first || !last) continue;
     const written = posts.flatMap(({ body }) => body.flatMap((node) => index.textsIn(node)));
     const series = { posts, first, last, written, hasAuthors: isMostly(posts, ({ author }) => author) };
     if (test(series)) return series;
+    if (isMostly(posts, ({ author, date }) => author && date)) refused.add(fit);
   }
   return undefined;
 }
