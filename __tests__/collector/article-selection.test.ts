@@ -234,6 +234,14 @@ describe('in the middle of a story', () => {
       'a disclaimer',
       '<p>Nothing here constitutes professional advice, and we accept no liability for falls from ladders.</p>',
     ],
+    [
+      'a table of offers',
+      `<div><div>Best deals today</div><table>${each(['Oak', 'Ash'], (wood) => `<tr><td>${wood} ladders<td>$89.99<td><a rel="sponsored" href="https://shop.example/">View</a>`)}</table></div>`,
+    ],
+    [
+      'a shop’s offer',
+      '<div><div><a rel="sponsored" href="/go/1">Oak ladders</a></div><div>$89.99</div><p>These ladders fold flat and last for a whole lifetime of picking.</p><div><a rel="sponsored" href="/go/1">Buy</a></div></div>',
+    ],
     ['an advert', '<div class="ad-slot"><p>Buy ladders now.</p></div>'],
     ['a hidden message', '<div hidden><p>Your ladders were ordered.</p></div>'],
     ['invisible text', '<p style="visibility:hidden">The ladders are invisible.</p>'],

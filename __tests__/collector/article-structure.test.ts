@@ -35,6 +35,10 @@ test.each([
     'roles',
     `<div><div role="tablist">${tabs((name) => `<span role="tab">${name}</span>`)}</div>${panels((index) => `role="tabpanel" ${closed(index)}`)}</div>`,
   ],
+  [
+    'two lists',
+    `<ul>${tabs((name) => `<li><a href="#">${name}</a>`)}</ul><ul>${tabs((name, index) => `<li ${closed(index)}><pre>get ${name}</pre>`)}</ul>`,
+  ],
 ])('writes each panel under its name, for tabs made of %s', async (_, html) => {
   expect(await middleOf(html)).toBe(SYSTEMS.map((name) => `**${name}**\n\n\`\`\`\nget ${name}\n\`\`\``).join('\n\n'));
 });
@@ -64,6 +68,7 @@ test.each([
   'position:absolute;transform:scale(0)',
   'position:absolute;top:-9999px',
   'display:inline-block;width:0;height:0;overflow:hidden;opacity:0',
+  'position:absolute;scale:0',
 ])('leaves a tooltip with %s out of its sentence', async (style) => {
   const html = `<p>Each tree has a <span>rootstock<span style="${style}">The lower part.</span></span> of its own.</p>`;
   expect(await middleOf(html)).toBe('Each tree has a rootstock of its own.');
@@ -87,6 +92,18 @@ test.each([
     '<div><template><iframe src="https://tube.example/w/9"></iframe></template><button>Play</button></div>',
     'https://tube.example/w/9',
   ],
+  [
+    '<div class="consent"><button>Allow</button><iframe class="video" src="about:blank" data-src-blocked="https://video.example/embed/7"></iframe></div>',
+    'https://video.example/embed/7',
+  ],
+  [
+    `<div class="cookie-blocker"><p>Video laden</p><script type="text/template">${btoa('<iframe src="https://video.example/embed/8"></iframe>')}</script></div>`,
+    'https://video.example/embed/8',
+  ],
+  [
+    '<div class="embed-privacy"><p>Click to load, or <a href="https://video.example/watch?v=9">open it</a>.</p></div>',
+    'https://video.example/watch?v=9',
+  ],
 ])('makes a link of the click-to-load video %s', async (html, address) => {
   expect(await middleOf(html)).toContain(`](${address})`);
 });
@@ -105,6 +122,36 @@ test('leaves a figure’s download links and spacers out, but not the links in i
   const html = `<figure><img src="a-800x600.png"><img src="s-1x1.png" width="40" height="1"><figcaption>Frost days. Source: <a href="b.png">chart</a></figcaption>
     <p><a href="a-1600x1200.png">Originalgröße</a> | <a href="a.pptx">Folie</a></p></figure>`;
   expect(await middleOf(html)).toBe('![](a-800x600.png)\n\nFrost days. Source: [chart](b.png)');
+});
+
+test.each([
+  '<figure>%<figcaption><div><a href="#">Open in viewer</a></div>Yield by year.</figcaption></figure>',
+  '<div class="figure">%<div class="downloads">Get: <ul><li><a href="f?t=1">PPT</a></ul></div><div class="caption">Yield by year.</div></div>',
+])('writes only the picture and caption of %s', async (html) => {
+  expect(await middleOf(html.replace('%', '<img src="y-800x600.png">'))).toMatch(
+    /^!\[\]\(\S*y-800x600.png\)\s+\*?Yield by year.\*?$/,
+  );
+});
+
+test('writes a copy for another screen size once, and a refrain each time', async () => {
+  const line = 'And the pears came down in the morning.';
+  const count = async (html) => (await middleOf(html)).split(line).length - 1;
+  expect(
+    await count(
+      each(['mobile', 'desktop'], (size) => `<div class="${size}-only"><h3>Song</h3><div>${line}</div></div>`),
+    ),
+  ).toBe(1);
+  expect(await count(each(['The wind got up.', 'The ladder fell.'], (verse) => `<p>${verse}</p><p>${line}</p>`))).toBe(
+    2,
+  );
+  expect(
+    await count(
+      each(
+        ['The wind got up.', 'The ladder fell.'],
+        (verse) => `<div class="stanza"><p>${verse}</p><p>${line}</p></div>`,
+      ),
+    ),
+  ).toBe(2);
 });
 
 test('reads a same-origin frame where it stands, and a frameset', async () => {
@@ -150,6 +197,7 @@ test.each([
   '<p><sup>1</sup> By the deeds.</p><p><sup>2</sup> Sheet 41.</p>',
   '<p>1. By the deeds.</p><p>2. Sheet 41.</p>',
   '<h3>Notes</h3><ol><li>By the deeds.<li>Sheet 41.</ol>',
+  '<div>1) By the deeds.<br>2) Sheet <span>41</span>.<br></div>',
 ])('makes footnotes of bare superscripts, but not of an exponent, with the notes %s', async (notes) => {
   const text =
     '<p>The orchard covers 900 m<sup>2</sup> in all.<sup>1</sup> It was mapped in 1994<sup>2</sup> by the parish.</p>';

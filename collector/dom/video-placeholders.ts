@@ -2,9 +2,11 @@
 import { classOf } from './attributes';
 
 const SOURCE_ATTRIBUTE =
-  /^(video-?id|src|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo|content$))/;
+  /^(video-?id|src|onclick)$|^data-(id$|.*(src|url|href|video|embed|iframe|player|youtube|yt|vimeo|content$|settings$))/;
 const VIDEO_NAME = /video|player|embed|youtube|vimeo|(^|[^a-z])yt/i;
-const VIDEO_ADDRESS = /[/.](embed|player|videos?|youtu\.?be|vimeo)[/.-]|\.(mp4|webm|m3u8)(\?|$)/i;
+const VIDEO_ADDRESS = /[/.](embed|player|videos?|youtu\.?be|vimeo)[/.-]|\/watch\?v=|\.(mp4|webm|m3u8)(\?|$)/i;
+const WATCH_PAGE = /\/watch\?v=|youtu\.be\/.|vimeo\.com\/\d/;
+const CONSENT_NAME = /privacy|consent|cookie|gdpr/i;
 const OTHER_FILE = /\.(jpe?g|png|gif|webp|avif|svg|js|json|css)(\?|$)/i;
 const FRAME_SOURCE = /<iframe[^>]*\ssrc=["']([^"']+)/i;
 const HOSTS = [
@@ -52,7 +54,10 @@ function statedAddress(element: Element): string | undefined {
     const address = addressIn(element.getAttribute(attribute)?.trim() ?? '', element, name);
     if (address) return address;
   }
-  return undefined;
+  const name = classOf(element);
+  if (!CONSENT_NAME.test(name) || !VIDEO_NAME.test(name)) return undefined;
+  // A consent note may offer to open the video on its own site.
+  return Array.from(element.querySelectorAll('a'), ({ href }) => href).find((href) => WATCH_PAGE.test(href));
 }
 
 /** Custom elements may be placeholders too. */

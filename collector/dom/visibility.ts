@@ -51,7 +51,10 @@ function isClippedAway(style: CSSStyleDeclaration): boolean {
 function isTooltip(element: Element, style: CSSStyleDeclaration): boolean {
   if (element.getAttribute('role') === 'tooltip') return true;
   const isUnseen =
-    style.opacity === '0' || style.scale === '0' || style.maxHeight === '0px' || style.transform.startsWith('matrix(0, 0, 0, 0');
+    style.opacity === '0' ||
+    style.scale === '0' ||
+    style.maxHeight === '0px' ||
+    style.transform.startsWith('matrix(0, 0, 0, 0');
   const parent = isUnseen && flatParent(element);
   if (!parent || !element.textContent?.trim()) return false;
   return !BLOCK_TAGS.has(element.localName) || getComputedStyle(parent).display.startsWith('inline');

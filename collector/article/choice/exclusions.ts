@@ -12,6 +12,25 @@ const LEAST_PROSE = 15;
 /** Some pages close their `<main>` too early, so text outside it stays if it is this likely. */
 const VERY_LIKELY = 0.8;
 
+const SHORTEST_COPY = 30;
+/** The probability that a copy needs to stay: in the same markup as its original, and in other markup. */
+const [REFRAIN, SURELY_WRITTEN_TWICE] = [0.55, 0.9];
+
+/** Text that stands again in another container, as for another screen size. */
+function findCopies(passages: Passage[], probabilityOf: ProbabilityOf): Passage[] {
+  const long = passages.filter(({ size, block }) => size > SHORTEST_COPY && block.kind !== 'code');
+  const likeliest = new Map<string, Passage>();
+  for (const passage of long) {
+    const other = likeliest.get(passage.block.text);
+    if (!other || probabilityOf(passage) > probabilityOf(other)) likeliest.set(passage.block.text, passage);
+  }
+  return long.filter((passage) => {
+    const { wider, path } = (likeliest.get(passage.block.text) as Passage).region;
+    const needed = path === passage.region.path ? REFRAIN : SURELY_WRITTEN_TWICE;
+    return wider !== passage.region.wider && probabilityOf(passage) < needed;
+  });
+}
+
 /** The passages that are not the article, however much they look like it. */
 export function excludedPassages(
   features: PageFeatures,
@@ -19,7 +38,7 @@ export function excludedPassages(
   probabilityOf: ProbabilityOf,
 ): Set<Passage> {
   const { regions, passages } = features;
-  const excluded = new Set(passages.filter(isNotice));
+  const excluded = new Set([...passages.filter(isNotice), ...findCopies(passages, probabilityOf)]);
   if (!headline) return excluded;
   const opening = passages
     .slice(headline.index + 1)

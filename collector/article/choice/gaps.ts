@@ -24,7 +24,7 @@ export function isBoilerplate({ hints }: Region, holder: Region): boolean {
   return (hints & ~holder.hints & BOILERPLATE & ~ASIDE) !== 0n;
 }
 
-/** Whether a uncertain passage with content on both sides of it reads as part of that content. */
+/** Whether an uncertain passage with content on both sides of it reads as part of that content. */
 function belongsBetween(passage: Passage, before: Passage, holder: Region, probability: number): boolean {
   const { block, region, shape, linkShare } = passage;
   const { kind } = block;
@@ -45,6 +45,7 @@ function belongsBetween(passage: Passage, before: Passage, holder: Region, proba
   const isWriting = isUnit || (region.tag === 'p' && linkShare < 0.6) || (kind === 'list' && linkShare < 0.9);
   if (isWriting && region.parent === holder && !region.name) return true;
   if (wrapper.tag === 'a' && wrapper.blocks > 1 && !wrapper.name) return true;
+  if (block.sponsored) return false;
   const isNear = region.depth - holder.depth <= NEAR;
   return (
     probability > (kind === 'table' || ((isUnit || isSentence) && isNear) ? WITH_STRONG_EVIDENCE : WITH_WEAK_EVIDENCE)

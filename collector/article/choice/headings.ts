@@ -46,7 +46,8 @@ export function settleHeadings(
         wider && (wider.size < size + LARGEST_CONTROL || (wider.blocks === 2 && wider.end === next.index))
           ? wider
           : region;
-      const isInFlow = isLabel && wrapper.wider === holder && kept.has(passages[at - 1] as Passage);
+      const isInFlow =
+        isLabel && !passage.advertLabels && wrapper.wider === holder && kept.has(passages[at - 1] as Passage);
       const isPlausible = !isBoilerplate(region, holder) && !cues.onward;
       if (isInFlow || (isPlausible && probabilityOf(passage) > (isLabel ? WITH_STRONG_EVIDENCE : WITH_WEAK_EVIDENCE)))
         kept.add(passage);

@@ -14,6 +14,10 @@ function isCaption(passage: Passage | undefined): boolean {
   return !!passage && (passage.block.kind === 'figure' || (passage.hints & CAPTION) !== 0n);
 }
 
+function isInLink(region: Region | null, limit: Region): boolean {
+  return !!region && region !== limit && (region.tag === 'a' || isInLink(region.parent, limit));
+}
+
 /** Chooses the media of the article, and adds the figures and captions that go with them to `kept`. */
 export function chooseMedia(
   { passages, media }: PageFeatures,
@@ -34,9 +38,10 @@ export function chooseMedia(
   function standsWithKept(region: Region, holder: Region): boolean {
     const around = region.blocks ? region : (region.wider ?? holder);
     if (around.depth <= holder.depth || holdsKept(around.first, around.end)) return true;
-    return (
-      around.blocks <= 3 && !around.headings && (around.linked < around.size / 2 || isCaption(passages[around.first]))
-    );
+    if (around.headings || around.prices || around.blocks > REACH) return false;
+    if (passages.slice(around.first, around.end).some(isCaption)) return true;
+    // A teaser links both its picture and its title.
+    return around.blocks <= 3 && around.linked <= (isInLink(region, around) ? 0 : around.size / 2);
   }
 
   function belongs(region: Region, next: number, needsBothSides: boolean): boolean {
@@ -60,9 +65,9 @@ export function chooseMedia(
     const { region, kind, next } = medium;
     if (!SHOWN.has(kind) || !belongs(region, next, kind === 'rule')) continue;
     chosen.add(medium);
-    const caption = passages[next];
-    const frame = caption && kind !== 'rule' && isCaption(caption) && commonRegion(region, caption.region);
-    if (frame && frame.blocks <= 2) kept.add(caption);
+    const caption = passages.slice(next, next + REACH).find(isCaption);
+    const frame = caption && kind !== 'rule' && commonRegion(region, caption.region);
+    if (frame && frame.first >= next - 1 && frame.end <= caption.index + 2) kept.add(caption);
   }
   for (const passage of passages) {
     const { block, region, index, linkShare } = passage;

@@ -10,7 +10,7 @@ import { addPlainBoxes } from './plain-boxes';
 import { completeRows } from './rows';
 
 /** The probability that a passage needs: the less sure the model is of a page, the more of it is kept. */
-const THRESHOLD = { whenSure: 0.57, perUncertainty: 0.9, lowest: 0.15, ofBest: 0.8 };
+const THRESHOLD = { whenSure: 0.6, perUncertainty: 0.9, lowest: 0.2, ofBest: 0.8 };
 /** Among fewer passages, a single uncertain one would lower the threshold for all. */
 const ENOUGH_PASSAGES = 50;
 

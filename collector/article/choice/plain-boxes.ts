@@ -10,7 +10,7 @@ const LARGEST_BOX = 8;
 const TOLD_BY_TAG = /^(details|aside|table|ol|ul|dl|li)$/;
 
 function isOnlyWriting(features: PageFeatures, box: Region, holder: Region): boolean {
-  if (box.fields || box.linked > box.size / 2 || /pull-?quote/.test(box.name)) return false;
+  if (box.fields || box.sponsored || box.linked > box.size / 2 || /pull-?quote/.test(box.name)) return false;
   return passagesIn(features, box).every((passage) => {
     const { block, region, linkShare, hints } = passage;
     const isActive = linkShare > 0.9 || (block.control && !block.level);

@@ -17,6 +17,7 @@ function addTo(sum: Totals, part: Totals): void {
   sum.linked += part.linked;
   sum.prose += part.prose;
   sum.headings += part.headings;
+  sum.teaserHeadings += part.teaserHeadings;
   sum.pictures += part.pictures;
   sum.fields += part.fields;
   sum.sponsored += part.sponsored;
@@ -54,6 +55,7 @@ function measure(block: Block, index: number, region: Region, inner: NameFeature
     linked: size * linkShare,
     prose: size * (1 - linkShare) * fullness * fullness,
     headings: block.level && 1,
+    teaserHeadings: Number(block.level > 0 && linkShare > 0.9 && !block.address.includes('#') && !block.outLinks),
     pictures: block.pictures,
     fields: block.fields,
     sponsored: block.sponsored,
@@ -76,6 +78,7 @@ function newPeers(id: number): Peers {
     linked: ZERO,
     prose: ZERO,
     headings: 0,
+    teaserHeadings: 0,
     pictures: 0,
     fields: 0,
     sponsored: 0,
@@ -136,6 +139,7 @@ export function measurePage({ head, boxes, blocks, media }: Outline, lexicon: Le
       linked: ZERO,
       prose: ZERO,
       headings: 0,
+      teaserHeadings: 0,
       pictures: 0,
       fields: 0,
       sponsored: 0,

@@ -11,6 +11,8 @@ export interface Totals {
   /** The size of what reads as sentences. */
   prose: number;
   headings: number;
+  /** Headings that lead to another page of the site. */
+  teaserHeadings: number;
   pictures: number;
   fields: number;
   sponsored: number;

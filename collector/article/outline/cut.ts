@@ -140,7 +140,8 @@ export function cutIntoRuns(root: Element, url: string): { runs: Run[]; texts: T
     place = { element: node, tag, parent, depth: parent.depth + 1, box: -1 };
     const medium = mediumKind(node, tag);
     if (medium) {
-      if (medium === 'rule') close(parent.tag);
+      // A player is judged apart from the button that loads it.
+      if (medium === 'rule' || (medium === 'player' && open?.tally.control)) close(parent.tag);
       const run = extend(node);
       addMedium(run, medium);
       if (medium === 'picture') run.tally.pictures++;

@@ -83,9 +83,13 @@ function keepNumberedSources({ features: { passages }, chosen }: Draft): void {
 function keepVideoPlaceholders({ features, live, chosen, media }: Draft): void {
   for (const medium of features.media) {
     const { kind, next, region } = medium;
-    const followsText = kind === 'player' && chosen.has(features.passages[next - 1] as Passage);
-    if (followsText && region.hints & CONSENT && placeholderVideo(live.boxes[region.index] as Element))
-      media.add(medium);
+    if (kind !== 'player' || !(region.hints & CONSENT)) continue;
+    const before = features.passages.slice(Math.max(0, next - 4), next).findLast(({ hints }) => !(hints & CONSENT));
+    const isVideo =
+      region.tag === 'iframe'
+        ? /video|youtube|vimeo/.test(region.name)
+        : placeholderVideo(live.boxes[region.index] as Element);
+    if (isVideo && chosen.has(before as Passage)) media.add(medium);
   }
 }
 

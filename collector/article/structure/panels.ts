@@ -81,9 +81,9 @@ function groupsInUnit({ region }: { region: Region }, live: LiveNodes): PanelGro
   const unit = /^(ul|ol|dl|figure)$/.test(region.tag) && live.boxes[region.index];
   if (!unit) return [];
   const maySlide = unit.querySelectorAll('img').length > 2;
-  return Array.from(unit.querySelectorAll(maySlide ? 'div, li, figure, img' : 'div, section, :scope > li:first-child')).flatMap(
-    (one) => panelGroupOf(one) ?? ((maySlide && !one.previousElementSibling && slidingGroupOf(one)) || []),
-  );
+  return Array.from(
+    unit.querySelectorAll(maySlide ? 'div, li, figure, img' : 'div, section, :scope > li:first-child'),
+  ).flatMap((one) => panelGroupOf(one) ?? ((maySlide && !one.previousElementSibling && slidingGroupOf(one)) || []));
 }
 
 /** Finds the tabs and slide shows under `root` that belong to the article, and adds their content to the draft. */

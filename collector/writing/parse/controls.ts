@@ -94,7 +94,7 @@ function isFigureControl(control: Element): boolean {
   const { href = '', origin } = control as HTMLAnchorElement;
   const isFile = FIGURE_FILE.test(href);
   const isButton =
-    !href ||
+    /^(#?$|javascript:)/.test(control.getAttribute('href') ?? '') ||
     control.hasAttribute('download') ||
     (origin === location.origin && !control.closest('figcaption, [class*="caption"]'));
   if (
@@ -105,8 +105,14 @@ function isFigureControl(control: Element): boolean {
     return false;
   // A link within a sentence or after a label, such as "Source:", is part of the caption.
   const [before, after] = [control.previousSibling?.nodeValue ?? '', control.nextSibling?.nodeValue ?? ''];
-  const standsAlone = !/[\p{L}:©]\s*$/u.test(before) && !/\p{L}{3}/u.test(after);
+  const standsAlone = !(before + after).trim() || (!/[\p{L}:©]\s*$/u.test(before) && !/\p{L}{3}/u.test(after));
   return standsAlone && labelOf(control).length < 2 * LONGEST_LABEL && isInFigure(control);
+}
+
+/** A figure's box of files, with the label above them. */
+function isDownloadBox(box: Element): boolean {
+  const isNamed = classOf(box).includes('download') && !box.querySelector('img, p');
+  return isNamed && !!box.parentElement?.closest('figure, .figure')?.querySelector('img');
 }
 
 /** Skips such a control, with the separator or file size after it. */
@@ -130,6 +136,7 @@ export const CONTROLS: ElementRule[] = [
     roles: ['button'],
     read: readControl,
   },
+  { tags: ['div'], read: isDownloadBox },
   // An icon font draws a word such as "info" as a picture.
   {
     classes: names('mw-editsection editsection material-icons material-icons-outlined material-symbols-outlined'),

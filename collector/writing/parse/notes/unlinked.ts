@@ -6,8 +6,8 @@ import { labelIn, type Mark } from './marks';
 /** An exponent follows a number, a bracket, a variable or a unit. A mark follows a word or punctuation. */
 const BASE_OF_EXPONENT =
   /(^|[^\p{L}\d])(\d{1,3}|[a-zA-Zα-ω]|[a-zµ]m|ft|in|sin|cos|tan|[кс]?м)$|\d[a-z]{1,2}$|[+−-] ?\w\)$/u;
-const LEADING_LABEL = /^\s*[[(]?(\d{1,3}(?=[.)\]:]|\s)|[*†‡]+)/;
-const FIRST_LABEL = /^[1*†]$/;
+const LEADING_LABEL = /^\s*[[(]?([*※]?\d{1,3}(?=[.)\]:]|\s)|[*†‡]+)/;
+const FIRST_LABEL = /^([*※]?1|[*†])$/;
 
 function opensLine(node: Node): boolean {
   let before = node.previousSibling;
@@ -65,6 +65,7 @@ export function findUnlinkedMarks(article: Element): Map<Element, Mark> {
     ),
   ].find((found) => labels.every((label) => found.has(label)));
   return new Map(
-    notes && marks.map((mark) => [mark, { label: labelOf(mark) ?? '', target: notes.get(labelOf(mark)) as Mark['target'] }]),
+    notes &&
+      marks.map((mark) => [mark, { label: labelOf(mark) ?? '', target: notes.get(labelOf(mark)) as Mark['target'] }]),
   );
 }
