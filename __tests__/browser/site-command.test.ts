@@ -115,8 +115,11 @@ test('a page that only its view is refused comes back later, and --download keep
   expect(times[1] - times[0]).toBeGreaterThanOrEqual(1000);
 });
 
-test('a list goes into a folder too, where two addresses of a page share its file', async () => {
+test('a list goes into a folder too, where two addresses of a page share its file, and a lost picture comes later', async () => {
   const addresses = ['/guide/old', '/guide/pruning'].map(site.at);
+  site.routes['/rows-320x200.png'] = (request) => void request.destroy();
+  expect((await extract('--format', 'text', '--out', out, ...addresses)).stderr).toContain('1 file not downloaded');
+  delete site.routes['/rows-320x200.png'];
   expect((await extract('--format', 'text', '--out', out, ...addresses)).status).toBe(0);
   expect(filesUnder(out)).toEqual(['Pruning.txt', 'images/rows-320x200.png', 'manifest.json']);
   site.requests.length = 0;

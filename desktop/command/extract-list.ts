@@ -6,7 +6,10 @@ import { completePage, CONCURRENT_JOBS, CONCURRENT_VIEWS, deliver, failureOf, lo
 
 /** Extracts the given addresses. Standard output gets them in order, and a folder gets each as soon as it is done. */
 export async function extractList(run: Run): Promise<void> {
-  const addresses = run.addresses.filter((address) => !run.out?.state.pages.has(validateAddress(address).url ?? ''));
+  const addresses = run.addresses.filter((address) => {
+    const page = run.out?.state.pages.get(validateAddress(address).url ?? '');
+    return !page || page.incomplete;
+  });
   const [viewSlots, jobSlots] = [pLimit(CONCURRENT_VIEWS), pLimit(CONCURRENT_JOBS)];
   const total = run.addresses.length;
   let [done, failed] = [total - addresses.length, 0];

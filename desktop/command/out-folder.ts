@@ -13,6 +13,7 @@ import { PICTURES_FOLDER, type GetPictures } from '~/lib/bulk-export/vault-pictu
 import { downloadImage, type DownloadServices, type FileDownloadOptions } from '~/lib/downloads/download-file';
 import { downloadFolder } from '~/lib/downloads/folder';
 import { CONCURRENT_DOWNLOADS } from '~/lib/downloads/jobs';
+import { isTemporary } from '~/lib/downloads/transfer';
 import { messageOf } from '~/lib/errors';
 import type { PageResult } from '~/lib/extraction/extract-page';
 import { OutOfStorage } from '~/lib/storage/transaction';
@@ -34,7 +35,7 @@ const RELINKERS: Record<string, ((file: string, names: PageNames) => string) | u
 
 export interface OutFolder {
   state: OutState;
-  /** Whether a link to this address leads to one of its files. */
+  /** Whether a link to this address leads to one of its complete files. */
   holds(address: string): boolean;
   /** `content` is the file, in a format that is not the article. Resolves to how many pictures could not be had. */
   write(result: PageResult, content: string): Promise<number>;
@@ -42,7 +43,12 @@ export interface OutFolder {
   close(): Promise<void>;
 }
 
-function pictureGetter(services: DownloadServices, listed: ImageItem[], options: FileDownloadOptions): GetPictures {
+function pictureGetter(
+  services: DownloadServices,
+  listed: ImageItem[],
+  options: FileDownloadOptions,
+  onUnanswered: () => void,
+): GetPictures {
   return async (addresses) => {
     const images = imagesByAddress(listed);
     const found = new Map<string, { path: string }>();
@@ -54,6 +60,7 @@ function pictureGetter(services: DownloadServices, listed: ImageItem[], options:
           return void found.set(address, { path: localPath });
         } catch (error) {
           if (error instanceof OutOfStorage) throw error;
+          if (isTemporary(error)) onUnanswered();
         }
       }
     });
@@ -101,33 +108,49 @@ async function open(root: string, format: Format, services: DownloadServices, st
     },
   });
   const pathsByPage = new Map<string, string>();
-  for (const { path, finalUrl, requestedUrl } of state.pages.values()) {
+  const incompletePaths = new Set<string>();
+  for (const page of state.pages.values()) {
+    const { path, finalUrl, requestedUrl } = page;
+    // A file that the user has edited stays.
+    if (page.incomplete && (await sha256(readFileSync(join(root, path)))) === state.files.get(path)?.sha256)
+      incompletePaths.add(path);
+    else delete page.incomplete;
     vault.names.add(path, [finalUrl, requestedUrl]);
     pathsByPage.set(pageKey(finalUrl), path);
   }
 
-  async function compose({ extraction, access }: PageResult, content: string): ReturnType<typeof vault.compose> {
+  async function compose(
+    { extraction, access }: PageResult,
+    content: string,
+    onUnanswered: () => void,
+  ): ReturnType<typeof vault.compose> {
     if (extension !== 'md' && extension !== 'txt') return { text: content, missingPictures: 0 };
     const tempPath = `${WORK_FOLDER}/${randomId()}`;
     const options = { access, stallMs, folder: { ...downloadFolder(files, tempPath), tempPath } };
     return vault
-      .compose(extraction, extension, { getPictures: pictureGetter(services, extraction.images, options) })
+      .compose(extraction, extension, {
+        getPictures: pictureGetter(services, extraction.images, options, onUnanswered),
+      })
       .finally(() => files.remove(tempPath));
   }
 
   return {
     state,
-    holds: (address) => vault.names.find(address) !== undefined,
+    holds(address) {
+      const path = vault.names.find(address);
+      return path !== undefined && !incompletePaths.has(path);
+    },
     async write(result, content) {
       const page = result.extraction;
-      const { text, missingPictures } = await compose(result, content);
+      let incomplete = page.partial;
+      const { text, missingPictures } = await compose(result, content, () => (incomplete = true));
       if (isClosed) return 0;
       // Several addresses of a list may redirect to one page.
       const written = pathsByPage.get(pageKey(page.finalUrl));
       const path = written ?? vault.place(page);
       pathsByPage.set(pageKey(page.finalUrl), path);
-      state.record({ pages: [manifestPageOf(page, path)] });
-      if (written) vault.names.add(path, [page.requestedUrl]);
+      state.record({ pages: [{ ...manifestPageOf(page, path), ...(incomplete && { incomplete }) }] });
+      if (written && !incompletePaths.delete(path)) vault.names.add(path, [page.requestedUrl]);
       else await vault.write(path, text);
       return missingPictures;
     },

@@ -10,6 +10,8 @@ export const manifestSchema = z.object({
       fetchedAt: z.string(),
       statusCode: z.int(),
       path: z.string(),
+      /** The page or a picture did not arrive whole, so the command's next run takes it again. */
+      incomplete: z.boolean().optional(),
     }),
   ),
   /** Every file but the manifest. A picture has the web addresses that gave its bytes. */

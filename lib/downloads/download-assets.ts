@@ -1,9 +1,7 @@
 import pLimit from 'p-limit';
-import { Cancelled, TimedOut, within } from '~/lib/async/scope';
+import { Cancelled, within } from '~/lib/async/scope';
 import type { Device } from '~/lib/device';
 import { messageOf, PlainError } from '~/lib/errors';
-import { NetworkError } from '~/lib/http/failure';
-import { isBusyStatus, StatusError } from '~/lib/http/status-error';
 import { readExtraction } from '~/lib/storage/extractions';
 import { MEGABYTE } from '~/types/limits';
 import { FAVICON_ID, localBytes, missingAssets, type Asset, type AssetSelection } from './assets';
@@ -11,6 +9,7 @@ import { fetchForFilesOf } from './crawl-fetch';
 import type { DownloadServices, FileDownloadOptions } from './download-file';
 import { CONCURRENT_DOWNLOADS, downloadsOn, inJob, publishProgress, type Job } from './jobs';
 import { optionsFor } from './previews';
+import { isTemporary } from './transfer';
 
 /** How much saving downloads for one item. */
 export const SAVE_BUDGET_BYTES = 200 * MEGABYTE;
@@ -42,11 +41,6 @@ interface Run {
   options: FileDownloadOptions & { signal: AbortSignal };
   budgetBytes: number;
   usedBytes: number;
-}
-
-function isTemporary(failure: Error | null): boolean {
-  if (failure instanceof StatusError) return isBusyStatus(failure.status);
-  return failure instanceof NetworkError || failure instanceof TimedOut;
 }
 
 async function attempt(run: Run, asset: Asset): Promise<void> {

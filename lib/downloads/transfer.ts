@@ -1,9 +1,10 @@
 import { foregroundNow } from '~/lib/async/foreground';
-import { Cancelled, withScope } from '~/lib/async/scope';
+import { Cancelled, TimedOut, withScope } from '~/lib/async/scope';
 import { PlainError } from '~/lib/errors';
 import { streamBody } from '~/lib/http/body';
+import { NetworkError } from '~/lib/http/failure';
 import { isSuccess, request, type PageAccess } from '~/lib/http/request';
-import { StatusError } from '~/lib/http/status-error';
+import { isBusyStatus, StatusError } from '~/lib/http/status-error';
 import type { Header } from '~/types/details';
 import type { Fetch } from '~/types/platform';
 
@@ -17,6 +18,12 @@ export interface TransferOptions {
   /** How long the server may send nothing. */
   stallMs?: number;
   maxBytes?: number;
+}
+
+/** Whether the file may come another time. */
+export function isTemporary(failure: unknown): boolean {
+  if (failure instanceof StatusError) return isBusyStatus(failure.status);
+  return failure instanceof NetworkError || failure instanceof TimedOut;
 }
 
 /** Asks for a file as its page would, and hands each piece of it to `take`. Rejects unless all of it came. */
