@@ -26,7 +26,7 @@ export interface KeyValueStore {
 /** What the user does in a live view. Places and sizes are in the page's own pixels. */
 export type LiveInput =
   | { type: 'back' | 'reload' }
-  | { type: 'size'; width: number; height: number; scale: number }
+  | { type: 'size'; width: number; height: number }
   /** The last picture is on the screen, and the next may come. */
   | { type: 'drawn' }
   | { type: 'mousePressed' | 'mouseReleased' | 'mouseMoved'; x: number; y: number; buttons: number; clickCount: number }

@@ -7,6 +7,7 @@ import { gunzipSync } from 'node:zlib';
 import { PARAGRAPHS } from '../factories/page';
 import { openApp } from '../support/app';
 import { filesUnder } from '../support/files-under';
+import { readerOf } from '../support/reader';
 import { png } from '../support/site';
 import { tempFolder } from '../support/temp-folder';
 import { until } from '../support/until';
@@ -54,16 +55,16 @@ test('a private wiki gives its articles and pictures after one sign-in, and none
   await app.button('Open page').click();
   // The wiki puts the focus in its first field before the browser asks for its icon.
   await until(() => log.includes('favicon.ico'));
-    await app.field('Live page').pressSequentially('reader');
-    await app.page.keyboard.press('Tab');
-    await app.page.keyboard.type(`${PASSWORD}\n`);
+  await app.field('Live page').pressSequentially('reader');
+  await app.page.keyboard.press('Tab');
+  await app.page.keyboard.type(`${PASSWORD}\n`);
   await until(() => log.includes('POST'));
   await app.button('Extract this page').click();
-  await app.button('Details of Pears').waitFor();
+  await readerOf(app).getByRole('img', { name: 'The press' }).waitFor();
   await app.save();
   await app.back();
   await app.extract('http://wiki.example/doku.php?id=quinces');
-  await app.button('Details of Quinces').waitFor();
+  await readerOf(app).getByRole('img', { name: 'The press' }).waitFor();
   await app.save();
 
   expect(
@@ -74,5 +75,6 @@ test('a private wiki gives its articles and pictures after one sign-in, and none
   const sessions = filesUnder(join(folder, 'sessions')).map((name) => name.replace('sess_', ''));
   const stored = (await app.query('SELECT gzip FROM captures')).map(({ gzip }) => gunzipSync(gzip)).join();
   expect([PASSWORD, ...sessions].filter((secret) => stored.includes(secret))).toEqual([]);
-  console.log(stored.match(/.{30}sectok.{50}/g));
+  expect(stored).toContain(PARAGRAPHS[0]);
+  expect(stored).not.toMatch(/sectok.{1,12}[\da-f]{32}/);
 });

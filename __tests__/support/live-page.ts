@@ -9,7 +9,7 @@ export async function openLive(device, url: string) {
   function openLiveView(options, onEvent) {
     view = device.platform.openLiveView(options, (event) => (answers.add(event.data), onEvent(event)));
     view.onOutput = (output) => (outputs.push(output), view.send({ type: 'drawn' }));
-    view.send({ type: 'size', width: 390, height: 700, scale: 1 });
+    view.send({ type: 'size', width: 390, height: 700 });
     return view;
   }
   const page = await openLivePage({ ...device, platform: { ...device.platform, openLiveView } }, url);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { atOnce } from '~/lib/async/steps';
 import { readBody } from '~/lib/http/body';
 import { maskedBody } from '~/lib/http/masked-body';
-import { addressSecrets, cookieSecrets, maskSecrets } from '~/lib/sign-in/secrets';
+import { addressSecrets, cookieSecrets, formTokens, maskSecrets } from '~/lib/sign-in/secrets';
 import { createSignIns } from '~/lib/sign-in/sign-ins';
 import { listWalledSites } from '~/lib/sign-in/walls';
 import { escapeHtml } from '~/lib/text/html';
@@ -77,6 +77,16 @@ test('an address gives up its passwords and tokens, and nothing else', () => {
   const url =
     'https://club.example/?q=quinces&compass=north-east&user%5Bpassword%5D=pear+tree&pw=russet#access_token=abc123def';
   expect(new Set(addressSecrets(url))).toEqual(new Set(['pear+tree', 'pear tree', 'russet', 'abc123def']));
+});
+
+test('a form’s token is found in links and meta tags', () => {
+  const links = ['/?do=logout&sectok=719d4602d7ab', '/join?pwd=meeting123', '/csrf?page=12345678'].map((href) => ({
+    href,
+  }));
+  const meta = Object.entries({ 'csrf-param': 'authenticity_token', 'csrf-token': 'Zm9v+YmFy/1==' }).map(
+    ([key, value]) => ({ key, value }),
+  );
+  expect(formTokens({ links, meta })).toEqual(['719d4602d7ab', 'Zm9v+YmFy/1==']);
 });
 
 test('a store that could not be emptied is not used, and a failed sign-out still names its sites', async () => {

@@ -1,38 +1,27 @@
 import type { Session } from './devtools';
 
-const JPEG = { format: 'jpeg', quality: 85 } as const;
 /** This Chromium draws as fast as it can, so an animation would take a whole core to send. */
 const FRAME_PAUSE_MS = 25;
-const STILL_AFTER_MS = 150;
+const STILL_AFTER_MS = 200;
 
 export interface Pictures {
-  resize(width: number, height: number, scale: number): Promise<unknown>;
+  resize(width: number, height: number): Promise<unknown>;
   /** The oldest picture is on the screen, and another may come. */
   noteDrawn(): void;
 }
 
 const ignore = (): void => undefined;
 
-/**
- * Sends pictures of a page, from its first `resize` on. Chromium's stream is coarse, and drops frames while earlier ones
- * are on their way. So once the page is still, a sharp picture of it follows.
- */
+/** Sends pictures of a page, from its first `resize` on. */
 export function watchPictures({ send, on }: Session, onPicture: (jpeg: Buffer<ArrayBuffer>) => void): Pictures {
-  /** For each picture on its way, the id with which to acknowledge it. A still one has none. */
-  const undrawn: (number | null)[] = [];
+  const undrawn: number[] = [];
   let lastFrame = '';
-  let stillTimer: NodeJS.Timeout | undefined;
+  let stillTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function show(data: string, id: number | null): void {
-    undrawn.push(id);
-    onPicture(Buffer.from(data, 'base64'));
-  }
-
-  function scheduleStill(): void {
-    clearTimeout(stillTimer);
-    const timer = (stillTimer = setTimeout(() => {
-      send('Page.captureScreenshot', JPEG).then(({ data }) => timer === stillTimer && show(data, null), ignore);
-    }, STILL_AFTER_MS).unref());
+  /** Chromium drops frames while earlier ones are on their way, maybe the last. A new stream opens with the current one. */
+  function restart(): void {
+    send('Page.stopScreencast').catch(ignore);
+    send('Page.startScreencast', { format: 'jpeg', quality: 90 }).catch(ignore);
   }
 
   function acknowledge(sessionId: number): void {
@@ -40,24 +29,26 @@ export function watchPictures({ send, on }: Session, onPicture: (jpeg: Buffer<Ar
   }
 
   on('Page.screencastFrame', ({ data, sessionId }) => {
-    // Taking the still picture draws the same frame again.
     if (data === lastFrame) return acknowledge(sessionId);
-    show((lastFrame = data), sessionId);
     clearTimeout(stillTimer);
-    stillTimer = undefined;
+    undrawn.push(sessionId);
+    onPicture(Buffer.from((lastFrame = data), 'base64'));
   });
+
+  function restartWhenStill(): void {
+    clearTimeout(stillTimer);
+    stillTimer = setTimeout(restart, STILL_AFTER_MS);
+  }
 
   return {
     noteDrawn() {
-      const sessionId = undrawn.shift();
-      if (!sessionId) return;
-      acknowledge(sessionId);
-      scheduleStill();
+      acknowledge(undrawn.shift() ?? 0);
+      if (!undrawn.length) restartWhenStill();
     },
-    async resize(width, height, deviceScaleFactor) {
-      await send('Emulation.setDeviceMetricsOverride', { width, height, deviceScaleFactor, mobile: false });
-      scheduleStill();
-      if (!lastFrame) await send('Page.startScreencast', JPEG);
+    async resize(width, height) {
+      await send('Emulation.setDeviceMetricsOverride', { width, height, deviceScaleFactor: 1, mobile: false });
+      restart();
+      restartWhenStill();
     },
   };
 }

@@ -106,7 +106,7 @@ export function openLiveView(
     send: (input) =>
       shown.then(({ session }) => {
         if (input.type === 'drawn') pictures.noteDrawn();
-        else if (input.type === 'size') pictures.resize(input.width, input.height, input.scale).catch(ignore);
+        else if (input.type === 'size') pictures.resize(input.width, input.height).catch(ignore);
         else dispatch(session, input).catch(ignore);
       }, ignore),
   };

@@ -13,7 +13,7 @@ import {
 import { maskCookies } from '~/lib/text/cookie-mask';
 import type { Browser } from '~/types/platform';
 import { cookiePairs } from './cookies';
-import { addressSecrets, cookieSecrets, maskSecrets } from './secrets';
+import { addressSecrets, cookieSecrets, formTokens, maskSecrets } from './secrets';
 import { passedSites } from './sign-ins';
 
 const SIGNED_OUT = 'you signed out meanwhile';
@@ -43,6 +43,7 @@ export async function extractSignedIn(
       extraction.finalUrl,
     ),
     ...addressSecrets(extraction.finalUrl),
+    ...formTokens(extraction),
     ...(typedSecrets?.() ?? []),
   ];
   extraction.signIn = 'used';

@@ -1,10 +1,12 @@
 // Pages repeat a session's secrets in their scripts, links and addresses. None may be stored with them.
 import type { Steps } from '~/lib/async/steps';
+import type { Extraction } from '~/types/extraction';
 
 const CREDENTIAL_NAME = /sess|sid$|token|auth(?!or(?!i))|[cx]srf|jwt|secret|login|logged|clearance/i;
 const PREFERENCE_NAME = /name|mail|_user$|lang|locale|zone|^tz$|theme|country/i;
 const SECRET_PARAMETER =
   /[?&#;](?:[^=&#;]*pass(?:word|wd|code)|pass|pwd?|otp|(?:access|id|refresh)_token)(?:%5D|\])?=([^&#;]+)/gi;
+const FORM_TOKEN = /[?&][\w-]*(?:[cx]srf[\w-]*|sectok|sesskey|nonce|authenticity_token)=([^&#\s]{8,})/gi;
 /** Anything shorter would be found in ordinary text. */
 const SHORTEST = { typed: 6, credential: 8, other: 12 };
 const LONGEST_PATTERN = 4096;
@@ -41,6 +43,13 @@ export function cookieSecrets(pairs: string[], scriptNames: string[], pageUrl: s
 /** What a form that is sent by GET, or a sign-in service, has put in an address. */
 export function addressSecrets(url: string): string[] {
   return [...url.matchAll(SECRET_PARAMETER)].flatMap(([, value = '']) => [value, decoded(value.replaceAll('+', ' '))]);
+}
+
+/** The tokens with which a session's forms are sent, where links and meta tags repeat them. */
+export function formTokens({ links, meta }: Pick<Extraction, 'links' | 'meta'>): string[] {
+  const named = [...links.map(({ href }) => href), ...meta.map(({ key, value }) => `?${key}=${value}`)].join('\n');
+  const values = [...named.matchAll(FORM_TOKEN)].map(([, value = '']) => decoded(value));
+  return values.filter((value) => /\d/.test(value));
 }
 
 /** Finds a secret however an address, HTML, JSON or Markdown escapes its signs. `clue` is a part that none of them changes. */

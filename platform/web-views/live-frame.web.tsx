@@ -42,7 +42,7 @@ export function LiveFrame({ id }: { id: number }): ReactElement {
     });
     const observer = new ResizeObserver(() => {
       const { clientWidth: width, clientHeight: height } = screen;
-      if (width && height) tell({ type: 'size', width, height, scale: devicePixelRatio });
+      if (width && height) tell({ type: 'size', width, height });
     });
     observer.observe(screen);
     return () => {
