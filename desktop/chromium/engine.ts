@@ -3,6 +3,7 @@ import { isRoot } from '../services/install';
 import { connect, type Session } from './devtools';
 import { ensureChromium } from './find';
 import { WEB_VIEW_FLAGS } from './flags';
+import { closePopups } from './popups';
 import { spawnChromium } from './process';
 
 const CLOSE_TIMEOUT_MS = 20_000;
@@ -84,29 +85,10 @@ export async function startEngine(extraFlags: string[] = []): Promise<Engine> {
     return Promise.all([prepare(session), session.send('Target.setAutoAttach', attaching)]);
   }
 
-  /** Only a click lets a page open a window, so this is not needed until one is on a screen. */
-  async function closePopups(): Promise<void> {
-    browser.on('Target.attachedToTarget', ({ sessionId, targetInfo: { targetId, openerId }, waitingForDebugger }) => {
-      if (openerId) {
-        // While it waits, so does its opener. It goes on with all its requests held.
-        const { send } = openSession(sessionId);
-        Promise.allSettled([send('Fetch.enable'), send('Runtime.runIfWaitingForDebugger')])
-          .then(() => browser.send('Target.closeTarget', { targetId }))
-          .catch(ignore);
-      } else if (waitingForDebugger) browser.send('Target.detachFromTarget', { sessionId }).catch(ignore);
-    });
-    const filter = [{ type: 'page' }];
-    await browser.send('Target.setAutoAttach', {
-      autoAttach: true,
-      waitForDebuggerOnStart: true,
-      flatten: true,
-      filter,
-    });
-  }
-
   async function openPageIn(context: Store['context'], place: Place): Promise<BlankPage> {
     if (place !== 'window') await firstPage;
-    if (place === 'screen') await (popupGuard ??= closePopups());
+    // Only a click lets a page open a window.
+    if (place === 'screen') await (popupGuard ??= closePopups({ browser, openSession }));
     const [{ targetId }] = await Promise.all([
       browser.send('Target.createTarget', { ...context, ...SHAPES[place], url: 'about:blank' }),
       browser.send('Browser.setDownloadBehavior', { ...context, behavior: 'deny', eventsEnabled: true }),

@@ -40,12 +40,18 @@ export interface Screencast extends LiveViewHandle {
 const ignore = (): void => undefined;
 let lastId = 0;
 
-function dispatch({ send }: Session, input: Exclude<LiveInput, { type: 'drawn' | 'size' }>): Promise<unknown> {
+/** The blank page with which a view began may still be its first entry. */
+async function previousEntry({ send }: Session): Promise<number | null> {
+  const { currentIndex, entries } = await send('Page.getNavigationHistory');
+  const entry = entries[currentIndex - 1];
+  return entry?.url.startsWith('http') ? entry.id : null;
+}
+
+function dispatch(session: Session, input: Exclude<LiveInput, { type: 'drawn' | 'size' }>): Promise<unknown> {
+  const { send } = session;
   switch (input.type) {
     case 'back':
-      return send('Page.getNavigationHistory').then(({ currentIndex, entries }) =>
-        currentIndex > 1 ? send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id }) : null,
-      );
+      return previousEntry(session).then((entryId) => entryId && send('Page.navigateToHistoryEntry', { entryId }));
     case 'reload':
       return send('Page.reload');
     case 'text':
@@ -77,17 +83,19 @@ export function openLiveView(
     if (text.startsWith(POPUP)) onEvent({ type: 'popup', url: text.slice(POPUP.length) });
     else if (text.startsWith(REFUSED)) onEvent({ type: 'refused', url: text.slice(REFUSED.length) });
     else onEvent(event);
-    if (event.type === 'navigation') reportHistory().catch(ignore);
+    if (event.type === 'navigation') reportHistory();
   }
 
-  /** The first entry is the blank page's. */
-  async function reportHistory(): Promise<void> {
-    const { currentIndex } = await (await blank).session.send('Page.getNavigationHistory');
-    onEvent({ type: 'history', canGoBack: currentIndex > 1 });
+  function reportHistory(): void {
+    blank
+      .then(({ session }) => previousEntry(session))
+      .then((entry) => onEvent({ type: 'history', canGoBack: entry !== null }), ignore);
   }
 
   const shown = blank.then((page) => {
     page.ownScript = AS_ON_A_PHONE;
+    // Chromium may refuse to tell while one document replaces another.
+    page.session.on('Page.frameStoppedLoading', reportHistory);
     page.session.on('Page.windowOpen', ({ url }) => onEvent({ type: 'popup', url }));
     pictures = watchPictures(page.session, (jpeg) => screencast.onOutput?.({ type: 'picture', jpeg }));
     page.session.on('Page.javascriptDialogOpening', ({ type: kind, message }) => {
