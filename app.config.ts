@@ -55,7 +55,7 @@ const SHARE_THE_PAGE_ITSELF = 'return completionFunction({ baseURI: document.URL
 const config: ExpoConfig = {
   name: 'Page Extractor',
   slug: 'page-extractor',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: SCHEME,
   icon: USUAL_ICON?.ios,
   userInterfaceStyle: 'automatic',
