@@ -12,7 +12,9 @@ function isPlainSentence(passage: Passage, edge: Region): boolean {
   const isAlike = region.tag === 'p' && region.name === edge.name;
   // One link makes a plea or a teaser of it, and several a list of sources.
   const isOwn = !block.linked || (block.links > 1 && block.beforeLink > 0);
-  return isAlike && isOwn && !block.italic && shape.ending >= ENDINGS.question && passage.cues === NO_CUES;
+  // Without a link, "next" and "more" are ordinary words.
+  const hasCue = Object.entries(passage.cues).some(([cue, place]) => place && (cue !== 'onward' || block.linked));
+  return isAlike && isOwn && !block.italic && shape.ending >= ENDINGS.question && !hasCue;
 }
 
 /** Code, or a bare list or table. Links to other sites are its sources, and those to this site are suggestions. */
