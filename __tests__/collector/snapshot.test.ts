@@ -73,6 +73,17 @@ test('a snapshot repeats none of the HTML, even if the page has changed since th
   expect(markupOf({ html, snapshot }).match(/Changed|day (99|100|200) /g)).toEqual(['Changed', 'day 99 ', 'day 200 ']);
 });
 
+test('the snapshot of a signed-in page has no form value, in shadow roots and frames either', async () => {
+  await engine.collect('<!doctype html><p id="light"></p><p id="shadowed"></p><iframe id="framed"></iframe>');
+  await engine.run(`window.__signInPage = { typed: new WeakSet() };
+    for (const root of [light, shadowed.attachShadow({ mode: 'open' }), framed.contentDocument.body]) {
+      root.innerHTML = '<input type="password" value="hunter2"><textarea>hunter2</textarea><input type="radio" hidden>';
+      root.lastChild.checked = true;
+    }`);
+  const { added } = (await takeSnapshot()).snapshot;
+  expect(added.match(/password|hunter2|checked/g)).toEqual(['password', 'password', 'password']);
+});
+
 test('the pieces give back what was written, whatever the HTML holds', () => {
   const text = fc.string({ unit: fc.constantFrom('a', '🌊', 'b'.repeat(40)), maxLength: 5 });
   const step = fc.tuple(fc.constantFrom('add', 'copy', 'skip'), text);

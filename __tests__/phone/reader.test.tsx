@@ -5,6 +5,7 @@ import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { toast } from 'sonner-native';
 import { ArticleSection } from '~/components/article/article-section';
+import { CapturedPage } from '~/components/html/captured-page';
 import { device } from '~/platform/device';
 import { shareFile } from '~/platform/share-file';
 import { makeExtraction } from '../factories/extraction';
@@ -84,4 +85,19 @@ test('text that the clipboard refuses is offered as a file', async () => {
   toast.warning.mock.calls[0][1].action.onClick();
   await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/Markdown\.md$/), 'text/markdown'));
   expect(Buffer.from(await device.platform.files.read(shareFile.mock.lastCall[0])).toString()).toBe(articleMarkdown);
+});
+
+test('a captured page reaches the view without its script, may load only its own frames, and opens its links', async () => {
+  const extraction = makeExtraction({ html: '<p>Tides</p><script>a()</script>', desktop: true });
+  await renderOnPhone(<CapturedPage extraction={extraction} fragment="" />);
+  await waitFor(() => expect(mockView.mounts).toBe(2));
+  await say({ type: 'ready' });
+  expect(mockView.heard.at(-1).changed).toMatchObject({ html: '<head><p>Tides</p><template></template>', width: 1280 });
+
+  const frames = ['about:srcdoc', 'data:text/html,a', 'https://a.example/'];
+  const allowed = (isTopFrame) =>
+    frames.filter((url) => mockView.props.onShouldStartLoadWithRequest({ url, isTopFrame }));
+  expect([allowed(true), allowed(false)]).toEqual([[], frames.slice(0, 2)]);
+  await say({ type: 'link', href: 'https://journal.example/ledger' });
+  await waitFor(() => expect(openURL).toHaveBeenCalledWith('https://journal.example/ledger'));
 });
