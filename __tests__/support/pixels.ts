@@ -9,6 +9,9 @@ export interface Viewing {
   javaScriptEnabled?: boolean;
 }
 
+export const userAgentOf = (browser: Browser): string =>
+  phoneUserAgent({ majorVersion: browser.version().split('.')[0]! });
+
 async function firstScreens(page: Page): Promise<Buffer> {
   const { width, height } = page.viewportSize()!;
   return page.screenshot({ fullPage: true, animations: 'disabled', clip: { x: 0, y: 0, width, height: 3 * height } });
@@ -16,8 +19,7 @@ async function firstScreens(page: Page): Promise<Buffer> {
 
 /** The first three screens of a live page, as a PNG. */
 export async function viewLive(browser: Browser, url: string, viewing: Viewing = {}): Promise<Buffer> {
-  const userAgent = phoneUserAgent({ majorVersion: browser.version().split('.')[0]! });
-  const page = await browser.newPage({ viewport: VIEW_SIZES.phone, userAgent, ...viewing });
+  const page = await browser.newPage({ viewport: VIEW_SIZES.phone, userAgent: userAgentOf(browser), ...viewing });
   await page.goto(url, { waitUntil: 'networkidle' });
   return firstScreens(page).finally(() => page.close());
 }
