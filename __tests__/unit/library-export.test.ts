@@ -69,6 +69,13 @@ test('an unsaved result gets its pictures fetched, and one that is gone is left 
   expect([Object.keys(files).length, missingPictures]).toEqual([4, 1]);
 });
 
+test('a link to one of the article’s pictures leads to its file', async () => {
+  const src = site.at('/figure-9x9.png');
+  const page = { title: 'Plums', finalUrl: site.at('/plums'), articleMarkdown: `# Plums\n\n[Figure](${src})` };
+  ids = [(await storeExtraction(device, { ...page, images: [{ src, inArticle: true }] })).id];
+  expect((await exported('md')).files['Plums.md']).toContain('[Figure](images/figure-9x9.png)');
+});
+
 test('the manifest has each page, each failure, and the SHA-256 of every other file', async () => {
   const failed = [{ requestedUrl: site.at('/down'), error: 'Timed out.' }];
   const { path } = await exportPages(device, ids, { format: 'md', name: 'Pages', failed });

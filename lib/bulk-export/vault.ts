@@ -1,4 +1,5 @@
 // Many pages as one folder of files that link to each other. It needs no database: the caller brings each page.
+import { imagesByAddress } from '~/lib/article/pictures';
 import { mapInSteps, paced } from '~/lib/async/steps';
 import { describeReport } from '~/lib/export/report';
 import { reportAsMarkdown } from '~/lib/export/report-markdown';
@@ -47,7 +48,10 @@ export function createVault(extension: string, output: VaultOutput): Vault {
     },
     async compose(page, format, { highlights, getPictures } = {}) {
       const destinations = await paced(destinationsIn(page.articleMarkdown));
-      const addresses = [...new Set(destinations.filter(({ isPicture }) => isPicture).map(({ href }) => href))];
+      const images = imagesByAddress(page.images);
+      // A figure in an `<object>` is a link in Markdown, as is a thumbnail's full size.
+      const wanted = destinations.filter(({ isPicture, href }) => isPicture || images.get(href)?.inArticle);
+      const addresses = [...new Set(wanted.map(({ href }) => href))];
       const pictures = getPictures && (await addPictures(page.images, addresses, getPictures));
       const articleMarkdown = await paced(withLocalAddresses(page.articleMarkdown, destinations, names, pictures));
       // Obsidian's tags can't hold spaces.
