@@ -41,5 +41,6 @@ export const actions = {
 };
 
 export function check({ lines, isEnabled }, model) {
-  if (model.opened && isEnabled.Find) expect(lines.includes('1 highlight')).toBe(hasHighlight(model, model.opened));
+  if (model.opened && isEnabled['Text settings'])
+    expect(lines.includes('1 highlight')).toBe(hasHighlight(model, model.opened));
 }
