@@ -69,8 +69,14 @@ export async function openApp(options: AppOptions = {}) {
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
     /** The document of the viewer with this label. */
     viewer: (label: string) => page.locator(`iframe[title=${label}]`).filter({ visible: true }).contentFrame(),
-    /** Opens one of the four tabs, or a section of a Result. */
-    openTab: (name: string) => byRole('tab')(new RegExp(`^${name}`)).click(),
+    /** Opens one of the four tabs, or a section of a Result. A new badge can move those away under the click. */
+    async openTab(name: string) {
+      const tab = byRole('tab')(new RegExp(`^${name}`));
+      await eventually(async () => {
+        await tab.click();
+        await tab.and(page.locator('[aria-selected=false]')).waitFor({ state: 'hidden', timeout: 3000 });
+      });
+    },
     clipboard: () => page.evaluate<string>('navigator.clipboard.readText()'),
     async submit(address: string) {
       await app.field('Web address').fill(address);

@@ -13,6 +13,7 @@ test('builds again exactly when a source or a bundle has changed', () => {
   for (const name of readdirSync('viewer'))
     if (name !== 'dist') symlinkSync(resolve('viewer', name), join(root, 'viewer', name));
   write('collector/watcher/index.ts', '');
+  write('collector/sign-in.ts', '');
   write('collector/index.ts', `import './part';`);
   write('collector/part.ts', `alert('first')`);
   function build() {
