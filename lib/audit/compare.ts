@@ -9,10 +9,10 @@ export interface FindingChanges {
 
 function onlyIn({ findings }: Audit, other: Audit): Finding[] {
   return findings.flatMap((finding) => {
-    const doubt = other.unknown.find(({ rule }) => rule === finding.rule);
-    if (doubt && !doubt.unchecked) return [];
+    const uncertainty = other.unknown.find(({ rule }) => rule === finding.rule);
+    if (uncertainty && !uncertainty.unchecked) return [];
     const counterpart = other.findings.find(({ rule }) => rule === finding.rule);
-    const known = new Set(doubt?.unchecked);
+    const known = new Set(uncertainty?.unchecked);
     counterpart?.evidence.forEach(({ value }) => known.add(value));
     const evidence = finding.evidence.filter(({ value }) => !known.has(value));
     return evidence.length || (!counterpart && !finding.evidence.length) ? { ...finding, evidence } : [];

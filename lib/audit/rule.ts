@@ -26,7 +26,7 @@ export interface Evidence {
   place?: Place;
 }
 
-export interface Doubt {
+export interface Uncertainty {
   /** Why the check is incomplete. */
   unknown: string;
   /** The values that could not be checked, if the others could. */
@@ -36,7 +36,7 @@ export interface Doubt {
 }
 
 /** A list is a fault unless it is empty. `missing` is a fault with nothing to show. */
-export type Outcome = Evidence[] | 'missing' | Doubt;
+export type Outcome = Evidence[] | 'missing' | Uncertainty;
 
 export interface AuditedPage extends Extraction {
   files: PageFile[];
