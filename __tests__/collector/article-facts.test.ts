@@ -27,6 +27,18 @@ test.each([
     'Pears',
   ],
   [
+    'when the site’s name follows in brackets',
+    'pears [Field Wiki]',
+    '<header><h1><a href="/wiki/?id=start">Field Wiki</a></h1></header><article><h1>Pears</h1>',
+    'Pears',
+  ],
+  [
+    'with brackets of its own',
+    'Early pears [Updated]',
+    '<article><h1>Early pears [Updated]</h1>',
+    'Early pears [Updated]',
+  ],
+  [
     'when the title says something else',
     'Ten facts on fruit | Field Journal',
     '<article><h1>Early pears</h1>',

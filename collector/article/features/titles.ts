@@ -3,6 +3,8 @@ import type { Head } from '../outline/types';
 import { overlap, wordsOf } from './text';
 
 const SEPARATOR = /\s+(?:[-–—|»«›·•/\\~>]|::?|--|\/\/)\s+|\s*[|｜]\s*/;
+/** Wikis write "page [Site]". */
+const BRACKETED_END = / \[([^[\]]+)\]$/;
 export const LONGEST_HEADLINE = 300;
 
 export interface StatedTitle {
@@ -47,7 +49,10 @@ export function statedTitles(head: Head): StatedTitle[] {
   const isSiteName = siteNameTest(head);
   const titles = new Set([head.title, ...head.socialTitles].map((title) => title.slice(0, LONGEST_HEADLINE)));
   return [...titles].flatMap((title) => {
-    const parts = title.split(SEPARATOR).filter((part) => !isSiteName(part));
+    const parts = title
+      .replace(BRACKETED_END, ' | $1')
+      .split(SEPARATOR)
+      .filter((part) => !isSiteName(part));
     const longest = Math.max(...parts.map(({ length }) => length));
     const choices = parts.map((part, index) => ({ text: part, weight: part.length === longest || !index ? 1 : 0.6 }));
     if (parts.length > 1) choices.push({ text: parts.join(' '), weight: 1 });
