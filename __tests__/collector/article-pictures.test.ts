@@ -36,3 +36,14 @@ test.each([
   expect(articleText).toContain('Photo: Vale Pictures');
   expect(articleMarkdown).toContain(`![The wall](${at('wall.png')})\n\nPhoto: Vale Pictures`);
 });
+
+test.each([
+  '<object type="image/svg+xml" data="plan.svg" title="The plan"></object>',
+  '<embed src="plan.svg" aria-label="The plan">',
+])('writes %s as a picture', async (embedded) => {
+  const page = await collect(
+    htmlPage(`<article><h1>Notes</h1>${paragraphs(0, 2)}${embedded}${paragraphs(2)}</article>`),
+  );
+  expect(page.articleMarkdown).toContain(`![The plan](${at('plan.svg')})`);
+  expect(page.images).toMatchObject([{ src: at('plan.svg'), inArticle: true }]);
+});

@@ -9,7 +9,7 @@ interface Naming {
   accepts?(element: Element, src: string): boolean;
 }
 
-const embedsPicture = (element: Element, src: string): boolean =>
+export const embedsPicture = (element: Element, src: string): boolean =>
   element.getAttribute('type')?.toLowerCase().startsWith('image/') ??
   (PICTURE_EXTENSION.test(src) || src.startsWith('data:image/'));
 

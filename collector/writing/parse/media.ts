@@ -3,6 +3,7 @@ import { collapseSpaces } from '~/lib/text/spaces';
 import { frameBody } from '../../dom/frames';
 import { PLACEHOLDER_TAGS, placeholderVideo } from '../../dom/video-placeholders';
 import { svgName } from '../../images/inline-svg';
+import { embedsPicture } from '../../images/named-pictures';
 import { noscriptImages } from '../../images/noscript';
 import { pictureAddress, resolvePicture } from '../../images/picture-address';
 import { plainRun, type InlineNode } from '../tree';
@@ -82,7 +83,12 @@ function readPlayer(player: Element, parser: Parser): boolean {
   const address = [player, ...player.querySelectorAll('source, embed')]
     .flatMap((source) => attributes.map((name) => webAddress(source.getAttribute(name), source)))
     .find(Boolean);
-  if (address && !isSpacer(player)) addPlayer(player, address, titleOf(player), parser);
+  if (!address || isSpacer(player)) return true;
+  if (player.matches('object, embed') && embedsPicture(player, address.href)) {
+    addPicture(player, address.href, collapseSpaces(titleOf(player) ?? ''), parser);
+  } else {
+    addPlayer(player, address, titleOf(player), parser);
+  }
   return true;
 }
 
