@@ -35,6 +35,7 @@ const onPhone = (system) => ({
 module.exports = {
   projects: [...['unit', 'collector', 'browser', 'sync', 'acceptance'].map(inNode), onPhone('ios'), onPhone('android')],
   reporters: ['default', '<rootDir>/__tests__/support/totals-reporter.js'],
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   // Most tests wait for a browser or a server, so no core is kept free.
   maxWorkers: Math.min(6, require('node:os').availableParallelism() + 1),
 };

@@ -178,12 +178,13 @@ test('a long list keeps its place after Back, and shows a new page after it was 
 
 test('a file that fails is marked, with its reason, and can be retried', async () => {
   await app.extract(site.at('/orchard'));
-  site.routes['/pear.png'] = { status: 503 };
+  // The reader may have fetched the picture already.
+  site.routes['/site.css'] = { status: 503 };
   await app.save();
   await app.text('1 not downloaded').click();
   await app.text(/status 503/).waitFor();
 
-  site.routes['/pear.png'] = PEAR;
+  Object.assign(site.routes, STYLESHEET);
   await app.button('Retry').click();
   await app.text('All its images and sources are on this device.').waitFor();
   expect(downloads()).toHaveLength(2);

@@ -26,12 +26,13 @@ test.each([
 test.each(['windows-1252', 'shift_jis'])(
   'reads undeclared UTF-8 that the engine takes for %s, as iOS does',
   async (guess) => {
-    const body = `${page()}<p id="end"></p><script>const last = "${SENTENCE}"; end.textContent = last</script>`;
+    const last = 'Quarante variétés y poussent maintenant, presque toutes greffées sur des arbres du village.';
+    const body = `${page()}<p id="end"></p><script>const last = "${last}"; end.textContent = last</script>`;
     const { articleText, meta, redirects } = await extract(({ headers }) => ({
       body,
       type: headers['sec-fetch-dest'] === 'document' ? `text/html; charset=${guess}` : 'text/html',
     }));
-    expect(articleText).toBe(`Verger\n\n${SENTENCE}\n\nun\ndeux\n\n${SENTENCE}\n\n${SENTENCE}`);
+    expect(articleText).toBe(`Verger\n\n${SENTENCE}\n\nun\ndeux\n\n${SENTENCE}\n\n${last}`);
     expect([meta.find(({ key }) => key === 'charset').value, redirects]).toEqual(['UTF-8', []]);
   },
 );
