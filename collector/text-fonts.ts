@@ -1,5 +1,6 @@
 // Which families the page's text is set in. No API names the font that was drawn, so each stack is resolved here.
 import type { FontFace, TextFont } from '~/types/details';
+import { remembered } from './remembered';
 
 /** Of a larger page, so many elements are read, spread over all of it. */
 const SAMPLE_SIZE = 300;
@@ -46,7 +47,7 @@ export function readTextFonts(elements: Element[], faces: FontFace[]): TextFont[
   let canvas: CanvasRenderingContext2D | null | undefined;
 
   /** Text in a missing family takes the width of its fallback. */
-  function isInstalled(name: string): boolean {
+  const isInstalled = remembered((name: string): boolean => {
     const context = (canvas ??= document.createElement('canvas').getContext?.('2d'));
     if (!context) return false;
     const [first, second] = ['serif', 'monospace'].map((fallback) => {
@@ -54,7 +55,7 @@ export function readTextFonts(elements: Element[], faces: FontFace[]): TextFont[
       return context.measureText('il').width;
     });
     return first === second;
-  }
+  });
 
   function resolve(stack: string): Omit<TextFont, 'share'> {
     for (const [name, family = name] of stack.matchAll(FAMILY)) {

@@ -24,7 +24,8 @@ export function forEachFlatChild(parent: Node, visit: (child: Node) => void): vo
 }
 
 export function flatParent(node: Node): Element | null {
-  if (node.nodeName === 'BODY' || node.nodeName === 'FRAMESET') {
+  const { nodeName } = node;
+  if (nodeName === 'BODY' || nodeName === 'FRAMESET') {
     const frame = node === node.ownerDocument?.body && node.ownerDocument.defaultView?.frameElement;
     if (frame) return frame;
   }

@@ -1,5 +1,6 @@
 // Tabs and slide shows: sibling panels of which the page shows one at a time.
 import { collapseSpaces } from '~/lib/text/spaces';
+import { remembered } from '../remembered';
 import { classOf, looksAlike } from './attributes';
 
 export interface PanelGroup {
@@ -16,15 +17,23 @@ const MOST_SIBLINGS = 200;
 const MOST_WRAPPERS = 3;
 
 const groups = new Map<Element, PanelGroup | null>();
+let isOpen = remembered(isDrawnOpen);
 
 export function forgetPanels(): void {
   groups.clear();
+  isOpen = remembered(isDrawnOpen);
 }
 
-function isOpen(panel: Element): boolean {
-  const { display, visibility, opacity, overflowY } = getComputedStyle(panel);
-  if (display === 'none' || visibility !== 'visible' || opacity === '0') return false;
-  return overflowY === 'visible' || panel.clientHeight > 0;
+function isDrawnOpen(panel: Element): boolean {
+  const style = getComputedStyle(panel);
+  if (style.display === 'none' || style.visibility !== 'visible' || style.opacity === '0') return false;
+  return style.overflowY === 'visible' || panel.clientHeight > 0;
+}
+
+/** Styles are slow to ask for, so it stops at the second. */
+function hasOneOpen(panels: Element[]): boolean {
+  let open = 0;
+  return !panels.some((panel) => isOpen(panel) && ++open > 1) && open === 1;
 }
 
 /** A short name that leads to no other page. */
@@ -94,9 +103,7 @@ function areSlides(panels: Element[], parent: Element): boolean {
 function findGroup(element: Element, siblings: Element[], alike: Element[]): PanelGroup | null {
   const declared = siblings.filter((sibling) => sibling.getAttribute('role') === 'tabpanel');
   if (declared.includes(element)) return { panels: declared, tabs: tabsOf(declared) ?? [] };
-  const open = new Set(siblings.length > 1 ? siblings.filter(isOpen) : []);
-  const showsOne = (panels: Element[]): boolean =>
-    panels.length > 1 && panels.includes(element) && panels.filter((panel) => open.has(panel)).length === 1;
+  const showsOne = (panels: Element[]): boolean => panels.length > 1 && panels.includes(element) && hasOneOpen(panels);
   // Panels may share no class, and the first sibling may be their tab strip.
   for (const panels of [alike, siblings, siblings.slice(1)].filter(showsOne)) {
     const tabs = tabsOf(panels);
@@ -109,9 +116,10 @@ function findGroup(element: Element, siblings: Element[], alike: Element[]): Pan
 export function panelGroupOf(element: Element): PanelGroup | null {
   const known = groups.get(element);
   const parent = element.parentElement;
-  if (known !== undefined || !parent || !PANEL_TAG.test(element.localName) || parent.children[MOST_SIBLINGS])
-    return known ?? null;
-  const siblings = Array.from(parent.children).filter(({ localName }) => localName === element.localName);
+  const tag = element.localName;
+  if (known !== undefined || !parent || !PANEL_TAG.test(tag) || parent.children[MOST_SIBLINGS]) return known ?? null;
+  const siblings: Element[] = [];
+  for (let at = parent.firstElementChild; at; at = at.nextElementSibling) if (at.localName === tag) siblings.push(at);
   const alike = siblings.filter((sibling) => looksAlike(sibling, element));
   const group = findGroup(element, siblings, alike);
   // The first sibling may be a tab strip that looks like its panels, so its answer isn't theirs.

@@ -41,15 +41,22 @@ function isInert(element: Element): boolean {
   return tag === 'template' || tag === 'noscript' || (tag === 'script' && element.matches('[type="text/template"]'));
 }
 
+function inertAddress(inert: Element | null, element: Element): string | undefined {
+  const address = inert && isInert(inert) && addressIn(inert.innerHTML, element, '');
+  // Tag managers keep a frame in a `<noscript>` too.
+  return address && (inert.localName === 'template' || VIDEO_ADDRESS.test(address)) ? address : undefined;
+}
+
+const mayNameSource = (attribute: string): boolean => SOURCE_ATTRIBUTE.test(attribute);
+
 function statedAddress(element: Element): string | undefined {
   const last = element.lastElementChild;
-  for (const inert of [element.firstElementChild, last?.childElementCount === 1 ? last.firstElementChild : last]) {
-    const address = inert && isInert(inert) && addressIn(inert.innerHTML, element, '');
-    // Tag managers keep a frame in a `<noscript>` too.
-    if (address && (inert.localName === 'template' || VIDEO_ADDRESS.test(address))) return address;
-  }
-  for (const attribute of element.getAttributeNames()) {
-    if (!SOURCE_ATTRIBUTE.test(attribute)) continue;
+  const kept =
+    last &&
+    (inertAddress(element.firstElementChild, element) ??
+      inertAddress(last.childElementCount === 1 ? last.firstElementChild : last, element));
+  if (kept) return kept;
+  for (const attribute of element.getAttributeNames().filter(mayNameSource)) {
     const name = `${element.localName} ${classOf(element)} ${attribute} ${element.getAttribute('data-provider')}`;
     const address = addressIn(element.getAttribute(attribute)?.trim() ?? '', element, name);
     if (address) return address;

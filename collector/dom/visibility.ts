@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { BLOCK_TAGS } from './block-tags';
 import { flatParent } from './flat-tree';
 import { isFolded } from './folded';
@@ -23,6 +24,10 @@ const AWAITS_SCROLL_CLASS = /(^|\s)(wow|elementor-invisible)(\s|$)|animat|reveal
 /** A looping slide show repeats its first and last slides at the other end. */
 const CLONE_CLASS = /(^|\s)(cloned|\S+-cloned|(\S*slide\S*|bx)-(clone|duplicate))(\s|$)/;
 const FAR_OFF_SCREEN_PX = -900;
+
+const isHidingClass = remembered(
+  (name: string) => SCREEN_READER_CLASS.test(name) || (/clone|duplicate/.test(name) && CLONE_CLASS.test(name)),
+);
 
 /** The computed display of each element asked about, or `none` for one that is hidden in any way. */
 const displays = new Map<Element, string>();
@@ -77,7 +82,7 @@ function readDisplay(element: Element): string {
   if (!display) return element.hasAttribute('hidden') ? 'none' : BLOCK_TAGS.has(tag) ? 'block' : 'inline';
   if (display === 'none') return isFolded(element) ? 'block' : 'none';
   const className = element.getAttribute('class') ?? '';
-  if (className && (SCREEN_READER_CLASS.test(className) || CLONE_CLASS.test(className))) return 'none';
+  if (className && isHidingClass(className)) return 'none';
   if (style.visibility !== 'visible' && turnsInvisible(element, className) && !isFolded(element)) return 'none';
   // A positioned element is never inline, which saves a question to the browser.
   const position = display === 'inline' ? 'static' : style.position;

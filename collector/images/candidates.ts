@@ -47,7 +47,8 @@ export function unsized(src: string): Candidate {
 
 export function parseSrcset(srcset: string | null, base: string): Candidate[] {
   const candidates: Candidate[] = [];
-  for (const { address, descriptors } of splitSrcset(srcset ?? '')) {
+  if (!srcset) return candidates;
+  for (const { address, descriptors } of splitSrcset(srcset)) {
     const src = absolute(address, base);
     const width = Number(/(\d{1,6})w\b/.exec(descriptors)?.[1]) || null;
     const density = Number(/([\d.]{1,6})x\b/.exec(descriptors)?.[1]) || null;
@@ -68,7 +69,10 @@ function likelyWidth({ src, width }: Candidate): number {
 export function largest(candidates: Candidate[]): Candidate | undefined {
   const lead = (a: Candidate, b: Candidate): number =>
     (a.width && b.width ? a.width - b.width : (a.density ?? 1) - (b.density ?? 1)) || likelyWidth(a) - likelyWidth(b);
-  return candidates.reduce((best, next) => (best && lead(next, best) <= 0 ? best : next), candidates[0]);
+  return candidates.reduce(
+    (best, next) => (best && best !== next && lead(next, best) <= 0 ? best : next),
+    candidates[0],
+  );
 }
 
 /** The picture that these files are sizes of. Empty if there are none. */
@@ -79,6 +83,7 @@ export function occurrenceOf(kind: Occurrence['kind'], candidates: Candidate[]):
 
 /** Each address once, with all that is known of it. */
 export function distinct(candidates: Candidate[]): Candidate[] {
+  if (candidates.length < 2) return candidates;
   const bySrc = new Map<string, Candidate>();
   for (const candidate of candidates) {
     const { src, width, density } = candidate;

@@ -55,7 +55,7 @@ function asPicture(svg: Element, style: CSSStyleDeclaration): Occurrence[] {
   const exact = sizeOf(svg, style);
   const size = { width: wholePixels(exact.width), height: wholePixels(exact.height) };
   // XML allows neither control characters nor, like `encodeURIComponent`, lone surrogates.
-  const source = svgFile(svg, size).replace(/[\0-\x08\v\f\x0e-\x1f\p{Cs}]/gu, '');
+  const source = svgFile(svg, size).replace(/[\0-\x08\v\f\x0e-\x1f\ud800-\udfff]/gu, '');
   return [{ src: `data:image/svg+xml,${encodeURIComponent(source)}`, kind: 'svg', alt: svgName(svg), ...size }];
 }
 

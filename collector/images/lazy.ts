@@ -1,4 +1,5 @@
 // The files that scripts keep in an element's attributes, and the placeholders that lazy loaders show meanwhile.
+import { remembered } from '../remembered';
 import { absolute, parseSrcset, PICTURE_EXTENSION, unsized, type Candidate } from './candidates';
 
 /**
@@ -90,11 +91,16 @@ export function namesPictureFile({ candidates }: ScriptAttribute): boolean {
   );
 }
 
+const roleOf = remembered((name: string): AttributeRole | null => {
+  if (!CUSTOM_NAME.test(name)) return null;
+  const [, role = 'guess'] = ROLES.find(([pattern]) => pattern.test(name)) ?? [];
+  return role;
+});
+
 /** The element's custom attributes that may name pictures. */
 export function scriptAttributes(element: Element, base: string): ScriptAttribute[] {
   return element.getAttributeNames().flatMap((name) => {
-    if (!CUSTOM_NAME.test(name)) return [];
-    const [, role = 'guess'] = ROLES.find(([pattern]) => pattern.test(name)) ?? [];
+    const role = roleOf(name);
     if (!role) return [];
     const namesAddress = role === 'lazy' || name.includes('src') || (role === 'guess' && ADDRESS_NAME.test(name));
     if (!namesAddress && !PICTURE_EXTENSION.test(element.getAttribute(name) ?? '')) return [];

@@ -50,7 +50,8 @@ function paintOf(live: Element): Paint {
 }
 
 function writePaint(copy: Element, paint: Paint, inherited: Paint): void {
-  for (const [property, value] of Object.entries(paint)) {
+  for (const property of Object.keys(paint)) {
+    const value = paint[property];
     const written = copy.getAttribute(property);
     // In a symbol, `currentColor` must keep following whatever uses the symbol.
     const isNeeded =
@@ -70,14 +71,18 @@ function writeStyle(live: Element, copy: Element, paint: Paint): void {
     copy.setAttribute('style', [copy.getAttribute('style') ?? [], declarations].flat().join(';'));
 }
 
+/** The XML document in which the copies are made. */
+let inert: XMLDocument | undefined;
+
 export function svgFile(svg: Element, size: { width: number; height: number }): string {
-  const file = document.implementation.createDocument(null, null);
+  const file = (inert ??= document.implementation.createDocument(null, null));
   const copied = new Set<Element>();
   const wanted: Element[] = [];
 
   function copyAttributes(live: Element, copy: Element): void {
-    for (const { name, value } of live.attributes) {
+    for (const name of live.getAttributeNames()) {
       if (!KEPT_ATTRIBUTE.test(name)) continue;
+      const value = live.getAttribute(name) ?? '';
       let kept = name === 'style' ? value.replace(/[^;]*var\([^;]*;?/g, '') : value;
       if (name.endsWith('href')) {
         const target = live.localName === 'a' ? null : referencedElement(live, value);
@@ -96,7 +101,8 @@ export function svgFile(svg: Element, size: { width: number; height: number }): 
     const paint = paintOf(live);
     writePaint(copy, paint, inherited);
     if (live !== svg) writeStyle(live, copy, paint);
-    for (const { value } of copy.attributes) {
+    for (const name of copy.getAttributeNames()) {
+      const value = copy.getAttribute(name) ?? '';
       for (const [, fragment = ''] of value.includes('url(') ? value.matchAll(REFERENCE) : []) {
         wanted.push(referencedElement(live, fragment) ?? live);
       }

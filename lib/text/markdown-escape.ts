@@ -13,10 +13,13 @@ const MAY_BE_MARKUP = /[\\`*_[\]<&~$!^]/;
 /** Brackets around plain words, runs of emphasis signs, and single signs. */
 const CANDIDATE = /\[[^\\`*_[\]<&~$!^]*\]|\*+|_+|~+|&#?\w+;|&#?\w*$|[\\`[\]<$]|[!^]$/g;
 const ASCII_PUNCTUATION = /[!-/:-@[-`{-~]/;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const BARE_ADDRESS = /(?:https?|ftp):\/\/\S*|www\.\S*/gi;
 /** A heading, quotation, bullet, rule, underline or the line under a table's header. */
 const BLOCK_START = /^(?:#{1,6}(?: |$)|>|[-+](?: |$)|=+ *$|[|:-][|: -]*$)/;
+
+/** Unicode's classes are slow to compile, so they come last. */
+const isLetterOrDigit = (sign: string): boolean =>
+  /[a-zA-Z\d]/.test(sign) || (sign >= '\x80' && /[\p{L}\p{N}]/u.test(sign));
 
 function isMarkup(sign: string, before: string, after: string, { isLast, loneDollar }: Surroundings): boolean {
   const standsApart = before === ' ' && after === ' ';
@@ -27,7 +30,7 @@ function isMarkup(sign: string, before: string, after: string, { isLast, loneDol
     case '~':
       return !standsApart;
     case '_':
-      return !standsApart && !(LETTER_OR_DIGIT.test(before) && LETTER_OR_DIGIT.test(after));
+      return !standsApart && !(isLetterOrDigit(before) && isLetterOrDigit(after));
     case '[':
       return /^\[([ xX]?\])?$/.test(sign) || /[[\]^]/.test(before) || (after ? /[([:]/.test(after) : !isLast);
     case '<':

@@ -6,7 +6,7 @@ const LEVEL = '0123456789+-−–=()n';
 const SHIFTED = { sup: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ⁿ', sub: '₀₁₂₃₄₅₆₇₈₉₊₋₋₋₌₍₎ₙ' };
 const SIGN = { sup: '^', sub: '_' };
 /** Signs such as ® and †, bracketed citations, and trade marks are clear as they stand. */
-const CLEAR_AS_IT_IS = /^[^\p{L}\p{N}+−–-]+$|^\[|^(TM|SM)$/u;
+const isClearAsItIs = (text: string): boolean => /^[^\p{L}\p{N}+−–-]+$|^\[|^(TM|SM)$/u.test(text);
 const ORDINAL_ENDING = /^(st|nd|rd|th|e|er|re|[èe]re|[èe]me|es|o|a|º|ª)$/i;
 
 export function scriptText(tag: ScriptTag, text: string): string {
@@ -19,5 +19,5 @@ export function scriptText(tag: ScriptTag, text: string): string {
 export function proseScript(tag: ScriptTag, text: string, before: string): string {
   const isOrdinal =
     tag === 'sup' && ORDINAL_ENDING.test(text) && (text.length > 1 ? /[\dIVX]$/ : /(\d|[IVX]{2})$/).test(before);
-  return isOrdinal || CLEAR_AS_IT_IS.test(text) ? text : scriptText(tag, text);
+  return isOrdinal || isClearAsItIs(text) ? text : scriptText(tag, text);
 }

@@ -1,3 +1,4 @@
+import { remembered } from '../../remembered';
 import { hintSet, hintsOfWord, nameWords, type Hint } from './hints';
 
 /**
@@ -49,8 +50,8 @@ export function scoreWords(words: string[], scores: WordScores): Scores {
   let known = 0;
   let least = TOP_SCORE;
   let most = 0;
-  for (const word of words) {
-    const score = scoreOf(word, scores);
+  for (let index = 0; index < words.length; index++) {
+    const score = scoreOf(words[index] as string, scores);
     if (!score) continue;
     sum += score;
     known++;
@@ -62,20 +63,12 @@ export function scoreWords(words: string[], scores: WordScores): Scores {
 
 /** Reads names, each distinct name and word only once. */
 export function nameReader({ names }: Lexicon): (name: string) => NameFeatures {
-  const namings = new Map<string, NameFeatures>();
-  const wordHints = new Map<string, Hint[]>();
-  return (name) => {
-    let naming = namings.get(name);
-    if (naming) return naming;
+  const hintsOf = remembered(hintsOfWord);
+  return remembered((name) => {
     const words = nameWords(name);
     const hintList: Hint[] = [];
-    for (const word of words) {
-      let own = wordHints.get(word);
-      if (own === undefined) wordHints.set(word, (own = hintsOfWord(word)));
-      hintList.push(...own);
-    }
+    words.forEach((word) => hintList.push(...hintsOf(word)));
     const { mean, least, most } = scoreWords(words, names);
-    namings.set(name, (naming = { mean, least, most, hints: hintSet(...hintList), hintList }));
-    return naming;
-  };
+    return { mean, least, most, hints: hintSet(...hintList), hintList };
+  });
 }

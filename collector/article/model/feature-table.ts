@@ -31,7 +31,9 @@ export class FeatureTable {
     const last: { features: FeatureGroup; from: number; to: number }[] = [];
     return (row, groups) => {
       let at = row * ROW_WIDTH + start;
-      Object.values(groups).forEach((features, place) => {
+      const all = Object.values(groups);
+      for (let place = 0; place < all.length; place++) {
+        const features = all[place] as FeatureGroup;
         const written = last[place];
         const from = at;
         if (written?.features === features) {
@@ -41,7 +43,7 @@ export class FeatureTable {
           for (const name in features) values[at++] = features[name] as number;
           last[place] = { features, from, to: at };
         }
-      });
+      }
       if (this.width === start) this.firstRows.push(groups);
       this.width = at - row * ROW_WIDTH;
     };

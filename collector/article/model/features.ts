@@ -1,4 +1,5 @@
 // What the first stage knows of a passage. Any change here needs `npm run train:article`.
+import { remembered } from '../../remembered';
 import { commonRegion, distanceFrom, holds } from '../features';
 import { hintSet } from '../features/hints';
 import { scoreWords, type Lexicon } from '../features/lexicon';
@@ -190,15 +191,6 @@ function wholePageFeatures(features: PageFeatures, headline: Passage | null, cor
 /** Nothing but links, in a menu or footer. These are a third of a page, and need no judging. */
 export function isMenuItem({ linkShare, region }: Passage): boolean {
   return linkShare > 0.95 && (region.hints & MENU) !== 0n;
-}
-
-function remembered<Key>(describe: (key: Key) => FeatureGroup): (key: Key) => FeatureGroup {
-  const known = new Map<Key, FeatureGroup>();
-  return (key) => {
-    let group = known.get(key);
-    if (!group) known.set(key, (group = describe(key)));
-    return group;
-  };
 }
 
 /** The innermost region that holds the headline and the first sentence under it. */

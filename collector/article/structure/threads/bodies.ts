@@ -1,5 +1,6 @@
 // Tells what the authors wrote from what the site puts around each post. The posts share one template, and the body is
 // the slot of that template with the most text that differs from post to post.
+import { hasLetter } from '~/lib/text/letters';
 import { classOf } from '../../../dom/attributes';
 import { BLOCK_TAGS } from '../../../dom/block-tags';
 import { flatAncestors, flatChildren, isElement } from '../../../dom/flat-tree';
@@ -105,7 +106,7 @@ function withoutClosingLinks(node: Node, { isTemplateText, weightOf }: BodyMeasu
   const children = WRAPPER.test(node.nodeName.toLowerCase()) ? flatChildren(node) : [];
   const isLink = (child: Node): boolean => isElement(child) && isTemplateText(child) && !weightOf(child);
   const end =
-    children.findLastIndex((child) => !isLink(child) && (isElement(child) || /\p{L}/u.test(child.nodeValue ?? ''))) + 1;
+    children.findLastIndex((child) => !isLink(child) && (isElement(child) || hasLetter(child.nodeValue ?? ''))) + 1;
   return end && children.slice(end).some(isLink) ? children.slice(0, end) : [node];
 }
 

@@ -13,6 +13,8 @@ export const SHORTEST_OPENING = 25;
 const LONGEST_USUAL_OPENING = 1500;
 const ENOUGH_EVIDENCE = 2;
 
+type DeclaredType = 'discussion' | 'story' | 'other';
+
 export interface Setting {
   features: PageFeatures;
   headline: Passage | null;
@@ -25,9 +27,12 @@ export interface Setting {
   askerReplies?: boolean;
 }
 
-function declaredTypes(): string {
+const declaredTypes = new WeakMap<PageFeatures, DeclaredType>();
+
+function readDeclaredType(): DeclaredType {
   const declarations = document.querySelectorAll('script[type="application/ld+json"], [itemtype]');
-  return Array.from(declarations, (one) => one.getAttribute('itemtype') ?? one.textContent).join(' ');
+  const types = Array.from(declarations, (one) => one.getAttribute('itemtype') ?? one.textContent).join(' ');
+  return DISCUSSION_TYPE.test(types) ? 'discussion' : STORY_TYPE.test(types) ? 'story' : 'other';
 }
 
 const isInArticle = (region?: Region | null): boolean =>
@@ -35,8 +40,9 @@ const isInArticle = (region?: Region | null): boolean =>
 
 /** Whether the posts are what a reader came for, and not comments or reviews under it. */
 export function isDiscussion({ features, headline, first, opening, posts, askerReplies = true }: Setting): boolean {
-  const types = declaredTypes();
-  if (DISCUSSION_TYPE.test(types)) return true;
+  const type = declaredTypes.get(features) ?? readDeclaredType();
+  declaredTypes.set(features, type);
+  if (type === 'discussion') return true;
   const above = features.passages.slice(Math.max(0, first.index - 2), first.index);
   const areResponses = first.hints & RESPONSES || above.some(({ headings, cues }) => headings && cues.comment);
   const evidence: [holds: unknown, weight: number][] = [
@@ -48,7 +54,7 @@ export function isDiscussion({ features, headline, first, opening, posts, askerR
     [areResponses && isInArticle(headline?.region), -1],
     [!areResponses && opening < posts / 2, 1],
     [opening > LONGEST_USUAL_OPENING, -1],
-    [STORY_TYPE.test(types), -2],
+    [type === 'story', -2],
     // Only blogs ask each commenter for an address.
     [document.querySelector('textarea')?.form?.querySelector('[type="email"], [name="email"]'), -2],
   ];

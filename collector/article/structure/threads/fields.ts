@@ -1,4 +1,5 @@
 // Recognises the short texts that give a post's author and date.
+import { hasLetter } from '~/lib/text/letters';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { classOf } from '../../../dom/attributes';
 import { flatAncestors, flatParent } from '../../../dom/flat-tree';
@@ -86,7 +87,7 @@ export function dateAt(text: Text): Field | null {
 
 export function authorAt(text: Text): Field | null {
   const name = textOf(text);
-  if (name.length > LONGEST_NAME || !/\p{L}/u.test(name) || /^\d+ |: |^[A-Z]$/.test(name)) return null;
+  if (name.length > LONGEST_NAME || !hasLetter(name) || /^\d+ |: |^[A-Z]$/.test(name)) return null;
   const wrappers = wrappersOf(text);
   const own = wrappers.filter((one) => textOf(one) === name);
   // A name may also stand bare, just before its date.
@@ -152,6 +153,7 @@ export function fieldGroups(texts: Text[]): Text[][] {
   // Names count only from the first known one, since a breadcrumb may share their markup.
   const widen = (some: Text[], all: Text[]): Text[] => (some.length > 0.6 * all.length ? all : some);
   return [...slots.values()]
+    .filter(({ date, author }) => date.length || author.length)
     .flatMap(({ date, author, all }) => [widen(date, all), widen(author, all.slice(all.indexOf(author[0] as Text)))])
     .flatMap(withHalves)
     .filter(({ length }) => length);

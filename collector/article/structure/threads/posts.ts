@@ -1,4 +1,6 @@
 // Reads look-alike boxes as posts: an author, a date and a body for each.
+import { hasLetter } from '~/lib/text/letters';
+import { remembered } from '../../../remembered';
 import { flatAncestors, flatParent } from '../../../dom/flat-tree';
 import { shapeOf } from '../../features/text';
 import { findBodies, type BodyMeasures } from './bodies';
@@ -24,9 +26,8 @@ const isWithin = (text: Text, selector: string): boolean => !!flatParent(text)?.
 const mayBeField = (text: Text): boolean =>
   text.data.trim().length <= LONGEST_FIELD && !isWithin(text, 'blockquote, pre, code, h1');
 
-const wordingOf = ({ data }: Text): string => data.replace(/\d+/g, '').trim();
-
 function measuresOf(posts: FoundPost[], index: TextIndex, isChosen: (text: Text) => boolean): BodyMeasures {
+  const wordingOf = remembered(({ data }: Text) => data.replace(/\d+/g, '').trim());
   const uses = new Map<string, number>();
   for (const { texts } of posts) {
     for (const wording of new Set(texts.map(wordingOf))) uses.set(wording, (uses.get(wording) ?? 0) + 1);
@@ -42,7 +43,7 @@ function measuresOf(posts: FoundPost[], index: TextIndex, isChosen: (text: Text)
     weights.set(text, size * Math.min(1, size / FULL_LINE) * (isQuoted ? 0.01 : isRepeated(text) ? 0.1 : 1));
   }
   return {
-    weightOf: (node) => index.textsIn(node).reduce((sum, text) => sum + (weights.get(text) ?? 0), 0),
+    weightOf: remembered((node) => index.textsIn(node).reduce((sum, text) => sum + (weights.get(text) ?? 0), 0)),
     isTemplateText: (node, share) =>
       index.lengthOf(node) > 0 && index.textsIn(node).every((text) => isRepeated(text, share)),
     isChosen: (node) => index.textsIn(node).some(isChosen),
@@ -88,7 +89,7 @@ function findAuthor({ texts }: FoundPost, written: Set<Text>, measures: BodyMeas
 function findDate({ texts, author }: FoundPost, candidates: Text[]): Field | null {
   const dates = candidates.map((text) => {
     const date = dateAt(text);
-    const before = date && texts.slice(0, texts.indexOf(text)).findLast(({ data }) => /\p{L}/u.test(data));
+    const before = date && texts.slice(0, texts.indexOf(text)).findLast(({ data }) => hasLetter(data));
     const isOfOther =
       before && before !== author?.node && isWithin(before, 'a') && authorAt(before)?.score === DECLARED;
     return date && isOfOther ? { ...date, score: 1 } : date;

@@ -17,7 +17,7 @@ export class TextIndex {
         entered.unshift(range);
       }
       const shared = node && this.ranges.get(node);
-      for (const left of open.splice(shared ? open.lastIndexOf(shared) + 1 : 0)) left.to = index;
+      while (open.length && open[open.length - 1] !== shared) open.pop()!.to = index;
       open.push(...entered);
       this.offsets.push((this.offsets[index] ?? 0) + text.data.trim().length);
     });

@@ -4,8 +4,8 @@ import { isText } from '../../../dom/flat-tree';
 import { labelIn, type Mark } from './marks';
 
 /** An exponent follows a number, a bracket, a variable or a unit. A mark follows a word or punctuation. */
-const BASE_OF_EXPONENT =
-  /(^|[^\p{L}\d])(\d{1,3}|[a-zA-Zα-ω]|[a-zµ]m|ft|in|sin|cos|tan|[кс]?м)$|\d[a-z]{1,2}$|[+−-] ?\w\)$/u;
+const isBaseOfExponent = (text: string): boolean =>
+  /(^|[^\p{L}\d])(\d{1,3}|[a-zA-Zα-ω]|[a-zµ]m|ft|in|sin|cos|tan|[кс]?м)$|\d[a-z]{1,2}$|[+−-] ?\w\)$/u.test(text);
 const LEADING_LABEL = /^\s*[[(]?([*※]?\d{1,3}(?=[.)\]:]|\s)|[*†‡]+)/;
 const FIRST_LABEL = /^([*※]?1|[*†])$/;
 
@@ -45,7 +45,7 @@ export function findUnlinkedMarks(article: Element): Map<Element, Mark> {
       labelOf(sup) &&
       !sup.querySelector('a[href]') &&
       !opensLine(sup) &&
-      !BASE_OF_EXPONENT.test(sup.previousSibling?.textContent?.slice(-8) ?? ''),
+      !isBaseOfExponent(sup.previousSibling?.textContent?.slice(-8) ?? ''),
   );
   const last = marks.at(-1);
   const labels = [...new Set(marks.map(labelOf))];
