@@ -86,6 +86,23 @@ test.each([
   expect((await extract(page, { routes })).articleText).toContain(LAST);
 });
 
+test.each([
+  ['a Copy button', false, '<button>Copy</button>'],
+  ['a style', false, '<style>.consent-banner { position: fixed; bottom: 0 }</style>'],
+  ['a sentence', true, '<div>The first of the pears were picked today.</div>'],
+  ['a short row', true, '<ul><li>Comice</li></ul>'],
+  ['a word', true, 'Comice'],
+])('a script that adds %s is given time to add more: %s', async (_, isAwaited, markup) => {
+  const reports = [];
+  const openWebView = (options, onEvent) =>
+    browser.openWebView(options, (event) => {
+      reports.push(event.data);
+      onEvent(event);
+    });
+  await extract(unfinished(`onload = () => (rest.innerHTML = '${markup}')`), { services: { openWebView } });
+  expect(reports.findLast((report) => report?.includes('grewByScript'))).toContain(`"grewByScript":${isAwaited}`);
+});
+
 test('finishes on a page that never stops changing', async () => {
   const script = `setInterval(() => { clock.textContent += '.'; fetch('/level') }, 30)`;
   expect(await extract(htmlPage(`<header id="clock"></header>${ARTICLE}<script>${script}</script>`))).toMatchObject({

@@ -4,14 +4,14 @@ import type { PageStatus } from '~/types/messages';
 import { isElement, isText } from '../dom/flat-tree';
 import { nativeGlobals } from '../unshadow/builtins';
 import { unshadowed } from '../unshadow/named-elements';
+import { addsContent, NEVER_SHOWN, watchAddedScripts } from './additions';
 import { watchHeadStart } from './head-start';
 import { watchPhase } from './phase';
 import { watchScrollInterest } from './pictures';
-import { watchWork, type WorkWatch } from './work';
+import { watchWork } from './work';
 
 /** Less text than this is a spinner, a notice or a menu. */
 const CONTENT_LETTERS = 120;
-const NEVER_SHOWN = 'script, style, noscript, template';
 const PAGE_FRAME = `${NEVER_SHOWN}, nav, header, footer, aside`;
 /** Scans take at most one part in this many of a loading page's time. */
 const SCAN_PAUSE = 8;
@@ -48,19 +48,6 @@ function refreshSeconds(): number | null {
   )?.content;
   const seconds = /^\s*(\d+)[\d.]*\s*[;,\s]\s*\S/.exec(content ?? '')?.[1];
   return seconds === undefined ? null : +seconds;
-}
-
-/** Scripts that a page adds after it has loaded hold up no load event, so they count as work. */
-function watchAddedScripts(records: MutationRecord[], work: WorkWatch): void {
-  for (const { addedNodes } of records) {
-    addedNodes.forEach((node) => {
-      const script = node as HTMLScriptElement;
-      if (node.nodeName !== 'SCRIPT' || !script.src || script.noModule || !isRunnableType(script.type)) return;
-      const finish = work.begin();
-      script.addEventListener('load', finish);
-      script.addEventListener('error', finish);
-    });
-  }
 }
 
 /** What takes a pass over the whole document. */
@@ -106,6 +93,7 @@ export function watchStatus(documentId: string): () => PageStatus {
   let largestText = 0;
   let growths = 0;
   let growthsWhenParsed = Infinity;
+  let isFilledByScript = false;
 
   function refresh(): void {
     const start = performance.now();
@@ -120,9 +108,11 @@ export function watchStatus(documentId: string): () => PageStatus {
   function onParsed(): void {
     refresh();
     growthsWhenParsed = growths;
+    isFilledByScript = !scanned.hasContent;
     // Not before, or the parser would make a record for every node.
     new MutationObserver((records) => {
       changed = true;
+      isFilledByScript ||= records.some(addsContent);
       if (page.readyState === 'complete') watchAddedScripts(records, work);
     }).observe(document, { childList: true, characterData: true, subtree: true });
   }
@@ -155,7 +145,7 @@ export function watchStatus(documentId: string): () => PageStatus {
       watchesScroll: headStart?.watchesScroll || watchesScroll(),
       pendingWork: work.pending + (headStart?.mayBeWorking() ? 1 : 0),
       activity: work.finished + growths + (headStart?.finishedRequests() ?? 0),
-      grewByScript: growths > growthsWhenParsed,
+      grewByScript: isFilledByScript && growths > growthsWhenParsed,
       overLimit,
     };
   };
