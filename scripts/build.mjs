@@ -56,10 +56,11 @@ const scripts = Object.keys(PAGE_SCRIPTS).map((name) => [
 ]);
 publish(join(root, 'collector/dist/scripts.json'), JSON.stringify(Object.fromEntries(scripts)));
 
-/** Our own web content. Each becomes viewer/dist/<name>.json, with its script and its style. */
+/** Our own web content. Each becomes viewer/dist/<name>.json, with its scripts and its style. */
 const VIEWERS = {
   gzip: 'viewer/gzip.ts',
   reader: 'viewer/reader/index.ts',
+  'reader.deferred': 'viewer/typesetter.ts',
   code: 'viewer/code/index.ts',
   specimen: 'viewer/specimen/index.ts',
   snapshot: 'viewer/snapshot/index.ts',
@@ -71,11 +72,11 @@ await bundle('viewer/dist', () => ({
   minify: true,
   loader: { '.woff2': 'dataurl' },
 }));
-for (const name of Object.keys(VIEWERS)) {
-  const [script, style] = ['js', 'css']
+for (const name of Object.keys(VIEWERS).filter((entry) => !entry.endsWith('.deferred'))) {
+  const [script, deferred, style] = ['js', 'deferred.js', 'css']
     .map((extension) => join(root, `viewer/dist/${name}.${extension}`))
     .map((path) => (existsSync(path) ? readFileSync(path, 'utf8') : ''));
-  publish(join(root, `viewer/dist/${name}.json`), JSON.stringify({ name, script, style }));
+  publish(join(root, `viewer/dist/${name}.json`), JSON.stringify({ name, script, deferred, style }));
 }
 
 if (process.argv[2] !== 'collector') {

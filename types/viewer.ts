@@ -4,6 +4,8 @@
 export interface ViewerBundle {
   name: string;
   script: string;
+  /** Kept in the page as text, for `script` to run if it needs to. */
+  deferred: string;
   style: string;
 }
 

@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
-import { articleHtml } from '~/lib/article/html';
 import { captionsIn, readdress, relabelNotes } from '~/lib/article/rewrite';
 import { atOnce } from '~/lib/async/steps';
 import { escapeMarkdown } from '~/lib/text/markdown-escape';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { trickyText } from '../collector/fixtures/writing/tricky-text';
+import { articleHtml } from '../support/article-html';
 
 const FIXTURES = '__tests__/collector/fixtures/writing';
 const independent = new MarkdownIt({ html: true });

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { articleHtml } from '~/lib/article/html';
 import { textRuns } from '~/lib/article/text-runs';
 import { parseMarkdown } from '~/lib/article/tokens';
 import { atOnce } from '~/lib/async/steps';
@@ -14,6 +13,7 @@ import { searchable } from '~/lib/text/searchable';
 import { trimSpan } from '~/lib/text/spans';
 import { makeExtraction } from '../factories/extraction';
 import { PARAGRAPHS } from '../factories/page';
+import { articleHtml } from '../support/article-html';
 
 const [A, B, C] = PARAGRAPHS;
 const textOf = (markdown) => searchable(textRuns(parseMarkdown(markdown)).text);

@@ -5,8 +5,10 @@ import { formulaText } from '~/lib/text/formula-text';
 import { escapeHtml } from '~/lib/text/html';
 import { collapseSpaces } from '~/lib/text/spaces';
 import { descendants, footnoteMark, parseMarkdownInSteps, textOf, type Token } from './tokens';
+import type { Typesetter } from './typesetting';
 
 export interface HtmlOptions {
+  typesetter: Typesetter;
   /** The `data:` address of each picture that could be had, by its own. Without this, pictures get a `data-src`. */
   pictures?: ReadonlyMap<string, string>;
   /** The captions that the page gives its pictures. A paragraph that repeats one under a picture is set as one. */
@@ -19,12 +21,6 @@ const LONG_WORD = /\S{18}/;
 const PROSE_LETTERS = 40;
 const CELL_PADDING_LETTERS = 2;
 const ELEMENTS = { quote: 'blockquote', item: 'li', em: 'em', strong: 'strong', del: 'del' };
-
-// Most articles have no formulas and no code, and starting these libraries would hold up their first text.
-/* eslint-disable @typescript-eslint/no-require-imports */
-const typesetter = (): typeof import('temml').default => require('temml');
-const codeColours = (): typeof import('./code-colours') => require('./code-colours');
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export function missingPictureHtml(alt: string): string {
   return `<span class="missing" data-skip>${escapeHtml(alt || 'Picture not available')}</span>`;
@@ -39,11 +35,11 @@ function pictureHtml({ href, alt, title }: Token & { type: 'image' }, { pictures
 }
 
 /** `data-text` is what stands for the formula in a quotation and in a search. */
-function formulaHtml({ tex, display }: Token & { type: 'formula' }): string {
+function formulaHtml({ tex, display }: Token & { type: 'formula' }, { typesetter }: HtmlOptions): string {
   const text = escapeHtml(formulaText(tex));
   const opening = `<span class="formula${display ? ' display' : ''}" dir="ltr" data-text="${text}">`;
   try {
-    return `${opening}${typesetter().renderToString(tex, { displayMode: display, throwOnError: true, maxSize: [20, 200] })}</span>`;
+    return `${opening}${typesetter.formula(tex, display)}</span>`;
   } catch {
     // Pages define macros of their own, which are not kept.
     return `${opening}<em>${text}</em></span>`;
@@ -116,11 +112,11 @@ function tokenHtml(token: Token, previous: Token | undefined, options: HtmlOptio
     case 'table':
       return tableHtml(token, options);
     case 'codeBlock':
-      return `<pre dir="ltr" tabindex="0"><code>${codeColours().codeHtml(textOf(token.children), token.language)}</code></pre>`;
+      return `<pre dir="ltr" tabindex="0"><code>${options.typesetter.code(textOf(token.children), token.language)}</code></pre>`;
     case 'code':
       return `<code dir="ltr">${escapeHtml(token.text)}</code>`;
     case 'formula':
-      return formulaHtml(token);
+      return formulaHtml(token, options);
     case 'link':
       return linkHtml(token.href, content());
     case 'autolink':
@@ -163,6 +159,6 @@ export function* articleHtmlInSteps(markdown: string, options: HtmlOptions): Ste
   return body + (footnotes && `<div class="footnotes">${footnotes}</div>`);
 }
 
-export function articleHtml(markdown: string, options: HtmlOptions = {}): string {
+export function articleHtml(markdown: string, options: HtmlOptions): string {
   return atOnce(articleHtmlInSteps(markdown, options));
 }

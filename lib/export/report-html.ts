@@ -1,5 +1,6 @@
 // The report as a document for printing, which runs nothing and requests nothing.
 import { articleHtmlInSteps } from '~/lib/article/html';
+import { typesetter } from '~/lib/article/typesetting';
 import { mapInSteps, type Steps } from '~/lib/async/steps';
 import { markWithColour } from '~/lib/highlights/mark-markdown';
 import { HIGHLIGHT_STYLE } from '~/lib/highlights/tints';
@@ -62,7 +63,7 @@ function listingHtml(code: string): string {
 
 function* blockHtml(block: ReportBlock, report: Report, { thumbnails, ...options }: PrintedPictures): Steps<string> {
   function* rendered(markdown: string): Steps<string> {
-    return `<article dir="${report.direction}">${yield* articleHtmlInSteps(markdown, options)}</article>`;
+    return `<article dir="${report.direction}">${yield* articleHtmlInSteps(markdown, { ...options, typesetter })}</article>`;
   }
   switch (block.type) {
     case 'article':

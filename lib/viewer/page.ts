@@ -2,9 +2,9 @@ import { escapeHtml } from '~/lib/text/html';
 import type { Platform } from '~/types/platform';
 import type { ViewerBundle } from '~/types/viewer';
 
-/** A viewer's document. Its policy allows our one script, pictures and fonts from the files folder, and no request. */
+/** A viewer's document. Its policy allows our own scripts, pictures and fonts from the files folder, and no request. */
 export function viewerPage(
-  { name, script, style }: ViewerBundle,
+  { name, script, deferred, style }: ViewerBundle,
   platform: Pick<Platform, 'files' | 'randomId'>,
 ): string {
   const [folder = ''] = platform.files.uri('').split('?');
@@ -20,6 +20,6 @@ export function viewerPage(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${name}</title>
 <style>${style}</style>
-<body><script nonce="${nonce}">${script}</script></body>
+<body>${deferred ? `<script type="text/plain" nonce="${nonce}">${deferred}</script>` : ''}<script nonce="${nonce}">${script}</script></body>
 </html>`;
 }

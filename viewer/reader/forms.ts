@@ -4,6 +4,7 @@ import { textRuns } from '~/lib/article/text-runs';
 import { parseMarkdown } from '~/lib/article/tokens';
 import { escapeHtml } from '~/lib/text/html';
 import type { ReaderArticle, ReaderState } from '~/types/reader';
+import { typesetter } from './deferred';
 
 const LIST_MARKER = /^ *(?:[•◦☑☐]|(?:\d{1,9}|[a-z]|[ivxl]+)\.(?: [☑☐])?) /gim;
 
@@ -43,7 +44,7 @@ function sourceHtml(markdown: string): string {
 }
 
 export function formHtml({ form, text, captions }: ReaderArticle): string {
-  if (form === 'formatted') return articleHtml(text, { captions });
+  if (form === 'formatted') return articleHtml(text, { typesetter, captions });
   return form === 'source' ? sourceHtml(text) : plainHtml(text);
 }
 
