@@ -18,9 +18,11 @@ afterEach(() => site.close());
 async function startSocksProxy() {
   const server = createServer(async (client) => {
     client.on('error', () => undefined).unref();
-    await once(client, 'data');
+    // Unlike `once`, it doesn't reject when Chromium drops a spare connection.
+    const nextMessage = () => new Promise((resolve) => client.once('data', resolve));
+    await nextMessage();
     client.write(Buffer.of(5, 0));
-    await once(client, 'data');
+    await nextMessage();
     client.write(Buffer.of(5, 0, 0, 1, 0, 0, 0, 0, 0, 0));
     client.pipe(connect(site.port, '127.0.0.1').on('error', () => undefined)).pipe(client);
   });
