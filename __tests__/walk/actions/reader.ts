@@ -1,4 +1,5 @@
 import { readerOf, selectInReader } from '../../support/reader';
+import { eventually } from '../../support/until';
 import { setTags } from '../model';
 
 const hasHighlight = (model, { page }) => model.results.some((result) => result.page === page && result.isHighlighted);
@@ -26,6 +27,27 @@ export const actions = {
       await app.button('Undo').waitFor();
       model.opened.isHighlighted = random.chance(0.5);
       await (model.opened.isHighlighted ? user.tap('Undo') : user.waitFiveSeconds());
+    },
+  },
+  'copy with citation': {
+    weight: 4,
+    when: (model) => model.opened && !model.undoable.length,
+    async run({ app, user, model }) {
+      await app.openTab('Article');
+      await selectInReader(app, model.opened.page.word);
+      await user.tap('Copy with citation');
+      await eventually(async () => expect(await app.clipboard()).toContain(`“${model.opened.page.word}”`));
+    },
+  },
+  'find in the article': {
+    weight: 4,
+    when: (model) => model.opened && !model.undoable.length,
+    async run({ app, user, model }) {
+      await app.openTab('Article');
+      await user.tap('Find');
+      await user.type('Find in the article', `spoke of the ${model.opened.page.word}`);
+      await app.text('1 of 1').waitFor();
+      await user.tap('Close Find');
     },
   },
   'tag from the Result': {
