@@ -49,7 +49,6 @@ export const collectedMetaSchema = z.object({
 export type CollectedMeta = z.infer<typeof collectedMetaSchema>;
 
 export const metaItemSchema = collectedMetaSchema.extend(itemKeys);
-export type MetaItem = z.infer<typeof metaItemSchema>;
 
 export const headerSchema = z.object({ name: z.string(), value: z.string() });
 export type Header = z.infer<typeof headerSchema>;

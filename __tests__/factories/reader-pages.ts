@@ -1,4 +1,4 @@
-import { articlePage, htmlPage, PARAGRAPHS, paragraphs } from './page';
+import { articlePage, htmlPage, PARAGRAPHS } from './page';
 
 const mark = (number) => `<sup><a href="#fn${number}" id="ref${number}" role="doc-noteref">${number}</a></sup>`;
 const notes = (...texts) =>
@@ -63,15 +63,3 @@ export const signInPage = () =>
     <label>Password <input type="password"></label><button>Continue</button></form><p>Forgotten your password?</p>`,
     { title: 'Sign in' },
   );
-
-export const arabicPage = () =>
-  articlePage(
-    `<h2>حصاد الخريف</h2><ul><li>سلم طويل</li><li>ميزان دقيق</li></ul><blockquote><p>الكمثرى تنضج في عشر دقائق.</p></blockquote>
-    <table><tr><th>الصنف</th><th>السنة</th></tr><tr><td>كمثرى</td><td>1934</td></tr><tr><td>تفاح</td><td>1951</td></tr></table>`,
-    { headline: 'ملاحظات من البستان', lang: 'ar" dir="rtl' },
-  )
-    .replace(
-      paragraphs(0, 2),
-      `<p>${'زرع البستان على منحدر جنوبي حيث يزول الصقيع قبل الفجر، وتنمو فيه اليوم أربعون صنفا. '.repeat(3)}</p>`,
-    )
-    .replace(paragraphs(2), `<p>${'في كل خريف يزن الحراس محصول كل شجرة ويسجلون اليوم الذي نضج فيه. '.repeat(4)}</p>`);

@@ -3,13 +3,12 @@ import { isRoot } from '../services/install';
 import { connect, type Session } from './devtools';
 import { ensureChromium } from './find';
 import { WEB_VIEW_FLAGS } from './flags';
+import { ignore } from './ignore';
 import { closePopups } from './popups';
 import { spawnChromium } from './process';
 
 const CLOSE_TIMEOUT_MS = 20_000;
 const CLOSE_AGAIN_MS = 1500;
-
-const ignore = (): void => undefined;
 
 /** An empty page. Unless a `Store` opened it, it has a store of its own, as a web view has on iOS. */
 export interface BlankPage {

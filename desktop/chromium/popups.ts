@@ -1,10 +1,9 @@
 import { within } from '~/lib/async/scope';
 import type { DevTools, Session } from './devtools';
+import { ignore } from './ignore';
 
 /** A blank window asks for nothing. */
 const REQUEST_WAIT_MS = 2000;
-
-const ignore = (): void => undefined;
 
 /** While a new window waits, so does its opener. And closing it would let a request go that is only held. */
 async function failFirstRequest({ send, on }: Session): Promise<void> {

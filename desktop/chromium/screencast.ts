@@ -1,4 +1,5 @@
 import type { Session } from './devtools';
+import { ignore } from './ignore';
 
 /** This Chromium draws as fast as it can, so an animation would take a whole core to send. */
 const FRAME_PAUSE_MS = 25;
@@ -9,8 +10,6 @@ export interface Pictures {
   /** The oldest picture is on the screen, and another may come. */
   noteDrawn(): void;
 }
-
-const ignore = (): void => undefined;
 
 /** Sends pictures of a page, from its first `resize` on. */
 export function watchPictures({ send, on }: Session, onPicture: (jpeg: Buffer<ArrayBuffer>) => void): Pictures {

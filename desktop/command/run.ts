@@ -49,11 +49,8 @@ export async function prepareRun(commandLine: CommandLine): Promise<Run> {
   const { addresses, isSite, downloadFolder, outFolder, format, timeoutSec, checkLinks } = commandLine;
   const browser = createDesktopBrowser({}, isSite ? Infinity : addresses.length);
   const stallMs = Math.min(STALL_MS, timeoutSec * 1000);
-  const fileFetch = isSite
-    ? cachingFetch(patientFetch(browser.fetch))
-    : format === 'html'
-      ? cachingFetch(browser.fetch)
-      : browser.fetch;
+  const siteFetch = isSite ? patientFetch(browser.fetch) : browser.fetch;
+  const fileFetch = isSite || format === 'html' ? cachingFetch(siteFetch) : siteFetch;
   const forFiles = { ...browser, fetch: fileFetch };
   return {
     ...commandLine,

@@ -2,6 +2,7 @@
 import type { LiveInput, LiveOutput } from '~/types/host';
 import type { LiveViewHandle, WebViewEvent, WebViewOptions } from '~/types/platform';
 import type { Session } from '../chromium/devtools';
+import { ignore } from '../chromium/ignore';
 import { watchPictures, type Pictures } from '../chromium/screencast';
 import { openWebView, type BlankView } from './web-views';
 
@@ -37,7 +38,6 @@ export interface Screencast extends LiveViewHandle {
   onOutput?(output: LiveOutput): void;
 }
 
-const ignore = (): void => undefined;
 let lastId = 0;
 
 /** The blank page with which a view began may still be its first entry. */

@@ -5,6 +5,7 @@ import { within } from '~/lib/async/scope';
 import { cookieHeader, parseSetCookie } from '~/lib/http/cookies';
 import type { SignInStore } from '~/types/platform';
 import type { Engine, Place, Store } from '../chromium/engine';
+import { ignore } from '../chromium/ignore';
 import { createBlankView, type BlankView } from './web-views';
 
 const SAME_SITE = { lax: 'Lax', strict: 'Strict', none: 'None' } as const;
@@ -27,8 +28,6 @@ export interface DesktopSignInStore extends SignInStore {
   blankView(place: Place): Promise<BlankView>;
   close(): void;
 }
-
-const ignore = (): void => undefined;
 
 async function cookiesIn({ engine, store }: OpenStore) {
   return (await engine.browser.send('Storage.getCookies', store.context)).cookies;

@@ -5,6 +5,7 @@ import { messageOf } from '~/lib/errors';
 import { VIEW_SIZES, type WebViewEvent, type WebViewHandle, type WebViewOptions } from '~/types/platform';
 import type { Session } from '../chromium/devtools';
 import type { BlankPage, Engine, Place, Store } from '../chromium/engine';
+import { ignore } from '../chromium/ignore';
 import { LATE, ON_TIME } from './late-script';
 
 const BINDING = '__postToApp';
@@ -24,8 +25,6 @@ export interface BlankView extends BlankPage {
   /** The host's own script, which runs first in every frame. */
   ownScript: string;
 }
-
-const ignore = (): void => undefined;
 
 export function phoneUserAgent({ majorVersion }: Pick<Engine, 'majorVersion'>): string {
   return `Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${majorVersion}.0.0.0 Mobile Safari/537.36`;

@@ -1,4 +1,5 @@
 // Checks links to places in the page itself against the ids in its stored HTML.
+import { decoded } from '~/lib/downloads/names';
 import type { Extraction } from '~/types/extraction';
 import type { Verdict } from './check-address';
 
@@ -23,14 +24,6 @@ function targetsIn(html: string): Set<string> {
     }
   }
   return targets;
-}
-
-function decoded(fragment: string): string {
-  try {
-    return decodeURIComponent(fragment);
-  } catch {
-    return fragment;
-  }
 }
 
 /** Makes the function that judges an address in the page. */

@@ -1,5 +1,6 @@
 // Pages repeat a session's secrets in their scripts, links and addresses. None may be stored with them.
 import type { Steps } from '~/lib/async/steps';
+import { decoded } from '~/lib/downloads/names';
 import type { Extraction } from '~/types/extraction';
 
 const CREDENTIAL_NAME = /sess|sid$|token|auth(?!or(?!i))|[cx]srf|jwt|secret|login|logged|clearance/i;
@@ -12,14 +13,6 @@ const SHORTEST = { typed: 6, credential: 8, other: 12 };
 const LONGEST_PATTERN = 4096;
 /** The app chose these values, and a password such as "background" must not spoil them. */
 const OWN_FIELDS = ['id', 'extractionId', 'kind', 'type', 'group', 'wall', 'fetchedAt', 'updatedAt'];
-
-function decoded(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text;
-  }
-}
 
 /**
  * The values among `name=value` pairs that can be a session's keys. Others, such as a language or the last page read,
